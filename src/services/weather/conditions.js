@@ -1,0 +1,79 @@
+/** @import { Reading } from './types.js' */
+
+/** @typedef {'clear' | 'partly' | 'cloudy' | 'fog' | 'rain' | 'snow' | 'ice' | 'thunder'} Group */
+/** @typedef {keyof typeof CONDITIONS} Condition */
+
+/** From mildest to most serious, with the WMO codes of each. */
+export const CONDITIONS =
+  /** @satisfies {Record<string, { label: string, group: Group, codes: number[] }>} */ ({
+    clear: { label: 'Clear', group: 'clear', codes: [0] },
+    mostlyClear: { label: 'Mostly clear', group: 'clear', codes: [1] },
+    partlyCloudy: { label: 'Partly cloudy', group: 'partly', codes: [2] },
+    overcast: { label: 'Overcast', group: 'cloudy', codes: [3] },
+    fog: { label: 'Fog', group: 'fog', codes: [45, 48] },
+    drizzle: { label: 'Drizzle', group: 'rain', codes: [51, 53, 55] },
+    showers: { label: 'Showers', group: 'rain', codes: [80, 81] },
+    rain: { label: 'Rain', group: 'rain', codes: [61, 63] },
+    heavyRain: { label: 'Heavy rain', group: 'rain', codes: [65, 82] },
+    snowShowers: { label: 'Snow showers', group: 'snow', codes: [85] },
+    snow: { label: 'Snow', group: 'snow', codes: [71, 73, 77] },
+    heavySnow: { label: 'Heavy snow', group: 'snow', codes: [75, 86] },
+    coldDrizzle: { label: 'Possibly freezing drizzle', group: 'ice', codes: [] },
+    coldRain: { label: 'Possibly freezing rain', group: 'ice', codes: [] },
+    freezingDrizzle: { label: 'Freezing drizzle', group: 'ice', codes: [56, 57] },
+    freezingRain: { label: 'Freezing rain', group: 'ice', codes: [66, 67] },
+    thunder: { label: 'Thunderstorm', group: 'thunder', codes: [95] },
+    heavyThunder: { label: 'Heavy thunderstorm', group: 'thunder', codes: [97] },
+    hail: { label: 'Thunderstorm, hail possible', group: 'thunder', codes: [96, 99] },
+  });
+
+export const CONDITION_NAMES = /** @type {Condition[]} */ (Object.keys(CONDITIONS));
+
+/** @type {Map<Reading, Condition>} */
+const BY_CODE = new Map(
+  CONDITION_NAMES.flatMap((name) => CONDITIONS[name].codes.map((code) => [code, name])),
+);
+
+/** @param {Condition | null} condition @returns {Group | null} */
+export const groupOf = (condition) => (condition ? CONDITIONS[condition].group : null);
+
+/** @param {Condition} condition */
+const severity = (condition) => CONDITION_NAMES.indexOf(condition);
+
+/** Whether something falls from the sky. @param {Condition | null} condition */
+export const isWet = (condition) => condition !== null && severity(condition) >= severity('drizzle');
+
+/** Thunder or ice. @param {Condition | null} condition */
+export const isDangerous = (condition) =>
+  condition !== null && severity(condition) >= severity('coldDrizzle');
+
+/**
+ * Models report plain rain far below freezing, so the temperature has a say.
+ * @param {Reading} code @param {Reading} temp @returns {Condition | null}
+ */
+export function conditionOf(code, temp) {
+  const condition = BY_CODE.get(code) ?? null;
+  if (groupOf(condition) !== 'rain' || temp === null || temp >= 0) return condition;
+  return condition === 'drizzle' ? 'coldDrizzle' : 'coldRain';
+}
+
+/** @param {(Condition | null)[]} conditions */
+const ranked = (conditions) =>
+  conditions.filter((each) => each !== null).sort((a, b) => severity(a) - severity(b));
+
+/**
+ * The provider names a day after its worst hour, so a dawn mist becomes a foggy day. This follows the daylight
+ * hours instead, and never hides thunder or ice.
+ * @param {{ condition: Condition | null, isDay: boolean }[]} hours All 23 to 25 of the day.
+ * @param {Condition | null} reported
+ * @returns {Condition | null}
+ */
+export function dayCondition(hours, reported) {
+  const worst = ranked([reported, ...hours.map((hour) => hour.condition)]).at(-1) ?? null;
+  if (isDangerous(worst)) return worst;
+  const daylight = hours.some((hour) => hour.isDay) ? hours.filter((hour) => hour.isDay) : hours;
+  const known = ranked(daylight.map((hour) => hour.condition));
+  if (known.length * 2 <= daylight.length) return reported;
+  const wettest = known[known.length - 1];
+  return isWet(wettest) ? wettest : known[Math.floor(known.length / 2)];
+}

@@ -1,0 +1,84 @@
+/** @import { Zone } from './types.js' */
+
+export const MINUTE = 60_000;
+export const SLOT = 15 * MINUTE;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
+const MONTHS = 'January February March April May June July August September October November December'.split(
+  ' ',
+);
+
+/** @param {number} time @param {number} step */
+export const floorTo = (time, step) => Math.floor(time / step) * step;
+
+/** Minutes ahead of UTC. @param {number} time @param {Zone} zone */
+export function offsetAt(time, zone) {
+  let minutes = zone.offsets[0][1];
+  for (const [from, next] of zone.offsets) if (time >= from) minutes = next;
+  return minutes;
+}
+
+/** A date whose UTC fields read as the zone's wall clock. @param {number} time @param {Zone} zone */
+const wallClock = (time, zone) => new Date(time + offsetAt(time, zone) * MINUTE);
+
+/** The calendar date, as YYYY-MM-DD. @param {number} time @param {Zone} zone */
+export const localDate = (time, zone) => wallClock(time, zone).toISOString().slice(0, 10);
+
+/** @param {number} time @param {Zone} zone */
+export const localHour = (time, zone) => wallClock(time, zone).getUTCHours();
+
+/** @param {string} date @param {number} days */
+export const addDays = (date, days) => new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+
+/** @param {string} from @param {string} to */
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
+
+/** @param {string} date */
+export const weekday = (date) => WEEKDAYS[new Date(date).getUTCDay()];
+
+/** "9 January" or "9 Jan". @param {string} date @param {'long' | 'short'} [style] */
+export function formatDate(date, style = 'long') {
+  const day = new Date(date);
+  const month = MONTHS[day.getUTCMonth()];
+  return `${day.getUTCDate()} ${style === 'long' ? month : month.slice(0, 3)}`;
+}
+
+/** "14:05" or "2:05 PM". @param {number} time @param {Zone} zone @param {boolean} hour12 */
+export function formatClock(time, zone, hour12) {
+  const clock = wallClock(time, zone);
+  const hour = clock.getUTCHours();
+  const minute = String(clock.getUTCMinutes()).padStart(2, '0');
+  if (!hour12) return `${String(hour).padStart(2, '0')}:${minute}`;
+  return `${hour % 12 || 12}:${minute} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** Like formatClock, but "2 PM" on the hour. @param {number} time @param {Zone} zone @param {boolean} hour12 */
+export const formatHour = (time, zone, hour12) => formatClock(time, zone, hour12).replace(':00 ', ' ');
+
+/**
+ * What must follow a clock time to say which day it is on: "", " tomorrow", " yesterday" or " on 3 Jan".
+ * @param {number} time @param {number} now @param {Zone} zone
+ */
+export function daySuffix(time, now, zone) {
+  const date = localDate(time, zone);
+  const days = daysBetween(localDate(now, zone), date);
+  if (days === 0) return '';
+  if (Math.abs(days) === 1) return days > 0 ? ' tomorrow' : ' yesterday';
+  return ` on ${formatDate(date, 'short')}`;
+}
+
+/** "23:00 yesterday". @param {number} time @param {number} now @param {Zone} zone @param {boolean} hour12 */
+export const formatMoment = (time, now, zone, hour12) =>
+  formatClock(time, zone, hour12) + daySuffix(time, now, zone);
+
+/**
+ * The place's clock, with its weekday where the phone is on another date.
+ * @param {number} now @param {Zone} zone @param {number} phoneOffset Minutes ahead of UTC. @param {boolean} hour12
+ */
+export function formatPlaceClock(now, zone, phoneOffset, hour12) {
+  const date = localDate(now, zone);
+  const sameDate = date === localDate(now, { name: '', offsets: [[0, phoneOffset]] });
+  return formatClock(now, zone, hour12) + (sameDate ? '' : ` ${weekday(date).slice(0, 3)}`);
+}

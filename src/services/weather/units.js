@@ -1,0 +1,50 @@
+/** @import { Preferences, Reading } from './types.js' */
+
+export const UNKNOWN = '—';
+
+export const WIND_UNITS = /** @type {const} */ ({
+  kmh: { label: 'km/h', kmh: 1 },
+  mph: { label: 'mph', kmh: 1.609344 },
+  ms: { label: 'm/s', kmh: 3.6 },
+});
+
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+/** Rounded, with a true minus sign and never "−0". @param {Reading} value @param {string} [suffix] */
+export function formatWhole(value, suffix = '') {
+  if (value === null) return UNKNOWN;
+  const size = Math.round(Math.abs(value));
+  return `${value < 0 && size > 0 ? '−' : ''}${size}${suffix}`;
+}
+
+/** @param {Reading} celsius @param {Pick<Preferences, 'units'>} preferences */
+export const formatTemp = (celsius, { units }) =>
+  formatWhole(celsius !== null && units === 'imperial' ? celsius * 1.8 + 32 : celsius, '°');
+
+/** The number alone. @param {Reading} kmh @param {Pick<Preferences, 'windUnit'>} preferences */
+export const formatSpeed = (kmh, { windUnit }) =>
+  formatWhole(kmh === null ? null : kmh / WIND_UNITS[windUnit].kmh);
+
+/** @param {Reading} kmh @param {Pick<Preferences, 'windUnit'>} preferences */
+export const formatWind = (kmh, preferences) =>
+  kmh === null ? UNKNOWN : `${formatSpeed(kmh, preferences)} ${WIND_UNITS[preferences.windUnit].label}`;
+
+/** @param {Reading} percent */
+export const formatPercent = (percent) => formatWhole(percent, '%');
+
+/** @param {Reading} mm @param {Pick<Preferences, 'units'>} preferences */
+export function formatPrecip(mm, { units }) {
+  if (mm === null) return UNKNOWN;
+  if (units === 'metric') return `${Number(mm.toFixed(mm < 10 ? 1 : 0))} mm`;
+  const inches = Number((mm / 25.4).toFixed(2));
+  return inches === 0 && mm > 0 ? '<0.01 in' : `${inches} in`;
+}
+
+/**
+ * Wind is named for where it comes from; its arrow points where it goes, in degrees clockwise from north.
+ * @param {number} degrees
+ */
+export const windDirection = (degrees) => ({
+  label: `From ${COMPASS[Math.round(degrees / 45) % 8]}`,
+  arrow: (degrees + 180) % 360,
+});
