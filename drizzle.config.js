@@ -1,0 +1,1 @@
+export default { dialect: 'postgresql', schema: './server/schema/*.js', out: './server/migrations' };

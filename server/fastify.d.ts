@@ -1,0 +1,13 @@
+// JSDoc cannot extend another module's interfaces.
+import 'fastify';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set by the gate on every route that is not public. */
+    userId: string;
+  }
+  interface FastifyContextConfig {
+    /** Who may call the route. Without it, only a subscriber may. */
+    access?: 'public' | 'session';
+  }
+}

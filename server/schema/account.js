@@ -1,0 +1,30 @@
+import { boolean, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+/** @param {string} name */
+export const instant = (name) => timestamp(name, { withTimezone: true });
+
+export const users = pgTable('users', {
+  id: text('id').primaryKey(),
+  createdAt: instant('created_at').notNull(),
+  appAccountToken: uuid('app_account_token').notNull().unique().defaultRandom(),
+  units: text('units', { enum: ['metric', 'imperial'] }).notNull(),
+  windUnit: text('wind_unit', { enum: ['kmh', 'mph', 'ms'] }).notNull(),
+  timezone: text('timezone').notNull(),
+  onboarded: boolean('onboarded').notNull().default(false),
+});
+
+/** Every row that belongs to a user goes when the user does. */
+export const owner = () =>
+  text('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' });
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text('token_hash').primaryKey(),
+    userId: owner(),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [index('sessions_user').on(table.userId)],
+);
