@@ -1,0 +1,129 @@
+import { drizzle } from 'drizzle-orm/pglite';
+import { startApple } from '../../sandbox/apple/index.js';
+import { openPglite } from '../../sandbox/database.js';
+import { startProviders } from '../../sandbox/providers.js';
+import { buildApp } from '../../server/app.js';
+import { openPostgres } from '../../server/database.js';
+import { RATE_LIMITS } from '../../server/rateLimits.js';
+import { createDatabase } from './postgres.js';
+
+export { needsPostgres, needsRecordings, recording } from './programs.js';
+
+export const DENVER = {
+  name: 'Denver',
+  region: 'Colorado',
+  country: 'United States',
+  lat: 39.74,
+  lon: -104.98,
+};
+
+/** The nth of many places, each in a cell of its own. */
+export const placeNumber = (n) => ({
+  name: `Place ${n}`,
+  lat: 10 + (n % 500) / 10,
+  lon: 20 + Math.floor(n / 500) / 10,
+});
+
+/** A clock that moves only when told to. */
+export function testClock(start) {
+  let time = new Date(start).getTime();
+  return Object.assign(() => time, {
+    advance: (span) => (time += span),
+    set: (to) => (time = new Date(to).getTime()),
+  });
+}
+
+let template;
+
+async function clonePglite() {
+  // Cloning is several times faster than a new database.
+  template ??= openPglite(null).then(async ({ client }) => {
+    const dump = await client.dumpDataDir('none');
+    await client.close();
+    return { PGlite: client.constructor, dump };
+  });
+  const { PGlite, dump } = await template;
+  const client = await PGlite.create({ loadDataDir: dump });
+  return { db: drizzle(client), close: () => client.close() };
+}
+
+/** The provider stand-in, with its calls recorded and its answers under the test's control. */
+async function startStandIn(clock) {
+  const calls = [];
+  const answers = new Map();
+  const providers = await startProviders({
+    clock,
+    async answer(call) {
+      calls.push(call);
+      const answer = answers.get(call.provider);
+      const reply = await (typeof answer === 'function' ? answer(call) : answer);
+      return (
+        reply && {
+          ...reply,
+          body: typeof reply.body === 'string' ? reply.body : JSON.stringify(reply.body ?? {}),
+        }
+      );
+    },
+  });
+  return {
+    ...providers,
+    /** `answer` is {status?, body, headers?}, a function of the call that gives one, or undefined for sample data. */
+    set: (provider, answer) => answers.set(provider, answer),
+    hang: (provider) => answers.set(provider, () => new Promise(() => {})),
+    calls: (provider) => calls.filter((call) => call.provider === provider),
+  };
+}
+
+/**
+ * The real app on real stand-ins, closed when the test ends.
+ * - `database`: 'pglite', 'postgres' or a PostgreSQL URL.
+ * - `gemini`: true, or settings to merge, to use the stand-in as the model.
+ * - `beside`: an earlier server, whose PostgreSQL database, clock and stand-ins this one shares.
+ * - `prepare`: called with the app before it is ready.
+ */
+export async function startServer(t, options = {}) {
+  const { beside, now = '2027-01-05T20:00Z', rateLimits, gemini, weather, prepare } = options;
+  const database = beside?.databaseUrl ?? options.database ?? 'pglite';
+  const databaseUrl =
+    database === 'postgres' ? await createDatabase() : database === 'pglite' ? undefined : database;
+  const clock = beside?.clock ?? options.clock ?? testClock(now);
+  const [store, apple, standIn] = await Promise.all([
+    databaseUrl ? openPostgres(databaseUrl) : clonePglite(),
+    beside?.apple ?? startApple({ dir: null, clock }),
+    beside?.standIn ?? startStandIn(clock),
+  ]);
+  const logs = [];
+  const app = buildApp({
+    db: store.db,
+    clock,
+    weather: { ...standIn.weather, ...weather },
+    apple: { ...apple.settings, ...options.apple },
+    gemini: gemini
+      ? { apiKey: 'stand-in-gemini-key', model: 'test-model', baseUrl: standIn.geminiUrl, ...gemini }
+      : null,
+    rateLimits: { ...RATE_LIMITS, ...rateLimits },
+    logger: { level: 'trace', stream: { write: (line) => logs.push(line) } },
+  });
+  await prepare?.(app, { apple, clock });
+  t.after(async () => {
+    if (!beside) await Promise.all([standIn.close(), apple.close()]);
+    await app.close();
+    await store.close();
+  });
+
+  /** Requests with a bearer token, or with none. */
+  const callWith = (token) => async (method, url, payload) => {
+    const headers = token ? { authorization: `Bearer ${token}` } : {};
+    const response = await app.inject({ method, url, payload, headers });
+    return { status: response.statusCode, headers: response.headers, body: response.body && response.json() };
+  };
+
+  async function signIn(signInOptions) {
+    const session = await apple.signIn(app, signInOptions);
+    const call = callWith(session.token);
+    const addPlace = async (place = DENVER) => (await call('POST', '/v1/places', place)).body.place;
+    return { ...session, call, addPlace };
+  }
+
+  return { app, db: store.db, databaseUrl, apple, standIn, clock, logs, signIn, callWith };
+}

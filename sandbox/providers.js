@@ -1,0 +1,70 @@
+/** @import { AddressInfo } from 'node:net' */
+/** @import { WeatherSettings } from '../server/providers/settings.js' */
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { sampleAirQuality, sampleForecast, sampleSearch } from './weather/sample.js';
+
+/** @typedef {{ status?: number, body: string | Buffer, headers?: Record<string, string> }} Reply */
+/** @typedef {{ provider: string, query: URLSearchParams, body: string }} Call */
+
+/** @param {URLSearchParams} query */
+export function pointsOf(query) {
+  const longitudes = String(query.get('longitude')).split(',');
+  return String(query.get('latitude'))
+    .split(',')
+    .map((lat, index) => ({ lat: Number(lat), lon: Number(longitudes[index]) }));
+}
+
+/** @param {Call} call @param {number} now @returns {Reply} */
+function sampleReply({ provider, query }, now) {
+  if (provider === 'geocoding') return { body: JSON.stringify(sampleSearch(query.get('name') ?? '')) };
+  if (provider === 'air-quality') return { body: JSON.stringify(sampleAirQuality(pointsOf(query)[0], now)) };
+  if (provider === 'airnow')
+    return { body: JSON.stringify({ WebServiceError: [{ Message: 'No sample monitors' }] }) };
+  if (provider !== 'forecast') return { status: 404, body: '{}' };
+  const replies = pointsOf(query).map((point) => sampleForecast(point, query, now));
+  return { body: JSON.stringify(replies.length === 1 ? replies[0] : replies) };
+}
+
+/**
+ * Stands in for the weather providers and Gemini on loopback, so that the real adapters run. It answers with
+ * sample weather wherever `answer` has nothing to say.
+ * @param {{ clock: () => number, answer?: (call: Call) => Reply | undefined | Promise<Reply | undefined> }} options
+ */
+export async function startProviders({ clock, answer }) {
+  const server = createServer(async (request, response) => {
+    try {
+      const url = new URL(request.url ?? '/', 'http://127.0.0.1');
+      const call = {
+        provider: url.pathname.split('/')[1],
+        query: url.searchParams,
+        body: await text(request),
+      };
+      const { status = 200, body, headers } = (await answer?.(call)) ?? sampleReply(call, clock());
+      response.writeHead(status, { 'content-type': 'application/json', ...headers }).end(body);
+    } catch {
+      response.destroy();
+    }
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const url = `http://127.0.0.1:${/** @type {AddressInfo} */ (server.address()).port}`;
+
+  /** @type {WeatherSettings} */
+  const weather = {
+    forecastUrl: `${url}/forecast`,
+    geocodingUrl: `${url}/geocoding`,
+    airQualityUrl: `${url}/air-quality`,
+    airNow: { url: `${url}/airnow`, apiKey: 'stand-in-airnow-key' },
+    sourceAt: () => 'sample',
+    searchSource: 'sample',
+  };
+  return {
+    weather,
+    geminiUrl: `${url}/gemini`,
+    async close() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}

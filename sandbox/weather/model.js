@@ -1,0 +1,99 @@
+/** @import { Point } from '../../src/services/weather/types.js' */
+/** @import { Climate } from './cities.js' */
+import SunCalc from 'suncalc';
+import { DAY, HOUR, SLOT } from '../../src/services/weather/time.js';
+import { CITIES } from './cities.js';
+
+/** @type {Record<Climate, { cloud: number, wind: number, heat: number }>} */
+const CLIMATES = {
+  sunny: { cloud: -0.38, wind: 8, heat: 0 },
+  fair: { cloud: -0.1, wind: 11, heat: 0.2 },
+  grey: { cloud: 0.14, wind: 13, heat: 0 },
+  showery: { cloud: 0.22, wind: 16, heat: 0.35 },
+  stormy: { cloud: 0.16, wind: 17, heat: 1 },
+  misty: { cloud: -0.02, wind: 5, heat: 0 },
+  windy: { cloud: 0, wind: 36, heat: 0.1 },
+};
+
+/** @param {number} value @param {number} low @param {number} high */
+const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
+
+/** @param {number} value */
+export const tenths = (value) => Math.round(value * 10) / 10;
+
+/** A repeatable number from 0 to 1. @param {number} seed @param {number} step */
+function random(seed, step) {
+  const mixed = Math.imul(seed ^ Math.imul(step, 0x9e3779b1), 0x85ebca6b);
+  return (Math.imul(mixed ^ (mixed >>> 15), 0xc2b2ae35) >>> 0) / 2 ** 32;
+}
+
+/**
+ * Made-up weather for a point, as a smooth function of time, so that every request agrees with the last.
+ * @param {Point} point
+ */
+export function weatherModel({ lat, lon }) {
+  const seed = Math.round(lat * 4) * 2003 + Math.round(lon * 4);
+  const city = CITIES.find((each) => Math.abs(each.lat - lat) < 0.15 && Math.abs(each.lon - lon) < 0.15);
+  const names = /** @type {Climate[]} */ (Object.keys(CLIMATES));
+  const name = city?.climate ?? names[Math.floor(random(seed, 1) * names.length)];
+  const climate = CLIMATES[name];
+
+  /** @param {number} channel @param {number} time @param {number} period */
+  function wave(channel, time, period) {
+    const step = Math.floor(time / period);
+    const blend = (1 - Math.cos((time / period - step) * Math.PI)) / 2;
+    const channelSeed = Math.imul(seed, 31) + channel * 7919;
+    return random(channelSeed, step) * (1 - blend) + random(channelSeed, step + 1) * blend;
+  }
+
+  /** @param {number} time */
+  const moisture = (time) => climate.cloud + 0.55 * wave(1, time, 1.5 * DAY) + 0.45 * wave(2, time, 2 * HOUR);
+
+  /** Millimetres in the 15 minutes before a stamp. @param {number} time */
+  const slot = (time) => tenths(Math.max(0, moisture(time - SLOT / 2) - 0.84) * (4 + 8 * climate.heat));
+
+  /** The provider's variables at an instant; amounts cover the hour before it. @param {number} time */
+  function at(time) {
+    const damp = moisture(time);
+    const sun = Math.sin(SunCalc.getPosition(new Date(time), lat, lon).altitude);
+    const afternoon = Math.cos(2 * Math.PI * (time / DAY + lon / 360 - 15 / 24));
+    const summer = -Math.cos(2 * Math.PI * (time / (365.25 * DAY) - 0.05)) * lat * 0.2;
+    const temp =
+      28 - lat * lat * 0.0062 + summer + 10 * (wave(3, time, 3 * DAY) - 0.5) + afternoon * (6 - 3 * damp);
+    const cloud = clamp((damp - 0.25) * 190, 0, 100);
+    const wind = climate.wind * (0.4 + 1.1 * wave(4, time, 7 * HOUR));
+    const precip = tenths(slot(time) + slot(time - SLOT) + slot(time - 2 * SLOT) + slot(time - 3 * SLOT));
+    const energy = climate.heat * clamp(temp / 26, 0, 1) * (0.6 + 0.4 * afternoon) * (0.4 + damp);
+    const foggy = name === 'misty' && afternoon < -0.6;
+    const humidity = foggy ? 99 : clamp(38 + 50 * damp - 12 * afternoon, 12, 99);
+
+    let code = foggy ? 45 : [12, 40, 80].filter((bound) => cloud >= bound).length;
+    if (precip >= 0.1 && temp < 0.5) code = precip < 1 ? 71 : 73;
+    else if (precip >= 0.1)
+      code = energy > 0.6 && precip > 1 ? 95 : precip < 0.5 ? 51 : precip < 7.6 ? 63 : 65;
+
+    return {
+      temperature_2m: tenths(temp),
+      apparent_temperature: tenths(temp - wind / 9 + Math.max(0, temp - 20) * (humidity / 160)),
+      relative_humidity_2m: Math.round(humidity),
+      dew_point_2m: tenths(temp - (100 - humidity) / 5),
+      cloud_cover: Math.round(cloud),
+      wind_speed_10m: tenths(wind),
+      wind_speed_80m: tenths(wind * (1.35 + energy)),
+      wind_gusts_10m: tenths(wind * (1.6 + energy)),
+      wind_direction_10m: Math.round(150 + 200 * wave(5, time, DAY)),
+      uv_index: Math.round(Math.max(0, sun) ** 2 * (230 - cloud * 1.4)) / 20,
+      precipitation: precip,
+      precipitation_probability: Math.round(
+        clamp((moisture(time - HOUR / 2) - 0.72) * 330, precip ? 40 : 0, 95),
+      ),
+      cape: Math.round(energy * 240) * 10,
+      lifted_index: tenths(4 - 9 * energy),
+      weather_code: code,
+      is_day: Number(sun > -0.0145),
+      us_aqi: Math.round((name === 'misty' ? 70 : 15) + 50 * wave(6, time, DAY)),
+    };
+  }
+
+  return { at, slot };
+}

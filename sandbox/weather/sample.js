@@ -1,0 +1,104 @@
+/** @import { Point } from '../../src/services/weather/types.js' */
+import SunCalc from 'suncalc';
+import { fold } from '../../server/places/ranking.js';
+import { zoneAround, zoneNameAt } from '../../server/zones.js';
+import { DAY, floorTo, HOUR, MINUTE, offsetAt, SLOT } from '../../src/services/weather/time.js';
+import { CITIES } from './cities.js';
+import { tenths, weatherModel } from './model.js';
+
+/** @type {[RegExp, string][]} */
+const UNITS = [
+  [/temperature|dew_point/, '°C'],
+  [/speed|gusts/, 'km/h'],
+  [/probability|humidity|cloud/, '%'],
+  [/precipitation/, 'mm'],
+  [/direction/, '°'],
+  [/cape/, 'J/kg'],
+  [/code/, 'wmo code'],
+  [/time|sun/, 'iso8601'],
+];
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
+/** @param {number} count @param {number} start @param {number} step */
+const steps = (count, start, step) => Array.from({ length: count }, (_, index) => start + index * step);
+
+/** Open-Meteo's forecast reply for one point, with what the query asks for. @param {Point} point @param {URLSearchParams} query @param {number} now */
+export function sampleForecast(point, query, now) {
+  const model = weatherModel(point);
+  const timezone = zoneNameAt(point);
+  const offset = offsetAt(now, zoneAround(timezone, now)) * MINUTE;
+  const label = (/** @type {number} */ time) => new Date(time + offset).toISOString().slice(0, 16);
+  const midnight = floorTo(now + offset, DAY) - offset;
+  const days = Number(query.get('forecast_days') ?? 7);
+  // As at the real provider, hourly labels leave out the offset's part hour.
+  const hours = steps(days * 24, midnight, HOUR).map((time) => ({
+    ...model.at(time + (offset % HOUR)),
+    time: label(time),
+  }));
+
+  /** @param {number} start */
+  function day(start) {
+    const own = hours.slice((start - midnight) / HOUR).slice(0, 24);
+    const highest = (/** @type {keyof ReturnType<typeof model.at>} */ name) =>
+      Math.max(...own.map((hour) => hour[name]));
+    const { sunrise, sunset } = SunCalc.getTimes(new Date(start + DAY / 2), point.lat, point.lon);
+    return {
+      time: label(start).slice(0, 10),
+      temperature_2m_max: highest('temperature_2m'),
+      temperature_2m_min: Math.min(...own.map((hour) => hour.temperature_2m)),
+      precipitation_sum: tenths(own.reduce((sum, hour) => sum + hour.precipitation, 0)),
+      precipitation_probability_max: highest('precipitation_probability'),
+      uv_index_max: highest('uv_index'),
+      weather_code: highest('weather_code'),
+      sunrise: label(sunrise.getTime() || start),
+      sunset: label(sunset.getTime() || start + own[0].is_day * DAY),
+    };
+  }
+
+  const past = Number(query.get('past_minutely_15') ?? 0);
+  const stamps = query.has('forecast_minutely_15')
+    ? steps(past + Number(query.get('forecast_minutely_15')), floorTo(now, SLOT) - past * SLOT, SLOT)
+    : steps(days * 96, midnight, SLOT);
+
+  /** @type {Record<string, Record<string, unknown>[]>} */
+  const blocks = {
+    current: [{ ...model.at(floorTo(now, SLOT)), time: label(floorTo(now, SLOT)) }],
+    minutely_15: stamps.map((time) => ({ time: label(time), precipitation: model.slot(time) })),
+    hourly: hours,
+    daily: steps(days, midnight, DAY).map(day),
+  };
+
+  /** @type {Record<string, unknown>} */
+  const reply = { latitude: point.lat, longitude: point.lon, utc_offset_seconds: offset / 1000, timezone };
+  for (const [block, rows] of Object.entries(blocks).filter(([name]) => query.has(name))) {
+    const names = ['time', ...String(query.get(block)).split(',')];
+    const byName = (/** @type {(name: string) => unknown} */ value) =>
+      Object.fromEntries(names.map((name) => [name, value(name)]));
+    reply[`${block}_units`] = byName((name) => UNITS.find(([pattern]) => pattern.test(name))?.[1] ?? '');
+    reply[block] = byName((name) => (block === 'current' ? rows[0][name] : rows.map((row) => row[name])));
+  }
+  return reply;
+}
+
+/** @param {Point} point @param {number} now */
+export const sampleAirQuality = (point, now) => ({ current: { us_aqi: weatherModel(point).at(now).us_aqi } });
+
+/** Like the real search: names only, and two characters must match exactly. @param {string} typed */
+export function sampleSearch(typed) {
+  const text = fold(typed);
+  const results = CITIES.filter((city) =>
+    text.length > 2
+      ? fold(city.name).replace('ø', 'o').startsWith(text.replace('ø', 'o'))
+      : fold(city.name) === text,
+  ).map((city) => ({
+    name: city.name,
+    latitude: city.lat,
+    longitude: city.lon,
+    timezone: zoneNameAt(city),
+    admin1: city.region || undefined,
+    country: countryNames.of(city.countryCode),
+    country_code: city.countryCode,
+  }));
+  return results.length ? { results } : {};
+}
