@@ -11,6 +11,8 @@ export const users = pgTable('users', {
   windUnit: text('wind_unit', { enum: ['kmh', 'mph', 'ms'] }).notNull(),
   timezone: text('timezone').notNull(),
   onboarded: boolean('onboarded').notNull().default(false),
+  /** Encrypted. Kept only to be revoked when the account is deleted. */
+  appleRefreshToken: text('apple_refresh_token'),
 });
 
 /** Every row that belongs to a user goes when the user does. */
@@ -26,5 +28,11 @@ export const sessions = pgTable(
     userId: owner(),
     expiresAt: instant('expires_at').notNull(),
   },
-  (table) => [index('sessions_user').on(table.userId)],
+  (table) => [index('sessions_user').on(table.userId), index('sessions_expiry').on(table.expiresAt)],
 );
+
+/** Nonces that have signed someone in, kept until they would be refused as expired anyway. */
+export const spentNonces = pgTable('spent_nonces', {
+  nonce: text('nonce').primaryKey(),
+  expiresAt: instant('expires_at').notNull(),
+});

@@ -1,0 +1,38 @@
+/** @import { FastifyPluginAsync } from 'fastify' */
+/** @import { Api } from '../../server/context.js' */
+/** @import { AppleId } from './appleId.js' */
+/** @import { Store } from './store.js' */
+import { z } from 'zod';
+import { PLANS } from '../../src/services/weather/limits.js';
+import { EVENTS } from './ledger.js';
+
+const authorizeSchema = z.object({
+  nonce: z.string().max(256),
+  subject: z
+    .string()
+    .regex(/^[\w.-]{1,64}$/)
+    .optional(),
+});
+const orderSchema = z.object({ productId: z.enum(PLANS), appAccountToken: z.uuid().optional() });
+const finishSchema = z.object({ transactionId: z.string() });
+const eventSchema = z.object({ event: z.enum(EVENTS) });
+
+/** What an iPhone's own sheets do, for the web build and for people. @param {AppleId} appleId @param {Store} store @returns {FastifyPluginAsync} */
+export const sheetRoutes = (appleId, store) => async (scope) => {
+  const api = /** @type {Api} */ (scope);
+
+  api.post('/apple/authorize', { schema: { body: authorizeSchema } }, ({ body }) => appleId.authorize(body));
+  api.get('/store/products', async () => store.products());
+  api.post('/store/purchase', { schema: { body: orderSchema } }, ({ body }) => store.purchase(body));
+  api.get('/store/purchases', () => store.purchases());
+
+  api.post('/store/finish', { schema: { body: finishSchema } }, async ({ body }, reply) => {
+    store.finish(body.transactionId);
+    return reply.code(204).send();
+  });
+
+  api.post('/store/subscription', { schema: { body: eventSchema } }, async ({ body }, reply) => {
+    store.apply(body.event);
+    return reply.code(204).send();
+  });
+};

@@ -1,0 +1,68 @@
+/** @import { Context } from '../context.js' */
+/** @import { Database } from '../database.js' */
+import { createHash, randomBytes } from 'node:crypto';
+import { and, desc, eq, gt, inArray, lte } from 'drizzle-orm';
+import { DAY } from '../../src/services/weather/time.js';
+import { sessions } from '../schema/account.js';
+import { createGrants } from './grants.js';
+
+/** Counted from the last use. */
+export const SESSION_LIFETIME = 180 * DAY;
+export const MAX_SESSIONS = 10;
+const TOKEN_SHAPE = /^[\w-]{43}$/;
+
+/** @param {string} token */
+const hash = (token) => createHash('sha256').update(token).digest('hex');
+
+/** @typedef {ReturnType<typeof createSessions>} Sessions */
+
+/** @param {Context} context */
+export function createSessions({ db, clock }) {
+  const grants = createGrants(clock, async (token) => {
+    if (!TOKEN_SHAPE.test(token)) return null;
+    const now = clock();
+    const isThisSession = and(eq(sessions.tokenHash, hash(token)), gt(sessions.expiresAt, new Date(now)));
+    const [session] = await db.select().from(sessions).where(isThisSession);
+    if (!session) return null;
+    const renewed = now + SESSION_LIFETIME;
+    // Sliding at most daily keeps writes off the usual path.
+    if (renewed - session.expiresAt.getTime() < DAY) {
+      return { userId: session.userId, until: session.expiresAt.getTime() };
+    }
+    await db
+      .update(sessions)
+      .set({ expiresAt: new Date(renewed) })
+      .where(isThisSession);
+    return { userId: session.userId, until: renewed };
+  });
+
+  return {
+    grants,
+
+    /** Makes room by ending the longest unused. @param {Database} tx Holds the user's row. @param {string} userId */
+    async open(tx, userId) {
+      const surplus = tx
+        .select({ tokenHash: sessions.tokenHash })
+        .from(sessions)
+        .where(eq(sessions.userId, userId))
+        .orderBy(desc(sessions.expiresAt))
+        .offset(MAX_SESSIONS - 1);
+      await tx.delete(sessions).where(inArray(sessions.tokenHash, surplus));
+      const token = randomBytes(32).toString('base64url');
+      await tx
+        .insert(sessions)
+        .values({ tokenHash: hash(token), userId, expiresAt: new Date(clock() + SESSION_LIFETIME) });
+      return token;
+    },
+
+    /** @param {string} token */
+    async close(token) {
+      await db.delete(sessions).where(eq(sessions.tokenHash, hash(token)));
+      grants.forget(token);
+    },
+
+    async sweep() {
+      await db.delete(sessions).where(lte(sessions.expiresAt, new Date(clock())));
+    },
+  };
+}
