@@ -8,13 +8,20 @@ const TOKEN_SECONDS = 600;
 
 /** @typedef {ReturnType<typeof createAppleId>} AppleId */
 
-/** Stands in for Sign in with Apple. @param {Keys} keys @param {() => number} clock */
+/**
+ * Stands in for Sign in with Apple.
+ * @param {Keys} keys
+ * @param {() => number} clock
+ */
 export function createAppleId(keys, clock) {
   const privateKey = createPrivateKey(keys.identity);
   const publicKey = createPublicKey(privateKey).export({ format: 'jwk' });
   const kid = createHash('sha256').update(String(publicKey.n)).digest('hex').slice(0, 10);
   const clientKey = createPublicKey(keys.signInClient);
-  /** The subject of each unused code. @type {LRUCache<string, string>} */
+  /**
+   * The subject of each unused code.
+   * @type {LRUCache<string, string>}
+   */
   const codes = new LRUCache({ max: 10_000 });
   /** @type {string[]} */
   const revokedTokens = [];
@@ -32,7 +39,10 @@ export function createAppleId(keys, clock) {
     signIdentity,
     revokedTokens,
 
-    /** What Apple's sheet hands to the app. @param {{ nonce: string, subject?: string }} request */
+    /**
+     * What Apple's sheet hands to the app.
+     * @param {{ nonce: string, subject?: string }} request
+     */
     async authorize({ nonce, subject = DEFAULT_SUBJECT }) {
       const authorizationCode = randomUUID();
       codes.set(authorizationCode, subject);
@@ -51,7 +61,10 @@ export function createAppleId(keys, clock) {
       return verified !== null && form.client_id === BUNDLE_ID;
     },
 
-    /** Null for a code that is unknown or used. @param {string} code */
+    /**
+     * Null for a code that is unknown or used.
+     * @param {string} code
+     */
     async redeem(code) {
       const subject = codes.get(code);
       if (!subject) return null;

@@ -39,19 +39,31 @@ const newId = () => String(2e15 + randomInt(2 ** 47));
 /** @param {string} productId */
 const periodOf = (productId) => (productId === PLANS.annual ? 365 : 30) * DAY;
 
-/** @param {Payment['reason']} reason @param {number} purchaseDate @param {number} expiresDate @returns {Payment} */
+/**
+ * @param {Payment['reason']} reason
+ * @param {number} purchaseDate
+ * @param {number} expiresDate
+ * @returns {Payment}
+ */
 function newPayment(reason, purchaseDate, expiresDate) {
   return { transactionId: newId(), reason, purchaseDate, expiresDate, trial: false, finished: false };
 }
 
-/** The stand-in store's books. @param {string | null} dir @param {() => number} clock */
+/**
+ * The stand-in store's books.
+ * @param {string | null} dir
+ * @param {() => number} clock
+ */
 export function createLedger(dir, clock) {
   const path = dir === null ? null : join(dir, 'subscriptions.json');
   /** @type {Map<string, Subscription>} */
   const accounts = new Map(path ? readJson(path) : []);
   const save = () => path && writeJson(path, [...accounts]);
 
-  /** Payments keep their order on a clock that stands still. @param {Subscription} [previous] */
+  /**
+   * Payments keep their order on a clock that stands still.
+   * @param {Subscription} [previous]
+   */
   const paymentDate = (previous) => Math.max(clock(), (previous?.latest.purchaseDate ?? 0) + 1);
 
   /** @param {Subscription} subscription */
@@ -64,7 +76,10 @@ export function createLedger(dir, clock) {
   /** @param {Subscription} subscription */
   const isCurrent = (subscription) => [STATUS.active, STATUS.grace].includes(statusOf(subscription));
 
-  /** With the renewals that the clock has made due. @param {Subscription | undefined} subscription */
+  /**
+   * With the renewals that the clock has made due.
+   * @param {Subscription | undefined} subscription
+   */
   function settled(subscription) {
     if (!subscription?.willRenew || statusOf(subscription) !== STATUS.expired) return subscription;
     const period = periodOf(subscription.productId);

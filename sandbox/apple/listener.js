@@ -16,7 +16,11 @@ const FAULTS = {
   rubbish: (reply) => reply.type('application/json').send('{"data":[{"lastTransa'),
 };
 
-/** The endpoints that the server calls, on a loopback port. @param {AppleId} appleId @param {Store} store */
+/**
+ * The endpoints that the server calls, on a loopback port.
+ * @param {AppleId} appleId
+ * @param {Store} store
+ */
 export async function listen(appleId, store) {
   /** @type {Partial<Record<Endpoint, keyof typeof FAULTS | Interception>>} */
   const faults = {};

@@ -17,7 +17,12 @@ const orderSchema = z.object({ productId: z.enum(PLANS), appAccountToken: z.uuid
 const finishSchema = z.object({ transactionId: z.string() });
 const eventSchema = z.object({ event: z.enum(EVENTS) });
 
-/** What an iPhone's own sheets do, for the web build and for people. @param {AppleId} appleId @param {Store} store @returns {FastifyPluginAsync} */
+/**
+ * What an iPhone's own sheets do, for the web build and for people.
+ * @param {AppleId} appleId
+ * @param {Store} store
+ * @returns {FastifyPluginAsync}
+ */
 export const sheetRoutes = (appleId, store) => async (scope) => {
   const api = /** @type {Api} */ (scope);
 

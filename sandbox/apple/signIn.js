@@ -24,7 +24,11 @@ export function createSignIn(appleId, store) {
     // An address for each phone, or a crowd would run into the limit for one.
     const remoteAddress = `127.1.${(phones >> 8) & 255}.${phones & 255}`;
 
-    /** @param {string} url @param {object} [body] @param {string} [token] */
+    /**
+     * @param {string} url
+     * @param {object} [body]
+     * @param {string} [token]
+     */
     async function post(url, body, token) {
       const headers = token ? { authorization: `Bearer ${token}` } : {};
       const response = await app.inject({ method: 'POST', url, body, headers, remoteAddress });

@@ -10,7 +10,12 @@ const GROUP = '1';
 
 /** @typedef {ReturnType<typeof createStore>} Store */
 
-/** Stands in for the App Store, as the phone and the server each see it. @param {Keys} keys @param {Ledger} ledger @param {() => number} clock */
+/**
+ * Stands in for the App Store, as the phone and the server each see it.
+ * @param {Keys} keys
+ * @param {Ledger} ledger
+ * @param {() => number} clock
+ */
 export function createStore(keys, ledger, clock) {
   const privateKey = createPrivateKey(keys.transactions);
   const clientKey = createPublicKey(keys.storeClient);
@@ -96,14 +101,21 @@ export function createStore(keys, ledger, clock) {
     /** @param {(typeof EVENTS)[number]} event */
     apply: (event, account = DEFAULT_SUBJECT) => ledger.apply(account, event),
 
-    /** By the machine's clock, which is the one that Apple's library signs with. @param {string} token */
+    /**
+     * By the machine's clock, which is the one that Apple's library signs with.
+     * @param {string} token
+     */
     async isOurClient(token) {
       const expected = { issuer: STORE_ISSUER_ID, audience: 'appstoreconnect-v1' };
       const verified = await jwtVerify(token, clientKey, expected).catch(() => null);
       return verified?.payload.bid === BUNDLE_ID;
     },
 
-    /** The reply to Get All Subscription Statuses, or null. @param {string} environment @param {string} originalTransactionId */
+    /**
+     * The reply to Get All Subscription Statuses, or null.
+     * @param {string} environment
+     * @param {string} originalTransactionId
+     */
     async statuses(environment, originalTransactionId) {
       const subscription = ledger.findById(originalTransactionId);
       if (subscription?.environment !== environment) return null;

@@ -9,7 +9,11 @@ import { unauthorized } from './gate.js';
 
 /** @typedef {Pick<Account, 'units' | 'windUnit' | 'timezone'>} Settings */
 
-/** @param {typeof users.$inferSelect} user @param {Entitlement} entitlement @returns {Account} */
+/**
+ * @param {typeof users.$inferSelect} user
+ * @param {Entitlement} entitlement
+ * @returns {Account}
+ */
 function toAccount({ id, appAccountToken, units, windUnit, timezone, onboarded }, entitlement) {
   return { id, appAccountToken, units, windUnit, timezone, onboarded, entitlement };
 }
@@ -57,7 +61,10 @@ export function createAccounts({ db, clock }, { identity, sessions, entitlements
       return read(userId);
     },
 
-    /** Every other row of the user goes by cascade. @param {string} userId */
+    /**
+     * Every other row of the user goes by cascade.
+     * @param {string} userId
+     */
     async remove(userId) {
       const [user] = await db.delete(users).where(eq(users.id, userId)).returning();
       sessions.grants.forgetUser(userId);

@@ -7,7 +7,11 @@ import { createNonces } from './nonces.js';
 
 /** @typedef {ReturnType<typeof createIdentity>} Identity */
 
-/** Who Apple says a person is, and the token that ends that link. @param {Context} context @param {AppleSettings} settings */
+/**
+ * Who Apple says a person is, and the token that ends that link.
+ * @param {Context} context
+ * @param {AppleSettings} settings
+ */
 export function createIdentity(context, settings) {
   const { clock, log } = context;
   const { tokenEncryptionKey } = settings;
@@ -17,7 +21,10 @@ export function createIdentity(context, settings) {
   return {
     issueNonce: nonces.issue,
 
-    /** The token's subject, the first time that it is shown. @param {string} identityToken */
+    /**
+     * The token's subject, the first time that it is shown.
+     * @param {string} identityToken
+     */
     async verify(identityToken) {
       const claims = await apple.verifyIdentity(identityToken);
       if (!claims || !(await nonces.spend(claims.nonce))) {
@@ -27,7 +34,11 @@ export function createIdentity(context, settings) {
       return claims.subject;
     },
 
-    /** Encrypted, or null: nobody is kept from signing in for want of it. @param {string} code @param {string} subject */
+    /**
+     * Encrypted, or null: nobody is kept from signing in for want of it.
+     * @param {string} code
+     * @param {string} subject
+     */
     async fetchRefreshToken(code, subject) {
       try {
         const token = await apple.exchangeCode(code, subject);
@@ -40,7 +51,10 @@ export function createIdentity(context, settings) {
       }
     },
 
-    /** Never fails: a deletion does not depend on Apple. @param {string} encryptedToken */
+    /**
+     * Never fails: a deletion does not depend on Apple.
+     * @param {string} encryptedToken
+     */
     async revoke(encryptedToken) {
       try {
         const { plaintext } = await compactDecrypt(encryptedToken, tokenEncryptionKey);

@@ -25,7 +25,10 @@ export function createNonces({ db, clock }, secret) {
       return `${body}.${sign(body)}`;
     },
 
-    /** True once for each of our nonces, until it expires. @param {string} nonce */
+    /**
+     * True once for each of our nonces, until it expires.
+     * @param {string} nonce
+     */
     async spend(nonce) {
       const [, body, expiry, signature] = NONCE_SHAPE.exec(nonce) ?? [];
       if (!body || !timingSafeEqual(Buffer.from(signature), Buffer.from(sign(body)))) return false;

@@ -16,7 +16,12 @@ const SIGNED_IN = /** @type {const} */ ({ access: 'session' });
 const ACCOUNT = { 200: accountSchema };
 const NO_CONTENT = { 204: z.undefined() };
 
-/** Adds the gate, then the routes that lead through it. @param {Api} api @param {Context} context @param {AppleSettings} apple */
+/**
+ * Adds the gate, then the routes that lead through it.
+ * @param {Api} api
+ * @param {Context} context
+ * @param {AppleSettings} apple
+ */
 export function addAccountRoutes(api, context, apple) {
   const store = createAppStore(apple, context.clock);
   const checks = createStoreChecks(context, store);

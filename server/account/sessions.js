@@ -39,7 +39,11 @@ export function createSessions({ db, clock }) {
   return {
     grants,
 
-    /** Makes room by ending the longest unused. @param {Database} tx Holds the user's row. @param {string} userId */
+    /**
+     * Makes room by ending the longest unused.
+     * @param {Database} tx Holds the user's row.
+     * @param {string} userId
+     */
     async open(tx, userId) {
       const surplus = tx
         .select({ tokenHash: sessions.tokenHash })

@@ -10,16 +10,28 @@ export const OUTAGE_ALLOWANCE = 72 * HOUR;
 /** @param {Subscription['status']} status */
 export const givesAccess = (status) => status === 'trial' || status === 'active' || status === 'grace';
 
-/** Whether the store's last answer covers this instant by itself. @param {Facts} subscription @param {number} now */
+/**
+ * Whether the store's last answer covers this instant by itself.
+ * @param {Facts} subscription
+ * @param {number} now
+ */
 export const isPaidUp = ({ status, expiresAt }, now) => givesAccess(status) && now < expiresAt.getTime();
 
-/** @param {Facts} subscription @param {number} now @param {number} maxAge */
+/**
+ * @param {Facts} subscription
+ * @param {number} now
+ * @param {number} maxAge
+ */
 export function isDueForCheck({ status, expiresAt, verifiedAt }, now, maxAge) {
   const endedSince = givesAccess(status) && verifiedAt < expiresAt && expiresAt.getTime() <= now;
   return endedSince || Math.abs(now - verifiedAt.getTime()) >= maxAge;
 }
 
-/** @param {Facts} subscription @param {number} now @returns {Entitlement} */
+/**
+ * @param {Facts} subscription
+ * @param {number} now
+ * @returns {Entitlement}
+ */
 function entitlementFrom({ productId, status, expiresAt, willRenew, verifiedAt }, now) {
   const shared = { productId, expiresAt: expiresAt.getTime(), checkedAt: now };
   if (!givesAccess(status)) {
@@ -46,7 +58,12 @@ const bestFirst = (a, b) =>
   (b.accessUntil ?? 0) - (a.accessUntil ?? 0) ||
   (b.expiresAt ?? 0) - (a.expiresAt ?? 0);
 
-/** The best that any of a user's subscriptions gives. @param {Facts[]} subscriptions @param {number} now @returns {Entitlement} */
+/**
+ * The best that any of a user's subscriptions gives.
+ * @param {Facts[]} subscriptions
+ * @param {number} now
+ * @returns {Entitlement}
+ */
 export function entitlementOf(subscriptions, now) {
   const [best] = subscriptions.map((subscription) => entitlementFrom(subscription, now)).sort(bestFirst);
   return (

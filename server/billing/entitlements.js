@@ -40,7 +40,10 @@ export function createEntitlements({ db, clock }, checks, recheckAfter) {
     grants,
     stored,
 
-    /** What the phone is told, which the gate must then agree with. @param {string} userId */
+    /**
+     * What the phone is told, which the gate must then agree with.
+     * @param {string} userId
+     */
     async recheck(userId) {
       const entitlement = await read(userId, recheckAfter);
       grants.forget(userId);

@@ -10,7 +10,11 @@ export const PAUSE_AFTER_FAILURE = 30_000;
 
 /** @typedef {ReturnType<typeof createStoreChecks>} StoreChecks */
 
-/** Asks the store about subscriptions, and leaves it alone while it fails. @param {Context} context @param {ReturnType<typeof createAppStore>} store */
+/**
+ * Asks the store about subscriptions, and leaves it alone while it fails.
+ * @param {Context} context
+ * @param {ReturnType<typeof createAppStore>} store
+ */
 export function createStoreChecks({ db, clock, log }, store) {
   /**
    * By environment when the store is silent, and by subscription when it refuses: one bad id stops no other.
@@ -27,7 +31,10 @@ export function createStoreChecks({ db, clock, log }, store) {
   /** @param {SubscriptionKey} key */
   const idOf = ({ environment, originalTransactionId }) => `${environment} ${originalTransactionId}`;
 
-  /** Asks even during a pause. @param {SubscriptionKey} key */
+  /**
+   * Asks even during a pause.
+   * @param {SubscriptionKey} key
+   */
   async function ask(key) {
     const verifiedAt = new Date(clock());
     try {
@@ -63,7 +70,10 @@ export function createStoreChecks({ db, clock, log }, store) {
   return {
     ask,
 
-    /** Brings the row up to date if the store can be asked, and leaves it as it is if not. @param {Subscription} subscription */
+    /**
+     * Brings the row up to date if the store can be asked, and leaves it as it is if not.
+     * @param {Subscription} subscription
+     */
     async refresh(subscription) {
       const { environment } = subscription;
       const id = idOf(subscription);

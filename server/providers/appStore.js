@@ -64,14 +64,22 @@ const statusesSchema = z.object({ data: z.array(z.object({ lastTransactions: z.a
 /** @param {Transaction} transaction */
 const isForPlan = ({ productId }) => Object.values(PLANS).some((plan) => plan === productId);
 
-/** @param {keyof typeof STATUSES} code @param {Transaction} latest @returns {Standing['status']} */
+/**
+ * @param {keyof typeof STATUSES} code
+ * @param {Transaction} latest
+ * @returns {Standing['status']}
+ */
 function statusOf(code, latest) {
   if (latest.revocationDate) return 'revoked';
   if (!isForPlan(latest)) return 'expired';
   return STATUSES[code] === 'active' && latest.offerDiscountType === 'FREE_TRIAL' ? 'trial' : STATUSES[code];
 }
 
-/** @param {AppleSettings} settings @param {Environment} name @param {() => number} clock */
+/**
+ * @param {AppleSettings} settings
+ * @param {Environment} name
+ * @param {() => number} clock
+ */
 async function connect({ bundleId, timeout, store }, name, clock) {
   // Loading the library takes a sixth of a second, which start-up need not wait for.
   const library = await import('@apple/app-store-server-library');
@@ -108,7 +116,10 @@ async function connect({ bundleId, timeout, store }, name, clock) {
   };
 }
 
-/** Unverified: it only picks the verifier, which checks it again. @param {string} signedTransaction */
+/**
+ * Unverified: it only picks the verifier, which checks it again.
+ * @param {string} signedTransaction
+ */
 function claimedEnvironment(signedTransaction) {
   try {
     return environmentSchema.parse(decodeJwt(signedTransaction).environment);

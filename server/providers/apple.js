@@ -35,7 +35,10 @@ const keySetSchema = z.object({ keys: z.array(z.looseObject({ kty: z.string(), k
 const identitySchema = z.object({ sub: z.string().min(1).max(255), nonce: z.string() });
 const tokensSchema = z.object({ refresh_token: z.string().min(1).max(4096), id_token: z.string() });
 
-/** Unverified. @param {string} token */
+/**
+ * Unverified.
+ * @param {string} token
+ */
 function peekClaims(token) {
   try {
     return decodeJwt(token);
@@ -67,7 +70,10 @@ export function createAppleSignIn({ bundleId, timeout, signIn }, clock) {
   }
 
   return {
-    /** Null for a bad token; a ProviderError when Apple's keys cannot be had. @param {string} identityToken */
+    /**
+     * Null for a bad token; a ProviderError when Apple's keys cannot be had.
+     * @param {string} identityToken
+     */
     async verifyIdentity(identityToken) {
       // Somebody else's token is no reason to fetch Apple's keys.
       if (peekClaims(identityToken).iss !== signIn.issuer) return null;
@@ -88,7 +94,11 @@ export function createAppleSignIn({ bundleId, timeout, signIn }, clock) {
       }
     },
 
-    /** Trades a one-use code for the subject's refresh token. @param {string} code @param {string} subject */
+    /**
+     * Trades a one-use code for the subject's refresh token.
+     * @param {string} code
+     * @param {string} subject
+     */
     async exchangeCode(code, subject) {
       const form = await signedForm({ grant_type: 'authorization_code', code });
       const tokens = await client.json(tokensSchema, `${signIn.url}/auth/token`, form);

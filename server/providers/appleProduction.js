@@ -5,7 +5,11 @@ import { MINUTE } from '../../src/services/weather/time.js';
 const APPLE_ROOT_G3_SHA256 = '63343ABFB89A6A03EBB57E9B3F5FA7BE7C4F5C756F3017B3A8C488C3653E9179';
 const APPLE_ID = 'https://appleid.apple.com';
 
-/** @template Value @param {() => Value} parse @returns {Value | null} */
+/**
+ * @template Value
+ * @param {() => Value} parse
+ * @returns {Value | null}
+ */
 function parsedOrNull(parse) {
   try {
     return parse();
@@ -14,7 +18,10 @@ function parsedOrNull(parse) {
   }
 }
 
-/** Only the pinned certificate's own bytes go on, whatever else the file holds. @param {Buffer} file */
+/**
+ * Only the pinned certificate's own bytes go on, whatever else the file holds.
+ * @param {Buffer} file
+ */
 function pinnedRoot(file) {
   const certificate = parsedOrNull(() => new X509Certificate(file));
   if (certificate?.fingerprint256.replaceAll(':', '') !== APPLE_ROOT_G3_SHA256) {

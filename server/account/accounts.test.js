@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+import { test } from 'node:test';
+import { eq, sql } from 'drizzle-orm';
+import { CompactEncrypt } from 'jose';
+import { outcome, startAccountServer } from '../../e2e/support/accounts.js';
+import { placeNumber } from '../../e2e/support/server.js';
+import { users } from '../schema/account.js';
+import { insights } from '../schema/insights.js';
+
+/** Every row of every table as text, whatever tables there are. */
+async function dump(db) {
+  const { rows: tables } = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+  const contents = {};
+  for (const { tablename } of tables) {
+    const { rows } = await db.execute(
+      sql`select t::text as line from ${sql.identifier(tablename)} t order by 1`,
+    );
+    contents[tablename] = rows.map(({ line }) => line);
+  }
+  return contents;
+}
+
+test('settings change one at a time, and nothing else can be set', async (t) => {
+  const { call, account } = await (await startAccountServer(t)).user();
+  await call('PATCH', '/v1/account', { windUnit: 'ms' });
+  await call('PATCH', '/v1/account', { timezone: 'Asia/Kolkata', id: 'bob', onboarded: true });
+  const expected = { ...account, windUnit: 'ms', timezone: 'Asia/Kolkata' };
+  assert.deepEqual((await call('PATCH', '/v1/account', {})).body, expected);
+  for (const change of [{ units: 'kelvin' }, { windUnit: null }, { timezone: 'Mars/Olympus' }]) {
+    assert.deepEqual(outcome(await call('PATCH', '/v1/account', change)), [400, 'invalid_request']);
+  }
+  assert.deepEqual((await call('GET', '/v1/account')).body, expected);
+});
+
+test('deletion leaves nothing of the user in any table, and all of everyone else', async (t) => {
+  const { db, signIn, clock } = await startAccountServer(t, { gemini: true });
+  async function useEverything(subject, n) {
+    const user = await signIn({ subject });
+    const place = await user.addPlace(placeNumber(n));
+    assert.equal((await user.call('POST', `/v1/places/${place.id}/insights/briefing`)).status, 200);
+    // The stand-in model wrote nothing, which left an attempt and a quota but no insight.
+    const text = { kind: 'briefing', inputHash: 'hash', gist: 'gist', content: {} };
+    await db
+      .insert(insights)
+      .values({ ...text, userId: subject, placeId: place.id, createdAt: new Date(clock()) });
+    return user;
+  }
+  await useEverything('stays', 1);
+  const { spent_nonces: _, ...before } = await dump(db);
+  const leaver = await useEverything('leaves', 2);
+  const during = await dump(db);
+  for (const table of Object.keys(before)) {
+    assert.ok(during[table].length > before[table].length, `this test puts nothing of the user in ${table}`);
+  }
+
+  assert.equal((await leaver.call('DELETE', '/v1/account')).status, 204);
+  const { spent_nonces: nonces, ...after } = await dump(db);
+  assert.deepEqual(after, before);
+  assert.doesNotMatch(nonces.join(), /leaves/);
+});
+
+test('deletion ends every session for good, even when the same person signs up again', async (t) => {
+  const { subscriber, user } = await startAccountServer(t);
+  const [phone, tablet] = [await subscriber(), await user()];
+  assert.equal(await tablet.contentStatus(), 200);
+  await phone.call('DELETE', '/v1/account');
+  const again = await user();
+  assert.deepEqual(
+    await Promise.all([phone, tablet, again].map((one) => one.contentStatus())),
+    [401, 401, 402],
+  );
+  assert.notEqual(again.account.appAccountToken, phone.account.appAccountToken);
+});
+
+test("Apple's refresh token is stored encrypted and revoked on deletion", async (t) => {
+  const { apple, authorize, present, callWith, db } = await startAccountServer(t);
+  const credentials = await authorize();
+  const { token } = (await present(credentials)).body;
+  const stored = JSON.stringify(await dump(db));
+  await callWith(token)('DELETE', '/v1/account');
+  assert.deepEqual(apple.appleId.revokedTokens, [`refresh.${credentials.authorizationCode}`]);
+  assert.ok(!stored.includes(credentials.authorizationCode));
+});
+
+for (const fault of ['hang', 'fail']) {
+  test(`deletion succeeds while Apple is down (${fault})`, async (t) => {
+    const { apple, user, db, logs } = await startAccountServer(t, { apple: { timeout: 1000 } });
+    const { call } = await user();
+    apple.faults.revoke = fault;
+    assert.equal((await call('DELETE', '/v1/account')).status, 204);
+    assert.equal(await db.$count(users), 0);
+    assert.match(logs.join(), /Apple token not revoked/);
+  });
+}
+
+test('deletion succeeds after the encryption key has changed', async (t) => {
+  const { apple, user, db } = await startAccountServer(t);
+  const { call } = await user('ada');
+  const appleRefreshToken = await new CompactEncrypt(Buffer.from('old'))
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .encrypt(randomBytes(32));
+  await db.update(users).set({ appleRefreshToken }).where(eq(users.id, 'ada'));
+  assert.equal((await call('DELETE', '/v1/account')).status, 204);
+  assert.deepEqual([await db.$count(users), apple.calls.revoke], [0, 0]);
+});
+
+test('no token, code, subject or transaction id reaches the log, even when everything fails', async (t) => {
+  const { apple, authorize, present, user, logs, clock } = await startAccountServer(t);
+  const ada = await user('subject-of-ada');
+  const purchase = await ada.pay();
+  await ada.send(purchase);
+  Object.assign(apple.faults, { token: 'rubbish', revoke: 'fail', store: 'rubbish' });
+  clock.advance(3_600_000);
+  const credentials = await authorize('subject-of-ada');
+  await present(credentials);
+  await ada.send(purchase);
+  await ada.call('DELETE', '/v1/account');
+
+  assert.equal(logs.length, 4);
+  const secrets = [ada.token, ada.account.id, ada.account.appAccountToken, purchase.transactionId];
+  for (const secret of [...secrets, credentials.authorizationCode, 'eyJ'])
+    assert.ok(!logs.join().includes(secret));
+});
