@@ -1,6 +1,6 @@
 /** @import { Api, Context } from './context.js' */
 import { sql } from 'drizzle-orm';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { addAccountRoutes } from './account/routes.js';
@@ -51,7 +51,7 @@ export function buildApp({
         reply,
       ),
     // Request lines would put addresses and URLs in the log.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -105,7 +105,9 @@ export async function startServer(t, options = {}) {
     logger: { level: 'trace', stream: { write: (line) => logs.push(line) } },
   });
   await prepare?.(app, { apple, clock });
+  const closers = [];
   t.after(async () => {
+    await Promise.all(closers.map((close) => close()));
     if (!beside) await Promise.all([standIn.close(), apple.close()]);
     await app.close();
     await store.close();
@@ -125,5 +127,5 @@ export async function startServer(t, options = {}) {
     return { ...session, call, addPlace };
   }
 
-  return { app, db: store.db, databaseUrl, apple, standIn, clock, logs, signIn, callWith };
+  return { app, db: store.db, databaseUrl, apple, standIn, clock, logs, signIn, callWith, closers };
 }

@@ -1,0 +1,50 @@
+import { readFileSync } from 'node:fs';
+
+const NIGHT = '#0E1422';
+
+/** A store build must talk to a real server, over HTTPS. @param {NodeJS.ProcessEnv} env */
+function checkProduction(env) {
+  if (env.AI_WEATHER_SANDBOX)
+    throw new Error('A production build cannot use the sandbox: unset AI_WEATHER_SANDBOX.');
+  if (!/^https:\/\/[^/\s]+/.test(env.AI_WEATHER_SERVER_URL ?? '')) {
+    throw new Error('A production build needs AI_WEATHER_SERVER_URL to be an https:// address.');
+  }
+}
+
+/** @param {import('expo/config').ConfigContext} context @returns {import('expo/config').ExpoConfig} */
+export default function configure({ projectRoot }) {
+  const { env } = process;
+  if (env.AI_WEATHER_PROFILE === 'production') checkProduction(env);
+  return {
+    name: 'Ai Weather Forecast',
+    slug: 'ai-weather-forecast',
+    version: JSON.parse(readFileSync(`${projectRoot}/package.json`, 'utf8')).version,
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: env.APPLE_BUNDLE_ID ?? 'com.aiweatherforecast.app',
+      usesAppleSignIn: true,
+      supportsTablet: false,
+      config: { usesNonExemptEncryption: false },
+    },
+    web: { output: 'single', favicon: './assets/icon.png', themeColor: NIGHT },
+    plugins: [
+      'expo-apple-authentication',
+      'expo-iap',
+      'expo-localization',
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: 'Your location is used only to fetch the forecast for where you are.',
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: NIGHT }],
+    ],
+    extra: { serverUrl: (env.AI_WEATHER_SERVER_URL ?? '').replace(/\/+$/, '') },
+  };
+}

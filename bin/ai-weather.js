@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { fail, HELP, parseCommand } from './options.js';
+
+/** @param {Promise<{ url: string, close: () => Promise<void> }>} starting */
+async function runUntilSignal(starting) {
+  const [{ url, close }, { default: closeWithGrace }] = await Promise.all([
+    starting,
+    import('close-with-grace'),
+  ]);
+  closeWithGrace({ delay: 25_000, skip: ['uncaughtException', 'unhandledRejection'], logger: false }, close);
+  console.log(`Ready: ${url}`);
+}
+
+try {
+  const parsed = parseCommand(process.argv.slice(2), process.cwd());
+  if (parsed.command === 'local') {
+    const { startLocal } = await import('../sandbox/local.js');
+    await runUntilSignal(startLocal(parsed.options, process.env));
+  } else if (parsed.command === 'serve') {
+    const { serve } = await import('../server/main.js');
+    await runUntilSignal(serve(process.env));
+  } else if (parsed.command === 'version') {
+    console.log(JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8')).version);
+  } else console.log(HELP);
+} catch (error) {
+  fail(error);
+}

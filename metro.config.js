@@ -1,0 +1,30 @@
+import { join } from 'node:path';
+import { getDefaultConfig } from 'expo/metro-config.js';
+
+const root = import.meta.dirname;
+const sandbox = join(root, 'sandbox');
+
+/** What the local web build uses in place of the phone's own modules. */
+const STAND_INS = new Map(
+  Object.entries({
+    'src/screens/SignIn/AppleButton.js': 'AppleButton.js',
+    'src/services/device/appleSignIn.js': 'appleSignIn.js',
+    'src/services/device/appStore.js': 'appStore.js',
+    'src/services/device/clock.js': 'clock.js',
+    'src/services/device/keychain.js': 'keychain.js',
+  }).map(([real, standIn]) => [join(root, real), join(sandbox, 'app', standIn)]),
+);
+
+const config = getDefaultConfig(root);
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const resolution = context.resolveRequest(context, name, platform);
+  if (resolution.type !== 'sourceFile') return resolution;
+  if (platform === 'web' && process.env.AI_WEATHER_SANDBOX === '1') {
+    return { ...resolution, filePath: STAND_INS.get(resolution.filePath) ?? resolution.filePath };
+  }
+  if (resolution.filePath.startsWith(sandbox)) throw new Error(`Only the local web build may import ${name}`);
+  return resolution;
+};
+
+export default config;

@@ -1,0 +1,17 @@
+/** @import * as Keychain from '../../src/services/device/keychain' */
+import { replay } from './replay';
+
+// A replay's throwaway account must not displace the session that belongs to the data folder.
+const KEY = replay ? 'sandbox.replay-session' : 'sandbox.session';
+
+/** @type {typeof Keychain.readSession} */
+export async function readSession() {
+  const session = replay?.session ?? JSON.parse(localStorage.getItem(KEY) ?? 'null');
+  return typeof session?.token === 'string' && typeof session.userId === 'string' ? session : null;
+}
+
+/** @type {typeof Keychain.writeSession} */
+export const writeSession = async (session) => localStorage.setItem(KEY, JSON.stringify(session));
+
+/** @type {typeof Keychain.eraseSession} */
+export const eraseSession = async () => localStorage.removeItem(KEY);

@@ -1,0 +1,87 @@
+/** @import { ReplayOption } from '../bin/options.js' */
+/** @import { Point, Source } from '../src/services/weather/types.js' */
+/** @import { Call, Reply } from './providers.js' */
+import { readFileSync } from 'node:fs';
+import { z } from 'zod';
+import { cellOf } from '../server/forecast/cells.js';
+import { forecastReplySchema, hourlyInstantOf, instantOf } from '../server/providers/forecastReply.js';
+import { zoneNameSchema } from '../server/zones.js';
+import { pointsOf } from './providers.js';
+import { sampleForecast } from './weather/sample.js';
+
+/** An error reply names no place, and still has to be asked for one. */
+const ANYWHERE = { latitude: 51.48, longitude: 0 };
+
+const placeSchema = z.object({
+  latitude: z.number().min(-90).max(90),
+  longitude: z.number().min(-180).max(180),
+  timezone: zoneNameSchema.optional().catch(undefined),
+});
+
+const timesSchema = z.object({
+  utc_offset_seconds: forecastReplySchema.shape.utc_offset_seconds,
+  current: forecastReplySchema.shape.current
+    .unwrap()
+    .unwrap()
+    .pick({ time: true })
+    .optional()
+    .catch(undefined),
+  hourly: forecastReplySchema.shape.hourly.unwrap().unwrap().pick({ time: true }).optional().catch(undefined),
+});
+
+/** @param {Buffer} body @returns {unknown} */
+function parseOrNull(body) {
+  try {
+    return JSON.parse(new TextDecoder().decode(body));
+  } catch {
+    return null;
+  }
+}
+
+/** Where and when a forecast file was recorded, as far as it says. Judging the rest is the adapter's job. @param {ReplayOption & { body: Buffer }} replay */
+function readForecast({ file, status, body }) {
+  const json = parseOrNull(body);
+  if (status === null && (Array.isArray(json) || !body.toString().trim().startsWith('{'))) {
+    throw new Error(`--replay: ${file} is not one place's forecast; add @200 to serve it all the same`);
+  }
+  const { latitude: lat, longitude: lon, timezone } = placeSchema.catch(ANYWHERE).parse(json);
+  const { data: times } = timesSchema.safeParse(json);
+  const firstHour = times?.hourly?.time.at(0);
+  let time = null;
+  if (times?.current) time = instantOf(times, times.current.time);
+  else if (times && firstHour !== undefined) time = hourlyInstantOf(times, firstHour);
+  return { place: { name: 'Replayed place', lat, lon, timezone }, time, json };
+}
+
+/** @param {ReplayOption[]} options */
+export function loadReplays(options) {
+  const files = new Map(
+    options.map((option) => [option.provider, { ...option, body: readFileSync(option.file) }]),
+  );
+  const forecastFile = files.get('forecast');
+  const forecast = forecastFile && readForecast(forecastFile);
+  const isReplayed = (/** @type {Point} */ point) =>
+    forecast !== undefined && cellOf(point).key === cellOf(forecast.place).key;
+
+  return {
+    place: forecast?.place ?? null,
+    time: forecast?.time ?? null,
+    has: (/** @type {string} */ provider) => files.has(provider),
+    sourceAt: (/** @type {Point} */ point) => /** @type {Source} */ (isReplayed(point) ? 'replay' : 'sample'),
+
+    /** The file's bytes, or nothing where sample data should answer. @param {Call} call @param {number} now @returns {Reply | undefined} */
+    answer({ provider, query }, now) {
+      const file = files.get(provider);
+      const reply = file && { status: file.status ?? 200, body: file.body };
+      if (provider !== 'forecast') return reply;
+      const points = pointsOf(query);
+      if (!points.some(isReplayed)) return undefined;
+      if (points.length === 1 || reply?.status !== 200) return reply;
+      return {
+        body: JSON.stringify(
+          points.map((point) => (isReplayed(point) ? forecast?.json : sampleForecast(point, query, now))),
+        ),
+      };
+    },
+  };
+}

@@ -1,0 +1,34 @@
+/** @import { FastifyInstance } from 'fastify' */
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+
+const BUILD = join(import.meta.dirname, '../dist/web');
+
+/**
+ * Adds the web build and the stand-in sheets' routes.
+ * @param {FastifyInstance} app
+ * @param {import('fastify').FastifyPluginAsync} sheetRoutes
+ * @param {() => object | null} [replay] What the page is told about a replay.
+ */
+export function serveWebApp(app, sheetRoutes, replay = () => null) {
+  const index = join(BUILD, 'index.html');
+  if (!existsSync(index)) throw new Error('The web build is missing; run npm start in the checkout');
+  const page = readFileSync(index, 'utf8');
+
+  app.register(sheetRoutes, { prefix: '/sandbox' });
+  app.register(fastifyStatic, {
+    root: BUILD,
+    index: false,
+    wildcard: false,
+    globIgnore: ['index.html'],
+    maxAge: '1d',
+  });
+  app.get('/', (_request, reply) => {
+    const data = `<script id="replay" type="application/json">${JSON.stringify(replay())}</script>`;
+    return reply
+      .type('text/html')
+      .header('cache-control', 'no-store')
+      .send(page.replace('</head>', () => `${data}</head>`));
+  });
+}

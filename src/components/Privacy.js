@@ -1,0 +1,15 @@
+import { Text } from './Text';
+
+const STATEMENT = [
+  'We keep an anonymous Apple identifier, your saved places, units, time zone, recent briefings and subscription status. We never ask for your name or email.',
+  'Your location is used only to fetch forecasts and is never sold. Weather providers get a position rounded to about 1 km and what you search for, but never who you are.',
+  'Briefings are worded by Google’s Gemini from weather facts alone. It gets no place, position or account.',
+  'Deleting your account erases all of it from our server.',
+];
+
+export const PrivacyStatement = () =>
+  STATEMENT.map((paragraph) => (
+    <Text key={paragraph} variant="small" tone="muted">
+      {paragraph}
+    </Text>
+  ));

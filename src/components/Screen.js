@@ -1,0 +1,67 @@
+/** @import { ReactNode } from 'react' */
+/** @import { Gradient } from './theme' */
+import { LinearGradient } from 'expo-linear-gradient';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { Text } from './Text';
+import { PLAIN_SKY, space } from './theme';
+
+/** The sky, and a column that stays clear of the status bar. @param {{ sky?: Gradient, children?: ReactNode }} props */
+export function Screen({ sky = PLAIN_SKY, children }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <LinearGradient colors={sky} style={styles.fill} testID="sky">
+      <View role="main" style={[styles.column, { paddingTop: Math.max(top, 8) }]}>
+        {children}
+      </View>
+    </LinearGradient>
+  );
+}
+
+/** Padding for scrolling content, which ends above the home bar. */
+export function useContentStyle() {
+  const { bottom } = useSafeAreaInsets();
+  return [styles.content, { paddingBottom: Math.max(bottom, space.gutter) }];
+}
+
+/** @param {{ children: ReactNode }} props */
+export const ScreenScroll = ({ children }) => (
+  <ScrollView
+    contentContainerStyle={useContentStyle()}
+    keyboardShouldPersistTaps="handled"
+    automaticallyAdjustKeyboardInsets
+  >
+    {children}
+  </ScrollView>
+);
+
+/** @param {{ title?: string, onBack?: () => void, children?: ReactNode }} props The children are its actions. */
+export const Header = ({ title, onBack, children }) => (
+  <View style={styles.header}>
+    {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} size={26} />}
+    <View style={styles.title}>
+      {title && (
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+      )}
+    </View>
+    {children}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { flex: 1, width: '100%', maxWidth: space.maxWidth, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.gap, paddingHorizontal: space.gutter },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingHorizontal: 6,
+  },
+  title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+});

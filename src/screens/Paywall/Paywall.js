@@ -1,0 +1,100 @@
+/** @import { ScreenProps } from '../routes' */
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Button, IconButton, TextButton } from '../../components/Button';
+import { Feature, Pitch } from '../../components/Feature';
+import { openLink } from '../../components/links';
+import { Message } from '../../components/Message';
+import { Overlays, Prompt } from '../../components/Paper';
+import { PrivacyStatement } from '../../components/Privacy';
+import { Header, Screen, ScreenScroll } from '../../components/Screen';
+import { BRAND_SKY, colors } from '../../components/theme';
+import { restorePurchases, usePurchase } from '../../services/account/purchases';
+import { signOut } from '../../services/account/signIn';
+import { refreshAccount, useAccess, useAccount } from '../../services/account/useAccount';
+import { MAX_PLACES } from '../../services/weather/limits.js';
+import { Plans } from './Plans';
+
+/** For someone who may well have paid: no offer to buy again. @param {{ isChecking: boolean }} props */
+const Unconfirmed = ({ isChecking }) => (
+  <View style={styles.fill}>
+    {isChecking ? (
+      <Message title="Checking your subscription" />
+    ) : (
+      <Message
+        icon={CloudOff}
+        title="Connect to confirm your subscription"
+        text="Your places are kept. The app opens as soon as it is confirmed."
+      >
+        <Button label="Try again" onPress={refreshAccount} />
+      </Message>
+    )}
+  </View>
+);
+
+const Benefits = () => (
+  <Pitch title="Know what the weather means for you">
+    <Feature
+      icon={CloudRain}
+      color={colors.water}
+      title="When rain starts and stops"
+      text="For the next two hours"
+    />
+    <Feature icon={Sparkles} title="A briefing in plain words" text="Every figure comes from the forecast" />
+    <Feature
+      icon={CloudLightning}
+      color={colors.sun}
+      title="Storm risk, explained"
+      text={`For up to ${MAX_PLACES} saved places`}
+    />
+  </Pitch>
+);
+
+/** @param {ScreenProps} props */
+export function Paywall({ navigation }) {
+  const { account, isChecking } = useAccount();
+  const isOnOffer = useAccess() === 'denied' && account !== undefined;
+  const { phase, message } = usePurchase();
+  const [showsPrivacy, setShowsPrivacy] = useState(false);
+  const closePrivacy = () => setShowsPrivacy(false);
+
+  return (
+    <Overlays>
+      <Screen sky={BRAND_SKY}>
+        <Header>
+          <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        </Header>
+        <ScreenScroll>
+          {isOnOffer ? <Benefits /> : <Unconfirmed isChecking={isChecking} />}
+          {message && <Banner message={message} />}
+          {isOnOffer && <Plans appAccountToken={account.appAccountToken} />}
+          <View style={styles.links}>
+            <TextButton label="Restore" onPress={restorePurchases} disabled={phase !== 'idle'} />
+            <TextButton label="Terms" role="link" onPress={() => openLink('terms')} />
+            <TextButton label="Privacy" onPress={() => setShowsPrivacy(true)} />
+            <TextButton label="Sign out" onPress={signOut} />
+          </View>
+        </ScreenScroll>
+      </Screen>
+      <Prompt
+        visible={showsPrivacy}
+        title="Privacy"
+        onDismiss={closePrivacy}
+        actions={[{ label: 'Close', onPress: closePrivacy }]}
+      >
+        <PrivacyStatement />
+      </Prompt>
+    </Overlays>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 20, marginTop: -6 },
+});

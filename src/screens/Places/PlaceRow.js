@@ -1,0 +1,168 @@
+/** @import { ViewStyle } from 'react-native' */
+/** @import { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable' */
+/** @import { Place, PlaceGlance, Preferences } from '../../services/weather/types.js' */
+import { LinearGradient } from 'expo-linear-gradient';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { IconButton } from '../../components/Button';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { colors, skyGradient, space } from '../../components/theme';
+import { WeatherIcon } from '../../components/WeatherIcon';
+import { phoneOffset } from '../../services/device/locale';
+import { UNNAMED } from '../../services/device/location';
+import { area } from '../../services/places/labels';
+import { CONDITIONS, groupOf } from '../../services/weather/conditions.js';
+import { isCurrent } from '../../services/weather/snapshot.js';
+import { formatPlaceClock } from '../../services/weather/time.js';
+import { formatTemp } from '../../services/weather/units.js';
+
+const SWIPE_TO_DELETE = 110;
+const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
+
+/** A browser would scroll the list instead of dragging the row. */
+const HOLD_TOUCH = /** @type {ViewStyle} */ ({ touchAction: 'none' });
+
+const SwipeHint = () => (
+  <View style={styles.hint}>
+    <Trash size={24} color={colors.text} />
+  </View>
+);
+
+/**
+ * @param {object} props
+ * @param {Place} props.place
+ * @param {PlaceGlance | undefined} props.weather
+ * @param {number} props.now
+ * @param {Preferences} props.preferences
+ * @param {boolean} props.isEditing Shows the buttons that do what the gestures do.
+ * @param {() => void} props.onOpen
+ * @param {() => void} props.onDrag
+ * @param {() => Promise<boolean>} props.onDelete
+ * @param {(() => void) | null} props.onMoveUp
+ * @param {(() => void) | null} props.onMoveDown
+ */
+export function PlaceRow({
+  place,
+  weather,
+  now,
+  preferences,
+  isEditing,
+  onOpen,
+  onDrag,
+  onDelete,
+  onMoveUp,
+  onMoveDown,
+}) {
+  const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
+  const glance = weather?.glance && isCurrent(weather.glance.fetchedAt, now) ? weather.glance : null;
+  const where = place.isDeviceLocation ? place.name !== UNNAMED && UNNAMED : area(place);
+  const clock = weather && formatPlaceClock(now, weather.zone, phoneOffset(now), preferences.hour12);
+  const temp = formatTemp(glance?.temp ?? null, preferences);
+  const spoken = [
+    place.name,
+    where,
+    clock,
+    glance ? temp : 'no current weather',
+    glance?.condition && CONDITIONS[glance.condition].label,
+  ];
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.container}
+      renderRightActions={SwipeHint}
+      rightThreshold={SWIPE_TO_DELETE}
+      onSwipeableWillOpen={() => onDelete().then((isGone) => isGone || swipeable.current?.close())}
+    >
+      <LinearGradient
+        colors={
+          glance
+            ? skyGradient(groupOf(glance.condition), glance.isDay, glance.band)
+            : [colors.surface, colors.surface]
+        }
+        {...ACROSS}
+        style={styles.card}
+      >
+        <View style={styles.row}>
+          <Pressable
+            onTouchStart={onDrag}
+            onPointerDown={onDrag}
+            tabIndex={-1}
+            aria-hidden
+            testID={`drag ${place.name}`}
+            style={[styles.handle, HOLD_TOUCH]}
+          >
+            <GripVertical size={18} color={colors.muted} />
+          </Pressable>
+          <Tap onPress={onOpen} aria-label={spoken.filter(Boolean).join(', ')} style={styles.body}>
+            <View style={styles.words}>
+              <Text variant="heading">{place.name}</Text>
+              <Text variant="caption" tone="muted">
+                {[where, clock].filter(Boolean).join(' · ') || ' '}
+              </Text>
+            </View>
+            <View style={styles.weather}>
+              <WeatherIcon condition={glance?.condition ?? null} isDay={glance?.isDay} size={26} />
+              <Text variant="figure" style={styles.temp}>
+                {temp}
+              </Text>
+            </View>
+          </Tap>
+        </View>
+        {isEditing && (
+          <View style={styles.tools}>
+            <IconButton
+              icon={ArrowUp}
+              label={`Move ${place.name} up`}
+              disabled={!onMoveUp}
+              onPress={() => onMoveUp?.()}
+            />
+            <IconButton
+              icon={ArrowDown}
+              label={`Move ${place.name} down`}
+              disabled={!onMoveDown}
+              onPress={() => onMoveDown?.()}
+            />
+            <IconButton icon={Trash} label={`Delete ${place.name}`} color={colors.alarm} onPress={onDelete} />
+          </View>
+        )}
+      </LinearGradient>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginHorizontal: space.gutter, marginBottom: space.gap, borderRadius: space.radius },
+  card: { borderRadius: space.radius, overflow: 'hidden' },
+  row: { flexDirection: 'row', minHeight: 84 },
+  handle: { width: space.target, alignItems: 'center', justifyContent: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    paddingVertical: 12,
+    paddingRight: 18,
+  },
+  words: { flexGrow: 1, flexBasis: 110, minWidth: '45%' },
+  weather: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  temp: { fontWeight: '300', minWidth: 52, textAlign: 'right' },
+  tools: { flexDirection: 'row', justifyContent: 'space-evenly', backgroundColor: colors.card },
+  hint: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 28,
+    borderRadius: space.radius,
+    backgroundColor: colors.destructive,
+  },
+});

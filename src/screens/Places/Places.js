@@ -1,0 +1,131 @@
+/** @import { RenderItemParams } from 'react-native-draggable-flatlist' */
+/** @import { Place } from '../../services/weather/types.js' */
+/** @import { ScreenProps } from '../routes' */
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Banner, SourceBanner } from '../../components/Banner';
+import { IconButton } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { Notice, Overlays } from '../../components/Paper';
+import { Header, Screen, useContentStyle } from '../../components/Screen';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { usePreferences } from '../../services/account/useAccount';
+import { kindOf } from '../../services/api';
+import { dismissNotice, removePlace, reorderPlaces, useNotice } from '../../services/places/changes';
+import { selectPlace, useGlances, usePlaces } from '../../services/places/usePlaces';
+import { useNow } from '../../services/useNow';
+import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../services/weather/limits.js';
+import { PlaceRow } from './PlaceRow';
+
+/** Leaves sideways movement to the swipe. */
+const DRAG_AFTER = 8;
+
+/** @param {Place} place */
+const idOf = (place) => place.id;
+
+/** @param {ScreenProps} props */
+export function Places({ navigation }) {
+  const { places = [] } = usePlaces();
+  const glances = useGlances();
+  const { notice } = useNotice();
+  const now = useNow();
+  const preferences = usePreferences();
+  const [isEditing, setEditing] = useState(false);
+  const contentStyle = useContentStyle();
+  const isIncomplete =
+    !glances.isFetching && (glances.isError || glances.data?.some(({ glance }) => !glance));
+
+  /** @param {number} upper The first of the two neighbours. */
+  const swapAt = (upper) =>
+    upper < 0 || upper + 1 >= places.length
+      ? null
+      : () =>
+          reorderPlaces(
+            places.map(
+              (_, index) => places[index === upper ? upper + 1 : index === upper + 1 ? upper : index].id,
+            ),
+          );
+
+  /** @param {RenderItemParams<Place>} item */
+  const renderPlace = ({ item: place, drag }) => (
+    <PlaceRow
+      place={place}
+      weather={glances.data?.find(({ id }) => id === place.id)}
+      now={now}
+      preferences={preferences}
+      isEditing={isEditing}
+      onOpen={() => {
+        selectPlace(place);
+        navigation.popToTop();
+      }}
+      onDrag={drag}
+      onDelete={() => removePlace(place)}
+      onMoveUp={swapAt(places.indexOf(place) - 1)}
+      onMoveDown={swapAt(places.indexOf(place))}
+    />
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <Overlays>
+        <Screen>
+          <Header title="Places" onBack={navigation.goBack}>
+            <Tap onPress={() => setEditing(!isEditing)} style={styles.edit}>
+              <Text variant="strong">{isEditing ? 'Done' : 'Edit'}</Text>
+            </Tap>
+            <IconButton
+              icon={Plus}
+              label="Add a place"
+              onPress={() => navigation.navigate('Search')}
+              size={26}
+            />
+          </Header>
+          <SourceBanner sources={glances.data?.map(({ glance }) => glance?.source) ?? []} />
+          <DraggableFlatList
+            data={places}
+            keyExtractor={idOf}
+            renderItem={renderPlace}
+            onDragEnd={({ data, from, to }) => from !== to && reorderPlaces(data.map(idOf))}
+            activationDistance={DRAG_AFTER}
+            containerStyle={styles.fill}
+            style={styles.list}
+            ListEmptyComponent={<Message title="Loading your places" />}
+            ListFooterComponent={
+              <View style={contentStyle}>
+                <Text variant="caption" tone="muted" style={styles.count}>
+                  {places.length < MAX_PLACES
+                    ? `${places.length} of ${MAX_PLACES} places`
+                    : PLACE_LIMIT_MESSAGE}
+                </Text>
+              </View>
+            }
+          />
+          {isIncomplete && (
+            <View style={[contentStyle, styles.below]}>
+              <Banner
+                message={
+                  kindOf(glances.error) === 'offline' ? 'No connection' : 'Some weather is unavailable'
+                }
+                action={{ label: 'Retry', onPress: glances.refetch }}
+              />
+            </View>
+          )}
+          <Notice notice={notice} onDismiss={dismissNotice} />
+        </Screen>
+      </Overlays>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  list: { height: '100%' },
+  edit: { paddingHorizontal: 10 },
+  count: { textAlign: 'center', paddingTop: 8, paddingBottom: 64 },
+  below: { flexGrow: 0, paddingTop: space.gap },
+});

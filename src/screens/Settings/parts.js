@@ -1,0 +1,92 @@
+/** @import { ReactNode } from 'react' */
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { colors } from '../../components/theme';
+
+/** @param {{ title: string, padded?: boolean, children: ReactNode }} props */
+export const Section = ({ title, padded = false, children }) => (
+  <View style={styles.section}>
+    <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.title}>
+      {title}
+    </Text>
+    <Card style={[styles.card, padded ? styles.padded : styles.rows]}>{children}</Card>
+  </View>
+);
+
+/** @param {{ label: string, text?: string | null, onPress?: () => void, role?: 'button' | 'link', destructive?: boolean, disabled?: boolean }} props */
+export function Item({ label, text, onPress, role = 'button', destructive, disabled }) {
+  const words = (
+    <View style={styles.words}>
+      <Text tone={destructive ? 'alarm' : 'text'} variant={onPress ? 'body' : 'strong'}>
+        {label}
+      </Text>
+      {text && (
+        <Text variant="caption" tone="muted">
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+  if (!onPress) return <View style={styles.item}>{words}</View>;
+  return (
+    <Tap role={role} onPress={() => onPress()} disabled={disabled} style={styles.item}>
+      {words}
+      <ChevronRight size={18} color={colors.muted} />
+    </Tap>
+  );
+}
+
+/**
+ * @template {string} Value
+ * @param {{ label: string, value: Value, options: [Value, string][], onChange: (value: Value) => void }} props
+ */
+export const Choice = ({ label, value, options, onChange }) => (
+  <View style={[styles.item, styles.wrapping]}>
+    <Text>{label}</Text>
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
+      {options.map(([option, name]) => (
+        <Tap
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={[styles.segment, option === value && styles.chosen]}
+        >
+          <Text variant="strong" tone={option === value ? 'ink' : 'text'}>
+            {name}
+          </Text>
+        </Tap>
+      ))}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  section: { gap: 6, marginBottom: 8 },
+  title: { paddingHorizontal: 16 },
+  card: { backgroundColor: colors.surface },
+  rows: { paddingVertical: 6 },
+  padded: { gap: 10 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    minHeight: 48,
+    paddingVertical: 6,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  words: { flex: 1 },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    borderRadius: 22,
+    backgroundColor: colors.ground,
+  },
+  segment: { alignItems: 'center', minWidth: 60, paddingHorizontal: 12, borderRadius: 22 },
+  chosen: { backgroundColor: colors.text },
+});

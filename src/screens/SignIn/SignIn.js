@@ -1,0 +1,43 @@
+import { useMutation } from '@tanstack/react-query';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { Screen, ScreenScroll } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { BRAND_SKY, colors } from '../../components/theme';
+import { signIn } from '../../services/account/signIn';
+import { AppleButton } from './AppleButton';
+import { Emblem } from './Emblem';
+
+export function SignIn() {
+  const { mutate, isPending, isError } = useMutation({ mutationFn: signIn });
+  return (
+    <Screen sky={BRAND_SKY}>
+      <ScreenScroll>
+        <View style={styles.brand}>
+          <Emblem />
+          <Text role="heading" variant="title" style={styles.centred}>
+            Ai Weather Forecast
+          </Text>
+          <Text tone="muted" style={styles.centred}>
+            Know what the weather means for you
+          </Text>
+        </View>
+        <View style={styles.status}>
+          {isPending && <ActivityIndicator aria-label="Signing in" color={colors.text} />}
+          {isError && <Banner message="Sign-in failed, try again" />}
+        </View>
+        <AppleButton onPress={() => isPending || mutate()} />
+        <Text variant="caption" tone="muted" style={[styles.centred, styles.purpose]}>
+          Your account keeps your places and subscription on every iPhone you use.
+        </Text>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, paddingTop: 24 },
+  centred: { textAlign: 'center', maxWidth: '100%' },
+  status: { minHeight: 48, justifyContent: 'center' },
+  purpose: { paddingHorizontal: 24, paddingVertical: 8 },
+});

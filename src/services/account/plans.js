@@ -1,0 +1,54 @@
+/** @import { Entitlement } from '../weather/types.js' */
+import { PLANS } from '../weather/limits.js';
+import { formatDate, localDate } from '../weather/time.js';
+
+/** @typedef {{ unit: string, count: number }} Period */
+/** An introductory offer: `price` for each of `periods`, or free. @typedef {{ price: string | null, period: Period, periods: number }} Offer */
+/** @typedef {{ id: string, price: string, period: Period, offer: Offer | null }} Plan */
+/** @typedef {{ signed: string, finish: () => Promise<unknown> }} Transaction */
+/** @typedef {{ onPurchase: (transaction: Transaction) => void, onFailure: (error: { code?: string }) => void }} StoreListener */
+
+/** @param {string | null} productId */
+export const planName = (productId) => (productId === PLANS.annual ? 'Annual' : 'Monthly');
+
+/** "7 days". @param {Period} period @param {number} [times] */
+const length = ({ unit, count }, times = 1) => `${count * times} ${unit}${count * times === 1 ? '' : 's'}`;
+
+/** "year" or "3 months". @param {Period} period */
+const each = (period) => (period.count === 1 ? period.unit : length(period));
+
+/** @param {Offer} offer */
+function offerText({ price, period, periods }) {
+  if (price === null) return `${length(period, periods)} free`;
+  return periods === 1
+    ? `${price} for ${length(period)}`
+    : `${price} / ${each(period)} for ${length(period, periods)}`;
+}
+
+/** Every figure is the store's own. @param {Plan} plan */
+export function describePlan({ id, price, period, offer }) {
+  const billed = period.count === 1 ? `${period.unit}ly` : `every ${length(period)}`;
+  const renewal = `${price} / ${each(period)}`;
+  return {
+    name: planName(id),
+    renewal,
+    terms: offer ? `${offerText(offer)}, then billed ${billed}` : `Billed ${billed}`,
+    action: offer?.price === null ? 'Start free trial' : 'Subscribe',
+    notice: `Renews automatically at ${renewal} until cancelled.`,
+  };
+}
+
+/** @param {Entitlement} entitlement @param {number} phoneOffset Minutes ahead of UTC. */
+export function describeSubscription({ state, productId, expiresAt, willRenew, unconfirmed }, phoneOffset) {
+  if (state === 'none' || expiresAt === null) return { status: 'No subscription', detail: null };
+  const day = localDate(expiresAt, { name: '', offsets: [[0, phoneOffset]] });
+  const date = `${formatDate(day)} ${day.slice(0, 4)}`;
+  if (unconfirmed) return { status: 'Not confirmed', detail: 'The App Store could not be reached' };
+  if (state === 'expired') return { status: 'Expired', detail: 'Your places are kept' };
+  if (state === 'grace')
+    return { status: 'Payment problem', detail: `Update your payment method by ${date}` };
+  return {
+    status: `${state === 'trial' ? 'Free trial' : 'Active'} · ${planName(productId)}`,
+    detail: `${willRenew ? 'Renews' : 'Ends'} on ${date}`,
+  };
+}

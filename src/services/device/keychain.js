@@ -1,0 +1,19 @@
+import * as SecureStore from 'expo-secure-store';
+
+/** @typedef {{ token: string, userId: string }} Session */
+
+const KEY = 'session.v1';
+
+/** @returns {Promise<Session | null>} */
+export async function readSession() {
+  const session = JSON.parse((await SecureStore.getItemAsync(KEY)) ?? 'null');
+  return typeof session?.token === 'string' && typeof session.userId === 'string' ? session : null;
+}
+
+/** @param {Session} session */
+export const writeSession = (session) =>
+  SecureStore.setItemAsync(KEY, JSON.stringify(session), {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+
+export const eraseSession = () => SecureStore.deleteItemAsync(KEY);

@@ -1,0 +1,27 @@
+/** @import { Place } from './weather/types.js' */
+import { openSession, useSession } from './account/session';
+import { readSession } from './device/keychain';
+import { selectedAmong } from './places/usePlaces';
+import { queryClient } from './queryClient';
+import { ACCOUNT_KEYS, keys, keysOfPlace, restoreQueries } from './storedQueries';
+
+/** Reads what the first screen needs from the phone, opens the session, and then reads the other places. */
+export async function launch() {
+  const session = await readSession().catch(() => null);
+  if (!session) return useSession.setState({ session: null });
+
+  await restoreQueries(session.userId, ACCOUNT_KEYS);
+  const places = /** @type {Place[]} */ (queryClient.getQueryData(keys.places) ?? []);
+  const selected = selectedAmong(places, queryClient.getQueryData(keys.selection));
+  if (selected) await restoreQueries(session.userId, keysOfPlace(selected.id));
+  openSession(session);
+}
+
+/** Makes every saved place ready for a switch without a request. @param {string} userId */
+export function restoreOtherPlaces(userId) {
+  const places = /** @type {Place[]} */ (queryClient.getQueryData(keys.places) ?? []);
+  return restoreQueries(
+    userId,
+    places.flatMap((place) => keysOfPlace(place.id)),
+  );
+}
