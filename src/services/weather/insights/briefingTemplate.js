@@ -1,13 +1,13 @@
 /** @import { Facts, Hazard, Note, PartOutline } from './types.js' */
-import { HOUR } from '../time.js';
 import { capitalise, hazardWords } from './hazardWords.js';
-import { dayClock, isLate, isTomorrow, PARTS } from './parts.js';
+import { isLate, isTomorrow, PARTS } from './parts.js';
+import { afterRainSentence, rainSentence } from './rainWords.js';
 
 /** @type {Hazard[]} */
-const WET_HAZARDS = ['ice', 'snow', 'heavyRain'];
+const WET_HAZARDS = ['ice', 'thunder', 'snow', 'heavyRain'];
 
-/** Shorter than this, the time before the rain is no use for getting things done. */
-const USEFUL_GAP = HOUR / 2;
+/** What both sentences must not say. */
+const REPEATS = [/this afternoon/i, /\{high\}/, /\{tomorrowHigh\}/, /\{tonightLow\}/];
 
 const CLOTHING = {
   freezing: 'so wrap up well',
@@ -20,47 +20,23 @@ const CLOTHING = {
 const list = (items) =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items[0];
 
-/** @param {PartOutline} outline @param {boolean} withRain */
-function describe({ part, rain, sky, warmth }, withRain) {
+/** @param {PartOutline} outline */
+function skyWord({ part, sky }) {
   const clear = /afternoon/i.test(part) ? 'sunny' : 'clear';
-  const skyWord = sky && { clear, partly: 'partly cloudy', cloudy: 'cloudy' }[sky];
-  const words = [withRain && rain === 'dry' && 'dry', rain === 'dry' && skyWord, warmth];
-  return list(words.filter((word) => typeof word === 'string'));
+  return sky && { clear, partly: 'partly cloudy', cloudy: 'cloudy' }[sky];
 }
 
-/** @param {Facts} facts */
-function rainSentence({ now, zone, steps, figures, outline }) {
-  const { state, fall, strength, part, likely, returns } = outline.rain;
-  if (!part) return null;
-  const when = PARTS[part].phrase;
-  if (fall !== 'rain') return state === 'possible' ? `Something wintry could fall ${when}` : null;
-  const gear = outline.notes.some(({ name }) => name === 'wind') ? 'a raincoat' : 'an umbrella';
-  const rain = strength === 'light' ? 'light rain' : 'rain';
-  const hasEnd =
-    figures.rainEnd !== undefined && figures.rainEnd < dayClock(now, zone)(isLate(part) ? 42 : 24);
-
-  if (state === 'possible') return `There is a chance of rain ${when}, so keep ${gear} handy`;
-  if (state === 'drizzle') return `Drizzle is possible ${when}, so keep ${gear} handy`;
-  if (state === 'now') {
-    if (!hasEnd) return `${capitalise(rain)} has set in, so take ${gear} if you go out`;
-    if (returns) return `The rain should pause about {rainEnd}, but more follows, so keep ${gear} with you`;
-    return `Take ${gear} if you go out before {rainEnd}, when the ${rain} should end`;
-  }
-  if (figures.rainStart === undefined) return `Expect ${rain} ${when}, so keep ${gear} handy`;
-  const before = steps.filter((step) => step.time < (figures.rainStart ?? now));
-  const isUsable = figures.rainStart - now >= USEFUL_GAP && before.every((step) => step.notDry === 0);
-  const arrives = likely ? 'moves in' : 'could move in';
-  if (isUsable && !isLate(part) && part !== 'early' && before.at(-1)?.daylight) {
-    return `Get outdoor jobs done before {rainStart}, when ${rain} ${arrives}`;
-  }
-  return `${capitalise(rain)} ${arrives} about {rainStart}, so take ${gear} if you will be out then`;
+/** @param {PartOutline} outline */
+function describe(outline) {
+  const words = outline.rain === 'dry' ? ['dry', skyWord(outline), outline.warmth] : [outline.warmth];
+  return list(words.filter((word) => word !== null));
 }
 
 /** The weather of the next stretch that people are out in. @param {Facts} facts @param {boolean} leads */
 function presentSentence({ figures, outline }, leads) {
   const late = isLate(outline.part);
   const shown = outline.parts.find(({ part }) => part === (late ? outline.part : 'afternoon'));
-  const words = shown && describe(shown, true);
+  const words = shown && describe(shown);
   if (!shown || !words) return null;
   const figure = late
     ? 'tonightLow' in figures && 'an overnight low of {tonightLow}'
@@ -71,13 +47,19 @@ function presentSentence({ figures, outline }, leads) {
       ? isFine && 'so it is a good time to be outside'
       : shown.warmth && CLOTHING[shown.warmth];
   const subject = shown.part === 'night' ? 'Tonight' : capitalise(PARTS[shown.part].phrase);
+  const today = outline.parts.filter(({ part }) => part !== 'early' && part !== 'night');
+  const isSteady =
+    today.length > 2 && today.every(({ rain, sky }) => rain === 'dry' && sky && sky === shown.sky);
+  if (!late && isSteady && figure) {
+    return [`It is a dry, ${skyWord(shown)} day with ${figure}`, leads && advice].filter(Boolean).join(', ');
+  }
   return [`${subject} is ${words}`, figure && `with ${figure}`, leads && advice].filter(Boolean).join(', ');
 }
 
 /** @param {Facts} facts */
 function tomorrowSentence({ figures, outline }) {
   const shown = outline.parts.find(({ part }) => part === 'tomorrowAfternoon');
-  const words = shown && describe(shown, true);
+  const words = shown && describe(shown);
   const hasHigh = 'tomorrowHigh' in figures;
   if (!words) return hasHigh ? 'Tomorrow’s high is {tomorrowHigh}' : null;
   return `Tomorrow afternoon looks ${words}${hasHigh ? ', reaching {tomorrowHigh}' : ''}`;
@@ -97,7 +79,7 @@ function noteSentence({ outline }) {
   const sentences = {
     fog: `Fog ${when} could slow the roads`,
     wind: `It is windy ${when}, with gusts up to {gust}`,
-    frost: `Frost is likely ${when}`,
+    frost: `Frost is likely ${when}, so allow time to scrape the car`,
     air: 'Air quality is poor for sensitive groups',
     uv: 'UV reaches {uv}, so wear sunscreen',
     warmer: 'Tomorrow is much warmer, reaching {tomorrowHigh}',
@@ -110,41 +92,60 @@ function noteSentence({ outline }) {
 /** @param {Facts} facts */
 function laterSentence({ figures, outline }) {
   const evening = outline.parts.find(({ part }) => part === 'evening');
-  const words = evening && describe(evening, true);
+  const words = evening && describe(evening);
   if (!words) return null;
-  return `The evening is ${words}${'tonightLow' in figures ? ', with an overnight low of {tonightLow}' : ''}`;
+  if (!('tonightLow' in figures)) return `The evening is ${words}`;
+  return `Expect a ${evening.warmth} evening and an overnight low of {tonightLow}`;
 }
 
-/** What little can be said without hourly data. @param {Facts} facts */
-function sparseSentence({ figures }) {
-  const range = ['high' in figures && 'a high of {high}', 'low' in figures && 'a low of {low}'];
-  const known = range.filter((each) => each !== false);
-  if (known.length) return `Today has ${list(known)}`;
+/** @param {Facts} facts */
+function rangeSentence({ figures }) {
+  const low =
+    'tonightLow' in figures ? 'an overnight low of {tonightLow}' : 'low' in figures && 'a low of {low}';
+  const known = ['high' in figures && 'a high of {high}', low].filter((each) => each !== false);
+  if (known.length) return `Today brings ${list(known)}`;
   return 'temp' in figures ? 'It is {temp} now' : null;
 }
 
 /** Two sentences from the top of the fact sheet. With placeholders. @param {Facts} facts */
 export function briefingTemplate(facts) {
-  const { hazards, rain, part } = facts.outline;
-  const [worst, ...others] = hazards.map((hazard) => hazardWords(facts, hazard));
-  const rainIsTold = hazards.some(({ name }) => WET_HAZARDS.includes(name) || name === 'thunder');
-  const wet = rainIsTold ? null : rainSentence(facts);
-  const rainCanWait =
-    rain.part !== null && (isTomorrow(rain.part) || (rain.part === 'night' && !isLate(part)));
-  const leadsWithPresent = !worst && (!wet || rainCanWait);
-  const namesHigh = hazards[0]?.name === 'heat';
+  const { hazards, rain, notes, part } = facts.outline;
+  const has = (/** @type {Hazard} */ hazard) => hazards.some(({ name }) => name === hazard);
+  const [worst, ...others] = hazards
+    .filter(({ name }) => name !== 'heavyRain' || !has('thunder'))
+    .map((hazard) => hazardWords(facts, hazard));
+  const late = isLate(part);
+  const wet = WET_HAZARDS.some(has) ? null : rainSentence(facts);
+  const note = noteSentence(facts);
+  const rainCanWait = rain.part !== null && (isTomorrow(rain.part) || (rain.part === 'night' && !late));
+  const noteLeads = ['fog', 'wind'].includes(notes[0]?.name) && !isTomorrow(notes[0].part);
+  const presentLeads = !worst && (wet ? rainCanWait : !noteLeads);
 
-  const sentences = [
+  const ranked = [
     worst?.lead,
     others.length > 0 && `Also expect ${list(others.map(({ brief }) => brief))}`,
-    leadsWithPresent && presentSentence(facts, !wet),
+    presentLeads && presentSentence(facts, !wet),
     wet,
-    noteSentence(facts),
-    !leadsWithPresent && !namesHigh && !isLate(part) && presentSentence(facts, false),
-    isLate(part) ? !namesHigh && tomorrowSentence(facts) : laterSentence(facts),
-    !leadsWithPresent && isLate(part) && presentSentence(facts, false),
-  ].filter(Boolean);
-  if (!sentences.length) sentences.push(sparseSentence(facts), tomorrowSentence(facts));
-  const text = sentences.filter(Boolean).slice(0, 2).join('. ');
-  return `${text || 'There is not enough forecast data for a briefing'}.`;
+    note,
+    wet && afterRainSentence(facts),
+  ].filter((sentence) => typeof sentence === 'string');
+  const closing = late
+    ? [tomorrowSentence(facts), presentSentence(facts, false)]
+    : [
+        !presentLeads && presentSentence(facts, false),
+        presentLeads && laterSentence(facts),
+        rangeSentence(facts),
+      ];
+
+  const sentences = ranked.slice(0, 2);
+  for (const sentence of [
+    ...closing,
+    !sentences.length && (late ? rangeSentence(facts) : tomorrowSentence(facts)),
+  ]) {
+    const repeats = REPEATS.some(
+      (words) => sentence && words.test(sentence) && words.test(sentences[0] ?? ''),
+    );
+    if (sentence && !repeats && sentences.length < 2) sentences.push(sentence);
+  }
+  return `${sentences.join('. ') || 'There is not enough forecast data for a briefing'}.`;
 }

@@ -17,7 +17,7 @@ function iceWords({ fall, drizzly }, when) {
   const brief = `${fall === 'wintry' ? 'snow or ' : ''}freezing ${liquid} ${when}`;
   const lead =
     fall === 'coldRain'
-      ? `${capitalise(liquid)} ${when} may freeze as it lands, so watch for ice on roads and paths`
+      ? `${capitalise(liquid)} ${when === 'now' ? 'is falling and' : when} may freeze as it lands, so watch for ice on roads and paths`
       : `${capitalise(brief)} could leave roads and paths icy, so take it slowly`;
   return { lead, brief: fall === 'coldRain' ? `possibly ${brief}` : brief };
 }
@@ -35,10 +35,11 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
       return iceWords(step, timed);
     case 'thunder': {
       const from = isNow ? 'now' : 'from about {thunderTime}';
-      const hail = outline.storm.hail ? ', with hail possible' : '';
+      const isHeavy = outline.hazards.some((hazard) => hazard.name === 'heavyRain' && hazard.part === part);
+      const extra = outline.storm.hail ? ', with hail possible' : isHeavy ? ', with heavy rain' : '';
       const advice = isNow ? 'stay close to shelter' : 'plan to be indoors by then';
       return {
-        lead: `Thunderstorms are forecast ${from}${hail}, so ${advice}`,
+        lead: `Thunderstorms are forecast ${from}${extra}, so ${advice}`,
         brief: `thunderstorms ${from}`,
       };
     }

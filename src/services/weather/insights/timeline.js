@@ -6,6 +6,7 @@ import { fallOf } from '../rain.js';
 import { airAt, conditionsAt, hoursFrom, isWetHour, WET_MM } from '../snapshot.js';
 import { stormScore } from '../storm.js';
 import { floorTo, HOUR, SLOT } from '../time.js';
+import { HAZARD_NAMES, HAZARDS } from './hazards.js';
 
 const POSSIBLE_CHANCE = 30;
 const LIKELY_CHANCE = 50;
@@ -94,7 +95,8 @@ export function timeline(snapshot, now, until, { state, spell }, constants) {
     if (wet && (named === 'heavyRain' || named === 'heavySnow')) rate = Math.max(rate ?? 0, HEAVY_RATE);
     const ifRateKnown = (/** @type {boolean} */ value) => (rate === null && !value ? null : flag(value));
 
-    return {
+    /** @type {Step} */
+    const step = {
       ...constants,
       ...storm,
       time,
@@ -122,10 +124,12 @@ export function timeline(snapshot, now, until, { state, spell }, constants) {
       wind: highest([gust, wind && wind * 1.5]),
       uv: (isNow ? highest([present.uv, hour?.uv ?? null]) : hour?.uv) ?? null,
       aqi,
+      hazard: 0,
       dewPoint: present.dewPoint,
       humidity: present.humidity,
-      windDir: present.windDir,
     };
+    step.hazard = flag(HAZARD_NAMES.some((name) => HAZARDS[name](step)));
+    return step;
   });
 }
 

@@ -12,9 +12,9 @@
 /**
  * Yes-or-no measures are 1 or 0, so that every statement about the weather is a bound on a number.
  * @typedef {'wet' | 'notDry' | 'mayFall' | 'surelyWet' | 'rain' | 'snow' | 'ice' | 'thunder' | 'hail' | 'fog' |
- *   'unstable' | 'stormSign' | 'daylight'} Flag
+ *   'unstable' | 'stormSign' | 'hazard' | 'daylight'} Flag
  * @typedef {Flag | 'rate' | 'chance' | 'cloud' | 'temp' | 'feels' | 'gust' | 'wind' | 'shear' | 'uv' | 'score' |
- *   'aqi' | 'dewPoint' | 'humidity' | 'windDir' | 'warming' | 'level' | 'time'} Measure
+ *   'aqi' | 'dewPoint' | 'humidity' | 'warming' | 'level' | 'time'} Measure
  * @typedef {Record<Measure, Reading> & { time: number, fall: Fall, drizzly: boolean }} Step
  *   The weather from `time` until the next step.
  */

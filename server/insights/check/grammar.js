@@ -1,0 +1,103 @@
+import { words } from './words.js';
+
+const TIME = '\\{(?:\\w+(?:Start|End|Time)|sunrise|sunset)\\}';
+
+/** Brings the many ways of saying one thing to the form that the rest expects. @type {[RegExp, string][]} */
+export const REWRITES = [
+  [/\bbetween ((?:about |around )?\{\w+\}) and /g, 'from $1 to '],
+  [new RegExp(`(?:from )?(${TIME}) ?[-–—] ?(${TIME})`, 'g'), 'from $1 to $2'],
+  [/\bsun(?:shine)? and clouds?\b|\bclouds? and sun(?:shine)?\b/g, 'partly cloudy'],
+  [/\b(?:sun(?:shine)?|sunny spells) and (?=showers)/g, 'sunny spells with '],
+  [/\b(?:on and off|off and on|now and (?:then|again)|here and there)\b/g, 'at times'],
+  [/\b(?:nice|lovely|good) and\b/g, 'quite'],
+  [/\bout and about\b/g, 'out'],
+  [/\b(?:anything but|far from)\b/g, 'not'],
+  [/\b(?:rather than|instead of)\b/g, ', not'],
+  [/\bas (high|low) as\b/g, '$1 of'],
+  [/\b(?:as well as|along with|plus)\b/g, 'and'],
+  [/\bas soon as\b/g, 'once'],
+  [
+    /\b(?:(?:will )?(?:gives?|giving) way to|followed by|(?:turns?|turning|changes?|changing) (?:over )?(?:in)?to)\b/g,
+    'then',
+  ],
+  [/\b(the sun|sun) (?:sets|goes down|setting)\b/g, 'sunset'],
+  [/\b(the sun|sun) (?:rises|comes up|rising)\b/g, 'sunrise'],
+  [
+    /\b(?:starts?|begins?) (?=(?:dry|wet|cold|cool|chilly|mild|warm|sunny|clear|cloudy|gr[ae]y|foggy|frosty|bright|calm)\b)/g,
+    'at first ',
+  ],
+];
+
+/** "Before" and its like join clauses unless a time follows. */
+const NOT_A_TIME =
+  '(?! (?:(?:about|around|roughly|just|at least|the|this|early|late|mid)[ -])*(?:\\{|morning|afternoon|evening|night|tonight|today|tomorrow|midday|lunch|dawn|dusk|dark|sunrise|sunset|sundown|daybreak|nightfall|then|that|later|dinner|breakfast|bedtime|teatime|end of))';
+
+export const JOINERS = new RegExp(
+  `([,;:()—–]|\\s-\\s|(?<![\\w-])(?:and|but|so|yet(?= \\w)|while(?! it lasts| you can)|whereas|though|although|however|despite|except|apart from|because|as(?! it)|with|when|once|which|leaving|bringing|(?<!(?:by|until|before|after|from) )then|(?:before|until|till|after|ahead of)${NOT_A_TIME})(?![\\w-]))`,
+);
+
+export const FILLERS = new RegExp(
+  words(
+    'an?|the|some|very|quite|fairly|rather|mostly|mainly|especially|particularly|largely|generally|again|also|too|even|possibly|perhaps|your|or|all',
+  ).source,
+  'g',
+);
+
+/** These only look like weather or like denials. */
+export const IDLE_PHRASES = words(
+  "(?:don't|do not|never) (?:leave|go|head|set|step)(?: (?:home|out|off|outside|the house))? without",
+  "(?:don't|do not|never) (?:forget|let|skip|miss|underestimate|ignore|get caught|be (?:surprised|fooled|caught)|linger|overdo)",
+  "not (?:only|just)|no doubt|no shortage of|(?:won't|will not) (?:hurt|go amiss)|nothing but|if not",
+  '(?<!(?:likely|set|expected|forecast|going|looks?|continues?|due) )to (?:stay|keep)(?: you)? (?:dry|warm|cool)|keeps? you (?:dry|warm|cool)',
+  'have an? \\w+ (?:day|evening|morning|afternoon|night)|^good (?:morning|afternoon|evening)$|fresh air|(?:stay|keep|steer) (?:well )?clear|stay (?:safe|calm)',
+  '(?:your|the) day(?= (?:around|accordingly))|enjoy (?:your|the) (?:day|evening)$',
+);
+
+export const NEVER_ENDS = words(
+  '(?:no|little|without(?: a)?) (?:sign of )?(?:let up|letup|letting up|break|end|relief|respite|easing|stopping|clearing|escape)(?: (?:in|from|to))?',
+  "(?:won't|will not|doesn't|does not|isn't|is not|not) (?:\\w+ to )?(?:stop|let|ease|end|clear up|lift)(?:ping|ting|ing)?(?: up)?",
+);
+
+export const NOT_RULED_OUT = words(
+  "(?:can't|cannot|can not|not|don't) (?:be )?ruled? out|not (?:impossible|out of the question|certain|guaranteed)",
+);
+
+/** Denials that follow what they deny. */
+export const DENIALS_AFTER = words(
+  '(?:hold(?:s|ing)?|stay(?:s|ing)?|keep(?:s|ing)?) (?:well )?(?:off|away(?! from))|at bay|(?<=(?:leave|leaving|stay|left|keep)\\b.*)(?:at home|behind)|unnecessary|ruled out|absent|nowhere|off the (?:cards|table)',
+  '(?<=\\w-)free|(?<=(?:chances?|risk|odds) of (?:rain|showers|snow|ice|frost|fog)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
+  '(?<=(?:rain|shower|snow) (?:chances?|risk)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
+);
+
+export const DENIALS = words(
+  "no|not|never|none|nothing|neither|without|cannot|\\w+n't|unlikely|free (?:of|from)|skip|forget|ditch|lack of|absence of|put away",
+  '(?<!\\ba )little|(?:hardly|barely|scarcely)(?! (?:a|any) (?:breeze|wind|breath))|(?:low|minimal|negligible) (?:chance|risk) of(?! (?:thunder|storm))',
+);
+
+export const MODAL_HEDGES = words('could|may|might|can|possibly|perhaps|maybe|potentially');
+
+export const HEDGES = words(
+  'possible|possibility|chances?|risk|threat(?:s|ens?|ening)?|potential|if|in case|any|odds|capable|favou?rs?|favou?rable|ripe|primed|supports?|fuel',
+  'watch(?:ing)? (?:out )?for|look out|an eye|beware|alert|(?:ready|prepared?) for|signs? of',
+);
+
+export const LIKELY = words('likely|probabl[ey]|should');
+
+export const SURELY = words(
+  'definitely|certain(?:ly)?|guaranteed|sure(?:ly)? to|for sure|bound to|inevitable|no doubt|count on',
+);
+
+export const ENDS = words(
+  '(?<!sk(?:y|ies) (?:will )?)(?:clears|clearing(?! sk)|cleared|(?<=(?:should|will|to|could|may|showers|storms|clouds|flurries|thunderstorms)\\s+)clear(?! sk))(?: (?:up|away|out|off))?|clear (?:up|away|out|off)',
+  '(?<!(?:\\ba|dry|wet|the) )ends?|ending|ended|stop(?:s|ping|ped)?|eas(?:es?|ing|ed)|taper(?:s|ing)?|fad(?:es?|ing)|finish(?:es|ing)|paus(?:es?|ing)|subsid(?:es?|ing)|abat(?:es?|ing)',
+  'lift(?:s|ing)?|(?:burn|trail|tail)(?:s|ing)? (?:off|away)|(?:die|dies|dying|winds?|winding|calms|calming|settles?) (?:down|out|away)|let(?:s|ting)? up|(?:mov(?:es?|ing)|peters?|fizzles?) (?:out|on|away|off)',
+  'dr(?:y|ies|ying) (?:out|up)|passes|passed|(?:is|be|are) (?:over|done|gone)(?!\\s+\\w)|wraps up|dissipat(?:es?|ing)',
+);
+
+export const STARTS = words(
+  'arriv(?:es?|ing|al)|start(?:s|ing)?|begin(?:s|ning)?|develop(?:s|ing)?|return(?:s|ing)?|(?:mov(?:es?|ing)|roll(?:s|ing)?|set(?:s|ting)?|sweep(?:s|ing)?|blow(?:s|ing)?|push(?:es|ing)?|kick(?:s|ing)?|com(?:es?|ing)) in|break(?:s|ing)? out',
+);
+
+export const LASTS = words(
+  'last(?:s|ing)?|continu(?:es?|ing)|linger(?:s|ing)?|persist(?:s|ing)?|carr(?:y|ies|ying) on|(?:stick|hang)(?:s|ing)? around',
+);

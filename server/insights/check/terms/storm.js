@@ -1,0 +1,105 @@
+/** @import { Term } from './kit.js' */
+import { words } from '../words.js';
+import { graded, never, some } from './kit.js';
+
+const STORMS =
+  'thunderstorms?|thundershowers?|thundery (?:showers?|rain)|storms?|stormy|thunder(?:y|ing|claps?)?|lightning|rumbles?';
+const THREAT = 'risks?|threat|chances?|potential|odds|danger|likelihood|outlook';
+const RISK = `(?:${STORMS}) (?:${THREAT}|level)|(?:${THREAT}) (?:of|for) (?:an? )?(?:${STORMS})|(?:risk|threat)(?! (?:of|for|to)\\b)`;
+
+/** Thunder is forecast, or the air could produce it. */
+const COULD_STORM = [
+  [some('thunder'), some('unstable')],
+  [some('thunder'), some('score', 25)],
+];
+
+/** @type {Omit<Term, 'pattern'>} */
+const THUNDERS = {
+  yes: [some('thunder')],
+  likely: [some('stormSign'), [some('thunder'), some('wet')]],
+  maybe: COULD_STORM,
+  no: [never('stormSign')],
+  covers: ['thunder', 'storms', 'heavyRain'],
+  changes: ['stormSign', 1],
+  family: 'storm',
+};
+
+/** @param {number} level @param {string} grades @returns {Term} */
+const levelTerm = (level, grades) => ({
+  pattern: words(graded(RISK, grades)),
+  yes: [{ of: 'level', take: 'max', atLeast: level, atMost: level }],
+  no: [never('level', level - 1)],
+  covers: level > 0 ? THUNDERS.covers : [],
+  family: 'storm',
+});
+
+/** @param {number} level @param {string} grades @returns {Term} */
+const strengthTerm = (level, grades) => ({
+  ...THUNDERS,
+  pattern: words(graded(STORMS, grades)),
+  yes: [some('thunder'), [some('level', level), some('hail')]],
+  likely: [...(THUNDERS.likely ?? []), [some('level', level), some('hail')]],
+  maybe: [...COULD_STORM, [some('level', level), some('hail')]],
+  no: [never('level', level - 1)],
+});
+
+/** @type {Term[]} */
+export const STORM_TERMS = [
+  levelTerm(3, 'severe|extreme|very high'),
+  levelTerm(2, 'high'),
+  levelTerm(1, 'elevated|moderate|modest|raised|medium'),
+  {
+    ...levelTerm(0, 'low|minimal|negligible|slim|tiny|remote'),
+    yes: [never('stormSign'), [never('level', 0), never('unstable')]],
+    no: [some('level', 1)],
+  },
+  {
+    ...THUNDERS,
+    pattern: words(graded(RISK, 'slight|small')),
+    yes: [never('level', 1), some('score', 10)],
+    maybe: undefined,
+  },
+  strengthTerm(3, 'severe|violent|destructive|extreme'),
+  strengthTerm(2, 'strong|powerful|intense|dangerous|fierce|big|damaging'),
+  {
+    ...THUNDERS,
+    pattern: words('severe(?! (?:cold|heat|frost|gales?|gusts?|winds?|chill))'),
+    yes: [some('level', 3)],
+    no: [never('level', 2)],
+    likely: undefined,
+    maybe: undefined,
+  },
+  {
+    ...THUNDERS,
+    pattern: words(`(?:${STORMS}) (?:risk|threat)|(?:risk|threat)(?= (?:is|peak|highest|greatest))`),
+    yes: [[some('level', 1), some('thunder')]],
+    likely: undefined,
+    maybe: undefined,
+  },
+  {
+    pattern: words('hail(?:s|ing|stones?|storms?)?'),
+    yes: [some('hail')],
+    covers: THUNDERS.covers,
+    family: 'storm',
+  },
+  { ...THUNDERS, pattern: words(STORMS) },
+  {
+    pattern: words('unstable|instability|volatile|primed'),
+    yes: [some('unstable')],
+    covers: ['storms'],
+    family: 'storm',
+  },
+  { pattern: words('stable'), yes: [never('unstable')] },
+  {
+    pattern: words('(?:wind )?shear|(?:windy|winds?) (?:aloft|higher up|with height)'),
+    yes: [some('shear', 15)],
+  },
+];
+
+/** What "storm risk is {level}" says: the figure is right by construction. @type {Term} */
+export const NAMED_LEVEL = {
+  pattern: words('level'),
+  yes: [some('level', 1)],
+  covers: THUNDERS.covers,
+  family: 'storm',
+};
