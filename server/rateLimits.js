@@ -8,8 +8,8 @@ export const RATE_LIMITS = {
   /** Requests without a valid session, from one address. */
   anonymous: { points: 120, duration: 60 },
   /** Billed weather calls that one account causes. Cached answers are free. */
-  providerHour: { points: 600, duration: 3600 },
-  providerDay: { points: 2000, duration: 86_400 },
+  providerHour: { points: 1000, duration: 3600 },
+  providerDay: { points: 3000, duration: 86_400 },
 };
 
 /** @typedef {(key: string, points?: number) => Promise<unknown>} Limiter Rejects with a 429 when the key is over. */

@@ -7,7 +7,7 @@ import { colors } from './theme';
 /** The top of a screen that explains something; it takes the room that the buttons leave. @param {{ title: string, children: ReactNode }} props */
 export const Pitch = ({ title, children }) => (
   <View style={styles.pitch}>
-    <Text role="heading" variant="title">
+    <Text role="heading" variant="title" style={styles.title}>
       {title}
     </Text>
     {children}
@@ -29,6 +29,7 @@ export const Feature = ({ icon: Icon, title, text, color = colors.text }) => (
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1, gap: 24, paddingHorizontal: 8, paddingTop: 12, paddingBottom: 20 },
+  title: { marginBottom: 8 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   words: { flex: 1, gap: 2 },
 });

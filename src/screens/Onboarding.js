@@ -3,6 +3,8 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
 import { Banner } from '../components/Banner';
 import { Button, IconButton } from '../components/Button';
 import { Feature, Pitch } from '../components/Feature';
@@ -10,6 +12,21 @@ import { Header, Screen, ScreenScroll } from '../components/Screen';
 import { BRAND_SKY, colors } from '../components/theme';
 import { messageOf } from '../services/api';
 import { useLocationPermission, useSaveDevicePlace } from '../services/places/devicePlace';
+
+/** On a shorter phone the picture would push the buttons off the screen. */
+const ROOM_FOR_PICTURE = 760;
+
+const Beacon = () =>
+  useWindowDimensions().height >= ROOM_FOR_PICTURE && (
+    <View style={styles.beacon}>
+      <Svg width={168} height={168} viewBox="-84 -84 168 168" aria-hidden>
+        {[84, 60, 36].map((radius) => (
+          <Circle key={radius} r={radius} fill={colors.water} opacity={0.12} />
+        ))}
+        <Circle r={14} fill={colors.sun} stroke={colors.text} strokeWidth={4} />
+      </Svg>
+    </View>
+  );
 
 /** @param {ScreenProps} props */
 export function Onboarding({ navigation }) {
@@ -21,6 +38,7 @@ export function Onboarding({ navigation }) {
         <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
       </Header>
       <ScreenScroll>
+        <Beacon />
         <Pitch title="Start with the weather where you are">
           <Feature
             icon={CloudRain}
@@ -47,3 +65,5 @@ export function Onboarding({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ beacon: { alignItems: 'center' } });

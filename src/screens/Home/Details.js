@@ -55,8 +55,7 @@ function Tile({ icon, title, value, unit, note, children }) {
 export function Details({ snapshot, now, preferences }) {
   const { uv, gust, windDir, humidity, cloud, dewPoint } = conditionsAt(snapshot, now);
   const air = airAt(snapshot, now);
-  const airCredit =
-    air?.source === 'regional' ? ['AirNow', air.agency].filter(Boolean).join(', ') : 'CAMS model';
+  const airCredit = air?.source === 'regional' ? ['AirNow', air.agency].filter(Boolean).join(', ') : 'CAMS';
   const direction = windDir === null ? null : windDirection(windDir);
   return (
     <View style={styles.grid}>

@@ -32,7 +32,7 @@ export function Forecast({ view, update, onRefresh }) {
   const isPainted = useIsPainted(placeId);
   const risk = stormRisk(snapshot, now);
   const isUrgent = risk.peak?.level === 'high' || risk.peak?.level === 'severe';
-  const storm = <StormCard key={placeId} {...view} risk={risk} isUrgent={isUrgent} />;
+  const storm = <StormCard key={`${placeId} ${isUrgent}`} {...view} risk={risk} isUrgent={isUrgent} />;
 
   return (
     <>

@@ -18,7 +18,6 @@ import { phoneOffset } from '../../services/device/locale';
 import { UNNAMED } from '../../services/device/location';
 import { area } from '../../services/places/labels';
 import { CONDITIONS, groupOf } from '../../services/weather/conditions.js';
-import { isCurrent } from '../../services/weather/snapshot.js';
 import { formatPlaceClock } from '../../services/weather/time.js';
 import { formatTemp } from '../../services/weather/units.js';
 
@@ -60,7 +59,7 @@ export function PlaceRow({
   onMoveDown,
 }) {
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
-  const glance = weather?.glance && isCurrent(weather.glance.fetchedAt, now) ? weather.glance : null;
+  const glance = weather?.glance;
   const where = place.isDeviceLocation ? place.name !== UNNAMED && UNNAMED : area(place);
   const clock = weather && formatPlaceClock(now, weather.zone, phoneOffset(now), preferences.hour12);
   const temp = formatTemp(glance?.temp ?? null, preferences);

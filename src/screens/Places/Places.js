@@ -16,8 +16,9 @@ import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { usePreferences } from '../../services/account/useAccount';
 import { kindOf } from '../../services/api';
+import { useGlances } from '../../services/forecast/useGlances';
 import { dismissNotice, removePlace, reorderPlaces, useNotice } from '../../services/places/changes';
-import { selectPlace, useGlances, usePlaces } from '../../services/places/usePlaces';
+import { selectPlace, usePlaces } from '../../services/places/usePlaces';
 import { useNow } from '../../services/useNow';
 import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../services/weather/limits.js';
 import { PlaceRow } from './PlaceRow';
@@ -31,14 +32,13 @@ const idOf = (place) => place.id;
 /** @param {ScreenProps} props */
 export function Places({ navigation }) {
   const { places = [] } = usePlaces();
-  const glances = useGlances();
+
   const { notice } = useNotice();
   const now = useNow();
+  const glances = useGlances(now);
   const preferences = usePreferences();
   const [isEditing, setEditing] = useState(false);
   const contentStyle = useContentStyle();
-  const isIncomplete =
-    !glances.isFetching && (glances.isError || glances.data?.some(({ glance }) => !glance));
 
   /** @param {number} upper The first of the two neighbours. */
   const swapAt = (upper) =>
@@ -55,7 +55,7 @@ export function Places({ navigation }) {
   const renderPlace = ({ item: place, drag }) => (
     <PlaceRow
       place={place}
-      weather={glances.data?.find(({ id }) => id === place.id)}
+      weather={glances.glanceOf(place)}
       now={now}
       preferences={preferences}
       isEditing={isEditing}
@@ -85,7 +85,7 @@ export function Places({ navigation }) {
               size={26}
             />
           </Header>
-          <SourceBanner sources={glances.data?.map(({ glance }) => glance?.source) ?? []} />
+          <SourceBanner sources={places.map((place) => glances.glanceOf(place)?.glance?.source)} />
           <DraggableFlatList
             data={places}
             keyExtractor={idOf}
@@ -105,7 +105,7 @@ export function Places({ navigation }) {
               </View>
             }
           />
-          {isIncomplete && (
+          {glances.isIncomplete && (
             <View style={[contentStyle, styles.below]}>
               <Banner
                 message={

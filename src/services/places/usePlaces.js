@@ -1,11 +1,10 @@
-/** @import { Place, PlaceGlance } from '../weather/types.js' */
+/** @import { Place } from '../weather/types.js' */
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession } from '../account/session';
 import { request } from '../api';
 import { queryClient } from '../queryClient';
 import { keepOnlyPlaces, keys, useStoredValue } from '../storedQueries';
-import { MINUTE } from '../weather/time.js';
 
 /** The device's place changes its id as it moves, so it is selected by this name. */
 const DEVICE = 'device';
@@ -47,11 +46,3 @@ export function usePlaces() {
   const selection = useStoredValue(keys.selection);
   return { places, selected: places && selectedAmong(places, selection), error, refetch };
 }
-
-/** Every place's weather and clock, in one request. */
-export const useGlances = () =>
-  useQuery({
-    queryKey: keys.glances,
-    queryFn: () => /** @type {Promise<PlaceGlance[]>} */ (request('GET', '/glances')),
-    refetchInterval: 5 * MINUTE,
-  });

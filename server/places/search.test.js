@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { startServer } from '../../e2e/support/server.js';
+
+async function start(t, options) {
+  const server = await startServer(t, options);
+  const user = await server.signIn();
+  return { ...server, search: (query) => user.call('POST', '/v1/search', { query }) };
+}
+
+test('the right city comes first, however it is typed', async (t) => {
+  const { search } = await start(t);
+  const cases = {
+    Maine: [
+      'Portland, Maine',
+      'portland me',
+      'PORTLAND,ME',
+      'Portland  maine usa',
+      'Portland, Mai',
+      'Portland; M.E.',
+      'portland，me',
+    ],
+    Oregon: ['Portland', 'portland or', 'Portland,', 'Portland, Narnia'],
+    England: [' London, UK ', 'london england', 'London, U.K.', '\tLondon\u00a0GB\n'],
+    Ontario: ['London, ON', 'london canada'],
+    'New York': ['new york ny', 'New York, NY, USA'],
+    'São Paulo': ['sao paulo', 'Sa\u0303o Paulo, Brazil'],
+  };
+  for (const [region, queries] of Object.entries(cases)) {
+    for (const query of queries) assert.equal((await search(query)).body.results[0]?.region, region, query);
+  }
+});
+
+test('a cut name brings nothing that was not meant', async (t) => {
+  const { search } = await start(t);
+  assert.deepEqual((await search('New Atlantis')).body.results, []);
+  assert.deepEqual((await search(', ,')).body.results, []);
+});
+
+test('a query is text, is cached, and has limits', async (t) => {
+  const { search, standIn } = await start(t);
+  await search('a&count=1#b');
+  await search('A&count=1#B');
+  assert.deepEqual(
+    standIn.calls('geocoding').map(({ query }) => [query.get('name'), query.getAll('count')]),
+    [['a&count=1#b', ['10']]],
+  );
+  for (const query of [' a ', 'x'.repeat(121)]) assert.match((await search(query)).body.message, /^query: /);
+});
+
+test('a provider that hangs, fails or sends rubbish is an error, not an empty result', async (t) => {
+  const { search, standIn } = await start(t, { weather: { timeout: 500 } });
+  for (const fault of [
+    () => new Promise(() => {}),
+    { status: 503 },
+    { body: '{"results":[{' },
+    { body: { results: 'none' } },
+    { body: { error: true } },
+  ]) {
+    standIn.set('geocoding', fault);
+    assert.equal((await search('Paris')).status, 502);
+  }
+  standIn.set('geocoding', undefined);
+  assert.equal((await search('Paris')).body.results.length, 1);
+});
