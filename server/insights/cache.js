@@ -1,12 +1,12 @@
 /** @import { Facts, Insight } from '../../src/services/weather/insights/types.js' */
 /** @import { Database } from '../database.js' */
 import { createHash } from 'node:crypto';
-import { and, desc, eq, lte } from 'drizzle-orm';
+import { and, desc, eq, gt, lte } from 'drizzle-orm';
 import { isTrueNow } from '../../src/services/weather/insights/claims.js';
 import { factsKey } from '../../src/services/weather/insights/facts.js';
 import { FIGURE_TYPES, figuresIn } from '../../src/services/weather/insights/fill.js';
 import { dayClock, isLate } from '../../src/services/weather/insights/parts.js';
-import { HOUR } from '../../src/services/weather/time.js';
+import { DAY, HOUR } from '../../src/services/weather/time.js';
 import { insights } from '../schema/insights.js';
 
 const CACHED_FOR = 3 * HOUR;
@@ -59,12 +59,14 @@ export async function lookUp(db, ask) {
   return { cached: hit?.insight ?? null, last: stored.at(0)?.insight ?? null };
 }
 
-/** Stores an insight in place of those too old to be used again. @param {Database} tx @param {Ask} ask @param {Insight} insight */
+/** How many insights of both kinds a place has had in the last 24 hours. @param {Database} db @param {Ask} ask */
+export const countRecent = (db, { placeId, facts }) =>
+  db.$count(insights, and(eq(insights.placeId, placeId), gt(insights.createdAt, new Date(facts.now - DAY))));
+
+/** Stores an insight and drops those too old to be counted. @param {Database} tx @param {Ask} ask @param {Insight} insight */
 export async function store(tx, ask, insight) {
   const { userId, placeId, facts } = ask;
-  await tx
-    .delete(insights)
-    .where(and(rowsOf(ask), lte(insights.createdAt, new Date(facts.now - CACHED_FOR))));
+  await tx.delete(insights).where(and(rowsOf(ask), lte(insights.createdAt, new Date(facts.now - DAY))));
   await tx.insert(insights).values({
     userId,
     placeId,

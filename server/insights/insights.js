@@ -53,6 +53,7 @@ export function createInsights({ db, clock, log }, settings) {
   /** @param {Ask} ask @returns {Promise<InsightReply>} */
   async function generate(ask) {
     const attempt = await beginAttempt(db, ask);
+    if (attempt === 'enough') return NOTHING;
     if (attempt === 'busy') {
       for (let waited = 0; waited <= gemini.timeout && (await isRunning(db, ask)); waited += POLL_EVERY) {
         await sleep(POLL_EVERY);

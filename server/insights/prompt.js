@@ -14,7 +14,7 @@ Say what the facts mean for them: what to take, when to go, what to watch for. T
 - Use everyday weather words. No figures of speech.`;
 
 /** @type {Record<Figure, string>} */
-export const MEANINGS = {
+const MEANINGS = {
   temp: 'the temperature now',
   feelsLike: 'what it feels like now',
   high: "today's high",
@@ -102,7 +102,7 @@ const briefingLines = (facts) => [
 
 /** @param {Facts} facts */
 function stormLines({ outline }) {
-  const { level, peakPart, unstable, windy, wet, partial } = outline.storm;
+  const { level, peakPart, unstable, windy, rain } = outline.storm;
   const thunder = outline.hazards.some(({ name }) => name === 'thunder');
   const cause = unstable
     ? 'The air is unstable, so storms could form, but none is forecast.'
@@ -110,7 +110,8 @@ function stormLines({ outline }) {
   return [
     `Storm risk is ${level}, peaking ${PARTS[peakPart ?? outline.part].phrase} at {peakTime}.`,
     !thunder && cause,
-    wet ? 'Some precipitation is forecast.' : !partial && 'No rain is forecast.',
+    rain &&
+      { dry: 'No rain is forecast.', possible: 'Rain is possible.', wet: 'Precipitation is forecast.' }[rain],
   ];
 }
 

@@ -3,6 +3,7 @@
 /** @import { GeminiSettings } from '../providers/gemini.js' */
 import { z } from 'zod';
 import { factsOf } from '../../src/services/weather/insights/facts.js';
+import { placeParams, sourceSchema } from '../places/schemas.js';
 import { createInsights } from './insights.js';
 
 const edge = z.union([z.number(), z.string()]);
@@ -22,7 +23,7 @@ const replySchema = z.object({
   insight: z
     .object({
       text: z.string(),
-      source: z.enum(['live', 'sample', 'replay']),
+      source: sourceSchema,
       writtenAt: z.number(),
       expiresAt: z.number(),
       figures: z.record(z.string(), z.number()),
@@ -48,7 +49,7 @@ export function addInsightRoutes(api, context, { places, forecasts, gemini }) {
     '/places/:id/insights/:kind',
     {
       schema: {
-        params: z.object({ id: z.uuid(), kind: z.enum(['briefing', 'storm']) }),
+        params: placeParams.extend({ kind: z.enum(['briefing', 'storm']) }),
         response: { 200: replySchema },
       },
     },

@@ -63,8 +63,10 @@ function readClause(text, joiner) {
   has(GRAMMAR.IDLE_PHRASES);
   const persists = has(GRAMMAR.NEVER_ENDS);
   const leftOpen = has(GRAMMAR.NOT_RULED_OUT);
+  // "The rain has stopped" denies it, but "once the rain has stopped" does not.
+  const over = /^(once|when|after|until)$/.test(joiner) ? [] : reader.take(GRAMMAR.ALREADY_OVER);
   const times = takeTimes(reader);
-  const backward = reader.take(GRAMMAR.DENIALS_AFTER);
+  const backward = [...over, ...reader.take(GRAMMAR.DENIALS_AFTER)];
   const forward = reader.take(GRAMMAR.DENIALS);
   const ends = has(GRAMMAR.ENDS);
   const hedged = has(GRAMMAR.MODAL_HEDGES) || leftOpen || GRAMMAR.HEDGES.test(text);

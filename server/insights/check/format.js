@@ -10,7 +10,7 @@ const MAX_SENTENCES = 2;
 const QUANTITIES = words(
   'zero|two|three|four|five|six|seven|eight|nine|tens?|eleven|twelve|(?:thir|four|fif|six|seven|eigh|nine)teen|teens',
   '(?:twen|thir|for|fif|six|seven|eigh|nine)t(?:y|ies)|hundreds?|thousands?|dozens?|twice|double|triple|single (?:digit|figure)s?',
-  '(?:half|quarter) (?:an?|past|to)|a (?:third|quarter) of|(?<=(?:at|by|until|around|about|from|after|before|minus|of|to|only|just) )one|one (?:in|or)',
+  '(?:half|quarter) (?:an?|past|to)|a (?:third|quarter) of|(?<=(?:at|by|until|around|about|from|after|before|minus|of|to|only|just) )one|one in',
   'degrees?|percent|per cent|inch(?:es)?|(?:milli|centi|kilo)?met(?:re|er)s?|mm|cm|miles?|mph|kph|km|knots?|celsius|fahrenheit|(?:a|one) foot|feet of',
   "o'clock|noon|midnight|pm",
 );

@@ -15,7 +15,17 @@ export const REWRITES = [
   [/\b(?:rather than|instead of)\b/g, ', not'],
   [/\bas (high|low) as\b/g, '$1 of'],
   [/\b(?:as well as|along with|plus)\b/g, 'and'],
+  [/(?<=\bdry\b[^.]*)\b(?:not for long|(?:it |that )?(?:won't|will not) last)\b/g, 'then wet'],
+  [
+    /(?<=\b(?:it|rain|snow|fog|drizzle|wind) )then (?=will\b|(?:arrive|move|start|clear|ease|set|return|develop|turn|stay)s\b)/g,
+    '',
+  ],
+  [/\b(?:no|not (?:\w+ )?(?:much |any )?)\s*(?:higher|warmer|more) than\b/g, 'up to'],
+  [/\b(?:no|not (?:\w+ )?(?:much |any )?)\s*(?:lower|colder) than\b/g, 'down to'],
+  [/\btoo (stable|dry|warm|mild|cold|cool) for\b/g, '$1 with no'],
+  [/\bto (?:avoid|beat|dodge|escape|miss|stay ahead of) (?=the |any )/g, 'because '],
   [/\bas soon as\b/g, 'once'],
+  [/\b(?:to leave|to reveal|(?:making|makes|to make) way for)\b/g, 'leaving'],
   [
     /\b(?:(?:will )?(?:gives?|giving) way to|followed by|(?:turns?|turning|changes?|changing) (?:over )?(?:in)?to)\b/g,
     'then',
@@ -43,41 +53,53 @@ export const FILLERS = new RegExp(
   'g',
 );
 
+/** All that is left of a clause whose subject is the weather just spoken of. */
+export const NO_SUBJECT = new RegExp(
+  `^(?:\\s*(?:${words("it(?:'s|'ll)?|they(?:'ll)?|that|this|these|things|will|would|be|is|are|has|to|set|due|expected|forecast|going|looks?|off|out|away|up|down|on|over|through|just|well|\\w+ly").source}))*$`,
+);
+
 /** These only look like weather or like denials. */
 export const IDLE_PHRASES = words(
+  '(?:lovely|gorgeous|beautiful|glorious|nice|pleasant)(?= (?:sun|blue|clear|dry|warm|cool|breeze|snow))',
   "(?:don't|do not|never) (?:leave|go|head|set|step)(?: (?:home|out|off|outside|the house))? without",
   "(?:don't|do not|never) (?:forget|let|skip|miss|underestimate|ignore|get caught|be (?:surprised|fooled|caught)|linger|overdo)",
-  "not (?:only|just)|no doubt|no shortage of|(?:won't|will not) (?:hurt|go amiss)|nothing but|if not",
+  "(?:not|never) far (?:away|off|behind)|not (?:only|just)|no doubt|no shortage of|(?:won't|will not) (?:hurt|go amiss)|nothing but|if not",
   '(?<!(?:likely|set|expected|forecast|going|looks?|continues?|due) )to (?:stay|keep)(?: you)? (?:dry|warm|cool)|keeps? you (?:dry|warm|cool)',
-  'have an? \\w+ (?:day|evening|morning|afternoon|night)|^good (?:morning|afternoon|evening)$|fresh air|(?:stay|keep|steer) (?:well )?clear|stay (?:safe|calm)',
+  'have an? \\w+ (?:day|evening|morning|afternoon|night)|^good (?:morning|afternoon|evening)$|fresh air|(?:stay|keep|steer) (?:well )?clear of|stay (?:safe|calm)',
   '(?:your|the) day(?= (?:around|accordingly))|enjoy (?:your|the) (?:day|evening)$',
 );
 
 export const NEVER_ENDS = words(
-  '(?:no|little|without(?: a)?) (?:sign of )?(?:let up|letup|letting up|break|end|relief|respite|easing|stopping|clearing|escape)(?: (?:in|from|to))?',
+  '(?:no|little|without(?: a)?) (?:sign of )?(?:let up|letup|letting up|break|end|relief|respite|easing|stopping|clearing|escap(?:e|ing)|avoiding|dodging)(?: (?:in|from|to))?',
   "(?:won't|will not|doesn't|does not|isn't|is not|not) (?:\\w+ to )?(?:stop|let|ease|end|clear up|lift)(?:ping|ting|ing)?(?: up)?",
 );
 
 export const NOT_RULED_OUT = words(
-  "(?:can't|cannot|can not|not|don't) (?:be )?ruled? out|not (?:impossible|out of the question|certain|guaranteed)",
+  '(?:may|might) (?:not|never)',
+  "(?:can't|cannot|can not|not|don't) (?:be )?ruled? out|not (?:a given|impossible|out of the question|certain|guaranteed)",
+);
+
+export const ALREADY_OVER = words(
+  '(?:is|are) (?:over|done|finished)(?= for| now)|(?:has|have) (?:now |already )?(?:ended|stopped|cleared|passed|moved on)',
 );
 
 /** Denials that follow what they deny. */
 export const DENIALS_AFTER = words(
   '(?:hold(?:s|ing)?|stay(?:s|ing)?|keep(?:s|ing)?) (?:well )?(?:off|away(?! from))|at bay|(?<=(?:leave|leaving|stay|left|keep)\\b.*)(?:at home|behind)|unnecessary|ruled out|absent|nowhere|off the (?:cards|table)',
+  'miss(?:es)? (?:you|us|the area)|pass(?:es)? (?:you|us) by|(?:stays?|remains?) elsewhere|out of the question|wait(?:s|ing)|doubtful|improbable|in short supply|scarce|fails? to \\w+',
   '(?<=\\w-)free|(?<=(?:chances?|risk|odds) of (?:rain|showers|snow|ice|frost|fog)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
   '(?<=(?:rain|shower|snow) (?:chances?|risk)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
 );
 
 export const DENIALS = words(
-  "no|not|never|none|nothing|neither|without|cannot|\\w+n't|unlikely|free (?:of|from)|skip|forget|ditch|lack of|absence of|put away",
+  "no|not|never|none|nothing|neither|without|cannot|\\w+n't|unlikely|free (?:of|from)|skip|forget|ditch|lack of|absence of|put away|spared",
   '(?<!\\ba )little|(?:hardly|barely|scarcely)(?! (?:a|any) (?:breeze|wind|breath))|(?:low|minimal|negligible) (?:chance|risk) of(?! (?:thunder|storm))',
 );
 
 export const MODAL_HEDGES = words('could|may|might|can|possibly|perhaps|maybe|potentially');
 
 export const HEDGES = words(
-  'possible|possibility|chances?|risk|threat(?:s|ens?|ening)?|potential|if|in case|any|odds|capable|favou?rs?|favou?rable|ripe|primed|supports?|fuel',
+  'possible|possibility|chances?|risk|threat(?:s|ens?|ening)?|potential|if|in case|any|odds|capable|favou?rs?|favou?rable|ripe|primed|supports?|fuel|ingredients|set ?up|energy|recipe',
   'watch(?:ing)? (?:out )?for|look out|an eye|beware|alert|(?:ready|prepared?) for|signs? of',
 );
 
@@ -91,10 +113,11 @@ export const ENDS = words(
   '(?<!sk(?:y|ies) (?:will )?)(?:clears|clearing(?! sk)|cleared|(?<=(?:should|will|to|could|may|showers|storms|clouds|flurries|thunderstorms)\\s+)clear(?! sk))(?: (?:up|away|out|off))?|clear (?:up|away|out|off)',
   '(?<!(?:\\ba|dry|wet|the) )ends?|ending|ended|stop(?:s|ping|ped)?|eas(?:es?|ing|ed)|taper(?:s|ing)?|fad(?:es?|ing)|finish(?:es|ing)|paus(?:es?|ing)|subsid(?:es?|ing)|abat(?:es?|ing)',
   'lift(?:s|ing)?|(?:burn|trail|tail)(?:s|ing)? (?:off|away)|(?:die|dies|dying|winds?|winding|calms|calming|settles?) (?:down|out|away)|let(?:s|ting)? up|(?:mov(?:es?|ing)|peters?|fizzles?) (?:out|on|away|off)',
-  'dr(?:y|ies|ying) (?:out|up)|passes|passed|(?:is|be|are) (?:over|done|gone)(?!\\s+\\w)|wraps up|dissipat(?:es?|ing)',
+  'dr(?:y|ies|ying) (?:out|up)|passes|passed|(?:is|be|are) (?:over|done|gone)(?!\\s+\\w)|closes|wraps up|wrapping up(?! w)|(?:is|be|are) out of (?:here|the way)|(?:comes?|coming|draws?) to an? (?:end|close)|depart(?:s|ing)?|exit(?:s|ing)?|relent(?:s|ing)?|disappear(?:s|ing)?|dwindl(?:es?|ing)|wan(?:es?|ing)|diminish(?:es|ing)?|dissipat(?:es?|ing)',
 );
 
 export const STARTS = words(
+  "(?:is|it's|are|be|comes?) back|resum(?:es?|ing)|spread(?:s|ing)? in|(?:turns?|shows?) up",
   'arriv(?:es?|ing|al)|start(?:s|ing)?|begin(?:s|ning)?|develop(?:s|ing)?|return(?:s|ing)?|(?:mov(?:es?|ing)|roll(?:s|ing)?|set(?:s|ting)?|sweep(?:s|ing)?|blow(?:s|ing)?|push(?:es|ing)?|kick(?:s|ing)?|com(?:es?|ing)) in|break(?:s|ing)? out',
 );
 

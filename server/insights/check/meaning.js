@@ -38,6 +38,9 @@ function meaningOf({ mention: { term, negated }, clause }, span) {
 /** @param {Bound} bound @param {Span} span @param {Statement} statement @param {Spans} spans @returns {Test[]} */
 function testsOf(bound, span, { mention, clause }, spans) {
   const [from, to] = isEvent(bound) ? span.wide : span.core;
+  // "Light rain from {rainStart}" is about that spell, not any that follows.
+  if (bound.of === 'rate' && bound.take === 'max' && from === 'rainStart' && spans.rainEnds)
+    return [{ ...bound, from, to: 'rainEnd' }];
   if (bound.take === 'rise' || bound.take === 'drop') {
     // A change is measured from what came before.
     const isAtEnd = span.name === 'now' || span.name === 'default';
@@ -49,9 +52,17 @@ function testsOf(bound, span, { mention, clause }, spans) {
     const lead = mention.term.family === 'trend' || span.relation === 'by' ? 12 * HOUR : 2 * HOUR;
     return [{ ...bound, from: spans.instant(from) - lead, to: spans.instant(end) + HOUR / 2 }];
   }
+  if (
+    /\b(most|much) of\b/.test(clause.text) &&
+    (bound.of === 'wet' || bound.atMost === 0) &&
+    !isEvent(bound)
+  ) {
+    return [{ ...mostly(bound.of, { atMost: 1 - MOST }), from, to }];
+  }
   const isCold = bound.take === 'mean' && ['temp', 'feels'].includes(bound.of) && bound.atLeast === undefined;
   const isColdSpell = isCold && !mention.negated && ['night', 'morning', 'smallHours'].includes(span.name);
-  const isLoose = (span.loose && bound.of !== 'rate' && !mention.term.family) || isColdSpell;
+  const isLoose =
+    (span.loose && bound.of !== 'rate' && (mention.term.family ?? 'dry') === 'dry') || isColdSpell;
   return [{ ...(isLoose ? atSomePoint(bound) : bound), from, to }];
 }
 
@@ -69,6 +80,13 @@ function claimsIn(statement, span, spans) {
   const isReadiness = isFigure && term.family === 'advice' && !negated;
   if (isPeak || isReadiness) return place(meaning, spans.whole);
 
+  if (clause.change === 'ends' && term.family === 'dry' && isFigure && span.relation !== 'until') {
+    return place(meaning, {
+      ...span,
+      wide: [spans.whole.wide[0], span.wide[0]],
+      core: [spans.whole.wide[0], span.wide[0]],
+    });
+  }
   if (clause.change === 'ends' && term.changes && !negated) {
     const before = {
       ...span,
@@ -87,6 +105,16 @@ function claimsIn(statement, span, spans) {
   if (negated || !isTimed) return claims;
   if (term.atOnset && span.wide[0] === 'rainStart')
     claims.push(...place(term.atOnset, { ...span, wide: ['rainStart', 'rainStart'] }));
+  if (
+    span.relation === 'throughout' &&
+    term.changes &&
+    term.family !== 'fall' &&
+    clause.certainty !== 'maybe'
+  ) {
+    const [event] = meaning.flat();
+    if (event.take === 'max' && event.atLeast)
+      claims.push(...place([mostly(event.of, { atLeast: event.atLeast * MOST })]));
+  }
   if (term.family === 'fall' && clause.certainty !== 'maybe' && !isFigure) {
     const isScattered = /shower|at times|flurr/.test(clause.text);
     if (span.relation === 'throughout')

@@ -1,6 +1,7 @@
 /** @import { Claim, Facts, Figure } from '../../../src/services/weather/insights/types.js' */
 /** @import { Spans } from './spans.js' */
 /** @import { Placed, Statement } from './statements.js' */
+/** @import { TimePhrase } from './timePhrases.js' */
 import { FIGURE_TYPES, figuresIn } from '../../../src/services/weather/insights/fill.js';
 import { HOUR } from '../../../src/services/weather/time.js';
 import { words } from './words.js';
@@ -85,8 +86,10 @@ const isCurrent = (text, name) => name !== 'night' && /\b(is|it's)\b/.test(text)
 /** @param {Figure} name @param {string} before @param {string} after @param {string} sentence */
 function isTimeMisused(name, before, after, sentence) {
   if (
-    /\b(of|reach(es|ing)?|hits?|high|low|for|within|in|takes?|lasts?) $/.test(before) &&
-    !/(ahead of|(time|peak) (\w+ )?of|plan for|forecast for|due for|set for) $/.test(before)
+    /\b(of|reach(es|ing)?|hits?|high|low|within|in|takes?|(lasts?|lasting|rains?) for|lasts?) $/.test(
+      before,
+    ) &&
+    !/(ahead of|(time|peak) (\w+ )?of) $/.test(before)
   )
     return true;
   const sun = /\b(sunrise|dawn|sunset|dusk|dark)\b[^{]{0,14}$/.exec(before)?.[1];
@@ -132,6 +135,11 @@ export function misusedFigure(placed, text) {
 
 /** A time placeholder that gives the wrong end of what it is said of. @param {Statement} statement @returns {Figure | undefined} */
 export function misplacedTime({ mention: { term, negated }, clause }) {
+  if (term.family === 'dry' && !negated) {
+    const isWrongEnd = (/** @type {TimePhrase} */ { figure, relation }) =>
+      figure === (relation === 'until' || clause.change === 'ends' ? 'rainEnd' : 'rainStart');
+    return clause.times.find(isWrongEnd)?.figure;
+  }
   if (negated || (term.family !== 'fall' && term.family !== 'storm')) return undefined;
   const endings = ['rainEnd', 'dryStart'];
   const onsets =
@@ -154,12 +162,13 @@ export function misplacedTime({ mention: { term, negated }, clause }) {
 }
 
 /** A figure said to fall in a part of the day must do so. @param {Placed} placed @param {Spans} spans @param {Facts} facts @returns {Claim[]} */
-export function timingClaims({ clause, own, carried }, spans, { figures }) {
+export function timingClaims({ clause, own, carried }, spans, { kind, figures }) {
   const names = figuresIn(clause.text);
   const time = clause.times.find(({ figure }) => figure)?.figure;
   if (time) {
     const stretch = clause.times.findLast(
-      ({ hours, relation, text }) => hours && relation !== 'until' && !/sun|dusk|dawn|dark/.test(text),
+      ({ hours, relation, text }) =>
+        hours && relation !== 'until' && !/^(into|through)|sun|dusk|dawn|dark/.test(text),
     );
     if (!stretch) return [];
     const { wide } = spans.ofStretch(stretch, carried?.tomorrow ?? false);
@@ -176,13 +185,21 @@ export function timingClaims({ clause, own, carried }, spans, { figures }) {
   const [from, to] = span.wide;
   /** @type {Claim[]} */
   const claims = [];
-  if (names.includes('gust'))
+  const namesPeak = /\b(peak\w*|highest|greatest)\b/.test(clause.text) && !names.length;
+  if (namesPeak && (kind === 'storm' || /storm/.test(clause.text))) {
+    const range = { atLeast: spans.instant(from) - HOUR, atMost: spans.instant(to) };
+    claims.push([{ of: 'time', take: 'max', ...range, from: 'peakTime', to: 'peakTime' }]);
+  }
+  if (names.includes('gust') || /\b(strongest|windiest|gustiest)\b/.test(clause.text))
     claims.push([{ of: 'gust', take: 'max', atLeast: (figures.gust ?? 0) * 0.75, from, to }]);
   if (names.includes('uv'))
     claims.push([{ of: 'uv', take: 'max', atLeast: (figures.uv ?? 0) * 0.6, from, to }]);
   const isSaidOfPart =
     span.name !== 'day' && !span.tomorrow && !clause.mentions.some(({ term }) => !term.family);
-  if (names.includes('high') && isSaidOfPart)
+  if (
+    (names.includes('high') && isSaidOfPart) ||
+    (!span.tomorrow && /\b(warmest|hottest)\b/.test(clause.text))
+  )
     claims.push([{ of: 'temp', take: 'max', atLeast: (figures.high ?? 0) - 4, from, to }]);
   return claims;
 }

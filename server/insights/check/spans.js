@@ -55,7 +55,7 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
     const [wideFrom, coreFrom, coreTo, wideTo] = hours.map((hour) =>
       at(hour + (tomorrow ? 24 : isThisNight ? -24 : 0)),
     );
-    const coreEnd = coreTo - now < HOUR ? wideTo : coreTo;
+    const coreEnd = coreTo - now < (name === 'afternoon' ? 3 * HOUR : 1) ? wideTo : coreTo;
     const span = { name, relation, tomorrow: tomorrow && relation !== 'until' };
     const dayEnd = Math.max(wideTo, tomorrow ? at(48) : nearEnd);
 
@@ -126,6 +126,16 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
 
     const has = (/** @type {string} */ name) => phrases.find((phrase) => phrase.name === name);
     const day = has('day');
+    if (has('otherwise')) return [{ ...(previous?.tomorrow ? tomorrow : whole), loose: true }];
+    if (has('untilThen') && previous) {
+      const edge = previous.relation === 'until' ? previous.core[1] : previous.wide[0];
+      return [{ ...whole, name: 'figure', relation: 'until', wide: [now, edge], core: [now, edge] }];
+    }
+    if (day && previous && previous.name !== 'now' && /rest|remainder/.test(day.text)) {
+      const from = previous.wide[0] === 'rainStart' ? 'rainEnd' : following(previous).core[0];
+      const span = ofStretch(day, inTomorrow);
+      return [{ ...span, core: [from, span.core[1]] }];
+    }
     if (has('now') && !has('later') && day?.relation !== 'until') return [present];
     if (has('first')) {
       const isMorning = inTomorrow || (late && /start/.test(has('first')?.text ?? '') && !day?.day);
@@ -143,6 +153,8 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
   const stretch = (name, hours, day) =>
     ofStretch({ name, hours, day, relation: 'at', text: '', start: 0 }, false);
 
+  const tomorrow = stretch('day', [0, 7, 22, 24], 'tomorrow');
+
   return {
     present,
     first,
@@ -152,8 +164,9 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
     ofStretch,
     instant,
     tonight: stretch('night', [18, 21, 30, 32], 'today'),
-    tomorrow: stretch('day', [0, 7, 22, 24], 'tomorrow'),
+    tomorrow,
     late,
+    rainEnds: 'rainEnd' in figures,
   };
 }
 

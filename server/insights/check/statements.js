@@ -1,6 +1,7 @@
 /** @import { Clause, Mention } from './clauses.js' */
 /** @import { Span, Spans } from './spans.js' */
 import { continuesList, endsOnTerm } from './clauses.js';
+import { NO_SUBJECT } from './grammar.js';
 import { HEAVY_RAIN, LIGHT_RAIN, PLAIN_RAIN } from './terms/fall.js';
 
 /**
@@ -119,13 +120,26 @@ function borrowedMentions(placed, index) {
     const source = earlier.findLast((each) => !isBareTime(each));
     return source?.mentions.map((mention) => ({ ...mention, negated: mention.negated !== negated })) ?? [];
   }
-  if (!clause.change || /\b(you|your)\b/.test(clause.text)) return [];
+  if (!clause.change || !NO_SUBJECT.test(clause.rest)) return [];
   const subject = earlier
     .flatMap((each) => each.mentions)
     .findLast(({ term, negated }) => term.changes && !negated);
   const namesRain = clause.times.some(({ figure }) => figure?.startsWith('rain'));
   if (subject && (!namesRain || subject.term.family === 'fall')) return [{ ...subject, negated }];
   return namesRain ? [{ term: PLAIN_RAIN, text: clause.text, start: 0, end: 0, negated }] : [];
+}
+
+/**
+ * In "a wet morning precedes a sunny afternoon", each term belongs to the time nearest it.
+ * @param {Mention} mention @param {Clause} clause @param {Span[]} own
+ */
+function spansOf(mention, { mentions, times }, own) {
+  const parts = times.filter(({ hours, name }) => hours && name !== 'day');
+  if (mentions.length < 2 || own.length < 2 || parts.length !== own.length) return own;
+  const distances = parts.map(({ start, text }) =>
+    Math.max(start - mention.end, mention.start - start - text.length),
+  );
+  return [own[distances.indexOf(Math.min(...distances))]];
 }
 
 /** @param {Placed[]} placed @param {Spans} spans @returns {Statement[]} */
@@ -136,8 +150,18 @@ export function statementsOf(placed, spans) {
   return placed.flatMap(({ clause, own }, index) =>
     (clause.mentions.length ? clause.mentions : borrowedMentions(placed, index)).flatMap((said) => {
       const mention = turnsHeavy && said.term === LIGHT_RAIN ? { ...said, term: PLAIN_RAIN } : said;
+      const isEvent = (/** @type {Mention} */ { term }) => term.family === 'fall' || term.family === 'storm';
+      // In "sunshine sparks storms from {thunderTime}", the time is the storms' alone.
+      if (own[0]?.name === 'figure' && !said.term.family && clause.mentions.some(isEvent)) {
+        return [{ mention, clause, readings: [own[0], spans.whole, spans.first], isTimed: false }];
+      }
       return own.length
-        ? own.map((span) => ({ mention, clause, readings: [span], isTimed: /** @type {boolean} */ (true) }))
+        ? spansOf(said, clause, own).map((span) => ({
+            mention,
+            clause,
+            readings: [span],
+            isTimed: /** @type {boolean} */ (true),
+          }))
         : [{ mention, clause, readings: impliedTimes(placed, index, mention, spans), isTimed: false }];
     }),
   );

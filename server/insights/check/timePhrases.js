@@ -46,7 +46,7 @@ const RELATIONS = {
  * @property {string} text
  * @property {number} start
  * @property {Figure} [figure]
- * @property {string} [name] A stretch of the day, or `now`, `first` or `later`.
+ * @property {string} [name] A stretch of the day, or one of the loose phrases.
  * @property {Hours} [hours]
  * @property {'today' | 'tomorrow'} [day] If the phrase itself says.
  */
@@ -62,6 +62,8 @@ const STRETCH_PHRASES = STRETCHES.map(([name, pattern, hours]) => ({
   pattern: words(`${LEAD}${DETERMINER}(?:${pattern})(?:'s)?(?: (?:long|today|tomorrow))?`),
 }));
 const LOOSE_PHRASES = Object.entries({
+  untilThen: words('(?:until|till|before) (?:then|that)|beforehand|in the meantime'),
+  otherwise: words('otherwise|either side|in between|apart from that|the rest of the time'),
   now: words(
     '(?:right |for |just )?now|currently|at the moment|at present|for the (?:moment|time being)|already',
   ),

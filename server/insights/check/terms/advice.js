@@ -21,9 +21,9 @@ const SAFE = [never('hazard')];
 export const UNSUPPORTED = {
   pattern: words(
     'tornado(?:e?s)?|twisters?|funnel clouds?|waterspouts?|hurricanes?(?! force)|typhoons?|cyclones?|monsoons?|derechos?|supercells?|tropical',
-    'tsunamis?|earthquakes?|avalanches?|landslides?|mudslides?|volcan\\w+|ash|wildfires?|fires?|droughts?|sandstorms?|dust(?:y)?|pollen|hay fever|allerg\\w+',
+    'tsunamis?|earthquakes?|avalanches?|landslides?|mudslides?|volcan\\w+|ash|wildfires?|fire (?:danger|risk|weather)|droughts?|sandstorms?|dust(?:y)?|pollen|hay fever|allerg\\w+',
     'rainbows?|aurora|northern lights|eclipse|meteors?|moon(?:lit|light)?|tides?|surf|swell|surge|pressure|(?:cold|warm|weather|a) front|jet stream',
-    'record(?:s)?|unseasonab\\w+|seasonal|than (?:usual|normal|average|expected|recent\\w*)|(?:above|below) (?:average|normal)|time of year|of the (?:year|season)',
+    'peaked|(?:peak|worst) (?:has passed|is over)|record(?:s)?|unseasonab\\w+|seasonal|than (?:usual|normal|average|expected|recent\\w*)|(?:above|below) (?:average|normal)|time of year|of the (?:year|season)',
     'warnings?|advisory|advisories|alerts? (?:is|are|has|have|in)|issued|evacuat\\w+|cancell?ed|closures?|outages?|power cuts?',
     '(?:north|south|east|west){1,2}(?:erly|erlies|ern|wards?)?|coast(?:al)?|mountains?|valleys?|downtown',
     'spring|summer|autumn|winter(?! (?:coat|jacket|gear|layers|boots|clothes|storm))|january|february|march|april|june|july|august|september|october|november|december|christmas',
@@ -144,7 +144,7 @@ export const OPINION_TERMS = [
 /** Sending someone out at a named time says that it is dry then. @type {Term} */
 export const GO_OUT = {
   pattern: words(
-    `(?<!(?:you|if|when|before|to|n't|not) )(?:(?:head|go|get|step|nip|pop) (?:out|outside|outdoors))|(?:get|run|do|finish|plan|fit|take|time|save) (?:\\w+ ){0,3}(?:${OUTINGS})|best (?:time|window|chance|bet)`,
+    `(?<!(?:you|if|when|before|to|n't|not) )(?:(?:head|go|get|step|nip|pop) (?:out|outside|outdoors))|(?:get|run|do|finish|plan|fit|take|time|save) (?:\\w+ ){0,3}(?:${OUTINGS})|best (?:time|window|chance|bet)|walk the dog`,
   ),
   yes: [never('wet')],
   no: [[some('wet'), some('stormSign')]],

@@ -7,8 +7,8 @@ const SNOW = 'snow(?:s|ing|fall|flakes)?(?: showers?)?';
 const LIGHT = 'light|lighter|gentle|slight|fine|soft|a little|a bit of|a touch of|spots? of|a few drops of';
 const HEAVY = 'heavy|heavier|heaviest|heavily|torrential|intense|hard|driving|pouring|soaking|drenching';
 
-/** Something falls, and it is not snow alone. */
-const LIQUID = [some('rain'), never('snow')];
+/** What falls is not snow alone. */
+const LIQUID = some('rain');
 
 /** @type {Omit<Term, 'pattern'>} */
 const RAINS = {
@@ -34,7 +34,10 @@ const SNOWS = {
 export const PLAIN_RAIN = {
   ...RAINS,
   // "No rain" is true of a day of snow.
-  no: [never('rain'), [never('notDry'), some('snow')]],
+  no: [
+    [never('notDry'), never('rain')],
+    [never('notDry'), some('snow')],
+  ],
   pattern: words(RAIN, 'rainy|showery|puddles?|spray'),
 };
 
@@ -52,7 +55,7 @@ export const LIGHT_RAIN = {
 export const HEAVY_RAIN = {
   pattern: words(
     graded(RAIN, HEAVY),
-    'downpours?|deluges?|cloudbursts?|torrential|pour(?:s|ing)|(?<=will )pour|bucket(?:s|ing) down|flood(?:s|ing|ed)?',
+    'downpours?|deluges?|cloudbursts?|heavens (?:will )?open|torrential|pour(?:s|ing)|(?<=will )pour|bucket(?:s|ing) down|flood(?:s|ing|ed)?',
     'heav(?:y|ier|iest)(?! (?:coat|jacket|layer|cloud|exer|traffic|frost|dew|fog|air|out|gust|wind|wint))',
   ),
   yes: [some('rate', 6)],
@@ -67,6 +70,7 @@ export const DRY = {
   pattern: words('dry|dryness|rainless'),
   yes: [never('notDry')],
   no: [some('mayFall')],
+  family: 'dry',
 };
 
 /** @type {Term[]} */
@@ -140,10 +144,12 @@ export const FALL_TERMS = [
   {
     pattern: words(
       'dry (?:spells?|stretch(?:es)?|windows?|breaks?|gaps?|intervals?|interludes?|slots?|periods?|patch)',
-      'dr(?:ier|iest|yer)|(?:breaks?|gaps?|lulls?) (?:in|between) (?:the )?(?:rain|showers)',
+      '(?:breaks?|gaps?|lulls?) (?:in|between) (?:the )?(?:rain|showers)',
     ),
     yes: [dips('notDry', 0)],
+    family: 'dry',
   },
+  { pattern: words('dr(?:ier|iest|yer)'), yes: [mostly('wet', { atMost: 0.5 })], family: 'dry' },
   { pattern: words('dry (?:air|heat)'), yes: [never('humidity', 50)] },
   DRY,
   {

@@ -15,7 +15,7 @@
  * @property {Meaning} [surely] When promised, if that asks more.
  * @property {Hazard[]} [covers] What it warns of.
  * @property {[measure: Measure, by: number]} [changes] What falls when it ends and rises when it starts.
- * @property {'fall' | 'storm' | 'advice' | 'opinion' | 'trend'} [family]
+ * @property {'fall' | 'dry' | 'storm' | 'advice' | 'opinion' | 'trend'} [family]
  * @property {Meaning} [tomorrow] When said of tomorrow, if it then compares with today.
  * @property {Meaning} [atOnset] What must hold at the very time named as its start.
  */

@@ -7,6 +7,8 @@ const STORMS =
 const THREAT = 'risks?|threat|chances?|potential|odds|danger|likelihood|outlook';
 const RISK = `(?:${STORMS}) (?:${THREAT}|level)|(?:${THREAT}) (?:of|for) (?:an? )?(?:${STORMS})|(?:risk|threat)(?! (?:of|for|to)\\b)`;
 
+const POINTS_PER_LEVEL = 25;
+
 /** Thunder is forecast, or the air could produce it. */
 const COULD_STORM = [
   [some('thunder'), some('unstable')],
@@ -27,7 +29,7 @@ const THUNDERS = {
 /** @param {number} level @param {string} grades @returns {Term} */
 const levelTerm = (level, grades) => ({
   pattern: words(graded(RISK, grades)),
-  yes: [{ of: 'level', take: 'max', atLeast: level, atMost: level }],
+  yes: [{ of: 'level', take: 'max', atLeast: level, atMost: level }, some('score', level * POINTS_PER_LEVEL)],
   no: [never('level', level - 1)],
   covers: level > 0 ? THUNDERS.covers : [],
   family: 'storm',
@@ -50,7 +52,10 @@ export const STORM_TERMS = [
   levelTerm(1, 'elevated|moderate|modest|raised|medium'),
   {
     ...levelTerm(0, 'low|minimal|negligible|slim|tiny|remote'),
-    yes: [never('stormSign'), [never('level', 0), never('unstable')]],
+    yes: [
+      [never('level'), never('stormSign')],
+      [never('level'), never('unstable')],
+    ],
     no: [some('level', 1)],
   },
   {

@@ -41,17 +41,20 @@ function presentSentence({ figures, outline }, leads) {
   const figure = late
     ? 'tonightLow' in figures && 'an overnight low of {tonightLow}'
     : 'high' in figures && 'a high of {high}';
-  const isFine = shown.rain === 'dry' && shown.wind !== 'windy' && !outline.hazards.length && !late;
+  const today = outline.parts.filter(({ part }) => part !== 'early' && part !== 'night');
+  const isFine =
+    today.every(({ rain }) => rain === 'dry') && shown.wind !== 'windy' && !outline.hazards.length && !late;
   const advice =
     shown.warmth === 'mild' || shown.warmth === 'warm'
-      ? isFine && 'so it is a good time to be outside'
+      ? isFine && `so it is a good ${outline.part === 'afternoon' ? 'time' : 'day'} to get outside`
       : shown.warmth && CLOTHING[shown.warmth];
   const subject = shown.part === 'night' ? 'Tonight' : capitalise(PARTS[shown.part].phrase);
-  const today = outline.parts.filter(({ part }) => part !== 'early' && part !== 'night');
   const isSteady =
     today.length > 2 && today.every(({ rain, sky }) => rain === 'dry' && sky && sky === shown.sky);
   if (!late && isSteady && figure) {
-    return [`It is a dry, ${skyWord(shown)} day with ${figure}`, leads && advice].filter(Boolean).join(', ');
+    return [`The day is dry and ${skyWord(shown)}, with ${figure}`, leads && advice]
+      .filter(Boolean)
+      .join(', ');
   }
   return [`${subject} is ${words}`, figure && `with ${figure}`, leads && advice].filter(Boolean).join(', ');
 }
@@ -66,12 +69,15 @@ function tomorrowSentence({ figures, outline }) {
 }
 
 /** @param {Facts} facts */
-function noteSentence({ outline }) {
+function noteSentence({ outline, figures }) {
   const named = outline.hazards.map(({ name }) => /** @type {string} */ (name));
   const isFreezing = outline.parts[0]?.warmth === 'freezing';
   const note = outline.notes.find(
     ({ name, part }) =>
-      !named.includes(name) && !(name === 'frost' && isFreezing) && !(name === 'uv' && isTomorrow(part)),
+      !named.includes(name) &&
+      !(name === 'frost' && isFreezing) &&
+      !(name === 'wind' && named.includes('thunder')) &&
+      !(name === 'uv' && isTomorrow(part)),
   );
   if (!note) return null;
   const when = PARTS[note.part].phrase;
@@ -83,7 +89,7 @@ function noteSentence({ outline }) {
     air: 'Air quality is poor for sensitive groups',
     uv: 'UV reaches {uv}, so wear sunscreen',
     warmer: 'Tomorrow is much warmer, reaching {tomorrowHigh}',
-    cooler: 'Tomorrow is much cooler, with a high of {tomorrowHigh}',
+    cooler: `Tomorrow is much ${(figures.tomorrowHigh ?? 0) < 10 ? 'colder' : 'cooler'}, with a high of {tomorrowHigh}`,
     muggy: 'The air feels muggy, so take exercise gently',
   };
   return sentences[note.name];
@@ -130,22 +136,17 @@ export function briefingTemplate(facts) {
     wet && afterRainSentence(facts),
   ].filter((sentence) => typeof sentence === 'string');
   const closing = late
-    ? [tomorrowSentence(facts), presentSentence(facts, false)]
+    ? [tomorrowSentence(facts), presentSentence(facts, false), rangeSentence(facts)]
     : [
-        !presentLeads && presentSentence(facts, false),
-        presentLeads && laterSentence(facts),
+        presentLeads ? laterSentence(facts) : presentSentence(facts, false),
         rangeSentence(facts),
+        tomorrowSentence(facts),
       ];
 
-  const sentences = ranked.slice(0, 2);
-  for (const sentence of [
-    ...closing,
-    !sentences.length && (late ? rangeSentence(facts) : tomorrowSentence(facts)),
-  ]) {
-    const repeats = REPEATS.some(
-      (words) => sentence && words.test(sentence) && words.test(sentences[0] ?? ''),
-    );
-    if (sentence && !repeats && sentences.length < 2) sentences.push(sentence);
-  }
-  return `${sentences.join('. ') || 'There is not enough forecast data for a briefing'}.`;
+  const [first, ...rest] = [...ranked, ...closing].filter((sentence) => sentence !== null);
+  if (!first) return 'There is not enough forecast data for a briefing.';
+  const second =
+    ranked[1] ??
+    rest.find((next) => next !== first && !REPEATS.some((words) => words.test(first) && words.test(next)));
+  return second ? `${first}. ${second}.` : `${first}.`;
 }

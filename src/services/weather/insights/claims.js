@@ -1,7 +1,7 @@
 /** @import { Claim, Facts, Figure, Insight, Test } from './types.js' */
 import { MINUTE } from '../time.js';
 import { figuresIn } from './fill.js';
-import { stepsIn } from './timeline.js';
+import { meanOf, stepsIn } from './timeline.js';
 
 /** How far a phone's clock may run behind the server's. */
 const CLOCK_SLACK = 10 * MINUTE;
@@ -12,11 +12,10 @@ function rise(values) {
   return Math.max(...values.map((value) => value - (lowest = Math.min(lowest, value))));
 }
 
-/** @type {Record<Test['take'], (values: number[]) => number>} */
+/** @type {Record<Exclude<Test['take'], 'mean'>, (values: number[]) => number>} */
 const SUMMARIES = {
   max: (values) => Math.max(...values),
   min: (values) => Math.min(...values),
-  mean: (values) => values.reduce((sum, value) => sum + value) / values.length,
   rise,
   drop: (values) => rise(values.map((value) => -value)),
 };
@@ -28,14 +27,14 @@ function passes({ of, take, atLeast = -Infinity, atMost = Infinity, from, to, by
   if (start === undefined || end === undefined || start > end) return false;
   // A span from a time to itself is that moment, or now if it has begun.
   const moment = Math.max(start, steps[0].time);
-  const values = (from === to ? stepsIn(steps, moment, moment + 1) : stepsIn(steps, start, end))
-    .filter((step) => !byDay || step.daylight)
-    .map((step) => step[of]);
-  const known = values.filter((value) => typeof value === 'number');
+  const during = (from === to ? stepsIn(steps, moment, moment + 1) : stepsIn(steps, start, end)).filter(
+    (step) => !byDay || step.daylight,
+  );
+  const known = during.map((step) => step[of]).filter((value) => typeof value === 'number');
   // One known hour can show that something happens, but it takes them all to show that nothing does.
   const needsAll = take === 'min' ? atLeast > -Infinity : take === 'mean' || atMost < Infinity;
-  if (!known.length || (needsAll && known.length < values.length)) return false;
-  const summary = SUMMARIES[take](known);
+  if (!known.length || (needsAll && known.length < during.length)) return false;
+  const summary = take === 'mean' ? meanOf(during, (step) => step[of]) : SUMMARIES[take](known);
   return atLeast <= summary && summary <= atMost;
 }
 

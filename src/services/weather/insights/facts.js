@@ -1,6 +1,4 @@
-/** @import { Spell } from '../rain.js' */
-/** @import { StormRisk } from '../storm.js' */
-/** @import { Day, Reading, Snapshot } from '../types.js' */
+/** @import { Reading, Snapshot } from '../types.js' */
 /** @import { Facts, Figure, Figures, InsightKind, Step } from './types.js' */
 import { rainOutlook } from '../rain.js';
 import { daysFrom } from '../snapshot.js';
@@ -9,9 +7,9 @@ import { sunEvents } from '../sun.js';
 import { addDays, DAY, floorTo, HOUR, localDate } from '../time.js';
 import { LEVELS } from './fill.js';
 import { findHazards } from './hazards.js';
-import { outlineNotes, outlineParts, outlineRain } from './outline.js';
+import { outlineNotes, outlineParts, outlineRain, wetness } from './outline.js';
 import { dayClock, isLate, partAt } from './parts.js';
-import { highest, stepsIn, timeline, trustAmounts } from './timeline.js';
+import { highest, stepsIn, timeline } from './timeline.js';
 
 const SHORTEST_DRY_STRETCH = 2 * HOUR;
 const WINDY_GUST = 40;
@@ -35,14 +33,8 @@ function lowestTemp(steps) {
   return temps.length && temps.every((temp) => temp !== null) ? Math.min(...temps) : null;
 }
 
-/**
- * @param {Pick<Facts, 'now' | 'until' | 'steps'>} span
- * @param {{ days: Day[], today?: Day, tomorrow?: Day, spell: Spell | null, risk: StormRisk }} forecast
- * @param {(hour: number) => number} at
- * @returns {Figures}
- */
-function readFigures({ now, until, steps }, { days, today, tomorrow, spell, risk }, at) {
-  const window = stepsIn(steps, now, until);
+/** @param {ReturnType<typeof readForecast>} forecast @param {Step[]} window @returns {Figures} */
+function readFigures({ now, at, steps, days, today, tomorrow, outlook: { spell }, risk }, window) {
   const most = (/** @type {'gust' | 'uv' | 'chance'} */ name) => highest(window.map((step) => step[name]));
   const sun = sunEvents(days, now, now + DAY);
   const dry = window.some((step) => step.wet) ? dryStretch(steps) : null;
@@ -73,11 +65,10 @@ function readFigures({ now, until, steps }, { days, today, tomorrow, spell, risk
   return Object.fromEntries(Object.entries(figures).filter(([, value]) => typeof value === 'number'));
 }
 
-/** @param {InsightKind} kind @param {Snapshot} snapshot @param {number} now @returns {Facts} */
-export function factsOf(kind, snapshot, now) {
-  const { source, zone } = snapshot;
+/** What both kinds of insight rest on. @param {Snapshot} snapshot @param {number} now */
+function readForecast(snapshot, now) {
+  const { zone } = snapshot;
   const at = dayClock(now, zone);
-  const part = partAt(now, at);
   const days = daysFrom(snapshot, now);
   const date = localDate(now, zone);
   const [today, tomorrow] = [date, addDays(date, 1)].map((each) => days.find((day) => day.date === each));
@@ -89,8 +80,23 @@ export function factsOf(kind, snapshot, now) {
     warming: high === null || nextHigh === null ? null : Math.round(nextHigh) - Math.round(high),
     level: risk.peak && LEVELS.indexOf(risk.peak.level),
   };
-  const steps = trustAmounts(timeline(snapshot, now, at(48), outlook, constants), at(24));
+  const steps = timeline(snapshot, { now, midnight: at(24), until: at(48) }, outlook, constants);
 
+  return { now, at, steps, outlook, days, today, tomorrow, risk };
+}
+
+/** Home asks four times a minute: two cards, each for its key and its text. @type {WeakMap<Snapshot, ReturnType<typeof readForecast>>} */
+const lastRead = new WeakMap();
+
+/** @param {InsightKind} kind @param {Snapshot} snapshot @param {number} now @returns {Facts} */
+export function factsOf(kind, snapshot, now) {
+  const remembered = lastRead.get(snapshot);
+  const forecast = remembered?.now === now ? remembered : readForecast(snapshot, now);
+  lastRead.set(snapshot, forecast);
+
+  const { source, zone } = snapshot;
+  const { at, steps, outlook, risk } = forecast;
+  const part = partAt(now, at);
   const stormEnd = snapshot.hours.start + floorTo(now - snapshot.hours.start, HOUR) + STORM_HOURS * HOUR;
   const briefingEnd = isLate(part) ? at(42) : part === 'afternoon' ? at(30) : at(24);
   const until = kind === 'storm' ? stormEnd : briefingEnd;
@@ -103,11 +109,11 @@ export function factsOf(kind, snapshot, now) {
     now,
     until,
     steps,
-    figures: readFigures({ now, until, steps }, { days, today, tomorrow, spell: outlook.spell, risk }, at),
+    figures: readFigures(forecast, window),
     outline: {
       part,
       hazards: findHazards(kind, window).map(({ name, step }) => ({ name, part: partAt(step.time, at) })),
-      rain: outlineRain(window, outlook, at),
+      rain: outlineRain(steps, window, outlook, at),
       parts: outlineParts(steps, until, at),
       notes: outlineNotes(window, at),
       storm: {
@@ -115,7 +121,7 @@ export function factsOf(kind, snapshot, now) {
         peakPart: risk.peak && partAt(Math.max(now, risk.peak.time), at),
         unstable: risk.unstable,
         windy: window.some((step) => (step.wind ?? 0) >= WINDY_GUST || (step.shear ?? 0) >= WINDY_SHEAR),
-        wet: window.some((step) => step.wet),
+        rain: wetness(window),
         hail: window.some((step) => step.hail),
         partial: risk.partial,
       },

@@ -39,7 +39,7 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
       const extra = outline.storm.hail ? ', with hail possible' : isHeavy ? ', with heavy rain' : '';
       const advice = isNow ? 'stay close to shelter' : 'plan to be indoors by then';
       return {
-        lead: `Thunderstorms are forecast ${from}${extra}, so ${advice}`,
+        lead: `Thunderstorms are ${isNow ? 'likely' : 'forecast'} ${from}${extra}, so ${advice}`,
         brief: `thunderstorms ${from}`,
       };
     }
@@ -58,12 +58,12 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
     case 'snow':
       return {
         lead: `Snow ${isNow ? 'is falling and' : timed} could slow travel, so allow extra time`,
-        brief: `snow ${timed}`,
+        brief: isNow ? 'snow' : `snow ${timed}`,
       };
     case 'heavyRain':
       return {
-        lead: `Expect heavy rain ${timed}, so take waterproofs and allow extra time on the roads`,
-        brief: `heavy rain ${timed}`,
+        lead: `${isNow ? 'Heavy rain is falling' : `Expect heavy rain ${timed}`}, so take waterproofs and allow extra time on the roads`,
+        brief: isNow ? 'heavy rain' : `heavy rain ${timed}`,
       };
     case 'heat': {
       const high = day === 'today' ? 'high' : 'tomorrowHigh';
@@ -76,7 +76,7 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
     case 'cold':
       return {
         lead: `It is bitterly cold ${when}, so cover up and keep trips short`,
-        brief: `bitter cold ${when}`,
+        brief: isNow ? 'bitter cold' : `bitter cold ${when}`,
       };
     case 'air':
       return {

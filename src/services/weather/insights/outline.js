@@ -3,7 +3,7 @@
 /** @import { Note, Part, PartOutline, RainOutline, Step } from './types.js' */
 import { intensityOf } from '../rainLine.js';
 import { PART_NAMES, partAt, PARTS } from './parts.js';
-import { highest, stepsIn } from './timeline.js';
+import { highest, meanOf, stepsIn } from './timeline.js';
 
 /** @typedef {(hour: number) => number} DayClock */
 
@@ -42,17 +42,14 @@ const NOTES = {
 const bandOf = (bands, value) =>
   value === null ? null : (bands.find(([upTo]) => value <= upTo)?.[1] ?? null);
 
-/** Null unless all are known. @param {Reading[]} values */
-const mean = (values) =>
-  values.includes(null)
-    ? null
-    : values.reduce((/** @type {number} */ sum, value) => sum + (value ?? 0), 0) / values.length;
+/** Null unless all are known. @param {Step[]} steps @param {(step: Step) => Reading} value */
+const mean = (steps, value) => (steps.some((step) => value(step) === null) ? null : meanOf(steps, value));
 
 /** @param {Reading} value */
 const rounded = (value) => value && Math.round(value);
 
 /** @param {Step[]} steps @returns {PartOutline['rain']} */
-function wetness(steps) {
+export function wetness(steps) {
   if (steps.some((step) => step.wet)) return 'wet';
   if (steps.some((step) => step.notDry)) return 'possible';
   return steps.some((step) => step.wet === null) ? null : 'dry';
@@ -68,8 +65,11 @@ export function outlineParts(steps, until, at) {
     return {
       part,
       rain: wetness(during),
-      sky: bandOf(SKY, mean(during.map((step) => step.cloud))),
-      warmth: bandOf(WARMTH, rounded(mean(during.map((step) => rounded(step.temp))))),
+      sky: bandOf(
+        SKY,
+        mean(during, (step) => step.cloud),
+      ),
+      warmth: bandOf(WARMTH, rounded(mean(during, (step) => rounded(step.temp)))),
       wind: winds.includes(null) ? null : bandOf(WIND, rounded(highest(winds))),
     };
   });
@@ -82,8 +82,14 @@ export const outlineNotes = (steps, at) =>
     return step ? [{ name, part: partAt(step.time, at) }] : [];
   });
 
-/** @param {Step[]} steps Those that the insight is about. @param {RainOutlook} outlook @param {DayClock} at @returns {RainOutline} */
-export function outlineRain(steps, outlook, at) {
+/**
+ * @param {Step[]} all A spell is described whole, even where it outlasts the insight's stretch.
+ * @param {Step[]} steps The first of them, which the insight is about.
+ * @param {RainOutlook} outlook
+ * @param {DayClock} at
+ * @returns {RainOutline}
+ */
+export function outlineRain(all, steps, outlook, at) {
   const firstIndex = steps.findIndex((step) => step.wet);
   if (firstIndex < 0) {
     const doubtful = steps.find((step) => step.notDry);
@@ -96,7 +102,7 @@ export function outlineRain(steps, outlook, at) {
       returns: false,
     };
   }
-  const rest = steps.slice(firstIndex);
+  const rest = all.slice(firstIndex);
   const length = rest.findIndex((step) => !step.wet);
   const spell = length < 0 ? rest : rest.slice(0, length);
   return {
@@ -105,6 +111,6 @@ export function outlineRain(steps, outlook, at) {
     strength: intensityOf(highest(spell.map((step) => step.rate)) ?? 0),
     part: partAt(spell[0].time, at),
     likely: spell.some((step) => step.surelyWet),
-    returns: rest.slice(spell.length).some((step) => step.wet),
+    returns: steps.slice(firstIndex + spell.length).some((step) => step.wet),
   };
 }

@@ -31,7 +31,7 @@ export function rainSentence(facts) {
   const before = steps.filter((step) => step.time < (figures.rainStart ?? now));
   const isUsable = figures.rainStart - now >= USEFUL_GAP && before.every((step) => step.notDry === 0);
   const arrives = likely ? 'moves in' : 'could move in';
-  if (isUsable && (part === 'morning' || part === 'afternoon')) {
+  if (isUsable && [outline.part, part].every((each) => each === 'morning' || each === 'afternoon')) {
     return `Get outdoor jobs done before {rainStart}, when ${rain} ${arrives}`;
   }
   return `${capitalise(rain)} ${arrives} about {rainStart}, so take ${gear} if you will be out then`;

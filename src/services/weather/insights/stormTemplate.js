@@ -2,7 +2,7 @@
 
 /** The storm card's own words, for every level. With placeholders. @param {Facts} facts */
 export function stormTemplate({ now, figures, outline }) {
-  const { level, unstable, windy, wet, hail, partial } = outline.storm;
+  const { level, unstable, windy, rain, hail, partial } = outline.storm;
   const has = (/** @type {string} */ hazard) => outline.hazards.some(({ name }) => name === hazard);
   const hasGust = 'gust' in figures;
   const withGusts = hasGust ? ', with gusts up to {gust}' : '';
@@ -10,11 +10,11 @@ export function stormTemplate({ now, figures, outline }) {
   const securing = has('wind') ? ' Secure anything loose outside.' : '';
 
   if (has('thunder')) {
-    const when = 'thunderTime' in figures ? 'from about {thunderTime}' : 'now';
+    const when = 'thunderTime' in figures ? 'forecast from about {thunderTime}' : 'likely now';
     const extras = [hail && 'hail possible', hasGust && 'gusts up to {gust}'].filter(Boolean).join(' and ');
     const advice =
       level === 'low' ? 'The overall risk is low, but keep shelter close.' : 'Keep shelter close.';
-    return `Thunderstorms are forecast ${when}${extras && `, with ${extras}`}. ${advice}`;
+    return `Thunderstorms are ${when}${extras && `, with ${extras}`}. ${advice}`;
   }
   if (level === null) return `This forecast lacks the data needed to judge the risk.${gusts}`;
   if (level === 'low') {
@@ -31,6 +31,7 @@ export function stormTemplate({ now, figures, outline }) {
   if (level === 'elevated') {
     return `An isolated storm could form ${when}${withGusts}.${securing || ' Keep an eye on the sky if you are out.'}`;
   }
-  const advice = wet ? 'Plan to be near shelter.' : 'No rain is forecast, but keep shelter within reach.';
+  const advice =
+    rain === 'dry' ? 'No rain is forecast, but keep shelter within reach.' : 'Plan to be near shelter.';
   return `${level === 'severe' ? 'Severe storms' : 'Storms'} could form ${when}${withGusts}. ${advice}`;
 }

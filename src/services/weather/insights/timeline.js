@@ -1,8 +1,9 @@
 /** @import { RainOutlook } from '../rain.js' */
-/** @import { Condition, Hour, Reading, Snapshot } from '../types.js' */
+/** @import { Condition, Conditions, Hour, Reading, Snapshot } from '../types.js' */
 /** @import { Step } from './types.js' */
 import { groupOf, isWet } from '../conditions.js';
 import { fallOf } from '../rain.js';
+import { intensityOf } from '../rainLine.js';
 import { airAt, conditionsAt, hoursFrom, isWetHour, WET_MM } from '../snapshot.js';
 import { stormScore } from '../storm.js';
 import { floorTo, HOUR, SLOT } from '../time.js';
@@ -11,14 +12,16 @@ import { HAZARD_NAMES, HAZARDS } from './hazards.js';
 const POSSIBLE_CHANCE = 30;
 const LIKELY_CHANCE = 50;
 const HEAVY_RATE = 8;
-const STORM_SIGN_POINTS = 10;
+const UNSTABLE_POINTS = 10;
 const HIGH_SCORE = 50;
 
 /** Anything else that falls or hangs in the air counts as overcast. @type {Partial<Record<Condition, number>>} */
 const CLOUD = { clear: 0, mostlyClear: 1, partlyCloudy: 2, showers: 2.5, snowShowers: 2.5 };
 
-/** @param {boolean} value */
-const flag = (value) => (value ? 1 : 0);
+/** @typedef {Pick<Step, 'warming' | 'level' | 'aqi' | 'dewPoint' | 'humidity'>} Constants */
+
+/** @param {boolean} value @param {boolean} [isKnown] Whether its being false can be trusted. */
+const flag = (value, isKnown = true) => (value ? 1 : isKnown ? 0 : null);
 
 /** @param {Reading[]} values @returns {Reading} */
 export function highest(values) {
@@ -27,8 +30,7 @@ export function highest(values) {
 }
 
 /** The steps that overlap a span. @param {Step[]} steps @param {number} from @param {number} to */
-export const stepsIn = (steps, from, to) =>
-  steps.filter((step, index) => step.time < to && (steps[index + 1]?.time ?? step.time + SLOT) > from);
+export const stepsIn = (steps, from, to) => steps.filter((step) => step.time < to && step.end > from);
 
 /** @param {Snapshot} snapshot @param {number} time @returns {Reading} */
 const slotOver = ({ slots }, time) => slots.precip[(floorTo(time, SLOT) + SLOT - slots.start) / SLOT] ?? null;
@@ -45,101 +47,119 @@ function rateAt(snapshot, hour, time) {
   return slot !== null && placed ? 0 : (hour.precip ?? WET_MM);
 }
 
-/** @param {Hour | undefined} hour */
-function stormMeasures(hour) {
-  const shear = hour && hour.wind !== null && hour.wind80 !== null ? Math.abs(hour.wind80 - hour.wind) : null;
-  if (!hour || (hour.cape === null && hour.lifted === null)) return { shear, score: null, unstable: null };
-  const unstable = flag(stormScore({ ...hour, wind80: null }) >= STORM_SIGN_POINTS);
-  return { shear, score: stormScore(hour), unstable };
+/**
+ * @param {{ time: number, rate: Reading, spellFall: Step['fall'] | null, opensSpell: boolean }} rain
+ * @param {Hour | undefined} hour
+ * @param {Conditions | null} present For the first step only.
+ * @param {Constants} constants
+ * @returns {Step}
+ */
+function toStep({ time, rate, spellFall, opensSpell }, hour, present, constants) {
+  const { condition = null, temp = null, feels = null, isDay = false } = present ?? hour ?? {};
+  const { chance = null, gust = null, wind = null, wind80 = null, uv = null } = hour ?? {};
+  const forecast = hour?.condition ?? null;
+  const has = (/** @type {string} */ group) => groupOf(condition) === group || groupOf(forecast) === group;
+  const named = isWet(condition) ? condition : isWet(forecast) ? forecast : null;
+  const fall = spellFall && (!named || opensSpell) ? spellFall : fallOf(named, temp);
+  const wet = Boolean(rate);
+  const falls = wet || named !== null;
+  const isPossible = (chance ?? 0) >= POSSIBLE_CHANCE;
+  const knowsRain = rate !== null;
+  const knowsSky = condition !== null || rate === 0;
+  const score = hour && (hour.cape !== null || hour.lifted !== null) ? stormScore(hour) : null;
+  const unstable = Boolean(hour && score && stormScore({ ...hour, wind80: null }) >= UNSTABLE_POINTS);
+
+  /** @type {Step} */
+  const step = {
+    time,
+    end: time + SLOT,
+    fall,
+    drizzly: /drizzle/i.test(named ?? '') && intensityOf(rate ?? 0) === 'light',
+    rate: Math.max(rate ?? 0, wet && (named === 'heavyRain' || named === 'heavySnow') ? HEAVY_RATE : 0),
+    chance,
+    wet: flag(wet, knowsRain),
+    notDry: flag(falls || (chance ?? 0) >= LIKELY_CHANCE, knowsRain),
+    mayFall: flag(falls || isPossible, knowsRain),
+    surelyWet: flag(wet && (present !== null || chance === null || chance >= LIKELY_CHANCE), knowsRain),
+    rain: flag(falls ? fall !== 'snow' : isPossible && fall === 'rain', knowsRain),
+    snow: flag(has('snow') || (wet && (fall === 'snow' || fall === 'wintry')), knowsSky),
+    ice: flag(has('ice') || (wet && fall !== 'rain' && fall !== 'snow'), knowsSky),
+    thunder: flag(has('thunder'), knowsSky),
+    hail: flag(condition === 'hail' || forecast === 'hail', knowsSky),
+    score,
+    unstable: flag(unstable, score !== null),
+    stormSign: flag(has('thunder') || (unstable && (score ?? 0) >= HIGH_SCORE), knowsSky || score !== null),
+    fog: flag(has('fog'), condition !== null),
+    cloud: condition && (CLOUD[condition] ?? 3),
+    daylight: flag(isDay),
+    temp,
+    feels: feels ?? temp,
+    gust,
+    // Gusts run about half as strong again as the mean wind, which stands in where they are missing.
+    wind: highest([gust, wind && wind * 1.5]),
+    shear: wind === null || wind80 === null ? null : Math.abs(wind80 - wind),
+    uv: highest([uv, present?.uv ?? null]),
+    hazard: 0,
+    warming: constants.warming,
+    level: constants.level,
+    aqi: constants.aqi,
+    dewPoint: constants.dewPoint,
+    humidity: constants.humidity,
+  };
+  step.hazard = flag(HAZARD_NAMES.some((name) => HAZARDS[name](step)));
+  return step;
 }
 
 /**
- * The forecast in quarter hours, cut at the rain's onset so that it agrees with the rain line to the minute.
+ * The forecast in steps of even weather, cut so that it agrees with the rain line to the minute.
  * @param {Snapshot} snapshot
- * @param {number} now
- * @param {number} until
+ * @param {{ now: number, midnight: number, until: number }} span
  * @param {RainOutlook} outlook
- * @param {Pick<Step, 'warming' | 'level'>} constants
+ * @param {Pick<Step, 'warming' | 'level'>} known
  * @returns {Step[]}
  */
-export function timeline(snapshot, now, until, { state, spell }, constants) {
+export function timeline(snapshot, { now, midnight, until }, { state, spell }, known) {
   const hours = hoursFrom(snapshot, now, Math.ceil((until - now) / HOUR) + 1);
   const present = conditionsAt(snapshot, now);
-  const aqi = airAt(snapshot, now)?.aqi ?? null;
+  const { dewPoint, humidity } = present;
+  const constants = { ...known, dewPoint, humidity, aqi: airAt(snapshot, now)?.aqi ?? null };
   const times = [now];
   for (let time = floorTo(now, SLOT) + SLOT; time < until; time += SLOT) times.push(time);
   if (spell && spell.start > now && !times.includes(spell.start)) times.push(spell.start);
   times.sort((a, b) => a - b);
 
-  return times.map((time) => {
-    const hour = hours.find((each) => each.time <= time && time < each.time + HOUR);
-    const inSpell = spell !== null && time >= spell.start && (time < spell.wetUntil || time === spell.start);
-    let rate = rateAt(snapshot, hour, time);
-    if (inSpell) rate = rate || WET_MM;
+  /** @type {Step[]} */
+  const steps = [];
+  let last = '';
+  times.forEach((time, index) => {
+    const position = Math.floor((time - (hours[0]?.time ?? now)) / HOUR);
+    const opensSpell = time === spell?.start;
+    const spellFall =
+      spell && (opensSpell || (time > spell.start && time < spell.wetUntil)) ? spell.fall : null;
+    let rate = rateAt(snapshot, hours[position], time);
+    if (spellFall) rate = rate || WET_MM;
     else if (rate && spell && time < spell.start && state !== 'drizzle') rate = 0;
 
-    const isNow = time === now;
-    const condition = (isNow ? present.condition : hour?.condition) ?? null;
-    const conditions = [condition, hour?.condition ?? null];
-    const has = (/** @type {string} */ group) => conditions.some((each) => groupOf(each) === group);
-    const known = (/** @type {boolean} */ value) =>
-      value || condition !== null || rate === 0 ? flag(value) : null;
-    const temp = (isNow ? present.temp : hour?.temp) ?? null;
-    const named = conditions.find(isWet) ?? null;
-    const fall = inSpell && (!named || time === spell.start) ? spell.fall : fallOf(named, temp);
-    const wet = Boolean(rate);
-    const chance = hour?.chance ?? null;
-    const storm = stormMeasures(hour);
-    const gust = hour?.gust ?? null;
-    const wind = hour?.wind ?? null;
-    if (wet && (named === 'heavyRain' || named === 'heavySnow')) rate = Math.max(rate ?? 0, HEAVY_RATE);
-    const ifRateKnown = (/** @type {boolean} */ value) => (rate === null && !value ? null : flag(value));
-
-    /** @type {Step} */
-    const step = {
-      ...constants,
-      ...storm,
-      time,
-      fall,
-      drizzly: /drizzle/i.test(named ?? ''),
-      rate,
-      chance,
-      wet: ifRateKnown(wet),
-      notDry: ifRateKnown(wet || named !== null || (chance ?? 0) >= LIKELY_CHANCE),
-      mayFall: ifRateKnown(wet || named !== null || (chance ?? 0) >= POSSIBLE_CHANCE),
-      surelyWet: ifRateKnown(wet && (isNow || chance === null || chance >= LIKELY_CHANCE)),
-      rain: ifRateKnown((wet || named !== null) && fall !== 'snow'),
-      snow: known(has('snow') || (wet && (fall === 'snow' || fall === 'wintry'))),
-      ice: known(has('ice') || (wet && fall !== 'rain' && fall !== 'snow')),
-      thunder: known(has('thunder')),
-      hail: known(conditions.includes('hail')),
-      stormSign: known(has('thunder') || (storm.unstable === 1 && (storm.score ?? 0) >= HIGH_SCORE)),
-      fog: condition && flag(has('fog')),
-      cloud: condition && (CLOUD[condition] ?? 3),
-      daylight: flag(isNow ? present.isDay : (hour?.isDay ?? false)),
-      temp,
-      feels: (isNow ? present.feels : hour?.feels) ?? temp,
-      gust,
-      // Gusts run about half as strong again as the mean wind, which stands in where they are missing.
-      wind: highest([gust, wind && wind * 1.5]),
-      uv: (isNow ? highest([present.uv, hour?.uv ?? null]) : hour?.uv) ?? null,
-      aqi,
-      hazard: 0,
-      dewPoint: present.dewPoint,
-      humidity: present.humidity,
-    };
-    step.hazard = flag(HAZARD_NAMES.some((name) => HAZARDS[name](step)));
-    return step;
+    // Most hours are the same throughout, and one step does for all four quarters.
+    const key = `${position} ${rate} ${spellFall} ${opensSpell} ${time === now} ${time < midnight}`;
+    const rain = { time, rate, spellFall, opensSpell };
+    if (key !== last) steps.push(toStep(rain, hours[position], time === now ? present : null, constants));
+    steps[steps.length - 1].end = times[index + 1] ?? until;
+    last = key;
   });
+
+  // On a day with a forecast amount, the amounts say when it is wet: a raised chance around them does not.
+  const wetTimes = [...steps.filter((step) => step.wet), ...hours.filter(isWetHour)].map(({ time }) => time);
+  const wetDays = new Set(wetTimes.filter((time) => time < until).map((time) => time < midnight));
+  for (const step of steps) {
+    if (wetDays.has(step.time < midnight) && !step.thunder && !step.ice && !step.snow) step.notDry = step.wet;
+  }
+  return steps;
 }
 
-/**
- * On a day with a forecast amount, the amounts say when it is wet: a raised chance around them does not.
- * @param {Step[]} steps @param {number} midnight @returns {Step[]}
- */
-export function trustAmounts(steps, midnight) {
-  const days = [steps.filter((step) => step.time < midnight), steps.filter((step) => step.time >= midnight)];
-  return days.flatMap((day) =>
-    day.some((step) => step.wet) ? day.map((step) => ({ ...step, notDry: step.wet })) : day,
-  );
+/** The mean over time. Unknown values count as zero. @param {Step[]} steps @param {(step: Step) => Reading} value */
+export function meanOf(steps, value) {
+  const total = (/** @type {(step: Step) => Reading} */ of) =>
+    steps.reduce((sum, step) => sum + (of(step) ?? 0) * (step.end - step.time), 0);
+  return total(value) / total(() => 1);
 }

@@ -15,8 +15,8 @@
  *   'unstable' | 'stormSign' | 'hazard' | 'daylight'} Flag
  * @typedef {Flag | 'rate' | 'chance' | 'cloud' | 'temp' | 'feels' | 'gust' | 'wind' | 'shear' | 'uv' | 'score' |
  *   'aqi' | 'dewPoint' | 'humidity' | 'warming' | 'level' | 'time'} Measure
- * @typedef {Record<Measure, Reading> & { time: number, fall: Fall, drizzly: boolean }} Step
- *   The weather from `time` until the next step.
+ * @typedef {Record<Measure, Reading> & { time: number, end: number, fall: Fall, drizzly: boolean }} Step
+ *   The weather from `time` to `end`, an hour at most.
  */
 
 /**
@@ -59,7 +59,7 @@
  * @property {Part | null} peakPart
  * @property {boolean} unstable
  * @property {boolean} windy
- * @property {boolean} wet
+ * @property {PartOutline['rain']} rain
  * @property {boolean} hail
  * @property {boolean} partial
  */

@@ -1,0 +1,44 @@
+import { constructedReply } from './forecasts.js';
+import { startServer } from './server.js';
+
+export const NOON = '2027-05-12T12:00Z';
+export const PREFERENCES = { units: 'metric', windUnit: 'kmh', hour12: false };
+
+/** A finished `generateContent` reply for the stand-in. */
+export const modelSays = (text) => ({
+  body: { candidates: [{ finishReason: 'STOP', content: { role: 'model', parts: [{ text }] } }] },
+});
+
+/** Options of a constructed forecast, read at noon, in which it rains from 15:00 to 17:00. */
+export const RAIN_AT_THREE = {
+  slots: (minutes) => (minutes > 180 && minutes <= 300 ? 0.5 : 0),
+  hourly: ({ hour, day }) =>
+    !day && (hour === 16 || hour === 17)
+      ? { precipitation: 2, precipitation_probability: 90, weather_code: 61 }
+      : {},
+};
+
+/** Likewise, with a high storm risk at 16:00. */
+export const STORM_AT_FOUR = {
+  hourly: ({ hour, day }) => (!day && hour === 16 ? { cape: 2500, lifted_index: -4 } : {}),
+};
+
+/** A server with a subscriber, a place, fair weather and a model that describes it truly. */
+export async function startWithPlace(t, options = {}) {
+  const server = await startServer(t, { gemini: true, now: NOON, ...options });
+  const user = await server.signIn();
+  const place = await user.addPlace();
+  const setWeather = (weather) =>
+    server.standIn.set('forecast', () => ({ body: constructedReply({ now: server.clock(), ...weather }) }));
+  setWeather({});
+  server.standIn.set('gemini', modelSays('Dry and mild, with a high of {high}.'));
+  return {
+    ...server,
+    user,
+    place,
+    setWeather,
+    ask: async (kind = 'briefing', { id } = place, call = user.call) =>
+      (await call('POST', `/v1/places/${id}/insights/${kind}`)).body,
+    modelCalls: () => server.standIn.calls('gemini').length,
+  };
+}
