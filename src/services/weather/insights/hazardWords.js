@@ -58,12 +58,12 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
     case 'snow':
       return {
         lead: `Snow ${isNow ? 'is falling and' : timed} could slow travel, so allow extra time`,
-        brief: isNow ? 'snow' : `snow ${timed}`,
+        brief: `snow ${isNow ? PARTS[part].phrase : timed}`,
       };
     case 'heavyRain':
       return {
         lead: `${isNow ? 'Heavy rain is falling' : `Expect heavy rain ${timed}`}, so take waterproofs and allow extra time on the roads`,
-        brief: isNow ? 'heavy rain' : `heavy rain ${timed}`,
+        brief: `heavy rain ${isNow ? PARTS[part].phrase : timed}`,
       };
     case 'heat': {
       const high = day === 'today' ? 'high' : 'tomorrowHigh';
@@ -76,7 +76,7 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
     case 'cold':
       return {
         lead: `It is bitterly cold ${when}, so cover up and keep trips short`,
-        brief: isNow ? 'bitter cold' : `bitter cold ${when}`,
+        brief: `bitter cold ${PARTS[part].phrase}`,
       };
     case 'air':
       return {
