@@ -1,4 +1,7 @@
 export default {
   presets: ['babel-preset-expo'],
-  env: { production: { plugins: ['react-native-paper/babel'] } },
+  env: {
+    production: { plugins: ['react-native-paper/babel'] },
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
 };

@@ -1,49 +1,20 @@
 import assert from 'node:assert/strict';
 import { after } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { chromium as playwright } from 'playwright-core';
-import { serveWebApp } from '../../sandbox/web.js';
-import { chromium } from './programs.js';
-import { startServer } from './server.js';
-
-export const launchChromium = () =>
-  playwright.launch({
-    executablePath: chromium,
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
-  });
-
-export const PHONE = {
-  viewport: { width: 390, height: 844 },
-  hasTouch: true,
-  isMobile: true,
-  locale: 'en-GB',
-  timezoneId: 'UTC',
-};
+import { DENVER } from './server.js';
+import { launchChromium, PHONE, signedInState, startSite } from './site.js';
 
 let browser;
 after(async () => (await browser)?.close());
-
-/** The real server with the web build, listening on loopback. */
-export async function startSite(t, options) {
-  const server = await startServer(t, {
-    ...options,
-    prepare: (app, { apple }) => serveWebApp(app, apple.routes),
-  });
-  return { ...server, url: await server.app.listen({ host: '127.0.0.1', port: 0 }) };
-}
 
 /**
  * A phone-sized page on the site's clock. With `user`, it is signed in; an uncaught error fails the test.
  * `before(page)` runs ahead of the first load.
  */
 export async function openPhone(t, site, { user, before, ...device } = {}) {
-  const session = user && JSON.stringify({ token: user.token, userId: user.account.id });
-  const origins = user
-    ? [{ origin: site.url, localStorage: [{ name: 'sandbox.session', value: session }] }]
-    : [];
   const context = await (
     await (browser ??= launchChromium())
-  ).newContext({ ...PHONE, storageState: { cookies: [], origins }, ...device });
+  ).newContext({ ...PHONE, storageState: user && signedInState(site, user), ...device });
   context.setDefaultTimeout(15_000);
   const page = await context.newPage();
   const errors = [];
@@ -130,4 +101,19 @@ export async function eventually(check) {
       if (Date.now() > deadline) throw error;
     }
   }
+}
+
+/** A subscriber with these places, looking at Home. `answers` sets providers' replies first. */
+export async function openHome(
+  t,
+  { places = [DENVER], answers = {}, now = '2027-01-05T14:00Z', gemini, prepare, ...device } = {},
+) {
+  const site = await startSite(t, { now, gemini });
+  for (const [provider, answer] of Object.entries(answers)) site.standIn.set(provider, answer);
+  const user = await site.signIn();
+  for (const place of places) await user.addPlace(place);
+  await prepare?.(site, user);
+  const phone = await openPhone(t, site, { user, ...device });
+  const savedNames = async () => (await user.call('GET', '/v1/places')).body.map((place) => place.name);
+  return { site, user, savedNames, ...phone };
 }

@@ -91,3 +91,8 @@ export const constructedSnapshot = (options = {}) => ({
   ...snapshotOf(constructedReply(options), options.now ?? '2027-01-05T14:00Z'),
   air: options.air ?? null,
 });
+
+/** A constructed Gemini reply that ends normally with this text. */
+export const modelReply = (text) => ({
+  candidates: [{ content: { role: 'model', parts: [{ text }] }, finishReason: 'STOP' }],
+});

@@ -129,3 +129,6 @@ export async function startServer(t, options = {}) {
 
   return { app, db: store.db, databaseUrl, apple, standIn, clock, logs, signIn, callWith, closers };
 }
+
+export const TOKYO = { name: 'Tokyo', region: 'Tokyo', country: 'Japan', lat: 35.69, lon: 139.69 };
+export const LISBON = { name: 'Lisbon', region: 'Lisbon', country: 'Portugal', lat: 38.72, lon: -9.13 };

@@ -43,7 +43,7 @@ export const Header = ({ title, onBack, children }) => (
     {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} size={26} />}
     <View style={styles.title}>
       {title && (
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant="bar">
           {title}
         </Text>
       )}
@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.gap, paddingHorizontal: space.gutter },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+
     alignItems: 'center',
     minHeight: 52,
     paddingHorizontal: 6,

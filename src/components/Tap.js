@@ -15,6 +15,6 @@ export const Tap = ({ style, ...props }) => (
 );
 
 const styles = StyleSheet.create({
-  target: { minWidth: space.target, minHeight: space.target, justifyContent: 'center' },
+  target: { minWidth: space.target, maxWidth: '100%', minHeight: space.target, justifyContent: 'center' },
   dimmed: { opacity: 0.55 },
 });

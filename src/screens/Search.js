@@ -28,7 +28,7 @@ import { MAX_TEXT_LENGTH } from '../services/weather/limits.js';
 
 /** @param {{ icon: LucideIcon, title: string, text?: string, busy: boolean, onPress: () => void }} props */
 const Row = ({ icon: Icon, title, text, busy, onPress }) => (
-  <Tap onPress={onPress} aria-label={text ? `${title}, ${text}` : title} aria-busy={busy} style={styles.row}>
+  <Tap onPress={onPress} aria-busy={busy} style={styles.row}>
     {busy ? <ActivityIndicator aria-hidden color={colors.water} /> : <Icon size={20} color={colors.water} />}
     <View style={styles.words}>
       <Text variant="strong">{title}</Text>

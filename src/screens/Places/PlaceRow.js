@@ -7,7 +7,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '../../components/Button';
 import { Tap } from '../../components/Tap';
@@ -63,13 +63,6 @@ export function PlaceRow({
   const where = place.isDeviceLocation ? place.name !== UNNAMED && UNNAMED : area(place);
   const clock = weather && formatPlaceClock(now, weather.zone, phoneOffset(now), preferences.hour12);
   const temp = formatTemp(glance?.temp ?? null, preferences);
-  const spoken = [
-    place.name,
-    where,
-    clock,
-    glance ? temp : 'no current weather',
-    glance?.condition && CONDITIONS[glance.condition].label,
-  ];
 
   return (
     <Swipeable
@@ -89,17 +82,15 @@ export function PlaceRow({
         style={styles.card}
       >
         <View style={styles.row}>
-          <Pressable
+          <View
             onTouchStart={onDrag}
             onPointerDown={onDrag}
-            tabIndex={-1}
-            aria-hidden
             testID={`drag ${place.name}`}
             style={[styles.handle, HOLD_TOUCH]}
           >
             <GripVertical size={18} color={colors.muted} />
-          </Pressable>
-          <Tap onPress={onOpen} aria-label={spoken.filter(Boolean).join(', ')} style={styles.body}>
+          </View>
+          <Tap onPress={onOpen} style={styles.body}>
             <View style={styles.words}>
               <Text variant="heading">{place.name}</Text>
               <Text variant="caption" tone="muted">
@@ -107,7 +98,11 @@ export function PlaceRow({
               </Text>
             </View>
             <View style={styles.weather}>
-              <WeatherIcon condition={glance?.condition ?? null} isDay={glance?.isDay} size={26} />
+              {glance?.condition && (
+                <View role="img" aria-label={CONDITIONS[glance.condition].label}>
+                  <WeatherIcon condition={glance.condition} isDay={glance.isDay} size={26} />
+                </View>
+              )}
               <Text variant="figure" style={styles.temp}>
                 {temp}
               </Text>

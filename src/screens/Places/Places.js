@@ -76,7 +76,9 @@ export function Places({ navigation }) {
         <Screen>
           <Header title="Places" onBack={navigation.goBack}>
             <Tap onPress={() => setEditing(!isEditing)} style={styles.edit}>
-              <Text variant="strong">{isEditing ? 'Done' : 'Edit'}</Text>
+              <Text variant="bar" style={styles.editLabel}>
+                {isEditing ? 'Done' : 'Edit'}
+              </Text>
             </Tap>
             <IconButton
               icon={Plus}
@@ -126,6 +128,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { height: '100%' },
   edit: { paddingHorizontal: 10 },
+  editLabel: { fontWeight: '400' },
   count: { textAlign: 'center', paddingTop: 8, paddingBottom: 64 },
   below: { flexGrow: 0, paddingTop: space.gap },
 });

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, test } from 'node:test';
+import { launchChromium, PHONE } from './support/site.js';
+import { constructedReply, modelReply } from './support/forecasts.js';
+import { callAt, CLI, launch, scratchFolder, subscribeAt } from './support/processes.js';
+import { needsAll, needsChromium, needsRecordings, recordingPath } from './support/programs.js';
+import { DENVER } from './support/server.js';
+
+function fileOf(content) {
+  const path = join(scratchFolder(), 'reply@home.json');
+  writeFileSync(path, typeof content === 'string' ? content : JSON.stringify(content));
+  return path;
+}
+
+async function local(t, ...args) {
+  const server = await launch([CLI, 'local', '--port', '0', ...args]);
+  t.after(() => server.stop());
+  return server;
+}
+
+/** All the text that a replay opens on. */
+async function replayed(t, ...args) {
+  const data = join(scratchFolder(), 'data');
+  const [server, browser] = await Promise.all([local(t, '--data', data, ...args), launchChromium()]);
+  t.after(() => browser.close());
+  const page = await browser.newPage(PHONE);
+  await page.goto(server.url);
+  await page.getByText(/Updated|pull to retry/).waitFor();
+  assert.equal(existsSync(data), false);
+  return { page, server, text: (await page.innerText('#root')).replace(/\s+/g, ' ') };
+}
+
+test('a bad option or file gets one clear line and a non-zero exit', async () => {
+  const file = fileOf('not a forecast');
+  const cases = [
+    [['--prot', '1'], /Unknown option '--prot'/],
+    [['--port', 'http'], /--port takes a number/],
+    [['--port', '70000'], /--port takes a number/],
+    [['--data', file], /--data: cannot use/],
+    [['--replay', 'forecast'], /PROVIDER=FILE/],
+    [['--replay', `radar=${file}`], /unknown provider "radar"/],
+    [['--replay', 'forecast=absent.json'], /no such file: absent.json/],
+    [['--replay', `forecast=${file}@99`], /status must be/],
+    [['--replay', `forecast=${file}`], /not one place's forecast/],
+    [['--replay', `airnow=${file}`, '--replay', `airnow=${file}`], /airnow twice/],
+    [['--replay', `airnow=${file}`, '--now', '2026-02-30T10:00Z'], /--now takes an ISO instant/],
+    [['--replay', `airnow=${file}`, '--now', '2026-02-03T10:00'], /with its offset/],
+    [['--now', '2026-02-03T10:00Z'], /needs --replay/],
+  ];
+  for (const [args, message] of cases) {
+    const { code, output } = await launch([CLI, 'local', '--offline', ...args]);
+    assert.equal(code, 1, args.join(' '));
+    assert.match(output(), /^ai-weather: [^\n]+\n$/);
+    assert.match(output(), message);
+  }
+});
+
+test('serve names every missing setting', async () => {
+  const { code, output } = await launch([CLI, 'serve'], {
+    env: { PORT: 'eighty', GEMINI_API_KEY: 'set', AIRNOW_API_KEY: ' ' },
+  });
+  assert.equal(code, 1);
+  assert.match(
+    output(),
+    /Missing settings: DATABASE_URL, OPEN_METEO_API_KEY, AIRNOW_API_KEY, APPLE_BUNDLE_ID, .*TOKEN_ENCRYPTION_KEY; PORT must be a number\n$/,
+  );
+});
+
+test('local mode labels its sample weather, refuses a second server and keeps everything over a restart', async (t) => {
+  const args = ['--offline', '--data', scratchFolder()];
+  const first = await local(t, ...args);
+  assert.match(first.output(), /sample weather/);
+  const { token } = await subscribeAt(first.url);
+  const { place } = (await callAt(first.url, token)('POST', '/v1/places', DENVER)).body;
+
+  const second = await local(t, ...args);
+  assert.equal(second.code, 1);
+  assert.match(second.output(), /^ai-weather: The data folder .* is in use by another server\n$/);
+  assert.equal(await first.stop(), 0);
+
+  const call = callAt((await local(t, ...args)).url, token);
+  assert.equal((await call('GET', '/v1/account')).body.entitlement.state, 'active');
+  assert.equal((await call('GET', `/v1/places/${place.id}/forecast`)).body.source, 'sample');
+});
+
+describe('a replay opens on Home', needsAll(needsChromium, needsRecordings), () => {
+  const forecast = (name) => ['--replay', `forecast=${recordingPath(`forecast/${name}.json`)}`];
+
+  for (const [name, more, expected] of [
+    [
+      'sydney-16-days-clock-change',
+      [],
+      /Replayed weather.* 20° Overcast .*Rain timing unavailable .*Storm risk unavailable 24 hours .* 16 days .*Updated 21:45/,
+    ],
+    [
+      'new-york-freezing-drizzle',
+      ['--replay', `airnow=${recordingPath('airnow/napa.json')}`],
+      / −1° Overcast .*Rain timing unavailable .* 7 days .*Air quality 49 Good · AirNow, Bay Area Air District/,
+    ],
+    ['enschede-null-lifted-index', [], / 18° .*Storm risk unavailable .*Hourly forecast unavailable 3 days/],
+    ['enschede-null-lifted-index', ['--now', '2026-10-02T22:00Z'], /Storm risk low · partial data/],
+    ['enschede-null-last-day', [], /No connection, pull to retry/],
+    ['enschede-null-last-day', ['--now', '2026-10-17T12:00Z'], /Today — 18° Sun — —/],
+    ['toronto-us-units', [], /No connection, pull to retry/],
+  ]) {
+    test([name, ...more.slice(0, 1)].join(' '), async (t) => {
+      const { text } = await replayed(t, ...forecast(name), ...more);
+      assert.match(text, expected);
+      assert.doesNotMatch(text, /NaN|undefined|null/);
+    });
+  }
+});
+
+describe('a constructed replay', needsChromium, () => {
+  test('takes a model reply through the real client', async (t) => {
+    const gemini = fileOf(modelReply('It stays dry with a high of {high}, so enjoy a walk.'));
+    const { page } = await replayed(
+      t,
+      '--replay',
+      `forecast=${fileOf(constructedReply())}`,
+      '--replay',
+      `gemini=${gemini}`,
+    );
+    await page.getByText('It stays dry with a high of 15°').waitFor();
+  });
+
+  test('serves a status, or a reply that was cut short', async (t) => {
+    const cut = fileOf(JSON.stringify(constructedReply()).slice(0, 900));
+    for (const [reply, cause] of [
+      [`${fileOf(constructedReply())}@429`, /HTTP 429/],
+      [cut, /not valid JSON/],
+    ]) {
+      const { text, server } = await replayed(t, '--replay', `forecast=${reply}`);
+      assert.match(text, /pull to retry/);
+      assert.match(server.output(), cause);
+    }
+  });
+});

@@ -1,0 +1,190 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { presentInsight } from '../src/services/weather/insights/present.js';
+import { rainOutlook } from '../src/services/weather/rain.js';
+import { rainLine } from '../src/services/weather/rainLine.js';
+import { HOUR } from '../src/services/weather/time.js';
+import { SETTINGS } from './support/accounts.js';
+import { constructedReply, modelReply } from './support/forecasts.js';
+import { DENVER, startServer } from './support/server.js';
+
+const UNLIMITED = { points: 1e9, duration: 60 };
+const rateLimits = {
+  account: UNLIMITED,
+  anonymous: UNLIMITED,
+  providerHour: UNLIMITED,
+  providerDay: UNLIMITED,
+};
+
+const oddValues = fc.oneof(
+  fc.jsonValue({ maxDepth: 2 }),
+  fc.string({ unit: 'binary' }),
+  fc.constantFrom(
+    null,
+    0,
+    -1,
+    90,
+    180,
+    -180,
+    1e308,
+    1e-320,
+    0.5,
+    '',
+    '\0',
+    '\ud800',
+    [],
+    {},
+    '__proto__',
+    'a.b.c',
+    '0000-01-01',
+    '9999-12-31',
+    '9999-12-31T23:59',
+    '2027-01-05T14:07',
+  ),
+);
+
+const pathsOf = (value, path = []) =>
+  value && typeof value === 'object'
+    ? [
+        path,
+        ...Object.keys(value)
+          .filter((_, index, all) => !Array.isArray(value) || index < 2 || index === all.length - 1)
+          .flatMap((key) => pathsOf(value[key], [...path, key])),
+      ]
+    : [path];
+
+/** A valid document with a few of its parts replaced. */
+const mutationsOf = (valid) =>
+  fc
+    .array(fc.tuple(fc.constantFrom(...pathsOf(valid)), oddValues), { minLength: 1, maxLength: 3 })
+    .map((changes) => {
+      const holder = { value: structuredClone(valid) };
+      for (const [path, value] of changes) {
+        const keys = ['value', ...path];
+        const parent = keys.slice(0, -1).reduce((node, key) => node?.[key], holder);
+        if (parent && typeof parent === 'object') parent[keys.at(-1)] = structuredClone(value);
+      }
+      return JSON.stringify(holder.value);
+    });
+
+test('no request to any route gives a 500', async (t) => {
+  const routes = [];
+  const prepare = (app) =>
+    app.addHook('onRoute', ({ method, url }) => method !== 'HEAD' && routes.push({ method, url }));
+  const { app, signIn, apple } = await startServer(t, { rateLimits, prepare, gemini: true });
+  await app.ready();
+  assert.ok(routes.length > 12);
+
+  for (const [index, { method, url }] of routes.entries()) {
+    const user = await signIn({ subject: `fuzz${index}` });
+    const { id } = await user.addPlace({ ...DENVER, isDeviceLocation: true });
+    const [{ signedTransaction }] = await apple.store.purchases(`fuzz${index}`);
+    const { nonce } = (await user.call('POST', '/v1/auth/nonce')).body;
+    const valid = {
+      '/v1/auth/apple': { ...(await apple.appleId.authorize({ nonce })), settings: SETTINGS },
+      '/v1/account': SETTINGS,
+      '/v1/purchases': { signedTransaction, restore: false },
+      '/v1/places/order': { ids: [id] },
+      '/v1/search': { query: 'Portland, ME' },
+    }[url] ?? { ...DENVER, timezone: 'UTC', isDeviceLocation: false, index: 0 };
+    const segment = (good) =>
+      fc.oneof(
+        { arbitrary: fc.constant(good), weight: 3 },
+        fc.webSegment(),
+        fc.constantFrom('%', '%00', good.toUpperCase(), 'x'.repeat(200)),
+      );
+    const requests = fc.record({
+      id: segment(id),
+      kind: segment('briefing'),
+      payload: fc.oneof(
+        { arbitrary: mutationsOf(valid), weight: 6 },
+        fc.string({ unit: 'binary' }),
+        fc.constant(undefined),
+      ),
+      type: fc.oneof(
+        { arbitrary: fc.constant('application/json'), weight: 8 },
+        fc.constantFrom('text/plain', 'image/png', ';'),
+      ),
+      token: fc.oneof({ arbitrary: fc.constant(user.token), weight: 12 }, fc.string()),
+    });
+    for (const { payload, type, token, ...params } of fc.sample(requests, {
+      seed: 71 + index,
+      numRuns: 150,
+    })) {
+      const headers = {
+        authorization: `Bearer ${token}`,
+        ...(payload !== undefined && { 'content-type': type }),
+      };
+      const response = await app.inject({
+        method,
+        url: url.replace(/:(\w+)/g, (_, name) => params[name]),
+        payload,
+        headers,
+      });
+      assert.ok(
+        response.statusCode < 500,
+        `${method} ${url} ${JSON.stringify(params)} ${payload}: ${response.body}`,
+      );
+      if (response.statusCode >= 400) assert.deepEqual(Object.keys(response.json()), ['code', 'message']);
+    }
+  }
+});
+
+test('no reply of any weather provider or the model gives a 500, or a forecast that the phone cannot read', async (t) => {
+  const { standIn, signIn, clock, logs } = await startServer(t, { rateLimits, gemini: true });
+  const user = await signIn();
+  const { id } = await user.addPlace();
+  const valid = {
+    'air-quality': { current: { us_aqi: 40 } },
+    airnow: [{ nowcastAQI: 49, reportingAgency: 'Agency' }],
+    geocoding: {
+      results: [
+        {
+          name: 'Denver',
+          latitude: 39.7,
+          longitude: -105,
+          timezone: 'UTC',
+          admin1: 'Colorado',
+          country_code: 'US',
+        },
+      ],
+    },
+    gemini: modelReply('It stays dry with a high of {high}.'),
+  };
+  let accepted = 0;
+
+  for (let seed = 0; seed < 300; seed++) {
+    const now = clock.advance(HOUR);
+    for (const [provider, body] of Object.entries({
+      ...valid,
+      forecast: constructedReply({ now, days: 3 }),
+    })) {
+      standIn.set(provider, { body: fc.sample(mutationsOf(body), { seed, numRuns: 1 })[0] });
+    }
+    const replies = [
+      await user.call('GET', '/v1/glances'),
+      await user.call('GET', `/v1/places/${id}/forecast`),
+      await user.call('POST', `/v1/places/${id}/insights/briefing`),
+      await user.call('POST', '/v1/search', { query: `Denver ${seed}` }),
+    ];
+    for (const { status } of replies)
+      assert.ok(status === 200 || status === 502, `seed ${seed}: ${status} ${logs.at(-1)}`);
+    const snapshot = replies[1].body;
+    if (snapshot.fetchedAt !== now) continue;
+    accepted++;
+    const preferences = { ...SETTINGS, hour12: false };
+    const texts = ['briefing', 'storm'].map(
+      (kind) => presentInsight({ kind, snapshot, now, preferences, reply: replies[2].body }).text,
+    );
+    assert.doesNotMatch(
+      [...texts, ...Object.values(rainLine(rainOutlook(snapshot, now), now, snapshot.zone, false))].join(),
+      /NaN|undefined|Infinity|[{}]/,
+    );
+  }
+  assert.ok(accepted > 30, `only ${accepted} replies were accepted`);
+  assert.deepEqual(
+    logs.filter((line) => line.includes('frames')),
+    [],
+  );
+});

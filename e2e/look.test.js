@@ -1,0 +1,148 @@
+import assert from 'node:assert/strict';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, test } from 'node:test';
+import axe from 'axe-core';
+import { DAY } from '../src/services/weather/time.js';
+import { openPhone } from './support/browser.js';
+import { startSite } from './support/site.js';
+import { constructedReply } from './support/forecasts.js';
+import { needsChromium } from './support/programs.js';
+import { TOKYO } from './support/server.js';
+
+const LONG_NAME = {
+  name: 'Llanfairpwllgwyngyll-gogerychwyrndrobwll',
+  region: 'Wales',
+  lat: 53.22,
+  lon: -4.2,
+};
+const STORM = {
+  cape: 2500,
+  lifted_index: -5,
+  wind_gusts_10m: 95,
+  weather_code: 96,
+  precipitation: 12,
+  precipitation_probability: 100,
+};
+
+/** Runs in the page: text that leaves the screen or its own box, and targets too small for a thumb. */
+function findLayoutFaults() {
+  const faults = [];
+  const scrollsSideways = (element) =>
+    element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  for (const element of document.querySelectorAll('#root *')) {
+    if (!element.checkVisibility({ visibilityProperty: true }) || element.closest('[aria-hidden=true]'))
+      continue;
+    const { left, right, width, height } = element.getBoundingClientRect();
+    const name = element.ariaLabel ?? element.textContent.slice(0, 40);
+    if (
+      element.matches('[role=button], [role=tab], [role=radio], [role=link]') &&
+      Math.min(width, height) < 43.5
+    )
+      faults.push(`small: ${name}`);
+    if (!element.matches('[dir=auto]') || scrollsSideways(element)) continue;
+    if (left < 0 || right > innerWidth || element.scrollWidth > element.clientWidth + 1)
+      faults.push(`cut off: ${name}`);
+  }
+  return faults;
+}
+
+describe('every screen and state fits and is accessible', needsChromium, () => {
+  for (const [width, height, percent] of [
+    [390, 844, 100],
+    [320, 568, 100],
+    [390, 844, 200],
+    [320, 568, 200],
+  ]) {
+    test(`at ${width}×${height} with ${percent}% text`, async (t) => {
+      const site = await startSite(t, { now: '2027-01-05T14:00Z' });
+      const body = constructedReply({
+        slots: (minutes) => Math.max(0, minutes - 30) / 40,
+        hourly: ({ hour, day }) => ({ temperature_2m: 12 + hour / 2 - 2 * day, ...(hour === 16 && STORM) }),
+      });
+      const before = (page) =>
+        page.route(`${site.url}/`, async (route) => {
+          const html = await (await route.fetch()).text();
+          await route.fulfill({
+            contentType: 'text/html',
+            body: html.replace('</head>', `<style>html{font-size:${percent}%}</style></head>`),
+          });
+        });
+      const phone = await openPhone(t, site, {
+        viewport: { width, height },
+        permissions: [],
+        locale: 'en-US',
+        before,
+      });
+      const faults = [];
+
+      async function inspect(state, text) {
+        await phone.see(text);
+        await phone.page.waitForTimeout(400);
+        await phone.page.evaluate(axe.source);
+        const { violations } = await phone.page.evaluate(() =>
+          globalThis.axe.run({ resultTypes: ['violations'] }),
+        );
+        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+        const found = [
+          ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+          ...(await phone.page.evaluate(findLayoutFaults)),
+        ];
+        faults.push(...found.map((fault) => `${state}: ${fault}`));
+        if (!process.env.SCREENSHOTS) return;
+        mkdirSync(process.env.SCREENSHOTS, { recursive: true });
+        await phone.page.screenshot({
+          path: join(process.env.SCREENSHOTS, `${width}-${percent}-${state}.png`),
+        });
+      }
+      const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
+
+      await phone.tap('Sign in with Apple');
+      await inspect('sheet', 'Stand-in');
+      await phone.tap('Fail');
+      await inspect('sign-in', 'Sign-in failed');
+      await phone.tap('Sign in with Apple');
+      await phone.tap('Continue');
+      await inspect('paywall', 'Start free trial');
+      await phone.tap('Privacy');
+      await inspect('privacy', 'never sold');
+      await phone.tap('Close');
+      await phone.tap('Start free trial');
+      await phone.tap('Continue');
+      await inspect('onboarding', 'Use my location');
+      await phone.tap('Search for a place');
+      await inspect('search-empty', 'Find a place');
+      await phone.type('Lon');
+      await inspect('search', 'Ontario');
+      site.standIn.set('forecast', { status: 503 });
+      await phone.tap(/^London England/);
+      await inspect('home-error', 'pull to retry');
+
+      site.standIn.set('forecast', ({ query }) => (query.has('hourly') ? { body } : undefined));
+      await phone.tap('Retry');
+      await inspect('home', 'Updated');
+      await scrollTo(phone.page.getByTestId('hours'));
+      await inspect('home-days', '16 days');
+      await scrollTo(phone.page.getByText('Updated'));
+      await inspect('home-details', 'Updated');
+
+      const user = await site.signIn({ subscribed: false });
+      for (const place of [LONG_NAME, TOKYO]) await user.addPlace(place);
+      await phone.page.reload();
+      await phone.tap('Places');
+      await inspect('places', 'Japan');
+      await phone.tap('Edit');
+      await phone.tap('Delete Tokyo');
+      await inspect('places-edit', 'Undo');
+      await phone.tap('Back');
+      await phone.tap('Settings');
+      await inspect('settings', 'Free trial');
+      await phone.tap('Delete account');
+      await inspect('delete', 'Billing continues');
+      await phone.cutOff();
+      await phone.returnAfter(2 * DAY);
+      await inspect('unconfirmed', 'Connect to confirm');
+      assert.deepEqual(faults, []);
+    });
+  }
+});

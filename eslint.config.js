@@ -1,0 +1,74 @@
+import js from '@eslint/js';
+import { defineConfig } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.js'];
+const WEATHER = 'src/services/weather';
+
+/** `target` may import nothing from `from` but `except`. */
+const zone = (target, from, except, message) => ({ target, from, except, message });
+
+const IMPORT_RULES = [
+  zone(
+    'src/components',
+    'src',
+    ['./components', './services/weather'],
+    'Components take only the weather rules from services.',
+  ),
+  zone('src/services', 'src', ['./services'], 'Services import no UI.'),
+  zone(WEATHER, '.', [`./${WEATHER}`], 'The weather rules import nothing outside themselves.'),
+  zone('server', 'src', ['./services/weather'], 'The server takes only the weather rules from the app.'),
+  zone(['src', 'App.js', 'index.js'], 'server', [], 'The app never imports the server.'),
+  zone(
+    ['src', 'server', 'App.js', 'index.js'],
+    ['sandbox', 'e2e', 'bench'],
+    [],
+    'The product never imports the sandbox.',
+  ),
+];
+
+export default defineConfig([
+  { ignores: ['dist', '.data', '.expo'] },
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      // Packages are left to the type checker: this plugin cannot read their export maps.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_RULES }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+    },
+  },
+  {
+    files: [`${WEATHER}/**`],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
+          'NewExpression[callee.name="Date"][arguments.length=0]',
+          'CallExpression[callee.name="Date"]',
+        ].map((selector) => ({ selector, message: 'The weather rules take `now` as an argument.' })),
+        {
+          selector: 'ImportDeclaration[source.value=/^[^.]/]',
+          message: 'The weather rules import no package.',
+        },
+      ],
+    },
+  },
+]);

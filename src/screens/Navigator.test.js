@@ -1,0 +1,128 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AppleAuthenticationButton } from 'expo-apple-authentication';
+import { RefreshControl } from 'react-native';
+import { App } from '../../App';
+import {
+  appleAuthentication,
+  extra,
+  keychain,
+  location,
+  loopbackFetch,
+  standIn,
+  storeKit,
+  toPurchase,
+} from '../../e2e/phone/iphone';
+import { queryClient } from '../services/queryClient';
+// Compiled now, so that the test does not wait for it.
+import './deferred';
+
+const data = mkdtempSync(join(tmpdir(), 'ai-weather-'));
+const requests = [];
+let server;
+
+configure({ asyncUtilTimeout: 60_000 });
+
+beforeAll(async () => {
+  // Replies from a real server arrive outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  server = spawn(process.execPath, [
+    'bin/ai-weather.js',
+    'local',
+    '--offline',
+    '--port',
+    '0',
+    '--data',
+    data,
+  ]);
+  await new Promise((resolve) =>
+    createInterface(server.stdout).on(
+      'line',
+      (line) => line.startsWith('Ready: ') && resolve((extra.serverUrl = line.slice(7))),
+    ),
+  );
+  globalThis.fetch = (url, init) => requests.push(url) && loopbackFetch(url, init);
+});
+
+afterAll(async () => {
+  queryClient.clear();
+  server.kill();
+  await once(server, 'close');
+  rmSync(data, { recursive: true });
+});
+
+const press = async (name, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+const pressApple = () => act(async () => screen.UNSAFE_getByType(AppleAuthenticationButton).props.onPress());
+const emit = (module, name, event) => act(async () => module.emit(name, event));
+
+test('on the iOS modules, a newcomer goes through all seven screens against the real server', async () => {
+  render(<App />);
+  await screen.findByText('Ai Weather Forecast');
+  appleAuthentication.requestAsync.mockRejectedValueOnce(
+    Object.assign(new Error('Unknown'), { code: 'ERR_REQUEST_UNKNOWN' }),
+  );
+  await pressApple();
+  await screen.findByText('Sign-in failed, try again');
+  await pressApple();
+
+  await screen.findByText('2 weeks free, then billed yearly');
+  expect(appleAuthentication.requestAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ nonce: expect.any(String), requestedScopes: [] }),
+  );
+  expect(screen.getByText('£19.99 / year')).toBeTruthy();
+  await press('Start free trial');
+  await waitFor(() => expect(storeKit.requestPurchase).toHaveBeenCalled());
+  const [[{ type, request }]] = storeKit.requestPurchase.mock.calls;
+  expect([type, request.apple.sku]).toEqual(['subs', 'aiweather.annual']);
+  await emit(storeKit, 'purchase-error', { code: 'deferred-payment', message: 'Ask to Buy' });
+  await screen.findByText(/Purchase waiting for approval/);
+  const purchase = toPurchase(
+    await standIn('/store/purchase', {
+      productId: request.apple.sku,
+      appAccountToken: request.apple.appAccountToken,
+    }),
+  );
+  await emit(storeKit, 'purchase-updated', purchase);
+
+  await press('Use my location');
+  expect(storeKit.finishTransaction).toHaveBeenCalledWith(purchase, false);
+  await screen.findByText(/^Updated \d\d:\d\d/);
+  expect(screen.getByRole('tab', { name: 'London' })).toBeTruthy();
+  expect(screen.getByLabelText(/^Gusts: \d+ mph/)).toBeTruthy();
+  const { token } = JSON.parse([...keychain.values()][0]);
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
+
+  const forecasts = () => requests.filter((url) => url.endsWith('/forecast')).length;
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await waitFor(() => expect(forecasts()).toBe(2));
+  const [watchId] = location.watchPositionImplAsync.mock.calls.at(-1);
+  await emit(location, 'Expo.locationChanged', {
+    watchId,
+    location: { coords: { latitude: 52.2, longitude: 0.12 } },
+  });
+  await screen.findByRole('tab', { name: 'Cambridge' });
+
+  await press('Places');
+  await screen.findByText(/^My location · \d\d:\d\d/);
+  await press('Add a place');
+  fireEvent.changeText(await screen.findByLabelText('Search for a place'), 'Tokyo');
+  await press(/Tokyo, Japan/);
+  await screen.findByRole('tab', { name: 'Tokyo', selected: true });
+
+  await press('Settings');
+  await screen.findByText('Free trial · Annual');
+  await press('Restore purchases');
+  await screen.findByText('Your subscription is restored');
+  expect(storeKit.syncIOS).toHaveBeenCalled();
+  await press('Sign out');
+  await screen.findByText('Ai Weather Forecast');
+  await waitFor(async () => expect([keychain.size, await AsyncStorage.getAllKeys()]).toEqual([0, []]));
+});
