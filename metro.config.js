@@ -17,6 +17,11 @@ const STAND_INS = new Map(
 
 const config = getDefaultConfig(root);
 
+// A module is evaluated when it is first used, so launch pays only for what Home touches.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolution = context.resolveRequest(context, name, platform);
   if (resolution.type !== 'sourceFile') return resolution;

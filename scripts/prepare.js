@@ -1,8 +1,12 @@
 // npm runs this after an install in the checkout and before it packs, so that the package carries the web build.
-import { ensureInstalled, ensureWebBuild } from './setup.js';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { ensureInstalled, ensureWebBuild, root } from './setup.js';
 
-// A store build has no use for the sandbox, and a server install lacks the tools.
-if (!process.env.EAS_BUILD && !process.env.npm_config_omit?.includes('dev')) {
-  ensureInstalled(process.env.npm_command === 'pack' ? undefined : () => {});
+const isPacking = process.env.npm_command === 'pack';
+
+// An install without the app's packages is a server's, and a store build has no use for the sandbox.
+if ((isPacking || existsSync(join(root, 'node_modules/expo'))) && !process.env.EAS_BUILD) {
+  ensureInstalled(isPacking ? undefined : () => {});
   ensureWebBuild();
 }

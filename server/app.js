@@ -50,8 +50,10 @@ export function buildApp({
         request,
         reply,
       ),
-    // Request lines would put addresses and URLs in the log.
+
+    // Request lines would put addresses and URLs in the log, so no request needs a logger of its own.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -2,12 +2,14 @@ import { buildApp } from './app.js';
 import { readConfig } from './config.js';
 import { openPostgres } from './database.js';
 import { describeError } from './errors.js';
+import { keepHeapSmall } from './heap.js';
 import { productionApple } from './providers/appleProduction.js';
 import { liveWeather } from './providers/settings.js';
 
 /** Starts the production server. @param {NodeJS.ProcessEnv} env */
 export async function serve(env) {
   const config = readConfig(env);
+  keepHeapSmall();
   const apple = productionApple({
     bundleId: config.APPLE_BUNDLE_ID,
     appAppleId: config.APPLE_APP_ID,

@@ -1,14 +1,16 @@
 import { LRUCache } from 'lru-cache';
 
+/** @typedef {string | number} Key */
+
 /**
  * A bounded cache whose entries are loaded once, however many callers wait for them. An entry outlives its
  * freshness, so that callers can fall back on it when a load fails.
  * @template {{ fetchedAt: number }} Entry
  */
 export class SharedCache {
-  /** @type {Map<string, Promise<Entry | undefined>>} */
+  /** @type {Map<Key, Promise<Entry | undefined>>} */
   #loading = new Map();
-  /** @type {LRUCache<string, Entry>} */
+  /** @type {LRUCache<Key, Entry>} */
   #entries;
   #freshFor;
   #clock;
@@ -20,25 +22,25 @@ export class SharedCache {
     this.#clock = clock;
   }
 
-  /** The last good entry, of any age. @param {string} key */
+  /** The last good entry, of any age. @param {Key} key */
   last(key) {
     return this.#entries.get(key);
   }
 
-  /** @param {string} key */
+  /** @param {Key} key */
   fresh(key) {
     const entry = this.#entries.get(key);
     return entry && Math.abs(this.#clock() - entry.fetchedAt) < this.#freshFor ? entry : undefined;
   }
 
-  /** Whether `get` would call its loader. @param {string} key */
+  /** Whether `get` would call its loader. @param {Key} key */
   needsLoad(key) {
     return !this.fresh(key) && !this.#loading.has(key);
   }
 
   /**
    * @template {Entry | undefined} Loaded
-   * @param {string} key
+   * @param {Key} key
    * @param {() => Promise<Loaded>} load
    * @returns {Promise<Entry | Loaded>}
    */

@@ -4,8 +4,10 @@ import { startApple } from '../../sandbox/apple/index.js';
 import { startProviders } from '../../sandbox/providers.js';
 import { buildApp } from '../../server/app.js';
 import { openPostgres } from '../../server/database.js';
+import { keepHeapSmall } from '../../server/heap.js';
 import { RATE_LIMITS } from '../../server/rateLimits.js';
 
+keepHeapSmall();
 const [databaseUrl, dir] = process.argv.slice(2);
 const clock = Date.now;
 const [{ db }, apple, providers] = await Promise.all([

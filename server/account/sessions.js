@@ -1,7 +1,7 @@
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
 import { createHash, randomBytes } from 'node:crypto';
-import { and, desc, eq, gt, inArray, lte } from 'drizzle-orm';
+import { desc, eq, inArray, lte, sql } from 'drizzle-orm';
 import { DAY } from '../../src/services/weather/time.js';
 import { sessions } from '../schema/account.js';
 import { createGrants } from './grants.js';
@@ -18,12 +18,18 @@ const hash = (token) => createHash('sha256').update(token).digest('hex');
 
 /** @param {Context} context */
 export function createSessions({ db, clock }) {
+  // Prepared, because every active session is read again twice a minute.
+  const byHash = db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('hash')))
+    .prepare('');
+
   const grants = createGrants(clock, async (token) => {
     if (!TOKEN_SHAPE.test(token)) return null;
     const now = clock();
-    const isThisSession = and(eq(sessions.tokenHash, hash(token)), gt(sessions.expiresAt, new Date(now)));
-    const [session] = await db.select().from(sessions).where(isThisSession);
-    if (!session) return null;
+    const [session] = await byHash.execute({ hash: hash(token) });
+    if (!session || session.expiresAt.getTime() <= now) return null;
     const renewed = now + SESSION_LIFETIME;
     // Sliding at most daily keeps writes off the usual path.
     if (renewed - session.expiresAt.getTime() < DAY) {
@@ -32,7 +38,7 @@ export function createSessions({ db, clock }) {
     await db
       .update(sessions)
       .set({ expiresAt: new Date(renewed) })
-      .where(isThisSession);
+      .where(eq(sessions.tokenHash, session.tokenHash));
     return { userId: session.userId, until: renewed };
   });
 

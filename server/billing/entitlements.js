@@ -3,7 +3,7 @@
 import { DAY } from '../../src/services/weather/time.js';
 import { createGrants } from '../account/grants.js';
 import { entitlementOf, isDueForCheck, isPaidUp } from './access.js';
-import { subscriptionsOf } from './subscriptions.js';
+import { prepareSubscriptionsOf } from './subscriptions.js';
 
 /** @typedef {ReturnType<typeof createEntitlements>} Entitlements */
 
@@ -14,12 +14,14 @@ import { subscriptionsOf } from './subscriptions.js';
  * @param {number} recheckAfter
  */
 export function createEntitlements({ db, clock }, checks, recheckAfter) {
+  const subscriptionsOf = prepareSubscriptionsOf(db);
+
   /** @param {string} userId */
-  const stored = async (userId) => entitlementOf(await subscriptionsOf(db, userId), clock());
+  const stored = async (userId) => entitlementOf(await subscriptionsOf(userId), clock());
 
   /** @param {string} userId @param {number} maxAgeIfPaidUp */
   async function read(userId, maxAgeIfPaidUp) {
-    const subscriptions = await subscriptionsOf(db, userId);
+    const subscriptions = await subscriptionsOf(userId);
     const now = clock();
     // A lapsed user may have paid in the App Store a moment ago.
     const maxAge = subscriptions.some((one) => isPaidUp(one, now)) ? maxAgeIfPaidUp : recheckAfter;

@@ -1,6 +1,6 @@
 /** @import { Database } from '../database.js' */
 /** @import { Standing, SubscriptionKey } from '../providers/appStore.js' */
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { subscriptions } from '../schema/billing.js';
 
 /**
@@ -15,9 +15,15 @@ export const hasKey = ({ originalTransactionId, environment }) =>
     eq(subscriptions.environment, environment),
   );
 
-/** @param {Database} db @param {string} userId */
-export const subscriptionsOf = (db, userId) =>
-  db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
+/** Prepared, because every active user's are read again twice a minute. @param {Database} db */
+export function prepareSubscriptionsOf(db) {
+  const query = db
+    .select()
+    .from(subscriptions)
+    .where(eq(subscriptions.userId, sql.placeholder('userId')))
+    .prepare('');
+  return (/** @type {string} */ userId) => query.execute({ userId });
+}
 
 /**
  * Stores the answer, unless a later one got there first. Never changes the owner.

@@ -1,6 +1,6 @@
 /** @import { Point } from '../../src/services/weather/types.js' */
 
-/** @typedef {Point & { key: string }} Cell */
+/** @typedef {Point & { key: number }} Cell */
 
 /**
  * Neighbours share a cell, and providers learn no exact position. The default is about 1 km.
@@ -9,7 +9,7 @@
  * @returns {Cell}
  */
 export function cellOf(point, perDegree = 100) {
-  const lat = Math.round(point.lat * perDegree) / perDegree;
-  const lon = Math.round(point.lon * perDegree) / perDegree;
-  return { lat, lon, key: `${lat},${lon}` };
+  const row = Math.round(point.lat * perDegree);
+  const column = Math.round(point.lon * perDegree);
+  return { lat: row / perDegree, lon: column / perDegree, key: row * 361 * perDegree + column };
 }

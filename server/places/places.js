@@ -7,6 +7,7 @@ import { LRUCache } from 'lru-cache';
 import { findDuplicate, hasMoved } from '../../src/services/weather/geo.js';
 import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../src/services/weather/limits.js';
 import { reorder } from '../../src/services/weather/order.js';
+import { MINUTE } from '../../src/services/weather/time.js';
 import { ApiError } from '../errors.js';
 import { users } from '../schema/account.js';
 import { places } from '../schema/places.js';
@@ -38,7 +39,12 @@ export function createPlaces({ db, clock }) {
    * A place never changes, so the only thing that can be out of date here is a deletion on another server.
    * @type {LRUCache<string, { userId: string, place: Place }>}
    */
-  const known = new LRUCache({ max: 20_000, ttl: 30_000 });
+  const known = new LRUCache({ max: 20_000, ttl: 10 * MINUTE, ttlResolution: 1000 });
+  const byId = db
+    .select(shown)
+    .from(places)
+    .where(and(eq(places.userId, sql.placeholder('userId')), eq(places.id, sql.placeholder('id'))))
+    .prepare('');
 
   /**
    * Runs a change with the user's row locked, so that simultaneous changes see each other's result.
@@ -89,10 +95,7 @@ export function createPlaces({ db, clock }) {
     async find(userId, id) {
       const cached = known.get(id);
       if (cached?.userId === userId) return cached.place;
-      const [place] = await db
-        .select(shown)
-        .from(places)
-        .where(and(eq(places.userId, userId), eq(places.id, id)));
+      const [place] = await byId.execute({ userId, id });
       if (!place) throw notFound();
       known.set(place.id, { userId, place });
       return place;

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { generateKeyPairSync, randomBytes, X509Certificate } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { test } from 'node:test';
 import { exportJWK, generateKeyPair } from 'jose';
 import { claimsOf, outcome, startAccountServer } from '../../e2e/support/accounts.js';
+import { appleRoot } from '../../e2e/support/appleRoot.js';
 import { createAppleId } from '../../sandbox/apple/appleId.js';
 import { loadKeys } from '../../sandbox/apple/keys.js';
 import { createLedger } from '../../sandbox/apple/ledger.js';
@@ -13,14 +12,6 @@ import { createStore } from '../../sandbox/apple/store.js';
 import { PLANS } from '../../src/services/weather/limits.js';
 import { createAppleSignIn, productionApple } from './apple.js';
 import { createAppStore } from './appStore.js';
-
-const libraryTest = createRequire(import.meta.url).resolve(
-  '@apple/app-store-server-library/dist/tests/unit-tests/jws_verification.test.js',
-);
-const appleRoot = Buffer.from(
-  /REAL_APPLE_ROOT_BASE64_ENCODED = "(.+?)"/.exec(readFileSync(libraryTest, 'utf8'))[1],
-  'base64',
-);
 
 const clock = () => Date.UTC(2027, 0, 5);
 const keys = await loadKeys(null);

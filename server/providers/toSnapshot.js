@@ -1,10 +1,11 @@
-/** @import { Reading, Snapshot, Source, Zone } from '../../src/services/weather/types.js' */
+/** @import { Hour, Reading, Snapshot, Source, Zone } from '../../src/services/weather/types.js' */
 /** @import { ForecastReply, Variable } from './forecastReply.js' */
 import { conditionOf, dayCondition, isWet } from '../../src/services/weather/conditions.js';
 import { hoursFrom } from '../../src/services/weather/snapshot.js';
 import {
   addDays,
   DAY,
+  daysAfter,
   daysBetween,
   floorTo,
   HOUR,
@@ -143,16 +144,10 @@ function readDays(reply, zone, now, hours) {
     sunset: sunColumn('sunset'),
     condition: dates.map((date) => conditionOf(read('weather_code', date), read('temperature_2m_max', date))),
   };
-  const dated = hoursFrom({ hours, days, zone }, hours.start).map((hour) => ({
-    hour,
-    date: localDate(hour.time, zone),
-  }));
-  const condition = dates.map((date, index) =>
-    dayCondition(
-      dated.filter((each) => each.date === date).map(({ hour }) => hour),
-      days.condition[index],
-    ),
-  );
+  const hoursOfDays = dates.map(() => /** @type {Hour[]} */ ([]));
+  for (const hour of hoursFrom({ hours, days, zone }, hours.start))
+    hoursOfDays[daysAfter(start, hour.time, zone)]?.push(hour);
+  const condition = hoursOfDays.map((own, index) => dayCondition(own, days.condition[index]));
   return { ...days, condition };
 }
 

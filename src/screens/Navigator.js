@@ -1,22 +1,29 @@
 /** @import { StackNavigationOptions } from '@react-navigation/stack' */
 /** @import { Stage } from '../services/account/useStage' */
-/** @import { Routes } from './routes' */
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+/** @import { Routes, ScreenProps } from './routes' */
+import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
-import { Screen } from '../components/Screen';
+import { useEffect } from 'react';
 import { colors } from '../components/theme';
-import { useSession } from '../services/account/session';
+import { usePurchaseListener } from '../services/account/purchases';
+import { useAccountChecks } from '../services/account/useAccount';
 import { useStage } from '../services/account/useStage';
+import { restoreOtherPlaces } from '../services/launch';
+import { useFollowDevice } from '../services/places/devicePlace';
+import { usePlacesSync } from '../services/places/usePlaces';
 import { Home } from './Home/Home';
-
-/** @typedef {typeof import('./deferred')} Deferred */
+import { Onboarding } from './Onboarding';
+import { Paywall } from './Paywall/Paywall';
+import { Places } from './Places/Places';
+import { Search } from './Search';
+import { Settings } from './Settings/Settings';
+import { SignIn } from './SignIn/SignIn';
 
 /**
  * The access gate: a screen exists only in the stages that may see it. The first of each opens the stage.
- * @type {Record<Stage | 'signedOut', (keyof Routes)[]>}
+ * @type {Record<Stage, (keyof Routes)[]>}
  */
-const SCREENS = {
+const STAGES = {
   signedOut: ['SignIn'],
   paywall: ['Paywall', 'Settings'],
   onboarding: ['Onboarding', 'Search', 'Settings'],
@@ -26,54 +33,51 @@ const SCREENS = {
 
 const Stack = /** @type {ReturnType<typeof createStackNavigator<Routes>>} */ (createStackNavigator());
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
-const documentTitle = { formatter: () => 'Ai Weather Forecast' };
+const documentTitle = { enabled: false };
 
 /** @type {StackNavigationOptions} */
 const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
 
-/** The other screens, loaded once the first frame is out. @param {boolean} hasLaunched */
-function useDeferred(hasLaunched) {
-  const [deferred, setDeferred] = useState(/** @type {Deferred | null} */ (null));
-  useEffect(() => {
-    if (!hasLaunched) return;
-    const frame = requestAnimationFrame(() => setTimeout(() => import('./deferred').then(setDeferred)));
-    return () => cancelAnimationFrame(frame);
-  }, [hasLaunched]);
-  return deferred;
-}
-
-const Blank = () => <Screen />;
-
-/** @param {{ stage: keyof typeof SCREENS, deferred: Deferred | null }} props */
-const Screens = ({ stage, deferred }) => (
-  <NavigationContainer key={stage} theme={theme} documentTitle={documentTitle}>
-    <Stack.Navigator screenOptions={screenOptions}>
-      {SCREENS[stage].map((name) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={name === 'Home' ? Home : (deferred?.[name] ?? Blank)}
-        />
-      ))}
-    </Stack.Navigator>
-  </NavigationContainer>
+/** @param {ScreenProps} props */
+const HomeScreen = ({ navigation }) => (
+  <Home isOnScreen={useIsFocused()} onOpen={(name) => navigation.navigate(name)} />
 );
 
-/** @param {{ userId: string, deferred: Deferred | null }} props */
-function SignedIn({ userId, deferred }) {
-  const stage = useStage();
-  return (
-    <>
-      <Screens stage={stage} deferred={deferred} />
-      {deferred && <deferred.Background userId={userId} />}
-    </>
-  );
+/** Functions, so that a screen's libraries start only when it is opened. */
+const SCREENS = {
+  SignIn: () => SignIn,
+  Paywall: () => Paywall,
+  Onboarding: () => Onboarding,
+  Home: () => HomeScreen,
+  Search: () => Search,
+  Places: () => Places,
+  Settings: () => Settings,
+};
+
+/** What runs behind every screen while someone is signed in. @param {{ hasAccess: boolean }} props */
+function Background({ hasAccess }) {
+  useAccountChecks();
+  usePurchaseListener();
+  usePlacesSync(hasAccess);
+  useFollowDevice(hasAccess);
+  useEffect(() => {
+    restoreOtherPlaces();
+  }, []);
+  return null;
 }
 
 export function Navigator() {
-  const { session } = useSession();
-  const deferred = useDeferred(session !== undefined);
-  if (session === undefined) return <Blank />;
-  if (session === null) return <Screens stage="signedOut" deferred={deferred} />;
-  return <SignedIn key={session.token} userId={session.userId} deferred={deferred} />;
+  const stage = useStage();
+  return (
+    <>
+      <NavigationContainer key={stage} theme={theme} documentTitle={documentTitle}>
+        <Stack.Navigator screenOptions={screenOptions}>
+          {STAGES[stage].map((name) => (
+            <Stack.Screen key={name} name={name} getComponent={SCREENS[name]} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      {stage !== 'signedOut' && <Background hasAccess={stage !== 'paywall'} />}
+    </>
+  );
 }

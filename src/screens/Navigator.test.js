@@ -22,7 +22,7 @@ import {
 } from '../../e2e/phone/iphone';
 import { queryClient } from '../services/queryClient';
 // Compiled now, so that the test does not wait for it.
-import './deferred';
+import './Navigator';
 
 const data = mkdtempSync(join(tmpdir(), 'ai-weather-'));
 const requests = [];

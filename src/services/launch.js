@@ -5,7 +5,7 @@ import { selectedAmong } from './places/usePlaces';
 import { queryClient } from './queryClient';
 import { ACCOUNT_KEYS, keys, keysOfPlace, restoreQueries } from './storedQueries';
 
-/** Reads what the first screen needs from the phone, opens the session, and then reads the other places. */
+/** Reads what the first screen needs from the phone, and opens the session. */
 export async function launch() {
   const session = await readSession().catch(() => null);
   if (!session) return useSession.setState({ session: null });
@@ -17,11 +17,13 @@ export async function launch() {
   openSession(session);
 }
 
-/** Makes every saved place ready for a switch without a request. @param {string} userId */
-export function restoreOtherPlaces(userId) {
+/** Makes every saved place ready for a switch without a request. */
+export async function restoreOtherPlaces() {
+  const { session } = useSession.getState();
+  if (!session) return;
   const places = /** @type {Place[]} */ (queryClient.getQueryData(keys.places) ?? []);
-  return restoreQueries(
-    userId,
+  await restoreQueries(
+    session.userId,
     places.flatMap((place) => keysOfPlace(place.id)),
   );
 }

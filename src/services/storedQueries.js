@@ -7,6 +7,7 @@ import { pruneEntries, readEntry, writeEntry } from './storage';
 export const keys = {
   account: ['account'],
   unsentSettings: ['unsentSettings'],
+  hour12: ['hour12'],
   latestTime: ['latestTime'],
   places: ['places'],
   selection: ['selection'],

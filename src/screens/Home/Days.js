@@ -15,7 +15,7 @@ import { formatTemp } from '../../services/weather/units.js';
 import { chanceText, sentence, spokenTemp } from './spoken';
 
 const WEEK = 7;
-const FIRST_SCREEN = 3;
+
 /** The width that one line of a day needs at the usual text size. */
 const ONE_LINE = 315;
 const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 0 } };
@@ -39,8 +39,8 @@ function RangeBar({ day: { min, max }, span, current }) {
   );
 }
 
-/** @param {ForecastView & { isWhole: boolean }} props */
-export function Days({ snapshot, now, preferences, isWhole }) {
+/** @param {ForecastView} props */
+export function Days({ snapshot, now, preferences }) {
   const days = daysFrom(snapshot, now);
   const span = temperatureSpan(days);
   const today = localDate(now, snapshot.zone);
@@ -56,7 +56,7 @@ export function Days({ snapshot, now, preferences, isWhole }) {
     const label = sentence(`${name}, ${formatDate(day.date)}`, day, figures, preferences);
     return (
       <View
-        key={day.date}
+        key={ahead}
         accessible
         role="listitem"
         aria-label={label}
@@ -96,7 +96,7 @@ export function Days({ snapshot, now, preferences, isWhole }) {
         </Text>
       ) : (
         <View role="list" aria-label="Daily forecast">
-          {(isWhole ? days : days.slice(0, FIRST_SCREEN)).map(renderDay)}
+          {days.map(renderDay)}
         </View>
       )}
     </Card>

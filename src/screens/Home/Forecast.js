@@ -1,7 +1,7 @@
 /** @import { Update } from './Hero' */
 /** @import { InsightView } from './view' */
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useEffect, useState } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, TextButton } from '../../components/Button';
 import { openLink } from '../../components/links';
@@ -16,23 +16,44 @@ import { Hours } from './Hours';
 import { RainCard } from './RainCard';
 import { StormCard } from './StormCard';
 
-/** False for the first frame of each place, which draws only what fits on the screen. @param {string} placeId */
-function useIsPainted(placeId) {
-  const [painted, setPainted] = useState('');
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(() => setPainted(placeId)));
-    return () => cancelAnimationFrame(frame);
-  }, [placeId]);
-  return painted === placeId;
-}
+const BelowTheFold = memo(
+  /** @param {{ view: InsightView, onRefresh: () => void }} props */
+  function BelowTheFold({ view, onRefresh }) {
+    const { snapshot, now, preferences } = view;
+    return (
+      <>
+        <Days {...view} />
+        <Details {...view} />
+        <View style={styles.footer}>
+          <Text variant="caption" tone="muted">
+            Updated {formatMoment(snapshot.fetchedAt, now, snapshot.zone, preferences.hour12)}
+          </Text>
+          <TextButton
+            role="link"
+            label="Weather data by Open-Meteo.com"
+            onPress={() => openLink('openMeteo')}
+          />
+          <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
+        </View>
+      </>
+    );
+  },
+);
 
-/** @param {{ view: InsightView, update: Update, onRefresh: () => void }} props */
-export function Forecast({ view, update, onRefresh }) {
-  const { snapshot, now, preferences, placeId } = view;
-  const isPainted = useIsPainted(placeId);
+/**
+ * @param {object} props
+ * @param {InsightView} props.view
+ * @param {Update} props.update
+ * @param {() => void} props.onRefresh
+ * @param {boolean} props.isFirstFrame Draws only what fits on the screen.
+ */
+export function Forecast({ view, update, onRefresh, isFirstFrame }) {
+  const { snapshot, now, placeId } = view;
   const risk = stormRisk(snapshot, now);
   const isUrgent = risk.peak?.level === 'high' || risk.peak?.level === 'severe';
   const storm = <StormCard key={`${placeId} ${isUrgent}`} {...view} risk={risk} isUrgent={isUrgent} />;
+  // On a change of place, the top of the screen does not wait for the rest.
+  const below = useDeferredValue({ view, onRefresh });
 
   return (
     <>
@@ -41,24 +62,8 @@ export function Forecast({ view, update, onRefresh }) {
       {isUrgent && storm}
       <BriefingCard key={`briefing ${placeId}`} {...view} />
       {!isUrgent && storm}
-      <Hours key={`hours ${placeId}`} {...view} isWhole={isPainted} />
-      <Days {...view} isWhole={isPainted} />
-      {isPainted && (
-        <>
-          <Details {...view} />
-          <View style={styles.footer}>
-            <Text variant="caption" tone="muted">
-              Updated {formatMoment(snapshot.fetchedAt, now, snapshot.zone, preferences.hour12)}
-            </Text>
-            <TextButton
-              role="link"
-              label="Weather data by Open-Meteo.com"
-              onPress={() => openLink('openMeteo')}
-            />
-            <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
-          </View>
-        </>
-      )}
+      <Hours {...view} isWhole={!isFirstFrame} />
+      {!isFirstFrame && <BelowTheFold {...below} />}
     </>
   );
 }

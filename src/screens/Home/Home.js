@@ -1,5 +1,3 @@
-/** @import { ScreenProps } from '../routes' */
-import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { Banner, SourceBanner } from '../../components/Banner';
@@ -37,18 +35,17 @@ function NoForecast({ error, onRetry }) {
   );
 }
 
-/** @param {ScreenProps} props */
-export function Home({ navigation }) {
+/** @param {{ isOnScreen: boolean, isFirstFrame?: boolean, onOpen: (screen: 'Places' | 'Settings') => void }} props */
+export function Home({ isOnScreen, isFirstFrame = false, onOpen }) {
   const list = usePlaces();
   const place = list.selected;
   const { snapshot, error, isFetching, hasAsked, refetch } = useForecast(place?.id);
   const now = useNow();
   const preferences = usePreferences();
-  const isOnScreen = useIsFocused();
   const isInGrace = useAccount().account?.entitlement.state === 'grace';
   const [isRefreshing, setRefreshing] = useState(false);
   const glance = snapshot && glanceAt(snapshot, now);
-  const openSettings = () => navigation.navigate('Settings');
+  const openSettings = () => onOpen('Settings');
 
   function refresh() {
     setRefreshing(true);
@@ -59,8 +56,9 @@ export function Home({ navigation }) {
     <Screen sky={glance ? skyGradient(groupOf(glance.condition), glance.isDay, glance.band) : WAITING_SKY}>
       <PlaceBar
         places={list.places ?? []}
+        isWhole={!isFirstFrame}
         selected={place}
-        onPlaces={() => navigation.navigate('Places')}
+        onPlaces={() => onOpen('Places')}
         onSettings={openSettings}
       />
       <SourceBanner sources={[snapshot?.source]} />
@@ -84,6 +82,7 @@ export function Home({ navigation }) {
                   : 'done'
             }
             onRefresh={refresh}
+            isFirstFrame={isFirstFrame}
           />
         ) : (
           <NoForecast error={place ? error : list.error} onRetry={refresh} />

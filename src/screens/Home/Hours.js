@@ -20,7 +20,9 @@ const SUN_NAMES = { sunrise: 'Sunrise', sunset: 'Sunset' };
 /** The first hour agrees with the top of the screen, unless it has rain to show. @param {ForecastView} view @returns {Hour[]} */
 function hoursShown({ snapshot, now }) {
   const { temp, condition, isDay } = conditionsAt(snapshot, now);
-  return hoursFrom(snapshot, now, HOURS).map((hour) =>
+  const hours = hoursFrom(snapshot, now, HOURS);
+  if (hours.every((hour) => hour.temp === null && hour.condition === null && hour.precip === null)) return [];
+  return hours.map((hour) =>
     hour.time > now
       ? hour
       : { ...hour, temp, isDay, condition: isWet(hour.condition) ? hour.condition : condition },

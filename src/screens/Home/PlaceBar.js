@@ -14,6 +14,7 @@ import { selectPlace } from '../../services/places/usePlaces';
 
 /** How much of the chip before the selected one stays in view. */
 const PEEK = 56;
+const FIRST_SCREEN = 4;
 
 const Chip = memo(
   /** @param {{ place: Place, name: string, isSelected: boolean, onPlaced: (id: string, x: number) => void }} props */
@@ -36,8 +37,10 @@ const Chip = memo(
   },
 );
 
-/** @param {{ places: Place[], selected: Place | undefined, onPlaces: () => void, onSettings: () => void }} props */
-export function PlaceBar({ places, selected, onPlaces, onSettings }) {
+/** @param {{ places: Place[], isWhole: boolean, selected: Place | undefined, onPlaces: () => void, onSettings: () => void }} props */
+export function PlaceBar({ places, isWhole, selected, onPlaces, onSettings }) {
+  const first = Math.max(0, Math.min(selected ? places.indexOf(selected) : 0, places.length - FIRST_SCREEN));
+  const shown = isWhole ? places : places.slice(first, first + FIRST_SCREEN);
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const layout = useRef({
     selectedId: selected?.id,
@@ -66,7 +69,7 @@ export function PlaceBar({ places, selected, onPlaces, onSettings }) {
     <View style={styles.bar}>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
         <View role="tablist" aria-label="Saved places" style={styles.chips}>
-          {places.map((place) => (
+          {shown.map((place) => (
             <Chip
               key={place.id}
               place={place}

@@ -3,7 +3,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { request } from '../api';
 import { now } from '../device/clock';
-import { phoneTimezone, useHour12 } from '../device/locale';
+import { phoneTimezone, phoneUsesHour12 } from '../device/locale';
 import { queryClient } from '../queryClient';
 import { keys, useStoredValue } from '../storedQueries';
 import { useNow } from '../useNow';
@@ -70,7 +70,8 @@ export function usePreferences() {
   const unsent = /** @type {Settings | undefined} */ (useStoredValue(keys.unsentSettings));
   const units = unsent?.units ?? account?.units ?? 'metric';
   const windUnit = unsent?.windUnit ?? account?.windUnit ?? 'kmh';
-  const hour12 = useHour12();
+  // Asking for the clock style is slow enough to delay launch, so the last answer serves until the next.
+  const hour12 = Boolean(useStoredValue(keys.hour12) ?? phoneUsesHour12());
   return useMemo(() => ({ units, windUnit, hour12 }), [units, windUnit, hour12]);
 }
 
@@ -83,7 +84,7 @@ export function useAccess() {
   return accessOf(data.account.entitlement, { receivedAt: data.receivedAt, latestTime, now: minute });
 }
 
-/** Checks the entitlement on launch, on foreground and while the app stays open. */
+/** Checks the entitlement and the clock style on launch, on foreground and while the app stays open. */
 export function useAccountChecks() {
   const access = useAccess();
   const minute = useNow();
@@ -92,6 +93,7 @@ export function useAccountChecks() {
     refetchInterval: access === 'unconfirmed' ? MINUTE / 2 : HOUR,
     notifyOnChangeProps: [],
   });
+  useQuery({ queryKey: keys.hour12, queryFn: phoneUsesHour12 });
   useEffect(() => {
     if (minute > Number(queryClient.getQueryData(keys.latestTime) ?? 0)) {
       queryClient.setQueryData(keys.latestTime, minute);

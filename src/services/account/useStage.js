@@ -1,15 +1,17 @@
-import { usePlacesSync } from '../places/usePlaces';
-import { useAccess, useAccount, useAccountChecks } from './useAccount';
+import { usePlaces } from '../places/usePlaces';
+import { useSession } from './session';
+import { useAccess, useAccount } from './useAccount';
 
-/** Which screens a signed-in person may see. @typedef {'paywall' | 'onboarding' | 'noPlaces' | 'weather'} Stage */
+/** @typedef {'signedOut' | 'paywall' | 'onboarding' | 'noPlaces' | 'weather'} Stage */
 
-/** @returns {Stage} */
+/** Which screens may be seen, by what the phone knows now. @returns {Stage} */
 export function useStage() {
-  useAccountChecks();
+  const { session } = useSession();
   const { account } = useAccount();
-  const isGranted = useAccess() === 'granted';
-  const places = usePlacesSync(isGranted);
-  if (!isGranted) return 'paywall';
+  const access = useAccess();
+  const { places } = usePlaces();
+  if (!session) return 'signedOut';
+  if (access !== 'granted') return 'paywall';
   if (places?.length) return 'weather';
   if (!account?.onboarded) return 'onboarding';
   return places ? 'noPlaces' : 'weather';

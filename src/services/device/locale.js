@@ -1,6 +1,5 @@
 /** @import { Account } from '../weather/types.js' */
-import { getCalendars, getLocales, useCalendars } from 'expo-localization';
-import { useMemo } from 'react';
+import { getCalendars, getLocales } from 'expo-localization';
 
 /** Where road speeds are in miles, for a browser, which does not say. */
 const MILE_REGIONS = ['US', 'GB'];
@@ -23,11 +22,10 @@ export function phoneSettings() {
   };
 }
 
-export function useHour12() {
-  const [{ uses24hourClock }] = useCalendars();
-  return useMemo(
-    () =>
-      !(uses24hourClock ?? !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12),
-    [uses24hourClock],
-  );
+export function phoneUsesHour12() {
+  const { uses24hourClock } = getCalendars()[0];
+  // A browser does not say, except through how it writes an hour.
+  if (uses24hourClock === null)
+    return Boolean(new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12);
+  return !uses24hourClock;
 }

@@ -28,10 +28,10 @@ async function saveDevicePlace() {
 /** Asks for permission if need be, then saves and selects where the phone is. */
 export const useSaveDevicePlace = () => useMutation({ mutationFn: saveDevicePlace });
 
-/** Moves the device's place along with the phone while the app is open. */
-export function useFollowDevice() {
+/** Moves the device's place along with the phone while the app is open. @param {boolean} enabled */
+export function useFollowDevice(enabled) {
   const device = usePlaces().places?.find((place) => place.isDeviceLocation);
-  const isAllowed = useLocationPermission() === 'granted';
+  const isAllowed = useLocationPermission() === 'granted' && enabled;
   const { lat, lon } = device ?? {};
 
   useEffect(() => {

@@ -37,7 +37,6 @@ export function usePlacesSync(enabled) {
       places.map((place) => place.id),
     );
   }, [userId, places]);
-  return places;
 }
 
 /** The saved places as last known, without causing a request. */

@@ -19,8 +19,24 @@ export const isCurrent = (time, now) => Math.abs(now - time) < CURRENT_HOLDS_FOR
 /** @param {Reading[]} column @param {number} index */
 const at = (column, index) => column[index] ?? null;
 
-/** Every day, past ones included. @param {Pick<Snapshot, 'days'>} snapshot @returns {Day[]} */
-export function allDays({ days }) {
+/**
+ * Every card reads the same columns each minute, so they are turned into rows once per snapshot.
+ * @template {object} Columns
+ * @template Rows
+ * @param {(columns: Columns) => Rows} read
+ * @returns {(columns: Columns) => Rows}
+ */
+function once(read) {
+  const known = new WeakMap();
+  return (columns) => known.get(columns) ?? known.set(columns, read(columns)).get(columns);
+}
+
+/** Every day, past ones included. */
+export const allDays = once(readDays);
+const allHours = once(readHours);
+
+/** @param {Pick<Snapshot, 'days'>} snapshot @returns {Day[]} */
+function readDays({ days }) {
   return days.condition.map((condition, index) => {
     const date = addDays(days.start, index);
     const [sunrise, sunset] = [days.sunrise, days.sunset].map((column) => {
@@ -50,21 +66,14 @@ export function daysFrom(snapshot, now) {
   return allDays(snapshot).filter((day) => day.date >= today);
 }
 
-/**
- * This hour and those after it: `count` in all, or fewer where the data ends.
- * @param {Pick<Snapshot, 'hours' | 'days' | 'zone'>} snapshot @param {number} now @param {number} [count]
- * @returns {Hour[]}
- */
-export function hoursFrom(snapshot, now, count = Infinity) {
+/** @param {Pick<Snapshot, 'hours' | 'days' | 'zone'>} snapshot @returns {Hour[]} */
+function readHours(snapshot) {
   const { hours, zone } = snapshot;
   const days = allDays(snapshot);
-  const first = Math.floor((now - hours.start) / HOUR);
-  const result = [];
-  for (let index = Math.max(first, 0); index < Math.min(first + count, hours.temp.length); index++) {
+  return hours.temp.map((temp, index) => {
     const time = hours.start + index * HOUR;
-    const temp = at(hours.temp, index);
     const coldest = Math.min(temp ?? Infinity, at(hours.temp, index + 1) ?? Infinity);
-    result.push({
+    return {
       time,
       temp,
       feels: at(hours.feels, index),
@@ -78,9 +87,18 @@ export function hoursFrom(snapshot, now, count = Infinity) {
       lifted: at(hours.lifted, index),
       condition: conditionOf(at(hours.code, index), coldest),
       isDay: isDaylight(days, time, zone),
-    });
-  }
-  return result;
+    };
+  });
+}
+
+/**
+ * This hour and those after it: `count` in all, or fewer where the data ends.
+ * @param {Pick<Snapshot, 'hours' | 'days' | 'zone'>} snapshot @param {number} now @param {number} [count]
+ * @returns {Hour[]}
+ */
+export function hoursFrom(snapshot, now, count = Infinity) {
+  const first = Math.floor((now - snapshot.hours.start) / HOUR);
+  return allHours(snapshot).slice(Math.max(first, 0), Math.max(first + count, 0));
 }
 
 /** @param {Hour} hour */

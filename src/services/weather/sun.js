@@ -1,5 +1,5 @@
 /** @import { Band, Day, Zone } from './types.js' */
-import { localDate, localHour, MINUTE } from './time.js';
+import { daysAfter, localHour, MINUTE } from './time.js';
 
 /** @typedef {Pick<Day, 'date' | 'sunrise' | 'sunset' | 'polar'>} SunDay */
 
@@ -9,8 +9,7 @@ const TWILIGHT = 45 * MINUTE;
 export function isDaylight(days, time, zone) {
   // Near the polar circles a day's sunset can fall on the next date.
   if (days.some(({ sunrise, sunset }) => sunrise && sunset && sunrise <= time && time < sunset)) return true;
-  const date = localDate(time, zone);
-  const day = days.find((each) => each.date === date);
+  const day = days.length ? days[daysAfter(days[0].date, time, zone)] : undefined;
   if (day?.polar) return day.polar === 'day';
   if (day?.sunrise && day.sunset) return false;
   // This only picks a colour and a sun or moon; no time is ever shown from it.

@@ -26,6 +26,10 @@ const wallClock = (time, zone) => new Date(time + offsetAt(time, zone) * MINUTE)
 /** The calendar date, as YYYY-MM-DD. @param {number} time @param {Zone} zone */
 export const localDate = (time, zone) => wallClock(time, zone).toISOString().slice(0, 10);
 
+/** How many days after a date an instant falls. @param {string} date @param {number} time @param {Zone} zone */
+export const daysAfter = (date, time, zone) =>
+  Math.floor((time + offsetAt(time, zone) * MINUTE - Date.parse(date)) / DAY);
+
 /** @param {number} time @param {Zone} zone */
 export const localHour = (time, zone) => wallClock(time, zone).getUTCHours();
 

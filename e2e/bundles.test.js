@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+import { ESLint } from 'eslint';
+import { scratchFolder } from './support/processes.js';
+import { root } from './support/programs.js';
+
+const PRODUCTION = { AI_WEATHER_PROFILE: 'production', AI_WEATHER_SERVER_URL: 'https://weather.example' };
+
+const expo = (args, env, cwd = root) =>
+  promisify(execFile)(process.execPath, [join(root, 'node_modules/expo/bin/cli'), ...args], {
+    cwd,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });
+
+test('the iOS and Android bundles export, and hold nothing from the sandbox or the server', async () => {
+  const output = scratchFolder();
+  const platforms = ['--platform', 'ios', '--platform', 'android'];
+  // Even with the sandbox asked for.
+  await expo(['export', ...platforms, '--no-bytecode', '--source-maps', '--output-dir', output], {
+    AI_WEATHER_SANDBOX: '1',
+  });
+  const maps = readdirSync(output, { recursive: true }).filter((name) => name.endsWith('.map'));
+  assert.equal(maps.length, 2);
+  for (const map of maps) {
+    const own = JSON.parse(readFileSync(join(output, map), 'utf8')).sources.filter(
+      (path) => !path.includes('node_modules'),
+    );
+    assert.ok(own.some((path) => path.endsWith('src/services/device/appStore.js')));
+    assert.deepEqual(
+      own.filter((path) => /(^|\/)(sandbox|server)\/|\.web\.js/.test(path)),
+      [],
+    );
+  }
+});
+
+test('a production build refuses the sandbox and a server that is not HTTPS', async () => {
+  await assert.rejects(
+    expo(['config'], { ...PRODUCTION, AI_WEATHER_SANDBOX: '1' }),
+    /cannot use the sandbox/,
+  );
+  for (const url of ['http://weather.example', '']) {
+    await assert.rejects(expo(['config'], { ...PRODUCTION, AI_WEATHER_SERVER_URL: url }), /to be an https/);
+  }
+  assert.equal(
+    JSON.parse(readFileSync(join(root, 'eas.json'), 'utf8')).build.production.env.AI_WEATHER_PROFILE,
+    'production',
+  );
+});
+
+test('the iPhone app asks only for while-in-use location', async () => {
+  // In a copy, because the config plugins may write to the project.
+  const copy = scratchFolder();
+  for (const name of ['package.json', 'app.config.js', 'assets'])
+    cpSync(join(root, name), join(copy, name), { recursive: true });
+  symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'));
+  const { stdout } = await expo(['config', '--type', 'introspect', '--json'], PRODUCTION, copy);
+  const { infoPlist, entitlements } = JSON.parse(stdout.slice(stdout.indexOf('{"'))).ios;
+  // The development launcher removes its own local-network entry from release builds.
+  const released = Object.keys(infoPlist).filter(
+    (key) => !String(infoPlist[key]).startsWith('Expo Dev Launcher'),
+  );
+  assert.deepEqual(
+    released.filter((key) => /UsageDescription|BackgroundModes/.test(key)),
+    ['NSLocationWhenInUseUsageDescription'],
+  );
+  assert.deepEqual(Object.keys(entitlements), ['com.apple.developer.applesignin']);
+});
+
+test('src holds screens, services and components, and the linter keeps them apart', async () => {
+  assert.deepEqual(readdirSync(join(root, 'src')).sort(), ['components', 'screens', 'services']);
+  const eslint = new ESLint({ cwd: root });
+  for (const [filePath, code, rule = 'import/no-restricted-paths'] of [
+    ['src/components/Card.js', "import '../services/api';"],
+    ['src/components/Card.js', "import '../screens/Search';"],
+    ['src/services/api.js', "import '../components/Card';"],
+    ['src/services/weather/geo.js', "import '../device/clock';"],
+    ['src/screens/Search.js', "import '../../server/errors.js';"],
+    ['src/screens/Search.js', "import '../../sandbox/app/clock';"],
+    ['server/errors.js', "import '../src/services/api.js';"],
+    ['server/errors.js', "import '../sandbox/lock.js';"],
+    ['src/services/weather/geo.js', 'export const now = Date.now();', 'no-restricted-syntax'],
+    ['src/services/weather/geo.js', "import 'zod';", 'no-restricted-syntax'],
+    ['src/screens/Home/Hero.js', "export { Home } from './Home';", 'import/no-cycle'],
+  ]) {
+    const [{ messages }] = await eslint.lintText(code, { filePath });
+    assert.ok(
+      messages.some(({ ruleId }) => ruleId === rule),
+      `${filePath}: ${code}`,
+    );
+  }
+});

@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { generateKeyPairSync, randomBytes } from 'node:crypto';
+import { cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { test } from 'node:test';
+import { appleRoot } from './support/appleRoot.js';
+import { createDatabase } from './support/postgres.js';
+import { callAt, launch, scratchFolder, subscribeAt } from './support/processes.js';
+import { needsPostgres, root } from './support/programs.js';
+import { DENVER } from './support/server.js';
+
+const readJson = (name) => JSON.parse(readFileSync(join(root, name), 'utf8'));
+const manifest = readJson('package.json');
+
+/** The files that npm would pack, outside the checkout, with nothing to import but the declared dependencies. */
+function install() {
+  const folder = scratchFolder();
+  const [{ files }] = JSON.parse(
+    execFileSync('npm', ['pack', '--dry-run', '--json', '--ignore-scripts', '--offline'], {
+      cwd: root,
+      stdio: 'pipe',
+    }),
+  );
+  for (const { path } of files) cpSync(join(root, path), join(folder, path));
+  for (const name of Object.keys(manifest.dependencies)) {
+    const link = join(folder, 'node_modules', name);
+    mkdirSync(dirname(link), { recursive: true });
+    symlinkSync(join(root, 'node_modules', name), link);
+  }
+  return join(folder, manifest.bin['ai-weather']);
+}
+
+const cli = install();
+
+test('the package answers --help and --version, and pulls in no React Native', async () => {
+  assert.match((await launch([cli, '--help'])).output(), /^Usage: ai-weather local/);
+  assert.equal((await launch([cli, '--version'])).output(), `${manifest.version}\n`);
+  const installed = Object.entries(readJson('package-lock.json').packages).filter(
+    ([, { dev, devOptional }]) => !dev && !devOptional,
+  );
+  assert.deepEqual(
+    installed.map(([path]) => path).filter((path) => /node_modules\/(@?react|@?expo)/.test(path)),
+    [],
+  );
+});
+
+test('the package serves the app and a forecast in local mode', async (t) => {
+  const server = await launch([cli, 'local', '--offline', '--port', '0'], { cwd: scratchFolder() });
+  t.after(() => server.stop());
+  const [, script] = /<script src="(.+?)"/.exec(await (await fetch(server.url)).text());
+  assert.equal((await fetch(server.url + script)).status, 200);
+  const call = callAt(server.url, (await subscribeAt(server.url)).token);
+  const { place } = (await call('POST', '/v1/places', DENVER)).body;
+  assert.equal((await call('GET', `/v1/places/${place.id}/forecast`)).body.days.condition.length, 16);
+});
+
+test('serve starts, calls nobody, offers no sandbox and shuts down gracefully', needsPostgres, async (t) => {
+  const folder = scratchFolder();
+  const file = (name, content) => (writeFileSync(join(folder, name), content), join(folder, name));
+  const key = file(
+    'key.p8',
+    generateKeyPairSync('ec', { namedCurve: 'P-256' }).privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  );
+  const noNetwork = file(
+    'noNetwork.mjs',
+    "globalThis.fetch = async () => { console.log('OUTBOUND'); throw new Error(); };",
+  );
+  const named = [
+    'OPEN_METEO_API_KEY',
+    'AIRNOW_API_KEY',
+    'GEMINI_API_KEY',
+    'APPLE_BUNDLE_ID',
+    'APPLE_TEAM_ID',
+    'APPLE_SIGN_IN_KEY_ID',
+    'APP_STORE_ISSUER_ID',
+    'APP_STORE_KEY_ID',
+  ];
+  const env = {
+    ...Object.fromEntries(named.map((name) => [name, 'made-up'])),
+    DATABASE_URL: await createDatabase(),
+    APPLE_APP_ID: '1',
+    APPLE_SIGN_IN_KEY_FILE: key,
+    APP_STORE_KEY_FILE: key,
+    APPLE_ROOT_CERTIFICATE_FILE: file('root.cer', appleRoot),
+    TOKEN_ENCRYPTION_KEY: randomBytes(32).toString('hex'),
+    PORT: '0',
+  };
+  const server = await launch(['--import', noNetwork, cli, 'serve'], { env });
+  t.after(() => server.stop());
+  const call = callAt(server.url);
+  assert.deepEqual(await call('GET', '/v1/health'), { status: 200, body: { status: 'ok' } });
+  for (const path of ['/', '/sandbox/store/products']) assert.equal((await call('GET', path)).status, 404);
+  assert.equal((await call('GET', '/v1/places')).status, 401);
+  assert.equal(await server.stop(), 0);
+  assert.doesNotMatch(server.output(), /OUTBOUND|made-up/);
+});
