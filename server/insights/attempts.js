@@ -2,18 +2,15 @@
 /** @import { Database } from '../database.js' */
 /** @import { Ask } from './cache.js' */
 /** @import { Quota } from './quota.js' */
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { MINUTE } from '../../src/services/weather/time.js';
 import { insightAttempts } from '../schema/insights.js';
 import { places } from '../schema/places.js';
-import { countRecent, inputHash, lookUp, store } from './cache.js';
+import { inputHash, lookUp, store } from './cache.js';
 import { DAILY_FAILURES, limitEnd, lockQuota, refund, reserve } from './quota.js';
 
 export const TRIES_PER_INPUT = 3;
 export const RETRY_PAUSE = 30 * MINUTE;
-
-/** In any 24 hours. Only a day of storm after storm gets this far, and the template serves for the rest of it. */
-export const INSIGHTS_PER_PLACE = 24;
 
 /** After this, a call's server is taken to have died. */
 const RUNNING_FOR = MINUTE / 2;
@@ -26,19 +23,11 @@ const attemptOf = ({ placeId, facts }) =>
 const holdPlace = async (tx, { placeId }) =>
   (await tx.select({ id: places.id }).from(places).where(eq(places.id, placeId)).for('key share')).length > 0;
 
-/** Counts a call under way for the place's other card too. @param {Database} tx @param {Ask} ask */
-async function hasHadEnough(tx, ask) {
-  const { placeId, state, startedAt } = insightAttempts;
-  const isLive = and(eq(state, 'running'), gt(startedAt, new Date(ask.facts.now - RUNNING_FOR)));
-  const running = await tx.$count(insightAttempts, and(eq(placeId, ask.placeId), isLive));
-  return running + (await countRecent(tx, ask)) >= INSIGHTS_PER_PLACE;
-}
-
 /**
  * Decides under the user's lock whether a call may be made, and if so counts it in advance.
  * @param {Database} db
  * @param {Ask} ask
- * @returns {Promise<Quota | 'busy' | 'declined' | 'enough'>} Busy while another server makes the same call.
+ * @returns {Promise<Quota | 'busy' | 'declined'>} Busy while another server makes the same call.
  */
 export const beginAttempt = (db, ask) =>
   db.transaction(async (tx) => {
@@ -53,8 +42,6 @@ export const beginAttempt = (db, ask) =>
     const tries = previous?.inputHash === hash && age < RETRY_PAUSE ? previous.tries : 0;
     if (limitEnd(quota, facts.now) || quota.failures >= DAILY_FAILURES || tries >= TRIES_PER_INPUT)
       return 'declined';
-
-    if (await hasHadEnough(tx, ask)) return 'enough';
 
     const attempt = {
       inputHash: hash,

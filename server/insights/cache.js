@@ -1,15 +1,16 @@
 /** @import { Facts, Insight } from '../../src/services/weather/insights/types.js' */
 /** @import { Database } from '../database.js' */
 import { createHash } from 'node:crypto';
-import { and, desc, eq, gt, lte } from 'drizzle-orm';
+import { and, desc, eq, lte } from 'drizzle-orm';
 import { isTrueNow } from '../../src/services/weather/insights/claims.js';
 import { factsKey } from '../../src/services/weather/insights/facts.js';
 import { FIGURE_TYPES, figuresIn } from '../../src/services/weather/insights/fill.js';
-import { dayClock, isLate } from '../../src/services/weather/insights/parts.js';
-import { DAY, HOUR } from '../../src/services/weather/time.js';
+import { dayClock, isLate, PARTS } from '../../src/services/weather/insights/parts.js';
+import { HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { insights } from '../schema/insights.js';
 
 const CACHED_FOR = 3 * HOUR;
+const SHORTEST_USEFUL_LIFE = 30 * MINUTE;
 
 /** @typedef {{ userId: string, placeId: string, facts: Facts }} Ask */
 
@@ -17,13 +18,25 @@ const CACHED_FOR = 3 * HOUR;
 export const inputHash = (facts) => createHash('sha256').update(factsKey(facts)).digest('base64url');
 
 /**
- * What the facts amount to. While this stays the same, a text that is still true is not worth replacing.
+ * What the facts amount to. While this stays the same, a text that is still true is not worth replacing. The storm
+ * level is no part of it: it flaps at a band's edge, and a text that states it is tested on it anyway.
  * @param {Facts} facts
  */
 const gistOf = ({ kind, outline }) =>
   kind === 'storm'
-    ? String(outline.storm.level)
+    ? outline.hazards.map(({ name }) => name).join(' ')
     : `${isLate(outline.part) ? 'late' : 'day'} ${outline.rain.strength ? 'wet' : 'dry'}`;
+
+/** Whether a text written now would be overtaken within minutes, by the clock or the weather. @param {Facts} facts */
+export function isAboutToChange({ kind, now, zone, figures: { thunderTime, rainStart, rainEnd } }) {
+  const at = dayClock(now, zone);
+  const events = [
+    at(24),
+    thunderTime,
+    ...(kind === 'storm' ? [] : [at(PARTS.evening.from), rainStart, rainEnd]),
+  ];
+  return events.some((time = now) => time > now && time - now <= SHORTEST_USEFUL_LIFE);
+}
 
 /** @param {Pick<Insight, 'text' | 'claims' | 'covers'>} checked @param {Facts} facts @returns {Insight} */
 export function toInsight({ text, claims, covers }, { source, now, zone, figures }) {
@@ -59,14 +72,12 @@ export async function lookUp(db, ask) {
   return { cached: hit?.insight ?? null, last: stored.at(0)?.insight ?? null };
 }
 
-/** How many insights of both kinds a place has had in the last 24 hours. @param {Database} db @param {Ask} ask */
-export const countRecent = (db, { placeId, facts }) =>
-  db.$count(insights, and(eq(insights.placeId, placeId), gt(insights.createdAt, new Date(facts.now - DAY))));
-
-/** Stores an insight and drops those too old to be counted. @param {Database} tx @param {Ask} ask @param {Insight} insight */
+/** Stores an insight and drops those that have expired. @param {Database} tx @param {Ask} ask @param {Insight} insight */
 export async function store(tx, ask, insight) {
   const { userId, placeId, facts } = ask;
-  await tx.delete(insights).where(and(rowsOf(ask), lte(insights.createdAt, new Date(facts.now - DAY))));
+  await tx
+    .delete(insights)
+    .where(and(rowsOf(ask), lte(insights.createdAt, new Date(facts.now - CACHED_FOR))));
   await tx.insert(insights).values({
     userId,
     placeId,

@@ -82,12 +82,21 @@ function wanderingForecast({ showers, cape }, seed) {
   };
 }
 
-for (const [name, weather] of Object.entries(DAYS)) {
-  test(`a drifting day spends at most 24 insights: ${name}`, async (t) => {
+const RUNS = [
+  ['fair', 7],
+  ['one front', 7],
+  ['showery', 7],
+  ['stormy', 7],
+  ['stormy', 10],
+  ['stormy', 13],
+];
+
+for (const [name, seed] of RUNS) {
+  test(`a drifting day spends at most 24 insights: ${name}, seed ${seed}`, async (t) => {
     const { signIn, standIn, clock } = await startServer(t, { gemini: true, now: MIDNIGHT });
     const { call, addPlace } = await signIn();
     const place = await addPlace();
-    const forecastAt = wanderingForecast(weather, 7);
+    const forecastAt = wanderingForecast(DAYS[name], seed);
     let cards = 0;
     let written = 0;
 

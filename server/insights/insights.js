@@ -7,7 +7,7 @@ import { isWorthWriting } from '../../src/services/weather/insights/facts.js';
 import { describeError } from '../errors.js';
 import { createGemini } from '../providers/gemini.js';
 import { beginAttempt, endAttempt, isRunning } from './attempts.js';
-import { lookUp, toInsight } from './cache.js';
+import { isAboutToChange, lookUp, toInsight } from './cache.js';
 import { checkText } from './check/check.js';
 import { promptFor } from './prompt.js';
 import { limitEnd, readQuota } from './quota.js';
@@ -53,7 +53,6 @@ export function createInsights({ db, clock, log }, settings) {
   /** @param {Ask} ask @returns {Promise<InsightReply>} */
   async function generate(ask) {
     const attempt = await beginAttempt(db, ask);
-    if (attempt === 'enough') return NOTHING;
     if (attempt === 'busy') {
       for (let waited = 0; waited <= gemini.timeout && (await isRunning(db, ask)); waited += POLL_EVERY) {
         await sleep(POLL_EVERY);
@@ -71,6 +70,9 @@ export function createInsights({ db, clock, log }, settings) {
     const stored = await fromStore(ask);
     // At the limit, the last reservation may be for this very insight, so that case goes on too.
     if (stored.status === 'ready') return stored;
+    // A first text is always written. A replacement waits for the change, and the template serves till then.
+    if (stored.status !== 'limit' && isAboutToChange(ask.facts) && (await lookUp(db, ask)).last)
+      return NOTHING;
     const key = `${ask.placeId} ${ask.facts.kind}`;
     const pending = inFlight.get(key) ?? generate(ask).finally(() => inFlight.delete(key));
     inFlight.set(key, pending);

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { modelSays, RAIN_AT_THREE, startWithPlace } from '../../e2e/support/insights.js';
+import { modelSays, startWithPlace } from '../../e2e/support/insights.js';
 import { needsPostgres, placeNumber, startServer } from '../../e2e/support/server.js';
-import { HOUR, SLOT } from '../../src/services/weather/time.js';
+import { HOUR } from '../../src/services/weather/time.js';
 import { insightQuotas, insights } from '../schema/insights.js';
-import { INSIGHTS_PER_PLACE, RETRY_PAUSE, TRIES_PER_INPUT } from './attempts.js';
+import { RETRY_PAUSE, TRIES_PER_INPUT } from './attempts.js';
 import { DAILY_FAILURES } from './quota.js';
 
 const MIDNIGHT = Date.parse('2027-05-13T00:00Z');
@@ -82,15 +82,24 @@ test("a user's failures stop all calls for the day, whatever the place", async (
   assert.equal(server.modelCalls(), DAILY_FAILURES + 1);
 });
 
-test('a place that has had its share for 24 hours gets the template', async (t) => {
-  const { ask, clock, db, setWeather, modelCalls } = await startWithPlace(t);
+test('a text is not replaced minutes before the rain that would end its replacement', async (t) => {
+  const { ask, clock, setWeather, modelCalls } = await startWithPlace(t);
   await ask();
-  const [row] = await db.select().from(insights);
-  await db.insert(insights).values(Array(INSIGHTS_PER_PLACE - 1).fill({ ...row, id: undefined }));
-  clock.advance(SLOT);
-  setWeather(RAIN_AT_THREE);
+  setWeather({ slots: (minutes) => (minutes > 15 ? 0.5 : 0) });
+  clock.advance(HOUR);
   assert.deepEqual(await ask(), { status: 'none', insight: null, resetsAt: null });
   assert.equal(modelCalls(), 1);
+});
+
+test('a new insight clears out those that have expired', async (t) => {
+  const { ask, clock, db } = await startWithPlace(t);
+  await ask();
+  clock.advance(3 * HOUR);
+  const { insight } = await ask();
+  assert.deepEqual(
+    (await db.select().from(insights)).map(({ content }) => content),
+    [insight],
+  );
 });
 
 test('two requests at a count of 199 make one call', needsPostgres, async (t) => {
