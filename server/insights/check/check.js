@@ -6,9 +6,11 @@ import { figuresIn } from '../../../src/services/weather/insights/fill.js';
 import { readClauses } from './clauses.js';
 import { formatFault, plain, tidy } from './format.js';
 import { readingsOf } from './meaning.js';
-import { misplacedTime, misusedFigure, timingClaims } from './roles.js';
+import { misplacedTime, misusedFigure } from './roles.js';
 import { createSpans } from './spans.js';
 import { placeClauses, statementsOf } from './statements.js';
+import { samenessClaims, timingClaims, unbrokenClaims } from './timing.js';
+import { isUnread } from './unread.js';
 
 /** @typedef {({ ok: true } & Pick<Insight, 'text' | 'claims' | 'covers'>) | ({ ok: false } & Refusal)} Verdict */
 
@@ -32,6 +34,15 @@ function withNightLow(text, placed) {
   return isOfNight ? text.replaceAll('{low}', '{tonightLow}') : text;
 }
 
+const ADMITTED_GAP =
+  /\b(?:rain|precipitation|wind)(?: and (?:rain|wind))?(?: \w+)? (?:is|are) (?:unavailable|unknown|not (?:available|known))/g;
+
+/** Owning up to missing data is no claim about the weather, if it is missing. @param {string} text @param {Facts} facts */
+const withoutGaps = (text, { steps: [{ wet, wind }] }) =>
+  text.replace(ADMITTED_GAP, (gap) =>
+    (/rain|precip/.test(gap) && wet !== null) || (/wind/.test(gap) && wind !== null) ? gap : '',
+  );
+
 /**
  * Reads a text as claims about the weather and tests each against the facts. The claims of a text that passes
  * are returned, so that it can be tested again on later forecasts without being read again.
@@ -43,7 +54,7 @@ export function checkText(written, facts) {
   if (fault) return { ok: false, ...fault };
 
   const spans = createSpans(facts);
-  const placed = placeClauses(readClauses(plain(tidied)), spans);
+  const placed = placeClauses(readClauses(withoutGaps(plain(tidied), facts)), spans);
   const statements = statementsOf(placed, spans);
   const text = withNightLow(tidied, placed);
   const misused =
@@ -57,7 +68,9 @@ export function checkText(written, facts) {
   for (const each of placed) {
     const timing = timingClaims(each, spans, facts);
     if (!timing.every((claim) => holds(claim, facts))) return refuse('wrong time', each.clause.text);
-    claims.push(...timing);
+    const overall = [...samenessClaims(each, spans, facts), ...unbrokenClaims(each, spans, facts)];
+    if (!overall.every((claim) => holds(claim, facts))) return refuse('unsupported claim', each.clause.text);
+    claims.push(...timing, ...overall);
   }
   for (const statement of statements) {
     const { term, text: phrase } = statement.mention;
@@ -66,6 +79,9 @@ export function checkText(written, facts) {
     if (!supported) return refuse('unsupported claim', `"${phrase}" in "${statement.clause.text}"`);
     claims.push(...supported);
   }
+
+  const unread = placed.find(({ clause }) => isUnread(clause));
+  if (unread) return refuse('unknown wording', unread.clause.text);
 
   const statesFact =
     figuresIn(text).length > 0 || statements.some(({ mention }) => mention.term.family !== 'opinion');

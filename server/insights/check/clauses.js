@@ -3,9 +3,12 @@
 /** @import { Found } from './words.js' */
 import { ADVICE_TERMS, GO_OUT, OPINION_TERMS, UNSUPPORTED } from './terms/advice.js';
 import { AIR_TERMS, SKY_TERMS, WIND_TERMS } from './terms/air.js';
+import { CHANCE_TERMS } from './terms/chance.js';
+import { OUTLOOK_TERMS, TREND_TERMS } from './terms/trends.js';
 import { FALL_TERMS } from './terms/fall.js';
 import { NAMED_LEVEL, STORM_TERMS } from './terms/storm.js';
 import { TEMPERATURE_TERMS } from './terms/temperature.js';
+import { REWRITES } from './rewrites.js';
 import * as GRAMMAR from './grammar.js';
 import { takeTimes } from './timePhrases.js';
 import { createReader } from './words.js';
@@ -21,12 +24,15 @@ import { createReader } from './words.js';
  * @property {'yes' | 'maybe' | 'likely' | 'surely'} certainty
  * @property {'starts' | 'ends' | 'lasts' | null} change
  * @property {'before' | 'after' | null} negation Where its negating word stands, seen from what it negates.
+ * @property {boolean} isUnbroken It says that there is no let-up.
  * @property {string} rest The words that nothing above accounts for.
  */
 
-const TERMS = [
+export const TERMS = [
   UNSUPPORTED,
   ...ADVICE_TERMS,
+  ...CHANCE_TERMS,
+  ...TREND_TERMS,
   ...FALL_TERMS,
   ...WIND_TERMS.slice(0, 2),
   ...STORM_TERMS,
@@ -34,6 +40,7 @@ const TERMS = [
   ...AIR_TERMS,
   ...SKY_TERMS,
   ...TEMPERATURE_TERMS,
+  ...OUTLOOK_TERMS,
   ...OPINION_TERMS,
 ];
 
@@ -95,6 +102,7 @@ function readClause(text, joiner) {
     negation: negate(mentions, forward, backward),
     certainty: hedged ? 'maybe' : likely ? 'likely' : GRAMMAR.SURELY.test(text) ? 'surely' : 'yes',
     change: ends ? 'ends' : starts ? 'starts' : lasts ? 'lasts' : null,
+    isUnbroken: persists,
     rest: reader.rest().replace(GRAMMAR.FILLERS, ' ').trim(),
   };
 }
@@ -118,7 +126,12 @@ function shareAlongLists(clauses) {
   clauses.forEach((clause, index) => {
     const previous = clauses[index - 1];
     if (!previous || !(continuesList(clause) || clause.joiner === 'with')) return;
-    if (previous.certainty === 'maybe' && clause.certainty === 'yes' && !clause.change)
+    if (
+      previous.certainty === 'maybe' &&
+      clause.certainty === 'yes' &&
+      !clause.change &&
+      !/\b(is|are|will)\b/.test(clause.text)
+    )
       clause.certainty = 'maybe';
     const isAlternative = clause.joiner === ',' && /\bn?or\b/.test(clause.text);
     if (isAlternative && previous.negation === 'before' && !clause.negation && endsOnTerm(previous))
@@ -139,7 +152,7 @@ function shareAlongLists(clauses) {
 
 /** @param {string} text Lower case but for its placeholders. @returns {Clause[]} */
 export function readClauses(text) {
-  const regular = GRAMMAR.REWRITES.reduce((sofar, [pattern, form]) => sofar.replace(pattern, form), text);
+  const regular = REWRITES.reduce((sofar, [pattern, form]) => sofar.replace(pattern, form), text);
   const clauses = regular.split(/[.!]+/).flatMap((sentence) => {
     const found = [];
     let joiner = '';

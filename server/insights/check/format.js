@@ -1,5 +1,6 @@
 /** @import { Facts } from '../../../src/services/weather/insights/types.js' */
 import { figuresIn } from '../../../src/services/weather/insights/fill.js';
+import { TERMS } from './clauses.js';
 import { words } from './words.js';
 
 const MAX_LENGTH = 320;
@@ -28,10 +29,10 @@ const NAME = /(?<=[^:]\s|\()(?!UV\b|AQI\b|SPF\b|T-shirt|I\b)[A-Z]\w*/;
 const FIRST_WORD_AS_SUBJECT =
   /^([a-z]+)(?:'s\b|:| (?:is|will|stays|remains|looks|gets|sees|has|should|faces|enjoys|can expect|wakes|turns|residents)\b)/;
 const EVERYDAY_SUBJECTS = words(
-  'it|there|that|this|here|you|what|let|everything|nothing|anyone|everyone|now|today|tonight|tomorrow|morning|afternoon|evening|night|midday|lunchtime',
+  'it|they|these|those|both|we|each|some|neither|there|that|this|here|you|what|let|everything|nothing|anyone|everyone|now|today|tonight|tomorrow|morning|afternoon|evening|night|midday|lunchtime',
   'rain\\w*|drizzle|snow\\w*|sleet|hail|ice|frost|fog|mist|haze|smog|smoke|sun\\w*|clouds?|sk(?:y|ies)|winds?|gusts?|showers?|(?:thunder)?storms?|thunder|lightning',
   'heat|cold|warmth|air|uv|aqi|humidity|visibility|weather|conditions|things|temperatures?|temps|highs?|lows?|risk|instability|shear|pollution|precipitation',
-  'travel|roads|pavements|sidewalks|paths|surfaces|daylight|dawn|dusk|shade|shelter|water|layers|gloves|umbrellas?|waterproofs|care|caution|outdoors|outside|outlook|forecast|warning|note|tip|dry|wet|\\w{3,}ing',
+  'travel|roads|pavements|sidewalks|paths|surfaces|daylight|dawn|dusk|shade|shelter|water|layers|gloves|umbrellas?|waterproofs|care|caution|outdoors|outside|outlook|forecast|exercise|commuters|drivers|daytime|overnight|protection|activity|chances|odds|energy|most|much|all|none|warning|note|tip|dry|wet|\\w{3,}ing',
 );
 
 /** @type {[rule: string, pattern: RegExp][]} */
@@ -54,7 +55,9 @@ export const plain = (text) =>
 /** @param {string} sentence */
 function nameIn(sentence) {
   const subject = FIRST_WORD_AS_SUBJECT.exec(plain(sentence))?.[1];
-  return subject && !EVERYDAY_SUBJECTS.test(subject) ? subject : NAME.exec(sentence)?.[0];
+  const isEveryday =
+    !subject || EVERYDAY_SUBJECTS.test(subject) || TERMS.some(({ pattern }) => pattern.test(subject));
+  return !isEveryday ? subject : NAME.exec(sentence)?.[0];
 }
 
 /** The first rule of form that a text breaks. @param {string} text @param {Facts} facts @returns {Refusal | null} */

@@ -1,43 +1,5 @@
 import { words } from './words.js';
 
-const TIME = '\\{(?:\\w+(?:Start|End|Time)|sunrise|sunset)\\}';
-
-/** Brings the many ways of saying one thing to the form that the rest expects. @type {[RegExp, string][]} */
-export const REWRITES = [
-  [/\bbetween ((?:about |around )?\{\w+\}) and /g, 'from $1 to '],
-  [new RegExp(`(?:from )?(${TIME}) ?[-–—] ?(${TIME})`, 'g'), 'from $1 to $2'],
-  [/\bsun(?:shine)? and clouds?\b|\bclouds? and sun(?:shine)?\b/g, 'partly cloudy'],
-  [/\b(?:sun(?:shine)?|sunny spells) and (?=showers)/g, 'sunny spells with '],
-  [/\b(?:on and off|off and on|now and (?:then|again)|here and there)\b/g, 'at times'],
-  [/\b(?:nice|lovely|good) and\b/g, 'quite'],
-  [/\bout and about\b/g, 'out'],
-  [/\b(?:anything but|far from)\b/g, 'not'],
-  [/\b(?:rather than|instead of)\b/g, ', not'],
-  [/\bas (high|low) as\b/g, '$1 of'],
-  [/\b(?:as well as|along with|plus)\b/g, 'and'],
-  [/(?<=\bdry\b[^.]*)\b(?:not for long|(?:it |that )?(?:won't|will not) last)\b/g, 'then wet'],
-  [
-    /(?<=\b(?:it|rain|snow|fog|drizzle|wind) )then (?=will\b|(?:arrive|move|start|clear|ease|set|return|develop|turn|stay)s\b)/g,
-    '',
-  ],
-  [/\b(?:no|not (?:\w+ )?(?:much |any )?)\s*(?:higher|warmer|more) than\b/g, 'up to'],
-  [/\b(?:no|not (?:\w+ )?(?:much |any )?)\s*(?:lower|colder) than\b/g, 'down to'],
-  [/\btoo (stable|dry|warm|mild|cold|cool) for\b/g, '$1 with no'],
-  [/\bto (?:avoid|beat|dodge|escape|miss|stay ahead of) (?=the |any )/g, 'because '],
-  [/\bas soon as\b/g, 'once'],
-  [/\b(?:to leave|to reveal|(?:making|makes|to make) way for)\b/g, 'leaving'],
-  [
-    /\b(?:(?:will )?(?:gives?|giving) way to|followed by|(?:turns?|turning|changes?|changing) (?:over )?(?:in)?to)\b/g,
-    'then',
-  ],
-  [/\b(the sun|sun) (?:sets|goes down|setting)\b/g, 'sunset'],
-  [/\b(the sun|sun) (?:rises|comes up|rising)\b/g, 'sunrise'],
-  [
-    /\b(?:starts?|begins?) (?=(?:dry|wet|cold|cool|chilly|mild|warm|sunny|clear|cloudy|gr[ae]y|foggy|frosty|bright|calm)\b)/g,
-    'at first ',
-  ],
-];
-
 /** "Before" and its like join clauses unless a time follows. */
 const NOT_A_TIME =
   '(?! (?:(?:about|around|roughly|just|at least|the|this|early|late|mid)[ -])*(?:\\{|morning|afternoon|evening|night|tonight|today|tomorrow|midday|lunch|dawn|dusk|dark|sunrise|sunset|sundown|daybreak|nightfall|then|that|later|dinner|breakfast|bedtime|teatime|end of))';
@@ -48,30 +10,31 @@ export const JOINERS = new RegExp(
 
 export const FILLERS = new RegExp(
   words(
-    'an?|the|some|very|quite|fairly|rather|mostly|mainly|especially|particularly|largely|generally|again|also|too|even|possibly|perhaps|your|or|all',
+    'an?|the|some|very|quite|fairly|rather|mostly|mainly|especially|particularly|largely|generally|again|also|too|even|possibly|perhaps|your|or|all|(?:lies?|is|are) (?:ahead|in store|on the way)',
   ).source,
   'g',
 );
 
 /** All that is left of a clause whose subject is the weather just spoken of. */
 export const NO_SUBJECT = new RegExp(
-  `^(?:\\s*(?:${words("it(?:'s|'ll)?|they(?:'ll)?|that|this|these|things|will|would|be|is|are|has|to|set|due|expected|forecast|going|looks?|off|out|away|up|down|on|over|through|just|well|\\w+ly").source}))*$`,
+  `^(?:\\s*(?:${words("it(?:'s|'ll)?|they(?:'ll)?|that|this|these|things|do|does|keeps?|falling|will|would|be|is|are|has|to|set|due|expected|forecast|going|looks?|off|out|away|up|down|on|over|through|just|well|\\w+ly").source}))*$`,
 );
 
 /** These only look like weather or like denials. */
 export const IDLE_PHRASES = words(
   '(?:lovely|gorgeous|beautiful|glorious|nice|pleasant)(?= (?:sun|blue|clear|dry|warm|cool|breeze|snow))',
   "(?:don't|do not|never) (?:leave|go|head|set|step)(?: (?:home|out|off|outside|the house))? without",
-  "(?:don't|do not|never) (?:forget|let|skip|miss|underestimate|ignore|get caught|be (?:surprised|fooled|caught)|linger|overdo)",
+  "(?:don't|do not|never) (?:forget|let(?! up)|skip|miss|underestimate|ignore|get caught|be (?:surprised|fooled|caught)|linger|overdo)",
   "(?:not|never) far (?:away|off|behind)|not (?:only|just)|no doubt|no shortage of|(?:won't|will not) (?:hurt|go amiss)|nothing but|if not",
-  '(?<!(?:likely|set|expected|forecast|going|looks?|continues?|due) )to (?:stay|keep)(?: you)? (?:dry|warm|cool)|keeps? you (?:dry|warm|cool)',
-  'have an? \\w+ (?:day|evening|morning|afternoon|night)|^good (?:morning|afternoon|evening)$|fresh air|(?:stay|keep|steer) (?:well )?clear of|stay (?:safe|calm)',
+  '(?<!(?:likely|set|expected|forecast|going|looks?|continues?|due) )to (?:stay|keep)(?: you)? (?:dry|warm|cool)|keeps? (?:you|yourself|pets|children|kids|drinks|your \\w+) (?:dry|warm|cool)',
+  'have an? \\w+ (?:day|evening|morning|afternoon|night)|^good (?:morning|afternoon|evening)$|fresh air|(?:stay|keep|steer) (?:well )?clear of|^stay (?:safe|calm)|to stay safe',
   '(?:your|the) day(?= (?:around|accordingly))|enjoy (?:your|the) (?:day|evening)$',
 );
 
 export const NEVER_ENDS = words(
+  '(?<=(?:rain|snow|fall|pour)\\w* )(?:nonstop|non stop|continuously|constantly)',
   '(?:no|little|without(?: a)?) (?:sign of )?(?:let up|letup|letting up|break|end|relief|respite|easing|stopping|clearing|escap(?:e|ing)|avoiding|dodging)(?: (?:in|from|to))?',
-  "(?:won't|will not|doesn't|does not|isn't|is not|not) (?:\\w+ to )?(?:stop|let|ease|end|clear up|lift)(?:ping|ting|ing)?(?: up)?",
+  "(?:won't|will not|doesn't|does not|isn't|is not|not) (?:\\w+ to )?(?:stop|let|ease|end|clear(?= up| until| before)|lift|going (?:anywhere|away))(?:ping|ting|ing)?(?: up)?",
 );
 
 export const NOT_RULED_OUT = words(
@@ -86,14 +49,14 @@ export const ALREADY_OVER = words(
 /** Denials that follow what they deny. */
 export const DENIALS_AFTER = words(
   '(?:hold(?:s|ing)?|stay(?:s|ing)?|keep(?:s|ing)?) (?:well )?(?:off|away(?! from))|at bay|(?<=(?:leave|leaving|stay|left|keep)\\b.*)(?:at home|behind)|unnecessary|ruled out|absent|nowhere|off the (?:cards|table)',
-  'miss(?:es)? (?:you|us|the area)|pass(?:es)? (?:you|us) by|(?:stays?|remains?) elsewhere|out of the question|wait(?:s|ing)|doubtful|improbable|in short supply|scarce|fails? to \\w+',
-  '(?<=\\w-)free|(?<=(?:chances?|risk|odds) of (?:rain|showers|snow|ice|frost|fog)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
-  '(?<=(?:rain|shower|snow) (?:chances?|risk)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
+  'miss(?:es)? (?:you|us|the area)|pass(?:es)? (?:you|us) by|(?:stays?|remains?) elsewhere|out of the question|wait(?:s|ing)|(?<=(?:will|should|to) )wait|(?:only )?an? (?:remote|distant) (?:possibility|prospect)|a long shot|a non issue|hidden|hid(?:es?|ing)|out of sight|doubtful|improbable|in short supply|scarce|fails? to \\w+',
+  '(?<=\\w-)free|(?<=(?:chances?|risk|odds) of (?:snow|ice|frost|fog)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
+  '(?<=snow (?:chances?|risk)\\s+(?:is|are|stays?|remains?|looks?) (?:very )?)(?:low|slim|minimal|negligible)',
 );
 
 export const DENIALS = words(
-  "no|not|never|none|nothing|neither|without|cannot|\\w+n't|unlikely|free (?:of|from)|skip|forget|ditch|lack of|absence of|put away|spared",
-  '(?<!\\ba )little|(?:hardly|barely|scarcely)(?! (?:a|any) (?:breeze|wind|breath))|(?:low|minimal|negligible) (?:chance|risk) of(?! (?:thunder|storm))',
+  "no|not|never|none|nothing|neither|without|cannot|\\w+n't|unlikely|free (?:of|from)|safe from|skip|forget|ditch|lack of|absence of|put away|spared",
+  '(?<!\\ba )little|(?:hardly|barely|scarcely)(?! (?:a|any) (?:breeze|wind|breath))|(?:low|minimal|negligible) (?:chance|risk) of(?! (?:an? )?(?:light )?(?:thunder|storm|rain|shower|drizzle))',
 );
 
 export const MODAL_HEDGES = words('could|may|might|can|possibly|perhaps|maybe|potentially');
@@ -112,8 +75,8 @@ export const SURELY = words(
 export const ENDS = words(
   '(?<!sk(?:y|ies) (?:will )?)(?:clears|clearing(?! sk)|cleared|(?<=(?:should|will|to|could|may|showers|storms|clouds|flurries|thunderstorms)\\s+)clear(?! sk))(?: (?:up|away|out|off))?|clear (?:up|away|out|off)',
   '(?<!(?:\\ba|dry|wet|the) )ends?|ending|ended|stop(?:s|ping|ped)?|eas(?:es?|ing|ed)|taper(?:s|ing)?|fad(?:es?|ing)|finish(?:es|ing)|paus(?:es?|ing)|subsid(?:es?|ing)|abat(?:es?|ing)',
-  'lift(?:s|ing)?|(?:burn|trail|tail)(?:s|ing)? (?:off|away)|(?:die|dies|dying|winds?|winding|calms|calming|settles?) (?:down|out|away)|let(?:s|ting)? up|(?:mov(?:es?|ing)|peters?|fizzles?) (?:out|on|away|off)',
-  'dr(?:y|ies|ying) (?:out|up)|passes|passed|(?:is|be|are) (?:over|done|gone)(?!\\s+\\w)|closes|wraps up|wrapping up(?! w)|(?:is|be|are) out of (?:here|the way)|(?:comes?|coming|draws?) to an? (?:end|close)|depart(?:s|ing)?|exit(?:s|ing)?|relent(?:s|ing)?|disappear(?:s|ing)?|dwindl(?:es?|ing)|wan(?:es?|ing)|diminish(?:es|ing)?|dissipat(?:es?|ing)',
+  'lift(?:s|ing)?|(?:burn|trail|tail)(?:s|ing)? (?:off|away)|(?:die|dies|dying|winds?|winding|calms?|calming|settles?) (?:down|out|away)|let(?:s|ting)? up|(?:mov(?:es?|ing)|peters?|fizzles?) (?:out|on|away|off)',
+  'dr(?:y|ies|ying) (?:out|up)|passes|passed|(?:is|be|are) (?:over|done|gone|finished)(?!\\s+\\w)|closes|wraps up|wrapping up(?! w)|(?:is|be|are) out of (?:here|the way)|(?:comes?|coming|draws?) to an? (?:end|close)|depart(?:s|ing)?|exit(?:s|ing)?|relent(?:s|ing)?|disappear(?:s|ing)?|dwindl(?:es?|ing)|wan(?:es?|ing)|diminish(?:es|ing)?|dissipat(?:es?|ing)',
 );
 
 export const STARTS = words(
@@ -122,5 +85,5 @@ export const STARTS = words(
 );
 
 export const LASTS = words(
-  'last(?:s|ing)?|continu(?:es?|ing)|linger(?:s|ing)?|persist(?:s|ing)?|carr(?:y|ies|ying) on|(?:stick|hang)(?:s|ing)? around',
+  'keeps? (?:falling|going|coming)|last(?:s|ing)?|continu(?:es?|ing)|linger(?:s|ing)?|persist(?:s|ing)?|carr(?:y|ies|ying) on|(?:stick|hang)(?:s|ing)? around',
 );

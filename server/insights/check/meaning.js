@@ -3,10 +3,15 @@
 /** @import { Statement } from './statements.js' */
 /** @import { Bound, Meaning } from './terms/kit.js' */
 import { HOUR } from '../../../src/services/weather/time.js';
-import { mostly, moves } from './terms/kit.js';
+import { mostly, moves, never } from './terms/kit.js';
 
 /** How much of a stretch "all afternoon" must fill. */
 const MOST = 0.6;
+
+/** "Winds strengthen tonight" is about tonight; "windier tonight" compares it with the day. */
+const IN_PROGRESS = /strengthen|intensif|build|increas|picks? up/;
+
+const STAYS = /\b(stay|remain)(s|ing)?\b/;
 
 /** Keeps a bound and its opposite from both holding at the threshold. */
 const MARGIN = 0.01;
@@ -28,10 +33,23 @@ const atSomePoint = (bound) =>
     : { ...bound, take: bound.atMost === undefined ? 'max' : 'min' };
 
 /** @param {Statement} statement @param {Span} span @returns {Meaning} */
-function meaningOf({ mention: { term, negated }, clause }, span) {
-  const plain = (span.tomorrow && term.tomorrow) || term.yes || [];
+function meaningOf({ mention: { term, negated }, clause, isTimed }, span) {
+  const isOfPart = isTimed && span.name !== 'day';
+  if (
+    term.quoted &&
+    (term.isTopic || !(isOfPart || clause.change)) &&
+    clause.text.includes(`{${term.quoted[0]}}`)
+  )
+    return term.quoted[1];
+  const plain = (span.tomorrow && term.tomorrow) || (isOfPart && term.inPart) || term.yes || [];
   if (negated) return term.no ?? [plain[0]].flat().map(opposites);
-  const { certainty } = clause;
+  // Of a storm that fades, only the risk need have been there.
+  const certainty =
+    term.family === 'storm' && clause.change === 'ends' && !clause.mentions.length
+      ? 'maybe'
+      : clause.certainty;
+  // "Rain should end" says nothing of how likely the rain is.
+  if (certainty === 'likely' && term.family === 'fall' && /\bshould\b/.test(clause.text)) return plain;
   return (certainty !== 'yes' && term[certainty]) || plain;
 }
 
@@ -49,7 +67,13 @@ function testsOf(bound, span, { mention, clause }, spans) {
       : bound.take === 'drop' && !clause.change
         ? spans.tonight.wide[1]
         : spans.whole.wide[1];
-    const lead = mention.term.family === 'trend' || span.relation === 'by' ? 12 * HOUR : 2 * HOUR;
+    // Every day warms from its dawn, so that is no ground for "milder tonight".
+    const isWarming = bound.of === 'temp' && bound.take === 'rise' && span.name === 'night';
+    const lead =
+      (!isWarming && mention.term.family === 'trend' && !IN_PROGRESS.test(mention.text)) ||
+      span.relation === 'by'
+        ? 12 * HOUR
+        : 2 * HOUR;
     return [{ ...bound, from: spans.instant(from) - lead, to: spans.instant(end) + HOUR / 2 }];
   }
   if (
@@ -62,7 +86,11 @@ function testsOf(bound, span, { mention, clause }, spans) {
   const isCold = bound.take === 'mean' && ['temp', 'feels'].includes(bound.of) && bound.atLeast === undefined;
   const isColdSpell = isCold && !mention.negated && ['night', 'morning', 'smallHours'].includes(span.name);
   const isLoose =
-    (span.loose && bound.of !== 'rate' && (mention.term.family ?? 'dry') === 'dry') || isColdSpell;
+    (span.loose &&
+      !STAYS.test(clause.text) &&
+      bound.of !== 'rate' &&
+      (mention.term.family ?? 'dry') === 'dry') ||
+    isColdSpell;
   return [{ ...(isLoose ? atSomePoint(bound) : bound), from, to }];
 }
 
@@ -90,15 +118,28 @@ function claimsIn(statement, span, spans) {
   if (clause.change === 'ends' && term.changes && !negated) {
     const before = {
       ...span,
+      core: /** @type {Span['core']} */ ([spans.whole.wide[0], isFigure ? span.wide[0] : span.core[1]]),
       wide: /** @type {Span['wide']} */ ([
         spans.whole.wide[0],
         span.name === 'now' ? spans.whole.wide[1] : span.wide[1],
       ]),
     };
-    const existed = place(meaning.slice(0, 1), before);
+    const existed = place(term.family === 'fall' ? meaning : meaning.slice(0, 1), before);
+    if (term.family === 'fall' && span.relation === 'by' && !isFigure && !/paus|eas/.test(clause.text)) {
+      const end = spans.instant(span.wide[1]) + HOUR;
+      existed.push([{ ...never('wet'), from: end, to: end + 2 * HOUR }]);
+    }
     return isFigure && term.family === 'fall'
       ? existed
-      : [...existed, ...place([moves(term.changes[0], 'drop', term.changes[1])])];
+      : [
+          ...existed,
+          ...place([
+            [
+              moves(term.changes[0], 'drop', term.changes[1]),
+              ...(term.family === 'storm' ? [moves('score', 'drop', 15)] : []),
+            ],
+          ]),
+        ];
   }
 
   const claims = place(meaning);
@@ -117,7 +158,17 @@ function claimsIn(statement, span, spans) {
   }
   if (term.family === 'fall' && clause.certainty !== 'maybe' && !isFigure) {
     const isScattered = /shower|at times|flurr/.test(clause.text);
-    if (span.relation === 'throughout')
+    const fillsRest =
+      /\b(rest|remainder) of\b/.test(clause.text) && (clause.change === 'lasts' || STAYS.test(clause.text));
+    if (fillsRest) {
+      const from = span.core[0] === 'rainEnd' ? 'rainStart' : span.core[0];
+      claims.push(
+        ...place([mostly('mayFall', { atLeast: isScattered ? MOST / 2 : MOST })], {
+          ...span,
+          core: [from, span.core[1]],
+        }),
+      );
+    } else if (span.relation === 'throughout')
       claims.push(...place([mostly('mayFall', { atLeast: isScattered ? MOST / 2 : MOST })]));
     else if (clause.change === 'starts' && term.changes && span.name !== 'now')
       claims.push(...place([[moves(term.changes[0], 'rise', 1), moves('rate', 'rise', 2)]]));

@@ -1,18 +1,16 @@
-/** @import { Claim, Facts, Figure } from '../../../src/services/weather/insights/types.js' */
-/** @import { Spans } from './spans.js' */
+/** @import { Figure } from '../../../src/services/weather/insights/types.js' */
 /** @import { Placed, Statement } from './statements.js' */
 /** @import { TimePhrase } from './timePhrases.js' */
 import { FIGURE_TYPES, figuresIn } from '../../../src/services/weather/insights/fill.js';
-import { HOUR } from '../../../src/services/weather/time.js';
 import { words } from './words.js';
 
 /** What the words next to a placeholder say that it is. */
 const LABELS = Object.entries({
   high: words(
-    'highs?|max(?:imum)?|top(?:s|ping)?|peak(?:s|ing)?|(?:warm|hott)est|climb(?:s|ing)?|ris(?:es?|ing)|soar(?:s|ing)?|warm(?:s|ing)|up to',
+    'highs?|highest|ceiling|at (?:best|most)|mildest|max(?:imum)?|max(?:es|ing)|top(?:s|ping)?|peak(?:s|ing)?|(?:warm|hott)est|climb(?:s|ing)?|ris(?:es?|ing)|soar(?:s|ing)?|warm(?:s|ing)|up to',
   ),
   low: words(
-    'lows?|min(?:imum)?|bottom(?:s|ing)?|(?:cold|cool)est|(?:drop|dip|slip)(?:s|ping)?|(?:fall|sink|plummet)(?:s|ing)?|(?:plung|tumbl|slid)(?:es?|ing)|cool(?:s|ing)|down to',
+    'lows?|lowest|chilliest|min(?:imum)?|bottom(?:s|ing)?|(?:cold|cool)est|(?:drop|dip|slip)(?:s|ping)?|(?:fall|sink|plummet)(?:s|ing)?|(?:plung|tumbl|slid)(?:es?|ing)|cool(?:s|ing)|down to',
   ),
   feels: words('feel(?:s|ing)? (?:more )?(?:like|closer to)|wind chill|heat index'),
 });
@@ -32,7 +30,7 @@ const COMPANY = {
   uv: /\buv\b|ultraviolet/,
   aqi: /\baqi\b|\bair\b|pollut/,
   rainChance: /rain|shower|snow|precipitation|drizzle|wet/,
-  level: /risk|threat|level/,
+  level: /risk|threat|level|rating|potential|outlook/,
   feelsLike: /feel|chill|heat index/,
 };
 
@@ -46,6 +44,14 @@ const ROLES = {
   feelsLike: 'feels',
   temp: 'now',
 };
+
+export const HOLDS = /\b(hold|stay|hover|remain|sit)\w* |\b(morning|afternoon|evening) at /;
+
+/** Around an unlabelled temperature, written as "@", these say which end of the day's range it is. */
+const AT_COLDEST =
+  /@ (overnight|tonight|after dark|first thing|to start|(at|by|around|before) (dawn|night|sunrise|daybreak))|\b(start(s|ing)?|begin(s|ning)?|wak(e|ing)|overnight|night(time)?|dawn)\b[^@]*@/;
+const AT_WARMEST =
+  /@ (by day|during the day|(in the|this|by|at|around) (afternoon|midday|lunch))|\b(daytime|afternoon)\b[^@]*@(?! (overnight|tonight))/;
 
 /** The kind of word that comes last in a text. @param {[string, RegExp][]} kinds @param {string} text */
 function lastOf(kinds, text) {
@@ -62,11 +68,34 @@ function isTemperatureMisused(name, before, after, { own, carried, clause }) {
   const isOrigin = /\b(from|between) $/.test(before);
   const label =
     /^ (high|low)\b/.exec(after)?.[1] ??
-    (/^ (is|will be|as) /.test(after) ? lastOf(LABELS, after) : null) ??
+    (/^ (is|will be|as|the|being|at (its|the|their|best|most)|for (a|the)|marks) ?/.test(after)
+      ? lastOf(LABELS, after)
+      : null) ??
     (isOrigin ? null : lastOf(LABELS, before));
   if (label && label !== role) return true;
   if (/\b(until|till|before|after|by|below|above|under|over|than) $/.test(before)) return true;
   const span = own.at(-1);
+  const timeOfDay = `${before.split(' ').slice(-4).join(' ')}@${after.split(' ').slice(0, 4).join(' ')}`;
+  if (
+    role === 'high' &&
+    !label &&
+    (AT_COLDEST.test(timeOfDay) || (/\b(it's|it is|already|currently) $/.test(before) && !span))
+  )
+    return true;
+  if (role === 'low' && !label && AT_WARMEST.test(timeOfDay)) return true;
+  const isNightly =
+    /night|morning|dawn|early|sunrise/.test(clause.text) ||
+    (carried !== undefined && /night|evening/.test(carried.name));
+  if (
+    name === 'low' &&
+    !label &&
+    !isOrigin &&
+    !isNightly &&
+    /\b(reach\w*|hit\w*|gets? to|manag\w+)\b/.test(before)
+  )
+    return true;
+  if (role === 'now' && (/^ (right )?now\b/.test(after) || (HOLDS.test(before) && !span?.tomorrow)))
+    return false;
   if (role === 'now')
     return span !== undefined && span.name !== 'now' && span.name !== 'day'
       ? span.tomorrow || !isCurrent(clause.text, span.name)
@@ -159,47 +188,4 @@ export function misplacedTime({ mention: { term, negated }, clause }) {
     const easesAfterPeak = figure === 'peakTime' && relation === 'after';
     return !isBuildUp && !easesAfterPeak && !(closes ? endings : onsets).includes(figure);
   })?.figure;
-}
-
-/** A figure said to fall in a part of the day must do so. @param {Placed} placed @param {Spans} spans @param {Facts} facts @returns {Claim[]} */
-export function timingClaims({ clause, own, carried }, spans, { kind, figures }) {
-  const names = figuresIn(clause.text);
-  const time = clause.times.find(({ figure }) => figure)?.figure;
-  if (time) {
-    const stretch = clause.times.findLast(
-      ({ hours, relation, text }) =>
-        hours && relation !== 'until' && !/^(into|through)|sun|dusk|dawn|dark/.test(text),
-    );
-    if (!stretch) return [];
-    const { wide } = spans.ofStretch(stretch, carried?.tomorrow ?? false);
-    // "Dry this morning until {rainStart}" may run on into the afternoon.
-    const runsOn = clause.times.some(({ figure, relation }) => figure === time && relation === 'until');
-    const range = {
-      atLeast: spans.instant(wide[0]) - HOUR / 2,
-      ...(!runsOn && { atMost: spans.instant(wide[1]) }),
-    };
-    return [[{ of: 'time', take: 'max', ...range, from: time, to: time }]];
-  }
-  const [span] = own;
-  if (own.length !== 1 || span.name === 'now' || span.name === 'later') return [];
-  const [from, to] = span.wide;
-  /** @type {Claim[]} */
-  const claims = [];
-  const namesPeak = /\b(peak\w*|highest|greatest)\b/.test(clause.text) && !names.length;
-  if (namesPeak && (kind === 'storm' || /storm/.test(clause.text))) {
-    const range = { atLeast: spans.instant(from) - HOUR, atMost: spans.instant(to) };
-    claims.push([{ of: 'time', take: 'max', ...range, from: 'peakTime', to: 'peakTime' }]);
-  }
-  if (names.includes('gust') || /\b(strongest|windiest|gustiest)\b/.test(clause.text))
-    claims.push([{ of: 'gust', take: 'max', atLeast: (figures.gust ?? 0) * 0.75, from, to }]);
-  if (names.includes('uv'))
-    claims.push([{ of: 'uv', take: 'max', atLeast: (figures.uv ?? 0) * 0.6, from, to }]);
-  const isSaidOfPart =
-    span.name !== 'day' && !span.tomorrow && !clause.mentions.some(({ term }) => !term.family);
-  if (
-    (names.includes('high') && isSaidOfPart) ||
-    (!span.tomorrow && /\b(warmest|hottest)\b/.test(clause.text))
-  )
-    claims.push([{ of: 'temp', take: 'max', atLeast: (figures.high ?? 0) - 4, from, to }]);
-  return claims;
 }

@@ -63,7 +63,9 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
       const from = inTomorrow && tomorrow && day !== 'tomorrow' ? at(30) : now;
       return {
         ...span,
-        wide: [Math.max(from, wideFrom - 3 * HOUR), wideTo],
+        wide: /^(before|ahead)/.test(text)
+          ? [from, Math.max(from, coreFrom)]
+          : [Math.max(from, wideFrom - HOUR), wideTo],
         core: [from, Math.max(wideFrom, from)],
       };
     }
@@ -110,7 +112,14 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
   function named(phrases, previous) {
     const inTomorrow = phrases.some(({ day }) => day === 'tomorrow') || (previous?.tomorrow ?? false);
     const timed = phrases.filter(({ figure }) => figure);
-    if (timed.length) return [ofFigures(timed)];
+    if (timed.length) {
+      const lasting = phrases.filter(({ name, relation }) => name !== 'day' && relation === 'throughout');
+      const span = ofFigures(timed);
+      const end = phrases.find(({ hours, text }) => hours && /^(until|till)/.test(text));
+      const closing =
+        end && span.relation !== 'until' ? [{ ...ofStretch(end, inTomorrow), core: span.core }] : [];
+      return [span, ...closing, ...lasting.map((phrase) => ofStretch(phrase, inTomorrow))];
+    }
     const parts = phrases.filter(({ hours, name }) => hours && name !== 'day');
     const spans = parts.map((phrase) => ofStretch(phrase, inTomorrow));
     if (spans.length === 2 && parts[1].relation === 'until') {
@@ -146,6 +155,7 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
       ];
     }
     if (day) return [ofStretch(day, inTomorrow)];
+    if (previous && /after|there/.test(has('later')?.text ?? '')) return [following(previous)];
     return has('later') ? [following(previous?.tomorrow ? { ...previous, name: 'day' } : undefined)] : [];
   }
 
@@ -165,6 +175,7 @@ export function createSpans({ kind, now, until, zone, figures, outline }) {
     instant,
     tonight: stretch('night', [18, 21, 30, 32], 'today'),
     tomorrow,
+    daytime: stretch('day', [0, 7, 18, 18], 'today'),
     late,
     rainEnds: 'rainEnd' in figures,
   };

@@ -18,13 +18,30 @@ import { HEAVY_RAIN, LIGHT_RAIN, PLAIN_RAIN } from './terms/fall.js';
 const SEQUELS = ['then', 'before', 'until', 'till', 'ahead of'];
 const OPENERS = ['after', 'once'];
 
+/** Once a text has named the rain's end, "a dry night" means what is left of it. @param {Span} span @param {Spans} spans @returns {Span} */
+function afterRain(span, { instant }) {
+  const [from, end, to] = [span.core[0], /** @type {const} */ ('rainEnd'), span.core[1]].map(instant);
+  const isSplit =
+    !['figure', 'now', 'day'].includes(span.name) &&
+    span.relation !== 'throughout' &&
+    from < end &&
+    end < (from + to) / 2;
+  return isSplit ? { ...span, core: ['rainEnd', span.core[1]] } : span;
+}
+
 /** Gives each clause the spans that it names, and the last one named before it. @param {Clause[]} clauses @param {Spans} spans @returns {Placed[]} */
 export function placeClauses(clauses, spans) {
   /** @type {Span | undefined} */
   let carried;
+  let hasEnded = false;
   return clauses.map((clause) => {
-    if (!clause.joiner && !carried?.tomorrow) carried = undefined;
-    const placed = { clause, own: spans.named(clause.times, carried), carried };
+    const looksBack = /\b(rest of|remainder of|afterwards?|after that|(until|before) then)\b/.test(
+      clause.text,
+    );
+    if (!clause.joiner && !carried?.tomorrow && !looksBack) carried = undefined;
+    const own = spans.named(clause.times, carried).map((span) => (hasEnded ? afterRain(span, spans) : span));
+    const placed = { clause, own, carried };
+    hasEnded ||= clause.times.some(({ figure }) => figure === 'rainEnd');
     carried = placed.own.at(-1) ?? carried;
     return placed;
   });
@@ -70,12 +87,15 @@ function impliedTimes(placed, index, { term, negated }, spans) {
   if (carried && continuesList(clause) && (!clause.rest || isBareTime(previous.clause))) {
     return previous.clause.change === 'ends' ? [spans.following(), carried] : [carried];
   }
+  if (carried && previous.clause.times.some(({ name }) => name === 'otherwise')) return [carried];
   if (carried?.tomorrow && clause.joiner) return [carried, spans.tomorrow];
 
   const readings = [spans.whole, ...(carried ? [carried] : [])];
   const sequel = ahead.find((each) => !continuesList(each.clause) || each.clause.change);
   if (sequel && SEQUELS.includes(sequel.clause.joiner) && clause.change !== 'starts') {
-    return term.family === 'fall' && !negated && sequel.clause.joiner !== 'then'
+    const liesAhead =
+      term.family === 'fall' || term.family === 'storm' || /in(doors|side)|shelter|cover/.test(clause.text);
+    return liesAhead && !negated && sequel.clause.joiner !== 'then'
       ? readings
       : [spans.first, ...readings.slice(1)];
   }
@@ -96,10 +116,16 @@ function impliedTimes(placed, index, { term, negated }, spans) {
       each.clause.mentions.some((other) => other.term.family === 'fall' && !other.negated && each.own.length),
   );
   const isOfRain = term.yes?.flat().some(({ of }) => of === 'notDry' || of === 'wet');
+  // "Winds are light" or "the air is stable" reassures about more than now, unless the text goes on to qualify it.
+  const reassures =
+    term.yes
+      ?.flat()
+      .every(({ of, take, atLeast }) => take === 'max' && atLeast === undefined && of !== 'notDry') &&
+    !rest.some((each) => each.own.length);
   const isFuture = /\b(will|stay(s|ing)?|remain(s|ing)?|ahead|expect)\b/.test(clause.text);
   if (
     OPENERS.includes(clause.joiner) ||
-    (!isFuture && (changesLater || (!isOfRain && !negated && term.family !== 'opinion')))
+    (!isFuture && (changesLater || (!isOfRain && !negated && term.family !== 'opinion' && !reassures)))
   )
     readings.push(spans.first);
   if (
@@ -120,11 +146,17 @@ function borrowedMentions(placed, index) {
     const source = earlier.findLast((each) => !isBareTime(each));
     return source?.mentions.map((mention) => ({ ...mention, negated: mention.negated !== negated })) ?? [];
   }
-  if (!clause.change || !NO_SUBJECT.test(clause.rest)) return [];
+  const opensOnVerb =
+    clause.joiner &&
+    /^(sticks|hangs|lasts|lingers|continues|persists|clears|ends|eases|returns)\b/.test(clause.text);
+  if (!clause.change || !(opensOnVerb || NO_SUBJECT.test(clause.rest))) return [];
   const subject = earlier
     .flatMap((each) => each.mentions)
     .findLast(({ term, negated }) => term.changes && !negated);
   const namesRain = clause.times.some(({ figure }) => figure?.startsWith('rain'));
+  // Rain that "is heavy now and lasts all night" need not be heavy all night.
+  if (subject?.term === HEAVY_RAIN && clause.change === 'lasts')
+    return [{ ...subject, term: PLAIN_RAIN, negated }];
   if (subject && (!namesRain || subject.term.family === 'fall')) return [{ ...subject, negated }];
   return namesRain ? [{ term: PLAIN_RAIN, text: clause.text, start: 0, end: 0, negated }] : [];
 }
@@ -144,25 +176,46 @@ function spansOf(mention, { mentions, times }, own) {
 
 /** @param {Placed[]} placed @param {Spans} spans @returns {Statement[]} */
 export function statementsOf(placed, spans) {
+  const namesWetTime = placed.some(
+    ({ clause, own }) =>
+      clause.text.includes('{rainStart}') ||
+      (own.some(({ name, tomorrow }) => name !== 'day' && !tomorrow) &&
+        clause.mentions.some(
+          ({ term, negated }) => !negated && (term.family === 'fall' || term.covers?.includes('heavyRain')),
+        )),
+  );
+  // "A dry day, with rain this evening" means the daytime.
+  const withDaytime = (/** @type {Statement} */ statement) => {
+    const { readings, mention, clause } = statement;
+    const isOfToday =
+      readings.some(({ name, tomorrow }) => name === 'day' && !tomorrow) &&
+      !/\b(all|throughout|whole|entire)\b/.test(clause.text);
+    return namesWetTime && isOfToday && mention.term.family !== 'fall'
+      ? { ...statement, readings: [...readings, spans.daytime] }
+      : statement;
+  };
   const turnsHeavy = placed.some(({ clause }) =>
     clause.mentions.some(({ term, negated }) => term === HEAVY_RAIN && !negated),
   );
-  return placed.flatMap(({ clause, own }, index) =>
-    (clause.mentions.length ? clause.mentions : borrowedMentions(placed, index)).flatMap((said) => {
-      const mention = turnsHeavy && said.term === LIGHT_RAIN ? { ...said, term: PLAIN_RAIN } : said;
-      const isEvent = (/** @type {Mention} */ { term }) => term.family === 'fall' || term.family === 'storm';
-      // In "sunshine sparks storms from {thunderTime}", the time is the storms' alone.
-      if (own[0]?.name === 'figure' && !said.term.family && clause.mentions.some(isEvent)) {
-        return [{ mention, clause, readings: [own[0], spans.whole, spans.first], isTimed: false }];
-      }
-      return own.length
-        ? spansOf(said, clause, own).map((span) => ({
-            mention,
-            clause,
-            readings: [span],
-            isTimed: /** @type {boolean} */ (true),
-          }))
-        : [{ mention, clause, readings: impliedTimes(placed, index, mention, spans), isTimed: false }];
-    }),
-  );
+  return placed
+    .flatMap(({ clause, own }, index) =>
+      (clause.mentions.length ? clause.mentions : borrowedMentions(placed, index)).flatMap((said) => {
+        const mention = turnsHeavy && said.term === LIGHT_RAIN ? { ...said, term: PLAIN_RAIN } : said;
+        const isEvent = (/** @type {Mention} */ { term }) =>
+          term.family === 'fall' || term.family === 'storm';
+        // In "sunshine sparks storms from {thunderTime}", the time is the storms' alone.
+        if (own[0]?.name === 'figure' && !said.term.family && clause.mentions.some(isEvent)) {
+          return [{ mention, clause, readings: [own[0], spans.whole, spans.first], isTimed: false }];
+        }
+        return own.length
+          ? spansOf(said, clause, own).map((span) => ({
+              mention,
+              clause,
+              readings: [span],
+              isTimed: /** @type {boolean} */ (true),
+            }))
+          : [{ mention, clause, readings: impliedTimes(placed, index, mention, spans), isTimed: false }];
+      }),
+    )
+    .map(withDaytime);
 }

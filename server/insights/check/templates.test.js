@@ -32,6 +32,16 @@ test('the templates of every scenario pass the check at every hour', () => {
   }
 });
 
+test('the template of a drizzle code with a heavy amount below 0 °C passes the check', () => {
+  for (const from of [6, 14, 23]) {
+    const spells = [[from, from + 3, { code: 51, precip: 12, chance: 80 }]];
+    for (let hour = 0.2; hour < 24; hour++) {
+      assertTemplatesPass({ hour, temps: [-7, -2], spells });
+      assertTemplatesPass({ hour, temps: [-4, 3], spells });
+    }
+  }
+});
+
 const integer = (min, max) => fc.integer({ min, max });
 const weather = fc.oneof(
   fc.record({ code: fc.constantFrom(0, 1, 2, 3, 45) }),

@@ -28,6 +28,7 @@ const STRETCHES = [
   ],
   ['night', 'overnight', [20, 23, 30, 31]],
   ['night', 'tonight|night(?:time)?', [18, 21, 30, 30]],
+  ['daylight', '(?:daylight|daytime) hours', [5, 7, 18, 20]],
   ['day', 'today|tomorrow|day(?:time)?', [0, 7, 22, 24]],
 ];
 
@@ -68,7 +69,7 @@ const LOOSE_PHRASES = Object.entries({
     '(?:right |for |just )?now|currently|at the moment|at present|for the (?:moment|time being)|already',
   ),
   first: words(
-    'at first|initially|early(?: on)?|to (?:start|begin)(?: with)?|(?<=\\ban? (?:\\w+,? ){0,4})start|start(?:s|ing)? (?:off|out)|while (?:it lasts|you can)',
+    'at first|initially|early(?: on)?|to (?:start|begin)(?: with)?(?! (?:again|up|falling|raining))|(?<=\\ban? (?:\\w+,? ){0,4})start|start(?:s|ing)? (?:off|out)|while (?:it lasts|you can)',
   ),
   later: words('later(?: on)?|afterwards?|after that|eventually|thereafter|late'),
 });

@@ -60,7 +60,7 @@ export const ADVICE_TERMS = [
   },
   {
     pattern: words(
-      '(?:warm|warmest|heavy|thick|winter|big) (?:coat|jacket|layers?|clothes|clothing|gear|hat)s?|gloves|mittens|scarf|scarves|thermals|parka|beanie|wool(?:l)?y hat',
+      '(?:warm(?! layer\\b)|warmest|heavy|thick|winter|big) (?:coat|jacket|layers?|clothes|clothing|gear|hat)s?|gloves|mittens|scarf|scarves|thermals|parka|beanie|wool(?:l)?y hat',
       '(?:wrap|bundle|rug)(?:ping)? up(?: (?:warm(?:ly)?|well))?|dress(?:ing)? warm(?:ly)?|(?:stay|keep)(?:ing)? warm(?=\\s*$| out)',
     ),
     yes: [dips('feels', 9)],
@@ -70,7 +70,7 @@ export const ADVICE_TERMS = [
   },
   {
     pattern: words(
-      '(?:(?:warmer|extra|light) )?(?:jackets?|coats?|sweaters?|jumpers?|fleece|hoodie|cardigan)|(?<!light )layers?(?! of)',
+      '(?:(?:warm|warmer|extra|light) )?(?:jackets?|coats?|sweaters?|jumpers?|fleece|hoodie|cardigan)|(?:warm |(?<!light ))layers?(?! of)',
     ),
     yes: [[dips('feels', 18), some('mayFall'), some('wind', 40)]],
     no: [mostly('feels', { atLeast: 14 })],
@@ -78,7 +78,7 @@ export const ADVICE_TERMS = [
   },
   {
     pattern: words(
-      'shorts|t shirts?|short sleeves|sandals|flip flops|swim(?:suit|ming)?|beach|pool|sunbath\\w+|dress light(?:ly)?|light cloth(?:es|ing)',
+      'shorts|t shirts?|short sleeves|sandals|flip flops|swim(?:suit|ming)?|beach|pool|sunbath\\w+|tan|dress light(?:ly)?|light cloth(?:es|ing)',
     ),
     yes: [some('temp', 19)],
     family: 'advice',
@@ -118,22 +118,24 @@ export const OPINION_TERMS = [
   },
   {
     pattern: words(
-      'miserable|nasty|awful|foul|terrible|horrible|grim|dreadful|hazardous|dangerous|(?:bad|poor|rough|wild) weather',
+      'miserable|nasty|awful|foul|terrible|horrible|grim|dreadful|hazardous|dangerous|(?:bad|poor|rough) weather|wild|hazards?|weather worries',
     ),
     yes: [TROUBLE],
     no: SAFE,
     family: 'opinion',
   },
   {
-    pattern: words('safe to|nothing to worry about|all clear|worry free'),
+    pattern: words(
+      '(?<=(?:roads|travel|driving|paths|sidewalks|pavements) (?:\\w+ ){1,3})(?:safe|unaffected)|safe to|nothing to worry about|all clear|worry free',
+    ),
     yes: SAFE,
     no: [TROUBLE],
     family: 'opinion',
   },
   {
     pattern: words(
-      `(?:${FINE})(?! (?:idea|chance|bet|deal|grip|shoes|book|news|(?:for|to) (?:stay|indoor)))`,
-      'picnic|barbecue|hang (?:\\w+ ){0,2}(?:washing|laundry)',
+      `(?:${FINE})(?! (?:idea|call|choice|plan|move|option|thing|reason|excuse|amount|bit|chance|bet|deal|grip|shoes|book|news|(?:for|to) (?:stay|indoor)))`,
+      '(?<=the )best(?= (?:time|part|window|weather))|picnic|barbecue|hang (?:\\w+ ){0,2}(?:washing|laundry)',
     ),
     yes: [mostly('wet', { atMost: 0.15 }), ...SAFE],
     no: [[...TROUBLE, dips('temp', 8)]],

@@ -1,6 +1,6 @@
 /** @import { Term } from './kit.js' */
 import { words } from '../words.js';
-import { always, byDay, dips, graded, mostly, moves, never, some } from './kit.js';
+import { always, byDay, CONCERN, dips, graded, mostly, moves, never, some } from './kit.js';
 
 const WIND = 'winds?|gusts?|breezes?';
 const UV = 'uv(?: (?:index|levels?|rays))?|ultraviolet';
@@ -27,7 +27,7 @@ export const WIND_TERMS = [
   {
     ...BLOWS,
     pattern: words(
-      graded('winds?|gusts?', 'strong|high|powerful|fierce|wild|intense|heavy'),
+      graded('winds?|gusts?', `strong|high|powerful|fierce|wild|intense|heavy|${CONCERN}`),
       'very (?:windy|gusty)|squall(?:s|y)?',
     ),
     yes: [some('wind', 40)],
@@ -35,15 +35,16 @@ export const WIND_TERMS = [
   {
     pattern: words(
       graded(WIND, 'light|gentle|soft|slight|weak|low|calm|faint'),
-      '(?:barely|hardly) (?:a|any) (?:breeze|wind|breath of wind)',
+      '(?:a bit of|a little|a touch of|a hint of) (?:a )?(?:wind|breeze)',
     ),
     yes: [never('wind', 36)],
   },
+  { pattern: words('(?:barely|hardly) (?:a|any) (?:breeze|wind|breath of wind)'), yes: [never('wind', 25)] },
   { pattern: words(graded(WIND, 'moderate|modest')), yes: [some('wind', 15), never('wind', 55)] },
   {
     ...BLOWS,
     pattern: words(
-      `(?:${WIND}) (?:will )?(?:pick(?:s|ing)? up|strengthen(?:s|ing)?|build(?:s|ing)?|increas(?:es?|ing)|freshen(?:s|ing)?)`,
+      `(?:${WIND}) (?:will |really |should )?(?:(?:pick|ramp|crank|kick|whip)(?:s|p?ing)? up|ris(?:es?|ing)|intensif(?:y|ies)|strengthen(?:s|ing)?|build(?:s|ing)?|increas(?:es?|ing)|freshen(?:s|ing)?)`,
       'windier|breezier',
     ),
     yes: [moves('wind', 'rise', 8)],
@@ -52,7 +53,7 @@ export const WIND_TERMS = [
   {
     ...BLOWS,
     pattern: words(
-      '(?:gusty|blustery) winds?|windy|gusty|blustery|blowy|windswept|hold on(?:to| to) your hat',
+      '(?:gusty|blustery) winds?|windy|gusty|blustery|blowy|headwinds?|crosswinds?|windswept|hold on(?:to| to) your hat',
     ),
     yes: [[some('wind', 35), some('shear', 30)]],
   },
@@ -61,13 +62,21 @@ export const WIND_TERMS = [
     yes: [some('wind', 22), never('wind', 74)],
     changes: BLOWS.changes,
   },
+  { pattern: words('calmest'), yes: [dips('wind', 32)] },
   { pattern: words('calmer'), yes: [[moves('wind', 'drop', 8), moves('wet', 'drop', 1)]], family: 'trend' },
   {
     pattern: words('calm|windless|still(?= (?:air|conditions|weather|and)|\\s*$)'),
     yes: [never('wind', 32), never('stormSign')],
   },
-  { pattern: words('wind chill|windchill'), yes: [dips('feels', 8)], covers: ['cold'] },
-  { ...BLOWS, pattern: words('winds?|gust(?:s|ing)?'), yes: [some('wind', 0)], no: [never('wind', 36)] },
+  { pattern: words('wind chills?|windchills?'), yes: [dips('feels', 8)], covers: ['cold'] },
+  {
+    ...BLOWS,
+    pattern: words('winds?|gust(?:s|ing)?'),
+    yes: [some('wind', 22)],
+    quoted: ['gust', []],
+    no: [never('wind', 36)],
+    isTopic: true,
+  },
   { pattern: words('breezes?'), yes: [some('wind', 8), never('wind', 60)], no: [never('wind', 25)] },
 ];
 
@@ -77,7 +86,7 @@ export const AIR_TERMS = [
   { pattern: words(graded(UV, 'very high')), yes: [some('uv', 7.5)], covers: ['uv'] },
   {
     pattern: words(
-      graded(UV, 'high|strong|intense|harsh|dangerous|elevated'),
+      graded(UV, `high|strong|intense|harsh|dangerous|elevated|${CONCERN}`),
       graded(SUN, 'strong|intense|harsh|fierce'),
     ),
     yes: [some('uv', 5.5)],
@@ -85,15 +94,16 @@ export const AIR_TERMS = [
   },
   { pattern: words(graded(UV, 'moderate')), yes: [some('uv', 2.5), never('uv', 5.5)] },
   { pattern: words(graded(UV, 'low|weak|minimal|negligible')), yes: [never('uv', 2.9)] },
-  { pattern: words(UV), yes: [some('uv', 0)], no: [never('uv', 2.9)], covers: ['uv'] },
+  { pattern: words(UV), yes: [some('uv', 0)], no: [never('uv', 2.9)], covers: ['uv'], isTopic: true },
   { pattern: words(graded(AIR, 'hazardous|toxic')), yes: [some('aqi', 201)], covers: ['air'] },
   {
     pattern: words(
-      graded(AIR, 'poor|bad|unhealthy|polluted|dirty|smoky|harmful|unsafe'),
+      graded(AIR, `poor|bad|unhealthy|polluted|dirty|smoky|harmful|unsafe|${CONCERN}`),
       graded(POLLUTION, 'high|heavy|elevated|unhealthy'),
       'smog(?:gy)?|smok(?:e|y)|polluted|unhealthy',
     ),
     yes: [some('aqi', 100.5)],
+    changes: ['aqi', 1],
     covers: ['air'],
   },
   {
@@ -104,12 +114,18 @@ export const AIR_TERMS = [
     pattern: words(
       graded(AIR, 'good|clean|healthy|excellent|great|fine|pure|safe'),
       graded(POLLUTION, 'low|good'),
-      'air is (?:fresh|clear)',
+      'air is (?:fresh|clear)|^healthy$',
     ),
     yes: [never('aqi', 55)],
   },
   { pattern: words('(?:air )?pollution'), yes: [some('aqi', 51)], covers: ['air'] },
-  { pattern: words('air quality|aqi'), yes: [some('aqi', 0)], covers: ['air'] },
+  {
+    pattern: words('air quality|aqi'),
+    yes: [some('aqi', 0)],
+    no: [never('aqi', 100)],
+    covers: ['air'],
+    isTopic: true,
+  },
   { pattern: words(graded('humidity', 'low')), yes: [never('humidity', 50)] },
   {
     pattern: words('humid(?:ity)?|muggy|sticky|steamy|clammy|sultry|oppressive(?! heat)'),
@@ -143,7 +159,7 @@ export const SKY_TERMS = [
     yes: [byDay(mostly('cloud', { atMost: 2 }))],
     no: [mostly('cloud', { atLeast: 2 })],
   },
-  { pattern: words('bright|fair'), yes: [mostly('cloud', { atMost: 2.2 })] },
+  { pattern: words('bright(?:est)?|sunniest|fair'), yes: [mostly('cloud', { atMost: 2.2 })] },
   { pattern: words('clear|starry|starlit|stars|stargazing'), yes: [mostly('cloud', { atMost: 1.5 })] },
   {
     pattern: words(

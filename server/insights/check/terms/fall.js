@@ -2,19 +2,24 @@
 import { words } from '../words.js';
 import { dips, graded, mostly, never, some } from './kit.js';
 
-const RAIN = 'rain(?:s|ing|fall|drops)?|showers?';
+export const RAIN = 'rain(?:s|ing|fall|drops)?|showers?';
 const SNOW = 'snow(?:s|ing|fall|flakes)?(?: showers?)?';
-const LIGHT = 'light|lighter|gentle|slight|fine|soft|a little|a bit of|a touch of|spots? of|a few drops of';
-const HEAVY = 'heavy|heavier|heaviest|heavily|torrential|intense|hard|driving|pouring|soaking|drenching';
+const LIGHT =
+  'light|lighter|gentle|slight|fine|soft|a little|a bit of|a touch of|spots? of|a few drops of|stray';
+const HEAVY = 'heavy|heavier|heavily|torrential|intense|hard|driving|pouring|soaking|drenching';
 
 /** What falls is not snow alone. */
 const LIQUID = some('rain');
+/** An amount beside a chance of nil means that the chance is not to be trusted. */
+const PROBABLE = [some('surelyWet'), some('chance', 50), never('chance')];
+const STAYS_LIGHT = never('rate', 2.9);
 
 /** @type {Omit<Term, 'pattern'>} */
 const RAINS = {
   yes: [some('notDry'), LIQUID],
   no: [never('notDry')],
   maybe: [some('mayFall'), LIQUID],
+  likely: [some('notDry'), PROBABLE, LIQUID],
   surely: [some('surelyWet'), LIQUID],
   covers: ['heavyRain'],
   changes: ['wet', 1],
@@ -38,6 +43,7 @@ export const PLAIN_RAIN = {
     [never('notDry'), never('rain')],
     [never('notDry'), some('snow')],
   ],
+  quoted: ['rainChance', [[LIQUID, never('mayFall')]]],
   pattern: words(RAIN, 'rainy|showery|puddles?|spray'),
 };
 
@@ -45,9 +51,10 @@ export const PLAIN_RAIN = {
 export const LIGHT_RAIN = {
   ...RAINS,
   pattern: words(graded(RAIN, LIGHT), 'drizzl(?:e|es|y|ing)|sprinkl(?:es?|ing)|mizzle|spitting|a few drops'),
-  yes: [some('notDry'), LIQUID, never('rate', 3)],
-  maybe: [some('mayFall'), LIQUID, never('rate', 3)],
-  surely: [some('surelyWet'), LIQUID, never('rate', 3)],
+  yes: [some('notDry'), LIQUID, STAYS_LIGHT],
+  maybe: [some('mayFall'), LIQUID, STAYS_LIGHT],
+  likely: [some('notDry'), PROBABLE, LIQUID, STAYS_LIGHT],
+  surely: [some('surelyWet'), LIQUID, STAYS_LIGHT],
   covers: [],
 };
 
@@ -56,7 +63,7 @@ export const HEAVY_RAIN = {
   pattern: words(
     graded(RAIN, HEAVY),
     'downpours?|deluges?|cloudbursts?|heavens (?:will )?open|torrential|pour(?:s|ing)|(?<=will )pour|bucket(?:s|ing) down|flood(?:s|ing|ed)?',
-    'heav(?:y|ier|iest)(?! (?:coat|jacket|layer|cloud|exer|traffic|frost|dew|fog|air|out|gust|wind|wint))',
+    'heav(?:y|ier)(?! (?:coat|jacket|layer|cloud|exer|traffic|frost|dew|fog|air|out|gust|wind|wint))',
   ),
   yes: [some('rate', 6)],
   maybe: [[some('rate', 5), some('stormSign')]],
@@ -128,14 +135,15 @@ export const FALL_TERMS = [
     ...SNOWS,
     pattern: words(SNOW, 'snowy|flakes|slush(?:y)?|shovel(?:s|ling|ing)?|sled(?:s|ge|ging|ding)?|snowman'),
   },
-  {
-    pattern: words(
-      `(?:slight|small|slim|outside) (?:chance|risk) of (?:an? )?(?:light )?(?:${RAIN}|drizzle)`,
-    ),
-    yes: [{ of: 'chance', take: 'max', atLeast: 5, atMost: 50 }],
-  },
+  { ...RAINS, pattern: words(graded(RAIN, 'moderate')), yes: [some('rate', 2), LIQUID], covers: [] },
   HEAVY_RAIN,
   LIGHT_RAIN,
+  {
+    ...RAINS,
+    pattern: words('a (?:soaking|soaker|drenching)|soaked|drenched'),
+    yes: [some('rate', 1.5)],
+    likely: undefined,
+  },
   {
     pattern: words('(?:mostly|mainly|largely|generally|almost|nearly|fairly) dry'),
     yes: [mostly('wet', { atMost: 0.25 }), never('rate', 7.6)],
@@ -157,17 +165,24 @@ export const FALL_TERMS = [
     pattern: words('washout|(?:persistent|prolonged|relentless|nonstop|non stop|constant|continuous) rain'),
     yes: [mostly('wet', { atLeast: 0.3 }), LIQUID],
     maybe: undefined,
+    likely: undefined,
     surely: undefined,
     no: [mostly('wet', { atMost: 0.5 })],
+  },
+  {
+    ...RAINS,
+    pattern: words(`heaviest (?:${RAIN})|(?:${RAIN}) (?:is |are |will be )?(?:at its )?heaviest|heaviest`),
+    yes: [some('wet')],
   },
   PLAIN_RAIN,
   {
     ...RAINS,
     pattern: words(
-      'wet(?:ter|test)?|damp|soggy|soak(?:ed|ing|er)|drenched|precipitation|(?:a )?drop(?= (?:of|in sight|falls|all))',
+      'wet(?:ter|test)?|damp|soggy|soaking|precipitation|(?:a )?drop(?= (?:of|in sight|falls|all))',
     ),
     yes: [some('notDry')],
     maybe: [some('mayFall')],
+    likely: [some('notDry'), PROBABLE],
     surely: [some('surelyWet')],
   },
 ];

@@ -1,4 +1,4 @@
-/** @import { Hazard, Measure, Test } from '../../../../src/services/weather/insights/types.js' */
+/** @import { Figure, Hazard, Measure, Test } from '../../../../src/services/weather/insights/types.js' */
 
 /** A test that has no span yet. @typedef {Omit<Test, 'from' | 'to'>} Bound */
 
@@ -17,6 +17,9 @@
  * @property {[measure: Measure, by: number]} [changes] What falls when it ends and rises when it starts.
  * @property {'fall' | 'dry' | 'storm' | 'advice' | 'opinion' | 'trend'} [family]
  * @property {Meaning} [tomorrow] When said of tomorrow, if it then compares with today.
+ * @property {Meaning} [inPart] When said of one part of the day, if that asks less.
+ * @property {[Figure, Meaning]} [quoted] When the clause gives this figure, which is right by construction.
+ * @property {boolean} [isTopic] It only names what the rest of the clause is about.
  * @property {Meaning} [atOnset] What must hold at the very time named as its start.
  */
 
@@ -42,8 +45,10 @@ export const moves = (of, take, atLeast) => ({ of, take, atLeast });
 export const byDay = (bound) => ({ ...bound, byDay: true });
 
 const ADVERBS =
-  'very|quite|fairly|rather|pretty|mostly|mainly|generally|relatively|really|so|too|a bit|still|only|just|also|dangerously|extremely|increasingly|particularly|especially';
-const LINKS = `${ADVERBS}|is|are|be|been|being|will|to|at|a|an|it|looks?|looking|seems?|stay(?:s|ing)?|remain(?:s|ing)?|turn(?:s|ing)?|becom(?:es?|ing)|get(?:s|ting)?|grow(?:s|ing)?|feel(?:s|ing)?|run(?:s|ning)?|sits?|ris(?:es?|ing)|reach(?:es|ing)?|climb(?:s|ing)?|peak(?:s|ing)?|rated|expected|forecast|set|levels?|index|values?|readings?|the|in|overall|here`;
+  'very|quite|fairly|rather|pretty|mostly|mainly|generally|relatively|really|so|too|a bit|still|only|just|also|dangerously|extremely|increasingly|particularly|especially|largely|unusually|noticeably|seriously|exceptionally';
+const LINKS = `${ADVERBS}|is|are|be|been|being|will|to|at|a|an|it|looks?|looking|seems?|stay(?:s|ing)?|remain(?:s|ing)?|turn(?:s|ing)?|becom(?:es?|ing)|get(?:s|ting)?|grow(?:s|ing)?|feel(?:s|ing)?|run(?:s|ning)?|sits?|ris(?:es?|ing)|reach(?:es|ing)?|climb(?:s|ing)?|peak(?:s|ing)?|rated|expected|forecast|set|levels?|index|values?|readings?|the|in|on|overall|here|should|continues?|hold(?:s|ing)?|considered|currently|somewhat|slightly|of|main|real|big|biggest`;
+
+export const CONCERN = 'concern|problem|issue|worry';
 
 /** A noun with its adjective on either side: "light winds" or "winds stay light". @param {string} noun @param {string} grades */
 export const graded = (noun, grades) =>

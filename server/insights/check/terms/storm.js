@@ -7,6 +7,9 @@ const STORMS =
 const THREAT = 'risks?|threat|chances?|potential|odds|danger|likelihood|outlook';
 const RISK = `(?:${STORMS}) (?:${THREAT}|level)|(?:${THREAT}) (?:of|for) (?:an? )?(?:${STORMS})|(?:risk|threat)(?! (?:of|for|to)\\b)`;
 
+const ODDS = 'chances?|odds|likelihood';
+const LOW = 'low|minimal|negligible|slim|tiny|remote|limited';
+
 const POINTS_PER_LEVEL = 25;
 
 /** Thunder is forecast, or the air could produce it. */
@@ -51,17 +54,34 @@ export const STORM_TERMS = [
   levelTerm(2, 'high'),
   levelTerm(1, 'elevated|moderate|modest|raised|medium'),
   {
-    ...levelTerm(0, 'low|minimal|negligible|slim|tiny|remote'),
-    yes: [
-      [never('level'), never('stormSign')],
-      [never('level'), never('unstable')],
-    ],
+    pattern: words(graded(`(?:${STORMS}) (?:${ODDS})|(?:${ODDS}) of (?:an? )?(?:${STORMS})`, LOW)),
+    yes: [never('stormSign'), [never('level'), never('unstable')]],
+    family: 'storm',
+  },
+  {
+    ...levelTerm(0, LOW),
+    yes: [never('level')],
+    inPart: [never('stormSign'), never('score', POINTS_PER_LEVEL - 0.01)],
     no: [some('level', 1)],
+  },
+  {
+    ...levelTerm(2, 'significant|substantial|serious|considerable|major|strong|good|great'),
+    yes: [some('level', 2), some('stormSign')],
   },
   {
     ...THUNDERS,
     pattern: words(graded(RISK, 'slight|small')),
     yes: [never('level', 1), some('score', 10)],
+    maybe: undefined,
+  },
+  {
+    ...THUNDERS,
+    pattern: words(
+      graded(STORMS, 'weak|mild|minor|harmless|gentle'),
+      '(?<=they (?:\\w+ ){1,3})(?:weak|minor|harmless)',
+    ),
+    yes: [never('level', 1), never('hail'), ...COULD_STORM],
+    likely: undefined,
     maybe: undefined,
   },
   strengthTerm(3, 'severe|violent|destructive|extreme'),
@@ -78,6 +98,7 @@ export const STORM_TERMS = [
     ...THUNDERS,
     pattern: words(`(?:${STORMS}) (?:risk|threat)|(?:risk|threat)(?= (?:is|peak|highest|greatest))`),
     yes: [[some('level', 1), some('thunder')]],
+    isTopic: true,
     likely: undefined,
     maybe: undefined,
   },
@@ -86,6 +107,12 @@ export const STORM_TERMS = [
     yes: [some('hail')],
     covers: THUNDERS.covers,
     family: 'storm',
+  },
+  // "No storms are forecast" can be true of air that could still produce one.
+  {
+    ...THUNDERS,
+    pattern: words(`(?:${STORMS})(?= (?:(?:is|are|currently|yet|actually|in|the) )+forecast)`),
+    no: [never('thunder')],
   },
   { ...THUNDERS, pattern: words(STORMS) },
   {

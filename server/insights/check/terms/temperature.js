@@ -67,7 +67,7 @@ export const TEMPERATURE_TERMS = [
   },
   {
     pattern: words(
-      `cool(?:s|ing)|cool (?:down|off)|(?:${TEMPERATURE}) (?:will )?(?:fall(?:s|ing)?|drop(?:s|ping)?|dip(?:s|ping)?|plung(?:es?|ing)|plummet(?:s|ing)?|tumbl(?:es?|ing))`,
+      `cool(?:s|ing)|cool (?:down|off)|(?:${TEMPERATURE}) (?:will )?(?:fall(?:s|ing)?|drop(?:s|ping)?|dip(?:s|ping)?|tumbl(?:es?|ing))`,
     ),
     yes: [moves('temp', 'drop', 1)],
     family: 'trend',

@@ -84,7 +84,7 @@ function noteSentence({ outline, figures }) {
   /** @type {Record<Note, string>} */
   const sentences = {
     fog: `Fog ${when} could slow the roads`,
-    wind: `It is windy ${when}, with gusts up to {gust}`,
+    wind: `It is windy ${when}, and gusts could reach {gust}`,
     frost: `Frost is likely ${when}, so allow time to scrape the car`,
     air: 'Air quality is poor for sensitive groups',
     uv: 'UV reaches {uv}, so wear sunscreen',
@@ -98,9 +98,9 @@ function noteSentence({ outline, figures }) {
 /** @param {Facts} facts */
 function laterSentence({ figures, outline }) {
   const evening = outline.parts.find(({ part }) => part === 'evening');
-  const words = evening && describe(evening);
-  if (!words) return null;
-  if (!('tonightLow' in figures)) return `The evening is ${words}`;
+  if (!evening || !('tonightLow' in figures)) return null;
+  const afternoon = outline.parts.find(({ part }) => part === 'afternoon');
+  if (!evening.warmth || evening.warmth === afternoon?.warmth) return 'The overnight low is {tonightLow}';
   return `Expect a ${evening.warmth} evening and an overnight low of {tonightLow}`;
 }
 

@@ -1,4 +1,5 @@
 /** @import { Facts, Hazard, Part, Step } from './types.js' */
+import { intensityOf } from '../rainLine.js';
 import { HAZARDS } from './hazards.js';
 import { isTomorrow, PARTS } from './parts.js';
 
@@ -11,9 +12,12 @@ import { isTomorrow, PARTS } from './parts.js';
 /** @param {string} text */
 export const capitalise = (text) => text[0].toUpperCase() + text.slice(1);
 
-/** @param {Step} step @param {string} when @returns {HazardWords} */
-function iceWords({ fall, drizzly }, when) {
-  const liquid = drizzly ? 'drizzle' : 'rain';
+/** Whether "drizzle" would understate nothing ahead. @param {Step[]} steps */
+export const staysLight = (steps) => steps.every((step) => intensityOf(step.rate ?? 0) === 'light');
+
+/** @param {Step} step @param {string} when @param {Step[]} steps @returns {HazardWords} */
+function iceWords({ fall, drizzly }, when, steps) {
+  const liquid = drizzly && staysLight(steps) ? 'drizzle' : 'rain';
   const brief = `${fall === 'wintry' ? 'snow or ' : ''}freezing ${liquid} ${when}`;
   const lead =
     fall === 'coldRain'
@@ -32,7 +36,7 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
 
   switch (name) {
     case 'ice':
-      return iceWords(step, timed);
+      return iceWords(step, timed, steps);
     case 'thunder': {
       const from = isNow ? 'now' : 'from about {thunderTime}';
       const isHeavy = outline.hazards.some((hazard) => hazard.name === 'heavyRain' && hazard.part === part);
@@ -52,7 +56,7 @@ export function hazardWords({ steps, figures, outline, now }, { name, part }) {
     }
     case 'wind':
       return {
-        lead: `Strong winds ${PARTS[part].phrase} could bring down branches, with gusts up to {gust}`,
+        lead: `Strong winds ${PARTS[part].phrase} could bring down branches, and gusts may reach {gust}`,
         brief: 'gusts up to {gust}',
       };
     case 'snow':

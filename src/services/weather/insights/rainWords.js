@@ -1,10 +1,10 @@
 /** @import { Facts } from './types.js' */
 import { HOUR } from '../time.js';
-import { capitalise } from './hazardWords.js';
+import { capitalise, staysLight } from './hazardWords.js';
 import { dayClock, isLate, PARTS } from './parts.js';
 
 /** Shorter than this, the time before the rain is no use for getting things done. */
-const USEFUL_GAP = HOUR / 2;
+const USEFUL_GAP = HOUR;
 
 /** An end too far off is no help in planning. @param {Facts} facts */
 const endsInSight = ({ now, zone, figures, outline }) =>
@@ -21,7 +21,9 @@ export function rainSentence(facts) {
   const rain = strength === 'light' ? 'light rain' : 'rain';
 
   if (state === 'possible') return `There is a chance of rain ${when}, so keep ${gear} handy`;
-  if (state === 'drizzle') return `Drizzle is possible ${when}, so keep ${gear} handy`;
+  if (state === 'drizzle') {
+    return `${staysLight(steps) ? 'Drizzle' : 'Rain'} is possible ${when}, so keep ${gear} handy`;
+  }
   if (state === 'now') {
     if (!endsInSight(facts)) return `${capitalise(rain)} has set in, so take ${gear} if you go out`;
     if (returns) return `The rain should pause about {rainEnd}, but more follows, so keep ${gear} with you`;
@@ -29,7 +31,8 @@ export function rainSentence(facts) {
   }
   if (figures.rainStart === undefined) return `Expect ${rain} ${when}, so keep ${gear} handy`;
   const before = steps.filter((step) => step.time < (figures.rainStart ?? now));
-  const isUsable = figures.rainStart - now >= USEFUL_GAP && before.every((step) => step.notDry === 0);
+  const isUsable =
+    figures.rainStart - now >= USEFUL_GAP && before.every((step) => step.notDry === 0 && step.daylight);
   const arrives = likely ? 'moves in' : 'could move in';
   if (isUsable && [outline.part, part].every((each) => each === 'morning' || each === 'afternoon')) {
     return `Get outdoor jobs done before {rainStart}, when ${rain} ${arrives}`;
