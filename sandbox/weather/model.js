@@ -52,8 +52,12 @@ export function weatherModel({ lat, lon }) {
   /** Millimetres in the 15 minutes before a stamp. @param {number} time */
   const slot = (time) => tenths(Math.max(0, moisture(time - SLOT / 2) - 0.84) * (4 + 8 * climate.heat));
 
-  /** The provider's variables at an instant; amounts cover the hour before it. @param {number} time */
-  function at(time) {
+  /** @param {number} time */
+  const hourBefore = (time) =>
+    tenths(slot(time) + slot(time - SLOT) + slot(time - 2 * SLOT) + slot(time - 3 * SLOT));
+
+  /** The provider's variables at an instant. @param {number} time @param {number} [precip] Millimetres an hour. */
+  function at(time, precip = hourBefore(time)) {
     const damp = moisture(time);
     const sun = Math.sin(SunCalc.getPosition(new Date(time), lat, lon).altitude);
     const afternoon = Math.cos(2 * Math.PI * (time / DAY + lon / 360 - 15 / 24));
@@ -62,7 +66,7 @@ export function weatherModel({ lat, lon }) {
       28 - lat * lat * 0.0062 + summer + 10 * (wave(3, time, 3 * DAY) - 0.5) + afternoon * (6 - 3 * damp);
     const cloud = clamp((damp - 0.25) * 190, 0, 100);
     const wind = climate.wind * (0.4 + 1.1 * wave(4, time, 7 * HOUR));
-    const precip = tenths(slot(time) + slot(time - SLOT) + slot(time - 2 * SLOT) + slot(time - 3 * SLOT));
+
     const energy = climate.heat * clamp(temp / 26, 0, 1) * (0.6 + 0.4 * afternoon) * (0.4 + damp);
     const foggy = name === 'misty' && afternoon < -0.6;
     const humidity = foggy ? 99 : clamp(38 + 50 * damp - 12 * afternoon, 12, 99);

@@ -56,14 +56,15 @@ export function sampleForecast(point, query, now) {
     };
   }
 
+  const quarter = floorTo(now, SLOT);
   const past = Number(query.get('past_minutely_15') ?? 0);
   const stamps = query.has('forecast_minutely_15')
-    ? steps(past + Number(query.get('forecast_minutely_15')), floorTo(now, SLOT) - past * SLOT, SLOT)
+    ? steps(past + Number(query.get('forecast_minutely_15')), quarter - past * SLOT, SLOT)
     : steps(days * 96, midnight, SLOT);
 
   /** @type {Record<string, Record<string, unknown>[]>} */
   const blocks = {
-    current: [{ ...model.at(floorTo(now, SLOT)), time: label(floorTo(now, SLOT)) }],
+    current: [{ ...model.at(quarter, model.slot(quarter + SLOT) * 4), time: label(quarter) }],
     minutely_15: stamps.map((time) => ({ time: label(time), precipitation: model.slot(time) })),
     hourly: hours,
     daily: steps(days, midnight, DAY).map(day),

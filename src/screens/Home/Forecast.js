@@ -28,12 +28,12 @@ const BelowTheFold = memo(
           <Text variant="caption" tone="muted">
             Updated {formatMoment(snapshot.fetchedAt, now, snapshot.zone, preferences.hour12)}
           </Text>
+          <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
           <TextButton
             role="link"
             label="Weather data by Open-Meteo.com"
             onPress={() => openLink('openMeteo')}
           />
-          <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
         </View>
       </>
     );
@@ -74,6 +74,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: 6,
   },
 });

@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   card: { gap: 8, paddingHorizontal: 0, paddingTop: 14, paddingBottom: 10, overflow: 'hidden' },
   inset: { gap: 4, paddingHorizontal: space.gutter },
   strip: { flexDirection: 'row', paddingHorizontal: 4 },
-  hour: { alignItems: 'center', gap: 4, minWidth: 56, paddingHorizontal: 5 },
+  hour: { alignItems: 'center', gap: 4, minWidth: 56, paddingHorizontal: 6 },
   wet: { alignItems: 'center' },
 });

@@ -87,7 +87,7 @@ export function PlaceBar({ places, isWhole, selected, onPlaces, onSettings }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingRight: 6 },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingVertical: 4, paddingRight: 6 },
   scroller: { flex: 1 },
   chips: { flexDirection: 'row', gap: 6, paddingLeft: space.gutter, paddingRight: 6 },
   chip: {

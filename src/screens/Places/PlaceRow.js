@@ -13,6 +13,7 @@ import { IconButton } from '../../components/Button';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, skyGradient, space } from '../../components/theme';
+import { useFontScale } from '../../components/typeface';
 import { WeatherIcon } from '../../components/WeatherIcon';
 import { phoneOffset } from '../../services/device/locale';
 import { UNNAMED } from '../../services/device/location';
@@ -59,6 +60,7 @@ export function PlaceRow({
   onMoveDown,
 }) {
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
+  const fontScale = useFontScale();
   const glance = weather?.glance;
   const where = place.isDeviceLocation ? place.name !== UNNAMED && UNNAMED : area(place);
   const clock = weather && formatPlaceClock(now, weather.zone, phoneOffset(now), preferences.hour12);
@@ -91,7 +93,7 @@ export function PlaceRow({
             <GripVertical size={18} color={colors.muted} />
           </View>
           <Tap onPress={onOpen} style={styles.body}>
-            <View style={styles.words}>
+            <View style={[styles.words, { flexBasis: 110 * fontScale }]}>
               <Text variant="heading">{place.name}</Text>
               <Text variant="caption" tone="muted">
                 {[where, clock].filter(Boolean).join(' · ') || ' '}
@@ -147,7 +149,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     paddingRight: 18,
   },
-  words: { flexGrow: 1, flexBasis: 110, minWidth: '45%' },
+  words: { flexGrow: 1, flexShrink: 1 },
   weather: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   temp: { fontWeight: '300', minWidth: 52, textAlign: 'right' },
   tools: { flexDirection: 'row', justifyContent: 'space-evenly', backgroundColor: colors.card },

@@ -10,6 +10,8 @@ export const RAIN_WINDOW = 2 * HOUR;
  * @typedef {'rain' | 'snow' | 'freezingRain' | 'coldRain' | 'wintry'} Fall
  */
 
+/** A slot's rate in mm/h, and how much of it lies inside the window. @typedef {{ rate: Reading, span: number }} Bar */
+
 /**
  * An unbroken wet stretch.
  * @typedef {object} Spell
@@ -21,10 +23,10 @@ export const RAIN_WINDOW = 2 * HOUR;
  */
 
 /**
- * @typedef {{ bars: Reading[] } & (
+ * @typedef {{ bars: Bar[] } & (
  *   { state: 'now' | 'soon', spell: Spell } | { state: 'drizzle', fall: Fall, spell: Spell | null } |
  *   { state: 'dry' | 'unknown', spell: Spell | null })} RainOutlook
- * `spell` is the current or next one within a day. `bars` holds the window's eight slots in mm/h.
+ * `spell` is the current or next one within a day. `bars` holds each slot of the window.
  */
 
 /** @param {Condition | null} condition @param {Reading} temp @returns {Fall} */
@@ -122,10 +124,14 @@ export function rainOutlook(snapshot, now) {
   const hours = hoursFrom(snapshot, now);
   const first = floorTo(now, SLOT) + SLOT;
   const windowEnd = now + RAIN_WINDOW;
-  const bars = Array.from({ length: RAIN_WINDOW / SLOT }, (_, index) => {
-    const mm = slotAt(snapshot, first + index * SLOT);
-    return mm === null ? null : mm * (HOUR / SLOT);
-  });
+  const bars = [];
+  for (let stamp = first; stamp - SLOT < windowEnd; stamp += SLOT) {
+    const mm = slotAt(snapshot, stamp);
+    bars.push({
+      rate: mm === null ? null : mm * (HOUR / SLOT),
+      span: Math.min(stamp, windowEnd) - Math.max(stamp - SLOT, now),
+    });
+  }
 
   let previous = 0;
   for (let stamp = first; stamp - SLOT < windowEnd; stamp += SLOT) {

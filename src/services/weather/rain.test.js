@@ -126,6 +126,19 @@ test('dry for 2 hours and wet later names the next rain', () => {
   assert.equal(lineOf({ hourly: overnight })[1], 'Next snow about 03:00 tomorrow');
 });
 
+test('the bars span exactly the two hours under them', () => {
+  const snapshot = constructedSnapshot({ slots: wet(45, 45, 0.5) });
+  const { bars } = rainOutlook(snapshot, snapshot.fetchedAt + 12 * MINUTE);
+  assert.deepEqual(
+    bars.map(({ span }) => span / MINUTE),
+    [3, 15, 15, 15, 15, 15, 15, 15, 12],
+  );
+  assert.deepEqual(
+    bars.slice(0, 4).map(({ rate }) => rate),
+    [0, 0, 2, 0],
+  );
+});
+
 test('the bars have a fixed scale', () => {
   assert.deepEqual([2.4, 2.5, 7.6, 7.7].map(intensityOf), ['light', 'moderate', 'moderate', 'heavy']);
   assert.deepEqual([0, 2.5, 7.6, 80].map(barHeight), [0, 1 / 3, 2 / 3, 1]);

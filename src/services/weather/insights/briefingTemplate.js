@@ -1,7 +1,7 @@
 /** @import { Facts, Hazard, Note, PartOutline } from './types.js' */
 import { capitalise, hazardWords } from './hazardWords.js';
 import { isLate, isTomorrow, PARTS } from './parts.js';
-import { afterRainSentence, rainSentence } from './rainWords.js';
+import { afterRainSentence, earlierRainSentence, rainSentence } from './rainWords.js';
 
 /** @type {Hazard[]} */
 const WET_HAZARDS = ['ice', 'thunder', 'snow', 'heavyRain'];
@@ -15,6 +15,9 @@ const CLOTHING = {
   cool: 'so take a jacket',
   hot: 'so carry water',
 };
+
+/** @param {string | null} part */
+const rank = (part) => Object.keys(PARTS).indexOf(part ?? '');
 
 /** @param {string[]} items */
 const list = (items) =>
@@ -121,7 +124,10 @@ export function briefingTemplate(facts) {
     .filter(({ name }) => name !== 'heavyRain' || !has('thunder'))
     .map((hazard) => hazardWords(facts, hazard));
   const late = isLate(part);
-  const wet = WET_HAZARDS.some(has) ? null : rainSentence(facts);
+  const wetHazards = hazards.filter(({ name }) => WET_HAZARDS.includes(name));
+  const wet = wetHazards.length ? null : rainSentence(facts);
+  const isRainFirst =
+    wetHazards.length > 0 && wetHazards.every((hazard) => rank(hazard.part) > rank(rain.part));
   const note = noteSentence(facts);
   const rainCanWait = rain.part !== null && (isTomorrow(rain.part) || (rain.part === 'night' && !late));
   const noteLeads = ['fog', 'wind'].includes(notes[0]?.name) && !isTomorrow(notes[0].part);
@@ -130,6 +136,7 @@ export function briefingTemplate(facts) {
   const ranked = [
     worst?.lead,
     others.length > 0 && `Also expect ${list(others.map(({ brief }) => brief))}`,
+    isRainFirst && earlierRainSentence(facts),
     presentLeads && presentSentence(facts, !wet),
     wet,
     note,

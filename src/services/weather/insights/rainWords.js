@@ -40,6 +40,12 @@ export function rainSentence(facts) {
   return `${capitalise(rain)} ${arrives} about {rainStart}, so take ${gear} if you will be out then`;
 }
 
+/** Plain rain ahead of a later hazard is what someone going out now will meet. @param {Facts} facts */
+export function earlierRainSentence({ figures, outline: { rain } }) {
+  if (rain.fall !== 'rain' || rain.state !== 'ahead' || figures.rainStart === undefined) return null;
+  return `The first rain ${rain.likely ? 'arrives' : 'could arrive'} about {rainStart}`;
+}
+
 /** What follows a spell that has yet to start. @param {Facts} facts */
 export function afterRainSentence(facts) {
   const { state, fall, returns } = facts.outline.rain;

@@ -94,3 +94,14 @@ test('midnight follows the clock change, also where the change skips it', () => 
   const santiago = zone('2026-09-06T04:00Z', -240, -180);
   assert.equal(dayClock(Date.parse('2026-09-05T20:00Z'), santiago)(24), Date.parse('2026-09-06T04:00Z'));
 });
+
+test('rain that comes before a later hazard is not left out', () => {
+  const amounts = { 14: 1, 23: 12 };
+  const hourly = ({ hour, day }) =>
+    !day &&
+    amounts[hour] && { precipitation: amounts[hour], precipitation_probability: 90, weather_code: 63 };
+  assert.match(
+    words('briefing', { hourly, slots: (minutes) => (minutes === 90 ? 1 : 0) }),
+    /^Expect heavy rain tonight.*first rain arrives about 13:1\d/,
+  );
+});
