@@ -113,6 +113,22 @@ describe('a newcomer', needsChromium, () => {
     await phone.see('7 days free, then billed yearly');
   });
 
+  test('an answer from before the purchase does not bring the Paywall back', async (t) => {
+    const phone = await openPaywall(t);
+    let deliver;
+    await phone.page.route('**/v1/account', async (route) => {
+      const response = await route.fetch();
+      deliver = () => route.fulfill({ response });
+    });
+    await phone.foreground();
+    await eventually(() => assert.ok(deliver));
+    await choose(phone, 'Start free trial', 'Continue');
+    await phone.see('Use my location');
+    await deliver();
+    await phone.page.waitForTimeout(500);
+    assert.deepEqual([await phone.shows('Use my location'), await phone.shows(PAYWALL)], [true, false]);
+  });
+
   test('a paid purchase is confirmed until the server has it, across a relaunch, and only then finished', async (t) => {
     const phone = await openPaywall(t);
     const { faults, store } = phone.site.apple;

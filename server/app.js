@@ -28,6 +28,12 @@ const MAX_BODY_BYTES = 32 * 1024;
  * @property {Context['rateLimits']} [rateLimits]
  */
 
+/** A phone's HTTP cache would keep an account's replies after it has signed out. @type {import('fastify').onRequestHookHandler} */
+const keepOutOfCaches = (_request, reply, done) => {
+  reply.header('cache-control', 'no-store');
+  done();
+};
+
 /** Builds the server without listening or calling any provider. @param {AppOptions} options */
 export function buildApp({
   db,
@@ -70,7 +76,8 @@ export function buildApp({
   app.register(
     async (scope) => {
       const api = /** @type {Api} */ (scope);
-      // First, because it puts the gate in front of every route in this scope.
+      api.addHook('onRequest', keepOutOfCaches);
+      // Before the other routes, because it puts the gate in front of every route in this scope.
       addAccountRoutes(api, context, apple);
       addPlaceRoutes(api, places, createSearch(context, weather, spend));
       addForecastRoutes(api, places, forecasts);

@@ -48,12 +48,13 @@ test('simultaneous requests for one cell make one fetch, of a rounded position',
   );
 });
 
-test('the forecast is compressed for a client that accepts it', async (t) => {
+test('the forecast is compressed for a client that accepts it, and kept out of HTTP caches', async (t) => {
   const { app, user, url, forecast } = await start(t);
   const response = await app.inject({
     url,
     headers: { authorization: `Bearer ${user.token}`, 'accept-encoding': 'gzip, br' },
   });
+  assert.equal(response.headers['cache-control'], 'no-store');
   assert.deepEqual(JSON.parse(gunzipSync(response.rawPayload)), (await forecast()).body);
 });
 

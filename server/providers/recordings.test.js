@@ -18,7 +18,9 @@ async function replay(t, files, now) {
     return { status, snapshot: body, now: server.clock() };
   }
   const search = async (query) =>
-    (await user.call('POST', '/v1/search', { query })).body.results.map(({ name, region, country }) => [name, region, country].join('|'));
+    (await user.call('POST', '/v1/search', { query })).body.results.map(({ name, region, country }) =>
+      [name, region, country].join('|'),
+    );
   return { ...server, user, forecast, search };
 }
 
@@ -28,18 +30,27 @@ describe('forecast recordings', needsRecordings, () => {
   test('Sydney', async (t) => {
     const { snapshot, now } = await forecastOf(t, 'sydney-16-days-clock-change', '2026-10-01T21:45+10:00');
     const { temp, condition, isDay, uv } = conditionsAt(snapshot, now);
-    assert.deepEqual({ temp, condition, isDay, uv }, { temp: 19.7, condition: 'overcast', isDay: false, uv: null });
+    assert.deepEqual(
+      { temp, condition, isDay, uv },
+      { temp: 19.7, condition: 'overcast', isDay: false, uv: null },
+    );
     assert.equal(hoursFrom(snapshot, now, 24).length, 24);
     assert.equal(rainOutlook(snapshot, now).state, 'unknown');
     assert.equal(stormRisk(snapshot, now).peak, null);
     const days = daysFrom(snapshot, now);
-    assert.deepEqual(days.map((day) => day.date), Array.from({ length: 16 }, (_, index) => addDays('2026-10-01', index)));
+    assert.deepEqual(
+      days.map((day) => day.date),
+      Array.from({ length: 16 }, (_, index) => addDays('2026-10-01', index)),
+    );
     assert.equal(formatClock(days[3].sunrise, snapshot.zone, false), '06:28');
   });
 
   test('Sydney has no 02:00 on the night of the clock change', async (t) => {
     const { snapshot, now } = await forecastOf(t, 'sydney-16-days-clock-change', '2026-10-04T00:00+10:00');
-    assert.deepEqual(hoursFrom(snapshot, now, 3).map((hour) => formatClock(hour.time, snapshot.zone, false)), ['00:00', '01:00', '03:00']);
+    assert.deepEqual(
+      hoursFrom(snapshot, now, 3).map((hour) => formatClock(hour.time, snapshot.zone, false)),
+      ['00:00', '01:00', '03:00'],
+    );
   });
 
   test('New York: drizzle at −13.8 °C is not plain drizzle', async (t) => {
@@ -67,7 +78,13 @@ describe('forecast recordings', needsRecordings, () => {
   test('a null last day is a failure on that day, and unknown the day before', async (t) => {
     assert.equal((await forecastOf(t, 'enschede-null-last-day', '2026-10-18T20:00Z')).status, 502);
     const { snapshot, now } = await forecastOf(t, 'enschede-null-last-day', '2026-10-17T12:00Z');
-    assert.deepEqual(daysFrom(snapshot, now).map((day) => [day.date, day.max]), [['2026-10-17', 18.3], ['2026-10-18', null]]);
+    assert.deepEqual(
+      daysFrom(snapshot, now).map((day) => [day.date, day.max]),
+      [
+        ['2026-10-17', 18.3],
+        ['2026-10-18', null],
+      ],
+    );
   });
 
   test('US units are refused, and the cause is logged', async (t) => {
@@ -81,16 +98,27 @@ describe('forecast recordings', needsRecordings, () => {
     await user.addPlace({ name: 'Tokyo', lat: 35.69, lon: 139.69 });
     await user.addPlace({ name: 'Reykjavík', lat: 64.14, lon: -21.9 });
     const { body } = await user.call('GET', '/v1/glances');
-    assert.deepEqual(body.map(({ zone, glance }) => [zone.name, glance.temp, glance.condition]), [['Asia/Tokyo', 24, 'mostlyClear'], ['Atlantic/Reykjavik', 10.7, 'overcast']]);
+    assert.deepEqual(
+      body.map(({ zone, glance }) => [zone.name, glance.temp, glance.condition]),
+      [
+        ['Asia/Tokyo', 24, 'mostlyClear'],
+        ['Atlantic/Reykjavik', 10.7, 'overcast'],
+      ],
+    );
   });
 });
 
 describe('air quality recordings', needsRecordings, () => {
   const GLOBAL = { aqi: 66, source: 'global', agency: null };
-  const airOf = async (t, airnow, place) => (await (await replay(t, { airnow, 'air-quality': ['new-york'] })).forecast(place)).snapshot.air;
+  const airOf = async (t, airnow, place) =>
+    (await (await replay(t, { airnow, 'air-quality': ['new-york'] })).forecast(place)).snapshot.air;
 
   test("AirNow's highest pollutant wins, with its agency", async (t) => {
-    assert.deepEqual(await airOf(t, ['napa']), { aqi: 49, source: 'regional', agency: 'Bay Area Air District' });
+    assert.deepEqual(await airOf(t, ['napa']), {
+      aqi: 49,
+      source: 'regional',
+      agency: 'Bay Area Air District',
+    });
   });
 
   test('no monitor, a bad key or a place abroad gives the global value', async (t) => {
@@ -110,7 +138,9 @@ describe('geocoding recordings', needsRecordings, () => {
 
   test('" London, UK " finds nothing whole, and London by its name', async (t) => {
     const { search, standIn } = await replay(t, {});
-    standIn.set('geocoding', ({ query }) => ({ body: recording(`geocoding/${query.get('name') === 'London' ? 'london' : 'no-results'}.json`) }));
+    standIn.set('geocoding', ({ query }) => ({
+      body: recording(`geocoding/${query.get('name') === 'London' ? 'london' : 'no-results'}.json`),
+    }));
     assert.equal((await search(' London, UK '))[0], 'London|England|United Kingdom');
   });
 
@@ -121,6 +151,10 @@ describe('geocoding recordings', needsRecordings, () => {
   test('absent results and fields are empty', async (t) => {
     assert.deepEqual(await (await replay(t, { geocoding: ['no-results'] })).search('Nowhere'), []);
     const { search } = await replay(t, { geocoding: ['missing-fields'] });
-    assert.deepEqual(await search('any'), ['Antarctica||', 'Île MacMurdo||', 'Atlantic Point|Maine|United States']);
+    assert.deepEqual(await search('any'), [
+      'Antarctica||',
+      'Île MacMurdo||',
+      'Atlantic Point|Maine|United States',
+    ]);
   });
 });

@@ -5,8 +5,6 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors } from './theme';
 
-const NOTICE_MS = 8000;
-
 const theme = {
   ...MD3DarkTheme,
   colors: {
@@ -60,7 +58,7 @@ export function Notice({ notice, onDismiss }) {
     <Snackbar
       key={message}
       visible
-      duration={NOTICE_MS}
+      duration={Infinity}
       onDismiss={onDismiss}
       style={styles.snackbar}
       contentStyle={styles.bare}

@@ -26,7 +26,7 @@ export const keysOfPlace = (placeId) => [
 ];
 
 /** Marks data as older than anything fetched, and as not worth writing back. */
-const RESTORED_AT = 1;
+export const RESTORED_AT = 1;
 
 /** Fills the cache from the phone's store. @param {string} userId @param {QueryKey[]} queryKeys */
 export const restoreQueries = (userId, queryKeys) =>

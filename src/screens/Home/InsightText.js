@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tap } from '../../components/Tap';
 import { BODY_LINE, Text } from '../../components/Text';
+import { colors } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
 import { formatMoment } from '../../services/weather/time.js';
 
 /** @typedef {ReturnType<typeof presentInsight> & { template: string }} Insight */
 
-/** "Written 14:05 · Daily AI limit reached", or as much of it as applies. @param {Insight} insight @param {ForecastView} view */
+/** "14:05 · Daily AI limit reached", or as much of it as applies. @param {Insight} insight @param {ForecastView} view */
 export const insightNote = ({ writtenAt, limitReached }, { now, snapshot, preferences }) =>
   [
     writtenAt !== null && formatMoment(writtenAt, now, snapshot.zone, preferences.hour12),
@@ -56,7 +57,21 @@ export function InsightText({ insight: { text, template, isAi }, minLines }) {
   );
 }
 
+/** The last text, once it is no longer true and no new one can be had. @param {{ insight: Insight, view: ForecastView }} props */
+export const Earlier = ({ insight: { earlier }, view }) =>
+  earlier && (
+    <View style={styles.earlier}>
+      <Text variant="label" tone="muted">
+        Earlier · {formatMoment(earlier.writtenAt, view.now, view.snapshot.zone, view.preferences.hour12)}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {earlier.text}
+      </Text>
+    </View>
+  );
+
 const styles = StyleSheet.create({
+  earlier: { marginTop: 4, paddingTop: 8, borderTopWidth: 1, borderColor: colors.line },
   hidden: /** @type {object} */ ({ opacity: 0, visibility: 'hidden' }),
   window: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
   whole: { position: 'absolute', top: 0, right: 0, left: 0 },

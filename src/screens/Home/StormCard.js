@@ -12,7 +12,7 @@ import { colors, space } from '../../components/theme';
 import { useInsight } from '../../services/forecast/useInsight';
 import { STORM_HOURS } from '../../services/weather/storm.js';
 import { formatHour } from '../../services/weather/time.js';
-import { insightNote, InsightText } from './InsightText';
+import { Earlier, insightNote, InsightText } from './InsightText';
 
 const LEVEL_COLORS = { low: colors.muted, elevated: colors.sun, high: colors.alarm, severe: colors.alarm };
 
@@ -28,10 +28,7 @@ export function StormCard({ risk: { peak, partial, thunderTime }, isUrgent, ...v
     !hasPeak && thunderTime !== null && `thunder ${clock(thunderTime)}`,
     peak && partial && 'partial data',
   ].filter(Boolean);
-  const notes = [
-    insight.isAi && 'Worded by AI',
-    insight.limitReached && hasPeak && insightNote(insight, view),
-  ];
+  const notes = [insight.isAi && 'Worded by AI', insightNote(insight, view)];
   const Chevron = isOpen ? ChevronUp : ChevronDown;
 
   return (
@@ -52,6 +49,7 @@ export function StormCard({ risk: { peak, partial, thunderTime }, isUrgent, ...v
           <Text variant="caption" tone="muted">
             {notes.filter(Boolean).join(' · ') || `${STORM_HOURS}-hour estimate, not an official warning`}
           </Text>
+          <Earlier insight={insight} view={view} />
         </View>
       )}
     </Card>

@@ -5,7 +5,7 @@ import { request } from '../api';
 import { now } from '../device/clock';
 import { phoneTimezone, phoneUsesHour12 } from '../device/locale';
 import { queryClient } from '../queryClient';
-import { keys, useStoredValue } from '../storedQueries';
+import { keys, RESTORED_AT, useStoredValue } from '../storedQueries';
 import { useNow } from '../useNow';
 import { HOUR, MINUTE } from '../weather/time.js';
 import { accessOf } from './access';
@@ -19,13 +19,14 @@ function received(account) {
   return { account, receivedAt: now() };
 }
 
-/** Sends the time zone and any change made offline, and learns the entitlement. */
-async function syncAccount() {
+/** Sends the time zone and any change made offline, and learns the entitlement. @param {{ signal: AbortSignal }} query */
+async function syncAccount({ signal }) {
   const unsent = /** @type {Settings | undefined} */ (queryClient.getQueryData(keys.unsentSettings));
   /** @type {Account} */
   const account = await request('PATCH', '/account', { ...unsent, timezone: phoneTimezone() });
   const answer = received(account);
-  if (queryClient.getQueryData(keys.unsentSettings) === unsent) {
+  // Both change in one step, so that the units do not flicker.
+  if (!signal.aborted && queryClient.getQueryData(keys.unsentSettings) === unsent) {
     queryClient.setQueryData(keys.account, answer);
     queryClient.setQueryData(keys.unsentSettings, {});
   }
@@ -36,7 +37,7 @@ const accountQuery = queryOptions({ queryKey: keys.account, queryFn: syncAccount
 
 /** Takes an account that another call returned, in place of any older answer on its way. @param {Account} account */
 export function acceptAccount(account) {
-  queryClient.cancelQueries(accountQuery, { revert: false, silent: true });
+  queryClient.cancelQueries(accountQuery);
   queryClient.setQueryData(keys.account, received(account));
 }
 
@@ -60,8 +61,9 @@ export function changeSettings(change) {
 
 /** The last known account, without causing a request. */
 export function useAccount() {
-  const { data, isFetching } = useQuery({ ...accountQuery, enabled: false });
-  return { account: data?.account, isChecking: isFetching };
+  const { data, isFetching, dataUpdatedAt, errorUpdateCount } = useQuery({ ...accountQuery, enabled: false });
+  const isAboutToCheck = dataUpdatedAt <= RESTORED_AT && errorUpdateCount === 0;
+  return { account: data?.account, isChecking: isFetching || isAboutToCheck };
 }
 
 /** @returns {Preferences} */

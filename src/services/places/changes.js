@@ -13,20 +13,30 @@ import { placesQuery, selectedAmong, selectPlace } from './usePlaces';
 /** @typedef {Point & Partial<Place> & { name: string, index?: number }} NewPlace */
 /** @typedef {{ place: Place, places: Place[] }} Saved */
 
+/** @typedef {{ message: string, undo?: () => void }} Notice */
+
+const NOTICE_LASTS = 8000;
+
 /** What the last change to the list has to say. */
 export const useNotice = create(() => ({
-  notice: /** @type {{ message: string, undo?: () => void } | null} */ (null),
+  notice: /** @type {Notice | null} */ (null),
 }));
 
 export const dismissNotice = () => useNotice.setState({ notice: null });
 useSession.subscribe(dismissNotice);
+
+/** It ends on time even if its screen is closed meanwhile. @param {Notice} notice */
+function showNotice(notice) {
+  useNotice.setState({ notice });
+  setTimeout(() => useNotice.getState().notice === notice && dismissNotice(), NOTICE_LASTS);
+}
 
 const currentList = () => queryClient.getQueryData(placesQuery.queryKey) ?? [];
 
 /** @param {Place[]} places */
 function showList(places) {
   // A list that was asked for earlier would undo this change.
-  queryClient.cancelQueries(placesQuery, { revert: false, silent: true });
+  queryClient.cancelQueries(placesQuery);
   queryClient.setQueryData(placesQuery.queryKey, places);
 }
 
@@ -67,7 +77,7 @@ async function undoRemoval(fields, wasSelected) {
     queryClient.invalidateQueries({ queryKey: keys.glances });
   } catch (error) {
     const message = `${fields.name} was not restored. ${messageOf(error)}`;
-    useNotice.setState({ notice: { message, undo: () => undoRemoval(fields, wasSelected) } });
+    showNotice({ message, undo: () => undoRemoval(fields, wasSelected) });
   }
 }
 
@@ -82,15 +92,16 @@ export const removePlace = (place) =>
       await request('DELETE', `/places/${place.id}`);
     } catch (error) {
       if (!(error instanceof ApiFailure && error.code === 'place_not_found')) {
-        useNotice.setState({ notice: { message: `${place.name} was not deleted. ${messageOf(error)}` } });
+        showNotice({ message: `${place.name} was not deleted. ${messageOf(error)}` });
         return false;
       }
     }
     const places = currentList().filter(({ id }) => id !== place.id);
     if (wasSelected && places.length) selectPlace(places[0]);
     showList(places);
-    useNotice.setState({
-      notice: { message: `${place.name} deleted`, undo: () => undoRemoval({ ...place, index }, wasSelected) },
+    showNotice({
+      message: `${place.name} deleted`,
+      undo: () => undoRemoval({ ...place, index }, wasSelected),
     });
     return true;
   });
@@ -110,7 +121,7 @@ export function reorderPlaces(ids) {
     } catch (error) {
       const oldIds = before.map(({ id }) => id);
       if (latestOrder === ids && currentList().length) showList(reorder(currentList(), oldIds));
-      useNotice.setState({ notice: { message: `The order was not saved. ${messageOf(error)}` } });
+      showNotice({ message: `The order was not saved. ${messageOf(error)}` });
     }
   });
 }

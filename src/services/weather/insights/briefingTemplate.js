@@ -16,9 +16,6 @@ const CLOTHING = {
   hot: 'so carry water',
 };
 
-/** @param {string | null} part */
-const rank = (part) => Object.keys(PARTS).indexOf(part ?? '');
-
 /** @param {string[]} items */
 const list = (items) =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items[0];
@@ -127,7 +124,8 @@ export function briefingTemplate(facts) {
   const wetHazards = hazards.filter(({ name }) => WET_HAZARDS.includes(name));
   const wet = wetHazards.length ? null : rainSentence(facts);
   const isRainFirst =
-    wetHazards.length > 0 && wetHazards.every((hazard) => rank(hazard.part) > rank(rain.part));
+    wetHazards.length > 0 &&
+    wetHazards.every((hazard) => rain.part && PARTS[hazard.part].from > PARTS[rain.part].from);
   const note = noteSentence(facts);
   const rainCanWait = rain.part !== null && (isTomorrow(rain.part) || (rain.part === 'night' && !late));
   const noteLeads = ['fog', 'wind'].includes(notes[0]?.name) && !isTomorrow(notes[0].part);
