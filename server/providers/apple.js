@@ -4,8 +4,6 @@ import { z } from 'zod';
 import { ProviderError } from '../errors.js';
 import { createClient } from './http.js';
 
-export { productionApple } from './appleProduction.js';
-
 /**
  * Whom the server trusts as Apple, and how it proves who it is. Private keys are PKCS #8 PEM.
  * @typedef {object} AppleSettings

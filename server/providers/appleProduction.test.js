@@ -10,7 +10,8 @@ import { createLedger } from '../../sandbox/apple/ledger.js';
 import { BUNDLE_ID } from '../../sandbox/apple/names.js';
 import { createStore } from '../../sandbox/apple/store.js';
 import { PLANS } from '../../src/services/weather/limits.js';
-import { createAppleSignIn, productionApple } from './apple.js';
+import { createAppleSignIn } from './apple.js';
+import { productionApple } from './appleProduction.js';
 import { createAppStore } from './appStore.js';
 
 const clock = () => Date.UTC(2027, 0, 5);

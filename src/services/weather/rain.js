@@ -38,7 +38,7 @@ export function fallOf(condition, temp) {
 }
 
 /** @param {Snapshot} snapshot @param {number} stamp @returns {Reading} */
-const slotAt = ({ slots }, stamp) => slots.precip[(stamp - slots.start) / SLOT] ?? null;
+export const slotAt = ({ slots }, stamp) => slots.precip[(stamp - slots.start) / SLOT] ?? null;
 
 /** @param {Reading} mm @returns {mm is number} */
 const isWetSlot = (mm) => mm !== null && mm >= WET_MM;

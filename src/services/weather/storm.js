@@ -1,6 +1,6 @@
-/** @import { Hour, Reading, Snapshot } from './types.js' */
+/** @import { Hour, Snapshot } from './types.js' */
 import { groupOf } from './conditions.js';
-import { hoursFrom, isWetHour } from './snapshot.js';
+import { hoursFrom } from './snapshot.js';
 
 export const STORM_HOURS = 12;
 
@@ -14,10 +14,7 @@ const UNSTABLE_POINTS = 10;
  * @property {{ score: number, level: StormLevel, time: number } | null} peak Null without CAPE and lifted index.
  * @property {boolean} partial Some hour or term of the window is missing.
  * @property {boolean} unstable False when the score comes from wind shear alone.
- * @property {Reading} gust The window's highest.
  * @property {number | null} thunderTime The first hour with a thunder code.
- * @property {boolean} hail
- * @property {boolean} wet Some hour of the window has precipitation.
  */
 
 /** @typedef {Pick<Hour, 'cape' | 'lifted' | 'wind' | 'wind80'>} StormInputs */
@@ -29,32 +26,33 @@ const share = (value) => Math.min(Math.max(value, 0), 1);
 const instability = ({ cape, lifted }) => 40 * share((cape ?? 0) / 2500) + 30 * share(-(lifted ?? 0) / 6);
 
 /** @param {StormInputs} hour */
+export const isUnstable = (hour) => instability(hour) >= UNSTABLE_POINTS;
+
+/** @param {StormInputs} hour */
 export function stormScore(hour) {
   const shear = hour.wind === null || hour.wind80 === null ? 0 : Math.abs(hour.wind80 - hour.wind);
   // Floating point would leave an exact 50 just under its band.
   return Math.round((instability(hour) + 30 * share(shear / 40)) * 1e6) / 1e6;
 }
 
+export const HIGH_SCORE = 50;
+
 /** @param {number} score @returns {StormLevel} */
 export const stormLevel = (score) =>
-  score < 25 ? 'low' : score < 50 ? 'elevated' : score < 75 ? 'high' : 'severe';
+  score < 25 ? 'low' : score < HIGH_SCORE ? 'elevated' : score < 75 ? 'high' : 'severe';
 
 /** @param {Snapshot} snapshot @param {number} now @returns {StormRisk} */
 export function stormRisk(snapshot, now) {
   const hours = hoursFrom(snapshot, now, STORM_HOURS);
   const scores = hours.map(stormScore);
   const score = Math.max(...scores);
-  const gusts = hours.map((hour) => hour.gust).filter((gust) => gust !== null);
   const measurable = hours.some((hour) => hour.cape !== null || hour.lifted !== null);
   return {
     peak: measurable ? { score, level: stormLevel(score), time: hours[scores.indexOf(score)].time } : null,
     partial:
       hours.length < STORM_HOURS ||
       hours.some((hour) => [hour.cape, hour.lifted, hour.wind, hour.wind80].includes(null)),
-    unstable: hours.some((hour) => instability(hour) >= UNSTABLE_POINTS),
-    gust: gusts.length ? Math.max(...gusts) : null,
+    unstable: hours.some(isUnstable),
     thunderTime: hours.find((hour) => groupOf(hour.condition) === 'thunder')?.time ?? null,
-    hail: hours.some((hour) => hour.condition === 'hail'),
-    wet: hours.some(isWetHour),
   };
 }

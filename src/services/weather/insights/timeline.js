@@ -2,18 +2,16 @@
 /** @import { Condition, Conditions, Hour, Reading, Snapshot } from '../types.js' */
 /** @import { Step } from './types.js' */
 import { groupOf, isWet } from '../conditions.js';
-import { fallOf } from '../rain.js';
+import { fallOf, slotAt } from '../rain.js';
 import { intensityOf } from '../rainLine.js';
 import { airAt, conditionsAt, hoursFrom, isWetHour, WET_MM } from '../snapshot.js';
-import { stormScore } from '../storm.js';
+import { HIGH_SCORE, isUnstable, stormScore } from '../storm.js';
 import { floorTo, HOUR, SLOT } from '../time.js';
 import { HAZARD_NAMES, HAZARDS } from './hazards.js';
 
 const POSSIBLE_CHANCE = 30;
 const LIKELY_CHANCE = 50;
 const HEAVY_RATE = 8;
-const UNSTABLE_POINTS = 10;
-const HIGH_SCORE = 50;
 
 /** Anything else that falls or hangs in the air counts as overcast. @type {Partial<Record<Condition, number>>} */
 const CLOUD = { clear: 0, mostlyClear: 1, partlyCloudy: 2, showers: 2.5, snowShowers: 2.5 };
@@ -33,7 +31,7 @@ export function highest(values) {
 export const stepsIn = (steps, from, to) => steps.filter((step) => step.time < to && step.end > from);
 
 /** @param {Snapshot} snapshot @param {number} time @returns {Reading} */
-const slotOver = ({ slots }, time) => slots.precip[(floorTo(time, SLOT) + SLOT - slots.start) / SLOT] ?? null;
+const slotOver = (snapshot, time) => slotAt(snapshot, floorTo(time, SLOT) + SLOT);
 
 /**
  * Millimetres an hour, or null if unknown. The slots decide, unless the hour's rain is too thin to wet any.
@@ -67,7 +65,7 @@ function toStep({ time, rate, spellFall, opensSpell }, hour, present, constants)
   const knowsRain = rate !== null;
   const knowsSky = condition !== null || rate === 0;
   const score = hour && (hour.cape !== null || hour.lifted !== null) ? stormScore(hour) : null;
-  const unstable = Boolean(hour && score && stormScore({ ...hour, wind80: null }) >= UNSTABLE_POINTS);
+  const unstable = hour !== undefined && isUnstable(hour);
 
   /** @type {Step} */
   const step = {
