@@ -1,9 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Dimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Launch } from './src/screens/Launch';
-import { launch } from './src/services/launch';
+import { PaperRoot } from './src/components/Paper';
+import { Root } from './src/screens/Root';
+import { launch } from './src/services/app/launch';
 import { queryClient } from './src/services/queryClient';
 
 /** A browser has none to give, and without any the first render would be thrown away. */
@@ -12,6 +14,8 @@ const NO_INSETS = {
   insets: { top: 0, right: 0, bottom: 0, left: 0 },
 };
 
+// The splash screen stays until the first screen is there, whole and ready for a touch.
+preventAutoHideAsync();
 // The phone's store is read while React starts.
 launch();
 
@@ -19,7 +23,9 @@ export const App = () => (
   <QueryClientProvider client={queryClient}>
     <SafeAreaProvider initialMetrics={initialWindowMetrics ?? NO_INSETS}>
       <StatusBar style="light" />
-      <Launch />
+      <PaperRoot>
+        <Root />
+      </PaperRoot>
     </SafeAreaProvider>
   </QueryClientProvider>
 );

@@ -19,6 +19,7 @@ export default function configure({ projectRoot }) {
     name: 'Ai Weather Forecast',
     slug: 'ai-weather-forecast',
     version: JSON.parse(readFileSync(`${projectRoot}/package.json`, 'utf8')).version,
+    scheme: 'aiweather',
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
     icon: './assets/icon.png',
@@ -31,6 +32,8 @@ export default function configure({ projectRoot }) {
     web: { output: 'single', favicon: './assets/icon.png', themeColor: NIGHT },
     plugins: [
       'expo-apple-authentication',
+      // A build made with the iOS 27 tools does not launch without a scene manifest.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       'expo-iap',
       'expo-localization',
       ['expo-secure-store', { faceIDPermission: false }],
@@ -40,7 +43,8 @@ export default function configure({ projectRoot }) {
           locationWhenInUsePermission: 'Your location is used only to fetch the forecast for where you are.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
-          motionUsagePermission: false,
+          // The library always links CoreMotion, and App Store Connect refuses a build that does so without a reason.
+          motionUsagePermission: 'Motion data is not used. The location library includes support for it.',
         },
       ],
       ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: NIGHT }],

@@ -4,21 +4,49 @@ import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const TESTS = ['**/*.test.js'];
+const CONTRACT = 'src/services/contract';
 const WEATHER = 'src/services/weather';
 
 /** `target` may import nothing from `from` but `except`. */
 const zone = (target, from, except, message) => ({ target, from, except, message });
 
+/** Each layer may import only those before it, so that no two folders come to depend on each other. */
+const layered = (base, layers) =>
+  layers.slice(0, -1).map((layer, index) =>
+    zone(
+      `${base}/${layer}`,
+      layers.slice(index + 1).map((later) => `${base}/${later}`),
+      undefined,
+      `In ${base}, imports go one way: ${layers.join(' ← ')}.`,
+    ),
+  );
+
+/** The server's files that put the folders together. */
+const SERVER_TOP = '{app,health,jobs,main,services,worker}.js';
+
 const IMPORT_RULES = [
   zone(
     'src/components',
     'src',
-    ['./components', './services/weather'],
-    'Components take only the weather rules from services.',
+    ['./components', './services/weather', './services/contract'],
+    'Components take only the weather rules and the contract from services.',
   ),
   zone('src/services', 'src', ['./services'], 'Services import no UI.'),
-  zone(WEATHER, '.', [`./${WEATHER}`], 'The weather rules import nothing outside themselves.'),
-  zone('server', 'src', ['./services/weather'], 'The server takes only the weather rules from the app.'),
+  zone(CONTRACT, '.', [`./${CONTRACT}`, './node_modules/zod'], 'The contract imports only zod.'),
+  zone(WEATHER, '.', [`./${WEATHER}`, `./${CONTRACT}`], 'The weather rules import only the contract.'),
+  zone(
+    'server',
+    'src',
+    ['./services/weather', './services/contract'],
+    'The server takes only the weather rules and the contract from the app.',
+  ),
+  ...layered('src/services', ['device/**', '*.js', 'account/**', 'forecast/**', 'places/**', 'app/**']),
+  ...layered('server', [
+    ...['schema', 'providers', 'billing', 'account', 'places', 'forecast', 'insights'].map(
+      (name) => `${name}/**`,
+    ),
+    SERVER_TOP,
+  ]),
   zone(['src', 'App.js', 'index.js'], 'server', [], 'The app never imports the server.'),
   zone(
     ['src', 'server', 'App.js', 'index.js'],
@@ -54,7 +82,7 @@ export default defineConfig([
     },
   },
   {
-    files: [`${WEATHER}/**`],
+    files: [`${WEATHER}/**`, `${CONTRACT}/**`],
     ignores: TESTS,
     rules: {
       'no-restricted-syntax': [
@@ -65,7 +93,7 @@ export default defineConfig([
           'CallExpression[callee.name="Date"]',
         ].map((selector) => ({ selector, message: 'The weather rules take `now` as an argument.' })),
         {
-          selector: 'ImportDeclaration[source.value=/^[^.]/]',
+          selector: 'ImportDeclaration[source.value=/^(?!\\.|zod$)/]',
           message: 'The weather rules import no package.',
         },
       ],

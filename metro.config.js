@@ -9,9 +9,9 @@ const STAND_INS = new Map(
   Object.entries({
     'src/screens/SignIn/AppleButton.js': 'AppleButton.js',
     'src/services/device/appleSignIn.js': 'appleSignIn.js',
-    'src/services/device/appStore.js': 'appStore.js',
     'src/services/device/clock.js': 'clock.js',
     'src/services/device/keychain.js': 'keychain.js',
+    'src/services/device/phoneSettings.js': 'phoneSettings.js',
   }).map(([real, standIn]) => [join(root, real), join(sandbox, 'app', standIn)]),
 );
 
@@ -26,6 +26,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   const resolution = context.resolveRequest(context, name, platform);
   if (resolution.type !== 'sourceFile') return resolution;
   if (platform === 'web' && process.env.AI_WEATHER_SANDBOX === '1') {
+    if (name === 'expo-iap') return { ...resolution, filePath: join(sandbox, 'app/expoIap.js') };
     return { ...resolution, filePath: STAND_INS.get(resolution.filePath) ?? resolution.filePath };
   }
   if (resolution.filePath.startsWith(sandbox)) throw new Error(`Only the local web build may import ${name}`);

@@ -2,14 +2,14 @@
 import { readFileSync } from 'node:fs';
 import { fail, HELP, parseCommand } from './options.js';
 
-/** @param {Promise<{ url: string, close: () => Promise<void> }>} starting */
+/** @param {Promise<{ ready: string, close: () => Promise<void> }>} starting */
 async function runUntilSignal(starting) {
-  const [{ url, close }, { default: closeWithGrace }] = await Promise.all([
+  const [{ ready, close }, { default: closeWithGrace }] = await Promise.all([
     starting,
     import('close-with-grace'),
   ]);
   closeWithGrace({ delay: 25_000, skip: ['uncaughtException', 'unhandledRejection'], logger: false }, close);
-  console.log(`Ready: ${url}`);
+  console.log(`Ready: ${ready}`);
 }
 
 try {
@@ -17,9 +17,9 @@ try {
   if (parsed.command === 'local') {
     const { startLocal } = await import('../sandbox/local.js');
     await runUntilSignal(startLocal(parsed.options, process.env));
-  } else if (parsed.command === 'serve') {
-    const { serve } = await import('../server/main.js');
-    await runUntilSignal(serve(process.env));
+  } else if (parsed.command === 'serve' || parsed.command === 'worker') {
+    const { startProduction } = await import('../server/main.js');
+    await runUntilSignal(startProduction(parsed.command, process.env));
   } else if (parsed.command === 'version') {
     console.log(JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8')).version);
   } else console.log(HELP);

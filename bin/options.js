@@ -7,7 +7,8 @@ import { parseArgs } from 'node:util';
 export const PROVIDERS = ['forecast', 'geocoding', 'air-quality', 'airnow', 'gemini'];
 
 export const HELP = `Usage: ai-weather local [options]   the app and its server on this computer, with stand-ins for Apple
-       ai-weather serve             the production server, set up through environment variables
+       ai-weather serve             the production server and its jobs, set up through environment variables
+       ai-weather worker            the jobs alone, with the same settings
        ai-weather --help | --version
 
 Options of local (and of npm start --):
@@ -52,7 +53,7 @@ function parseInstant(text) {
  * Throws an error with one clear line for anything that it cannot use.
  * @param {string[]} args
  * @param {string} cwd
- * @returns {{ command: 'help' | 'version' | 'serve' } | { command: 'local', options: LocalOptions }}
+ * @returns {{ command: 'help' | 'version' | 'serve' | 'worker' } | { command: 'local', options: LocalOptions }}
  */
 export function parseCommand(args, cwd) {
   const { values, positionals } = parseArgs({
@@ -72,13 +73,15 @@ export function parseCommand(args, cwd) {
   if (values.version) return { command: 'version' };
 
   const [command, extra] = positionals;
-  if (command !== 'local' && command !== 'serve')
-    throw new Error('Give a command, local or serve; see --help');
+  if (command !== 'local' && command !== 'serve' && command !== 'worker')
+    throw new Error('Give a command, local, serve or worker; see --help');
   if (extra !== undefined) throw new Error(`Unexpected argument "${extra}"; see --help`);
-  if (command === 'serve') {
+  if (command !== 'local') {
     const [option] = Object.keys(values);
     if (option)
-      throw new Error(`--${option} is an option of local; serve takes its settings from the environment`);
+      throw new Error(
+        `--${option} is an option of local; ${command} takes its settings from the environment`,
+      );
     return { command };
   }
 

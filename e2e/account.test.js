@@ -42,7 +42,7 @@ describe('a newcomer', needsChromium, () => {
     await phone.see('No active subscription to restore');
     await phone.tap('Settings');
     await phone.see('No subscription');
-    await phone.page.reload();
+    await phone.page.goto(`${phone.site.url}/places`);
     await phone.see(PAYWALL);
     assert.deepEqual(
       phone.requests.filter((request) => !/auth|account/.test(request)),

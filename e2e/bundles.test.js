@@ -30,6 +30,7 @@ test('the iOS and Android bundles export, and hold nothing from the sandbox or t
       (path) => !path.includes('node_modules'),
     );
     assert.ok(own.some((path) => path.endsWith('src/services/device/appStore.js')));
+    assert.doesNotMatch(readFileSync(join(output, map), 'utf8'), /"[^"]*node_modules\/zod\//);
     assert.deepEqual(
       own.filter((path) => /(^|\/)(sandbox|server)\/|\.web\.js/.test(path)),
       [],
@@ -51,7 +52,7 @@ test('a production build refuses the sandbox and a server that is not HTTPS', as
   );
 });
 
-test('the iPhone app asks only for while-in-use location', async () => {
+test('the iPhone app asks only for while-in-use location, and has what an upload and a launch need', async () => {
   // In a copy, because the config plugins may write to the project.
   const copy = scratchFolder();
   for (const name of ['package.json', 'app.config.js', 'assets'])
@@ -64,9 +65,11 @@ test('the iPhone app asks only for while-in-use location', async () => {
     (key) => !String(infoPlist[key]).startsWith('Expo Dev Launcher'),
   );
   assert.deepEqual(
-    released.filter((key) => /UsageDescription|BackgroundModes/.test(key)),
-    ['NSLocationWhenInUseUsageDescription'],
+    released.filter((key) => /UsageDescription|BackgroundModes/.test(key)).sort(),
+    // No prompt for motion ever appears, but App Store Connect refuses an upload without its text.
+    ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'],
   );
+  assert.ok(infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
   assert.deepEqual(Object.keys(entitlements), ['com.apple.developer.applesignin']);
 });
 
@@ -83,7 +86,11 @@ test('src holds screens, services and components, and the linter keeps them apar
     ['server/errors.js', "import '../src/services/api.js';"],
     ['server/errors.js', "import '../sandbox/lock.js';"],
     ['src/services/weather/geo.js', 'export const now = Date.now();', 'no-restricted-syntax'],
-    ['src/services/weather/geo.js', "import 'zod';", 'no-restricted-syntax'],
+    ['src/services/weather/geo.js', "import 'react';", 'no-restricted-syntax'],
+    ['src/services/contract/limits.js', "import '../weather/time.js';"],
+    ['server/billing/access.js', "import '../account/nonces.js';"],
+    ['server/places/ranking.js', "import '../jobs.js';"],
+    ['src/services/api.js', "import './account/access';"],
     ['src/screens/Home/Hero.js', "export { Home } from './Home';", 'import/no-cycle'],
   ]) {
     const [{ messages }] = await eslint.lintText(code, { filePath });

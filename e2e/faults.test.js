@@ -87,7 +87,6 @@ test(
     const forecast = () => call('GET', `/v1/places/${place.id}/forecast`);
     const good = await forecast();
 
-    // More requests than the pool has connections, in case a failed one is never handed back.
     for (let crash = 0; crash < 3; crash++) {
       let isDown = false;
       const statuses = new Set();
@@ -99,7 +98,8 @@ test(
       isDown = true;
       await Promise.all(writers);
       assert.deepEqual([...statuses].sort(), [200, 503]);
-      assert.equal((await call('GET', '/v1/health')).status, 503);
+      const health = await call('GET', '/v1/health');
+      assert.deepEqual([health.status, health.body.database], [503, 'unavailable']);
       if (crash === 0) assert.deepEqual(await forecast(), good);
       await cluster.start();
       assert.deepEqual((await call('GET', '/v1/places')).body, [place]);

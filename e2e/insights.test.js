@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { insightQuotas } from '../server/schema/insights.js';
 import { DAY, HOUR } from '../src/services/weather/time.js';
 import { eventually, openHome } from './support/browser.js';
 import { constructedReply, modelReply } from './support/forecasts.js';
+import { setQuota } from './support/insights.js';
 import { needsChromium } from './support/programs.js';
 import { DENVER, TOKYO } from './support/server.js';
 
@@ -13,13 +13,7 @@ const open = (t, gemini, more) =>
   openHome(t, { now: '2027-01-05T10:00Z', gemini: true, answers: { forecast, gemini }, ...more });
 const calls = (home) => home.site.standIn.calls('gemini').length;
 
-function spendQuota({ db, clock }, { account }) {
-  const spent = { count: 200, resetsAt: new Date(clock() + DAY / 2) };
-  return db
-    .insert(insightQuotas)
-    .values({ userId: account.id, ...spent })
-    .onConflictDoUpdate({ target: insightQuotas.userId, set: spent });
-}
+const spendQuota = (site, user) => setQuota(site, user, 200, site.clock() + DAY / 2);
 
 describe('the briefing', needsChromium, () => {
   for (const [length, text] of [

@@ -53,6 +53,9 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
     [320, 568, 100],
     [390, 844, 200],
     [320, 568, 200],
+    // The largest of iOS's accessibility sizes.
+    [390, 844, 357],
+    [320, 568, 357],
   ]) {
     test(`at ${width}×${height} with ${percent}% text`, async (t) => {
       const site = await startSite(t, { now: '2027-01-05T14:00Z' });

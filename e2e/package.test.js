@@ -3,9 +3,10 @@ import { execFileSync } from 'node:child_process';
 import { generateKeyPairSync, randomBytes } from 'node:crypto';
 import { cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { appleRoot } from './support/appleRoot.js';
-import { createDatabase } from './support/postgres.js';
+import { eventually } from './support/eventually.js';
+import { createDatabase, queryAt } from './support/postgres.js';
 import { callAt, launch, scratchFolder, subscribeAt } from './support/processes.js';
 import { needsPostgres, root } from './support/programs.js';
 import { DENVER } from './support/server.js';
@@ -55,7 +56,8 @@ test('the package serves the app and a forecast in local mode', async (t) => {
   assert.equal((await call('GET', `/v1/places/${place.id}/forecast`)).body.days.condition.length, 16);
 });
 
-test('serve starts, calls nobody, offers no sandbox and shuts down gracefully', needsPostgres, async (t) => {
+/** Runs a production command with exactly the settings that 0.1 asked for, and any others given. */
+async function production(t, command, settings) {
   const folder = scratchFolder();
   const file = (name, content) => (writeFileSync(join(folder, name), content), join(folder, name));
   const key = file(
@@ -85,13 +87,52 @@ test('serve starts, calls nobody, offers no sandbox and shuts down gracefully', 
     APPLE_ROOT_CERTIFICATE_FILE: file('root.cer', appleRoot),
     TOKEN_ENCRYPTION_KEY: randomBytes(32).toString('hex'),
     PORT: '0',
+    ...settings,
   };
-  const server = await launch(['--import', noNetwork, cli, 'serve'], { env });
-  t.after(() => server.stop());
-  const call = callAt(server.url);
-  assert.deepEqual(await call('GET', '/v1/health'), { status: 200, body: { status: 'ok' } });
-  for (const path of ['/', '/sandbox/store/products']) assert.equal((await call('GET', path)).status, 404);
-  assert.equal((await call('GET', '/v1/places')).status, 401);
-  assert.equal(await server.stop(), 0);
-  assert.doesNotMatch(server.output(), /OUTBOUND|made-up/);
+  const started = await launch(['--import', noNetwork, cli, command], { env });
+  t.after(() => started.stop());
+  return { ...started, databaseUrl: env.DATABASE_URL };
+}
+
+describe('in production', needsPostgres, () => {
+  test('serve starts with its jobs, calls nobody, offers no sandbox and shuts down gracefully', async (t) => {
+    const server = await production(t, 'serve');
+    const call = callAt(server.url);
+    await eventually(async () => {
+      const { status, database, pool, worker } = (await call('GET', '/v1/health')).body;
+      assert.deepEqual([status, database, pool.max, worker.status], ['ok', 'ok', 10, 'ok']);
+    });
+    for (const path of ['/', '/sandbox/store/products']) assert.equal((await call('GET', path)).status, 404);
+    assert.equal((await call('GET', '/v1/places')).status, 401);
+    assert.equal(await server.stop(), 0);
+    assert.doesNotMatch(server.output(), /OUTBOUND|made-up/);
+  });
+
+  test('worker runs the jobs and serves nothing', async (t) => {
+    const worker = await production(t, 'worker');
+    await eventually(async () =>
+      assert.equal((await queryAt(worker.databaseUrl, 'table job_runs')).length, 3),
+    );
+    assert.equal(await worker.stop(), 0);
+    assert.equal(worker.output(), 'Ready: worker\n');
+  });
+
+  test("behind a proxy, one client's flood keeps nobody else from signing in", async (t) => {
+    const { url } = await production(t, 'serve');
+    const statusFor = async (client) =>
+      (await fetch(`${url}/v1/auth/nonce`, { method: 'POST', headers: { 'x-forwarded-for': client } }))
+        .status;
+    // The proxy adds the true address after whatever the client claims.
+    for (let n = 0; n < 120; n++) assert.equal(await statusFor(`198.51.100.${n}, 203.0.113.1`), 200);
+    assert.deepEqual([await statusFor('203.0.113.1'), await statusFor('203.0.113.2')], [429, 200]);
+  });
+
+  test('a TRUST_PROXY that names no proxy is refused', async (t) => {
+    for (const TRUST_PROXY of ['1', 'true', '0.0.0.0/0', '10.0.0.0/33', 'proxy.example', ',']) {
+      const { code, output } = await production(t, 'serve', { TRUST_PROXY });
+      assert.equal(code, 1, TRUST_PROXY);
+      assert.match(output(), /TRUST_PROXY must list the addresses/);
+    }
+    assert.ok((await production(t, 'serve', { TRUST_PROXY: '10.0.0.0/8 , ::1,loopback' })).url);
+  });
 });

@@ -79,6 +79,29 @@ describe('Search', needsChromium, () => {
     assert.deepEqual([await home.shows('Quickville'), await home.shows('Slowville')], [true, false]);
   });
 
+  test('namesakes are told apart, here and in Places, and words that match nothing are named', async (t) => {
+    const twin = (admin2, latitude, more) => ({
+      name: 'Au',
+      admin1: 'Tyrol',
+      admin2,
+      latitude,
+      longitude: 11,
+      ...more,
+    });
+    const geocoding = found(twin('Imst', 47), twin('Schwaz', 47.5, { feature_code: 'MT', elevation: 2100 }));
+    const home = await openSearch(t, { answers: { geocoding } });
+    await home.type('Au, Texas');
+    await home.see('No match in “Texas”');
+    await home.tap('Au Imst, Tyrol');
+    for (const button of ['Places', 'Add a place']) await home.tap(button);
+    await home.type('Au');
+    await home.tap('Au Schwaz, Tyrol · Mountain, 2,100 m');
+    await eventually(async () => assert.equal(await selectedChip(home), 'Au, Schwaz'));
+    await home.tap('Places');
+    await home.see('Imst, Tyrol · 15:00');
+    await home.see('Schwaz, Tyrol · Mountain, 2,100 m');
+  });
+
   test('offline it says so, keeps the text and can retry', async (t) => {
     const home = await openSearch(t);
     await home.cutOff();
@@ -167,14 +190,17 @@ describe('Places', needsChromium, () => {
     await eventually(async () => assert.equal(await selectedChip(home), 'Tokyo'));
   });
 
-  test('offline, a change is refused and the list stays as it was', async (t) => {
+  test('offline, the list stays as it was, and a failure is reported once it is known', async (t) => {
     const home = await openPlaces(t);
     await home.cutOff();
     await home.tap('Edit');
     await home.tap('Delete Tokyo');
-    await home.see('Tokyo was not deleted. No connection');
+    await home.see('No connection. Tokyo may or may not have been deleted');
     await home.tap('Move Tokyo up');
-    await home.see('The order was not saved');
+    await home.see('The order may or may not have been saved');
+    await home.reconnect();
+    await home.foreground();
+    await home.see(/The order was not saved|Tokyo was not deleted/);
     await home.tap('Back');
     assert.deepEqual(await home.page.getByRole('tab').allInnerTexts(), ['Denver', 'Tokyo', 'Lisbon']);
   });

@@ -16,15 +16,25 @@ export function pointsOf(query) {
     .map((lat, index) => ({ lat: Number(lat), lon: Number(longitudes[index]) }));
 }
 
+/**
+ * Answers as Open-Meteo does: with an object for one point, and an array for several.
+ * @param {URLSearchParams} query
+ * @param {(point: { lat: number, lon: number }) => unknown} replyFor
+ * @returns {Reply}
+ */
+export function perPoint(query, replyFor) {
+  const replies = pointsOf(query).map(replyFor);
+  return { body: JSON.stringify(replies.length === 1 ? replies[0] : replies) };
+}
+
 /** @param {Call} call @param {number} now @returns {Reply} */
 function sampleReply({ provider, query }, now) {
   if (provider === 'geocoding') return { body: JSON.stringify(sampleSearch(query.get('name') ?? '')) };
-  if (provider === 'air-quality') return { body: JSON.stringify(sampleAirQuality(pointsOf(query)[0], now)) };
   if (provider === 'airnow')
     return { body: JSON.stringify({ WebServiceError: [{ Message: 'No sample monitors' }] }) };
-  if (provider !== 'forecast') return { status: 404, body: '{}' };
-  const replies = pointsOf(query).map((point) => sampleForecast(point, query, now));
-  return { body: JSON.stringify(replies.length === 1 ? replies[0] : replies) };
+  if (provider === 'air-quality') return perPoint(query, (point) => sampleAirQuality(point, now));
+  if (provider === 'forecast') return perPoint(query, (point) => sampleForecast(point, query, now));
+  return { status: 404, body: '{}' };
 }
 
 /**

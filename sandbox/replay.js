@@ -1,12 +1,12 @@
 /** @import { ReplayOption } from '../bin/options.js' */
-/** @import { Point, Source } from '../src/services/weather/types.js' */
+/** @import { Point, Source } from '../src/services/contract/fields.js' */
 /** @import { Call, Reply } from './providers.js' */
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 import { cellOf } from '../server/forecast/cells.js';
 import { forecastReplySchema, hourlyInstantOf, instantOf } from '../server/providers/forecastReply.js';
-import { zoneNameSchema } from '../server/zones.js';
-import { pointsOf } from './providers.js';
+import { zoneNameSchema } from '../src/services/contract/fields.js';
+import { perPoint, pointsOf } from './providers.js';
 import { sampleForecast } from './weather/sample.js';
 
 /** An error reply names no place, and still has to be asked for one. */
@@ -50,7 +50,7 @@ function readForecast({ file, status, body }) {
   let time = null;
   if (times?.current) time = instantOf(times, times.current.time);
   else if (times && firstHour !== undefined) time = hourlyInstantOf(times, firstHour);
-  return { place: { name: 'Replayed place', lat, lon, timezone }, time, json };
+  return { place: { name: 'Replayed place', lat, lon, timezone }, time };
 }
 
 /** @param {ReplayOption[]} options */
@@ -72,16 +72,16 @@ export function loadReplays(options) {
     /** The file's bytes, or nothing where sample data should answer. @param {Call} call @param {number} now @returns {Reply | undefined} */
     answer({ provider, query }, now) {
       const file = files.get(provider);
-      const reply = file && { status: file.status ?? 200, body: file.body };
-      if (provider !== 'forecast') return reply;
+      if (!file) return undefined;
+      const reply = { status: file.status ?? 200, body: file.body };
+      if (provider !== 'forecast' && provider !== 'air-quality') return reply;
+      const isFromFile = (/** @type {Point} */ point) => provider !== 'forecast' || isReplayed(point);
       const points = pointsOf(query);
-      if (!points.some(isReplayed)) return undefined;
-      if (points.length === 1 || reply?.status !== 200) return reply;
-      return {
-        body: JSON.stringify(
-          points.map((point) => (isReplayed(point) ? forecast?.json : sampleForecast(point, query, now))),
-        ),
-      };
+      if (!points.some(isFromFile)) return undefined;
+      if (points.length === 1 || reply.status !== 200) return reply;
+      return perPoint(query, (point) =>
+        isFromFile(point) ? parseOrNull(file.body) : sampleForecast(point, query, now),
+      );
     },
   };
 }

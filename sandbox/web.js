@@ -24,11 +24,14 @@ export function serveWebApp(app, sheetRoutes, replay = () => null) {
     globIgnore: ['index.html'],
     maxAge: '1d',
   });
-  app.get('/', (_request, reply) => {
+  /** @type {import('fastify').RouteHandlerMethod} */
+  function sendPage(_request, reply) {
     const data = `<script id="replay" type="application/json">${JSON.stringify(replay())}</script>`;
     return reply
       .type('text/html')
       .header('cache-control', 'no-store')
       .send(page.replace('</head>', () => `${data}</head>`));
-  });
+  }
+  // The app's links, such as /settings and /place/ID, all open the same page.
+  for (const path of ['/', '/:screen([a-z-]+)', '/place/:id']) app.get(path, sendPage);
 }

@@ -1,55 +1,60 @@
-/** @import { Api, Context } from './context.js' */
-import { sql } from 'drizzle-orm';
+/** @import { FastifyInstance } from 'fastify' */
+/** @import { Api } from './context.js' */
+/** @import { Services } from './services.js' */
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import { addGate } from './account/gate.js';
 import { addAccountRoutes } from './account/routes.js';
-import { ApiError, handleError } from './errors.js';
-import { createForecasts } from './forecast/forecasts.js';
+import { createErrorHandler } from './errorReplies.js';
+import { ApiError } from './errors.js';
 import { addForecastRoutes } from './forecast/routes.js';
+import { addHealthRoute } from './health.js';
 import { addInsightRoutes } from './insights/routes.js';
-import { createPlaces } from './places/places.js';
 import { addPlaceRoutes } from './places/routes.js';
-import { createSearch } from './places/search.js';
-import { RATE_LIMITS } from './rateLimits.js';
-import { createSpending } from './forecast/spending.js';
 
 const MAX_BODY_BYTES = 32 * 1024;
 
-/**
- * @typedef {object} AppOptions
- * @property {Context['db']} db
- * @property {Context['clock']} clock
- * @property {import('./providers/settings.js').WeatherSettings} weather
- * @property {import('./providers/apple.js').AppleSettings} apple
- * @property {import('./providers/gemini.js').GeminiSettings | null} gemini
- * @property {{ level: string, stream?: { write: (line: string) => void } }} logger
- * @property {string | false} [trustProxy] Addresses of the proxies whose forwarding headers count.
- * @property {Context['rateLimits']} [rateLimits]
- */
+/** How long a request may take to arrive. */
+const REQUEST_TIMEOUT = 15_000;
 
-/** A phone's HTTP cache would keep an account's replies after it has signed out. @type {import('fastify').onRequestHookHandler} */
+/**
+ * A phone's HTTP cache would keep an account's replies after it has signed out.
+ * @type {import('fastify').onRequestHookHandler}
+ */
 const keepOutOfCaches = (_request, reply, done) => {
   reply.header('cache-control', 'no-store');
   done();
 };
 
-/** Builds the server without listening or calling any provider. @param {AppOptions} options */
-export function buildApp({
-  db,
-  clock,
-  weather,
-  apple,
-  gemini,
-  logger,
-  trustProxy = false,
-  rateLimits = RATE_LIMITS,
-}) {
+/**
+ * On closing, Node ends only the connections that are idle at that moment, and stops timing out the others.
+ * @param {FastifyInstance} app
+ */
+function closePromptly(app) {
+  app.addHook('preClose', async () => {
+    const idle = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    const rest = setTimeout(() => app.server.closeAllConnections(), REQUEST_TIMEOUT).unref();
+    app.server.once('close', () => {
+      clearInterval(idle);
+      clearTimeout(rest);
+    });
+  });
+}
+
+/**
+ * Builds the HTTP app without listening.
+ * @param {Services} services
+ * @param {string[] | false} [trustProxy] Addresses of the proxies whose forwarding headers count.
+ */
+export function buildApp(services, trustProxy = false) {
+  const handleError = createErrorHandler(services.database.pool);
   const app = Fastify({
-    logger,
+    loggerInstance: services.context.log,
     trustProxy,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 15_000,
+    requestTimeout: REQUEST_TIMEOUT,
+    // Node applies the longer of the two timeouts to a body, and by default looks only every 30 seconds.
+    http: { headersTimeout: REQUEST_TIMEOUT, connectionsCheckingInterval: 500 },
     frameworkErrors: (error, request, reply) =>
       handleError(
         /** @type {typeof error} */ (Object.assign(error, { message: 'url: not a valid path' })),
@@ -67,32 +72,18 @@ export function buildApp({
   app.setNotFoundHandler(() => {
     throw new ApiError(404, 'not_found', 'No such route.');
   });
-
-  const context = { db, clock, log: app.log, rateLimits };
-  const spend = createSpending(context);
-  const places = createPlaces(context);
-  const forecasts = createForecasts(context, weather, spend);
+  closePromptly(app);
 
   app.register(
     async (scope) => {
       const api = /** @type {Api} */ (scope);
       api.addHook('onRequest', keepOutOfCaches);
-      // Before the other routes, because it puts the gate in front of every route in this scope.
-      addAccountRoutes(api, context, apple);
-      addPlaceRoutes(api, places, createSearch(context, weather, spend));
-      addForecastRoutes(api, places, forecasts);
-      addInsightRoutes(api, context, { places, forecasts, gemini });
-      api.get(
-        '/health',
-        {
-          config: { access: 'public' },
-          schema: { response: { 200: z.object({ status: z.literal('ok') }) } },
-        },
-        async () => {
-          await db.execute(sql`select 1`);
-          return /** @type {const} */ ({ status: 'ok' });
-        },
-      );
+      addGate(api, services);
+      addAccountRoutes(api, services);
+      addPlaceRoutes(api, services);
+      addForecastRoutes(api, services);
+      addInsightRoutes(api, services);
+      addHealthRoute(api, services);
     },
     { prefix: '/v1' },
   );

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { z } from 'zod';
 import { DEFAULT_MODEL } from './providers/gemini.js';
 
@@ -15,6 +16,25 @@ const file = text.transform((path, context) => {
 
 /** @param {RegExp} pattern @param {string} description */
 const shaped = (pattern, description) => text.regex(pattern, `must be ${description}`);
+
+/** The TLS proxy in front of the server stands on one of these, and no user on the internet does. */
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
+
+/** @param {string} entry An address, with or without a prefix length or netmask. */
+function isProxy(entry) {
+  const [, address = '', range] = /^([^/]+)(?:\/(.+))?$/.exec(entry) ?? [];
+  const bits = { 4: 32, 6: 128 }[isIP(address)];
+  if (!bits) return PRIVATE_NETWORKS.includes(entry);
+  return range === undefined || isIP(range) === 4 || (/^[1-9]\d*$/.test(range) && Number(range) <= bits);
+}
+
+// Fastify would read a count of hops, such as 1, as an address that no proxy has.
+const proxies = text
+  .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+  .refine(
+    (entries) => entries.length > 0 && entries.every(isProxy),
+    'must list the addresses or ranges of the proxies, such as 10.0.0.0/8',
+  );
 
 /** Nothing here names a host or a root of trust that is not pinned, so no setting can bring in a stand-in. */
 const schema = z.object({
@@ -40,7 +60,10 @@ const schema = z.object({
     .transform(Number)
     .pipe(z.number().max(65_535, 'must be at most 65535'))
     .default(8080),
-  TRUST_PROXY: text.optional(),
+  OPEN_METEO_CONCURRENCY: shaped(/^[1-9]\d{0,2}$/, 'a number from 1 to 999')
+    .transform(Number)
+    .optional(),
+  TRUST_PROXY: proxies.default(PRIVATE_NETWORKS),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 

@@ -11,6 +11,7 @@
  * What every part of the server is given.
  * @typedef {object} Context
  * @property {Database} db
+ * @property {import('./userLock.js').WithUser} withUser
  * @property {() => number} clock
  * @property {FastifyBaseLogger} log
  * @property {typeof import('./rateLimits.js').RATE_LIMITS} rateLimits

@@ -1,15 +1,20 @@
+import { pino } from 'pino';
 import { buildApp } from './app.js';
 import { readConfig } from './config.js';
 import { openPostgres } from './database.js';
 import { describeError } from './errors.js';
-import { keepHeapSmall } from './heap.js';
 import { productionApple } from './providers/appleProduction.js';
 import { liveWeather } from './providers/settings.js';
+import { createServices } from './services.js';
+import { startWorker } from './worker.js';
 
-/** Starts the production server. @param {NodeJS.ProcessEnv} env */
-export async function serve(env) {
+/**
+ * Starts a production process: the jobs, and for `serve` the HTTP app too.
+ * @param {'serve' | 'worker'} command
+ * @param {NodeJS.ProcessEnv} env
+ */
+export async function startProduction(command, env) {
   const config = readConfig(env);
-  keepHeapSmall();
   const apple = productionApple({
     bundleId: config.APPLE_BUNDLE_ID,
     appAppleId: config.APPLE_APP_ID,
@@ -22,22 +27,33 @@ export async function serve(env) {
     rootCertificate: config.APPLE_ROOT_CERTIFICATE_FILE,
     tokenEncryptionKey: config.TOKEN_ENCRYPTION_KEY,
   });
-  const database = await openPostgres(config.DATABASE_URL).catch((error) => {
+
+  /**
+   * @param {unknown} error
+   * @returns {never}
+   */
+  function cannotOpen(error) {
     throw new Error(`The database in DATABASE_URL cannot be opened (${describeError(error).cause})`);
-  });
-  const app = buildApp({
-    db: database.db,
+  }
+  const database = await openPostgres(config.DATABASE_URL).catch(cannotOpen);
+  const services = createServices({
+    database,
     clock: Date.now,
+    log: pino({ level: config.LOG_LEVEL }),
     apple,
-    weather: liveWeather({ openMeteoKey: config.OPEN_METEO_API_KEY, airNowKey: config.AIRNOW_API_KEY }),
+    weather: {
+      ...liveWeather({ openMeteoKey: config.OPEN_METEO_API_KEY, airNowKey: config.AIRNOW_API_KEY }),
+      concurrency: config.OPEN_METEO_CONCURRENCY,
+    },
     gemini: { apiKey: config.GEMINI_API_KEY, model: config.GEMINI_MODEL },
-    logger: { level: config.LOG_LEVEL },
-    trustProxy: config.TRUST_PROXY,
   });
+
+  const stopWorker = await startWorker(services).catch(cannotOpen);
+  const app = command === 'serve' ? buildApp(services, config.TRUST_PROXY) : null;
   return {
-    url: await app.listen({ host: config.HOST, port: config.PORT }),
+    ready: (await app?.listen({ host: config.HOST, port: config.PORT })) ?? 'worker',
     async close() {
-      await app.close();
+      await Promise.all([app?.close(), stopWorker()]);
       await database.close();
     },
   };

@@ -1,24 +1,32 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible';
-import { ApiError } from './errors.js';
+import { rateLimited } from './errors.js';
 
-/** Each server counts for itself. */
+/**
+ * So many points within so many seconds.
+ * @typedef {{ points: number, duration: number }} Rate
+ */
+
 export const RATE_LIMITS = {
-  /** Requests of one account. */
+  /** Requests of one account, on each server. */
   account: { points: 600, duration: 60 },
-  /** Requests without a valid session, from one address. */
+  /** Requests without a valid session from one address, on each server. */
   anonymous: { points: 120, duration: 60 },
-  /** Billed weather calls that one account causes. Cached answers are free. */
+  /** Billed weather calls that one subscription causes, on all servers. Cached answers are free. */
   providerHour: { points: 1000, duration: 3600 },
   providerDay: { points: 3000, duration: 86_400 },
+  /** Calls to the store that one account's purchases and Restores cause, on all servers. */
+  storeCalls: { points: 10, duration: 60 },
 };
 
-/** @typedef {(key: string, points?: number) => Promise<unknown>} Limiter Rejects with a 429 when the key is over. */
-
-/** @param {{ points: number, duration: number }} limit @param {string} message @returns {Limiter} */
-export function createLimiter(limit, message) {
-  const limiter = new RateLimiterMemory(limit);
-  return (key, points = 1) =>
-    limiter.consume(key, points).catch((/** @type {{ msBeforeNext: number }} */ { msBeforeNext }) => {
-      throw new ApiError(429, 'rate_limited', message, Math.ceil(msBeforeNext / 1000));
+/**
+ * Counts requests in this process's memory. The function that it returns rejects with a 429 when a key is over.
+ * @param {Rate} rate
+ * @returns {(key: string) => Promise<unknown>}
+ */
+export function createLimiter(rate) {
+  const limiter = new RateLimiterMemory(rate);
+  return (key) =>
+    limiter.consume(key).catch((/** @type {{ msBeforeNext: number }} */ { msBeforeNext }) => {
+      throw rateLimited('Too many requests. Try again shortly.', msBeforeNext);
     });
 }

@@ -1,7 +1,6 @@
-/** @import { Point, Zone } from '../src/services/weather/types.js' */
+/** @import { Point, Zone } from '../src/services/contract/fields.js' */
 import lookUpZone from '@photostructure/tz-lookup';
 import { LRUCache } from 'lru-cache';
-import { z } from 'zod';
 import { DAY, floorTo, MINUTE } from '../src/services/weather/time.js';
 
 const DAYS_BEHIND = 2;
@@ -15,17 +14,6 @@ const formats = new LRUCache({
 
 /** @type {LRUCache<string, Zone>} */
 const zones = new LRUCache({ max: 1200 });
-
-/** @param {string} name */
-export function isZoneName(name) {
-  try {
-    return Boolean(formats.memo(name));
-  } catch {
-    return false;
-  }
-}
-
-export const zoneNameSchema = z.string().max(64).refine(isZoneName, 'not an IANA time zone');
 
 /** @param {Point} point */
 export const zoneNameAt = ({ lat, lon }) => lookUpZone(lat, lon);

@@ -61,6 +61,7 @@ export const location = {
   ...emitter(),
   getForegroundPermissionsAsync: async () => ({ status: permission }),
   requestForegroundPermissionsAsync: async () => ({ status: (permission = 'granted') }),
+  hasServicesEnabledAsync: async () => true,
   getCurrentPositionAsync: async () => ({ coords: { latitude: 51.51, longitude: -0.13 } }),
   reverseGeocodeAsync: async ({ latitude }) => [
     { city: latitude > 52 ? 'Cambridge' : 'London', region: 'England', country: 'United Kingdom' },
@@ -95,7 +96,7 @@ const product = (id, displayPrice, unit, subscriptionOffers) => ({
 
 export const storeKit = {
   ...emitter(),
-  initConnection: async () => true,
+  initConnection: jest.fn(async () => true),
   endConnection: async () => true,
   fetchProducts: async () => [
     product('aiweather.monthly', '£2.49', 'month', []),
@@ -110,8 +111,32 @@ export const storeKit = {
     ]),
   ],
   isEligibleForIntroOfferIOS: jest.fn(async () => true),
-  requestPurchase: jest.fn(async () => null),
+  /** A purchase is both announced and returned. The library's JavaScript drops a second announcement of it. */
+  requestPurchase: jest.fn(async ({ request: { apple } }) => {
+    const order = { productId: apple.sku, appAccountToken: apple.appAccountToken };
+    const purchase = toPurchase(await standIn('/store/purchase', order));
+    storeKit.emit('purchase-updated', purchase);
+    return purchase;
+  }),
+  /** Connecting announces none of these. */
+  getPendingTransactionsIOS: jest.fn(async () => []),
   finishTransaction: jest.fn(async () => true),
   syncIOS: jest.fn(async () => true),
   getAvailableItems: async () => (await standIn('/store/purchases')).map(toPurchase),
 };
+
+/** What the native side does with a failure: it announces it, and rejects with it. */
+export const failsWith = (code) => async () => {
+  storeKit.emit('purchase-error', { code, message: code });
+  throw Object.assign(new Error(code), { code });
+};
+
+/** Connecting where purchases are restricted. */
+export async function connectRestricted() {
+  storeKit.emit('purchase-error', { code: 'iap-not-available', message: 'Payments are not allowed' });
+  return false;
+}
+
+export const network = emitter();
+
+export const calendar = { timeZone: 'Europe/London', uses24hourClock: true };

@@ -26,9 +26,11 @@ jest.mock('expo-iap/build/ExpoIapModule', () => {
 jest.mock('expo-localization/build/ExpoLocalization', () => ({
   ...jest.requireActual('expo-localization/build/ExpoLocalization'),
   getLocales: () => [{ temperatureUnit: 'celsius', measurementSystem: 'uk', regionCode: 'GB' }],
-  getCalendars: () => [{ timeZone: 'Europe/London', uses24hourClock: true }],
+  getCalendars: () => [require('./iphone').calendar],
 }));
+jest.mock('expo-network/build/ExpoNetwork', () => require('./iphone').network);
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-constants', () => ({
   __esModule: true,
-  default: { expoConfig: { extra: require('./iphone').extra } },
+  default: { expoConfig: { version: '9.8.7', extra: require('./iphone').extra } },
 }));

@@ -1,5 +1,5 @@
 import { startApple } from '../../sandbox/apple/index.js';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { MINUTE } from '../../src/services/weather/time.js';
 import { startServer, testClock } from './server.js';
 

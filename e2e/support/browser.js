@@ -4,6 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DENVER } from './server.js';
 import { launchChromium, PHONE, signedInState, startSite } from './site.js';
 
+export { eventually } from './eventually.js';
+
 let browser;
 after(async () => (await browser)?.close());
 
@@ -90,17 +92,6 @@ export async function openPhone(t, site, { user, before, ...device } = {}) {
       await touch('touchEnd');
     },
   };
-}
-
-/** Retries an assertion until it holds. */
-export async function eventually(check) {
-  for (const deadline = Date.now() + 15_000; ; await sleep(50)) {
-    try {
-      return await check();
-    } catch (error) {
-      if (Date.now() > deadline) throw error;
-    }
-  }
 }
 
 /** A subscriber with these places, looking at Home. `answers` sets providers' replies first. */

@@ -1,3 +1,5 @@
+import { eq } from 'drizzle-orm';
+import { allowances } from '../../server/schema/allowances.js';
 import { constructedReply } from './forecasts.js';
 import { startServer } from './server.js';
 
@@ -41,4 +43,18 @@ export async function startWithPlace(t, options = {}) {
       (await call('POST', `/v1/places/${id}/insights/${kind}`)).body,
     modelCalls: () => server.standIn.calls('gemini').length,
   };
+}
+
+/** The day's count of insights of the one subscription that has any. */
+export const quotaOf = async (db) =>
+  (await db.select().from(allowances).where(eq(allowances.name, 'insights')))[0];
+
+/** Sets how many insights a subscriber has used in the day that ends then. */
+export async function setQuota({ db, services }, user, used, resetsAt = Date.parse('2027-05-13T00:00Z')) {
+  const { payer } = await services.entitlements.subscribers.load(user.account.id);
+  const set = { used, resetsAt: new Date(resetsAt), keepUntil: new Date(resetsAt) };
+  await db
+    .insert(allowances)
+    .values({ payer, name: 'insights', ...set })
+    .onConflictDoUpdate({ target: [allowances.payer, allowances.name], set });
 }

@@ -1,7 +1,7 @@
 import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { chownSync, mkdtempSync, realpathSync, rmSync } from 'node:fs';
+import { chownSync, mkdtempSync, readFileSync, realpathSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
@@ -45,6 +45,17 @@ export async function startCluster() {
   return {
     start,
     stop: () => run(pgCtl, control('stop', '-m', 'immediate')).then(() => (running = false)),
+    /** Stops every process of the server, as a hung machine would, until the returned function is called. */
+    freeze() {
+      const [postmaster] = readFileSync(join(folder, 'data/postmaster.pid'), 'utf8').split('\n');
+      process.kill(Number(postmaster), 'SIGSTOP');
+      const signalChildren = (name) => execFileSync('pkill', [`-${name}`, '-P', postmaster]);
+      signalChildren('STOP');
+      return () => {
+        signalChildren('CONT');
+        process.kill(Number(postmaster), 'SIGCONT');
+      };
+    },
     /** The URL of a new, empty database. */
     async createDatabase() {
       const name = `test_${randomUUID().slice(0, 8)}`;
@@ -61,3 +72,18 @@ let shared;
 
 /** The URL of a new, empty database on a server that this process's tests share. */
 export const createDatabase = async () => (await (shared ??= startCluster())).createDatabase();
+
+/** The rows of a statement, on a connection of its own. */
+export async function queryAt(url, text) {
+  const client = new pg.Client(url);
+  await client.connect();
+  return (await client.query(text).finally(() => client.end())).rows;
+}
+
+/** Locks a table against everyone, until the returned function is called. */
+export async function lockTable(url, table) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(`begin; lock table ${table}`);
+  return () => client.end();
+}

@@ -1,10 +1,13 @@
-import { drizzle } from 'drizzle-orm/pglite';
+import { pino } from 'pino';
 import { startApple } from '../../sandbox/apple/index.js';
-import { openPglite } from '../../sandbox/database.js';
-import { startProviders } from '../../sandbox/providers.js';
+import { asDatabase, openPglite } from '../../sandbox/database.js';
+import { perPoint, startProviders } from '../../sandbox/providers.js';
 import { buildApp } from '../../server/app.js';
 import { openPostgres } from '../../server/database.js';
+import { JOBS } from '../../server/jobs.js';
 import { RATE_LIMITS } from '../../server/rateLimits.js';
+import { createServices } from '../../server/services.js';
+import { runJob } from '../../server/worker.js';
 import { createDatabase } from './postgres.js';
 
 export { needsPostgres, needsRecordings, recording } from './programs.js';
@@ -43,8 +46,7 @@ async function clonePglite() {
     return { PGlite: client.constructor, dump };
   });
   const { PGlite, dump } = await template;
-  const client = await PGlite.create({ loadDataDir: dump });
-  return { db: drizzle(client), close: () => client.close() };
+  return asDatabase(await PGlite.create({ loadDataDir: dump }));
 }
 
 /** The provider stand-in, with its calls recorded and its answers under the test's control. */
@@ -57,6 +59,8 @@ async function startStandIn(clock) {
       calls.push(call);
       const answer = answers.get(call.provider);
       const reply = await (typeof answer === 'function' ? answer(call) : answer);
+      // A reply for one place serves each place of a batch.
+      if (reply?.body?.latitude !== undefined) return { ...reply, ...perPoint(call.query, () => reply.body) };
       return (
         reply && {
           ...reply,
@@ -88,22 +92,24 @@ export async function startServer(t, options = {}) {
     database === 'postgres' ? await createDatabase() : database === 'pglite' ? undefined : database;
   const clock = beside?.clock ?? options.clock ?? testClock(now);
   const [store, apple, standIn] = await Promise.all([
-    databaseUrl ? openPostgres(databaseUrl) : clonePglite(),
+    databaseUrl ? openPostgres(databaseUrl, options.databaseTimeout) : clonePglite(),
     beside?.apple ?? startApple({ dir: null, clock }),
     beside?.standIn ?? startStandIn(clock),
   ]);
   const logs = [];
-  const app = buildApp({
-    db: store.db,
+  const services = createServices({
+    database: store,
     clock,
-    weather: { ...standIn.weather, ...weather },
+    // A busy machine must not make a healthy provider look slow.
+    weather: { ...standIn.weather, patience: 60_000, ...weather },
     apple: { ...apple.settings, ...options.apple },
     gemini: gemini
       ? { apiKey: 'stand-in-gemini-key', model: 'test-model', baseUrl: standIn.geminiUrl, ...gemini }
       : null,
     rateLimits: { ...RATE_LIMITS, ...rateLimits },
-    logger: { level: 'trace', stream: { write: (line) => logs.push(line) } },
+    log: pino({ level: 'trace' }, { write: (line) => logs.push(line) }),
   });
+  const app = buildApp(services, options.trustProxy);
   await prepare?.(app, { apple, clock });
   const closers = [];
   t.after(async () => {
@@ -127,7 +133,25 @@ export async function startServer(t, options = {}) {
     return { ...session, call, addPlace };
   }
 
-  return { app, db: store.db, databaseUrl, apple, standIn, clock, logs, signIn, callWith, closers };
+  /** Runs every job once, as a worker does each minute. */
+  async function runJobs() {
+    for (const job of JOBS) await runJob(services, job, new AbortController().signal);
+  }
+
+  return {
+    app,
+    services,
+    runJobs,
+    db: store.db,
+    databaseUrl,
+    apple,
+    standIn,
+    clock,
+    logs,
+    signIn,
+    callWith,
+    closers,
+  };
 }
 
 export const TOKYO = { name: 'Tokyo', region: 'Tokyo', country: 'Japan', lat: 35.69, lon: 139.69 };

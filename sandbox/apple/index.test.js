@@ -7,7 +7,7 @@ import { claimsOf, outcome, SETTINGS } from '../../e2e/support/accounts.js';
 import { startServer, testClock } from '../../e2e/support/server.js';
 import { createAppleSignIn } from '../../server/providers/apple.js';
 import { createAppStore } from '../../server/providers/appStore.js';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { startApple } from './index.js';
 
 const prepare = (app, { apple }) => void app.register(apple.routes, { prefix: '/sandbox' });
@@ -18,7 +18,7 @@ test('the sheets take a person from sign-in through a trial to each kind of endi
   const trials = async () => (await sheet('GET', '/store/products')).body.map(({ trialDays }) => trialDays);
   const finished = async () => (await sheet('GET', '/store/purchases')).body.map((one) => one.finished);
   const apply = (event) => sheet('POST', '/store/subscription', { event });
-  assert.deepEqual(outcome(await apply('renew')), [404, 'no_subscription']);
+  assert.deepEqual(outcome(await apply('renew')), [404, 'not_found']);
 
   const { body: nonce } = await callWith()('POST', '/v1/auth/nonce');
   const { body: credentials } = await sheet('POST', '/apple/authorize', nonce);
@@ -77,7 +77,7 @@ test('a restart keeps the keys and the subscriptions, with no need for a clean s
   const second = await startApple({ dir, clock });
   t.after(second.close);
   const store = createAppStore(second.settings, clock);
-  assert.equal((await store.fetchStanding(await store.verifyTransaction(signedTransaction))).status, 'grace');
+  assert.equal((await store.fetchStatus(await store.verifyTransaction(signedTransaction))).status, 'grace');
   assert.ok(await createAppleSignIn(second.settings, clock).verifyIdentity(identityToken));
   assert.deepEqual(second.settings.tokenEncryptionKey, first.settings.tokenEncryptionKey);
 });
@@ -96,5 +96,5 @@ test('the stand-ins refuse a server that holds the wrong keys', async (t) => {
   const { signedTransaction } = await apple.store.purchase({ productId: PLANS.monthly });
   await assert.rejects(createAppleSignIn(swapped, clock).exchangeCode(authorizationCode, 'ada'), /HTTP 400/);
   await assert.rejects(createAppleSignIn(swapped, clock).revoke('token'), /HTTP 400/);
-  await assert.rejects(createAppStore(swapped, clock).fetchStanding(claimsOf(signedTransaction)), /HTTP 401/);
+  await assert.rejects(createAppStore(swapped, clock).fetchStatus(claimsOf(signedTransaction)), /HTTP 401/);
 });

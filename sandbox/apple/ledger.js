@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { join } from 'node:path';
 import { ApiError } from '../../server/errors.js';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { DAY } from '../../src/services/weather/time.js';
 import { readJson, writeJson } from './folder.js';
 
@@ -137,8 +137,7 @@ export function createLedger(dir, clock) {
     /** @param {string} account @param {(typeof EVENTS)[number]} event */
     apply(account, event) {
       const subscription = find(account);
-      if (!subscription)
-        throw new ApiError(404, 'no_subscription', 'This store account has bought nothing yet.');
+      if (!subscription) throw new ApiError(404, 'not_found', 'This store account has bought nothing yet.');
       const now = clock();
       const { latest } = subscription;
       subscription.willRenew = event === 'renew' || event === 'grace' || event === 'retry';

@@ -3,7 +3,7 @@
 /** @import { AppleId } from './appleId.js' */
 /** @import { Store } from './store.js' */
 import { z } from 'zod';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { EVENTS } from './ledger.js';
 
 const authorizeSchema = z.object({

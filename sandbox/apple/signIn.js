@@ -1,9 +1,8 @@
 /** @import { FastifyInstance } from 'fastify' */
-/** @import { Settings } from '../../server/account/accounts.js' */
-/** @import { Account } from '../../src/services/weather/types.js' */
+/** @import { Account, Settings } from '../../src/services/contract/account.js' */
 /** @import { AppleId } from './appleId.js' */
 /** @import { Store } from './store.js' */
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { DEFAULT_SUBJECT } from './names.js';
 
 /** @type {Settings} */

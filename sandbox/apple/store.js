@@ -2,7 +2,7 @@
 /** @import { EVENTS, Ledger, Subscription } from './ledger.js' */
 import { createPrivateKey, createPublicKey } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { TRIAL_DAYS } from './ledger.js';
 import { APP_APPLE_ID, BUNDLE_ID, DEFAULT_SUBJECT, STORE_ISSUER_ID } from './names.js';
 

@@ -1,4 +1,4 @@
-/** @import { Point } from '../../src/services/weather/types.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
 /** @import { Climate } from './cities.js' */
 import SunCalc from 'suncalc';
 import { DAY, HOUR, SLOT } from '../../src/services/weather/time.js';

@@ -1,4 +1,4 @@
-/** @import { Point } from '../../src/services/weather/types.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
 import SunCalc from 'suncalc';
 import { fold } from '../../server/places/ranking.js';
 import { zoneAround, zoneNameAt } from '../../server/zones.js';
@@ -89,9 +89,7 @@ export const sampleAirQuality = (point, now) => ({ current: { us_aqi: weatherMod
 export function sampleSearch(typed) {
   const text = fold(typed);
   const results = CITIES.filter((city) =>
-    text.length > 2
-      ? fold(city.name).replace('ø', 'o').startsWith(text.replace('ø', 'o'))
-      : fold(city.name) === text,
+    text.length > 2 ? fold(city.name).startsWith(text) : fold(city.name) === text,
   ).map((city) => ({
     name: city.name,
     latitude: city.lat,

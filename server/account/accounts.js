@@ -1,16 +1,17 @@
-/** @import { Account, Entitlement } from '../../src/services/weather/types.js' */
+/** @import { Account, Credentials, Entitlement, Settings } from '../../src/services/contract/account.js' */
 /** @import { Entitlements } from '../billing/entitlements.js' */
 /** @import { Context } from '../context.js' */
+/** @import { User } from '../userLock.js' */
 /** @import { Identity } from './identity.js' */
+/** @import { Revocations } from './revocations.js' */
 /** @import { Sessions } from './sessions.js' */
 import { eq, sql } from 'drizzle-orm';
+import { eraseAllowances, payerOf } from '../allowances.js';
+import { describeError, unauthorized } from '../errors.js';
 import { users } from '../schema/account.js';
-import { unauthorized } from './gate.js';
-
-/** @typedef {Pick<Account, 'units' | 'windUnit' | 'timezone'>} Settings */
 
 /**
- * @param {typeof users.$inferSelect} user
+ * @param {User} user
  * @param {Entitlement} entitlement
  * @returns {Account}
  */
@@ -18,12 +19,20 @@ function toAccount({ id, appAccountToken, units, windUnit, timezone, onboarded }
   return { id, appAccountToken, units, windUnit, timezone, onboarded, entitlement };
 }
 
+/** @typedef {ReturnType<typeof createAccounts>} Accounts */
+
 /**
  * @param {Context} context
- * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements }} parts
+ * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements, revocations: Revocations }} parts
  */
-export function createAccounts({ db, clock }, { identity, sessions, entitlements }) {
-  /** @param {string} userId @param {Entitlement} [entitlement] If the store has only just been asked. */
+export function createAccounts(
+  { db, withUser, clock, log },
+  { identity, sessions, entitlements, revocations },
+) {
+  /**
+   * @param {string} userId
+   * @param {Entitlement} [entitlement] If the store has only just been asked.
+   */
   async function read(userId, entitlement) {
     const [user] = await db.select().from(users).where(eq(users.id, userId));
     // Deleted through another server, while this one still remembers the session.
@@ -34,13 +43,12 @@ export function createAccounts({ db, clock }, { identity, sessions, entitlements
   return {
     read,
 
-    /** @param {{ identityToken: string, authorizationCode: string, settings: Settings }} credentials */
+    /** @param {Credentials} credentials */
     async signIn({ identityToken, authorizationCode, settings }) {
       const id = await identity.verify(identityToken);
       const [appleRefreshToken, entitlement] = await Promise.all([
         identity.fetchRefreshToken(authorizationCode, id),
         entitlements.recheck(id),
-        sessions.sweep(),
       ]);
       return db.transaction(async (tx) => {
         const [user] = await tx
@@ -55,9 +63,14 @@ export function createAccounts({ db, clock }, { identity, sessions, entitlements
       });
     },
 
-    /** @param {string} userId @param {Partial<Settings>} changes */
+    /**
+     * @param {string} userId
+     * @param {Partial<Settings>} changes
+     */
     async update(userId, changes) {
-      if (Object.keys(changes).length > 0) await db.update(users).set(changes).where(eq(users.id, userId));
+      if (Object.keys(changes).length > 0) {
+        await withUser(userId, (tx) => tx.update(users).set(changes).where(eq(users.id, userId)));
+      }
       return read(userId);
     },
 
@@ -66,10 +79,22 @@ export function createAccounts({ db, clock }, { identity, sessions, entitlements
      * @param {string} userId
      */
     async remove(userId) {
-      const [user] = await db.delete(users).where(eq(users.id, userId)).returning();
-      sessions.grants.forgetUser(userId);
-      entitlements.grants.forget(userId);
-      if (user?.appleRefreshToken) await identity.revoke(user.appleRefreshToken);
+      const revocation = await withUser(userId, async (tx, { appleRefreshToken }) => {
+        await tx.delete(users).where(eq(users.id, userId));
+        await eraseAllowances(tx, payerOf(userId));
+        return appleRefreshToken && revocations.add(tx, appleRefreshToken);
+      });
+      sessions.valid.forgetAll();
+      entitlements.subscribers.forget(userId);
+      if (!revocation) return;
+      // The account is gone, so nothing that fails from here on may be reported as a failed deletion.
+      await revocations
+        .attempt(revocation)
+        .catch((error) => log.warn(describeError(error), 'revocation left to the worker'));
     },
+
+    /** @param {string} appAccountToken */
+    exists: async (appAccountToken) =>
+      (await db.$count(users, eq(users.appAccountToken, appAccountToken))) > 0,
   };
 }

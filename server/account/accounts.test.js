@@ -5,6 +5,8 @@ import { eq, sql } from 'drizzle-orm';
 import { CompactEncrypt } from 'jose';
 import { outcome, startAccountServer } from '../../e2e/support/accounts.js';
 import { placeNumber } from '../../e2e/support/server.js';
+import { DAY } from '../../src/services/weather/time.js';
+import { payerOf } from '../allowances.js';
 import { users } from '../schema/account.js';
 import { insights } from '../schema/insights.js';
 
@@ -34,7 +36,7 @@ test('settings change one at a time, and nothing else can be set', async (t) => 
 });
 
 test('deletion leaves nothing of the user in any table, and all of everyone else', async (t) => {
-  const { db, signIn, clock } = await startAccountServer(t, { gemini: true });
+  const { db, signIn, clock, runJobs } = await startAccountServer(t, { gemini: true });
   async function useEverything(subject, n) {
     const user = await signIn({ subject });
     const place = await user.addPlace(placeNumber(n));
@@ -47,17 +49,49 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
     return user;
   }
   await useEverything('stays', 1);
-  const { spent_nonces: _, ...before } = await dump(db);
+  const NAMELESS = ['spent_nonces', 'forecasts', 'allowances', 'revocations', 'job_runs'];
+  const personal = (tables) => Object.entries(tables).filter(([table]) => !NAMELESS.includes(table));
+  const before = await dump(db);
   const leaver = await useEverything('leaves', 2);
   const during = await dump(db);
-  for (const table of Object.keys(before)) {
-    assert.ok(during[table].length > before[table].length, `this test puts nothing of the user in ${table}`);
+  for (const [table, rows] of personal(before)) {
+    assert.ok(during[table].length > rows.length, `this test puts nothing of the user in ${table}`);
   }
 
   assert.equal((await leaver.call('DELETE', '/v1/account')).status, 204);
-  const { spent_nonces: nonces, ...after } = await dump(db);
-  assert.deepEqual(after, before);
-  assert.doesNotMatch(nonces.join(), /leaves/);
+  const after = await dump(db);
+  assert.deepEqual(personal(after), personal(before));
+  const left = JSON.stringify(after);
+  for (const trace of ['leaves', payerOf('leaves'), leaver.account.appAccountToken, 'Place 2']) {
+    assert.ok(!left.includes(trace), trace);
+  }
+
+  // What the subscription had used outlives the account, but not for long.
+  assert.ok(after.allowances.length > before.allowances.length);
+  clock.advance(30 * DAY);
+  await runJobs();
+  const { allowances, forecasts, revocations } = await dump(db);
+  assert.deepEqual([allowances, forecasts, revocations], [[], [], []]);
+});
+
+test('anyone who holds its token can ask whether an account still exists', async (t) => {
+  const { user, anonymous } = await startAccountServer(t);
+  const { call, account } = await user();
+  const ask = async () =>
+    (await anonymous('POST', '/v1/account/exists', { appAccountToken: account.appAccountToken })).body;
+  assert.deepEqual(await ask(), { exists: true });
+  await call('DELETE', '/v1/account');
+  await user();
+  assert.deepEqual(await ask(), { exists: false });
+});
+
+test("an account that is made again cannot open the old one's places", async (t) => {
+  const { signIn } = await startAccountServer(t);
+  const first = await signIn();
+  const url = `/v1/places/${(await first.addPlace()).id}/forecast`;
+  assert.equal((await first.call('GET', url)).status, 200);
+  await first.call('DELETE', '/v1/account');
+  assert.deepEqual(outcome(await (await signIn()).call('GET', url)), [404, 'place_not_found']);
 });
 
 test('deletion ends every session for good, even when the same person signs up again', async (t) => {

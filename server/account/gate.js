@@ -1,13 +1,11 @@
 /** @import { FastifyRequest } from 'fastify' */
+/** @import { Entitlements } from '../billing/entitlements.js' */
 /** @import { Api, Context } from '../context.js' */
-/** @import { createGrants } from './grants.js' */
-import { ApiError } from '../errors.js';
+/** @import { Sessions } from './sessions.js' */
+import { ApiError, unauthorized } from '../errors.js';
 import { createLimiter } from '../rateLimits.js';
 
 const SCHEME = 'Bearer ';
-const TOO_MANY = 'Too many requests. Try again shortly.';
-
-export const unauthorized = () => new ApiError(401, 'unauthorized', 'Sign in to continue.');
 
 /** @param {FastifyRequest} request */
 export const bearerToken = ({ headers: { authorization } }) =>
@@ -16,15 +14,16 @@ export const bearerToken = ({ headers: { authorization } }) =>
 /**
  * Closes every route of the scope to all but subscribers, unless its `config.access` opens it.
  * @param {Api} api
- * @param {Context} context
- * @param {Record<'sessions' | 'subscribers', ReturnType<typeof createGrants>>} grants By token, and by user.
+ * @param {{ context: Context, sessions: Sessions, entitlements: Entitlements }} services
  */
-export function addGate(api, { rateLimits }, { sessions, subscribers }) {
-  const limitAccount = createLimiter(rateLimits.account, TOO_MANY);
-  const limitAddress = createLimiter(rateLimits.anonymous, TOO_MANY);
+export function addGate(api, { context, sessions, entitlements: { subscribers } }) {
+  const limitAccount = createLimiter(context.rateLimits.account);
+  const limitAddress = createLimiter(context.rateLimits.anonymous);
   const healthUrl = `${api.prefix}/health`;
 
   api.decorateRequest('userId', '');
+  api.decorateRequest('sessionId', '');
+  api.decorateRequest('payer', '');
   api.addHook('onRequest', async (request) => {
     const { access, url } = request.routeOptions.config;
     if (access === 'public') {
@@ -33,7 +32,7 @@ export function addGate(api, { rateLimits }, { sessions, subscribers }) {
     }
 
     const token = bearerToken(request);
-    const session = sessions.cached(token) ?? (await sessions.load(token));
+    const session = sessions.valid.cached(token) ?? (await sessions.valid.load(token));
     if (!session) {
       // Counted only after the lookup, so that a noisy neighbour on one address locks nobody out.
       await limitAddress(request.ip);
@@ -41,9 +40,12 @@ export function addGate(api, { rateLimits }, { sessions, subscribers }) {
     }
     const { userId } = session;
     await limitAccount(userId);
-    if (access !== 'session' && !(subscribers.cached(userId) ?? (await subscribers.load(userId)))) {
-      throw new ApiError(402, 'subscription_required', 'A subscription is required.');
-    }
     request.userId = userId;
+    request.sessionId = session.id;
+    if (access === 'session') return;
+
+    const subscriber = subscribers.cached(userId) ?? (await subscribers.load(userId));
+    if (!subscriber) throw new ApiError(402, 'subscription_required', 'A subscription is required.');
+    request.payer = subscriber.payer;
   });
 }

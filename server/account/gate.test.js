@@ -3,7 +3,13 @@ import { test } from 'node:test';
 import { outcome, startAccountServer } from '../../e2e/support/accounts.js';
 import { placeNumber } from '../../e2e/support/server.js';
 
-const PUBLIC = ['GET /v1/health', 'HEAD /v1/health', 'POST /v1/auth/apple', 'POST /v1/auth/nonce'];
+const PUBLIC = [
+  'GET /v1/health',
+  'HEAD /v1/health',
+  'POST /v1/account/exists',
+  'POST /v1/auth/apple',
+  'POST /v1/auth/nonce',
+];
 const SIGNED_IN = [
   'DELETE /v1/account',
   'DELETE /v1/session',

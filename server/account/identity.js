@@ -20,6 +20,7 @@ export function createIdentity(context, settings) {
 
   return {
     issueNonce: nonces.issue,
+    sweepNonces: nonces.sweep,
 
     /**
      * The token's subject, the first time that it is shown.
@@ -30,7 +31,6 @@ export function createIdentity(context, settings) {
       if (!claims || !(await nonces.spend(claims.nonce))) {
         throw new ApiError(401, 'invalid_identity_token', 'Sign-in failed, try again.');
       }
-      await nonces.sweep();
       return claims.subject;
     },
 
@@ -51,17 +51,10 @@ export function createIdentity(context, settings) {
       }
     },
 
-    /**
-     * Never fails: a deletion does not depend on Apple.
-     * @param {string} encryptedToken
-     */
+    /** @param {string} encryptedToken */
     async revoke(encryptedToken) {
-      try {
-        const { plaintext } = await compactDecrypt(encryptedToken, tokenEncryptionKey);
-        await apple.revoke(Buffer.from(plaintext).toString());
-      } catch (error) {
-        log.warn(describeError(error), 'Apple token not revoked');
-      }
+      const { plaintext } = await compactDecrypt(encryptedToken, tokenEncryptionKey);
+      await apple.revoke(Buffer.from(plaintext).toString());
     },
   };
 }

@@ -86,12 +86,13 @@ test('a nonce expires', async (t) => {
 });
 
 test('nonces do not pile up', async (t) => {
-  const { newNonce, user, clock, db } = await startAccountServer(t);
+  const { newNonce, user, clock, db, runJobs } = await startAccountServer(t);
   await Promise.all(Array.from({ length: 20 }, newNonce));
   assert.equal(await db.$count(spentNonces), 0);
   await Promise.all([user('ada'), user('bob')]);
   clock.advance(DAY);
   await user('ada');
+  await runJobs();
   assert.equal(await db.$count(spentNonces), 1);
 });
 

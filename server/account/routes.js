@@ -1,15 +1,21 @@
-/** @import { Api, Context } from '../context.js' */
-/** @import { AppleSettings } from '../providers/apple.js' */
+/** @import { Entitlements } from '../billing/entitlements.js' */
+/** @import { Purchases } from '../billing/purchases.js' */
+/** @import { Api } from '../context.js' */
+/** @import { Accounts } from './accounts.js' */
+/** @import { Identity } from './identity.js' */
+/** @import { Sessions } from './sessions.js' */
 import { z } from 'zod';
-import { createEntitlements } from '../billing/entitlements.js';
-import { createPurchases } from '../billing/purchases.js';
-import { createStoreChecks } from '../billing/storeChecks.js';
-import { createAppStore } from '../providers/appStore.js';
-import { createAccounts } from './accounts.js';
-import { addGate, bearerToken } from './gate.js';
-import { createIdentity } from './identity.js';
-import { accountSchema, purchaseSchema, settingsSchema, signInSchema } from './schemas.js';
-import { createSessions } from './sessions.js';
+import {
+  accountSchema,
+  existenceQuerySchema,
+  existenceSchema,
+  nonceSchema,
+  purchaseSchema,
+  settingsSchema,
+  signedInSchema,
+  signInSchema,
+} from '../../src/services/contract/account.js';
+import { bearerToken } from './gate.js';
 
 const PUBLIC = /** @type {const} */ ({ access: 'public' });
 const SIGNED_IN = /** @type {const} */ ({ access: 'session' });
@@ -17,37 +23,17 @@ const ACCOUNT = { 200: accountSchema };
 const NO_CONTENT = { 204: z.undefined() };
 
 /**
- * Adds the gate, then the routes that lead through it.
  * @param {Api} api
- * @param {Context} context
- * @param {AppleSettings} apple
+ * @param {{ accounts: Accounts, identity: Identity, sessions: Sessions, purchases: Purchases, entitlements: Entitlements }} services
  */
-export function addAccountRoutes(api, context, apple) {
-  const store = createAppStore(apple, context.clock);
-  const checks = createStoreChecks(context, store);
-  const entitlements = createEntitlements(context, checks, apple.store.recheckAfter);
-  const purchases = createPurchases(context, { store, checks, entitlements });
-  const identity = createIdentity(context, apple);
-  const sessions = createSessions(context);
-  const accounts = createAccounts(context, { identity, sessions, entitlements });
-
-  addGate(api, context, { sessions: sessions.grants, subscribers: entitlements.grants });
-
-  api.post(
-    '/auth/nonce',
-    { config: PUBLIC, schema: { response: { 200: z.object({ nonce: z.string() }) } } },
-    async () => ({ nonce: identity.issueNonce() }),
-  );
+export function addAccountRoutes(api, { accounts, identity, sessions, purchases, entitlements }) {
+  api.post('/auth/nonce', { config: PUBLIC, schema: { response: { 200: nonceSchema } } }, async () => ({
+    nonce: identity.issueNonce(),
+  }));
 
   api.post(
     '/auth/apple',
-    {
-      config: PUBLIC,
-      schema: {
-        body: signInSchema,
-        response: { 200: z.object({ token: z.string(), account: accountSchema }) },
-      },
-    },
+    { config: PUBLIC, schema: { body: signInSchema, response: { 200: signedInSchema } } },
     ({ body }) => accounts.signIn(body),
   );
 
@@ -73,6 +59,13 @@ export function addAccountRoutes(api, context, apple) {
       await accounts.remove(userId);
       return reply.code(204).send();
     },
+  );
+
+  // A deletion ends the session, so a phone that missed its reply must be able to ask without one.
+  api.post(
+    '/account/exists',
+    { config: PUBLIC, schema: { body: existenceQuerySchema, response: { 200: existenceSchema } } },
+    async ({ body }) => ({ exists: await accounts.exists(body.appAccountToken) }),
   );
 
   api.post(

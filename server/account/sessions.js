@@ -3,8 +3,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { desc, eq, inArray, lte, sql } from 'drizzle-orm';
 import { DAY } from '../../src/services/weather/time.js';
+import { createAccessCache } from '../accessCache.js';
 import { sessions } from '../schema/account.js';
-import { createGrants } from './grants.js';
 
 /** Counted from the last use. */
 export const SESSION_LIFETIME = 180 * DAY;
@@ -25,25 +25,27 @@ export function createSessions({ db, clock }) {
     .where(eq(sessions.tokenHash, sql.placeholder('hash')))
     .prepare('');
 
-  const grants = createGrants(clock, async (token) => {
-    if (!TOKEN_SHAPE.test(token)) return null;
+  const valid = createAccessCache(clock, async (token) => {
+    if (!TOKEN_SHAPE.test(token)) return undefined;
     const now = clock();
     const [session] = await byHash.execute({ hash: hash(token) });
-    if (!session || session.expiresAt.getTime() <= now) return null;
+    if (!session || session.expiresAt.getTime() <= now) return undefined;
+    const { tokenHash: id, userId } = session;
     const renewed = now + SESSION_LIFETIME;
     // Sliding at most daily keeps writes off the usual path.
     if (renewed - session.expiresAt.getTime() < DAY) {
-      return { userId: session.userId, until: session.expiresAt.getTime() };
+      return { id, userId, until: session.expiresAt.getTime() };
     }
     await db
       .update(sessions)
       .set({ expiresAt: new Date(renewed) })
-      .where(eq(sessions.tokenHash, session.tokenHash));
-    return { userId: session.userId, until: renewed };
+      .where(eq(sessions.tokenHash, id));
+    return { id, userId, until: renewed };
   });
 
   return {
-    grants,
+    /** The sessions that are open, by token. */
+    valid,
 
     /**
      * Makes room by ending the longest unused.
@@ -68,7 +70,7 @@ export function createSessions({ db, clock }) {
     /** @param {string} token */
     async close(token) {
       await db.delete(sessions).where(eq(sessions.tokenHash, hash(token)));
-      grants.forget(token);
+      valid.forget(token);
     },
 
     async sweep() {

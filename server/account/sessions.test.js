@@ -26,13 +26,14 @@ test('signing out ends that session at once, and no other', async (t) => {
 });
 
 test('a session slides while it is used, expires when it is not, and is then swept away', async (t) => {
-  const { user, clock, db } = await startAccountServer(t);
+  const { user, clock, db, runJobs } = await startAccountServer(t);
   const [used, idle] = [await user('ada'), await user('bob')];
   clock.advance(SESSION_LIFETIME - DAY);
   assert.equal(await accountStatus(used), 200);
   clock.advance(DAY);
   assert.deepEqual([await accountStatus(used), await accountStatus(idle)], [200, 401]);
   await user('cat');
+  await runJobs();
   assert.deepEqual((await db.select().from(sessions)).map(({ userId }) => userId).sort(), ['ada', 'cat']);
 });
 

@@ -1,6 +1,6 @@
-/** @import { Entitlement } from '../../src/services/weather/types.js' */
+/** @import { Entitlement } from '../../src/services/contract/account.js' */
 /** @import { Subscription } from './subscriptions.js' */
-import { HOUR } from '../../src/services/weather/time.js';
+import { DAY, HOUR } from '../../src/services/weather/time.js';
 
 /** How long a renewal is taken on trust while the store cannot confirm it. */
 export const OUTAGE_ALLOWANCE = 72 * HOUR;
@@ -28,12 +28,25 @@ export function isDueForCheck({ status, expiresAt, verifiedAt }, now, maxAge) {
 }
 
 /**
+ * When the worker should next ask the store: as the period ends, and at least daily.
+ * @param {Facts} subscription
+ */
+export function nextCheck({ status, expiresAt, verifiedAt }) {
+  const inADay = verifiedAt.getTime() + DAY;
+  if (!givesAccess(status)) return new Date(inADay);
+  // The store can go on reporting the old period for a while after it has ended.
+  if (expiresAt <= verifiedAt) return new Date(verifiedAt.getTime() + HOUR);
+  return new Date(Math.min(expiresAt.getTime(), inADay));
+}
+
+/**
  * @param {Facts} subscription
  * @param {number} now
  * @returns {Entitlement}
  */
 function entitlementFrom({ productId, status, expiresAt, willRenew, verifiedAt }, now) {
-  const shared = { productId, expiresAt: expiresAt.getTime(), checkedAt: now };
+  const paymentFailed = status === 'grace' || status === 'retry';
+  const shared = { productId, expiresAt: expiresAt.getTime(), paymentFailed, checkedAt: now };
   if (!givesAccess(status)) {
     return {
       ...shared,
@@ -59,23 +72,32 @@ const bestFirst = (a, b) =>
   (b.expiresAt ?? 0) - (a.expiresAt ?? 0);
 
 /**
- * The best that any of a user's subscriptions gives.
+ * The one of a user's subscriptions that gives the most.
+ * @template {Facts} One
+ * @param {One[]} subscriptions
+ * @param {number} now
+ * @returns {One | undefined}
+ */
+export const bestOf = (subscriptions, now) =>
+  subscriptions.toSorted((a, b) => bestFirst(entitlementFrom(a, now), entitlementFrom(b, now)))[0];
+
+/**
  * @param {Facts[]} subscriptions
  * @param {number} now
  * @returns {Entitlement}
  */
 export function entitlementOf(subscriptions, now) {
-  const [best] = subscriptions.map((subscription) => entitlementFrom(subscription, now)).sort(bestFirst);
-  return (
-    best ?? {
-      active: false,
-      state: 'none',
-      productId: null,
-      expiresAt: null,
-      willRenew: false,
-      accessUntil: null,
-      unconfirmed: false,
-      checkedAt: now,
-    }
-  );
+  const best = bestOf(subscriptions, now);
+  if (best) return entitlementFrom(best, now);
+  return {
+    active: false,
+    state: 'none',
+    productId: null,
+    expiresAt: null,
+    willRenew: false,
+    accessUntil: null,
+    unconfirmed: false,
+    paymentFailed: false,
+    checkedAt: now,
+  };
 }

@@ -1,14 +1,15 @@
 /** @import { Context } from '../context.js' */
 /** @import { StoreChecks } from './storeChecks.js' */
 import { DAY } from '../../src/services/weather/time.js';
-import { createGrants } from '../account/grants.js';
-import { entitlementOf, isDueForCheck, isPaidUp } from './access.js';
-import { prepareSubscriptionsOf } from './subscriptions.js';
+import { createAccessCache } from '../accessCache.js';
+import { payerOf } from '../allowances.js';
+import { bestOf, entitlementOf, isDueForCheck, isPaidUp } from './access.js';
+import { idOf, prepareSubscriptionsOf } from './subscriptions.js';
 
 /** @typedef {ReturnType<typeof createEntitlements>} Entitlements */
 
 /**
- * Reading an entitlement is what keeps it current, so nothing needs a scheduler.
+ * What users' subscriptions allow. A read asks the store when the stored answer is too old for it.
  * @param {Context} context
  * @param {StoreChecks} checks
  * @param {number} recheckAfter
@@ -16,40 +17,45 @@ import { prepareSubscriptionsOf } from './subscriptions.js';
 export function createEntitlements({ db, clock }, checks, recheckAfter) {
   const subscriptionsOf = prepareSubscriptionsOf(db);
 
-  /** @param {string} userId */
-  const stored = async (userId) => entitlementOf(await subscriptionsOf(userId), clock());
-
-  /** @param {string} userId @param {number} maxAgeIfPaidUp */
-  async function read(userId, maxAgeIfPaidUp) {
+  /**
+   * @param {string} userId
+   * @param {number} maxAgeIfPaidUp
+   */
+  async function checkedSubscriptions(userId, maxAgeIfPaidUp) {
     const subscriptions = await subscriptionsOf(userId);
     const now = clock();
     // A lapsed user may have paid in the App Store a moment ago.
     const maxAge = subscriptions.some((one) => isPaidUp(one, now)) ? maxAgeIfPaidUp : recheckAfter;
     const due = subscriptions.filter((one) => isDueForCheck(one, now, maxAge));
-    if (due.length === 0) return entitlementOf(subscriptions, now);
+    if (due.length === 0) return subscriptions;
     await Promise.all(due.map(checks.refresh));
-    return stored(userId);
+    return subscriptionsOf(userId);
   }
 
-  const grants = createGrants(clock, async (userId) => {
-    const { active, expiresAt, accessUntil, checkedAt } = await read(userId, DAY);
-    if (!active || expiresAt === null || accessUntil === null) return null;
+  const subscribers = createAccessCache(clock, async (userId) => {
+    const best = bestOf(await checkedSubscriptions(userId, DAY), clock());
+    if (!best) return undefined;
+    const { active, expiresAt, accessUntil, checkedAt } = entitlementOf([best], clock());
+    if (!active || expiresAt === null || accessUntil === null) return undefined;
     // Ending at the expiry makes the next request ask the store.
-    return { userId, until: checkedAt < expiresAt ? expiresAt : accessUntil };
+    return { payer: payerOf(idOf(best)), until: checkedAt < expiresAt ? expiresAt : accessUntil };
   });
 
   return {
-    grants,
-    stored,
+    /** Who has access, by user id, and whose allowances they use. */
+    subscribers,
+
+    /** @param {string} userId */
+    stored: async (userId) => entitlementOf(await subscriptionsOf(userId), clock()),
 
     /**
      * What the phone is told, which the gate must then agree with.
      * @param {string} userId
      */
     async recheck(userId) {
-      const entitlement = await read(userId, recheckAfter);
-      grants.forget(userId);
-      return entitlement;
+      const subscriptions = await checkedSubscriptions(userId, recheckAfter);
+      subscribers.forget(userId);
+      return entitlementOf(subscriptions, clock());
     },
   };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startAccountServer } from '../../e2e/support/accounts.js';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { DAY, HOUR, MINUTE } from '../../src/services/weather/time.js';
 
 const MONTH = 30 * DAY;
@@ -18,6 +18,7 @@ test('a trial gives access, and renews into a paid year with no scheduler', asyn
     willRenew: true,
     accessUntil: expiresAt + 72 * HOUR,
     unconfirmed: false,
+    paymentFailed: false,
     checkedAt: clock(),
   });
   clock.advance(20 * DAY);

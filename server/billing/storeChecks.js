@@ -4,7 +4,7 @@
 import { LRUCache } from 'lru-cache';
 import { describeError, ProviderError } from '../errors.js';
 import { isPaidUp } from './access.js';
-import { recordAnswer } from './subscriptions.js';
+import { idOf, recordAnswer } from './subscriptions.js';
 
 export const PAUSE_AFTER_FAILURE = 30_000;
 
@@ -21,15 +21,11 @@ export function createStoreChecks({ db, clock, log }, store) {
    * @type {LRUCache<string, number>}
    */
   const pausedUntil = new LRUCache({ max: 10_000 });
-  /** @type {Map<string, Promise<void>>} */
-  const running = new Map();
 
   /** @param {string} scope */
   const pause = (scope) => pausedUntil.set(scope, clock() + PAUSE_AFTER_FAILURE);
   /** @param {string} scope */
   const isPaused = (scope) => clock() < (pausedUntil.get(scope) ?? 0);
-  /** @param {SubscriptionKey} key */
-  const idOf = ({ environment, originalTransactionId }) => `${environment} ${originalTransactionId}`;
 
   /**
    * Asks even during a pause.
@@ -38,9 +34,9 @@ export function createStoreChecks({ db, clock, log }, store) {
   async function ask(key) {
     const verifiedAt = new Date(clock());
     try {
-      const standing = await store.fetchStanding(key);
+      const answer = await store.fetchStatus(key);
       pausedUntil.delete(key.environment);
-      return standing && { ...standing, verifiedAt };
+      return answer && { ...answer, verifiedAt };
     } catch (error) {
       if (error instanceof ProviderError && error.status) pausedUntil.delete(key.environment);
       else pause(key.environment);
@@ -50,6 +46,11 @@ export function createStoreChecks({ db, clock, log }, store) {
 
   /** @param {Subscription} subscription */
   async function askAndRecord(subscription) {
+    const { environment } = subscription;
+    if (isPaused(environment) || isPaused(idOf(subscription))) return;
+    // After a silence, one request finds out whether it is over while the others go on without waiting.
+    if (pausedUntil.has(environment)) pause(environment);
+
     let answer;
     try {
       answer = await ask(subscription);
@@ -67,6 +68,16 @@ export function createStoreChecks({ db, clock, log }, store) {
     );
   }
 
+  /**
+   * Merges simultaneous checks of one subscription. They give no value, so it keeps none.
+   * @type {LRUCache<string, never, Subscription>}
+   */
+  const running = new LRUCache({
+    max: 10_000,
+    ignoreFetchAbort: true,
+    fetchMethod: (_id, _stale, { context }) => askAndRecord(context),
+  });
+
   return {
     ask,
 
@@ -74,19 +85,6 @@ export function createStoreChecks({ db, clock, log }, store) {
      * Brings the row up to date if the store can be asked, and leaves it as it is if not.
      * @param {Subscription} subscription
      */
-    async refresh(subscription) {
-      const { environment } = subscription;
-      const id = idOf(subscription);
-      if (!running.has(id)) {
-        if (isPaused(environment) || isPaused(id)) return;
-        // After a silence, one request finds out whether it is over while the others go on without waiting.
-        if (pausedUntil.has(environment)) pause(environment);
-        running.set(
-          id,
-          askAndRecord(subscription).finally(() => running.delete(id)),
-        );
-      }
-      await running.get(id);
-    },
+    refresh: (subscription) => running.fetch(idOf(subscription), { context: subscription }),
   };
 }

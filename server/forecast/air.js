@@ -1,11 +1,13 @@
-/** @import { AirQuality, Point } from '../../src/services/weather/types.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
+/** @import { AirQuality } from '../../src/services/contract/forecast.js' */
 /** @import { Context } from '../context.js' */
+/** @import { Caller, OpenMeteo } from '../providers/openMeteo.js' */
 /** @import { WeatherSettings } from '../providers/settings.js' */
+import { LRUCache } from 'lru-cache';
 import { HOUR } from '../../src/services/weather/time.js';
 import { describeError } from '../errors.js';
 import { createAirNowProvider } from '../providers/airNow.js';
 import { createGlobalAirProvider } from '../providers/airQuality.js';
-import { SharedCache } from '../sharedCache.js';
 import { cellOf } from './cells.js';
 
 /** About 10 km: the finest grid of the global model, and closer than most monitors stand. */
@@ -15,26 +17,33 @@ const CELLS_PER_DEGREE = 10;
  * The measured value where there is one, else the modelled one, else null. It never fails.
  * @param {Context} context
  * @param {WeatherSettings} settings
- * @returns {(point: Point) => Promise<AirQuality | null>}
+ * @param {OpenMeteo} openMeteo
+ * @returns {(point: Point, caller: Caller) => Promise<AirQuality | null>}
  */
-export function createAir({ clock, log }, settings) {
+export function createAir({ clock, log }, settings, openMeteo) {
   const regional = createAirNowProvider(settings, clock);
-  const global = createGlobalAirProvider(settings, clock);
-  /** @type {SharedCache<{ fetchedAt: number, air: AirQuality }>} */
-  const cache = new SharedCache({ max: 5000, freshFor: HOUR, clock });
+  const global = createGlobalAirProvider(settings, openMeteo);
 
   /** @param {unknown} error */
   function report(error) {
     log.warn(describeError(error), 'air quality failed');
-    return null;
+    return undefined;
   }
 
-  return async (point) => {
+  /** @type {LRUCache<number, AirQuality, { cell: Point, caller: Caller }>} */
+  const cache = new LRUCache({
+    max: 5000,
+    // The library keeps an entry through the last millisecond of its life.
+    ttl: HOUR - 1,
+    ttlResolution: 0,
+    perf: { now: clock },
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: { cell, caller } }) =>
+      (await regional(cell).catch(report)) ?? global(cell, caller).catch(report),
+  });
+
+  return async (point, caller) => {
     const cell = cellOf(point, CELLS_PER_DEGREE);
-    const entry = await cache.get(cell.key, async () => {
-      const air = (await regional(cell).catch(report)) ?? (await global(cell).catch(report));
-      return air ? { fetchedAt: clock(), air } : undefined;
-    });
-    return entry?.air ?? null;
+    return (await cache.fetch(cell.key, { context: { cell, caller } })) ?? null;
   };
 }

@@ -1,4 +1,4 @@
-/** @import { Point } from '../../src/services/weather/types.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
 
 /** @typedef {Point & { key: number }} Cell */
 

@@ -1,122 +1,155 @@
-/** @import { Place, PlaceGlance, Point, Snapshot } from '../../src/services/weather/types.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
+/** @import { PlaceGlance } from '../../src/services/contract/forecast.js' */
+/** @import { Place } from '../../src/services/contract/places.js' */
+/** @import { Spend } from '../allowances.js' */
 /** @import { Context } from '../context.js' */
+/** @import { FetchSnapshot } from '../providers/forecast.js' */
+/** @import { OpenMeteo } from '../providers/openMeteo.js' */
 /** @import { WeatherSettings } from '../providers/settings.js' */
+/** @import { Need } from './cache.js' */
 /** @import { Cell } from './cells.js' */
-/** @import { Spend } from './spending.js' */
-import { gunzipSync, gzipSync } from 'node:zlib';
-import { FRESH_FOR } from '../../src/services/weather/limits.js';
-import { glanceAt } from '../../src/services/weather/snapshot.js';
-import { describeError } from '../errors.js';
+/** @import { Packed } from './packing.js' */
+import { setTimeout as sleep } from 'node:timers/promises';
+import { FRESH_FOR } from '../../src/services/contract/limits.js';
+import { glanceAt, isCurrent } from '../../src/services/weather/snapshot.js';
 import { createForecastProvider } from '../providers/forecast.js';
-import { SharedCache } from '../sharedCache.js';
 import { zoneAround } from '../zones.js';
 import { createAir } from './air.js';
+import { createForecastCache } from './cache.js';
 import { cellOf } from './cells.js';
-import { FORECAST_COST } from './spending.js';
+import { unpack } from './packing.js';
+import { KEPT_FOR } from './rows.js';
 
-const MAX_CELLS = 10_000;
+/** Open-Meteo's price of one full forecast with its air quality, in calls, rounded up. */
+const FORECAST_COST = 5;
 
-/** A snapshot is kept as the bytes that are sent. @typedef {{ fetchedAt: number, gzip: Buffer }} Packed */
+/** Part of each stored forecast's key. Raise it when the snapshot's shape changes. */
+const FORMAT = 1;
 
-/** @param {Snapshot} snapshot @returns {Packed} */
-function pack(snapshot) {
-  // zlib's result is a view of a 16 kB block, which the cache would keep alive; this copy is not.
-  const { buffer } = new Uint8Array(gzipSync(JSON.stringify(snapshot)));
-  return { fetchedAt: snapshot.fetchedAt, gzip: Buffer.from(buffer) };
-}
+/** How long a fetch may keep someone from an older forecast that would do. A healthy provider needs less. */
+const PATIENCE = 600;
 
-/** @param {Packed} packed */
-export const unpack = ({ gzip }) => gunzipSync(gzip);
-
-/** @param {Packed} packed @returns {Snapshot} */
-const parse = (packed) => JSON.parse(unpack(packed).toString());
+/**
+ * Someone who is looking at a screen would rather see an old forecast, with its age, than none.
+ * @param {string} payer
+ * @returns {Need}
+ */
+export const forScreen = (payer) => ({ maxAge: FRESH_FOR, fallbackAge: KEPT_FOR, payer });
 
 /** @typedef {ReturnType<typeof createForecasts>} Forecasts */
 
 /**
  * The forecasts that all users share, one per cell.
  * @param {Context} context
- * @param {WeatherSettings} settings
- * @param {Spend} spend
+ * @param {{ settings: WeatherSettings, openMeteo: OpenMeteo, spend: Spend }} parts
  */
-export function createForecasts(context, settings, spend) {
-  const { clock, log } = context;
-  const provider = createForecastProvider(settings, clock);
-  const airAt = createAir(context, settings);
-  /** @type {SharedCache<Packed>} */
-  const full = new SharedCache({ max: MAX_CELLS, freshFor: FRESH_FOR, clock });
-  /** @type {SharedCache<Packed>} */
-  const brief = new SharedCache({ max: MAX_CELLS, freshFor: FRESH_FOR, clock });
+export function createForecasts(context, { settings, openMeteo, spend }) {
+  const { clock } = context;
+  const provider = createForecastProvider(settings, openMeteo, clock);
+  const airAt = createAir(context, settings, openMeteo);
+  const patience = () => sleep(settings.patience ?? PATIENCE, undefined, { ref: false });
 
-  /** @param {string} userId @param {Cell} cell */
-  async function refresh(userId, cell) {
+  /**
+   * @param {string} name
+   * @param {number} cost
+   * @param {FetchSnapshot} fetchSnapshot
+   */
+  function cacheOf(name, cost, fetchSnapshot) {
+    // With the source in the key, a data folder that held sample weather never serves it in place of live.
+    const keyOf = (/** @type {Cell} */ cell) => `${name} ${FORMAT} ${settings.sourceAt(cell)} ${cell.key}`;
+    return createForecastCache(context, { keyOf, cost, fetchSnapshot, spend });
+  }
+  const brief = cacheOf('brief', 1, provider.brief);
+  const full = cacheOf('full', FORECAST_COST, async (cell, caller) => {
+    const [snapshot, air] = await Promise.all([provider.full(cell, caller), airAt(cell, caller)]);
+    return { ...snapshot, air };
+  });
+
+  /**
+   * The cells whose fetch has already outlasted one caller's patience, so that the next need not wait at all.
+   * @type {Set<number>}
+   */
+  const slow = new Set();
+
+  /**
+   * @param {Cell} cell
+   * @param {Need} need
+   * @returns {Promise<Packed>}
+   */
+  async function load(cell, need) {
+    const { maxAge, fallbackAge = maxAge } = need;
     try {
-      if (full.needsLoad(cell.key)) await spend(userId, FORECAST_COST);
-      return await full.get(cell.key, async () => {
-        const [snapshot, air] = await Promise.all([provider.full(cell), airAt(cell)]);
-        return pack({ ...snapshot, air });
-      });
+      await full.readShared([cell], maxAge);
+      const [renewal] = full.renew([cell], need);
+      if (!full.held(cell, fallbackAge)) await renewal;
+      else await waitBriefly(cell, renewal);
     } catch (error) {
-      const last = full.last(cell.key);
-      if (!last) throw error;
-      log.warn(describeError(error), 'serving the last good forecast');
-      return last;
+      if (!full.held(cell, fallbackAge)) throw error;
     }
+    return /** @type {Packed} */ (full.held(cell, Infinity));
   }
 
-  /** A fresh forecast, or the last good one with its true age. @param {string} userId @param {Point} place */
-  function packed(userId, place) {
-    const cell = cellOf(place);
-    return full.fresh(cell.key) ?? refresh(userId, cell);
+  /**
+   * @param {Cell} cell
+   * @param {Promise<void>} renewal Goes on after the wait.
+   */
+  async function waitBriefly({ key }, renewal) {
+    const ended = Promise.allSettled([renewal]);
+    if (slow.has(key) || (await Promise.race([ended, patience()]))) return;
+    slow.add(key);
+    ended.then(() => slow.delete(key));
   }
 
-  /** Asks, in one request, for the cells that no cache holds. @param {string} userId @param {Cell[]} cells */
-  async function refreshBrief(userId, cells) {
-    const stale = [...new Map(cells.map((cell) => [cell.key, cell])).values()].filter(
-      ({ key }) => !full.fresh(key),
-    );
-    const toLoad = () => stale.filter(({ key }) => brief.needsLoad(key));
-    if (toLoad().length) await spend(userId, toLoad().length);
-    const missing = toLoad();
-    const snapshots = missing.length ? provider.brief(missing) : Promise.resolve([]);
-    await Promise.all(
-      stale.map((cell) =>
-        brief.get(cell.key, async () => {
-          const snapshot = (await snapshots)[missing.indexOf(cell)];
-          return snapshot ? pack(snapshot) : undefined;
-        }),
-      ),
-    );
+  /**
+   * A forecast that meets the need, as the bytes that are sent. Only a miss in memory gives a promise.
+   * @param {Point} point
+   * @param {Need} need
+   */
+  function packed(point, need) {
+    const cell = cellOf(point);
+    return full.held(cell, need.maxAge) ?? load(cell, need);
+  }
+
+  /**
+   * The full forecast comes first, so that a row agrees with Home.
+   * @param {Cell} cell
+   */
+  function bestForRow(cell) {
+    const [whole, current] = [full.held(cell, KEPT_FOR), brief.held(cell, KEPT_FOR)];
+    if (full.held(cell, FRESH_FOR) || !current) return whole;
+    // The brief one holds no hours, so it says nothing once its current values are old.
+    return isCurrent(current.fetchedAt, clock()) && current.fetchedAt > (whole?.fetchedAt ?? 0)
+      ? current
+      : whole;
   }
 
   return {
     packed,
 
-    /** @param {string} userId @param {Point} place */
-    snapshot: async (userId, place) => parse(await packed(userId, place)),
+    /**
+     * @param {Point} point
+     * @param {Need} need
+     */
+    snapshot: async (point, need) => unpack(await packed(point, need)),
 
     /**
      * A place whose weather cannot be had keeps its row and its clock.
-     * @param {string} userId
      * @param {Place[]} places
+     * @param {string} payer
      * @returns {Promise<PlaceGlance[]>}
      */
-    async glances(userId, places) {
+    async glances(places, payer) {
       const cells = places.map((place) => cellOf(place));
-      await refreshBrief(userId, cells).catch((error) =>
-        log.warn(describeError(error), 'current conditions failed'),
-      );
+      const missing = await brief.readShared(await full.readShared(cells, FRESH_FOR), FRESH_FOR);
+      const renewed = Promise.allSettled(brief.renew(missing, forScreen(payer)));
+      await (missing.every(bestForRow) ? Promise.race([renewed, patience()]) : renewed);
+
       const now = clock();
-      return places.map(({ id, timezone }, index) => {
-        const { key } = cells[index];
-        // The full forecast comes first, so that a row agrees with Home.
-        const entry = full.fresh(key) ?? brief.fresh(key) ?? full.last(key) ?? brief.last(key);
-        const snapshot = entry && parse(entry);
-        return {
-          id,
-          zone: snapshot?.zone ?? zoneAround(timezone, now),
-          glance: snapshot ? glanceAt(snapshot, now) : null,
-        };
+      return places.map(({ id, revision, timezone }, index) => {
+        const entry = bestForRow(cells[index]);
+        const snapshot = entry && unpack(entry);
+        const zone = snapshot?.zone ?? zoneAround(timezone, now);
+        return { id, revision, zone, glance: snapshot ? glanceAt(snapshot, now) : null };
       });
     },
   };

@@ -180,7 +180,7 @@ test('without weather, a row keeps its clock', async (t) => {
 
 test('one account cannot drain the weather plan, and keeps what is cached', async (t) => {
   const { user, forecast, fetches, signIn } = await start(t, {
-    rateLimits: { providerDay: { points: 12, duration: 86_400 } },
+    rateLimits: { providerDay: { points: 10, duration: 86_400 } },
   });
   const open = async (who, n) =>
     (await who.call('GET', `/v1/places/${(await who.addPlace(placeNumber(n))).id}/forecast`)).status;

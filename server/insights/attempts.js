@@ -1,13 +1,15 @@
 /** @import { Insight } from '../../src/services/weather/insights/types.js' */
+/** @import { Taken } from '../allowances.js' */
+/** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
 /** @import { Ask } from './cache.js' */
-/** @import { Quota } from './quota.js' */
 import { and, eq } from 'drizzle-orm';
 import { MINUTE } from '../../src/services/weather/time.js';
+import { users } from '../schema/account.js';
 import { insightAttempts } from '../schema/insights.js';
 import { places } from '../schema/places.js';
 import { inputHash, lookUp, store } from './cache.js';
-import { DAILY_FAILURES, limitEnd, lockQuota, refund, reserve } from './quota.js';
+import { refund, reserve } from './quota.js';
 
 export const TRIES_PER_INPUT = 3;
 export const RETRY_PAUSE = 30 * MINUTE;
@@ -25,23 +27,22 @@ const holdPlace = async (tx, { placeId }) =>
 
 /**
  * Decides under the user's lock whether a call may be made, and if so counts it in advance.
- * @param {Database} db
+ * @param {Context} context
  * @param {Ask} ask
- * @returns {Promise<Quota | 'busy' | 'declined'>} Busy while another server makes the same call.
+ * @returns {Promise<Taken | 'busy' | 'declined'>} Busy while another server makes the same call.
  */
-export const beginAttempt = (db, ask) =>
-  db.transaction(async (tx) => {
-    const { userId, placeId, facts } = ask;
-    const quota = await lockQuota(tx, userId, facts.now);
-    if (!quota || !(await holdPlace(tx, ask)) || (await lookUp(tx, ask)).cached) return 'declined';
+export const beginAttempt = ({ withUser }, ask) =>
+  withUser(ask.userId, async (tx, { timezone }) => {
+    const { payer, placeId, facts } = ask;
+    if (!(await holdPlace(tx, ask)) || (await lookUp(tx, ask)).cached) return 'declined';
 
     const hash = inputHash(facts);
     const [previous] = await tx.select().from(insightAttempts).where(attemptOf(ask));
     const age = previous ? Math.abs(facts.now - previous.startedAt.getTime()) : Infinity;
     if (previous?.state === 'running' && age < RUNNING_FOR) return 'busy';
     const tries = previous?.inputHash === hash && age < RETRY_PAUSE ? previous.tries : 0;
-    if (limitEnd(quota, facts.now) || quota.failures >= DAILY_FAILURES || tries >= TRIES_PER_INPUT)
-      return 'declined';
+    const reserved = tries < TRIES_PER_INPUT && (await reserve(tx, { payer, timezone }, facts.now));
+    if (!reserved) return 'declined';
 
     const attempt = {
       inputHash: hash,
@@ -53,8 +54,7 @@ export const beginAttempt = (db, ask) =>
       .insert(insightAttempts)
       .values({ placeId, kind: facts.kind, ...attempt })
       .onConflictDoUpdate({ target: [insightAttempts.placeId, insightAttempts.kind], set: attempt });
-    await reserve(tx, quota);
-    return quota;
+    return reserved;
   });
 
 /** @param {Database} db @param {Ask} ask */
@@ -63,16 +63,20 @@ export const isRunning = async (db, ask) =>
 
 /**
  * Stores the result of a call, or refunds it if there is none. The user or place may have gone meanwhile.
- * @param {Database} db @param {Ask} ask @param {Quota} reserved @param {Insight | null} insight
+ * @param {Database} db
+ * @param {Ask} ask
+ * @param {Taken} reserved
+ * @param {Insight | 'failed' | 'notCalled'} result
  */
-export const endAttempt = (db, ask, reserved, insight) =>
-  db.transaction(async (tx) => {
-    if (!(await lockQuota(tx, ask.userId, ask.facts.now))) return;
-    if (insight && (await holdPlace(tx, ask))) {
-      await store(tx, ask, insight);
-      await tx.delete(insightAttempts).where(attemptOf(ask));
-    } else {
-      await refund(tx, reserved);
-      await tx.update(insightAttempts).set({ state: 'failed' }).where(attemptOf(ask));
-    }
+export async function endAttempt(db, ask, reserved, result) {
+  if (typeof result === 'string')
+    await refund(db, reserved, { wasCalled: result === 'failed', now: ask.facts.now });
+  await db.transaction(async (tx) => {
+    // The user's row first, as in a deletion, so that the two cannot deadlock.
+    await tx.select().from(users).where(eq(users.id, ask.userId)).for('key share');
+    if (!(await holdPlace(tx, ask))) return;
+    if (typeof result !== 'string') await store(tx, ask, result);
+    if (result === 'failed') await tx.update(insightAttempts).set({ state: 'failed' }).where(attemptOf(ask));
+    else await tx.delete(insightAttempts).where(attemptOf(ask));
   });
+}

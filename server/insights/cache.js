@@ -12,7 +12,7 @@ import { insights } from '../schema/insights.js';
 const CACHED_FOR = 3 * HOUR;
 const SHORTEST_USEFUL_LIFE = 30 * MINUTE;
 
-/** @typedef {{ userId: string, placeId: string, facts: Facts }} Ask */
+/** @typedef {{ userId: string, payer: string, placeId: string, facts: Facts }} Ask */
 
 /** @param {Facts} facts */
 export const inputHash = (facts) => createHash('sha256').update(factsKey(facts)).digest('base64url');

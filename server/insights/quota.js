@@ -1,8 +1,8 @@
+/** @import { Taken } from '../allowances.js' */
 /** @import { Database } from '../database.js' */
-import { and, eq, sql } from 'drizzle-orm';
 import { dayClock } from '../../src/services/weather/insights/parts.js';
-import { users } from '../schema/account.js';
-import { insightQuotas } from '../schema/insights.js';
+import { HOUR } from '../../src/services/weather/time.js';
+import { giveBack, readAllowance, take } from '../allowances.js';
 import { zoneAround } from '../zones.js';
 
 export const DAILY_INSIGHTS = 200;
@@ -10,56 +10,64 @@ export const DAILY_INSIGHTS = 200;
 /** Failed and refused calls are refunded to the user but still billed to us. */
 export const DAILY_FAILURES = 50;
 
-/** @typedef {typeof insightQuotas.$inferSelect} Quota */
+/** However the time zone is changed, two resets are at least this far apart. */
+const SHORTEST_DAY = 20 * HOUR;
 
-/** When a reached limit ends; null if it is not reached. @param {Quota | undefined} quota @param {number} now */
-export const limitEnd = (quota, now) =>
-  quota && quota.count >= DAILY_INSIGHTS && now < quota.resetsAt.getTime() ? quota.resetsAt.getTime() : null;
-
-/** @param {Database} db @param {string} userId @returns {Promise<Quota | undefined>} */
-export const readQuota = async (db, userId) =>
-  (await db.select().from(insightQuotas).where(eq(insightQuotas.userId, userId)))[0];
+const INSIGHTS = 'insights';
+const FAILURES = 'insight failures';
 
 /**
- * Today's quota, locked until the transaction ends. The user's zone is read only when a day has run out, so
- * changing it brings no early reset.
- * @param {Database} tx
- * @param {string} userId
+ * When a count that has reached its limit starts again; null if it has not.
+ * @param {Database} db
+ * @param {string} payer
+ * @param {string} name
+ * @param {number} limit
  * @param {number} now
- * @returns {Promise<Quota | null>} Null if the user is gone.
  */
-export async function lockQuota(tx, userId, now) {
-  // The user's row first, as in a deletion, so that the two cannot deadlock.
-  const [user] = await tx
-    .select({ timezone: users.timezone })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
-  if (!user) return null;
-  const quota = await readQuota(tx, userId);
-  if (quota && now < quota.resetsAt.getTime()) return quota;
-  const fresh = {
-    count: 0,
-    failures: 0,
-    resetsAt: new Date(dayClock(now, zoneAround(user.timezone, now))(24)),
-  };
-  await tx
-    .insert(insightQuotas)
-    .values({ userId, ...fresh })
-    .onConflictDoUpdate({ target: insightQuotas.userId, set: fresh });
-  return { userId, ...fresh };
+async function fullUntil(db, payer, name, limit, now) {
+  const count = await readAllowance(db, payer, name);
+  return count && count.used >= limit && now < count.resetsAt.getTime() ? count.resetsAt.getTime() : null;
 }
 
-/** @param {Database} tx @param {Quota} quota */
-export const reserve = (tx, { userId }) =>
-  tx
-    .update(insightQuotas)
-    .set({ count: sql`${insightQuotas.count} + 1` })
-    .where(eq(insightQuotas.userId, userId));
+/**
+ * When a reached limit ends; null if it is not reached.
+ * @param {Database} db
+ * @param {string} payer
+ * @param {number} now
+ */
+export const limitEnd = (db, payer, now) => fullUntil(db, payer, INSIGHTS, DAILY_INSIGHTS, now);
 
-/** Gives back a reservation, unless its day has since ended. @param {Database} tx @param {Quota} quota */
-export const refund = (tx, { userId, resetsAt }) =>
-  tx
-    .update(insightQuotas)
-    .set({ count: sql`${insightQuotas.count} - 1`, failures: sql`${insightQuotas.failures} + 1` })
-    .where(and(eq(insightQuotas.userId, userId), eq(insightQuotas.resetsAt, resetsAt)));
+/**
+ * Counts a call in advance, unless a limit is reached. The zone is read only when a day has run out, so changing
+ * it brings no early reset.
+ * @param {Database} db
+ * @param {{ payer: string, timezone: string }} user
+ * @param {number} now
+ */
+export async function reserve(db, { payer, timezone }, now) {
+  if (await fullUntil(db, payer, FAILURES, DAILY_FAILURES, now)) return undefined;
+  const lastReset = (await readAllowance(db, payer, INSIGHTS))?.resetsAt.getTime() ?? 0;
+  const midnight = dayClock(now, zoneAround(timezone, now))(24);
+  const resetsAt = Math.max(midnight, lastReset + SHORTEST_DAY);
+  const allowance = {
+    payer,
+    name: INSIGHTS,
+    limit: DAILY_INSIGHTS,
+    resetsAt,
+    keepUntil: resetsAt + SHORTEST_DAY,
+  };
+  return take(db, allowance, 1, now);
+}
+
+/**
+ * Gives back a reservation that led to no insight.
+ * @param {Database} db
+ * @param {Taken} reserved
+ * @param {{ wasCalled: boolean, now: number }} attempt
+ */
+export async function refund(db, reserved, { wasCalled, now }) {
+  await giveBack(db, reserved, 1);
+  const { payer, resetsAt } = reserved;
+  if (wasCalled)
+    await take(db, { payer, name: FAILURES, limit: DAILY_FAILURES, resetsAt: resetsAt.getTime() }, 1, now);
+}

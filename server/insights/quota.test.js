@@ -1,24 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { modelSays, startWithPlace } from '../../e2e/support/insights.js';
+import { modelSays, quotaOf, setQuota, startWithPlace } from '../../e2e/support/insights.js';
 import { needsPostgres, placeNumber, startServer } from '../../e2e/support/server.js';
 import { HOUR } from '../../src/services/weather/time.js';
-import { insightQuotas, insights } from '../schema/insights.js';
+import { insights } from '../schema/insights.js';
 import { RETRY_PAUSE, TRIES_PER_INPUT } from './attempts.js';
 import { DAILY_FAILURES } from './quota.js';
 
 const MIDNIGHT = Date.parse('2027-05-13T00:00Z');
-
-const quotaOf = async (db) => (await db.select().from(insightQuotas))[0];
-
-function setQuota({ db, user }, values) {
-  const set = { resetsAt: new Date(MIDNIGHT), ...values };
-  return db
-    .insert(insightQuotas)
-    .values({ userId: user.account.id, ...set })
-    .onConflictDoUpdate({ target: insightQuotas.userId, set });
-}
 
 /** Slow enough for requests to overlap. */
 const slowly = (reply) => () => sleep(300, reply);
@@ -30,24 +20,26 @@ test('at 200 no call is made, the last insight is given, and the limit ends at m
   const server = await startWithPlace(t);
   const { ask, clock, db, modelCalls } = server;
   const { insight } = await ask();
-  await setQuota(server, { count: 200 });
+  await setQuota(server, server.user, 200);
   clock.advance(4 * HOUR);
   assert.deepEqual(await ask(), { status: 'limit', insight, resetsAt: MIDNIGHT });
   assert.equal(modelCalls(), 1);
 
   clock.set(MIDNIGHT);
   assert.equal((await ask()).status, 'ready');
-  assert.equal((await quotaOf(db)).count, 1);
+  assert.equal((await quotaOf(db)).used, 1);
 });
 
 test('a change of time zone brings no early reset, and applies after the stored one', async (t) => {
-  const { ask, clock, db, user } = await startWithPlace(t);
+  const server = await startWithPlace(t);
+  const { ask, clock, db, user } = server;
   const moveTo = async (timezone) =>
     assert.equal((await user.call('PATCH', '/v1/account', { timezone })).status, 200);
   await moveTo('America/Denver');
   await ask();
   const denverMidnight = Date.parse('2027-05-13T06:00Z');
-  await db.update(insightQuotas).set({ count: 200 });
+  assert.deepEqual((await quotaOf(db)).resetsAt, new Date(denverMidnight));
+  await setQuota(server, user, 200, denverMidnight);
 
   await moveTo('Asia/Tokyo');
   clock.set('2027-05-12T15:30Z');
@@ -56,14 +48,15 @@ test('a change of time zone brings no early reset, and applies after the stored 
 
   clock.set(denverMidnight);
   assert.equal((await ask()).status, 'ready');
-  assert.deepEqual((await quotaOf(db)).resetsAt, new Date('2027-05-13T15:00Z'));
+  // Tokyo's midnight is only nine hours after Denver's.
+  assert.deepEqual((await quotaOf(db)).resetsAt, new Date(denverMidnight + 20 * HOUR));
 });
 
 test('a refused text is refunded and retried only a few times', async (t) => {
   const { ask, clock, db, standIn, modelCalls } = await startWithPlace(t);
   standIn.set('gemini', modelSays('Heavy snow all day.'));
   for (let request = 0; request < 20; request++) assert.equal((await ask()).status, 'failed');
-  assert.deepEqual([modelCalls(), (await quotaOf(db)).count], [TRIES_PER_INPUT, 0]);
+  assert.deepEqual([modelCalls(), (await quotaOf(db)).used], [TRIES_PER_INPUT, 0]);
 
   clock.advance(RETRY_PAUSE);
   standIn.set('gemini', modelSays('It stays dry.'));
@@ -105,22 +98,22 @@ test('a new insight clears out those that have expired', async (t) => {
 test('two requests at a count of 199 make one call', needsPostgres, async (t) => {
   const server = await startWithPlace(t, { database: 'postgres' });
   const places = await addPlaces(server, 2);
-  await setQuota(server, { count: 199 });
+  await setQuota(server, server.user, 199);
   server.standIn.set('gemini', slowly(modelSays('It stays dry.')));
   const replies = await Promise.all(places.map((place) => server.ask('briefing', place)));
   assert.deepEqual(replies.map(({ status }) => status).sort(), ['limit', 'ready']);
-  assert.deepEqual([server.modelCalls(), (await quotaOf(server.db)).count], [1, 200]);
+  assert.deepEqual([server.modelCalls(), (await quotaOf(server.db)).used], [1, 200]);
 });
 
 test('a failure at 199 gives the last insight of the day back', needsPostgres, async (t) => {
   const server = await startWithPlace(t, { database: 'postgres' });
-  await setQuota(server, { count: 199 });
+  await setQuota(server, server.user, 199);
   server.standIn.set('gemini', async () => {
-    server.reserved = (await quotaOf(server.db)).count;
+    server.reserved = (await quotaOf(server.db)).used;
     return { status: 503 };
   });
   assert.equal((await server.ask()).status, 'failed');
-  assert.deepEqual([server.reserved, (await quotaOf(server.db)).count], [200, 199]);
+  assert.deepEqual([server.reserved, (await quotaOf(server.db)).used], [200, 199]);
 });
 
 async function startPair(t) {
@@ -136,15 +129,35 @@ test('identical requests to two servers share one call', needsPostgres, async (t
     Array.from({ length: 10 }, (_, n) => server.ask('briefing', server.place, calls[n % 2])),
   );
   assert.deepEqual(new Set(replies.map(({ insight }) => insight.text)), new Set(['It stays dry.']));
-  assert.deepEqual([server.modelCalls(), (await quotaOf(server.db)).count], [1, 1]);
+  assert.deepEqual([server.modelCalls(), (await quotaOf(server.db)).used], [1, 1]);
 });
 
 test('the quota is exact under concurrent requests to two servers', needsPostgres, async (t) => {
   const { server, calls } = await startPair(t);
   const places = await addPlaces(server, 30);
-  await setQuota(server, { count: 193 });
+  await setQuota(server, server.user, 193);
   const replies = await Promise.all(places.map((place, n) => server.ask('briefing', place, calls[n % 2])));
   const counted = (wanted) => replies.filter(({ status }) => status === wanted).length;
   assert.deepEqual([counted('ready'), counted('limit')], [7, 23]);
-  assert.deepEqual([server.modelCalls(), (await quotaOf(server.db)).count], [7, 200]);
+  assert.deepEqual([server.modelCalls(), (await quotaOf(server.db)).used], [7, 200]);
+});
+
+test('requests during the pause after a 429 are not failures, so the day goes on', async (t) => {
+  const server = await startWithPlace(t);
+  const places = await addPlaces(server, 49);
+  server.standIn.set('gemini', { status: 429 });
+  for (const place of [server.place, ...places]) await server.ask('briefing', place);
+  assert.equal(server.modelCalls(), 1);
+
+  server.standIn.set('gemini', modelSays('It stays dry.'));
+  server.clock.advance(HOUR / 60);
+  assert.equal((await server.ask()).status, 'ready');
+});
+
+test('the count follows the subscription through a deleted account', async (t) => {
+  const server = await startWithPlace(t);
+  await setQuota(server, server.user, 200);
+  await server.user.call('DELETE', '/v1/account');
+  const again = await server.signIn();
+  assert.equal((await server.ask('briefing', await again.addPlace(), again.call)).status, 'limit');
 });

@@ -1,62 +1,30 @@
-/** @import { Place, Snapshot } from '../../src/services/weather/types.js' */
 /** @import { Api, Context } from '../context.js' */
-/** @import { GeminiSettings } from '../providers/gemini.js' */
-import { z } from 'zod';
+/** @import { Forecasts } from '../forecast/forecasts.js' */
+/** @import { Places } from '../places/places.js' */
+/** @import { createInsights } from './insights.js' */
+import { revisionQuery } from '../../src/services/contract/forecast.js';
+import { insightParams, insightReplySchema } from '../../src/services/contract/insights.js';
 import { factsOf } from '../../src/services/weather/insights/facts.js';
-import { placeParams, sourceSchema } from '../places/schemas.js';
-import { createInsights } from './insights.js';
-
-const edge = z.union([z.number(), z.string()]);
-
-const testSchema = z.object({
-  of: z.string(),
-  take: z.enum(['max', 'min', 'mean', 'rise', 'drop']),
-  atLeast: z.number().optional(),
-  atMost: z.number().optional(),
-  from: edge,
-  to: edge,
-  byDay: z.boolean().optional(),
-});
-
-const replySchema = z.object({
-  status: z.enum(['ready', 'failed', 'limit', 'none']),
-  insight: z
-    .object({
-      text: z.string(),
-      source: sourceSchema,
-      writtenAt: z.number(),
-      expiresAt: z.number(),
-      figures: z.record(z.string(), z.number()),
-      claims: z.array(z.array(testSchema)),
-      covers: z.array(z.string()),
-    })
-    .nullable(),
-  resetsAt: z.number().nullable(),
-});
+import { forScreen } from '../forecast/forecasts.js';
 
 /**
  * @param {Api} api
- * @param {Context} context
- * @param {object} parts
- * @param {{ find: (userId: string, id: string) => Promise<Place> }} parts.places
- * @param {{ snapshot: (userId: string, place: Place) => Promise<Snapshot> }} parts.forecasts
- * @param {GeminiSettings | null} parts.gemini
+ * @param {{ context: Context, places: Places, forecasts: Forecasts, insights: ReturnType<typeof createInsights> }} services
  */
-export function addInsightRoutes(api, context, { places, forecasts, gemini }) {
-  const answer = createInsights(context, gemini);
-
+export function addInsightRoutes(api, { context, places, forecasts, insights }) {
   api.post(
     '/places/:id/insights/:kind',
-    {
-      schema: {
-        params: placeParams.extend({ kind: z.enum(['briefing', 'storm']) }),
-        response: { 200: replySchema },
-      },
-    },
-    async ({ userId, params }) => {
-      const place = await places.find(userId, params.id);
-      const snapshot = await forecasts.snapshot(userId, place);
-      return answer({ userId, placeId: place.id, facts: factsOf(params.kind, snapshot, context.clock()) });
+    { schema: { params: insightParams, querystring: revisionQuery, response: { 200: insightReplySchema } } },
+    async (request) => {
+      const { userId, payer, params, query } = request;
+      const place = await places.find(request, params.id, query.revision);
+      const snapshot = await forecasts.snapshot(place, forScreen(payer));
+      return insights({
+        userId,
+        payer,
+        placeId: place.id,
+        facts: factsOf(params.kind, snapshot, context.clock()),
+      });
     },
   );
 }

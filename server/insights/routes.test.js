@@ -1,11 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { modelSays, RAIN_AT_THREE, startWithPlace, STORM_AT_FOUR } from '../../e2e/support/insights.js';
+import {
+  modelSays,
+  quotaOf,
+  RAIN_AT_THREE,
+  startWithPlace,
+  STORM_AT_FOUR,
+} from '../../e2e/support/insights.js';
 import { DENVER, needsRecordings, recording } from '../../e2e/support/server.js';
 import { DAY, HOUR, SLOT } from '../../src/services/weather/time.js';
-import { insightQuotas, insights } from '../schema/insights.js';
+import { insights } from '../schema/insights.js';
 
-const countOf = async (db) => (await db.select().from(insightQuotas))[0]?.count ?? 0;
+const countOf = async (db) => (await quotaOf(db))?.used ?? 0;
 
 test('a refreshed forecast with the same rounded facts costs no call and no count', async (t) => {
   const { ask, clock, db, setWeather, modelCalls } = await startWithPlace(t);

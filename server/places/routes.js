@@ -1,30 +1,26 @@
 /** @import { Api } from '../context.js' */
 /** @import { Places } from './places.js' */
 /** @import { Search } from './search.js' */
-import { z } from 'zod';
-import { MAX_PLACES, MAX_TEXT_LENGTH, MIN_SEARCH_LENGTH } from '../../src/services/weather/limits.js';
 import {
-  foundPlaceSchema,
+  foundSchema,
   newPlaceSchema,
+  orderSchema,
   placeParams,
-  placeSchema,
+  placesSchema,
   positionSchema,
-  sourceSchema,
-} from './schemas.js';
+  savedSchema,
+  searchSchema,
+} from '../../src/services/contract/places.js';
 
-const list = { 200: z.array(placeSchema) };
-const saved = { 200: z.object({ place: placeSchema, places: z.array(placeSchema) }) };
-const order = z.object({ ids: z.array(z.uuid().toLowerCase()).max(MAX_PLACES) });
-const query = z.object({ query: z.string().trim().min(MIN_SEARCH_LENGTH).max(MAX_TEXT_LENGTH) });
-const found = { 200: z.object({ source: sourceSchema, results: z.array(foundPlaceSchema) }) };
+const list = { 200: placesSchema };
+const saved = { 200: savedSchema };
 
 /**
  * Names and coordinates travel in bodies, never in URLs, which proxies log.
  * @param {Api} api
- * @param {Places} places
- * @param {Search} search
+ * @param {{ places: Places, search: Search }} services
  */
-export function addPlaceRoutes(api, places, search) {
+export function addPlaceRoutes(api, { places, search }) {
   api.get('/places', { schema: { response: list } }, ({ userId }) => places.list(userId));
 
   api.post('/places', { schema: { body: newPlaceSchema, response: saved } }, ({ userId, body }) =>
@@ -35,7 +31,7 @@ export function addPlaceRoutes(api, places, search) {
     places.move(userId, body),
   );
 
-  api.put('/places/order', { schema: { body: order, response: list } }, ({ userId, body }) =>
+  api.put('/places/order', { schema: { body: orderSchema, response: list } }, ({ userId, body }) =>
     places.reorder(userId, body.ids),
   );
 
@@ -43,7 +39,7 @@ export function addPlaceRoutes(api, places, search) {
     places.remove(userId, params.id),
   );
 
-  api.post('/search', { schema: { body: query, response: found } }, ({ userId, body }) =>
-    search(userId, body.query),
+  api.post('/search', { schema: { body: searchSchema, response: { 200: foundSchema } } }, ({ payer, body }) =>
+    search(body.query, payer),
   );
 }

@@ -63,3 +63,87 @@ test('a provider that hangs, fails or sends rubbish is an error, not an empty re
   standIn.set('geocoding', undefined);
   assert.equal((await search('Paris')).body.results.length, 1);
 });
+
+/** A provider that knows places by these names, as the real one does by their other spellings. */
+function knowing(names) {
+  return ({ query }) => ({
+    body: {
+      results: names[query.get('name').toLowerCase()]?.map(([name, admin1, country, more], n) => ({
+        name,
+        admin1,
+        country,
+        latitude: n,
+        longitude: n,
+        ...more,
+      })),
+    },
+  });
+}
+
+test('the right city comes first though its stored name is not the typed one', async (t) => {
+  const { search, standIn } = await start(t);
+  standIn.set(
+    'geocoding',
+    knowing({
+      tromso: [
+        ['Tromso', 'Free State', 'South Africa'],
+        ['Tromsø', 'Troms', 'Norway'],
+      ],
+      frankfurt: [
+        ['Frankfurt am Main', 'Hesse', 'Germany'],
+        ['Frankfurt', 'Bavaria', 'Germany'],
+      ],
+      newcastle: [
+        ['Newcastle', 'New South Wales', 'Australia'],
+        ['Newcastle upon Tyne', 'England', 'United Kingdom'],
+      ],
+      roma: [
+        ['Roma', 'Texas', 'United States'],
+        ['Rome', 'Lazio', 'Italy'],
+      ],
+    }),
+  );
+  const cases = {
+    'Tromso Norway': 'Tromsø',
+    'Frankfurt Germany': 'Frankfurt am Main',
+    'Newcastle England': 'Newcastle upon Tyne',
+    'Roma Italy': 'Rome',
+    'roma, ITALY': 'Rome',
+  };
+  for (const [query, name] of Object.entries(cases)) {
+    const { results, unmatched } = (await search(query)).body;
+    assert.deepEqual([results[0]?.name, unmatched], [name, null], query);
+  }
+});
+
+test('words that describe none of the results are named', async (t) => {
+  const { search } = await start(t);
+  for (const query of ['Paris, Texas', 'Paris Texas']) {
+    const { results, unmatched } = (await search(query)).body;
+    assert.deepEqual([results[0].country, unmatched], ['France', 'Texas']);
+  }
+  assert.equal((await search('Paris, France')).body.unmatched, null);
+});
+
+test('namesakes get the district that tells them apart, and a mountain its height', async (t) => {
+  const { search, standIn } = await start(t);
+  const twin = (more) => ['Au', 'Tyrol', 'Austria', { elevation: 700, feature_code: 'PPL', ...more }];
+  standIn.set(
+    'geocoding',
+    knowing({
+      au: [
+        twin({ admin2: 'Imst', admin3: 'Sölden' }),
+        twin({ admin2: 'Schwaz', admin3: 'Tux' }),
+        twin({ admin2: 'Schwaz', admin3: 'Zell', feature_code: 'MT', elevation: 2100 }),
+      ],
+    }),
+  );
+  assert.deepEqual(
+    (await search('Au')).body.results.map(({ county, elevation }) => [county, elevation]),
+    [
+      ['Imst', null],
+      ['Tux', null],
+      ['Zell', 2100],
+    ],
+  );
+});

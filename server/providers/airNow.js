@@ -1,4 +1,5 @@
-/** @import { AirQuality, Point } from '../../src/services/weather/types.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
+/** @import { AirQuality } from '../../src/services/contract/forecast.js' */
 /** @import { WeatherSettings } from './settings.js' */
 import { z } from 'zod';
 import { createClient, withQuery } from './http.js';

@@ -1,18 +1,22 @@
-/** @import { AirQuality, Point } from '../../src/services/weather/types.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
+/** @import { AirQuality } from '../../src/services/contract/forecast.js' */
+/** @import { Caller, OpenMeteo } from './openMeteo.js' */
 /** @import { WeatherSettings } from './settings.js' */
 import { z } from 'zod';
-import { createClient, withQuery } from './http.js';
 
 const replySchema = z.object({ current: z.object({ us_aqi: z.number().min(0).max(5000) }) });
 
-/** Open-Meteo's modelled, worldwide AQI. @param {WeatherSettings} settings @param {() => number} clock */
-export function createGlobalAirProvider(settings, clock) {
-  const client = createClient({ provider: 'air-quality', timeout: settings.timeout ?? 1500, clock });
-
-  /** @param {Point} point @returns {Promise<AirQuality>} */
-  return async ({ lat, lon }) => {
-    const query = { latitude: lat, longitude: lon, current: 'us_aqi', apikey: settings.apiKey };
-    const { current } = await client.json(replySchema, withQuery(settings.airQualityUrl, query));
+/**
+ * Open-Meteo's modelled, worldwide AQI.
+ * @param {WeatherSettings} settings
+ * @param {OpenMeteo} connect
+ * @returns {(point: Point, caller: Caller) => Promise<AirQuality>}
+ */
+export function createGlobalAirProvider(settings, connect) {
+  const endpoint = connect({ provider: 'air-quality', url: settings.airQualityUrl, timeout: 1500 });
+  const ask = endpoint.batched(replySchema, { current: 'us_aqi' }, 100);
+  return async (point, caller) => {
+    const { current } = await ask(point, caller);
     return { aqi: Math.round(current.us_aqi), source: 'global', agency: null };
   };
 }

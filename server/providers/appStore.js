@@ -1,7 +1,7 @@
 /** @import { AppleSettings } from './apple.js' */
 import { decodeJwt } from 'jose';
 import { z } from 'zod';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { ProviderError } from '../errors.js';
 import { createClient } from './http.js';
 
@@ -13,7 +13,7 @@ import { createClient } from './http.js';
 
 /**
  * What the store says of a subscription now.
- * @typedef {object} Standing
+ * @typedef {object} StoreAnswer
  * @property {string} productId
  * @property {'trial' | 'active' | 'grace' | 'retry' | 'expired' | 'revoked'} status
  * @property {Date} expiresAt End of the paid period, trial or grace period.
@@ -67,7 +67,7 @@ const isForPlan = ({ productId }) => Object.values(PLANS).some((plan) => plan ==
 /**
  * @param {keyof typeof STATUSES} code
  * @param {Transaction} latest
- * @returns {Standing['status']}
+ * @returns {StoreAnswer['status']}
  */
 function statusOf(code, latest) {
   if (latest.revocationDate) return 'revoked';
@@ -84,7 +84,13 @@ async function connect({ bundleId, timeout, store }, name, clock) {
   // Loading the library takes a sixth of a second, which start-up need not wait for.
   const library = await import('@apple/app-store-server-library');
   const environment = name === 'Production' ? library.Environment.PRODUCTION : library.Environment.SANDBOX;
-  const http = createClient({ provider: PROVIDER, timeout, clock });
+  const http = createClient({
+    provider: PROVIDER,
+    timeout,
+    clock,
+    // The store's Retry-After is not a number of seconds, but an instant in epoch milliseconds.
+    askedWait: (retryAfter) => Number(retryAfter) - clock(),
+  });
 
   class Client extends library.AppStoreServerAPIClient {
     /**
@@ -153,9 +159,9 @@ export function createAppStore(settings, clock) {
     /**
      * Null when the store knows no such subscription. A ProviderError has a status if the store replied at all.
      * @param {SubscriptionKey} key
-     * @returns {Promise<Standing | null>}
+     * @returns {Promise<StoreAnswer | null>}
      */
-    async fetchStanding({ originalTransactionId, environment }) {
+    async fetchStatus({ originalTransactionId, environment }) {
       const { client, verifier, APIException } = await connection(environment);
       try {
         const { data } = statusesSchema.parse(await client.getAllSubscriptionStatuses(originalTransactionId));

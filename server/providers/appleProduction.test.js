@@ -9,7 +9,7 @@ import { loadKeys } from '../../sandbox/apple/keys.js';
 import { createLedger } from '../../sandbox/apple/ledger.js';
 import { BUNDLE_ID } from '../../sandbox/apple/names.js';
 import { createStore } from '../../sandbox/apple/store.js';
-import { PLANS } from '../../src/services/weather/limits.js';
+import { PLANS } from '../../src/services/contract/limits.js';
 import { createAppleSignIn } from './apple.js';
 import { productionApple } from './appleProduction.js';
 import { createAppStore } from './appStore.js';

@@ -1,12 +1,11 @@
-/** @import { Point, Snapshot } from '../../src/services/weather/types.js' */
-/** @import { ForecastReply } from './forecastReply.js' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
+/** @import { Snapshot } from '../../src/services/contract/forecast.js' */
+/** @import { Caller, OpenMeteo } from './openMeteo.js' */
 /** @import { WeatherSettings } from './settings.js' */
-import { z } from 'zod';
 import { hasTemperature } from '../../src/services/weather/snapshot.js';
 import { ProviderError } from '../errors.js';
 import { zoneNameAt } from '../zones.js';
 import { forecastReplySchema } from './forecastReply.js';
-import { createClient, withQuery } from './http.js';
 import { FORECAST_DAYS, toSnapshot } from './toSnapshot.js';
 
 const FULL = {
@@ -32,63 +31,60 @@ const BRIEF = { current: 'temperature_2m,weather_code,is_day', daily: 'sunrise,s
 /** The default models of the UK, Benelux and the Nordics have no lifted index; this one has. */
 const LIFTED_INDEX = { hourly: 'lifted_index', models: 'gfs_seamless', forecast_days: 4 };
 
-// One coordinate is answered with an object, several with an array.
-const repliesSchema = z.preprocess(
-  (body) => (Array.isArray(body) ? body : [body]),
-  z.array(forecastReplySchema),
-);
+/** A whole forecast is about 35 kB, and a reply may have 2 MB. */
+const FULL_PER_CALL = 25;
+const SMALL_PER_CALL = 100;
 
-/** Open-Meteo's forecast. @param {WeatherSettings} settings @param {() => number} clock */
-export function createForecastProvider(settings, clock) {
-  const client = createClient({ provider: 'forecast', timeout: settings.timeout ?? 6000, clock });
+/** @typedef {(cell: Point, caller: Caller) => Promise<Snapshot>} FetchSnapshot */
 
-  /** @param {Point[]} cells @param {Record<string, string | number>} variables */
-  async function ask(cells, variables) {
-    const url = withQuery(settings.forecastUrl, {
-      latitude: cells.map((cell) => cell.lat).join(),
-      longitude: cells.map((cell) => cell.lon).join(),
-      ...variables,
-      timezone: 'auto',
-      apikey: settings.apiKey,
-    });
-    const replies = await client.json(repliesSchema, url);
-    if (replies.length !== cells.length)
-      throw new ProviderError('forecast', 'reply has the wrong number of places');
-    return replies;
+/**
+ * Open-Meteo's forecast: all of it, or the current conditions alone.
+ * @param {WeatherSettings} settings
+ * @param {OpenMeteo} connect
+ * @param {() => number} clock
+ * @returns {Record<'full' | 'brief', FetchSnapshot>}
+ */
+export function createForecastProvider(settings, connect, clock) {
+  const endpoint = connect({ provider: 'forecast', url: settings.forecastUrl, timeout: 6000 });
+
+  /**
+   * @param {Record<string, string | number>} variables
+   * @param {number} perCall
+   */
+  function request(variables, perCall) {
+    const ask = endpoint.batched(forecastReplySchema, { ...variables, timezone: 'auto' }, perCall);
+    return async (/** @type {Point} */ cell, /** @type {Caller} */ caller, now = clock()) => {
+      const reply = await ask(cell, caller);
+      const snapshot = toSnapshot(reply, {
+        now,
+        source: settings.sourceAt(cell),
+        timezone: zoneNameAt(cell),
+      });
+      return { reply, snapshot };
+    };
+  }
+  const askFull = request(FULL, FULL_PER_CALL);
+  const askBrief = request(BRIEF, SMALL_PER_CALL);
+  const askLiftedIndex = request(LIFTED_INDEX, SMALL_PER_CALL);
+
+  /** @param {Snapshot} snapshot */
+  function usable(snapshot) {
+    if (hasTemperature(snapshot, snapshot.fetchedAt)) return snapshot;
+    throw new ProviderError('forecast', 'reply holds no current or future temperature');
   }
 
-  /** @param {ForecastReply} reply @param {Point} cell @param {number} now */
-  const read = (reply, cell, now) =>
-    toSnapshot(reply, { now, source: settings.sourceAt(cell), timezone: zoneNameAt(cell) });
-
   return {
-    /** @param {Point} cell @returns {Promise<Snapshot>} */
-    async full(cell) {
-      const now = clock();
-      const [reply] = await ask([cell], FULL);
-      const snapshot = read(reply, cell, now);
-      if (!hasTemperature(snapshot, now)) {
-        throw new ProviderError('forecast', 'reply holds no current or future temperature');
-      }
+    async full(cell, caller) {
+      const { reply, snapshot } = await askFull(cell, caller);
+      usable(snapshot);
       if (reply.hourly?.lifted_index && snapshot.hours.lifted.length === 0) {
         // Without it the storm card says "partial data", which is no reason to lose the forecast.
-        const [second] = await ask([cell], LIFTED_INDEX).catch(() => []);
-        if (second) snapshot.hours.lifted = read(second, cell, now).hours.lifted;
+        const second = await askLiftedIndex(cell, caller, snapshot.fetchedAt).catch(() => null);
+        if (second) snapshot.hours.lifted = second.snapshot.hours.lifted;
       }
       return snapshot;
     },
 
-    /**
-     * Current conditions alone, in one request; null for a cell without a temperature.
-     * @param {Point[]} cells
-     * @returns {Promise<(Snapshot | null)[]>}
-     */
-    async brief(cells) {
-      const now = clock();
-      const replies = await ask(cells, BRIEF);
-      return replies
-        .map((reply, index) => read(reply, cells[index], now))
-        .map((snapshot) => (hasTemperature(snapshot, now) ? snapshot : null));
-    },
+    brief: async (cell, caller) => usable((await askBrief(cell, caller)).snapshot),
   };
 }

@@ -1,4 +1,4 @@
-/** @import { Reading } from '../../src/services/weather/types.js' */
+/** @import { Reading } from '../../src/services/contract/fields.js' */
 import { z } from 'zod';
 import { HOUR } from '../../src/services/weather/time.js';
 

@@ -1,11 +1,19 @@
-/** @import { FoundPlace } from '../../src/services/weather/types.js' */
+/** @import { FoundPlace } from '../../src/services/contract/places.js' */
+/** @import { OpenMeteo } from './openMeteo.js' */
 /** @import { WeatherSettings } from './settings.js' */
 import { z } from 'zod';
-import { MAX_TEXT_LENGTH } from '../../src/services/weather/limits.js';
-import { isZoneName, zoneNameAt } from '../zones.js';
-import { createClient, withQuery } from './http.js';
+import { isZoneName } from '../../src/services/contract/fields.js';
+import { positionSchema } from '../../src/services/contract/places.js';
+import { MAX_TEXT_LENGTH } from '../../src/services/contract/limits.js';
+import { zoneNameAt } from '../zones.js';
 
-/** @typedef {FoundPlace & { countryCode: string, county: string }} Candidate */
+/**
+ * Its districts run from the county to the smallest.
+ * @typedef {Omit<FoundPlace, 'county'> & { countryCode: string, districts: string[] }} Candidate
+ */
+
+/** GeoNames' codes for a mountain, range, peak, volcano, hill and pass. */
+const MOUNTAIN_CODES = ['MT', 'MTS', 'PK', 'PKS', 'VLC', 'HLL', 'PASS'];
 
 const text = z
   .string()
@@ -24,6 +32,11 @@ const resultSchema = z.object({
   timezone: text,
   admin1: text,
   admin2: text,
+  admin3: text,
+  admin4: text,
+  feature_code: text,
+  // An unknown height is sent as 9999.
+  elevation: positionSchema.shape.elevation.catch(null),
   country: text,
   country_code: text,
 });
@@ -34,24 +47,27 @@ const replySchema = z.object({
   error: z.never().optional(),
 });
 
-/** Open-Meteo's place search. @param {WeatherSettings} settings @param {() => number} clock */
-export function createGeocoder(settings, clock) {
-  const client = createClient({ provider: 'geocoding', timeout: settings.timeout ?? 4000, clock });
-
-  /** @param {string} name @param {number} count @returns {Promise<Candidate[]>} */
+/**
+ * Open-Meteo's place search.
+ * @param {WeatherSettings} settings
+ * @param {OpenMeteo} connect
+ * @returns {(name: string, count: number) => Promise<Candidate[]>}
+ */
+export function createGeocoder(settings, connect) {
+  const endpoint = connect({ provider: 'geocoding', url: settings.geocodingUrl, timeout: 4000 });
   return async (name, count) => {
-    const url = withQuery(settings.geocodingUrl, { name, count, apikey: settings.apiKey });
-    const { results } = await client.json(replySchema, url);
+    const { results } = await endpoint.ask(replySchema, { name, count });
     return (results ?? [])
       .filter((result) => result !== null)
       .map(({ latitude: lat, longitude: lon, ...result }) => ({
         name: result.name,
+        districts: [result.admin2, result.admin3, result.admin4],
         region: result.admin1,
         country: result.country,
         countryCode: result.country_code,
-        county: result.admin2,
         lat,
         lon,
+        elevation: MOUNTAIN_CODES.includes(result.feature_code) ? result.elevation : null,
         timezone: isZoneName(result.timezone) ? result.timezone : zoneNameAt({ lat, lon }),
       }));
   };

@@ -1,10 +1,12 @@
 /** @import { ZodType } from 'zod' */
 import { MINUTE } from '../../src/services/weather/time.js';
-import { ProviderError } from '../errors.js';
+import { ProviderError, ProviderPaused } from '../errors.js';
 
 const MAX_REPLY_BYTES = 2_000_000;
 const FIRST_PAUSE = MINUTE / 2;
 const LONGEST_PAUSE = 15 * MINUTE;
+/** One wrong header must not turn a provider off for days. */
+const LONGEST_ASKED_PAUSE = 60 * MINUTE;
 
 /** @param {string} provider @param {Response} response */
 async function readText(provider, response) {
@@ -19,11 +21,28 @@ async function readText(provider, response) {
 }
 
 /**
- * One provider's HTTP client: a timeout, a size limit, and a growing pause after each 429.
- * Every failure is a ProviderError.
- * @param {{ provider: string, timeout: number, clock: () => number }} options
+ * @template Reply
+ * @param {string} provider
+ * @param {ZodType<Reply>} schema
+ * @param {unknown} body
  */
-export function createClient({ provider, timeout, clock }) {
+export function parseReply(provider, schema, body) {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  const [{ path, message }] = result.error.issues;
+  throw new ProviderError(provider, `invalid reply at ${path.join('.') || 'its root'}: ${message}`);
+}
+
+/**
+ * One provider's HTTP client: a timeout, a size limit, and a pause after each 429, which is as long as
+ * the provider asks or else grows each time. Every failure is a ProviderError.
+ * @param {object} options
+ * @param {string} options.provider
+ * @param {number} options.timeout
+ * @param {() => number} options.clock
+ * @param {(retryAfter: string | null) => number} [options.askedWait] Reads the header as milliseconds to wait.
+ */
+export function createClient({ provider, timeout, clock, askedWait = (seconds) => Number(seconds) * 1000 }) {
   let pausedUntil = 0;
   let pause = 0;
 
@@ -31,13 +50,14 @@ export function createClient({ provider, timeout, clock }) {
   function backOff(response) {
     if (clock() < pausedUntil) return;
     pause = pause ? pause * 2 : FIRST_PAUSE;
-    const asked = Number(response.headers.get('retry-after')) * 1000 || 0;
-    pausedUntil = clock() + Math.min(Math.max(pause, asked), LONGEST_PAUSE);
+    const asked = askedWait(response.headers.get('retry-after'));
+    pausedUntil =
+      clock() + (asked > 0 ? Math.min(asked, LONGEST_ASKED_PAUSE) : Math.min(pause, LONGEST_PAUSE));
   }
 
   /** The reply, whatever its status. @param {string | URL} url @param {RequestInit} [init] */
   async function send(url, init) {
-    if (clock() < pausedUntil) throw new ProviderError(provider, 'paused after HTTP 429', 429);
+    if (clock() < pausedUntil) throw new ProviderPaused(provider);
     const signal = AbortSignal.timeout(timeout);
     try {
       const response = await fetch(url, { ...init, signal, redirect: 'error' });
@@ -64,10 +84,7 @@ export function createClient({ provider, timeout, clock }) {
     } catch {
       throw new ProviderError(provider, 'reply is not valid JSON');
     }
-    const result = schema.safeParse(body);
-    if (result.success) return result.data;
-    const [{ path, message }] = result.error.issues;
-    throw new ProviderError(provider, `invalid reply at ${path.join('.') || 'its root'}: ${message}`);
+    return parseReply(provider, schema, body);
   }
 
   return { send, json };

@@ -144,6 +144,16 @@ describe('geocoding recordings', needsRecordings, () => {
     assert.equal((await search(' London, UK '))[0], 'London|England|United Kingdom');
   });
 
+  test('namesakes in one state get their counties', async (t) => {
+    const { user } = await replay(t, { geocoding: ['anchorage'] });
+    const { results } = (await user.call('POST', '/v1/search', { query: 'Anchorage' })).body;
+    const counties = results.filter(({ region }) => region === 'Maryland').map(({ county }) => county);
+    assert.deepEqual(counties.map((county) => county.replace(' County', '')).sort(), [
+      'Anne Arundel',
+      'Talbot',
+    ]);
+  });
+
   test('"New" gives ten results', async (t) => {
     assert.equal((await (await replay(t, { geocoding: ['new'] })).search('New')).length, 10);
   });

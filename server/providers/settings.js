@@ -1,4 +1,4 @@
-/** @import { Point, Source } from '../../src/services/weather/types.js' */
+/** @import { Point, Source } from '../../src/services/contract/fields.js' */
 
 /**
  * @typedef {object} WeatherSettings
@@ -9,6 +9,8 @@
  * @property {{ url: string, apiKey: string } | null} airNow
  * @property {(cell: Point) => Source} sourceAt What the forecast for a cell must be labelled as.
  * @property {Source} searchSource
+ * @property {number} [concurrency] How many calls this process makes to Open-Meteo at once.
+ * @property {number} [patience] How long a fetch may keep a user from an older forecast, in milliseconds.
  * @property {number} [timeout] Replaces each provider's own, in milliseconds.
  */
 

@@ -1,4 +1,6 @@
-/** @import { Hour, Reading, Snapshot, Source, Zone } from '../../src/services/weather/types.js' */
+/** @import { Reading, Source, Zone } from '../../src/services/contract/fields.js' */
+/** @import { Snapshot } from '../../src/services/contract/forecast.js' */
+/** @import { Hour } from '../../src/services/weather/types.js' */
 /** @import { ForecastReply, Variable } from './forecastReply.js' */
 import { conditionOf, dayCondition, isWet } from '../../src/services/weather/conditions.js';
 import { hoursFrom } from '../../src/services/weather/snapshot.js';
@@ -13,7 +15,8 @@ import {
   MINUTE,
   SLOT,
 } from '../../src/services/weather/time.js';
-import { isZoneName, zoneAround } from '../zones.js';
+import { isZoneName } from '../../src/services/contract/fields.js';
+import { zoneAround } from '../zones.js';
 import { hourlyInstantOf, instantOf, plausible } from './forecastReply.js';
 
 export const FORECAST_DAYS = 16;

@@ -1,4 +1,4 @@
-import { boolean, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 /** @param {string} name */
 export const instant = (name) => timestamp(name, { withTimezone: true });
@@ -35,4 +35,12 @@ export const sessions = pgTable(
 export const spentNonces = pgTable('spent_nonces', {
   nonce: text('nonce').primaryKey(),
   expiresAt: instant('expires_at').notNull(),
+});
+
+/** The encrypted Apple tokens of deleted accounts, until Apple has revoked them. No row names a user. */
+export const revocations = pgTable('revocations', {
+  id: uuid('id').primaryKey().defaultRandom(),
+  token: text('token').notNull(),
+  tries: integer('tries').notNull().default(0),
+  dueAt: instant('due_at').notNull(),
 });

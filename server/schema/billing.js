@@ -20,9 +20,12 @@ export const subscriptions = pgTable(
     signedAt: instant('signed_at').notNull(),
     /** By the server's clock. */
     verifiedAt: instant('verified_at').notNull(),
+    /** When the worker next asks the store. */
+    checkAt: instant('check_at').notNull().defaultNow(),
   },
   (table) => [
     primaryKey({ columns: [table.originalTransactionId, table.environment] }),
     index('subscriptions_user').on(table.userId),
+    index('subscriptions_due').on(table.checkAt),
   ],
 );

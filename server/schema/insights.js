@@ -37,10 +37,3 @@ export const insightAttempts = pgTable(
   },
   (table) => [primaryKey({ columns: [table.placeId, table.kind] })],
 );
-
-export const insightQuotas = pgTable('insight_quotas', {
-  userId: owner().primaryKey(),
-  count: integer('count').notNull().default(0),
-  failures: integer('failures').notNull().default(0),
-  resetsAt: instant('resets_at').notNull(),
-});

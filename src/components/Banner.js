@@ -1,24 +1,28 @@
-/** @import { Source } from '../services/weather/types.js' */
+/** @import { Source } from '../services/contract/fields.js' */
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from './announce';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors, space } from './theme';
 
 /** @param {{ message: string, action?: { label: string, onPress: () => void } }} props */
-export const Banner = ({ message, action }) => (
-  <View role="alert" style={styles.banner}>
-    <Text variant="small" style={styles.message}>
-      {message}
-    </Text>
-    {action && (
-      <Tap onPress={() => action.onPress()}>
-        <Text variant="strong" tone="water">
-          {action.label}
-        </Text>
-      </Tap>
-    )}
-  </View>
-);
+export function Banner({ message, action }) {
+  useAnnouncement(message);
+  return (
+    <View role="alert" style={styles.banner}>
+      <Text variant="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Tap onPress={() => action.onPress()}>
+          <Text variant="strong" tone="water">
+            {action.label}
+          </Text>
+        </Tap>
+      )}
+    </View>
+  );
+}
 
 const SOURCE_WARNINGS = {
   sample: 'Sample weather, not a real forecast',
@@ -32,7 +36,7 @@ export function SourceBanner({ sources }) {
   return (
     <View style={styles.source}>
       <Text variant="label" tone="ink" style={styles.centred}>
-        {SOURCE_WARNINGS[source]}
+        {SOURCE_WARNINGS[source] ?? 'Not a live forecast'}
       </Text>
     </View>
   );
@@ -50,7 +54,7 @@ const styles = StyleSheet.create({
     borderColor: colors.sun,
     backgroundColor: colors.surface,
   },
-  message: { flexGrow: 1, flexBasis: 180, paddingVertical: 12 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: 12 },
   source: {
     marginHorizontal: space.gutter,
     marginBottom: 6,

@@ -1,6 +1,7 @@
 /** @import { ReactNode } from 'react' */
 import { StyleSheet, ScrollView, View } from 'react-native';
 import { Dialog, MD3DarkTheme, PaperProvider, Portal, Snackbar } from 'react-native-paper';
+import { useAnnouncement } from './announce';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors } from './theme';
@@ -18,27 +19,30 @@ const theme = {
 // The app draws its own icons, so Paper needs no icon font.
 const settings = { icon: () => null };
 
-/** Wraps a screen that shows a dialog or a notice. @param {{ children: ReactNode }} props */
-export const Overlays = ({ children }) => (
+/**
+ * Stands at the root, so that any screen can show a dialog or a notice.
+ * @param {{ children: ReactNode }} props
+ */
+export const PaperRoot = ({ children }) => (
   <PaperProvider theme={theme} settings={settings}>
     {children}
   </PaperProvider>
 );
 
-/** @typedef {{ label: string, onPress: () => void, destructive?: boolean, disabled?: boolean }} Action */
+/** @typedef {{ label: string, onPress: () => void, destructive?: boolean }} Action */
 
-/** @param {{ visible: boolean, title: string, onDismiss: () => void, actions: Action[], children: ReactNode }} props */
+/** @param {{ visible: boolean, title: string, onDismiss?: () => void, actions: Action[], children: ReactNode }} props */
 export const Prompt = ({ visible, title, onDismiss, actions, children }) => (
   <Portal>
-    <Dialog visible={visible} onDismiss={onDismiss} style={styles.dialog}>
+    <Dialog visible={visible} dismissable={Boolean(onDismiss)} onDismiss={onDismiss} style={styles.dialog}>
       <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
         <Text role="heading" variant="heading">
           {title}
         </Text>
         {children}
         <View style={styles.actions}>
-          {actions.map(({ label, onPress, destructive, disabled }) => (
-            <Tap key={label} onPress={() => onPress()} disabled={disabled}>
+          {actions.map(({ label, onPress, destructive }) => (
+            <Tap key={label} onPress={() => onPress()}>
               <Text variant="strong" tone={destructive ? 'alarm' : 'water'}>
                 {label}
               </Text>
@@ -50,30 +54,26 @@ export const Prompt = ({ visible, title, onDismiss, actions, children }) => (
   </Portal>
 );
 
-/** @param {{ notice: { message: string, undo?: () => void } | null, onDismiss: () => void }} props */
-export function Notice({ notice, onDismiss }) {
-  if (!notice) return null;
-  const { message, undo } = notice;
+/** Paper's own timer is not used: a notice ends with its message. */
+const ignore = () => {};
+
+/** @param {{ text: string, onUndo?: () => void }} props */
+export function Notice({ text, onUndo }) {
+  useAnnouncement(onUndo ? `${text}. Undo is available.` : text);
   return (
     <Snackbar
-      key={message}
       visible
       duration={Infinity}
-      onDismiss={onDismiss}
+      onDismiss={ignore}
       style={styles.snackbar}
       contentStyle={styles.bare}
     >
       <View style={styles.notice}>
         <Text variant="small" tone="ink" style={styles.message}>
-          {message}
+          {text}
         </Text>
-        {undo && (
-          <Tap
-            onPress={() => {
-              onDismiss();
-              undo();
-            }}
-          >
+        {onUndo && (
+          <Tap onPress={() => onUndo()}>
             <Text variant="strong" tone="ink">
               Undo
             </Text>
@@ -88,8 +88,8 @@ const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', maxWidth: 440, width: '88%', alignSelf: 'center' },
   content: { gap: 12, paddingHorizontal: 24, paddingBottom: 12 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 24 },
-  snackbar: { borderRadius: 16, margin: 16 },
+  snackbar: { borderRadius: 16, margin: 16, maxWidth: 528, width: '92%', alignSelf: 'center' },
   bare: { marginVertical: 4 },
-  notice: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44 },
-  message: { flex: 1 },
+  notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 12 },
 });

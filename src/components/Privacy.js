@@ -4,7 +4,7 @@ const STATEMENT = [
   'We keep an anonymous Apple identifier, your saved places, units, time zone, recent briefings and subscription status. We never ask for your name or email.',
   'Your location is used only to fetch forecasts and is never sold. Weather providers get a position rounded to about 1 km and what you search for, but never who you are.',
   'Briefings are worded by Google’s Gemini from weather facts alone. It gets no place, position or account.',
-  'Deleting your account erases all of it from our server.',
+  'Deleting your account erases all of it from our server. Only two things outlive it: usage counts under a hash of the subscription’s id, for at most 30 days, and Apple’s encrypted sign-in token until Apple has revoked it.',
 ];
 
 export const PrivacyStatement = () =>

@@ -1,5 +1,5 @@
 /** @import { Group } from '../services/weather/conditions.js' */
-/** @import { Band } from '../services/weather/types.js' */
+/** @import { Band } from '../services/contract/forecast.js' */
 
 export const colors = {
   ground: '#0E1422',

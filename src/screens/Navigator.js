@@ -1,16 +1,10 @@
-/** @import { StackNavigationOptions } from '@react-navigation/stack' */
-/** @import { Stage } from '../services/account/useStage' */
-/** @import { Routes, ScreenProps } from './routes' */
-import { DarkTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+/** @import { StaticScreenProps } from '@react-navigation/native' */
+/** @import { Stage } from '../services/app/useStage' */
+/** @import { Routes } from './routes' */
+import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect } from 'react';
+import { createContext, use } from 'react';
 import { colors } from '../components/theme';
-import { usePurchaseListener } from '../services/account/purchases';
-import { useAccountChecks } from '../services/account/useAccount';
-import { useStage } from '../services/account/useStage';
-import { restoreOtherPlaces } from '../services/launch';
-import { useFollowDevice } from '../services/places/devicePlace';
-import { usePlacesSync } from '../services/places/usePlaces';
 import { Home } from './Home/Home';
 import { Onboarding } from './Onboarding';
 import { Paywall } from './Paywall/Paywall';
@@ -19,65 +13,62 @@ import { Search } from './Search';
 import { Settings } from './Settings/Settings';
 import { SignIn } from './SignIn/SignIn';
 
-/**
- * The access gate: a screen exists only in the stages that may see it. The first of each opens the stage.
- * @type {Record<Stage, (keyof Routes)[]>}
- */
-const STAGES = {
-  signedOut: ['SignIn'],
-  paywall: ['Paywall', 'Settings'],
-  onboarding: ['Onboarding', 'Search', 'Settings'],
-  noPlaces: ['Search', 'Settings'],
-  weather: ['Home', 'Places', 'Search', 'Settings'],
+const StageContext = createContext(/** @type {Stage} */ ('signedOut'));
+
+// Metro loads a module when it is first used. Naming each screen only inside a function therefore keeps it, and its
+// libraries, unloaded until it is opened.
+const SCREENS = {
+  SignIn: { screen: () => <SignIn />, linking: 'sign-in' },
+  Paywall: { screen: () => <Paywall />, linking: 'subscribe' },
+  Onboarding: { screen: () => <Onboarding />, linking: 'welcome' },
+  Home: {
+    screen: (/** @type {StaticScreenProps<Routes['Home']>} */ { route }) => (
+      <Home linkedPlaceId={route.params?.placeId} />
+    ),
+    linking: { path: '', alias: ['place/:placeId'] },
+  },
+  Places: { screen: () => <Places />, linking: 'places' },
+  Search: { screen: () => <Search />, linking: 'search' },
+  Settings: { screen: () => <Settings />, linking: 'settings' },
 };
 
-const Stack = /** @type {ReturnType<typeof createStackNavigator<Routes>>} */ (createStackNavigator());
+/**
+ * @template {keyof Routes} Name
+ * @param {Stage} stage
+ * @param {Name[]} names
+ */
+const screensOf = (stage, names) => ({
+  if: function useIsStage() {
+    return use(StageContext) === stage;
+  },
+  screens: /** @type {Pick<typeof SCREENS, Name>} */ (
+    Object.fromEntries(names.map((name) => [name, SCREENS[name]]))
+  ),
+});
+
+const Stack = createStackNavigator({
+  screenOptions: { headerShown: false, cardStyle: { flex: 1 } },
+  // A link that arrives while the entitlement is being checked opens once that is done.
+  UNSTABLE_routeNamesChangeBehavior: 'lastUnhandled',
+  // The access gate: a screen exists only in the stages that may see it. The first of each opens the stage.
+  groups: {
+    signedOut: screensOf('signedOut', ['SignIn']),
+    paywall: screensOf('paywall', ['Paywall', 'Settings']),
+    onboarding: screensOf('onboarding', ['Onboarding', 'Search', 'Settings']),
+    noPlaces: screensOf('noPlaces', ['Search', 'Settings']),
+    weather: screensOf('weather', ['Home', 'Places', 'Search', 'Settings']),
+  },
+});
+
+const Navigation = createStaticNavigation(Stack);
 const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.ground } };
+/** `aiweather://place/ID`, `aiweather://settings` and so on. Home stands behind the screen that a link opens. */
+const linking = { prefixes: ['aiweather://'], config: { initialRouteName: 'Home' } };
 const documentTitle = { enabled: false };
 
-/** @type {StackNavigationOptions} */
-const screenOptions = { headerShown: false, cardStyle: { flex: 1 } };
-
-/** @param {ScreenProps} props */
-const HomeScreen = ({ navigation }) => (
-  <Home isOnScreen={useIsFocused()} onOpen={(name) => navigation.navigate(name)} />
+/** @param {{ stage: Stage, onReady: () => void }} props */
+export const Navigator = ({ stage, onReady }) => (
+  <StageContext value={stage}>
+    <Navigation theme={theme} linking={linking} documentTitle={documentTitle} onReady={onReady} />
+  </StageContext>
 );
-
-/** Functions, so that a screen's libraries start only when it is opened. */
-const SCREENS = {
-  SignIn: () => SignIn,
-  Paywall: () => Paywall,
-  Onboarding: () => Onboarding,
-  Home: () => HomeScreen,
-  Search: () => Search,
-  Places: () => Places,
-  Settings: () => Settings,
-};
-
-/** What runs behind every screen while someone is signed in. @param {{ hasAccess: boolean }} props */
-function Background({ hasAccess }) {
-  useAccountChecks();
-  usePurchaseListener();
-  usePlacesSync(hasAccess);
-  useFollowDevice(hasAccess);
-  useEffect(() => {
-    restoreOtherPlaces();
-  }, []);
-  return null;
-}
-
-export function Navigator() {
-  const stage = useStage();
-  return (
-    <>
-      <NavigationContainer key={stage} theme={theme} documentTitle={documentTitle}>
-        <Stack.Navigator screenOptions={screenOptions}>
-          {STAGES[stage].map((name) => (
-            <Stack.Screen key={name} name={name} getComponent={SCREENS[name]} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-      {stage !== 'signedOut' && <Background hasAccess={stage !== 'paywall'} />}
-    </>
-  );
-}

@@ -8,11 +8,13 @@ import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
-import { RefreshControl } from 'react-native';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { AccessibilityInfo, RefreshControl } from 'react-native';
 import { App } from '../../App';
 import {
   appleAuthentication,
   extra,
+  failsWith,
   keychain,
   location,
   loopbackFetch,
@@ -21,8 +23,6 @@ import {
   toPurchase,
 } from '../../e2e/phone/iphone';
 import { queryClient } from '../services/queryClient';
-// Compiled now, so that the test does not wait for it.
-import './Navigator';
 
 const data = mkdtempSync(join(tmpdir(), 'ai-weather-'));
 const requests = [];
@@ -66,11 +66,13 @@ const emit = (module, name, event) => act(async () => module.emit(name, event));
 test('on the iOS modules, a newcomer goes through all seven screens against the real server', async () => {
   render(<App />);
   await screen.findByText('Ai Weather Forecast');
+  expect(hideSplash).toHaveBeenCalled();
   appleAuthentication.requestAsync.mockRejectedValueOnce(
     Object.assign(new Error('Unknown'), { code: 'ERR_REQUEST_UNKNOWN' }),
   );
   await pressApple();
   await screen.findByText('Sign-in failed, try again');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sign-in failed, try again');
   await pressApple();
 
   await screen.findByText('2 weeks free, then billed yearly');
@@ -78,11 +80,11 @@ test('on the iOS modules, a newcomer goes through all seven screens against the 
     expect.objectContaining({ nonce: expect.any(String), requestedScopes: [] }),
   );
   expect(screen.getByText('£19.99 / year')).toBeTruthy();
+  storeKit.requestPurchase.mockImplementationOnce(failsWith('deferred-payment'));
   await press('Start free trial');
   await waitFor(() => expect(storeKit.requestPurchase).toHaveBeenCalled());
   const [[{ type, request }]] = storeKit.requestPurchase.mock.calls;
   expect([type, request.apple.sku]).toEqual(['subs', 'aiweather.annual']);
-  await emit(storeKit, 'purchase-error', { code: 'deferred-payment', message: 'Ask to Buy' });
   await screen.findByText(/Purchase waiting for approval/);
   const purchase = toPurchase(
     await standIn('/store/purchase', {
@@ -100,7 +102,7 @@ test('on the iOS modules, a newcomer goes through all seven screens against the 
   const { token } = JSON.parse([...keychain.values()][0]);
   expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
 
-  const forecasts = () => requests.filter((url) => url.endsWith('/forecast')).length;
+  const forecasts = () => requests.filter((url) => url.includes('/forecast')).length;
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
   await waitFor(() => expect(forecasts()).toBe(2));
   const [watchId] = location.watchPositionImplAsync.mock.calls.at(-1);
@@ -116,6 +118,13 @@ test('on the iOS modules, a newcomer goes through all seven screens against the 
   fireEvent.changeText(await screen.findByLabelText('Search for a place'), 'Tokyo');
   await press(/Tokyo, Japan/);
   await screen.findByRole('tab', { name: 'Tokyo', selected: true });
+
+  await press('Places');
+  await press('Edit');
+  await press('Delete Tokyo');
+  await screen.findByText('Tokyo deleted');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Tokyo deleted. Undo is available.');
+  await press('Back');
 
   await press('Settings');
   await screen.findByText('Free trial · Annual');

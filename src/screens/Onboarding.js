@@ -1,17 +1,18 @@
-/** @import { ScreenProps } from './routes' */
+import { useMutation } from '@tanstack/react-query';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Banner } from '../components/Banner';
 import { Button, IconButton } from '../components/Button';
 import { Feature, Pitch } from '../components/Feature';
 import { Header, Screen, ScreenScroll } from '../components/Screen';
 import { BRAND_SKY, colors } from '../components/theme';
-import { messageOf } from '../services/api';
-import { useLocationPermission, useSaveDevicePlace } from '../services/places/devicePlace';
+import { ADDITIONS } from '../services/places/changes';
+import { saveDevicePlace, useLocationPermission } from '../services/places/devicePlace';
+import { TopicBanners } from './messages';
+import { useNavigator } from './routes';
 
 /** On a shorter phone the picture would push the buttons off the screen. */
 const ROOM_FOR_PICTURE = 760;
@@ -28,10 +29,10 @@ const Beacon = () =>
     </View>
   );
 
-/** @param {ScreenProps} props */
-export function Onboarding({ navigation }) {
-  const { mutate: saveDevicePlace, isPending, error } = useSaveDevicePlace();
-  const isRefused = useLocationPermission() === 'denied' && error !== null;
+export function Onboarding() {
+  const navigation = useNavigator();
+  const { mutate: locate, isPending, isSuccess: hasTried } = useMutation({ mutationFn: saveDevicePlace });
+  const isRefused = useLocationPermission() === 'denied' && hasTried;
   return (
     <Screen sky={BRAND_SKY}>
       <Header>
@@ -58,8 +59,8 @@ export function Onboarding({ navigation }) {
             text="Location is used only to fetch forecasts and is never sold"
           />
         </Pitch>
-        {error && <Banner message={messageOf(error)} />}
-        {!isRefused && <Button label="Use my location" onPress={saveDevicePlace} busy={isPending} />}
+        <TopicBanners topic={ADDITIONS} />
+        {!isRefused && <Button label="Use my location" onPress={locate} busy={isPending} />}
         <Button label="Search for a place" onPress={() => navigation.navigate('Search')} quiet={!isRefused} />
       </ScreenScroll>
     </Screen>

@@ -1,6 +1,5 @@
 /** @import { LucideIcon } from 'lucide-react-native' */
-/** @import { FoundPlace } from '../services/weather/types.js' */
-/** @import { ScreenProps } from './routes' */
+/** @import { FoundPlace } from '../services/contract/places.js' */
 import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -13,18 +12,22 @@ import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { Banner, SourceBanner } from '../components/Banner';
 import { Button, IconButton } from '../components/Button';
 import { Message } from '../components/Message';
-import { Notice, Overlays } from '../components/Paper';
 import { Header, Screen, ScreenScroll } from '../components/Screen';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
 import { colors, space } from '../components/theme';
 import { typeface } from '../components/typeface';
+import { usePreferences } from '../services/account/settings';
 import { messageOf } from '../services/api';
-import { addPlace, dismissNotice, useNotice } from '../services/places/changes';
-import { useLocationPermission, useSaveDevicePlace } from '../services/places/devicePlace';
-import { whereabouts } from '../services/places/labels';
+import { useIsPending } from '../services/changes';
+import { unsay, useMessages } from '../services/messages';
+import { additionOf, ADDITIONS, addPlace } from '../services/places/changes';
+import { saveDevicePlace, useLocationPermission } from '../services/places/devicePlace';
+import { describeResult } from '../services/places/labels';
 import { useSearch } from '../services/places/useSearch';
-import { MAX_TEXT_LENGTH } from '../services/weather/limits.js';
+import { MAX_TEXT_LENGTH } from '../services/contract/limits.js';
+import { TopicBanners } from './messages';
+import { useGoBack, useNavigator } from './routes';
 
 /** @param {{ icon: LucideIcon, title: string, text?: string, busy: boolean, onPress: () => void }} props */
 const Row = ({ icon: Icon, title, text, busy, onPress }) => (
@@ -41,12 +44,23 @@ const Row = ({ icon: Icon, title, text, busy, onPress }) => (
   </Tap>
 );
 
+/** @param {{ place: FoundPlace, text: string, onPress: () => void }} props */
+const Result = ({ place, text, onPress }) => (
+  <Row
+    icon={MapPin}
+    title={place.name}
+    text={text}
+    busy={useIsPending(additionOf(place))}
+    onPress={onPress}
+  />
+);
+
 /** What stands in place of results. @param {{ typed: string, search: ReturnType<typeof useSearch> }} props */
 function NoResults({ typed, search }) {
   if (search.isSearching) return <Message title="Searching" />;
   if (search.error) {
     return (
-      <Message icon={CloudOff} title={messageOf(search.error)}>
+      <Message icon={CloudOff} title={messageOf(search.error)} isFailure>
         <Button label="Retry" onPress={search.retry} quiet />
       </Message>
     );
@@ -65,97 +79,91 @@ function NoResults({ typed, search }) {
   );
 }
 
-/** @param {ScreenProps} props */
-export function Search({ navigation }) {
+export function Search() {
+  const navigation = useNavigator();
+  const goBack = useGoBack();
   const [typed, setTyped] = useState('');
   const search = useSearch(typed);
-  const { notice } = useNotice();
+  const preferences = usePreferences();
+  const offersUndo = useMessages(({ messages }) => messages.some(({ undo }) => undo));
   const canLocate = useLocationPermission() !== 'denied';
-  const saving = useMutation({ mutationFn: (/** @type {FoundPlace} */ place) => addPlace(place) });
-  const locating = useSaveDevicePlace();
-  const failure = saving.error ?? locating.error;
-  const isFirstScreen = !navigation.canGoBack();
+  const isFirstScreen = navigation.getState().routeNames[0] === 'Search';
 
-  // The first place changes the stage, which opens Home by itself.
-  const showHome = {
-    onSuccess: () => navigation.getState().routeNames.includes('Home') && navigation.popToTop(),
-  };
+  /** @param {boolean} isOnHome */
+  function showHome(isOnHome) {
+    // The first place changes the stage, which opens Home by itself. Someone who has left is not fetched back.
+    if (isOnHome && navigation.isFocused() && navigation.getState().routeNames.includes('Home'))
+      navigation.popTo('Home');
+  }
+  const locating = useMutation({ mutationFn: saveDevicePlace, onSuccess: showHome });
 
-  /** Runs the action unless a save is under way, and clears the last failure. @param {() => void} action */
-  function afresh(action) {
-    if (saving.isPending || locating.isPending) return;
-    saving.reset();
-    locating.reset();
-    action();
+  /** @param {FoundPlace} place */
+  function save(place) {
+    unsay(ADDITIONS);
+    addPlace(place).then(showHome);
   }
 
   /** @param {string} text */
   function type(text) {
     setTyped(text);
-    if (failure) afresh(() => {});
+    unsay(ADDITIONS);
   }
 
   return (
-    <Overlays>
-      <Screen>
-        <Header title="Add a place" onBack={isFirstScreen ? undefined : navigation.goBack}>
-          {isFirstScreen && (
-            <IconButton
-              icon={SettingsIcon}
-              label="Settings"
-              onPress={() => navigation.navigate('Settings')}
+    <Screen>
+      <Header title="Add a place" onBack={isFirstScreen ? undefined : goBack}>
+        {isFirstScreen && (
+          <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        )}
+      </Header>
+      <View style={styles.top}>
+        <View style={styles.field}>
+          <SearchIcon size={20} color={colors.muted} />
+          <TextInput
+            aria-label="Search for a place"
+            placeholder="Town or city"
+            placeholderTextColor={colors.muted}
+            value={typed}
+            onChangeText={type}
+            maxLength={MAX_TEXT_LENGTH}
+            // The keyboard would cover Undo.
+            autoFocus={!offersUndo}
+            autoCorrect={false}
+            autoComplete="off"
+            enterKeyHint="search"
+            keyboardAppearance="dark"
+            style={styles.input}
+          />
+          {typed !== '' && <IconButton icon={X} label="Clear" onPress={() => type('')} size={18} />}
+        </View>
+        <TopicBanners topic={ADDITIONS} />
+      </View>
+      <SourceBanner sources={[search.source]} />
+      <ScreenScroll>
+        {search.unmatched && (
+          <Banner message={`No match in “${search.unmatched}”. These places have that name elsewhere.`} />
+        )}
+        <View>
+          {canLocate && search.results.length === 0 && (
+            <Row
+              icon={Navigation}
+              title="Use my location"
+              busy={locating.isPending}
+              onPress={() => locating.isPending || locating.mutate()}
             />
           )}
-        </Header>
-        <View style={styles.top}>
-          <View style={styles.field}>
-            <SearchIcon size={20} color={colors.muted} />
-            <TextInput
-              aria-label="Search for a place"
-              placeholder="Town or city"
-              placeholderTextColor={colors.muted}
-              value={typed}
-              onChangeText={type}
-              maxLength={MAX_TEXT_LENGTH}
-              // The keyboard would cover Undo.
-              autoFocus={!notice?.undo}
-              autoCorrect={false}
-              autoComplete="off"
-              enterKeyHint="search"
-              keyboardAppearance="dark"
-              style={styles.input}
+          {search.results.map((place, index) => (
+            <Result
+              key={index}
+              place={place}
+              text={describeResult(place, search.results, preferences)}
+              onPress={() => save(place)}
             />
-            {typed !== '' && <IconButton icon={X} label="Clear" onPress={() => type('')} size={18} />}
-          </View>
-          {failure && <Banner message={messageOf(failure)} />}
+          ))}
         </View>
-        <SourceBanner sources={[search.source]} />
-        <ScreenScroll>
-          <View>
-            {canLocate && search.results.length === 0 && (
-              <Row
-                icon={Navigation}
-                title="Use my location"
-                busy={locating.isPending}
-                onPress={() => afresh(() => locating.mutate(undefined, showHome))}
-              />
-            )}
-            {search.results.map((place, index) => (
-              <Row
-                key={index}
-                icon={MapPin}
-                title={place.name}
-                text={whereabouts(place)}
-                busy={saving.isPending && saving.variables === place}
-                onPress={() => afresh(() => saving.mutate(place, showHome))}
-              />
-            ))}
-          </View>
-          {search.results.length === 0 && <NoResults typed={typed} search={search} />}
-        </ScreenScroll>
-        <Notice notice={notice} onDismiss={dismissNotice} />
-      </Screen>
-    </Overlays>
+        {search.results.length === 0 && <NoResults typed={typed} search={search} />}
+      </ScreenScroll>
+    </Screen>
   );
 }
 

@@ -1,6 +1,18 @@
-/** @import { StackScreenProps } from '@react-navigation/stack' */
+/** @import { StackNavigationProp } from '@react-navigation/stack' */
+import { useNavigation } from '@react-navigation/native';
 
-/** @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Home' | 'Search' | 'Places' | 'Settings', undefined>} Routes */
-/** @typedef {Pick<StackScreenProps<Routes>, 'navigation'>} ScreenProps */
+/**
+ * Each screen's parameters.
+ * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Settings', undefined>
+ *   & { Home: { placeId?: string } | undefined }} Routes
+ */
 
-export {};
+/** @returns {StackNavigationProp<Routes>} */
+export const useNavigator = () => useNavigation();
+
+/** A screen that a link opened may have none behind it. Back then leads to the first screen of the stage. */
+export function useGoBack() {
+  const navigation = useNavigator();
+  return () =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.replace(navigation.getState().routeNames[0]);
+}

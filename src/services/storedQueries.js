@@ -1,45 +1,55 @@
 /** @import { QueryKey } from '@tanstack/react-query' */
-import { skipToken, useQuery } from '@tanstack/react-query';
+/** @import { Place } from './contract/places.js' */
 import { queryClient } from './queryClient';
 import { pruneEntries, readEntry, writeEntry } from './storage';
 
-/** The keys of the queries that outlive a launch. Those of one place start with `place` and its id. */
+/**
+ * Weather belongs to one revision of a place, so a late reply for its old point has nowhere to land.
+ * @param {Pick<Place, 'id' | 'revision'>} place
+ */
+export const pointId = ({ id, revision }) => (revision ? `${id}@${revision}` : id);
+
+/** The keys of the queries that outlive a launch. Those of one place start with `place` and its point's id. */
 export const keys = {
   account: ['account'],
-  unsentSettings: ['unsentSettings'],
-  hour12: ['hour12'],
-  latestTime: ['latestTime'],
   places: ['places'],
-  selection: ['selection'],
   glances: ['glances'],
-  forecast: (/** @type {string} */ placeId) => ['place', placeId, 'forecast'],
-  insight: (/** @type {string} */ placeId, /** @type {string} */ kind) => ['place', placeId, kind],
+  forecast: (/** @type {Place} */ place) => ['place', pointId(place), 'forecast'],
+  insight: (/** @type {Place} */ place, /** @type {string} */ kind) => ['place', pointId(place), kind],
 };
 
-export const ACCOUNT_KEYS = Object.values(keys).filter((key) => Array.isArray(key));
+export const ACCOUNT_KEYS = [keys.account, keys.places, keys.glances];
 
-/** @param {string} placeId */
-export const keysOfPlace = (placeId) => [
-  keys.forecast(placeId),
-  keys.insight(placeId, 'briefing'),
-  keys.insight(placeId, 'storm'),
+/** @param {Place} place */
+export const keysOfPlace = (place) => [
+  keys.forecast(place),
+  keys.insight(place, 'briefing'),
+  keys.insight(place, 'storm'),
 ];
 
 /** Marks data as older than anything fetched, and as not worth writing back. */
 export const RESTORED_AT = 1;
 
-/** Fills the cache from the phone's store. @param {string} userId @param {QueryKey[]} queryKeys */
-export const restoreQueries = (userId, queryKeys) =>
+/**
+ * Fills the cache from the phone's store.
+ * @param {string} userId
+ * @param {QueryKey[]} queryKeys
+ * @param {() => boolean} isWanted
+ */
+export const restoreQueries = (userId, queryKeys, isWanted = () => true) =>
   Promise.all(
     queryKeys.map(async (key) => {
       const value = await readEntry(userId, key.join('/'));
-      if (value !== undefined && queryClient.getQueryData(key) === undefined) {
+      if (value !== undefined && isWanted() && queryClient.getQueryData(key) === undefined) {
         queryClient.setQueryData(key, value, { updatedAt: RESTORED_AT });
       }
     }),
   );
 
-/** Writes each new result to the phone's store, until the returned function is called. @param {string} userId */
+/**
+ * Writes each new result to the phone's store, until the returned function is called.
+ * @param {string} userId
+ */
 export const storeQueries = (userId) =>
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
@@ -48,12 +58,34 @@ export const storeQueries = (userId) =>
     if (isStored && state.dataUpdatedAt !== RESTORED_AT) writeEntry(userId, queryKey.join('/'), state.data);
   });
 
-/** Forgets every other place, with any reply still on its way. @param {string} userId @param {string[]} placeIds */
-export function keepOnlyPlaces(userId, placeIds) {
-  const isWanted = (/** @type {QueryKey} */ [kind, id]) => kind !== 'place' || placeIds.includes(String(id));
+/**
+ * Forgets the weather of every other point, with any reply still on its way.
+ * @param {string} userId
+ * @param {Place[]} places
+ */
+export function keepOnlyPlaces(userId, places) {
+  const wanted = places.map(pointId);
+  const isWanted = (/** @type {QueryKey} */ [kind, id]) => kind !== 'place' || wanted.includes(String(id));
   queryClient.removeQueries({ predicate: (query) => !isWanted(query.queryKey) });
   return pruneEntries(userId, (name) => isWanted(name.split('/')));
 }
 
-/** A stored value that only the phone writes. @param {QueryKey} queryKey @returns {unknown} */
-export const useStoredValue = (queryKey) => useQuery({ queryKey, queryFn: skipToken }).data;
+/**
+ * Forgets all stored weather, and asks again for what is on screen.
+ * @param {string} userId
+ */
+export function forgetWeather(userId) {
+  const isWeather = (/** @type {QueryKey} */ [kind]) => kind === 'place' || kind === 'glances';
+  queryClient.resetQueries({ predicate: (query) => isWeather(query.queryKey) });
+  return pruneEntries(userId, (name) => !isWeather(name.split('/')));
+}
+
+/**
+ * Shows data that a change returned. A reply that was asked for earlier would undo it, so that is dropped.
+ * @param {QueryKey} queryKey
+ * @param {unknown} data
+ */
+export function replaceData(queryKey, data) {
+  queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
+  queryClient.setQueryData(queryKey, data);
+}

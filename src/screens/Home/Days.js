@@ -1,4 +1,5 @@
-/** @import { Day, Reading } from '../../services/weather/types.js' */
+/** @import { Reading } from '../../services/contract/fields.js' */
+/** @import { Day } from '../../services/weather/types.js' */
 /** @import { ForecastView } from './view' */
 import { LinearGradient } from 'expo-linear-gradient';
 import Calendar from 'lucide-react-native/icons/calendar';

@@ -45,13 +45,12 @@ const BelowTheFold = memo(
  * @param {InsightView} props.view
  * @param {Update} props.update
  * @param {() => void} props.onRefresh
- * @param {boolean} props.isFirstFrame Draws only what fits on the screen.
  */
-export function Forecast({ view, update, onRefresh, isFirstFrame }) {
-  const { snapshot, now, placeId } = view;
+export function Forecast({ view, update, onRefresh }) {
+  const { snapshot, now, place } = view;
   const risk = stormRisk(snapshot, now);
   const isUrgent = risk.peak?.level === 'high' || risk.peak?.level === 'severe';
-  const storm = <StormCard key={`${placeId} ${isUrgent}`} {...view} risk={risk} isUrgent={isUrgent} />;
+  const storm = <StormCard key={`${place.id} ${isUrgent}`} {...view} risk={risk} isUrgent={isUrgent} />;
   // On a change of place, the top of the screen does not wait for the rest.
   const below = useDeferredValue({ view, onRefresh });
 
@@ -60,10 +59,10 @@ export function Forecast({ view, update, onRefresh, isFirstFrame }) {
       <Hero {...view} update={update} />
       <RainCard {...view} />
       {isUrgent && storm}
-      <BriefingCard key={`briefing ${placeId}`} {...view} />
+      <BriefingCard key={`briefing ${place.id}`} {...view} />
       {!isUrgent && storm}
-      <Hours {...view} isWhole={!isFirstFrame} />
-      {!isFirstFrame && <BelowTheFold {...below} />}
+      <Hours {...view} />
+      <BelowTheFold {...below} />
     </>
   );
 }

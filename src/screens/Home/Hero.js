@@ -1,8 +1,10 @@
-/** @import { ForecastView } from './view' */
+/** @import { InsightView } from './view' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { WeatherIcon } from '../../components/WeatherIcon';
-import { phoneOffset } from '../../services/device/locale';
+import { usePhoneOffset } from '../../services/account/settings';
+import { useIsHere } from '../../services/places/devicePlace';
+import { LAST_KNOWN } from '../../services/places/labels';
 import { CONDITIONS } from '../../services/weather/conditions.js';
 import { conditionsAt, daysFrom, isFresh } from '../../services/weather/snapshot.js';
 import { formatMoment, formatPlaceClock, localDate, offsetAt } from '../../services/weather/time.js';
@@ -18,16 +20,19 @@ const AGE_REASONS = {
   failed: 'Could not update · forecast',
 };
 
-/** @param {ForecastView & { update: Update }} props */
-export function Hero({ snapshot, now, preferences, update }) {
+/** @param {InsightView & { update: Update }} props */
+export function Hero({ snapshot, now, preferences, place, update }) {
+  const phoneOffset = usePhoneOffset();
+  const isHere = useIsHere(place);
   const { zone, fetchedAt } = snapshot;
   const { temp, feels, condition, isDay } = conditionsAt(snapshot, now);
   const today = daysFrom(snapshot, now).find((day) => day.date === localDate(now, zone));
   const degrees = (/** @type {number | null} */ value = null) => formatTemp(value, preferences);
   const isOld = !isFresh(snapshot, now) || update === 'offline' || update === 'failed';
   const notes = [
-    offsetAt(now, zone) !== phoneOffset(now) &&
-      `Local time ${formatPlaceClock(now, zone, phoneOffset(now), preferences.hour12)}`,
+    place.isDeviceLocation && !isHere && LAST_KNOWN,
+    offsetAt(now, zone) !== phoneOffset &&
+      `Local time ${formatPlaceClock(now, zone, phoneOffset, preferences.hour12)}`,
     isOld && `${AGE_REASONS[update]} from ${formatMoment(fetchedAt, now, zone, preferences.hour12)}`,
   ];
 

@@ -1,51 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
 import { Screen } from '../../components/Screen';
 import { skyGradient } from '../../components/theme';
-import { useAccount, usePreferences } from '../../services/account/useAccount';
-import { kindOf, messageOf } from '../../services/api';
+import { usePreferences } from '../../services/account/settings';
+import { useAccount } from '../../services/account/useAccount';
+import { codeOf, kindOf, messageOf } from '../../services/api';
 import { useForecast } from '../../services/forecast/useForecast';
+import { turnOnLocation, useLocationPermission } from '../../services/places/devicePlace';
 import { usePlaces } from '../../services/places/usePlaces';
 import { useNow } from '../../services/useNow';
 import { groupOf } from '../../services/weather/conditions.js';
 import { glanceAt } from '../../services/weather/snapshot.js';
+import { Crash } from '../Crash';
+import { PlacesNotLoaded } from '../PlacesNotLoaded';
+import { useNavigator } from '../routes';
 import { Forecast } from './Forecast';
 import { PlaceBar } from './PlaceBar';
 import { PullToRefresh } from './PullToRefresh';
+import { useLinkedPlace } from './useLinkedPlace';
 
 const WAITING_SKY = skyGradient(null, false, 'night');
 
 /** @param {{ error: unknown, onRetry: () => void }} props */
 function NoForecast({ error, onRetry }) {
   if (!error) return <Message title="Fetching the forecast" />;
-  const kind = kindOf(error);
-  const reason =
-    kind === 'offline'
-      ? 'Nothing is stored for this place yet.'
-      : kind === 'refused'
-        ? messageOf(error)
-        : 'The weather service gave no usable forecast.';
+  let reason = 'The service is not answering.';
+  if (kindOf(error) === 'offline') reason = 'Nothing is stored for this place yet.';
+  else if (kindOf(error) === 'refused') reason = messageOf(error);
+  else if (codeOf(error) === 'provider_failed') reason = 'The weather service gave no usable forecast.';
   return (
-    <Message icon={CloudOff} title="No connection, pull to retry" text={reason}>
+    <Message icon={CloudOff} title="No connection, pull to retry" text={reason} isFailure>
       <Button label="Retry" onPress={onRetry} quiet />
     </Message>
   );
 }
 
-/** @param {{ isOnScreen: boolean, isFirstFrame?: boolean, onOpen: (screen: 'Places' | 'Settings') => void }} props */
-export function Home({ isOnScreen, isFirstFrame = false, onOpen }) {
+/**
+ * @param {{ error: unknown, isFetching: boolean, hasAsked: boolean }} forecast
+ * @returns {import('./Hero').Update}
+ */
+function updateOf({ error, isFetching, hasAsked }) {
+  if (isFetching || !hasAsked) return 'pending';
+  if (!error) return 'done';
+  return kindOf(error) === 'offline' ? 'offline' : 'failed';
+}
+
+/** @param {{ linkedPlaceId?: string }} props */
+export function Home({ linkedPlaceId }) {
+  useLinkedPlace(linkedPlaceId);
+  const navigation = useNavigator();
+  const isOnScreen = useIsFocused();
   const list = usePlaces();
   const place = list.selected;
-  const { snapshot, error, isFetching, hasAsked, refetch } = useForecast(place?.id);
+  const forecast = useForecast(place);
+  const { snapshot, error, refetch } = forecast;
+  const permission = useLocationPermission();
   const now = useNow();
   const preferences = usePreferences();
-  const isInGrace = useAccount().account?.entitlement.state === 'grace';
+  const isInGrace = useAccount()?.entitlement.state === 'grace';
   const [isRefreshing, setRefreshing] = useState(false);
   const glance = snapshot && glanceAt(snapshot, now);
-  const openSettings = () => onOpen('Settings');
+  const openSettings = () => navigation.navigate('Settings');
 
   function refresh() {
     setRefreshing(true);
@@ -56,9 +76,8 @@ export function Home({ isOnScreen, isFirstFrame = false, onOpen }) {
     <Screen sky={glance ? skyGradient(groupOf(glance.condition), glance.isDay, glance.band) : WAITING_SKY}>
       <PlaceBar
         places={list.places ?? []}
-        isWhole={!isFirstFrame}
         selected={place}
-        onPlaces={() => onOpen('Places')}
+        onPlaces={() => navigation.navigate('Places')}
         onSettings={openSettings}
       />
       <SourceBanner sources={[snapshot?.source]} />
@@ -69,23 +88,23 @@ export function Home({ isOnScreen, isFirstFrame = false, onOpen }) {
             action={{ label: 'Update', onPress: openSettings }}
           />
         )}
-        {place && snapshot ? (
-          <Forecast
-            view={{ snapshot, now, preferences, placeId: place.id, isOnScreen }}
-            update={
-              isFetching || !hasAsked
-                ? 'pending'
-                : error
-                  ? kindOf(error) === 'offline'
-                    ? 'offline'
-                    : 'failed'
-                  : 'done'
-            }
-            onRefresh={refresh}
-            isFirstFrame={isFirstFrame}
+        {place?.isDeviceLocation && permission && permission !== 'granted' && (
+          <Banner
+            message="Location is off on this phone. Allow it to see the weather where you are."
+            action={{ label: 'Turn on', onPress: turnOnLocation }}
           />
-        ) : (
-          <NoForecast error={place ? error : list.error} onRetry={refresh} />
+        )}
+        {!place && <PlacesNotLoaded />}
+        {place && !snapshot && <NoForecast error={error} onRetry={refresh} />}
+        {place && snapshot && (
+          // One place's fault leaves the other places and Settings within reach.
+          <ErrorBoundary FallbackComponent={Crash} resetKeys={[snapshot]}>
+            <Forecast
+              view={{ snapshot, now, preferences, place, isOnScreen }}
+              update={updateOf(forecast)}
+              onRefresh={refresh}
+            />
+          </ErrorBoundary>
         )}
       </PullToRefresh>
     </Screen>

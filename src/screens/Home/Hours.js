@@ -14,7 +14,6 @@ import { formatTemp, formatWind } from '../../services/weather/units.js';
 import { amountText, chanceText, sentence, spokenTemp } from './spoken';
 
 const HOURS = 24;
-const FIRST_SCREEN = 7;
 const SUN_NAMES = { sunrise: 'Sunrise', sunset: 'Sunset' };
 
 /** The first hour agrees with the top of the screen, unless it has rain to show. @param {ForecastView} view @returns {Hour[]} */
@@ -29,8 +28,8 @@ function hoursShown({ snapshot, now }) {
   );
 }
 
-/** @param {ForecastView & { isWhole: boolean }} props */
-export function Hours({ isWhole, ...view }) {
+/** @param {ForecastView} view */
+export function Hours(view) {
   const { snapshot, now, preferences } = view;
   const hours = hoursShown(view);
   const hasChances = hours.some((hour) => chanceText(hour.chance));
@@ -89,7 +88,7 @@ export function Hours({ isWhole, ...view }) {
       {hours.length > 0 && (
         <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false}>
           <View role="list" aria-label="Hourly forecast" style={styles.strip}>
-            {(isWhole ? hours : hours.slice(0, FIRST_SCREEN)).map(renderHour)}
+            {hours.map(renderHour)}
           </View>
         </ScrollView>
       )}

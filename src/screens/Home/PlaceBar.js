@@ -1,5 +1,5 @@
 /** @import { LayoutChangeEvent } from 'react-native' */
-/** @import { Place } from '../../services/weather/types.js' */
+/** @import { Place } from '../../services/contract/places.js' */
 import List from 'lucide-react-native/icons/list';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SettingsIcon from 'lucide-react-native/icons/settings';
@@ -9,12 +9,12 @@ import { IconButton } from '../../components/Button';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
+import { useIsHere } from '../../services/places/devicePlace';
 import { distinctName } from '../../services/places/labels';
 import { selectPlace } from '../../services/places/usePlaces';
 
 /** How much of the chip before the selected one stays in view. */
 const PEEK = 56;
-const FIRST_SCREEN = 4;
 
 const Chip = memo(
   /** @param {{ place: Place, name: string, isSelected: boolean, onPlaced: (id: string, x: number) => void }} props */
@@ -37,10 +37,9 @@ const Chip = memo(
   },
 );
 
-/** @param {{ places: Place[], isWhole: boolean, selected: Place | undefined, onPlaces: () => void, onSettings: () => void }} props */
-export function PlaceBar({ places, isWhole, selected, onPlaces, onSettings }) {
-  const first = Math.max(0, Math.min(selected ? places.indexOf(selected) : 0, places.length - FIRST_SCREEN));
-  const shown = isWhole ? places : places.slice(first, first + FIRST_SCREEN);
+/** @param {{ places: Place[], selected: Place | undefined, onPlaces: () => void, onSettings: () => void }} props */
+export function PlaceBar({ places, selected, onPlaces, onSettings }) {
+  const isHere = useIsHere(places.find((place) => place.isDeviceLocation));
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const layout = useRef({
     selectedId: selected?.id,
@@ -69,11 +68,11 @@ export function PlaceBar({ places, isWhole, selected, onPlaces, onSettings }) {
     <View style={styles.bar}>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
         <View role="tablist" aria-label="Saved places" style={styles.chips}>
-          {shown.map((place) => (
+          {places.map((place) => (
             <Chip
               key={place.id}
               place={place}
-              name={distinctName(place, places)}
+              name={distinctName(place, places, isHere)}
               isSelected={place === selected}
               onPlaced={onPlaced}
             />

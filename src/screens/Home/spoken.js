@@ -1,4 +1,5 @@
-/** @import { Condition, Preferences, Reading } from '../../services/weather/types.js' */
+/** @import { Reading } from '../../services/contract/fields.js' */
+/** @import { Condition, Preferences } from '../../services/weather/types.js' */
 import { CONDITIONS } from '../../services/weather/conditions.js';
 import { WET_MM } from '../../services/weather/snapshot.js';
 import { formatPercent, formatPrecip, formatTemp } from '../../services/weather/units.js';

@@ -1,4 +1,3 @@
-/** @import { ScreenProps } from '../routes' */
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
@@ -11,15 +10,22 @@ import { Button, IconButton, TextButton } from '../../components/Button';
 import { Feature, Pitch } from '../../components/Feature';
 import { openLink } from '../../components/links';
 import { Message } from '../../components/Message';
-import { Overlays, Prompt } from '../../components/Paper';
+import { Prompt } from '../../components/Paper';
 import { PrivacyStatement } from '../../components/Privacy';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
 import { BRAND_SKY, colors } from '../../components/theme';
-import { restorePurchases, usePurchase } from '../../services/account/purchases';
+import { manageSubscription, restorePurchases, usePurchaseStep } from '../../services/account/purchases';
 import { signOut } from '../../services/account/signIn';
-import { refreshAccount, useAccess, useAccount } from '../../services/account/useAccount';
-import { MAX_PLACES } from '../../services/weather/limits.js';
+import {
+  refreshAccount,
+  useAccess,
+  useAccount,
+  useIsCheckingAccount,
+} from '../../services/account/useAccount';
+import { MAX_PLACES } from '../../services/contract/limits.js';
+import { PurchaseStatus } from '../PurchaseStatus';
 import { Plans } from './Plans';
+import { useNavigator } from '../routes';
 
 /** For someone who may well have paid: no offer to buy again. @param {{ isChecking: boolean }} props */
 const Unconfirmed = ({ isChecking }) => (
@@ -31,6 +37,7 @@ const Unconfirmed = ({ isChecking }) => (
         icon={CloudOff}
         title="Connect to confirm your subscription"
         text="Your places are kept. The app opens as soon as it is confirmed."
+        isFailure
       >
         <Button label="Try again" onPress={refreshAccount} />
       </Message>
@@ -56,32 +63,37 @@ const Benefits = () => (
   </Pitch>
 );
 
-/** @param {ScreenProps} props */
-export function Paywall({ navigation }) {
-  const { account, isChecking } = useAccount();
+export function Paywall() {
+  const navigation = useNavigator();
+  const account = useAccount();
+  const isChecking = useIsCheckingAccount();
   const isOnOffer = useAccess() === 'denied' && account !== undefined;
-  const { phase, message } = usePurchase();
+  const isBusy = usePurchaseStep() !== undefined;
   const [showsPrivacy, setShowsPrivacy] = useState(false);
   const closePrivacy = () => setShowsPrivacy(false);
 
   return (
-    <Overlays>
-      <Screen sky={BRAND_SKY}>
-        <Header>
-          <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
-        </Header>
-        <ScreenScroll>
-          {isOnOffer ? <Benefits /> : <Unconfirmed isChecking={isChecking} />}
-          {message && <Banner message={message} />}
-          {isOnOffer && <Plans appAccountToken={account.appAccountToken} />}
-          <View style={styles.links}>
-            <TextButton label="Restore" onPress={restorePurchases} disabled={phase !== 'idle'} />
-            <TextButton label="Terms" role="link" onPress={() => openLink('terms')} />
-            <TextButton label="Privacy" onPress={() => setShowsPrivacy(true)} />
-            <TextButton label="Sign out" onPress={signOut} />
-          </View>
-        </ScreenScroll>
-      </Screen>
+    <Screen sky={BRAND_SKY}>
+      <Header>
+        <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+      </Header>
+      <ScreenScroll>
+        {isOnOffer ? <Benefits /> : <Unconfirmed isChecking={isChecking} />}
+        {isOnOffer && account.entitlement.paymentFailed && (
+          <Banner
+            message="Your last payment did not go through. Update your payment method to get your forecast back."
+            action={{ label: 'Open the App Store', onPress: manageSubscription }}
+          />
+        )}
+        <PurchaseStatus />
+        {isOnOffer && <Plans appAccountToken={account.appAccountToken} />}
+        <View style={styles.links}>
+          <TextButton label="Restore" onPress={restorePurchases} disabled={isBusy} />
+          <TextButton label="Terms" role="link" onPress={() => openLink('terms')} />
+          <TextButton label="Privacy" onPress={() => setShowsPrivacy(true)} />
+          <TextButton label="Sign out" onPress={signOut} />
+        </View>
+      </ScreenScroll>
       <Prompt
         visible={showsPrivacy}
         title="Privacy"
@@ -90,7 +102,7 @@ export function Paywall({ navigation }) {
       >
         <PrivacyStatement />
       </Prompt>
-    </Overlays>
+    </Screen>
   );
 }
 

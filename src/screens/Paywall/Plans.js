@@ -1,4 +1,4 @@
-/** @import { Plan } from '../../services/account/plans' */
+/** @import { Plan } from '../../services/device/appStore' */
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -7,7 +7,10 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { describePlan } from '../../services/account/plans';
-import { buy, usePlans, usePurchase } from '../../services/account/purchases';
+import { describeStoreError } from '../../services/account/purchaseWords';
+import { buy, usePlans, usePurchaseStep } from '../../services/account/purchases';
+
+const STORE_DOWN = 'The App Store is unavailable';
 
 /** @param {{ plan: Plan, isChosen: boolean, onChoose: () => void }} props */
 function PlanOption({ plan, isChosen, onChoose }) {
@@ -35,8 +38,8 @@ function PlanOption({ plan, isChosen, onChoose }) {
 
 /** @param {{ appAccountToken: string }} props */
 export function Plans({ appAccountToken }) {
-  const { data: plans, isFetching, refetch } = usePlans();
-  const { phase } = usePurchase();
+  const { data: plans, error, isFetching, refetch } = usePlans();
+  const step = usePurchaseStep();
   const [chosenId, setChosenId] = useState('');
 
   if (!plans) {
@@ -45,7 +48,10 @@ export function Plans({ appAccountToken }) {
         {isFetching ? (
           <ActivityIndicator aria-label="Loading plans" color={colors.text} />
         ) : (
-          <Banner message="The App Store is unavailable" action={{ label: 'Retry', onPress: refetch }} />
+          <Banner
+            message={describeStoreError(error, STORE_DOWN) ?? STORE_DOWN}
+            action={{ label: 'Retry', onPress: refetch }}
+          />
         )}
       </View>
     );
@@ -66,8 +72,8 @@ export function Plans({ appAccountToken }) {
         ))}
       </View>
       <Button
-        label={phase === 'confirming' ? 'Confirming purchase' : action}
-        busy={phase !== 'idle'}
+        label={step?.phase === 'confirming' ? 'Confirming purchase' : action}
+        busy={step !== undefined}
         onPress={() => buy(chosen.id, appAccountToken)}
       />
       <Text variant="caption" tone="muted" style={styles.notice}>
@@ -93,7 +99,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.text },
-  words: { flexGrow: 1, flexBasis: 150 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   price: { flexShrink: 1 },
   notice: { textAlign: 'center', marginTop: 4 },
 });

@@ -1,6 +1,8 @@
 /** @import { ViewStyle } from 'react-native' */
 /** @import { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable' */
-/** @import { Place, PlaceGlance, Preferences } from '../../services/weather/types.js' */
+/** @import { PlaceGlance } from '../../services/contract/forecast.js' */
+/** @import { Place } from '../../services/contract/places.js' */
+/** @import { Preferences } from '../../services/weather/types.js' */
 import { LinearGradient } from 'expo-linear-gradient';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -15,10 +17,12 @@ import { Text } from '../../components/Text';
 import { colors, skyGradient, space } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
 import { WeatherIcon } from '../../components/WeatherIcon';
-import { phoneOffset } from '../../services/device/locale';
-import { UNNAMED } from '../../services/device/location';
-import { area } from '../../services/places/labels';
-import { CONDITIONS, groupOf } from '../../services/weather/conditions.js';
+import { usePhoneOffset } from '../../services/account/settings';
+import { useIsPending } from '../../services/changes';
+import { removalOf } from '../../services/places/changes';
+import { useIsHere } from '../../services/places/devicePlace';
+import { describeSaved, nameOf } from '../../services/places/labels';
+import { conditionNamed, CONDITIONS, groupOf } from '../../services/weather/conditions.js';
 import { formatPlaceClock } from '../../services/weather/time.js';
 import { formatTemp } from '../../services/weather/units.js';
 
@@ -37,7 +41,8 @@ const SwipeHint = () => (
 /**
  * @param {object} props
  * @param {Place} props.place
- * @param {PlaceGlance | undefined} props.weather
+ * @param {Place[]} props.places
+ * @param {Pick<PlaceGlance, 'zone' | 'glance'> | undefined} props.weather
  * @param {number} props.now
  * @param {Preferences} props.preferences
  * @param {boolean} props.isEditing Shows the buttons that do what the gestures do.
@@ -49,6 +54,7 @@ const SwipeHint = () => (
  */
 export function PlaceRow({
   place,
+  places,
   weather,
   now,
   preferences,
@@ -62,8 +68,13 @@ export function PlaceRow({
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
   const fontScale = useFontScale();
   const glance = weather?.glance;
-  const where = place.isDeviceLocation ? place.name !== UNNAMED && UNNAMED : area(place);
-  const clock = weather && formatPlaceClock(now, weather.zone, phoneOffset(now), preferences.hour12);
+  const condition = conditionNamed(glance?.condition ?? null);
+  const isHere = useIsHere(place);
+  const isLeaving = useIsPending(removalOf(place));
+  const phoneOffset = usePhoneOffset();
+  const name = nameOf(place, isHere);
+  const where = describeSaved(place, places, isHere, preferences);
+  const clock = weather && formatPlaceClock(now, weather.zone, phoneOffset, preferences.hour12);
   const temp = formatTemp(glance?.temp ?? null, preferences);
 
   return (
@@ -77,7 +88,7 @@ export function PlaceRow({
       <LinearGradient
         colors={
           glance
-            ? skyGradient(groupOf(glance.condition), glance.isDay, glance.band)
+            ? skyGradient(groupOf(condition), glance.isDay, glance.band)
             : [colors.surface, colors.surface]
         }
         {...ACROSS}
@@ -87,22 +98,22 @@ export function PlaceRow({
           <View
             onTouchStart={onDrag}
             onPointerDown={onDrag}
-            testID={`drag ${place.name}`}
+            testID={`drag ${name}`}
             style={[styles.handle, HOLD_TOUCH]}
           >
             <GripVertical size={18} color={colors.muted} />
           </View>
-          <Tap onPress={onOpen} style={styles.body}>
+          <Tap onPress={onOpen} disabled={isLeaving} style={styles.body}>
             <View style={[styles.words, { flexBasis: 110 * fontScale }]}>
-              <Text variant="heading">{place.name}</Text>
+              <Text variant="heading">{name}</Text>
               <Text variant="caption" tone="muted">
-                {[where, clock].filter(Boolean).join(' · ') || ' '}
+                {isLeaving ? 'Deleting…' : [where, clock].filter(Boolean).join(' · ') || ' '}
               </Text>
             </View>
             <View style={styles.weather}>
-              {glance?.condition && (
-                <View role="img" aria-label={CONDITIONS[glance.condition].label}>
-                  <WeatherIcon condition={glance.condition} isDay={glance.isDay} size={26} />
+              {glance && condition && (
+                <View role="img" aria-label={CONDITIONS[condition].label}>
+                  <WeatherIcon condition={condition} isDay={glance.isDay} size={26} />
                 </View>
               )}
               <Text variant="figure" style={styles.temp}>
@@ -115,17 +126,17 @@ export function PlaceRow({
           <View style={styles.tools}>
             <IconButton
               icon={ArrowUp}
-              label={`Move ${place.name} up`}
+              label={`Move ${name} up`}
               disabled={!onMoveUp}
               onPress={() => onMoveUp?.()}
             />
             <IconButton
               icon={ArrowDown}
-              label={`Move ${place.name} down`}
+              label={`Move ${name} down`}
               disabled={!onMoveDown}
               onPress={() => onMoveDown?.()}
             />
-            <IconButton icon={Trash} label={`Delete ${place.name}`} color={colors.alarm} onPress={onDelete} />
+            <IconButton icon={Trash} label={`Delete ${name}`} color={colors.alarm} onPress={onDelete} />
           </View>
         )}
       </LinearGradient>

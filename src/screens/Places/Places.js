@@ -1,6 +1,5 @@
 /** @import { RenderItemParams } from 'react-native-draggable-flatlist' */
-/** @import { Place } from '../../services/weather/types.js' */
-/** @import { ScreenProps } from '../routes' */
+/** @import { Place } from '../../services/contract/places.js' */
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,20 +7,20 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
-import { Message } from '../../components/Message';
-import { Notice, Overlays } from '../../components/Paper';
 import { Header, Screen, useContentStyle } from '../../components/Screen';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { usePreferences } from '../../services/account/useAccount';
+import { usePreferences } from '../../services/account/settings';
 import { kindOf } from '../../services/api';
 import { useGlances } from '../../services/forecast/useGlances';
-import { dismissNotice, removePlace, reorderPlaces, useNotice } from '../../services/places/changes';
+import { removePlace, reorderPlaces } from '../../services/places/changes';
 import { selectPlace, usePlaces } from '../../services/places/usePlaces';
 import { useNow } from '../../services/useNow';
-import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../services/weather/limits.js';
+import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../services/contract/limits.js';
+import { PlacesNotLoaded } from '../PlacesNotLoaded';
 import { PlaceRow } from './PlaceRow';
+import { useGoBack, useNavigator } from '../routes';
 
 /** Leaves sideways movement to the swipe. */
 const DRAG_AFTER = 8;
@@ -29,13 +28,12 @@ const DRAG_AFTER = 8;
 /** @param {Place} place */
 const idOf = (place) => place.id;
 
-/** @param {ScreenProps} props */
-export function Places({ navigation }) {
+export function Places() {
+  const navigation = useNavigator();
+  const goBack = useGoBack();
   const { places = [] } = usePlaces();
-
-  const { notice } = useNotice();
   const now = useNow();
-  const glances = useGlances(now);
+  const glances = useGlances(places, now);
   const preferences = usePreferences();
   const [isEditing, setEditing] = useState(false);
   const contentStyle = useContentStyle();
@@ -55,13 +53,14 @@ export function Places({ navigation }) {
   const renderPlace = ({ item: place, drag }) => (
     <PlaceRow
       place={place}
+      places={places}
       weather={glances.glanceOf(place)}
       now={now}
       preferences={preferences}
       isEditing={isEditing}
       onOpen={() => {
         selectPlace(place);
-        navigation.popToTop();
+        navigation.popTo('Home');
       }}
       onDrag={drag}
       onDelete={() => removePlace(place)}
@@ -72,32 +71,32 @@ export function Places({ navigation }) {
 
   return (
     <GestureHandlerRootView style={styles.fill}>
-      <Overlays>
-        <Screen>
-          <Header title="Places" onBack={navigation.goBack}>
-            <Tap onPress={() => setEditing(!isEditing)} style={styles.edit}>
-              <Text variant="bar" style={styles.editLabel}>
-                {isEditing ? 'Done' : 'Edit'}
-              </Text>
-            </Tap>
-            <IconButton
-              icon={Plus}
-              label="Add a place"
-              onPress={() => navigation.navigate('Search')}
-              size={26}
-            />
-          </Header>
-          <SourceBanner sources={places.map((place) => glances.glanceOf(place)?.glance?.source)} />
-          <DraggableFlatList
-            data={places}
-            keyExtractor={idOf}
-            renderItem={renderPlace}
-            onDragEnd={({ data, from, to }) => from !== to && reorderPlaces(data.map(idOf))}
-            activationDistance={DRAG_AFTER}
-            containerStyle={styles.fill}
-            style={styles.list}
-            ListEmptyComponent={<Message title="Loading your places" />}
-            ListFooterComponent={
+      <Screen>
+        <Header title="Places" onBack={goBack}>
+          <Tap onPress={() => setEditing(!isEditing)} style={styles.edit}>
+            <Text variant="bar" style={styles.editLabel}>
+              {isEditing ? 'Done' : 'Edit'}
+            </Text>
+          </Tap>
+          <IconButton
+            icon={Plus}
+            label="Add a place"
+            onPress={() => navigation.navigate('Search')}
+            size={26}
+          />
+        </Header>
+        <SourceBanner sources={places.map((place) => glances.glanceOf(place)?.glance?.source)} />
+        <DraggableFlatList
+          data={places}
+          keyExtractor={idOf}
+          renderItem={renderPlace}
+          onDragEnd={({ data, from, to }) => from !== to && reorderPlaces(data.map(idOf))}
+          activationDistance={DRAG_AFTER}
+          containerStyle={styles.fill}
+          style={styles.list}
+          ListEmptyComponent={<PlacesNotLoaded />}
+          ListFooterComponent={
+            places.length === 0 ? null : (
               <View style={contentStyle}>
                 <Text variant="caption" tone="muted" style={styles.count}>
                   {places.length < MAX_PLACES
@@ -105,21 +104,18 @@ export function Places({ navigation }) {
                     : PLACE_LIMIT_MESSAGE}
                 </Text>
               </View>
-            }
-          />
-          {glances.isIncomplete && (
-            <View style={[contentStyle, styles.below]}>
-              <Banner
-                message={
-                  kindOf(glances.error) === 'offline' ? 'No connection' : 'Some weather is unavailable'
-                }
-                action={{ label: 'Retry', onPress: glances.refetch }}
-              />
-            </View>
-          )}
-          <Notice notice={notice} onDismiss={dismissNotice} />
-        </Screen>
-      </Overlays>
+            )
+          }
+        />
+        {places.length > 0 && glances.isIncomplete && (
+          <View style={[contentStyle, styles.below]}>
+            <Banner
+              message={kindOf(glances.error) === 'offline' ? 'No connection' : 'Some weather is unavailable'}
+              action={{ label: 'Retry', onPress: glances.refetch }}
+            />
+          </View>
+        )}
+      </Screen>
     </GestureHandlerRootView>
   );
 }

@@ -1,39 +1,48 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Prompt } from '../../components/Paper';
 import { Text } from '../../components/Text';
-import { deleteAccount } from '../../services/account/signIn';
-import { messageOf } from '../../services/api';
+import { colors } from '../../components/theme';
+import { deleteAccount } from '../../services/account/deleteAccount';
 import { Item } from './parts';
 
 export function DeleteAccount() {
   const [isAsking, setAsking] = useState(false);
-  const { mutate, isPending, error, reset } = useMutation({ mutationFn: deleteAccount });
-
-  function close() {
-    setAsking(false);
-    reset();
-  }
+  const close = () => setAsking(false);
+  // The outcome is told on the screen behind, where a Cancel cannot seem to undo it.
+  const { mutate, isPending } = useMutation({ mutationFn: deleteAccount, onSettled: close });
+  const actions = [
+    { label: 'Cancel', onPress: close },
+    { label: 'Delete', onPress: mutate, destructive: true },
+  ];
 
   return (
     <>
       <Item label="Delete account" destructive onPress={() => setAsking(true)} />
+      {/* A request that has left cannot be called back, so the dialog cannot be closed while it runs. */}
       <Prompt
         visible={isAsking}
         title="Delete your account?"
-        onDismiss={close}
-        actions={[
-          { label: 'Cancel', onPress: close },
-          { label: 'Delete', onPress: mutate, destructive: true, disabled: isPending },
-        ]}
+        onDismiss={isPending ? undefined : close}
+        actions={isPending ? [] : actions}
       >
         <Text variant="small" tone="muted">
           Your places, settings and briefings are erased for good.
         </Text>
         <Text variant="strong">Billing continues until you cancel the subscription in the App Store.</Text>
-        {error && <Banner message={`Your account was not deleted. ${messageOf(error)}`} />}
+        {isPending && (
+          <View role="status" style={styles.progress}>
+            <ActivityIndicator aria-hidden color={colors.text} />
+            <Text style={styles.words}>Deleting your account…</Text>
+          </View>
+        )}
       </Prompt>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44 },
+  words: { flex: 1 },
+});

@@ -1,25 +1,21 @@
 /** @import { LinkName } from '../../components/links' */
 /** @import { Preferences } from '../../services/weather/types.js' */
-/** @import { ScreenProps } from '../routes' */
-import { useEffect } from 'react';
-import { Banner } from '../../components/Banner';
 import { openLink } from '../../components/links';
-import { Overlays } from '../../components/Paper';
 import { PrivacyStatement } from '../../components/Privacy';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
+import { DELETION } from '../../services/account/deleteAccount';
 import { describeSubscription } from '../../services/account/plans';
-import {
-  clearPurchaseMessage,
-  manageSubscription,
-  restorePurchases,
-  usePurchase,
-} from '../../services/account/purchases';
+import { manageSubscription, restorePurchases, usePurchaseStep } from '../../services/account/purchases';
 import { signOut } from '../../services/account/signIn';
-import { changeSettings, useAccount, usePreferences } from '../../services/account/useAccount';
+import { changeSettings, usePreferences } from '../../services/account/settings';
+import { useAccount } from '../../services/account/useAccount';
 import { phoneOffset } from '../../services/device/locale';
 import { WIND_UNITS } from '../../services/weather/units.js';
+import { TopicBanners } from '../messages';
+import { PurchaseStatus } from '../PurchaseStatus';
 import { DeleteAccount } from './DeleteAccount';
 import { Choice, Item, Section } from './parts';
+import { useGoBack } from '../routes';
 
 /** @type {[Preferences['units'], string][]} */
 const TEMPERATURES = [
@@ -41,67 +37,62 @@ const CREDITS = [
 ];
 
 function Subscription() {
-  const entitlement = useAccount().account?.entitlement;
-  const { phase, message } = usePurchase();
+  const entitlement = useAccount()?.entitlement;
+  const step = usePurchaseStep();
   const { status, detail } = entitlement
     ? describeSubscription(entitlement, phoneOffset(entitlement.expiresAt ?? entitlement.checkedAt))
     : { status: 'Not confirmed', detail: null };
-  useEffect(() => {
-    clearPurchaseMessage();
-    return clearPurchaseMessage;
-  }, []);
 
   return (
     <Section title="Subscription">
       <Item label={status} text={detail} />
       <Item label="Manage subscription" onPress={manageSubscription} />
       <Item
-        label={phase === 'confirming' ? 'Confirming purchase' : 'Restore purchases'}
+        label={step?.phase === 'confirming' ? 'Confirming purchase' : 'Restore purchases'}
         onPress={restorePurchases}
-        disabled={phase !== 'idle'}
+        disabled={step !== undefined}
       />
-      {message && <Banner message={message} />}
+      <PurchaseStatus />
     </Section>
   );
 }
 
-/** @param {ScreenProps} props */
-export function Settings({ navigation }) {
+export function Settings() {
+  const goBack = useGoBack();
   const preferences = usePreferences();
   return (
-    <Overlays>
-      <Screen>
-        <Header title="Settings" onBack={navigation.goBack} />
-        <ScreenScroll>
-          <Section title="Units">
-            <Choice
-              label="Temperature"
-              value={preferences.units}
-              options={TEMPERATURES}
-              onChange={(units) => changeSettings({ units })}
-            />
-            <Choice
-              label="Wind"
-              value={preferences.windUnit}
-              options={WINDS}
-              onChange={(windUnit) => changeSettings({ windUnit })}
-            />
-          </Section>
-          <Subscription />
-          <Section title="Account">
-            <Item label="Sign out" onPress={signOut} />
-            <DeleteAccount />
-          </Section>
-          <Section title="Privacy" padded>
-            <PrivacyStatement />
-          </Section>
-          <Section title="Credits">
-            {CREDITS.map(([link, label, text]) => (
-              <Item key={link} role="link" label={label} text={text} onPress={() => openLink(link)} />
-            ))}
-          </Section>
-        </ScreenScroll>
-      </Screen>
-    </Overlays>
+    <Screen>
+      <Header title="Settings" onBack={goBack} />
+      <ScreenScroll>
+        <Section title="Units">
+          <Choice
+            label="Temperature"
+            value={preferences.units}
+            options={TEMPERATURES}
+            onChange={(units) => changeSettings({ units })}
+          />
+          <Choice
+            label="Wind"
+            value={preferences.windUnit}
+            options={WINDS}
+            onChange={(windUnit) => changeSettings({ windUnit })}
+          />
+        </Section>
+        <Subscription />
+        <Section title="Account">
+          <Item label="Sign out" onPress={signOut} />
+          <DeleteAccount />
+          <TopicBanners topic={DELETION} />
+        </Section>
+        <Section title="Privacy" padded>
+          <PrivacyStatement />
+        </Section>
+        <Section title="Credits">
+          {CREDITS.map(([link, label, text]) => (
+            <Item key={link} role="link" label={label} text={text} onPress={() => openLink(link)} />
+          ))}
+        </Section>
+      </ScreenScroll>
+    </Screen>
   );
 }

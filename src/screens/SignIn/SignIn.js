@@ -4,7 +4,9 @@ import { Banner } from '../../components/Banner';
 import { Screen, ScreenScroll } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { BRAND_SKY, colors } from '../../components/theme';
+import { DELETION } from '../../services/account/deleteAccount';
 import { signIn } from '../../services/account/signIn';
+import { TopicBanners } from '../messages';
 import { AppleButton } from './AppleButton';
 import { Emblem } from './Emblem';
 
@@ -24,6 +26,7 @@ export function SignIn() {
         </View>
         <View style={styles.status}>
           {isPending && <ActivityIndicator aria-label="Signing in" color={colors.text} />}
+          <TopicBanners topic={DELETION} />
           {isError && <Banner message="Sign-in failed, try again" />}
         </View>
         <AppleButton onPress={() => isPending || mutate()} />
@@ -38,6 +41,6 @@ export function SignIn() {
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 10, paddingTop: 24 },
   centred: { textAlign: 'center', maxWidth: '100%' },
-  status: { minHeight: 48, justifyContent: 'center' },
+  status: { gap: 10, minHeight: 48, justifyContent: 'center' },
   purpose: { paddingHorizontal: 24, paddingVertical: 8 },
 });

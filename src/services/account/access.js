@@ -1,4 +1,4 @@
-/** @import { Entitlement } from '../weather/types.js' */
+/** @import { Entitlement } from '../contract/account.js' */
 import { DAY, MINUTE } from '../weather/time.js';
 
 const OFFLINE_ALLOWANCE = DAY;

@@ -1,12 +1,7 @@
-/** @import { Entitlement } from '../weather/types.js' */
-import { PLANS } from '../weather/limits.js';
+/** @import { Entitlement } from '../contract/account.js' */
+/** @import { Offer, Period, Plan } from '../device/appStore' */
+import { PLANS } from '../contract/limits.js';
 import { formatDate, localDate } from '../weather/time.js';
-
-/** @typedef {{ unit: string, count: number }} Period */
-/** An introductory offer: `price` for each of `periods`, or free. @typedef {{ price: string | null, period: Period, periods: number }} Offer */
-/** @typedef {{ id: string, price: string, period: Period, offer: Offer | null }} Plan */
-/** @typedef {{ signed: string, finish: () => Promise<unknown> }} Transaction */
-/** @typedef {{ onPurchase: (transaction: Transaction) => void, onFailure: (error: { code?: string }) => void }} StoreListener */
 
 /** @param {string | null} productId */
 export const planName = (productId) => (productId === PLANS.annual ? 'Annual' : 'Monthly');
@@ -39,12 +34,14 @@ export function describePlan({ id, price, period, offer }) {
 }
 
 /** @param {Entitlement} entitlement @param {number} phoneOffset Minutes ahead of UTC. */
-export function describeSubscription({ state, productId, expiresAt, willRenew, unconfirmed }, phoneOffset) {
+export function describeSubscription(entitlement, phoneOffset) {
+  const { state, productId, expiresAt, willRenew, unconfirmed, paymentFailed } = entitlement;
   if (state === 'none' || expiresAt === null) return { status: 'No subscription', detail: null };
   const day = localDate(expiresAt, { name: '', offsets: [[0, phoneOffset]] });
   const date = `${formatDate(day)} ${day.slice(0, 4)}`;
   if (unconfirmed) return { status: 'Not confirmed', detail: 'The App Store could not be reached' };
-  if (state === 'expired') return { status: 'Expired', detail: 'Your places are kept' };
+  if (state === 'expired')
+    return { status: paymentFailed ? 'Payment failed' : 'Expired', detail: 'Your places are kept' };
   if (state === 'grace')
     return { status: 'Payment problem', detail: `Update your payment method by ${date}` };
   return {

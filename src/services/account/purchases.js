@@ -1,126 +1,162 @@
-/** @import { Account } from '../weather/types.js' */
-/** @import { Transaction } from './plans' */
+/** @import { Account } from '../contract/account.js' */
+/** @import { Transaction } from '../device/appStore' */
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { ApiFailure, kindOf, request } from '../api';
+import { codeOf, kindOf, request } from '../api';
+import { insistOn } from '../changes';
+import { PLANS } from '../contract/limits.js';
 import * as appStore from '../device/appStore';
-import { PLANS } from '../weather/limits.js';
-import { useSession } from './session';
-import { acceptAccount, refreshAccount } from './useAccount';
+import { say, unsay } from '../messages';
+import { useSession, watchSession } from '../session';
+import { describeRefusal, describeStoreError, describeTrouble, SLOW } from './purchaseWords';
+import { accountResource, refreshAccount } from './useAccount';
 
-/** @typedef {'idle' | 'buying' | 'restoring' | 'confirming'} Phase */
+export const PURCHASE = 'purchase';
 
-const FIRST_RETRY = 2000;
-const LONGEST_RETRY = 30_000;
-const WAITING = 'Purchase waiting for approval. The app opens as soon as it is approved.';
-const STORE_UNAVAILABLE = 'The App Store is unavailable, try again';
+/** A step that takes longer says what it is waiting for. */
+const SLOW_AFTER = 2000;
 
-/** By the store's error code. @type {Record<string, string | null>} */
-const STORE_MESSAGES = {
-  'user-cancelled': null,
-  pending: WAITING,
-  'deferred-payment': WAITING,
-  'already-owned': 'This Apple Account already has a subscription. Tap Restore to use it.',
-};
+/**
+ * What is under way. `waiting` is part of the step, so it cannot outlive it.
+ * @typedef {{ id: string, phase: keyof typeof SLOW, waiting: string | null }} Step
+ */
 
-/** By the server's error code. @type {Record<string, string>} */
-const REFUSALS = {
-  owned_by_another_account: 'This subscription belongs to another account. Tap Restore to move it here.',
-  invalid_transaction: 'The App Store did not confirm this purchase.',
-};
+const useSteps = create(() => ({ steps: /** @type {Step[]} */ ([]) }));
+useSession.subscribe(() => useSteps.setState({ steps: [] }));
 
-export const usePurchase = create(() => ({
-  phase: /** @type {Phase} */ ('idle'),
-  message: /** @type {string | null} */ (null),
-}));
+/** The latest step that is under way, if any. */
+export const usePurchaseStep = () => useSteps(({ steps }) => steps.at(-1));
 
-/** @param {Phase} phase @param {string | null} [message] */
-const report = (phase, message = null) => usePurchase.setState({ phase, message });
+/**
+ * @template Result
+ * @param {Pick<Step, 'id' | 'phase'>} step
+ * @param {(waitFor: (text: string) => void) => Promise<Result>} work
+ */
+async function during({ id, phase }, work) {
+  /** @type {Step} */
+  let step = { id, phase, waiting: null };
 
-/** @param {unknown} error @param {string} otherwise */
-function reportStoreError(error, otherwise) {
-  const { code = '' } = /** @type {{ code?: string }} */ (error);
-  report('idle', code in STORE_MESSAGES ? STORE_MESSAGES[code] : otherwise);
+  /** @param {string} waiting */
+  function waitFor(waiting) {
+    const before = step;
+    step = { ...step, waiting };
+    useSteps.setState(({ steps }) => ({ steps: steps.map((each) => (each === before ? step : each)) }));
+  }
+  const timer = setTimeout(() => step.waiting || waitFor(SLOW[phase]), SLOW_AFTER);
+  useSteps.setState(({ steps }) => ({ steps: [...steps, step] }));
+  try {
+    return await work(waitFor);
+  } finally {
+    clearTimeout(timer);
+    useSteps.setState(({ steps }) => ({ steps: steps.filter((each) => each !== step) }));
+  }
 }
 
-/** @param {unknown} error */
-const reportFailedPurchase = (error) => reportStoreError(error, 'The purchase did not go through, try again');
+const entitlementState = () => accountResource.known()?.entitlement.state;
+
+/**
+ * What is said of a purchase holds only while the subscription stays as it is.
+ * @param {string | null} text
+ */
+function tell(text) {
+  const state = entitlementState();
+  if (text) say({ topic: PURCHASE, text, holds: () => entitlementState() === state });
+}
 
 /**
  * Hands a transaction to the server until it gives a verdict. Only then is it finished, because the store
  * keeps returning an unfinished one, even after a crash.
  * @param {Transaction} transaction
  * @param {boolean} restore
- * @returns {Promise<boolean>} Whether it gave access.
+ * @returns {Promise<boolean>} Whether it gave access. A refusal rejects.
  */
-async function confirm(transaction, restore) {
-  const { session } = useSession.getState();
-  for (
-    let wait = FIRST_RETRY;
-    useSession.getState().session === session;
-    wait = Math.min(wait * 2, LONGEST_RETRY)
-  ) {
-    report('confirming');
+const confirm = (transaction, restore) =>
+  during({ id: transaction.id, phase: 'confirming' }, async (waitFor) => {
+    // If this fails, the store hands the transaction over again at the next launch.
+    const finish = () => transaction.finish().catch(() => {});
+    /** @returns {Promise<Account>} */
+    const send = () => request('POST', '/purchases', { signedTransaction: transaction.signed, restore });
     try {
-      /** @type {Account} */
-      const account = await request('POST', '/purchases', { signedTransaction: transaction.signed, restore });
-      acceptAccount(account);
-      report('idle');
-      await transaction.finish().catch(() => {});
-      return account.entitlement.active;
+      const { entitlement } = await insistOn(accountResource, send, (error) =>
+        waitFor(describeTrouble(error)),
+      );
+      await finish();
+      return entitlement.active;
     } catch (error) {
-      if (kindOf(error) === 'signedOut') break;
-      if (error instanceof ApiFailure && error.kind === 'refused' && error.code !== 'rate_limited') {
-        report('idle', REFUSALS[error.code ?? ''] ?? REFUSALS.invalid_transaction);
-        if (error.code === 'invalid_transaction') await transaction.finish().catch(() => {});
-        return false;
-      }
-      await new Promise((resolve) => setTimeout(resolve, wait));
+      if (codeOf(error) === 'invalid_transaction') await finish();
+      throw error;
     }
-  }
-  return false;
+  });
+
+/**
+ * The store both announces a new purchase and returns it, so one that is being confirmed is left alone.
+ * @param {Transaction} transaction
+ */
+async function confirmPurchase(transaction) {
+  if (useSteps.getState().steps.some(({ id }) => id === transaction.id)) return;
+  await confirm(transaction, false).catch((error) => {
+    // A subscriber has no use for the refusal of an old transaction that the store hands over at launch.
+    if (kindOf(error) === 'refused' && !accountResource.known()?.entitlement.active)
+      tell(describeRefusal(error));
+  });
 }
+
+/** @param {unknown} error */
+const reportFailedPurchase = (error) =>
+  tell(describeStoreError(error, 'The purchase did not go through, try again'));
 
 /** Hears of purchases, renewals and approvals for as long as someone is signed in. */
 export function usePurchaseListener() {
-  useEffect(() => {
-    const stop = appStore.listen({
-      onPurchase: (transaction) => confirm(transaction, false),
-      onFailure: reportFailedPurchase,
-    });
-    return () => {
-      stop();
-      report('idle');
-    };
-  }, []);
+  useEffect(() => appStore.listen({ onPurchase: confirmPurchase, onFailure: reportFailedPurchase }), []);
 }
 
-/** @param {string} productId @param {string} appAccountToken */
-export async function buy(productId, appAccountToken) {
-  report('buying');
-  await appStore.buy(productId, appAccountToken).catch(reportFailedPurchase);
-  if (usePurchase.getState().phase === 'buying') report('idle');
-}
-
-export async function restorePurchases() {
-  report('restoring');
+/**
+ * Runs a step that waits for the store, and drops its result if the account has changed meanwhile.
+ * @param {'buying' | 'restoring'} phase
+ * @param {() => Promise<Transaction[]>} ask
+ * @param {(error: unknown) => void} onError
+ */
+async function askStore(phase, ask, onError) {
+  const isSameSession = watchSession();
+  unsay(PURCHASE);
   try {
-    let restored = false;
-    for (const transaction of await appStore.restore())
-      restored = (await confirm(transaction, true)) || restored;
-    if (restored) report('idle', 'Your subscription is restored');
-    else report('idle', usePurchase.getState().message ?? 'No active subscription to restore');
+    const transactions = await during({ id: phase, phase }, ask);
+    return isSameSession() ? transactions : null;
   } catch (error) {
-    reportStoreError(error, STORE_UNAVAILABLE);
+    if (isSameSession()) onError(error);
+    return null;
   }
 }
 
-export const manageSubscription = () =>
-  appStore.manage().then(refreshAccount, (error) => reportStoreError(error, STORE_UNAVAILABLE));
+/**
+ * @param {string} productId
+ * @param {string} appAccountToken
+ */
+export async function buy(productId, appAccountToken) {
+  const bought = await askStore(
+    'buying',
+    () => appStore.buy(productId, appAccountToken),
+    reportFailedPurchase,
+  );
+  await Promise.all((bought ?? []).map(confirmPurchase));
+}
 
-/** A message belongs to the screen that caused it. */
-export const clearPurchaseMessage = () => usePurchase.setState({ message: null });
+/** @param {unknown} error */
+const reportStoreDown = (error) => tell(describeStoreError(error, 'The App Store is unavailable, try again'));
+
+export async function restorePurchases() {
+  const transactions = await askStore('restoring', appStore.restore, reportStoreDown);
+  if (!transactions) return;
+  const results = await Promise.allSettled(transactions.map((transaction) => confirm(transaction, true)));
+  const refusal = results.find((result) => result.status === 'rejected')?.reason;
+  if (results.some((result) => result.status === 'fulfilled' && result.value))
+    tell('Your subscription is restored');
+  else if (!refusal) tell('No active subscription to restore');
+  else if (kindOf(refusal) === 'refused') tell(describeRefusal(refusal));
+}
+
+export const manageSubscription = () => appStore.manage().then(refreshAccount, reportStoreDown);
 
 /** The store's plans, annual first. */
 export const usePlans = () =>

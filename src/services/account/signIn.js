@@ -1,19 +1,20 @@
-/** @import { Account } from '../weather/types.js' */
-import { request } from '../api';
+/** @import { Nonce, SignedIn } from '../contract/account.js' */
+import { requestAs } from '../api';
 import { authorize } from '../device/appleSignIn';
 import { writeSession } from '../device/keychain';
 import { phoneSettings } from '../device/locale';
-import { closeSession, openSession } from './session';
-import { acceptAccount } from './useAccount';
+import { closeSession, openSession, useSession } from '../session';
+import { untilAnswered } from '../waiting';
+import { accountResource } from './useAccount';
 
 /** Resolves without a session if the person cancels. */
 export async function signIn() {
-  /** @type {{ nonce: string }} */
-  const { nonce } = await request('POST', '/auth/nonce');
+  /** @type {Nonce} */
+  const { nonce } = await requestAs(undefined, 'POST', '/auth/nonce');
   const credential = await authorize(nonce);
   if (!credential) return;
-  /** @type {{ token: string, account: Account }} */
-  const { token, account } = await request('POST', '/auth/apple', {
+  /** @type {SignedIn} */
+  const { token, account } = await requestAs(undefined, 'POST', '/auth/apple', {
     ...credential,
     settings: phoneSettings(),
   });
@@ -21,16 +22,13 @@ export async function signIn() {
   // If the keychain refuses, the session lasts until the app closes.
   await writeSession(session).catch(() => {});
   openSession(session);
-  acceptAccount(account);
+  accountResource.accept(account);
 }
 
-/** Works offline too: the token is then only forgotten, and expires on the server. */
+/** Works offline too. If the app closes before the server has heard of it, the forgotten token expires there. */
 export function signOut() {
-  request('DELETE', '/session').catch(() => {});
+  const token = useSession.getState().session?.token;
+  // A refusal means that the session is over already.
+  untilAnswered(() => requestAs(token, 'DELETE', '/session')).catch(() => {});
   return closeSession();
-}
-
-export async function deleteAccount() {
-  await request('DELETE', '/account');
-  await closeSession();
 }

@@ -1,15 +1,31 @@
-/** @import { Account } from '../weather/types.js' */
+/** @import { Settings } from '../contract/account.js' */
 import { getCalendars, getLocales } from 'expo-localization';
+import { floorTo, MINUTE } from '../weather/time.js';
 
 /** Where road speeds are in miles, for a browser, which does not say. */
 const MILE_REGIONS = ['US', 'GB'];
 
 export const phoneTimezone = () => getCalendars()[0].timeZone ?? 'UTC';
 
-/** @param {number} time @returns {number} Minutes ahead of UTC. */
-export const phoneOffset = (time) => -new Date(time).getTimezoneOffset();
+/**
+ * Minutes ahead of UTC, worked out from the zone's name: Hermes keeps its first `getTimezoneOffset()` through travel.
+ * @param {number} time
+ */
+export function phoneOffset(time) {
+  const wallClock = new Intl.DateTimeFormat('en-US', {
+    timeZone: phoneTimezone(),
+    hourCycle: 'h23',
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  }).format(time);
+  const [month, day, year, hour, minute] = (wallClock.match(/\d+/g) ?? []).map(Number);
+  return (Date.UTC(year, month - 1, day, hour, minute) - floorTo(time, MINUTE)) / MINUTE;
+}
 
-/** @returns {Pick<Account, 'units' | 'windUnit' | 'timezone'>} */
+/** @returns {Settings} */
 export function phoneSettings() {
   const { temperatureUnit, measurementSystem, regionCode } = getLocales()[0];
   const usesMiles = measurementSystem

@@ -1,6 +1,6 @@
-/** @import { Point } from '../weather/types.js' */
+/** @import { Point } from '../contract/fields.js' */
 import * as Location from 'expo-location';
-import { MAX_TEXT_LENGTH } from '../weather/limits.js';
+import { MAX_TEXT_LENGTH } from '../contract/limits.js';
 
 /** @typedef {'granted' | 'denied' | 'undetermined'} Permission */
 
@@ -8,32 +8,61 @@ export const UNNAMED = 'My location';
 
 /** Well under the distance that moves the place, because it is measured from the last fix, not the saved point. */
 const WATCH_METRES = 200;
+const FIX_TIMEOUT = 15_000;
+const NAME_TIMEOUT = 5000;
 
 /** @param {Location.LocationObject} position @returns {Point} */
 const toPoint = ({ coords }) => ({ lat: coords.latitude, lon: coords.longitude });
 
-/** @returns {Promise<Permission>} */
-export const readPermission = async () => (await Location.getForegroundPermissionsAsync()).status;
+/**
+ * Null if it fails or takes longer. Neither a fix nor the geocoder has a limit of its own.
+ * @template Value
+ * @param {number} limit
+ * @param {Promise<Value>} promise
+ * @returns {Promise<Value | null>}
+ */
+const within = (limit, promise) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), limit);
+    promise.then(resolve, () => resolve(null)).finally(() => clearTimeout(timer));
+  });
 
-/** @returns {Promise<Permission>} */
-export const askPermission = async () => (await Location.requestForegroundPermissionsAsync()).status;
+/**
+ * Permission is no use while location is off for the whole phone.
+ * @param {Location.LocationPermissionResponse} response
+ * @returns {Promise<Permission>}
+ */
+const toPermission = async ({ status }) =>
+  status === 'granted' && !(await Location.hasServicesEnabledAsync()) ? 'denied' : status;
 
-export const currentPoint = async () =>
-  toPoint(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+export const readPermission = () => Location.getForegroundPermissionsAsync().then(toPermission);
+
+export const askPermission = () => Location.requestForegroundPermissionsAsync().then(toPermission);
+
+export const currentPoint = () =>
+  within(
+    FIX_TIMEOUT,
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }).then(toPoint),
+  );
 
 /** Reports positions until the returned function is called. @param {(point: Point) => void} onPoint */
 export function watchPoint(onPoint) {
+  let isWatching = true;
   const watching = Location.watchPositionAsync(
     { accuracy: Location.Accuracy.Balanced, distanceInterval: WATCH_METRES },
-    (position) => onPoint(toPoint(position)),
+    (position) => isWatching && onPoint(toPoint(position)),
     // With location services off, the place stays where it was.
   ).catch(() => null);
-  return () => void watching.then((subscription) => subscription?.remove());
+  return () => {
+    isWatching = false;
+    watching.then((subscription) => subscription?.remove());
+  };
 }
 
 /** Names a point with the phone's own geocoder. @param {Point} point */
 export async function namePoint({ lat, lon }) {
-  const [address] = await Location.reverseGeocodeAsync({ latitude: lat, longitude: lon }).catch(() => []);
+  const [address] =
+    (await within(NAME_TIMEOUT, Location.reverseGeocodeAsync({ latitude: lat, longitude: lon }))) ?? [];
   const text = (/** @type {string | null | undefined} */ value) => (value ?? '').slice(0, MAX_TEXT_LENGTH);
   return {
     lat,

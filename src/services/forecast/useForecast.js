@@ -1,43 +1,78 @@
-/** @import { Snapshot } from '../weather/types.js' */
+/** @import { Snapshot } from '../contract/forecast.js' */
+/** @import { Place } from '../contract/places.js' */
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
-import { ApiFailure, request } from '../api';
+import { codeOf, request } from '../api';
+import { FRESH_FOR } from '../contract/limits.js';
 import { now } from '../device/clock';
 import { queryClient } from '../queryClient';
 import { keys } from '../storedQueries';
-import { FRESH_FOR } from '../weather/limits.js';
 import { isFresh } from '../weather/snapshot.js';
 import { MINUTE } from '../weather/time.js';
 
-/** @param {string} placeId @returns {Promise<Snapshot>} */
-async function fetchForecast(placeId) {
+/** The server sends an old forecast while it fetches a new one, which it usually has after this long. */
+const ASK_AGAIN_AFTER = 2500;
+
+/**
+ * Asks about a place as this phone knows it.
+ * @template Reply
+ * @param {'GET' | 'POST'} method
+ * @param {Place} place
+ * @param {string} path
+ * @returns {Promise<Reply>}
+ */
+export async function requestAbout(method, place, path) {
+  // Only the device's place can move. One that version 0.1 stored has no revision, and has not moved since.
+  const query = place.isDeviceLocation ? `?revision=${place.revision ?? 0}` : '';
   try {
-    return await request('GET', `/places/${placeId}/forecast`);
+    return await request(method, `/places/${place.id}/${path}${query}`);
   } catch (error) {
     // It was deleted or moved on another phone.
-    if (error instanceof ApiFailure && error.code === 'place_not_found') {
+    if (codeOf(error) === 'place_not_found' || codeOf(error) === 'place_moved') {
       queryClient.invalidateQueries({ queryKey: keys.places });
     }
     throw error;
   }
 }
 
-/** A snapshot ages from the provider's fetch, not from ours. @param {string | undefined} placeId */
-const forecastQuery = (placeId) =>
+/**
+ * How many old forecasts in a row the server has sent, by place.
+ * @type {Map<string, number>}
+ */
+const oldReplies = new Map();
+
+/** @param {Place} place */
+async function fetchForecast(place) {
+  /** @type {Snapshot} */
+  const snapshot = await requestAbout('GET', place, 'forecast');
+  if (isFresh(snapshot, now())) oldReplies.delete(place.id);
+  else oldReplies.set(place.id, (oldReplies.get(place.id) ?? 0) + 1);
+  return snapshot;
+}
+
+/**
+ * A snapshot ages from the provider's fetch, not from ours.
+ * @param {Place | undefined} place
+ */
+const forecastQuery = (place) =>
   queryOptions({
-    queryKey: keys.forecast(placeId ?? ''),
-    queryFn: placeId ? () => fetchForecast(placeId) : skipToken,
+    queryKey: place ? keys.forecast(place) : ['no place'],
+    queryFn: place ? () => fetchForecast(place) : skipToken,
     staleTime: ({ state }) => (state.data && isFresh(state.data, now()) ? Infinity : 0),
+    refetchInterval({ state: { data, error } }) {
+      if (!place || !data || error) return MINUTE;
+      if (isFresh(data, now())) return data.fetchedAt + FRESH_FOR - now() + 1000;
+      return Math.min(MINUTE, ASK_AGAIN_AFTER * 2 ** ((oldReplies.get(place.id) ?? 1) - 1));
+    },
   });
 
-/** @param {string} placeId */
-export const prefetchForecast = (placeId) => queryClient.prefetchQuery(forecastQuery(placeId));
+/** @param {Place} place */
+export const prefetchForecast = (place) => queryClient.prefetchQuery(forecastQuery(place));
 
-/** The stored snapshot at once, and a new one whenever it is over 15 minutes old. @param {string | undefined} placeId */
-export function useForecast(placeId) {
-  const { data, error, isFetching, isFetchedAfterMount, refetch } = useQuery({
-    ...forecastQuery(placeId),
-    refetchInterval: ({ state }) =>
-      state.data && isFresh(state.data, now()) ? state.data.fetchedAt + FRESH_FOR - now() + 1000 : MINUTE,
-  });
+/**
+ * The stored snapshot at once, and a new one whenever it is over 15 minutes old.
+ * @param {Place | undefined} place
+ */
+export function useForecast(place) {
+  const { data, error, isFetching, isFetchedAfterMount, refetch } = useQuery(forecastQuery(place));
   return { snapshot: data, error, isFetching, hasAsked: isFetchedAfterMount, refetch };
 }

@@ -1,29 +1,53 @@
-/** @import { Place, PlaceGlance, Snapshot } from '../weather/types.js' */
+/** @import { PlaceGlance, Snapshot } from '../contract/forecast.js' */
+/** @import { Place } from '../contract/places.js' */
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { request } from '../api';
 import { queryClient } from '../queryClient';
-import { keys } from '../storedQueries';
+import { keys, pointId } from '../storedQueries';
 import { glanceAt, isCurrent } from '../weather/snapshot.js';
 import { MINUTE } from '../weather/time.js';
 
-/** Every place's weather and clock, in one request. @param {number} now */
-export function useGlances(now) {
+/**
+ * Every place's weather and clock, in one request.
+ * @param {Place[]} places
+ * @param {number} now
+ */
+export function useGlances(places, now) {
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: keys.glances,
     queryFn: () => /** @type {Promise<PlaceGlance[]>} */ (request('GET', '/glances')),
     refetchInterval: 5 * MINUTE,
   });
 
-  /** Offline, a stored forecast still knows this hour. @param {Place} place @returns {PlaceGlance | undefined} */
-  function glanceOf({ id }) {
-    const sent = data?.find((each) => each.id === id);
+  /** @param {Place} place */
+  const sentFor = (place) => data?.find((each) => pointId(each) === pointId(place));
+
+  // A place was added, restored or moved after the request.
+  const missing = data
+    ? places
+        .filter((place) => !sentFor(place))
+        .map(pointId)
+        .join()
+    : '';
+  useEffect(() => {
+    if (missing) refetch();
+  }, [missing, refetch]);
+
+  /**
+   * Offline, a stored forecast still knows this hour.
+   * @param {Place} place
+   * @returns {Pick<PlaceGlance, 'zone' | 'glance'> | undefined}
+   */
+  function glanceOf(place) {
+    const sent = sentFor(place);
     if (sent?.glance && isCurrent(sent.glance.fetchedAt, now)) return sent;
-    const snapshot = /** @type {Snapshot | undefined} */ (queryClient.getQueryData(keys.forecast(id)));
+    const snapshot = /** @type {Snapshot | undefined} */ (queryClient.getQueryData(keys.forecast(place)));
     return snapshot
-      ? { id, zone: snapshot.zone, glance: glanceAt(snapshot, now) }
+      ? { zone: snapshot.zone, glance: glanceAt(snapshot, now) }
       : sent && { ...sent, glance: null };
   }
 
-  const isIncomplete = !isFetching && (error !== null || Boolean(data?.some(({ glance }) => !glance)));
+  const isIncomplete = !isFetching && (error !== null || places.some((place) => !glanceOf(place)?.glance));
   return { glanceOf, isIncomplete, error, refetch };
 }

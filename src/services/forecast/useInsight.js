@@ -1,29 +1,31 @@
 /** @import { InsightKind, InsightReply } from '../weather/insights/present.js' */
-/** @import { Preferences, Snapshot } from '../weather/types.js' */
+/** @import { Snapshot } from '../contract/forecast.js' */
+/** @import { Place } from '../contract/places.js' */
+/** @import { Preferences } from '../weather/types.js' */
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { request } from '../api';
 import { now as clock } from '../device/clock';
 import { keys } from '../storedQueries';
 import { insightKey, presentInsight } from '../weather/insights/present.js';
 import { isFresh } from '../weather/snapshot.js';
+import { requestAbout } from './useForecast';
 
 /** @typedef {{ key: string | null, fetchedAt: number, reply: InsightReply }} Asked */
 
 /**
  * The text to show now. It is the template until the server has something better that is still true.
  * @param {InsightKind} kind
- * @param {{ placeId: string, snapshot: Snapshot, now: number, preferences: Preferences, isOnScreen: boolean }} view
+ * @param {{ place: Place, snapshot: Snapshot, now: number, preferences: Preferences, isOnScreen: boolean }} view
  */
-export function useInsight(kind, { placeId, snapshot, now, preferences, isOnScreen }) {
+export function useInsight(kind, { place, snapshot, now, preferences, isOnScreen }) {
   const key = useMemo(() => insightKey(kind, snapshot, now), [kind, snapshot, now]);
   const { data, refetch } = useQuery({
-    queryKey: keys.insight(placeId, kind),
+    queryKey: keys.insight(place, kind),
     queryFn: async () =>
       /** @type {Asked} */ ({
         key,
         fetchedAt: clock(),
-        reply: await request('POST', `/places/${placeId}/insights/${kind}`),
+        reply: await requestAbout('POST', place, `insights/${kind}`),
       }),
     enabled: false,
   });
@@ -33,7 +35,7 @@ export function useInsight(kind, { placeId, snapshot, now, preferences, isOnScre
     isOnScreen && key !== null && isFresh(snapshot, now) && !(data?.key === key && isFresh(data, now));
   useEffect(() => {
     if (isDue) refetch({ cancelRefetch: false });
-  }, [isDue, data, now, placeId, refetch]);
+  }, [isDue, data, now, place, refetch]);
 
   const reply = data?.reply ?? null;
   return useMemo(() => {

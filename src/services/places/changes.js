@@ -1,127 +1,149 @@
-/** @import { Place, Point } from '../weather/types.js' */
-import { MutationObserver } from '@tanstack/react-query';
-import { create } from 'zustand';
-import { useSession } from '../account/session';
-import { markOnboarded } from '../account/useAccount';
-import { ApiFailure, messageOf, request } from '../api';
+/** @import { Point } from '../contract/fields.js' */
+/** @import { Place, PlaceToSave, Saved } from '../contract/places.js' */
+import { codeOf, messageOf, request } from '../api';
+import { isPending, makeChange } from '../changes';
 import { prefetchForecast } from '../forecast/useForecast';
-import { queryClient } from '../queryClient';
-import { keys } from '../storedQueries';
+import { say } from '../messages';
+import { usePreferenceStore } from '../preferences';
+import { hasMoved } from '../weather/geo.js';
 import { reorder } from '../weather/order.js';
-import { placesQuery, selectedAmong, selectPlace } from './usePlaces';
+import { sleep } from '../waiting';
+import { beginChoice, knownPlaces, placesResource as resource, selectedAmong, showPlace } from './usePlaces';
 
-/** @typedef {Point & Partial<Place> & { name: string, index?: number }} NewPlace */
-/** @typedef {{ place: Place, places: Place[] }} Saved */
+/** A deleted row stays this long, so that the second tap of a double tap cannot land on the row below. */
+const DOUBLE_TAP = 400;
 
-/** @typedef {{ message: string, undo?: () => void }} Notice */
+/** How long a move waits for the new point's forecast. */
+const FORECAST_WAIT = 3000;
 
-const NOTICE_LASTS = 8000;
+export const ADDITIONS = 'add';
 
-/** What the last change to the list has to say. */
-export const useNotice = create(() => ({
-  notice: /** @type {Notice | null} */ (null),
-}));
+/** @param {Point} point */
+export const additionOf = ({ lat, lon }) => `${ADDITIONS} ${lat},${lon}`;
 
-export const dismissNotice = () => useNotice.setState({ notice: null });
-useSession.subscribe(dismissNotice);
+/** @param {Place} place */
+export const removalOf = ({ id }) => `remove ${id}`;
 
-/** It ends on time even if its screen is closed meanwhile. @param {Notice} notice */
-function showNotice(notice) {
-  useNotice.setState({ notice });
-  setTimeout(() => useNotice.getState().notice === notice && dismissNotice(), NOTICE_LASTS);
-}
+/**
+ * @param {Place[]} places
+ * @param {Point} point
+ */
+const deviceAt = (places, point) => places.find((place) => place.isDeviceLocation && !hasMoved(place, point));
 
-const currentList = () => queryClient.getQueryData(placesQuery.queryKey) ?? [];
+/**
+ * What saving a place and restoring one have in common.
+ * @param {PlaceToSave} fields
+ * @param {() => boolean} isChosen Whether Home should show it once it is saved.
+ */
+function saving(fields, isChosen) {
+  const before = (knownPlaces() ?? []).map(({ id }) => id);
 
-/** @param {Place[]} places */
-function showList(places) {
-  // A list that was asked for earlier would undo this change.
-  queryClient.cancelQueries(placesQuery);
-  queryClient.setQueryData(placesQuery.queryKey, places);
+  /** @param {Place[]} places */
+  const savedIn = (places) =>
+    fields.isDeviceLocation
+      ? deviceAt(places, fields)
+      : places.find(({ id, lat, lon }) => lat === fields.lat && lon === fields.lon && !before.includes(id));
+
+  return {
+    resource,
+    send: async () => /** @type {Saved} */ (await request('POST', '/places', fields)).places,
+    isMade: (/** @type {Place[]} */ places) => Boolean(savedIn(places)),
+    onMade(/** @type {Place[]} */ places) {
+      const place = savedIn(places);
+      if (place && isChosen()) showPlace(place);
+    },
+  };
 }
 
 /**
- * Changes reach the server one at a time, in the order in which they were made.
- * @template Result
- * @param {() => Promise<Result>} mutationFn
- * @returns {Promise<Result>}
+ * Saves a place and shows it, unless another has been chosen meanwhile.
+ * @param {PlaceToSave} fields
+ * @param {() => boolean} [isChosen] Given if the choice began earlier.
+ * @returns {Promise<boolean>} Whether it is now the place on Home.
  */
-const inTurn = (mutationFn) =>
-  new MutationObserver(queryClient, { mutationFn, scope: { id: 'places' } }).mutate();
+export async function addPlace(fields, isChosen) {
+  const topic = additionOf(fields);
+  if (isPending(topic)) return false;
+  const isStillChosen = isChosen ?? beginChoice();
+  const isSaved = await makeChange({
+    ...saving(fields, isStillChosen),
+    topic,
+    words: { subject: fields.name, verb: 'saved' },
+    explain: (error) => ['duplicate_place', 'place_limit'].includes(codeOf(error) ?? '') && messageOf(error),
+  });
+  return isSaved && isStillChosen();
+}
 
-/** Saves and selects a place; rejects with the reason if it cannot. @param {NewPlace} fields @param {boolean} [select] */
-export const addPlace = (fields, select = true) =>
-  inTurn(async () => {
-    /** @type {Saved} */
-    const { place, places } = await request('POST', '/places', fields);
-    if (select) selectPlace(place);
-    markOnboarded();
-    showList(places);
-    dismissNotice();
+/**
+ * @param {Place} place
+ * @param {number} index
+ * @param {boolean} wasSelected
+ */
+function restorePlace(place, index, wasSelected) {
+  makeChange({
+    ...saving({ ...place, index }, wasSelected ? beginChoice() : () => false),
+    topic: removalOf(place),
+    words: { subject: place.name, verb: 'restored' },
+    retry: () => restorePlace(place, index, wasSelected),
+  });
+}
+
+/**
+ * @param {Place} place
+ * @returns {Promise<boolean>} Whether it is known to be gone.
+ */
+export async function removePlace(place) {
+  const topic = removalOf(place);
+  if (isPending(topic)) return false;
+  const secondTapHasPassed = sleep(DOUBLE_TAP);
+  let [index, wasSelected] = [0, false];
+
+  return makeChange({
+    resource,
+    topic,
+    async send() {
+      // Read in its turn, since an earlier deletion changes both.
+      const places = knownPlaces() ?? [];
+      index = Math.max(
+        0,
+        places.findIndex(({ id }) => id === place.id),
+      );
+      wasSelected = selectedAmong(places, usePreferenceStore.getState().selection)?.id === place.id;
+      /** @type {Promise<Place[]>} */
+      const removed = request('DELETE', `/places/${place.id}`);
+      return removed.finally(() => secondTapHasPassed);
+    },
+    isMade: (places) => !places.some(({ id }) => id === place.id),
+    onMade: () =>
+      say({ topic, text: `${place.name} deleted`, undo: () => restorePlace(place, index, wasSelected) }),
+    words: { subject: place.name, verb: 'deleted' },
+  });
+}
+
+/** @param {string[]} ids */
+export const reorderPlaces = (ids) =>
+  makeChange({
+    resource,
+    topic: 'order',
+    send: () => request('PUT', '/places/order', { ids }),
+    preview: (places) => reorder(places, ids),
+    isMade: (places) => reorder(places, ids).every((place, index) => place === places[index]),
+    words: { subject: 'The order', verb: 'saved' },
   });
 
-/** The new point's forecast is fetched first, so that name and weather change together. @param {NewPlace} position */
+/**
+ * The new point's forecast is fetched first, so that name and weather change together.
+ * @param {PlaceToSave} position
+ */
 export const moveDevicePlace = (position) =>
-  inTurn(async () => {
-    const { session } = useSession.getState();
-    /** @type {Saved} */
-    const { place, places } = await request('PUT', '/places/device', position);
-    await prefetchForecast(place.id);
-    if (useSession.getState().session === session) showList(places);
+  makeChange({
+    resource,
+    topic: 'move',
+    async send() {
+      /** @type {Saved} */
+      const { place, places } = await request('PUT', '/places/device', position);
+      await Promise.race([prefetchForecast(place), sleep(FORECAST_WAIT)]);
+      return places;
+    },
+    isMade: (places) => Boolean(deviceAt(places, position)),
   });
-
-/** @param {NewPlace} fields @param {boolean} wasSelected */
-async function undoRemoval(fields, wasSelected) {
-  try {
-    await addPlace(fields, wasSelected);
-    queryClient.invalidateQueries({ queryKey: keys.glances });
-  } catch (error) {
-    const message = `${fields.name} was not restored. ${messageOf(error)}`;
-    showNotice({ message, undo: () => undoRemoval(fields, wasSelected) });
-  }
-}
-
-/** @param {Place} place @returns {Promise<boolean>} Whether it is gone. */
-export const removePlace = (place) =>
-  inTurn(async () => {
-    const before = currentList();
-    const index = before.findIndex(({ id }) => id === place.id);
-    if (index < 0) return true;
-    const wasSelected = selectedAmong(before, queryClient.getQueryData(keys.selection))?.id === place.id;
-    try {
-      await request('DELETE', `/places/${place.id}`);
-    } catch (error) {
-      if (!(error instanceof ApiFailure && error.code === 'place_not_found')) {
-        showNotice({ message: `${place.name} was not deleted. ${messageOf(error)}` });
-        return false;
-      }
-    }
-    const places = currentList().filter(({ id }) => id !== place.id);
-    if (wasSelected && places.length) selectPlace(places[0]);
-    showList(places);
-    showNotice({
-      message: `${place.name} deleted`,
-      undo: () => undoRemoval({ ...place, index }, wasSelected),
-    });
-    return true;
-  });
-
-let latestOrder = /** @type {string[]} */ ([]);
-
-/** Shows the new order at once, and the old one again if it cannot be saved. @param {string[]} ids */
-export function reorderPlaces(ids) {
-  const before = currentList();
-  latestOrder = ids;
-  showList(reorder(before, ids));
-  return inTurn(async () => {
-    try {
-      /** @type {Place[]} */
-      const places = await request('PUT', '/places/order', { ids });
-      if (latestOrder === ids) showList(places);
-    } catch (error) {
-      const oldIds = before.map(({ id }) => id);
-      if (latestOrder === ids && currentList().length) showList(reorder(currentList(), oldIds));
-      showNotice({ message: `The order was not saved. ${messageOf(error)}` });
-    }
-  });
-}

@@ -1,60 +1,114 @@
-/** @import { Point } from '../weather/types.js' */
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { ApiFailure } from '../api';
+/** @import { Point } from '../contract/fields.js' */
+/** @import { Place } from '../contract/places.js' */
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { askPermission, currentPoint, namePoint, readPermission, watchPoint } from '../device/location';
+import { openPhoneSettings } from '../device/phoneSettings';
+import { say, unsay } from '../messages';
+import { usePreferenceStore } from '../preferences';
 import { queryClient } from '../queryClient';
+import { sleep } from '../waiting';
 import { hasMoved } from '../weather/geo.js';
 import { MINUTE } from '../weather/time.js';
-import { addPlace, moveDevicePlace } from './changes';
-import { usePlaces } from './usePlaces';
+import { ADDITIONS, addPlace, moveDevicePlace } from './changes';
+import { beginChoice, usePlaces } from './usePlaces';
 
 const PERMISSION = ['locationPermission'];
+const LOCATING = `${ADDITIONS} here`;
 
 /** Read again on each foreground, since it is changed in the phone's settings. */
 export const useLocationPermission = () => useQuery({ queryKey: PERMISSION, queryFn: readPermission }).data;
 
-async function saveDevicePlace() {
+async function askToLocate() {
   const permission = await askPermission();
   queryClient.setQueryData(PERMISSION, permission);
-  if (permission !== 'granted')
-    throw new ApiFailure('refused', 'Location is off for this app. Search for a place instead.');
-  const point = await currentPoint().catch(() => {
-    throw new ApiFailure('refused', 'Your location could not be found. Try again, or search for a place.');
-  });
-  await addPlace({ ...(await namePoint(point)), isDeviceLocation: true });
+  return permission === 'granted';
 }
 
-/** Asks for permission if need be, then saves and selects where the phone is. */
-export const useSaveDevicePlace = () => useMutation({ mutationFn: saveDevicePlace });
+/** Shows the prompt if the phone still has one to show, and else its settings. */
+export async function turnOnLocation() {
+  if ((await readPermission()) === 'denied') await openPhoneSettings();
+  else await askToLocate();
+}
 
-/** Moves the device's place along with the phone while the app is open. @param {boolean} enabled */
-export function useFollowDevice(enabled) {
-  const device = usePlaces().places?.find((place) => place.isDeviceLocation);
-  const isAllowed = useLocationPermission() === 'granted' && enabled;
-  const { lat, lon } = device ?? {};
+/**
+ * Asks for permission if need be, then saves and shows where the phone is. A later choice of place calls it off.
+ * @returns {Promise<boolean>} Whether it is now the place on Home.
+ */
+export async function saveDevicePlace() {
+  const isChosen = beginChoice();
+
+  /** @param {string} text */
+  function fail(text) {
+    if (isChosen()) say({ topic: LOCATING, text });
+    return false;
+  }
+
+  unsay(LOCATING);
+  if (!(await askToLocate())) return fail('Location is off for this app. Search for a place instead.');
+  const point = await currentPoint();
+  if (!point) return fail('Your location could not be found. Try again, or search for a place.');
+  const named = await namePoint(point);
+  if (!isChosen()) return false;
+  usePreferenceStore.setState({ lastFix: point });
+  return addPlace({ ...named, isDeviceLocation: true }, isChosen);
+}
+
+/**
+ * Whether a place is where this phone is. The device's place may have been put there by another phone of the account.
+ * @param {Place | undefined} place
+ */
+export const useIsHere = (place) =>
+  usePreferenceStore(({ lastFix }) =>
+    Boolean(place?.isDeviceLocation && lastFix && !hasMoved(place, lastFix)),
+  );
+
+/**
+ * The phone's position since the app opened, while it is wanted and allowed.
+ * @param {boolean} isWanted
+ */
+function usePosition(isWanted) {
+  const [position, setPosition] = useState(/** @type {Point | null} */ (null));
+  const permission = useLocationPermission();
+  const isWatching = isWanted && permission === 'granted';
 
   useEffect(() => {
-    if (!isAllowed || lat === undefined || lon === undefined) return;
-    const stored = { lat, lon };
-    let latest = stored;
-    let isMoving = false;
+    if (permission && permission !== 'granted') usePreferenceStore.setState({ lastFix: null });
+  }, [permission]);
 
+  useEffect(() => {
+    if (!isWatching) return;
+    const stop = watchPoint((point) => {
+      usePreferenceStore.setState({ lastFix: point });
+      setPosition(point);
+    });
+    return () => {
+      stop();
+      setPosition(null);
+    };
+  }, [isWatching]);
+  return position;
+}
+
+/**
+ * Brings the device's place to the phone while the app is open, also after another phone has taken it elsewhere.
+ * @param {boolean} enabled
+ */
+export function useFollowDevice(enabled) {
+  const device = usePlaces().places?.find((place) => place.isDeviceLocation);
+  const position = usePosition(enabled && device !== undefined);
+  const target = device && position && hasMoved(device, position) ? position : null;
+
+  useEffect(() => {
+    if (!target) return;
+    let isWanted = true;
     /** @param {Point} point */
     async function follow(point) {
-      latest = point;
-      if (isMoving || !hasMoved(stored, point)) return;
-      isMoving = true;
-      await moveDevicePlace(await namePoint(point)).catch(() => {});
-      isMoving = false;
+      const named = await namePoint(point);
+      // A move that fails offline is tried again, even if the phone then lies still.
+      while (isWanted && !(await moveDevicePlace(named))) await sleep(MINUTE / 4);
     }
-
-    const stopWatching = watchPoint(follow);
-    // A move that failed offline is tried again, even if the phone then lies still.
-    const retry = setInterval(() => follow(latest), MINUTE);
-    return () => {
-      stopWatching();
-      clearInterval(retry);
-    };
-  }, [isAllowed, lat, lon]);
+    follow(target);
+    return () => void (isWanted = false);
+  }, [target]);
 }

@@ -1,47 +1,91 @@
-/** @import { Place } from '../weather/types.js' */
+/** @import { Resource } from '../changes' */
+/** @import { Place } from '../contract/places.js' */
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { useSession } from '../account/session';
+import { useEffect, useMemo } from 'react';
+import { markOnboarded } from '../account/useAccount';
 import { request } from '../api';
+import { useChanges } from '../changes';
+import { usePreferenceStore } from '../preferences';
 import { queryClient } from '../queryClient';
-import { keepOnlyPlaces, keys, useStoredValue } from '../storedQueries';
+import { useSession, watchSession } from '../session';
+import { keepOnlyPlaces, keys, replaceData } from '../storedQueries';
 
-/** The device's place changes its id as it moves, so it is selected by this name. */
-const DEVICE = 'device';
+/** Without a list there is nothing to show, so a failed first read is soon repeated. */
+const RETRY_EVERY = 5000;
 
-export const placesQuery = queryOptions({
-  queryKey: keys.places,
-  queryFn: () => /** @type {Promise<Place[]>} */ (request('GET', '/places')),
-});
+/** @returns {Promise<Place[]>} */
+const readPlaces = () => request('GET', '/places');
 
-/** @param {Place} place */
-export const selectionOf = (place) => (place.isDeviceLocation ? DEVICE : place.id);
+/** @returns {Place[] | undefined} */
+export const knownPlaces = () => queryClient.getQueryData(keys.places);
 
-/** The selected place, or the first if that one is gone. @param {Place[]} places @param {unknown} selection */
+const placesQuery = queryOptions({ queryKey: keys.places, queryFn: readPlaces });
+
+/** @type {Resource<Place[]>} */
+export const placesResource = {
+  read: readPlaces,
+  known: knownPlaces,
+  accept: (places) => replaceData(keys.places, places),
+};
+
+/**
+ * The selected place, or the first if that one is gone.
+ * @param {Place[]} places
+ * @param {string | null} selection An id. Version 0.1 stored "device" for the device's place.
+ */
 export const selectedAmong = (places, selection) =>
-  places.find((place) => selectionOf(place) === selection) ?? places.at(0);
+  places.find((place) => (selection === 'device' ? place.isDeviceLocation : place.id === selection)) ??
+  places.at(0);
 
-/** @param {Place} place */
-export function selectPlace(place) {
-  queryClient.setQueryData(keys.selection, selectionOf(place));
+let choices = 0;
+
+/** Starts a choice of place that takes time. The returned test fails once a later choice has been made. */
+export function beginChoice() {
+  const [own, isSameSession] = [++choices, watchSession()];
+  return () => own === choices && isSameSession();
 }
 
-/** Keeps the list in step with the server, and the phone's store in step with the list. @param {boolean} enabled */
+/** @param {Pick<Place, 'id'>} place */
+export const showPlace = ({ id }) => usePreferenceStore.setState({ selection: id });
+
+/**
+ * The user's choice, which overrules any that is still under way.
+ * @param {Pick<Place, 'id'>} place
+ */
+export function selectPlace(place) {
+  beginChoice();
+  showPlace(place);
+}
+
+/**
+ * Keeps the list in step with the server, and the phone's store in step with the list.
+ * @param {boolean} enabled
+ */
 export function usePlacesSync(enabled) {
-  const { data: places } = useQuery({ ...placesQuery, enabled });
+  const { data: places } = useQuery({
+    ...placesQuery,
+    enabled,
+    refetchInterval: ({ state }) => (state.data ? false : RETRY_EVERY),
+  });
   const userId = useSession((state) => state.session?.userId);
   useEffect(() => {
     if (!userId || !places) return;
-    keepOnlyPlaces(
-      userId,
-      places.map((place) => place.id),
-    );
+    if (places.length) markOnboarded();
+    keepOnlyPlaces(userId, places);
   }, [userId, places]);
 }
 
-/** The saved places as last known, without causing a request. */
+/** The saved places as last known, with the changes that are on their way. It causes no request. */
 export function usePlaces() {
-  const { data: places, error, refetch } = useQuery({ ...placesQuery, enabled: false });
-  const selection = useStoredValue(keys.selection);
+  const { data: saved, error, refetch } = useQuery({ ...placesQuery, enabled: false });
+  const { pending } = useChanges();
+  const selection = usePreferenceStore((state) => state.selection);
+  const places = useMemo(() => {
+    let shown = saved;
+    for (const { resource, preview } of pending) {
+      if (shown && preview && resource === placesResource) shown = /** @type {Place[]} */ (preview(shown));
+    }
+    return shown;
+  }, [saved, pending]);
   return { places, selected: places && selectedAmong(places, selection), error, refetch };
 }

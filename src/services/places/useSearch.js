@@ -1,40 +1,39 @@
-/** @import { FoundPlace, Source } from '../weather/types.js' */
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+/** @import { Found } from '../contract/places.js' */
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { request } from '../api';
-import { MIN_SEARCH_LENGTH } from '../weather/limits.js';
+import { MIN_SEARCH_LENGTH } from '../contract/limits.js';
 import { MINUTE } from '../weather/time.js';
 
 const DEBOUNCE = 300;
 
-/** Each text is a query of its own, so a late reply to an older text never shows. @param {string} typed */
+/**
+ * Each text is a query of its own, so only results for the text in the field are ever shown.
+ * @param {string} typed
+ */
 export function useSearch(typed) {
   const text = typed.trim();
-  const [query, setQuery] = useState(text);
+  const [settled, setSettled] = useState(text);
   useEffect(() => {
-    const timer = setTimeout(() => setQuery(text), DEBOUNCE);
+    const timer = setTimeout(() => setSettled(text), DEBOUNCE);
     return () => clearTimeout(timer);
   }, [text]);
 
+  const isLongEnough = text.length >= MIN_SEARCH_LENGTH;
   const { data, error, isFetching, refetch } = useQuery({
-    queryKey: ['search', query],
-    queryFn: () =>
-      /** @type {Promise<{ source: Source, results: FoundPlace[] }>} */ (
-        request('POST', '/search', { query })
-      ),
-    enabled: query.length >= MIN_SEARCH_LENGTH,
-    placeholderData: query.length >= MIN_SEARCH_LENGTH ? keepPreviousData : undefined,
+    queryKey: ['search', text],
+    queryFn: () => /** @type {Promise<Found>} */ (request('POST', '/search', { query: text })),
+    enabled: isLongEnough && settled === text,
     staleTime: 5 * MINUTE,
     gcTime: 5 * MINUTE,
   });
 
-  const isLongEnough = text.length >= MIN_SEARCH_LENGTH;
-  const isSearching = isLongEnough && (query !== text || isFetching);
   return {
-    results: (isLongEnough && data?.results) || [],
+    results: data?.results ?? [],
     source: data?.source,
-    error: isLongEnough && !isSearching ? error : null,
-    isSearching,
+    unmatched: data?.unmatched,
+    error,
+    isSearching: isLongEnough && !data && (settled !== text || isFetching),
     // The provider matches two letters only against whole names.
     needsMore: text.length <= MIN_SEARCH_LENGTH,
     retry: () => refetch(),

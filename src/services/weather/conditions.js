@@ -1,4 +1,4 @@
-/** @import { Reading } from './types.js' */
+/** @import { Reading } from '../contract/fields.js' */
 
 /** @typedef {'clear' | 'partly' | 'cloudy' | 'fog' | 'rain' | 'snow' | 'ice' | 'thunder'} Group */
 /** @typedef {keyof typeof CONDITIONS} Condition */
@@ -33,6 +33,12 @@ export const CONDITION_NAMES = /** @type {Condition[]} */ (Object.keys(CONDITION
 const BY_CODE = new Map(
   CONDITION_NAMES.flatMap((name) => CONDITIONS[name].codes.map((code) => [code, name])),
 );
+
+/**
+ * A later server can name a condition that this app does not know, which is then unknown.
+ * @param {string | null} name
+ */
+export const conditionNamed = (name) => CONDITION_NAMES.find((each) => each === name) ?? null;
 
 /** @param {Condition | null} condition @returns {Group | null} */
 export const groupOf = (condition) => (condition ? CONDITIONS[condition].group : null);

@@ -1,5 +1,5 @@
-/** @import { Point } from './types.js' */
-import { DUPLICATE_METRES, MOVE_METRES } from './limits.js';
+/** @import { Point } from '../contract/fields.js' */
+import { DUPLICATE_METRES, MOVE_METRES } from '../contract/limits.js';
 
 const EARTH_METRES = 6_371_000;
 const RADIANS = Math.PI / 180;

@@ -1,4 +1,6 @@
-/** @import { Condition, Hour, Reading, Snapshot } from './types.js' */
+/** @import { Reading } from '../contract/fields.js' */
+/** @import { Snapshot } from '../contract/forecast.js' */
+/** @import { Condition, Hour } from './types.js' */
 import { groupOf, isWet } from './conditions.js';
 import { conditionsAt, hoursFrom, isWetHour, WET_MM } from './snapshot.js';
 import { DAY, floorTo, HOUR, SLOT } from './time.js';

@@ -1,5 +1,5 @@
 /** @import { Fall, RainOutlook, Spell } from './rain.js' */
-/** @import { Zone } from './types.js' */
+/** @import { Zone } from '../contract/fields.js' */
 import { RAIN_WINDOW } from './rain.js';
 import { daySuffix, formatHour, MINUTE } from './time.js';
 

@@ -1,6 +1,8 @@
-/** @import { AirQuality, Conditions, Day, Glance, Hour, Reading, Snapshot } from './types.js' */
-import { conditionOf, isWet } from './conditions.js';
-import { FRESH_FOR } from './limits.js';
+/** @import { Reading } from '../contract/fields.js' */
+/** @import { AirQuality, Snapshot } from '../contract/forecast.js' */
+/** @import { Conditions, Day, Hour } from './types.js' */
+import { conditionNamed, conditionOf, isWet } from './conditions.js';
+import { FRESH_FOR } from '../contract/limits.js';
 import { bandAt, isDaylight } from './sun.js';
 import { addDays, DAY, HOUR, localDate, MINUTE } from './time.js';
 
@@ -47,7 +49,7 @@ function readDays({ days }) {
     const polar = light === 0 ? 'night' : light !== null && light >= DAY ? 'day' : null;
     return {
       date,
-      condition,
+      condition: conditionNamed(condition),
       max: at(days.max, index),
       min: at(days.min, index),
       precip: at(days.precip, index),
@@ -142,7 +144,7 @@ export function conditionsAt(snapshot, now) {
 /** @param {Snapshot} snapshot @param {number} now @returns {AirQuality | null} */
 export const airAt = (snapshot, now) => (now - snapshot.fetchedAt < AIR_HOLDS_FOR ? snapshot.air : null);
 
-/** @param {Snapshot} snapshot @param {number} now @returns {Glance} */
+/** @param {Snapshot} snapshot @param {number} now */
 export function glanceAt(snapshot, now) {
   const { temp, condition, isDay } = conditionsAt(snapshot, now);
   const { source, fetchedAt } = snapshot;

@@ -1,4 +1,5 @@
-/** @import { Hour, Snapshot } from './types.js' */
+/** @import { Snapshot } from '../contract/forecast.js' */
+/** @import { Hour } from './types.js' */
 import { groupOf } from './conditions.js';
 import { hoursFrom } from './snapshot.js';
 

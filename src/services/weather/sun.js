@@ -1,4 +1,6 @@
-/** @import { Band, Day, Zone } from './types.js' */
+/** @import { Zone } from '../contract/fields.js' */
+/** @import { Band } from '../contract/forecast.js' */
+/** @import { Day } from './types.js' */
 import { daysAfter, localHour, MINUTE } from './time.js';
 
 /** @typedef {Pick<Day, 'date' | 'sunrise' | 'sunset' | 'polar'>} SunDay */

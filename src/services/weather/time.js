@@ -1,4 +1,4 @@
-/** @import { Zone } from './types.js' */
+/** @import { Zone } from '../contract/fields.js' */
 
 export const MINUTE = 60_000;
 export const SLOT = 15 * MINUTE;

@@ -1,4 +1,5 @@
-/** @import { Preferences, Reading } from './types.js' */
+/** @import { Reading } from '../contract/fields.js' */
+/** @import { Preferences } from './types.js' */
 
 export const UNKNOWN = '—';
 
@@ -38,6 +39,15 @@ export function formatPrecip(mm, { units }) {
   if (units === 'metric') return `${Number(mm.toFixed(mm < 10 ? 1 : 0))} mm`;
   const inches = Number((mm / 25.4).toFixed(2));
   return inches === 0 && mm > 0 ? '<0.01 in' : `${inches} in`;
+}
+
+/**
+ * @param {number} metres
+ * @param {Pick<Preferences, 'units'>} preferences
+ */
+export function formatHeight(metres, { units }) {
+  const figure = formatWhole(units === 'metric' ? metres : metres / 0.3048).replace(/\B(?=\d{3}$)/, ',');
+  return `${figure} ${units === 'metric' ? 'm' : 'ft'}`;
 }
 
 /**

@@ -1,4 +1,5 @@
-/** @import { Reading, Snapshot } from '../types.js' */
+/** @import { Reading } from '../../contract/fields.js' */
+/** @import { Snapshot } from '../../contract/forecast.js' */
 /** @import { Facts, Figure, Figures, InsightKind, Step } from './types.js' */
 import { rainOutlook } from '../rain.js';
 import { daysFrom } from '../snapshot.js';

@@ -1,4 +1,5 @@
-/** @import { Preferences, Zone } from '../types.js' */
+/** @import { Zone } from '../../contract/fields.js' */
+/** @import { Preferences } from '../types.js' */
 /** @import { Figure, Figures } from './types.js' */
 import { daySuffix, formatHour, MINUTE } from '../time.js';
 import { formatPercent, formatTemp, formatWhole, formatWind } from '../units.js';

@@ -1,5 +1,5 @@
 /** @import { RainOutlook } from '../rain.js' */
-/** @import { Reading } from '../types.js' */
+/** @import { Reading } from '../../contract/fields.js' */
 /** @import { Note, Part, PartOutline, RainOutline, Step } from './types.js' */
 import { intensityOf } from '../rainLine.js';
 import { PART_NAMES, partAt, PARTS } from './parts.js';

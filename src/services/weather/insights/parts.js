@@ -1,4 +1,4 @@
-/** @import { Zone } from '../types.js' */
+/** @import { Zone } from '../../contract/fields.js' */
 /** @import { Part } from './types.js' */
 import { HOUR, localDate, MINUTE, offsetAt } from '../time.js';
 

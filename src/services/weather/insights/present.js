@@ -1,4 +1,5 @@
-/** @import { Preferences, Snapshot } from '../types.js' */
+/** @import { Snapshot } from '../../contract/forecast.js' */
+/** @import { Preferences } from '../types.js' */
 /** @import { Facts } from './types.js' */
 import { briefingTemplate } from './briefingTemplate.js';
 import { isTrueNow } from './claims.js';

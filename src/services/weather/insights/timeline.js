@@ -1,5 +1,7 @@
 /** @import { RainOutlook } from '../rain.js' */
-/** @import { Condition, Conditions, Hour, Reading, Snapshot } from '../types.js' */
+/** @import { Reading } from '../../contract/fields.js' */
+/** @import { Snapshot } from '../../contract/forecast.js' */
+/** @import { Condition, Conditions, Hour } from '../types.js' */
 /** @import { Step } from './types.js' */
 import { groupOf, isWet } from '../conditions.js';
 import { fallOf, slotAt } from '../rain.js';

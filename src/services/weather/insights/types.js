@@ -1,6 +1,6 @@
 /** @import { Fall } from '../rain.js' */
 /** @import { StormLevel } from '../storm.js' */
-/** @import { Reading, Source, Zone } from '../types.js' */
+/** @import { Reading, Source, Zone } from '../../contract/fields.js' */
 
 /** @typedef {'briefing' | 'storm'} InsightKind */
 /** @typedef {keyof typeof import('./parts.js').PARTS} Part */

@@ -1,13 +1,16 @@
+import { useAccess, useAccount } from '../account/useAccount';
 import { usePlaces } from '../places/usePlaces';
-import { useSession } from './session';
-import { useAccess, useAccount } from './useAccount';
+import { useSession } from '../session';
 
 /** @typedef {'signedOut' | 'paywall' | 'onboarding' | 'noPlaces' | 'weather'} Stage */
 
-/** Which screens may be seen, by what the phone knows now. @returns {Stage} */
+/**
+ * Which screens may be seen, by what the phone knows now.
+ * @returns {Stage}
+ */
 export function useStage() {
   const { session } = useSession();
-  const { account } = useAccount();
+  const account = useAccount();
   const access = useAccess();
   const { places } = usePlaces();
   if (!session) return 'signedOut';

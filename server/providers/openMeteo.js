@@ -1,0 +1,120 @@
+/** @import { ZodType } from 'zod' */
+/** @import { Point } from '../../src/services/contract/fields.js' */
+/** @import { WeatherSettings } from './settings.js' */
+import { setImmediate as afterThisTurn } from 'node:timers/promises';
+import PQueue from 'p-queue';
+import { z } from 'zod';
+import { ProviderError } from '../errors.js';
+import { createClient, parseReply, withQuery } from './http.js';
+
+/** What the smaller plans run at once. They queue the rest, and that wait would count against our timeouts. */
+export const DEFAULT_CONCURRENCY = 2;
+
+/** While the provider hangs, the queue would otherwise fill with calls that nobody waits for any more. */
+const LONGEST_WAIT = 8000;
+
+const PRIORITIES = { user: 1, job: 0 };
+
+/**
+ * Who waits for a call. Users go first.
+ * @typedef {keyof typeof PRIORITIES} Caller
+ */
+
+/**
+ * @typedef {object} Endpoint
+ * @property {string} provider Its name in the log.
+ * @property {string} url
+ * @property {number} timeout
+ */
+
+/** @typedef {Record<string, string | number>} Parameters */
+
+// One coordinate is answered with an object, several with an array.
+const repliesSchema = z.unknown().transform((body) => (Array.isArray(body) ? body : [body]));
+
+/** @typedef {ReturnType<typeof createOpenMeteo>} OpenMeteo */
+
+/**
+ * The one queue that all of this process's calls to Open-Meteo pass through.
+ * @param {WeatherSettings} settings
+ * @param {() => number} clock
+ */
+export function createOpenMeteo(settings, clock) {
+  const queue = new PQueue({ concurrency: settings.concurrency ?? DEFAULT_CONCURRENCY });
+
+  /** @param {Endpoint} endpoint */
+  return function connect({ provider, url, timeout }) {
+    const client = createClient({ provider, timeout: settings.timeout ?? timeout, clock });
+
+    /**
+     * @template Reply
+     * @param {ZodType<Reply>} schema
+     * @param {Parameters} parameters
+     * @param {number} queuedAt
+     */
+    async function send(schema, parameters, queuedAt) {
+      if (performance.now() - queuedAt > LONGEST_WAIT)
+        throw new ProviderError(provider, 'queued for too long');
+      return client.json(schema, withQuery(url, { ...parameters, apikey: settings.apiKey }));
+    }
+
+    return {
+      /**
+       * One call for a user, in its turn.
+       * @template Reply
+       * @param {ZodType<Reply>} schema
+       * @param {Parameters} parameters
+       */
+      ask(schema, parameters) {
+        const queuedAt = performance.now();
+        return queue.add(() => send(schema, parameters, queuedAt), { priority: PRIORITIES.user });
+      },
+
+      /**
+       * Gives a function that asks about one point. Points that wait together are sent in one call.
+       * @template Reply
+       * @param {ZodType<Reply>} schema Of one point's reply, so that a bad one costs no other.
+       * @param {Parameters} parameters
+       * @param {number} maxPoints
+       * @returns {(point: Point, caller: Caller) => Promise<Reply>}
+       */
+      batched(schema, parameters, maxPoints) {
+        /** @typedef {{ point: Point, queuedAt: number, resolve: (reply: Promise<unknown>) => void }} Waiting */
+        /** @type {Record<Caller, Waiting[]>} */
+        const waiting = { user: [], job: [] };
+
+        /** @param {Waiting[]} batch */
+        async function sendBatch(batch) {
+          const latitude = batch.map(({ point }) => point.lat).join();
+          const longitude = batch.map(({ point }) => point.lon).join();
+          const { queuedAt } = batch[batch.length - 1];
+          const replies = await send(repliesSchema, { latitude, longitude, ...parameters }, queuedAt);
+          if (replies.length === batch.length) return replies;
+          throw new ProviderError(provider, 'reply has the wrong number of places');
+        }
+
+        /**
+         * Every point queues one turn. A turn finds nothing to do if an earlier one took its point along.
+         * @param {Waiting[]} line
+         */
+        async function takeTurn(line) {
+          // The rest of a list of places arrives in the same turn of the event loop.
+          if (line.length) await afterThisTurn();
+          const batch = line.splice(0, maxPoints);
+          if (batch.length === 0) return;
+          const replies = sendBatch(batch);
+          batch.forEach(({ resolve }, index) => resolve(replies.then((all) => all[index])));
+          await Promise.allSettled([replies]);
+        }
+
+        return async (point, caller) => {
+          const reply = await new Promise((resolve) => {
+            waiting[caller].push({ point, queuedAt: performance.now(), resolve });
+            queue.add(() => takeTurn(waiting[caller]), { priority: PRIORITIES[caller] });
+          });
+          return parseReply(provider, schema, reply);
+        };
+      },
+    };
+  };
+}

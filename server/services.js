@@ -1,0 +1,74 @@
+/** @import { Context } from './context.js' */
+import { createAccounts } from './account/accounts.js';
+import { createIdentity } from './account/identity.js';
+import { createRevocations } from './account/revocations.js';
+import { createSessions } from './account/sessions.js';
+import { createSpending } from './allowances.js';
+import { createEntitlements } from './billing/entitlements.js';
+import { createPurchases } from './billing/purchases.js';
+import { createStoreChecks } from './billing/storeChecks.js';
+import { createForecasts } from './forecast/forecasts.js';
+import { createInsights } from './insights/insights.js';
+import { createPlaces } from './places/places.js';
+import { createSearch } from './places/search.js';
+import { createAppStore } from './providers/appStore.js';
+import { createOpenMeteo } from './providers/openMeteo.js';
+import { RATE_LIMITS } from './rateLimits.js';
+import { createUserLock } from './userLock.js';
+
+/**
+ * @typedef {object} ServiceOptions
+ * @property {import('./database.js').OpenDatabase} database
+ * @property {Context['clock']} clock
+ * @property {Context['log']} log
+ * @property {import('./providers/settings.js').WeatherSettings} weather
+ * @property {import('./providers/apple.js').AppleSettings} apple
+ * @property {import('./providers/gemini.js').GeminiSettings | null} gemini
+ * @property {Context['rateLimits']} [rateLimits]
+ */
+
+/** @typedef {ReturnType<typeof createServices>} Services */
+
+/**
+ * Builds everything once, for the HTTP app and the worker alike. It calls no provider and starts no timer.
+ * @param {ServiceOptions} options
+ */
+export function createServices({ database, clock, log, weather, apple, gemini, rateLimits = RATE_LIMITS }) {
+  const { db } = database;
+  /** @type {Context} */
+  const context = { db, withUser: createUserLock(db), clock, log, rateLimits };
+
+  const store = createAppStore(apple, clock);
+  const checks = createStoreChecks(context, store);
+  const entitlements = createEntitlements(context, checks, apple.store.recheckAfter);
+  const identity = createIdentity(context, apple);
+  const sessions = createSessions(context);
+  const revocations = createRevocations(context, identity);
+
+  const weatherParts = {
+    settings: weather,
+    openMeteo: createOpenMeteo(weather, clock),
+    // Keeps one subscriber from draining the paid weather plan.
+    spend: createSpending(
+      context,
+      { 'weather hour': rateLimits.providerHour, 'weather day': rateLimits.providerDay },
+      'Too many new places were asked for. Try again later.',
+    ),
+  };
+
+  return {
+    context,
+    database,
+    checks,
+    entitlements,
+    identity,
+    sessions,
+    revocations,
+    accounts: createAccounts(context, { identity, sessions, entitlements, revocations }),
+    purchases: createPurchases(context, { store, checks, entitlements }),
+    places: createPlaces(context),
+    search: createSearch(context, weatherParts),
+    forecasts: createForecasts(context, weatherParts),
+    insights: createInsights(context, gemini),
+  };
+}

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { say } from '../../services/messages';
+import { selectPlace, usePlaces } from '../../services/places/usePlaces';
+import { useNavigator } from '../routes';
+
+/**
+ * Shows the place that a link names.
+ * @param {string | undefined} placeId
+ */
+export function useLinkedPlace(placeId) {
+  const navigation = useNavigator();
+  const { places, refetch } = usePlaces();
+  const isSaved = places?.some(({ id }) => id === placeId);
+
+  useEffect(() => {
+    if (!placeId) return;
+    // Once used, the parameter goes, so that the same link works again after another place was chosen.
+    const forget = () => navigation.setParams({ placeId: undefined });
+    if (isSaved) {
+      selectPlace({ id: placeId });
+      forget();
+      return;
+    }
+    // It may have been saved on another phone since this one last asked.
+    refetch().then(({ data, isError }) => {
+      if (data?.some(({ id }) => id === placeId)) return;
+      say({
+        topic: 'link',
+        text: isError ? 'That place could not be opened' : 'That place is no longer saved',
+      });
+      forget();
+    });
+  }, [placeId, isSaved, navigation, refetch]);
+}

@@ -1,0 +1,49 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Button } from '../components/Button';
+import { Screen, ScreenScroll } from '../components/Screen';
+import { signOut } from '../services/account/signIn';
+import { useBackgroundWork } from '../services/app/useBackgroundWork';
+import { useStage } from '../services/app/useStage';
+import { useSession } from '../services/session';
+import { Crash } from './Crash';
+import { Notices } from './messages';
+import { Navigator } from './Navigator';
+
+/** @param {{ hasAccess: boolean }} props */
+function Background({ hasAccess }) {
+  useBackgroundWork(hasAccess);
+  return null;
+}
+
+function Screens() {
+  const stage = useStage();
+  return (
+    <>
+      <Navigator stage={stage} onReady={hideSplash} />
+      {stage !== 'signedOut' && <Background hasAccess={stage !== 'paywall'} />}
+      <Notices />
+    </>
+  );
+}
+
+/** @param {import('react-error-boundary').FallbackProps} props */
+const CrashScreen = ({ resetErrorBoundary }) => (
+  <Screen>
+    <ScreenScroll>
+      <Crash resetErrorBoundary={resetErrorBoundary}>
+        <Button label="Sign out" onPress={() => signOut().then(resetErrorBoundary)} quiet />
+      </Crash>
+    </ScreenScroll>
+  </Screen>
+);
+
+/** Everything under the providers, once the phone's store has been read. */
+export function Root() {
+  if (useSession().session === undefined) return <Screen />;
+  return (
+    <ErrorBoundary FallbackComponent={CrashScreen} onError={hideSplash}>
+      <Screens />
+    </ErrorBoundary>
+  );
+}

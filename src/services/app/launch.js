@@ -1,0 +1,24 @@
+import { readSession } from '../device/keychain';
+import { knownPlaces, selectedAmong } from '../places/usePlaces';
+import { restorePreferences, usePreferenceStore } from '../preferences';
+import { openSession, useSession, watchSession } from '../session';
+import { ACCOUNT_KEYS, keysOfPlace, restoreQueries } from '../storedQueries';
+
+/** Reads what the first screen needs from the phone, and opens the session. */
+export async function launch() {
+  const session = await readSession().catch(() => null);
+  if (!session) return useSession.setState({ session: null });
+
+  const { userId } = session;
+  await Promise.all([restoreQueries(userId, ACCOUNT_KEYS), restorePreferences(userId)]);
+  const selected = selectedAmong(knownPlaces() ?? [], usePreferenceStore.getState().selection);
+  if (selected) await restoreQueries(userId, keysOfPlace(selected));
+  openSession(session);
+}
+
+/** Makes every saved place ready for a switch without a request. */
+export async function restoreOtherPlaces() {
+  const { session } = useSession.getState();
+  if (session)
+    await restoreQueries(session.userId, (knownPlaces() ?? []).flatMap(keysOfPlace), watchSession());
+}

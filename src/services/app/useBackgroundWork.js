@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { usePurchaseListener } from '../account/purchases';
+import { sendSettings, usePhoneSettingsChecks } from '../account/settings';
+import { useAccountChecks } from '../account/useAccount';
+import { useFollowDevice } from '../places/devicePlace';
+import { usePlacesSync } from '../places/usePlaces';
+import { restoreOtherPlaces } from './launch';
+
+/**
+ * What runs behind every screen while someone is signed in.
+ * @param {boolean} hasAccess
+ */
+export function useBackgroundWork(hasAccess) {
+  useAccountChecks();
+  usePhoneSettingsChecks();
+  usePurchaseListener();
+  usePlacesSync(hasAccess);
+  useFollowDevice(hasAccess);
+  useEffect(() => {
+    sendSettings();
+    restoreOtherPlaces();
+  }, []);
+}

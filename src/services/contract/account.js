@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { zoneNameSchema } from './fields.js';
+
+export const settingsSchema = z.object({
+  units: z.enum(['metric', 'imperial']),
+  windUnit: z.enum(['kmh', 'mph', 'ms']),
+  timezone: zoneNameSchema,
+});
+
+const entitlementSchema = z.object({
+  active: z.boolean(),
+  state: z.enum(['none', 'trial', 'active', 'grace', 'expired']),
+  productId: z.string().nullable(),
+  /** The end of the paid period, trial or grace period. */
+  expiresAt: z.number().nullable(),
+  willRenew: z.boolean(),
+  /** The last instant of access if the store is never heard from again. */
+  accessUntil: z.number().nullable(),
+  /** Access ran out because the store could not be asked, not because it said so. */
+  unconfirmed: z.boolean(),
+  /** A renewal could not be charged, and the store is still trying. */
+  paymentFailed: z.boolean(),
+  /** The server's time of this answer. */
+  checkedAt: z.number(),
+});
+
+export const accountSchema = settingsSchema.extend({
+  /** Apple's subject. It is the same for an account that is deleted and made again. */
+  id: z.string(),
+  /** Random, and new for each account. Purchases carry it. */
+  appAccountToken: z.string(),
+  timezone: z.string(),
+  /** True from the first saved place on. */
+  onboarded: z.boolean(),
+  entitlement: entitlementSchema,
+});
+
+export const nonceSchema = z.object({ nonce: z.string() });
+
+export const signInSchema = z.object({
+  identityToken: z.string().max(8192),
+  authorizationCode: z.string().max(1024),
+  settings: settingsSchema,
+});
+
+export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
+
+export const purchaseSchema = z.object({ signedTransaction: z.string().max(16_384), restore: z.boolean() });
+
+export const existenceQuerySchema = z.object({ appAccountToken: z.uuid() });
+export const existenceSchema = z.object({ exists: z.boolean() });
+
+/** @typedef {z.output<typeof settingsSchema>} Settings */
+/** @typedef {z.output<typeof entitlementSchema>} Entitlement */
+/** @typedef {z.output<typeof accountSchema>} Account */
+/** @typedef {z.output<typeof nonceSchema>} Nonce */
+/** @typedef {z.output<typeof signInSchema>} Credentials */
+/** @typedef {z.output<typeof signedInSchema>} SignedIn */
+/** @typedef {z.output<typeof purchaseSchema>} Purchase */
+/** @typedef {z.output<typeof existenceSchema>} Existence */

@@ -1,0 +1,53 @@
+/** @import { Reading, Source, Zone } from './fields.js' */
+import { z } from 'zod';
+import { sourceSchema, zoneSchema } from './fields.js';
+
+/**
+ * @typedef {'temp' | 'feels' | 'humidity' | 'dewPoint' | 'cloud' | 'wind' | 'windDir' | 'gust' | 'uv'} CurrentField
+ * @typedef {'temp' | 'feels' | 'chance' | 'precip' | 'wind' | 'wind80' | 'gust' | 'uv' | 'cape' | 'lifted'} HourField
+ * @typedef {'max' | 'min' | 'precip' | 'chance' | 'uv' | 'sunrise' | 'sunset'} DayField
+ */
+
+/**
+ * @typedef {object} AirQuality
+ * @property {number} aqi US AQI.
+ * @property {'regional' | 'global'} source
+ * @property {string | null} agency Who measured a regional value.
+ */
+
+/**
+ * One forecast as it is sent and stored. Series are columns, to keep it small. It has no schema, because the
+ * provider's reply is what is validated, and a snapshot is then sent many times as the same bytes.
+ * @typedef {object} Snapshot
+ * @property {Source} source
+ * @property {number} fetchedAt When the provider was asked.
+ * @property {Zone} zone
+ * @property {(Record<CurrentField | 'code' | 'isDay', Reading> & { time: number }) | null} current
+ * @property {{ start: number, precip: Reading[] }} slots Stamps 15 minutes apart; each covers the time before it.
+ * @property {Record<HourField | 'code', Reading[]> & { start: number }} hours Each covers the hour after its time.
+ * @property {Record<DayField, Reading[]> & { start: string, condition: (string | null)[] }} days
+ *   Sun times are minutes after the date's UTC midnight.
+ * @property {AirQuality | null} air
+ */
+
+/** With a revision, a request is refused if the place has moved since the caller read it. */
+export const revisionQuery = z.object({ revision: z.coerce.number().int().min(0).optional() });
+
+/** What one row of the Places list shows. */
+const glanceSchema = z.object({
+  source: sourceSchema,
+  fetchedAt: z.number(),
+  temp: z.number().nullable(),
+  /** Any name may come: a later server can know conditions that this app does not. */
+  condition: z.string().nullable(),
+  isDay: z.boolean(),
+  band: z.enum(['dawn', 'day', 'dusk', 'night']),
+});
+
+export const glancesSchema = z.array(
+  z.object({ id: z.string(), revision: z.int(), zone: zoneSchema, glance: glanceSchema.nullable() }),
+);
+
+/** @typedef {z.output<typeof glanceSchema>} Glance */
+/** @typedef {Glance['band']} Band */
+/** @typedef {z.output<typeof glancesSchema>[number]} PlaceGlance */

@@ -1,0 +1,20 @@
+// The app imports this file at run time. It takes only types from the others, so that zod stays out of its bundle.
+
+export const MAX_PLACES = 50;
+export const PLACE_LIMIT_MESSAGE = `Limit of ${MAX_PLACES} places reached`;
+export const DUPLICATE_METRES = 500;
+export const MOVE_METRES = 1000;
+export const MIN_SEARCH_LENGTH = 2;
+export const MAX_TEXT_LENGTH = 120;
+
+/** How long a forecast is fresh, in milliseconds from the provider's fetch. */
+export const FRESH_FOR = 15 * 60_000;
+
+/** How often a subscription may move to another account, and within how many days. */
+export const MOVES = { count: 3, days: 30 };
+
+/** The App Store product ids of the two plans. */
+export const PLANS = /** @type {const} */ ({ annual: 'aiweather.annual', monthly: 'aiweather.monthly' });
+
+/** The request header in which the app names its version. */
+export const VERSION_HEADER = 'app-version';

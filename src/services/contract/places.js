@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { sourceSchema, zoneNameSchema } from './fields.js';
+import { MAX_PLACES, MAX_TEXT_LENGTH, MIN_SEARCH_LENGTH } from './limits.js';
+
+const text = z
+  .string()
+  .trim()
+  .max(MAX_TEXT_LENGTH)
+  .regex(/^\P{Cc}*$/u, 'holds a control character');
+
+export const placeParams = z.object({ id: z.uuid().toLowerCase() });
+
+export const positionSchema = z.object({
+  name: text.min(1),
+  county: text.default(''),
+  region: text.default(''),
+  country: text.default(''),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  elevation: z.number().min(-500).max(9000).nullable().default(null),
+  timezone: zoneNameSchema.optional(),
+});
+
+export const newPlaceSchema = positionSchema.extend({
+  isDeviceLocation: z.boolean().default(false),
+  index: z.int().min(0).max(MAX_PLACES).optional(),
+});
+
+const foundPlaceSchema = z.object({
+  name: z.string(),
+  /** Or a smaller district, where that is what tells namesakes apart. */
+  county: z.string(),
+  region: z.string(),
+  country: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  /** In metres, and only for a mountain. */
+  elevation: z.number().nullable(),
+  timezone: z.string(),
+});
+
+const placeSchema = foundPlaceSchema.extend({
+  id: z.string(),
+  isDeviceLocation: z.boolean(),
+  /** How often the place has moved. A forecast belongs to one revision. */
+  revision: z.int(),
+});
+
+export const placesSchema = z.array(placeSchema);
+export const savedSchema = z.object({ place: placeSchema, places: placesSchema });
+export const orderSchema = z.object({ ids: z.array(z.uuid().toLowerCase()).max(MAX_PLACES) });
+
+export const searchSchema = z.object({
+  query: z.string().trim().min(MIN_SEARCH_LENGTH).max(MAX_TEXT_LENGTH),
+});
+
+export const foundSchema = z.object({
+  source: sourceSchema,
+  results: z.array(foundPlaceSchema),
+  /** The typed words after the name, if they describe none of the results. */
+  unmatched: z.string().nullable(),
+});
+
+/** @typedef {z.output<typeof positionSchema>} Position */
+/** @typedef {z.output<typeof newPlaceSchema>} NewPlace */
+/** @typedef {z.input<typeof newPlaceSchema>} PlaceToSave */
+/** @typedef {z.output<typeof foundPlaceSchema>} FoundPlace */
+/** @typedef {z.output<typeof placeSchema>} Place */
+/** @typedef {z.output<typeof savedSchema>} Saved */
+/** @typedef {z.output<typeof foundSchema>} Found */
