@@ -8,6 +8,7 @@ import { openPglite } from '../sandbox/database.js';
 import { places } from '../server/schema/places.js';
 import { openPhone } from './support/browser.js';
 import { constructedReply } from './support/forecasts.js';
+import { quotaOf } from './support/insights.js';
 import { createDatabase } from './support/postgres.js';
 import { scratchFolder } from './support/processes.js';
 import { needsChromium, needsPostgres } from './support/programs.js';
@@ -47,6 +48,7 @@ for (const version of readdirSync(FIXTURES)) {
       );
       const { body: briefing } = await call('POST', `/v1/places/${saved[0].id}/insights/briefing`);
       assert.deepEqual([briefing.status, server.standIn.calls('gemini')], ['ready', []]);
+      assert.equal((await quotaOf(server.db)).used, 2);
       const { units, windUnit, onboarded, entitlement } = (await call('GET', '/v1/account')).body;
       assert.deepEqual([units, windUnit, onboarded, entitlement.state], ['imperial', 'ms', true, 'active']);
       await call('DELETE', '/v1/account');

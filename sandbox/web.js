@@ -1,9 +1,10 @@
 /** @import { FastifyInstance } from 'fastify' */
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 
 const BUILD = join(import.meta.dirname, '../dist/web');
+const SCRIPTS = '_expo/static/js/web';
 
 /**
  * Adds the web build and the stand-in sheets' routes.
@@ -14,7 +15,10 @@ const BUILD = join(import.meta.dirname, '../dist/web');
 export function serveWebApp(app, sheetRoutes, replay = () => null) {
   const index = join(BUILD, 'index.html');
   if (!existsSync(index)) throw new Error('The web build is missing; run npm start in the checkout');
-  const page = readFileSync(index, 'utf8');
+  // A phone has all of the app's code installed. Fetching the later parts early lets a browser open them offline too.
+  const later = readdirSync(join(BUILD, SCRIPTS)).filter((name) => !name.startsWith('index-'));
+  const hints = later.map((name) => `<link rel="prefetch" href="/${SCRIPTS}/${name}">`).join('');
+  const page = readFileSync(index, 'utf8').replace('</head>', `${hints}</head>`);
 
   app.register(sheetRoutes, { prefix: '/sandbox' });
   app.register(fastifyStatic, {

@@ -35,7 +35,7 @@ export function SourceBanner({ sources }) {
   if (!source) return null;
   return (
     <View style={styles.source}>
-      <Text variant="label" tone="ink" style={styles.centred}>
+      <Text variant="ribbon" tone="ink" style={styles.centred}>
         {SOURCE_WARNINGS[source] ?? 'Not a live forecast'}
       </Text>
     </View>

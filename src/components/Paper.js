@@ -1,18 +1,18 @@
 /** @import { ReactNode } from 'react' */
 import { StyleSheet, ScrollView, View } from 'react-native';
-import { Dialog, MD3DarkTheme, PaperProvider, Portal, Snackbar } from 'react-native-paper';
+import { Dialog, PaperProvider, Portal, Snackbar } from 'react-native-paper';
 import { useAnnouncement } from './announce';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors } from './theme';
 
+// These are all the colours that a dialog and a notice use. Importing one of Paper's themes would bundle all of Paper.
 const theme = {
-  ...MD3DarkTheme,
+  dark: true,
   colors: {
-    ...MD3DarkTheme.colors,
     backdrop: 'rgba(0, 0, 0, 0.6)',
     inverseSurface: colors.text,
-    elevation: { ...MD3DarkTheme.colors.elevation, level3: colors.surface },
+    elevation: { level3: colors.surface },
   },
 };
 
@@ -69,12 +69,12 @@ export function Notice({ text, onUndo }) {
       contentStyle={styles.bare}
     >
       <View style={styles.notice}>
-        <Text variant="small" tone="ink" style={styles.message}>
+        <Text variant="pinned" tone="ink" style={styles.message}>
           {text}
         </Text>
         {onUndo && (
           <Tap onPress={() => onUndo()}>
-            <Text variant="strong" tone="ink">
+            <Text variant="pinned" tone="ink" style={styles.undo}>
               Undo
             </Text>
           </Tap>
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: 24, paddingBottom: 12 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 24 },
   snackbar: { borderRadius: 16, margin: 16, maxWidth: 528, width: '92%', alignSelf: 'center' },
+  undo: { fontWeight: '700' },
   bare: { marginVertical: 4 },
   notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: '60%', paddingVertical: 12 },

@@ -30,6 +30,7 @@ export function useContentStyle() {
 export const ScreenScroll = ({ children }) => (
   <ScrollView
     contentContainerStyle={useContentStyle()}
+    tabIndex={0}
     keyboardShouldPersistTaps="handled"
     automaticallyAdjustKeyboardInsets
   >

@@ -1,25 +1,38 @@
-/** @import { TextProps } from 'react-native' */
+/** @import { TextProps, TextStyle } from 'react-native' */
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors } from './theme';
 import { typeface } from './typeface';
 
 export const BODY_LINE = 22;
 
-/** Display sizes and a header's one line would not fit a small phone at twice the size. @type {Record<string, number>} */
-const MAX_SCALE = { hero: 1.2, title: 1.4, figure: 1.5, bar: 1.4 };
+/**
+ * Size, line height, the most that it grows, and weight. Running text grows without limit. Large type stops sooner,
+ * as the phone's own does, and so does what stays on screen while the rest scrolls.
+ * @satisfies {Record<string, [number, number, number | undefined, TextStyle?]>}
+ */
+const VARIANTS = {
+  hero: [92, 98, 1.2, { fontWeight: '200', letterSpacing: -3 }],
+  title: [32, 38, 1.4, { fontWeight: '700', letterSpacing: -0.6 }],
+  figure: [30, 36, 1.5],
+  heading: [19, 25, 2.2, { fontWeight: '600', letterSpacing: -0.2 }],
+  strong: [16, BODY_LINE, 2.6, { fontWeight: '600' }],
+  body: [16, BODY_LINE, undefined],
+  small: [15, 20, undefined],
+  label: [13, 18, undefined, { fontWeight: '600' }],
+  caption: [13, 18, undefined],
+  bar: [18, 24, 1.4, { fontWeight: '600' }],
+  pinned: [15, 20, 1.7],
+  ribbon: [13, 18, 1.3, { fontWeight: '600' }],
+};
 
-const variants = StyleSheet.create({
-  hero: { ...typeface(92, 98, MAX_SCALE.hero), fontWeight: '200', letterSpacing: -3 },
-  title: { ...typeface(32, 38, MAX_SCALE.title), fontWeight: '700', letterSpacing: -0.6 },
-  figure: { ...typeface(30, 36, MAX_SCALE.figure), fontWeight: '400' },
-  heading: { ...typeface(19, 25), fontWeight: '600', letterSpacing: -0.2 },
-  bar: { ...typeface(18, 24, MAX_SCALE.bar), fontWeight: '600' },
-  strong: { ...typeface(16, BODY_LINE), fontWeight: '600' },
-  body: typeface(16, BODY_LINE),
-  small: typeface(15, 20),
-  label: { ...typeface(13, 18), fontWeight: '600' },
-  caption: typeface(13, 18),
-});
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(VARIANTS).map(([name, [size, line, maxScale, rest]]) => [
+      name,
+      { ...typeface(size, line, maxScale), maxWidth: '100%', ...rest },
+    ]),
+  ),
+);
 
 const tones = StyleSheet.create({
   text: { color: colors.text },
@@ -29,10 +42,10 @@ const tones = StyleSheet.create({
   alarm: { color: colors.alarm },
 });
 
-/** @param {TextProps & { variant?: keyof typeof variants, tone?: keyof typeof tones }} props */
+/** @param {TextProps & { variant?: keyof typeof VARIANTS, tone?: keyof typeof tones }} props */
 export const Text = ({ variant = 'body', tone = 'text', style, ...props }) => (
   <NativeText
-    maxFontSizeMultiplier={MAX_SCALE[variant]}
+    maxFontSizeMultiplier={VARIANTS[variant][2]}
     style={[variants[variant], tones[tone], style]}
     {...props}
   />

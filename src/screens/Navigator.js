@@ -3,15 +3,18 @@
 /** @import { Routes } from './routes' */
 import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { createContext, use } from 'react';
+import { createContext, lazy, Suspense, use } from 'react';
+import { Screen } from '../components/Screen';
 import { colors } from '../components/theme';
 import { Home } from './Home/Home';
 import { Onboarding } from './Onboarding';
 import { Paywall } from './Paywall/Paywall';
-import { Places } from './Places/Places';
 import { Search } from './Search';
 import { Settings } from './Settings/Settings';
 import { SignIn } from './SignIn/SignIn';
+
+// Its drag and swipe libraries are most of the app's code, so a browser gets them as a file of their own.
+const Places = lazy(async () => ({ default: (await import('./Places/Places')).Places }));
 
 const StageContext = createContext(/** @type {Stage} */ ('signedOut'));
 
@@ -27,7 +30,14 @@ const SCREENS = {
     ),
     linking: { path: '', alias: ['place/:placeId'] },
   },
-  Places: { screen: () => <Places />, linking: 'places' },
+  Places: {
+    screen: () => (
+      <Suspense fallback={<Screen />}>
+        <Places />
+      </Suspense>
+    ),
+    linking: 'places',
+  },
   Search: { screen: () => <Search />, linking: 'search' },
   Settings: { screen: () => <Settings />, linking: 'settings' },
 };

@@ -123,7 +123,9 @@ test('on the iOS modules, a newcomer goes through all seven screens against the 
   await press('Edit');
   await press('Delete Tokyo');
   await screen.findByText('Tokyo deleted');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Tokyo deleted. Undo is available.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Tokyo deleted. Undo is available.',
+  );
   await press('Back');
 
   await press('Settings');

@@ -29,6 +29,9 @@ import { MAX_TEXT_LENGTH } from '../services/contract/limits.js';
 import { TopicBanners } from './messages';
 import { useGoBack, useNavigator } from './routes';
 
+/** The field stays on screen with the keyboard, and must leave room for results. */
+const FIELD_MAX_SCALE = 1.7;
+
 /** @param {{ icon: LucideIcon, title: string, text?: string, busy: boolean, onPress: () => void }} props */
 const Row = ({ icon: Icon, title, text, busy, onPress }) => (
   <Tap onPress={onPress} aria-busy={busy} style={styles.row}>
@@ -128,6 +131,7 @@ export function Search() {
             maxLength={MAX_TEXT_LENGTH}
             // The keyboard would cover Undo.
             autoFocus={!offersUndo}
+            maxFontSizeMultiplier={FIELD_MAX_SCALE}
             autoCorrect={false}
             autoComplete="off"
             enterKeyHint="search"
@@ -177,7 +181,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   input: {
-    ...typeface(17, 22),
+    ...typeface(17, 22, FIELD_MAX_SCALE),
     flex: 1,
     minWidth: 0,
     minHeight: 50,

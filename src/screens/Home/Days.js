@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: 8 },
-  group: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   grow: { flexGrow: 1 },
   figure: { textAlign: 'right' },
   track: { flex: 1, height: 6, marginLeft: 4, borderRadius: 3, backgroundColor: colors.track },

@@ -25,7 +25,7 @@ const BelowTheFold = memo(
         <Days {...view} />
         <Details {...view} />
         <View style={styles.footer}>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" testID="updated">
             Updated {formatMoment(snapshot.fetchedAt, now, snapshot.zone, preferences.hour12)}
           </Text>
           <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />

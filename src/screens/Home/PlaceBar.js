@@ -28,7 +28,7 @@ const Chip = memo(
       >
         <View style={[styles.chip, isSelected && styles.selected]}>
           {place.isDeviceLocation && <Navigation size={13} color={isSelected ? colors.ink : colors.text} />}
-          <Text variant="small" tone={isSelected ? 'ink' : 'text'} numberOfLines={1} style={styles.name}>
+          <Text variant="pinned" tone={isSelected ? 'ink' : 'text'} numberOfLines={1} style={styles.name}>
             {name}
           </Text>
         </View>

@@ -2,7 +2,16 @@ import { expect, jest, test } from '@jest/globals';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { appleAuthentication, calendar, connectRestricted, keychain, location, network, storeKit, toPurchase } from '../../../e2e/phone/iphone';
+import {
+  appleAuthentication,
+  calendar,
+  connectRestricted,
+  keychain,
+  location,
+  network,
+  storeKit,
+  toPurchase,
+} from '../../../e2e/phone/iphone';
 import '../queryClient';
 import { authorize } from './appleSignIn';
 import { buy, listen, loadPlans, manage, restore } from './appStore';
@@ -88,7 +97,11 @@ test("the phone's offset follows its zone's name after travel", () => {
     calendar.timeZone = timeZone;
     return ['2027-01-05T07:00:30Z', '2027-07-04T23:10Z'].map((time) => phoneOffset(Date.parse(time)));
   });
-  expect(offsets).toEqual([[330, 330], [-420, -360], [0, 60]]);
+  expect(offsets).toEqual([
+    [330, 330],
+    [-420, -360],
+    [0, 60],
+  ]);
 });
 
 test("queries hear of the phone's network", () => {
