@@ -56,6 +56,35 @@ const IMPORT_RULES = [
   ),
 ];
 
+const forbid = (message, selectors) => selectors.map((selector) => ({ selector, message }));
+
+const COLUMN = '/^(current|slots|hours|days|air)$/';
+const COLUMNS = forbid("Only the outlook reads a snapshot's columns.", [
+  `MemberExpression[object.name=/snapshot$/i][property.name=${COLUMN}]`,
+  `MemberExpression[object.property.name="snapshot"][property.name=${COLUMN}]`,
+  `VariableDeclarator[init.name=/snapshot$/i] > ObjectPattern > Property[key.name=${COLUMN}]`,
+  `Property[key.name="snapshot"] > ObjectPattern > Property[key.name=${COLUMN}]`,
+  // Nothing but a snapshot has these, whatever it is called.
+  'MemberExpression[property.name="slots"]',
+  'ObjectPattern > Property[key.name="slots"]',
+  'MemberExpression[object.property.name=/^(hours|days)$/][property.name=/^(start|temp|precip|code|max|min|condition)$/]',
+]);
+
+const IMPURE = [
+  ...forbid('The weather rules take `now` as an argument.', [
+    'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
+    'NewExpression[callee.name="Date"][arguments.length=0]',
+    'CallExpression[callee.name="Date"]',
+  ]),
+  ...forbid('The weather rules import no package.', ['ImportDeclaration[source.value=/^(?!\\.|zod$)/]']),
+];
+
+const restrict = (files, rules) => ({
+  files,
+  ignores: TESTS,
+  rules: { 'no-restricted-syntax': ['error', ...rules] },
+});
+
 export default defineConfig([
   { ignores: ['dist', '.data', '.expo'] },
   js.configs.recommended,
@@ -81,22 +110,9 @@ export default defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },
-  {
-    files: [`${WEATHER}/**`, `${CONTRACT}/**`],
-    ignores: TESTS,
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
-          'NewExpression[callee.name="Date"][arguments.length=0]',
-          'CallExpression[callee.name="Date"]',
-        ].map((selector) => ({ selector, message: 'The weather rules take `now` as an argument.' })),
-        {
-          selector: 'ImportDeclaration[source.value=/^(?!\\.|zod$)/]',
-          message: 'The weather rules import no package.',
-        },
-      ],
-    },
-  },
+  restrict(['src/**', 'server/**'], COLUMNS),
+  restrict([`${WEATHER}/**`, `${CONTRACT}/**`], [...COLUMNS, ...IMPURE]),
+  restrict([`${WEATHER}/outlook/columns.js`], IMPURE),
+  // The adapter writes the columns.
+  { files: ['server/providers/**'], rules: { 'no-restricted-syntax': 'off' } },
 ]);

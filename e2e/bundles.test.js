@@ -87,6 +87,13 @@ test('src holds screens, services and components, and the linter keeps them apar
     ['server/errors.js', "import '../sandbox/lock.js';"],
     ['src/services/weather/geo.js', 'export const now = Date.now();', 'no-restricted-syntax'],
     ['src/services/weather/geo.js', "import 'react';", 'no-restricted-syntax'],
+    [
+      'src/screens/Home/Hero.js',
+      'export const read = (snapshot) => snapshot.current;',
+      'no-restricted-syntax',
+    ],
+    ['server/jobs.js', 'export const read = (data) => data.hours.precip;', 'no-restricted-syntax'],
+    ['src/services/weather/rainLine.js', 'export const read = ({ slots }) => slots;', 'no-restricted-syntax'],
     ['src/services/contract/limits.js', "import '../weather/time.js';"],
     ['server/billing/access.js', "import '../account/nonces.js';"],
     ['server/places/ranking.js', "import '../jobs.js';"],

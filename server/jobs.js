@@ -3,6 +3,7 @@ import { MINUTE } from '../src/services/weather/time.js';
 import { sweepAllowances } from './allowances.js';
 import { recheckDueSubscriptions } from './billing/rechecks.js';
 import { sweepForecasts } from './forecast/rows.js';
+import { sweepCompositions } from './insights/compositions.js';
 
 /**
  * Work that one worker does at a time. Each job finds what is due in our own tables, so a run that is missed,
@@ -36,6 +37,7 @@ export const JOBS = [
       await identity.sweepNonces();
       await sweepAllowances(db, clock());
       await sweepForecasts(db, clock());
+      await sweepCompositions(db, clock());
     },
   },
 ];

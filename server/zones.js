@@ -1,46 +1,33 @@
 /** @import { Point, Zone } from '../src/services/contract/fields.js' */
 import lookUpZone from '@photostructure/tz-lookup';
-import { LRUCache } from 'lru-cache';
-import { DAY, floorTo, MINUTE } from '../src/services/weather/time.js';
+// Node's own zone rules are as old as its release, and have been wrong for western Canada.
+import moment from 'moment-timezone';
+import { DAY } from '../src/services/weather/time.js';
 
-const DAYS_BEHIND = 2;
+const DAYS_BEHIND = 3;
 const DAYS_AHEAD = 18;
 
-/** @type {LRUCache<string, Intl.DateTimeFormat>} */
-const formats = new LRUCache({
-  max: 600,
-  memoMethod: (timeZone) => new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' }),
-});
-
-/** @type {LRUCache<string, Zone>} */
-const zones = new LRUCache({ max: 1200 });
+/** @param {string} name */
+export const isKnownZone = (name) => moment.tz.zone(name) !== null;
 
 /** @param {Point} point */
 export const zoneNameAt = ({ lat, lon }) => lookUpZone(lat, lon);
 
-/** @param {string} name @param {number} time */
-function offsetMinutes(name, time) {
-  const match = /GMT([+-])(\d\d):(\d\d)/.exec(formats.memo(name).format(time));
-  return match ? Number(`${match[1]}1`) * (Number(match[2]) * 60 + Number(match[3])) || 0 : 0;
-}
-
-/** The zone with every offset change that a forecast made now can reach. @param {string} name @param {number} now @returns {Zone} */
+/**
+ * The zone with every offset change that a forecast made now can reach. One that has no known rules counts as UTC.
+ * @param {string} name
+ * @param {number} now
+ * @returns {Zone}
+ */
 export function zoneAround(name, now) {
-  const today = floorTo(now, DAY);
-  const key = `${name} ${today}`;
-  const known = zones.get(key);
-  if (known) return known;
-
-  let offset = offsetMinutes(name, today - DAYS_BEHIND * DAY);
-  /** @type {Zone} */
-  const zone = { name, offsets: [[0, offset]] };
-  for (let day = today - DAYS_BEHIND * DAY; day < today + DAYS_AHEAD * DAY; day += DAY) {
-    if (offsetMinutes(name, day + DAY) === offset) continue;
-    let change = day;
-    while (offsetMinutes(name, change) === offset) change += 15 * MINUTE;
-    offset = offsetMinutes(name, change);
-    zone.offsets.push([change, offset]);
-  }
-  zones.set(key, zone);
-  return zone;
+  const { untils, offsets } = moment.tz.zone(name) ?? { untils: [Infinity], offsets: [0] };
+  const first = untils.findIndex((until) => until > now - DAYS_BEHIND * DAY);
+  const last = untils.findIndex((until) => until > now + DAYS_AHEAD * DAY);
+  return {
+    name,
+    // The package counts minutes behind UTC.
+    offsets: offsets
+      .slice(first, last + 1)
+      .map((behind, index) => [index && untils[first + index - 1], 0 - behind]),
+  };
 }

@@ -1,6 +1,7 @@
 import { forecastReplySchema } from '../../server/providers/forecastReply.js';
 import { toSnapshot } from '../../server/providers/toSnapshot.js';
 import { zoneAround } from '../../server/zones.js';
+import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { DAY, floorTo, HOUR, MINUTE, offsetAt, SLOT } from '../../src/services/weather/time.js';
 
 const MILD_HOUR = {
@@ -18,12 +19,15 @@ const MILD_HOUR = {
 };
 
 const toColumns = (rows) =>
-  Object.fromEntries(Object.keys(rows[0]).map((name) => [name, rows.map((row) => row[name])]));
+  Object.fromEntries(
+    [...new Set(rows.flatMap(Object.keys))].map((name) => [name, rows.map((row) => row[name] ?? null)]),
+  );
 
 /**
  * A constructed Open-Meteo reply: mild, clear and dry wherever nothing else is given.
  * - `hourly({hour, day})`: variables for the stamp with that local hour, on that day after today.
  * - `slots(minutes)`: the amount for the slot stamped that many minutes after the last quarter hour.
+ * - `hasYesterday`: the hours start a day earlier, with a `day` of -1.
  * - `daily(day)` and `current`: variables to replace. Days are otherwise summed from their hours.
  */
 export function constructedReply(options = {}) {
@@ -34,11 +38,13 @@ export function constructedReply(options = {}) {
   const midnight = floorTo(now + offset, DAY) - offset;
   const quarter = floorTo(now, SLOT);
 
-  const hours = Array.from({ length: days * 24 }, (_, index) => ({
+  const hourAt = (index) => ({
     time: label(midnight + index * HOUR),
     ...MILD_HOUR,
-    ...options.hourly?.({ hour: index % 24, day: Math.floor(index / 24) }),
-  }));
+    ...options.hourly?.({ hour: (index + 24) % 24, day: Math.floor(index / 24) }),
+  });
+  const hours = Array.from({ length: days * 24 }, (_, index) => hourAt(index));
+  const yesterday = options.hasYesterday ? Array.from({ length: 24 }, (_, hour) => hourAt(hour - 24)) : [];
   const daily = Array.from({ length: days }, (_, day) => {
     const values = (name) => hours.slice(day * 24, day * 24 + 24).map((hour) => hour[name]);
     return {
@@ -77,7 +83,7 @@ export function constructedReply(options = {}) {
       ...options.current,
     },
     minutely_15: toColumns(slots),
-    hourly: toColumns(hours),
+    hourly: toColumns([...yesterday, ...hours]),
     daily: toColumns(daily),
   };
 }
@@ -92,7 +98,46 @@ export const constructedSnapshot = (options = {}) => ({
   air: options.air ?? null,
 });
 
-/** A constructed Gemini reply that ends normally with this text. */
-export const modelReply = (text) => ({
-  candidates: [{ content: { role: 'model', parts: [{ text }] }, finishReason: 'STOP' }],
+/** The outlook of a constructed reply, read at `readAt` or else when it was fetched. */
+export function constructedOutlook(options = {}, readAt) {
+  const snapshot = constructedSnapshot(options);
+  return outlookOf(snapshot, readAt === undefined ? snapshot.fetchedAt : new Date(readAt).getTime());
+}
+
+/** Variables for the stamps that close the local hours `from` to `to`. Hours from 24 on are on later days. */
+export const during =
+  (from, to, variables) =>
+  ({ hour, day }) =>
+    day * 24 + hour > from && day * 24 + hour <= to ? variables : {};
+
+/** Variables for the stamps from `from` to `to`, both included. */
+export const stamps = (from, to, variables) => during(from - 1, to, variables);
+
+/** Several `hourly` options as one; later ones win. */
+export const layers =
+  (...all) =>
+  (stamp) =>
+    Object.assign({}, ...all.map((layer) => layer(stamp)));
+
+/** Temperatures on straight lines through `{hour: degrees}`, feeling `chill` degrees colder. */
+export function temperatures(points, chill = 1) {
+  const known = Object.entries(points)
+    .map(([hour, degrees]) => [Number(hour), degrees])
+    .sort((a, b) => a[0] - b[0]);
+  return ({ hour, day }) => {
+    const at = day * 24 + hour;
+    const [before, after] = [
+      known.findLast(([each]) => each <= at) ?? known[0],
+      known.find(([each]) => each >= at) ?? known.at(-1),
+    ];
+    const share = after[0] === before[0] ? 0 : (at - before[0]) / (after[0] - before[0]);
+    const degrees = Math.round((before[1] + (after[1] - before[1]) * share) * 10) / 10;
+    return { temperature_2m: degrees, apparent_temperature: degrees - chill };
+  };
+}
+
+export const wet = (precipitation, weather_code = 61) => ({
+  precipitation,
+  weather_code,
+  precipitation_probability: 90,
 });

@@ -88,6 +88,7 @@ export function weatherModel({ lat, lon }) {
       wind_direction_10m: Math.round(150 + 200 * wave(5, time, DAY)),
       uv_index: Math.round(Math.max(0, sun) ** 2 * (230 - cloud * 1.4)) / 20,
       precipitation: precip,
+      snowfall: temp < 0.5 ? Math.round(precip * 70) / 100 : 0,
       precipitation_probability: Math.round(
         clamp((moisture(time - HOUR / 2) - 0.72) * 330, precip ? 40 : 0, 95),
       ),

@@ -12,6 +12,7 @@ const UNITS = [
   [/speed|gusts/, 'km/h'],
   [/probability|humidity|cloud/, '%'],
   [/precipitation/, 'mm'],
+  [/snowfall/, 'cm'],
   [/direction/, '°'],
   [/cape/, 'J/kg'],
   [/code/, 'wmo code'],
@@ -32,14 +33,14 @@ export function sampleForecast(point, query, now) {
   const midnight = floorTo(now + offset, DAY) - offset;
   const days = Number(query.get('forecast_days') ?? 7);
   // As at the real provider, hourly labels leave out the offset's part hour.
-  const hours = steps(days * 24, midnight, HOUR).map((time) => ({
+  const hours = steps((days + 2) * 24, midnight - DAY, HOUR).map((time) => ({
     ...model.at(time + (offset % HOUR)),
     time: label(time),
   }));
 
   /** @param {number} start */
   function day(start) {
-    const own = hours.slice((start - midnight) / HOUR).slice(0, 24);
+    const own = hours.slice((start - midnight + DAY) / HOUR).slice(0, 24);
     const highest = (/** @type {keyof ReturnType<typeof model.at>} */ name) =>
       Math.max(...own.map((hour) => hour[name]));
     const { sunrise, sunset } = SunCalc.getTimes(new Date(start + DAY / 2), point.lat, point.lon);
@@ -56,6 +57,7 @@ export function sampleForecast(point, query, now) {
     };
   }
 
+  const thisHour = 24 + Math.floor((now - midnight) / HOUR);
   const quarter = floorTo(now, SLOT);
   const past = Number(query.get('past_minutely_15') ?? 0);
   const stamps = query.has('forecast_minutely_15')
@@ -66,7 +68,12 @@ export function sampleForecast(point, query, now) {
   const blocks = {
     current: [{ ...model.at(quarter, model.slot(quarter + SLOT) * 4), time: label(quarter) }],
     minutely_15: stamps.map((time) => ({ time: label(time), precipitation: model.slot(time) })),
-    hourly: hours,
+    hourly: query.has('forecast_hours')
+      ? hours.slice(
+          thisHour - Number(query.get('past_hours')),
+          thisHour + Number(query.get('forecast_hours')),
+        )
+      : hours.slice(24, -24),
     daily: steps(days, midnight, DAY).map(day),
   };
 

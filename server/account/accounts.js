@@ -1,4 +1,4 @@
-/** @import { Account, Credentials, Entitlement, Settings } from '../../src/services/contract/account.js' */
+/** @import { Account, AccountChanges, Credentials, Entitlement } from '../../src/services/contract/account.js' */
 /** @import { Entitlements } from '../billing/entitlements.js' */
 /** @import { Context } from '../context.js' */
 /** @import { User } from '../userLock.js' */
@@ -9,26 +9,27 @@ import { eq, sql } from 'drizzle-orm';
 import { eraseAllowances, payerOf } from '../allowances.js';
 import { describeError, unauthorized } from '../errors.js';
 import { users } from '../schema/account.js';
-
-/**
- * @param {User} user
- * @param {Entitlement} entitlement
- * @returns {Account}
- */
-function toAccount({ id, appAccountToken, units, windUnit, timezone, onboarded }, entitlement) {
-  return { id, appAccountToken, units, windUnit, timezone, onboarded, entitlement };
-}
+import { compositions } from '../schema/insights.js';
 
 /** @typedef {ReturnType<typeof createAccounts>} Accounts */
 
 /**
  * @param {Context} context
- * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements, revocations: Revocations }} parts
+ * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements, revocations: Revocations, hasModel: boolean }} parts
  */
 export function createAccounts(
   { db, withUser, clock, log },
-  { identity, sessions, entitlements, revocations },
+  { identity, sessions, entitlements, revocations, hasModel },
 ) {
+  /**
+   * @param {User} user
+   * @param {Entitlement} entitlement
+   * @returns {Account}
+   */
+  function toAccount({ id, appAccountToken, units, windUnit, timezone, onboarded, note }, entitlement) {
+    return { id, appAccountToken, units, windUnit, timezone, onboarded, note, hasModel, entitlement };
+  }
+
   /**
    * @param {string} userId
    * @param {Entitlement} [entitlement] If the store has only just been asked.
@@ -65,11 +66,16 @@ export function createAccounts(
 
     /**
      * @param {string} userId
-     * @param {Partial<Settings>} changes
+     * @param {AccountChanges} changes
      */
     async update(userId, changes) {
       if (Object.keys(changes).length > 0) {
-        await withUser(userId, (tx) => tx.update(users).set(changes).where(eq(users.id, userId)));
+        await withUser(userId, async (tx) => {
+          await tx.update(users).set(changes).where(eq(users.id, userId));
+          // What was chosen by a note goes with it.
+          if (changes.note !== undefined)
+            await tx.delete(compositions).where(eq(compositions.userId, userId));
+        });
       }
       return read(userId);
     },

@@ -6,12 +6,12 @@
 /** @import { Sessions } from './sessions.js' */
 import { z } from 'zod';
 import {
+  accountChangesSchema,
   accountSchema,
   existenceQuerySchema,
   existenceSchema,
   nonceSchema,
   purchaseSchema,
-  settingsSchema,
   signedInSchema,
   signInSchema,
 } from '../../src/services/contract/account.js';
@@ -48,7 +48,7 @@ export function addAccountRoutes(api, { accounts, identity, sessions, purchases,
 
   api.patch(
     '/account',
-    { config: SIGNED_IN, schema: { body: settingsSchema.partial(), response: ACCOUNT } },
+    { config: SIGNED_IN, schema: { body: accountChangesSchema, response: ACCOUNT } },
     ({ userId, body }) => accounts.update(userId, body),
   );
 

@@ -11,7 +11,8 @@
 /** @import { Packed } from './packing.js' */
 import { setTimeout as sleep } from 'node:timers/promises';
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
-import { glanceAt, isCurrent } from '../../src/services/weather/snapshot.js';
+import { isCurrent } from '../../src/services/weather/age.js';
+import { glanceAt } from '../../src/services/weather/outlook/outlook.js';
 import { createForecastProvider } from '../providers/forecast.js';
 import { zoneAround } from '../zones.js';
 import { createAir } from './air.js';
@@ -24,7 +25,7 @@ import { KEPT_FOR } from './rows.js';
 const FORECAST_COST = 5;
 
 /** Part of each stored forecast's key. Raise it when the snapshot's shape changes. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 /** How long a fetch may keep someone from an older forecast that would do. A healthy provider needs less. */
 const PATIENCE = 600;

@@ -1,90 +1,82 @@
-/** @import { Facts, InsightReply } from '../../src/services/weather/insights/types.js' */
+/** @import { Composition, InsightReply } from '../../src/services/contract/insights.js' */
+/** @import { Offer } from '../../src/services/weather/statements/types.js' */
 /** @import { Context } from '../context.js' */
 /** @import { GeminiSettings } from '../providers/gemini.js' */
-/** @import { Ask } from './cache.js' */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { LRUCache } from 'lru-cache';
-import { isWorthWriting } from '../../src/services/weather/insights/facts.js';
-import { describeError, ProviderPaused } from '../errors.js';
+import { eq } from 'drizzle-orm';
+import { KINDS } from '../../src/services/weather/statements/kinds.js';
+import { isCurrentText } from '../../src/services/weather/statements/present.js';
+import { describeError, ProviderPaused, unauthorized } from '../errors.js';
 import { createGemini } from '../providers/gemini.js';
-import { beginAttempt, endAttempt, isRunning } from './attempts.js';
-import { isAboutToChange, lookUp, toInsight } from './cache.js';
-import { checkText } from './check/check.js';
-import { promptFor } from './prompt.js';
-import { limitEnd } from './quota.js';
+import { users } from '../schema/account.js';
+import { claimCall, endCall, readComposition } from './compositions.js';
+import { questionFor } from './question.js';
+import { limitEnd, refund, reserve } from './quota.js';
 
-const POLL_EVERY = 100;
+/** How often to look whether another request has finished the same call. */
+const POLL_EVERY = 50;
 
-/** @type {InsightReply} */
-const NOTHING = { status: 'none', insight: null, resetsAt: null };
+/** @typedef {{ userId: string, payer: string, offer: Offer, regenerate?: boolean }} Ask */
+/** @typedef {ReturnType<typeof questionFor>} Question */
 
 /**
  * @param {Context} context
  * @param {GeminiSettings | null} settings
  * @returns {(ask: Ask) => Promise<InsightReply>}
  */
-export function createInsights(context, settings) {
-  const { db, clock, log } = context;
-  if (!settings) return async () => NOTHING;
-  const gemini = createGemini(settings, clock);
+export function createInsights({ db, clock, log }, settings) {
+  const gemini = settings && createGemini(settings, clock);
 
-  /** @param {Facts} facts */
-  async function write(facts) {
+  /**
+   * @param {NonNullable<typeof gemini>} model
+   * @param {Question} question
+   * @param {string} kind
+   * @returns {Promise<Composition | 'failed' | 'notCalled'>}
+   */
+  async function callModel(model, question, kind) {
     try {
-      const verdict = checkText(await gemini.write(promptFor(facts)), facts);
-      if (verdict.ok) return toInsight(verdict, facts);
-      log.warn({ kind: facts.kind, rule: verdict.rule }, 'insight refused');
+      const composition = question.read(await model.choose({ ...question, schema: question.jsonSchema() }));
+      if (composition) return composition;
+      log.warn({ kind }, 'composition refused');
     } catch (error) {
       if (error instanceof ProviderPaused) return 'notCalled';
-      log.warn({ kind: facts.kind, ...describeError(error) }, 'insight failed');
+      log.warn({ kind, ...describeError(error) }, 'composition failed');
     }
     return 'failed';
   }
 
-  /** What can be answered without a call. @param {Ask} ask @returns {Promise<InsightReply>} */
-  async function fromStore(ask) {
-    const [{ cached, last }, resetsAt] = await Promise.all([
-      lookUp(db, ask),
-      limitEnd(db, ask.payer, ask.facts.now),
-    ]);
-    if (resetsAt) return { status: 'limit', insight: cached ?? last, resetsAt };
-    if (cached) return { status: 'ready', insight: cached, resetsAt };
-    return { status: 'failed', insight: ask.facts.kind === 'storm' ? null : last, resetsAt };
-  }
+  return async ({ userId, payer, offer, regenerate = false }) => {
+    if (!gemini || !KINDS[offer.kind].isWorthAsking(offer.scene))
+      return { status: 'none', written: null, resetsAt: null };
+    const [user] = await db.select().from(users).where(eq(users.id, userId));
+    if (!user) throw unauthorized();
+    const question = questionFor(offer, user.note);
+    const { hash } = question;
 
-  /** @param {Ask} ask @returns {Promise<InsightReply>} */
-  async function generate(ask) {
-    const attempt = await beginAttempt(context, ask);
-    if (attempt === 'busy') {
-      for (let waited = 0; waited <= gemini.timeout && (await isRunning(db, ask)); waited += POLL_EVERY) {
+    // Each round ends with an answer, unless another request is making the same call.
+    for (let mayUseStored = !regenerate; ; mayUseStored = true) {
+      const { written, isPaused } = await readComposition(db, hash, clock());
+      const current = isCurrentText(written, offer) ? written : null;
+      if (current && mayUseStored) return { status: 'ready', written: current, resetsAt: null };
+
+      if (
+        !isPaused &&
+        !(await claimCall(db, { hash, userId: user.note && userId, seen: written }, clock()))
+      ) {
         await sleep(POLL_EVERY);
+        continue;
       }
-    } else if (attempt !== 'declined') {
-      const insight = await write(ask.facts);
-      await endAttempt(db, ask, attempt, insight);
-      if (typeof insight !== 'string') return { status: 'ready', insight, resetsAt: null };
+      const reserved = !isPaused && (await reserve(db, { payer, timezone: user.timezone }, clock()));
+      const result = reserved ? await callModel(gemini, question, offer.kind) : 'notCalled';
+      const now = clock();
+      if (reserved && typeof result === 'string')
+        await refund(db, reserved, { wasCalled: result === 'failed', now });
+      if (!isPaused) await endCall(db, hash, result, now);
+
+      if (typeof result !== 'string')
+        return { status: 'ready', written: { composition: result, writtenAt: now }, resetsAt: null };
+      const resetsAt = await limitEnd(db, payer, now);
+      return { status: resetsAt ? 'limit' : 'failed', written: current, resetsAt };
     }
-    return fromStore(ask);
-  }
-
-  /**
-   * Merges simultaneous requests for one text.
-   * @type {LRUCache<string, InsightReply, Ask>}
-   */
-  const running = new LRUCache({
-    max: 10_000,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: ask }) => generate(ask),
-  });
-
-  return async (ask) => {
-    if (!isWorthWriting(ask.facts)) return NOTHING;
-    const stored = await fromStore(ask);
-    // At the limit, the last reservation may be for this very insight, so that case goes on too.
-    if (stored.status === 'ready') return stored;
-    // A first text is always written. A replacement waits for the change, and the template serves till then.
-    if (stored.status !== 'limit' && isAboutToChange(ask.facts) && (await lookUp(db, ask)).last)
-      return NOTHING;
-    return running.forceFetch(`${ask.placeId} ${ask.facts.kind}`, { context: ask, forceRefresh: true });
   };
 }

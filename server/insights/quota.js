@@ -1,7 +1,6 @@
 /** @import { Taken } from '../allowances.js' */
 /** @import { Database } from '../database.js' */
-import { dayClock } from '../../src/services/weather/insights/parts.js';
-import { HOUR } from '../../src/services/weather/time.js';
+import { clockOn, HOUR, localDate } from '../../src/services/weather/time.js';
 import { giveBack, readAllowance, take } from '../allowances.js';
 import { zoneAround } from '../zones.js';
 
@@ -47,7 +46,8 @@ export const limitEnd = (db, payer, now) => fullUntil(db, payer, INSIGHTS, DAILY
 export async function reserve(db, { payer, timezone }, now) {
   if (await fullUntil(db, payer, FAILURES, DAILY_FAILURES, now)) return undefined;
   const lastReset = (await readAllowance(db, payer, INSIGHTS))?.resetsAt.getTime() ?? 0;
-  const midnight = dayClock(now, zoneAround(timezone, now))(24);
+  const zone = zoneAround(timezone, now);
+  const midnight = clockOn(localDate(now, zone), zone)(24);
   const resetsAt = Math.max(midnight, lastReset + SHORTEST_DAY);
   const allowance = {
     payer,

@@ -2,9 +2,9 @@
 /** @import { Forecasts } from '../forecast/forecasts.js' */
 /** @import { Places } from '../places/places.js' */
 /** @import { createInsights } from './insights.js' */
-import { revisionQuery } from '../../src/services/contract/forecast.js';
-import { insightParams, insightReplySchema } from '../../src/services/contract/insights.js';
-import { factsOf } from '../../src/services/weather/insights/facts.js';
+import { insightParams, insightQuery, insightReplySchema } from '../../src/services/contract/insights.js';
+import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
+import { offerOf } from '../../src/services/weather/statements/offer.js';
 import { forScreen } from '../forecast/forecasts.js';
 
 /**
@@ -14,17 +14,13 @@ import { forScreen } from '../forecast/forecasts.js';
 export function addInsightRoutes(api, { context, places, forecasts, insights }) {
   api.post(
     '/places/:id/insights/:kind',
-    { schema: { params: insightParams, querystring: revisionQuery, response: { 200: insightReplySchema } } },
+    { schema: { params: insightParams, querystring: insightQuery, response: { 200: insightReplySchema } } },
     async (request) => {
       const { userId, payer, params, query } = request;
       const place = await places.find(request, params.id, query.revision);
       const snapshot = await forecasts.snapshot(place, forScreen(payer));
-      return insights({
-        userId,
-        payer,
-        placeId: place.id,
-        facts: factsOf(params.kind, snapshot, context.clock()),
-      });
+      const offer = offerOf(params.kind, outlookOf(snapshot, context.clock()));
+      return insights({ userId, payer, offer, regenerate: query.regenerate });
     },
   );
 }

@@ -2,13 +2,13 @@
 /** @import { Snapshot } from '../../src/services/contract/forecast.js' */
 /** @import { Caller, OpenMeteo } from './openMeteo.js' */
 /** @import { WeatherSettings } from './settings.js' */
-import { hasTemperature } from '../../src/services/weather/snapshot.js';
+import { hasTemperature } from '../../src/services/weather/outlook/outlook.js';
 import { ProviderError } from '../errors.js';
 import { zoneNameAt } from '../zones.js';
 import { forecastReplySchema } from './forecastReply.js';
 import { FORECAST_DAYS, toSnapshot } from './toSnapshot.js';
 
-const FULL = {
+export const FULL = {
   current:
     'temperature_2m,apparent_temperature,relative_humidity_2m,dew_point_2m,cloud_cover,wind_speed_10m,' +
     'wind_direction_10m,wind_gusts_10m,uv_index,weather_code,is_day',
@@ -18,15 +18,25 @@ const FULL = {
   forecast_minutely_15: 32,
   hourly:
     'temperature_2m,apparent_temperature,precipitation_probability,precipitation,wind_speed_10m,wind_speed_80m,' +
-    'wind_gusts_10m,uv_index,weather_code,cape,lifted_index',
+    'wind_gusts_10m,uv_index,weather_code,cape,lifted_index,snowfall,wind_direction_10m',
+  // Past hours are free, where past days would be billed.
+  past_hours: 24,
+  forecast_hours: FORECAST_DAYS * 24,
   daily:
     'temperature_2m_max,temperature_2m_min,precipitation_sum,precipitation_probability_max,uv_index_max,' +
     'sunrise,sunset,weather_code',
   forecast_days: FORECAST_DAYS,
 };
 
-/** What a row of the Places list shows. The sun times choose its sky. */
-const BRIEF = { current: 'temperature_2m,weather_code,is_day', daily: 'sunrise,sunset', forecast_days: 1 };
+/** What a row of the Places list shows. The slots say whether it is wet, as on Home, and the sun times choose its sky. */
+const BRIEF = {
+  current: 'temperature_2m,weather_code,is_day',
+  minutely_15: 'precipitation',
+  past_minutely_15: 8,
+  forecast_minutely_15: 12,
+  daily: 'sunrise,sunset',
+  forecast_days: 1,
+};
 
 /** The default models of the UK, Benelux and the Nordics have no lifted index; this one has. */
 const LIFTED_INDEX = { hourly: 'lifted_index', models: 'gfs_seamless', forecast_days: 4 };

@@ -22,6 +22,7 @@ const VARIABLES = /** @satisfies {Record<string, Quantity>} */ ({
   wind_gusts_10m: SPEED,
   wind_direction_10m: { min: 0, max: 360 },
   precipitation: AMOUNT,
+  snowfall: { min: 0, max: 200, unit: 'cm' },
   precipitation_sum: AMOUNT,
   precipitation_probability: PERCENT,
   precipitation_probability_max: PERCENT,

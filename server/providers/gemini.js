@@ -18,7 +18,7 @@ const MAX_OUTPUT_TOKENS = 1000;
  * @property {number} [timeout] Milliseconds.
  */
 
-/** @typedef {{ instructions: string, sheet: string }} Prompt */
+/** @typedef {{ instructions: string, sheet: string, schema: object }} Prompt */
 
 /** @param {GeminiSettings} settings @param {() => number} clock */
 export function createGemini(
@@ -44,8 +44,11 @@ export function createGemini(
         new GoogleGenAI({ apiKey, vertexai: false, httpOptions: { baseUrl, fetch: send } }),
     ));
 
-  /** The model's finished text. Every failure is a ProviderError. @param {Prompt} prompt */
-  async function write({ instructions, sheet }) {
+  /**
+   * The model's finished reply, which has yet to be checked against the schema. Every failure is a ProviderError.
+   * @param {Prompt} prompt
+   */
+  async function choose({ instructions, sheet, schema }) {
     const { models } = await load();
     let candidate;
     let text;
@@ -56,6 +59,8 @@ export function createGemini(
         config: {
           systemInstruction: instructions,
           maxOutputTokens: MAX_OUTPUT_TOKENS,
+          responseMimeType: 'application/json',
+          responseJsonSchema: schema,
           automaticContinuation: false,
         },
       });
@@ -73,5 +78,5 @@ export function createGemini(
     return text;
   }
 
-  return { write, timeout };
+  return { choose };
 }

@@ -1,29 +1,31 @@
 /** @import { Reading, Source, Zone } from '../../src/services/contract/fields.js' */
 /** @import { Snapshot } from '../../src/services/contract/forecast.js' */
-/** @import { Hour } from '../../src/services/weather/types.js' */
 /** @import { ForecastReply, Variable } from './forecastReply.js' */
-import { conditionOf, dayCondition, isWet } from '../../src/services/weather/conditions.js';
-import { hoursFrom } from '../../src/services/weather/snapshot.js';
+import { conditionOf, isWet } from '../../src/services/weather/conditions.js';
+import { daysOf } from '../../src/services/weather/outlook/days.js';
+import { timelineOf } from '../../src/services/weather/outlook/outlook.js';
 import {
   addDays,
+  clockOn,
   DAY,
-  daysAfter,
   daysBetween,
   floorTo,
   HOUR,
   localDate,
   MINUTE,
+  offsetAt,
   SLOT,
 } from '../../src/services/weather/time.js';
-import { isZoneName } from '../../src/services/contract/fields.js';
-import { zoneAround } from '../zones.js';
+import { isKnownZone, zoneAround } from '../zones.js';
 import { hourlyInstantOf, instantOf, plausible } from './forecastReply.js';
 
 export const FORECAST_DAYS = 16;
 
-/** Enough for a full 24-hour strip after a day offline. */
-const SENT_HOURS = 50;
-const SENT_SLOTS = 32;
+/** From the hour before last, so that the start of rain that is already falling is known. */
+const SENT_SLOTS = 40;
+
+/** The storm card looks 12 hours ahead, so this serves it through two days offline. */
+const STORM_INPUTS_FOR = 60 * HOUR;
 
 /** @param {number} start @param {number} step @param {number} count */
 const steps = (start, step, count) => Array.from({ length: count }, (_, index) => start + index * step);
@@ -77,9 +79,10 @@ function readSlots(reply, start) {
 /**
  * Amounts, chances, gusts and wet codes describe the hour before their stamp, so they move back into it.
  * @param {ForecastReply} reply
- * @returns {(start: number, count: number) => Snapshot['hours']}
+ * @param {{ from: number, to: number, now: number }} span
+ * @returns {Snapshot['hours']}
  */
-function hourReader(reply) {
+function readHours(reply, { from, to, now }) {
   const stamps = reply.hourly?.time.map((wall) => hourlyInstantOf(reply, wall)) ?? [];
   const read = reader(reply.hourly, stamps);
 
@@ -90,24 +93,28 @@ function hourReader(reply) {
     return opening === null || isWetCode(opening) || isWetCode(closing) ? closing : opening;
   }
 
-  return (start, count) => {
-    const times = steps(start, HOUR, count).filter((time) => time <= (stamps.at(-1) ?? -Infinity));
-    const column = (/** @type {Variable} */ variable, shift = 0) =>
-      times.map((time) => read(variable, time + shift));
-    return {
-      start,
-      temp: column('temperature_2m'),
-      feels: trimmed(column('apparent_temperature')),
-      wind: trimmed(column('wind_speed_10m')),
-      wind80: trimmed(column('wind_speed_80m')),
-      uv: trimmed(column('uv_index')),
-      cape: trimmed(column('cape')),
-      lifted: trimmed(column('lifted_index')),
-      chance: trimmed(column('precipitation_probability', HOUR)),
-      precip: trimmed(column('precipitation', HOUR)),
-      gust: trimmed(column('wind_gusts_10m', HOUR)),
-      code: trimmed(times.map(codeDuring)),
-    };
+  const start = Math.max(from, floorTo(stamps[0] ?? from, HOUR));
+  const end = Math.min(to, (stamps.at(-1) ?? from) + HOUR);
+  const times = steps(start, HOUR, Math.ceil((end - start) / HOUR));
+  const column = (/** @type {Variable} */ variable, shift = 0) =>
+    times.map((time) => read(variable, time + shift));
+  const stormColumn = (/** @type {Variable} */ variable) =>
+    trimmed(column(variable).filter((_, index) => times[index] < now + STORM_INPUTS_FOR));
+  return {
+    start,
+    temp: column('temperature_2m'),
+    feels: trimmed(column('apparent_temperature')),
+    wind: trimmed(column('wind_speed_10m')),
+    windDir: trimmed(column('wind_direction_10m')),
+    uv: trimmed(column('uv_index')),
+    wind80: stormColumn('wind_speed_80m'),
+    cape: stormColumn('cape'),
+    lifted: stormColumn('lifted_index'),
+    chance: trimmed(column('precipitation_probability', HOUR)),
+    precip: trimmed(column('precipitation', HOUR)),
+    snow: trimmed(column('snowfall', HOUR)),
+    gust: trimmed(column('wind_gusts_10m', HOUR)),
+    code: trimmed(times.map(codeDuring)),
   };
 }
 
@@ -115,10 +122,9 @@ function hourReader(reply) {
  * @param {ForecastReply} reply
  * @param {Zone} zone
  * @param {number} now
- * @param {Snapshot['hours']} hours Every hour of those days.
  * @returns {Snapshot['days']}
  */
-function readDays(reply, zone, now, hours) {
+function readDays(reply, zone, now) {
   const { daily } = reply;
   const given = daily?.time ?? [];
   const today = localDate(now, zone);
@@ -136,7 +142,7 @@ function readDays(reply, zone, now, hours) {
       }),
     );
 
-  const days = {
+  return {
     start,
     max: column('temperature_2m_max'),
     min: column('temperature_2m_min'),
@@ -147,11 +153,24 @@ function readDays(reply, zone, now, hours) {
     sunset: sunColumn('sunset'),
     condition: dates.map((date) => conditionOf(read('weather_code', date), read('temperature_2m_max', date))),
   };
-  const hoursOfDays = dates.map(() => /** @type {Hour[]} */ ([]));
-  for (const hour of hoursFrom({ hours, days, zone }, hours.start))
-    hoursOfDays[daysAfter(start, hour.time, zone)]?.push(hour);
-  const condition = hoursOfDays.map((own, index) => dayCondition(own, days.condition[index]));
-  return { ...days, condition };
+}
+
+/**
+ * The zone's rules, unless they give another offset than the reply does. Governments change them at short notice, and
+ * the provider's may be the newer.
+ * @param {ForecastReply} reply
+ * @param {string} fallbackName
+ * @param {number} now
+ * @returns {Zone}
+ */
+function zoneOf(reply, fallbackName, now) {
+  const zone = zoneAround(reply.timezone && isKnownZone(reply.timezone) ? reply.timezone : fallbackName, now);
+  const minutes = reply.utc_offset_seconds / 60;
+  // The offset is that of the moment of the reply, which is not now if a clock change or a replay lies between.
+  const replied = reply.current?.time ?? reply.hourly?.time[0];
+  const moments = replied === undefined ? [now] : [now, instantOf(reply, replied)];
+  const agrees = moments.some((time) => offsetAt(time, zoneAround(zone.name, time)) === minutes);
+  return agrees ? zone : { name: zone.name, offsets: [[0, minutes]] };
 }
 
 /**
@@ -160,18 +179,23 @@ function readDays(reply, zone, now, hours) {
  * @returns {Snapshot}
  */
 export function toSnapshot(reply, { now, source, timezone }) {
-  const zone = zoneAround(reply.timezone && isZoneName(reply.timezone) ? reply.timezone : timezone, now);
-  // A phone's clock can be a little behind ours.
-  const firstHour = floorTo(now - SLOT, HOUR);
-  const readHours = hourReader(reply);
-  return {
+  const zone = zoneOf(reply, timezone, now);
+  const thisHour = floorTo(now, HOUR);
+  const end = clockOn(localDate(now, zone), zone)(FORECAST_DAYS * 24);
+  /** @type {Snapshot} */
+  const snapshot = {
     source,
     fetchedAt: now,
     zone,
     current: readCurrent(reply),
-    slots: readSlots(reply, firstHour + SLOT),
-    hours: readHours(firstHour, SENT_HOURS),
-    days: readDays(reply, zone, now, readHours(firstHour - DAY, (FORECAST_DAYS + 2) * 24)),
+    slots: readSlots(reply, thisHour - HOUR),
+    hours: readHours(reply, { from: thisHour - DAY, to: end, now }),
+    days: readDays(reply, zone, now),
     air: null,
   };
+  // A 0.1 app shows these names as they are, and does not know "wintry".
+  snapshot.days.condition = daysOf(timelineOf(snapshot, now)).map(({ condition }) =>
+    condition === 'wintry' ? 'snow' : condition,
+  );
+  return snapshot;
 }

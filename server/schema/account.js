@@ -11,6 +11,8 @@ export const users = pgTable('users', {
   windUnit: text('wind_unit', { enum: ['kmh', 'mph', 'ms'] }).notNull(),
   timezone: text('timezone').notNull(),
   onboarded: boolean('onboarded').notNull().default(false),
+  /** What matters to the user, in their own words. It goes to the model with each question. */
+  note: text('note'),
   /** Encrypted. Kept only to be revoked when the account is deleted. */
   appleRefreshToken: text('apple_refresh_token'),
 });

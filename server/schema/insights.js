@@ -1,39 +1,20 @@
-import { index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { instant, owner } from './account.js';
-import { places } from './places.js';
+import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { instant, users } from './account.js';
 
-const place = () =>
-  uuid('place_id')
-    .notNull()
-    .references(() => places.id, { onDelete: 'cascade' });
-
-const kind = () => text('kind', { enum: ['briefing', 'storm'] }).notNull();
-
-export const insights = pgTable(
-  'insights',
+/** The model's composition for each list of choices, shared by every user and place that is offered that list. */
+export const compositions = pgTable(
+  'compositions',
   {
-    id: uuid('id').primaryKey().defaultRandom(),
-    userId: owner(),
-    placeId: place(),
-    kind: kind(),
-    inputHash: text('input_hash').notNull(),
-    gist: text('gist').notNull(),
-    createdAt: instant('created_at').notNull(),
-    content: jsonb('content').notNull(),
+    inputHash: text('input_hash').primaryKey(),
+    /** Set where the input held this user's note, so that the row goes with the note or the account. */
+    userId: text('user_id').references(() => users.id, { onDelete: 'cascade' }),
+    lines: jsonb('lines'),
+    writtenAt: instant('written_at'),
+    /** The latest call, so that servers neither repeat it nor retry it without end. */
+    triedAt: instant('tried_at').notNull(),
+    failures: integer('failures').notNull().default(0),
+    /** By the database's clock. */
+    runningUntil: instant('running_until').notNull(),
   },
-  (table) => [index('insights_place').on(table.placeId, table.kind), index('insights_user').on(table.userId)],
-);
-
-/** The latest call for a place and kind, so that servers neither repeat it nor retry it without end. */
-export const insightAttempts = pgTable(
-  'insight_attempts',
-  {
-    placeId: place(),
-    kind: kind(),
-    inputHash: text('input_hash').notNull(),
-    tries: integer('tries').notNull(),
-    startedAt: instant('started_at').notNull(),
-    state: text('state', { enum: ['running', 'failed'] }).notNull(),
-  },
-  (table) => [primaryKey({ columns: [table.placeId, table.kind] })],
+  (table) => [index('compositions_user').on(table.userId), index('compositions_age').on(table.triedAt)],
 );

@@ -1,9 +1,9 @@
 import { Text } from './Text';
 
 const STATEMENT = [
-  'We keep an anonymous Apple identifier, your saved places, units, time zone, recent briefings and subscription status. We never ask for your name or email.',
+  'We keep an anonymous Apple identifier, your saved places, units, time zone, your note if you write one, and subscription status. We never ask for your name or email.',
   'Your location is used only to fetch forecasts and is never sold. Weather providers get a position rounded to about 1 km and what you search for, but never who you are.',
-  'Briefings are worded by Google’s Gemini from weather facts alone. It gets no place, position or account.',
+  'Google’s Gemini chooses what a briefing says from a list of weather facts, and by your note if you have saved one. It gets no place, position or account.',
   'Deleting your account erases all of it from our server. Only two things outlive it: usage counts under a hash of the subscription’s id, for at most 30 days, and Apple’s encrypted sign-in token until Apple has revoked it.',
 ];
 

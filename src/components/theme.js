@@ -9,6 +9,7 @@ export const colors = {
   line: 'rgba(255, 255, 255, 0.13)',
   text: '#FFFFFF',
   muted: '#D8E2F0',
+  hint: '#97A3B8',
   ink: '#0F2450',
   water: '#A3D8FF',
   sun: '#FFD466',
@@ -16,6 +17,10 @@ export const colors = {
   alarm: '#FFB8AC',
   destructive: '#B3261E',
 };
+
+/** Along a scale, from harmless to dangerous and from dry to wet. */
+export const RISK_COLORS = /** @type {const} */ (['#8FE3A8', '#F3DC6B', '#FF9F55', '#FF6B57', '#C98BFF']);
+export const WATER_COLORS = /** @type {const} */ (['#F3DC6B', '#8FE3A8', '#7FD6EE', '#8FB8FF']);
 
 export const space = { gutter: 16, gap: 10, radius: 22, target: 44, maxWidth: 560 };
 

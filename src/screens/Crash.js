@@ -7,13 +7,13 @@ import { forgetWeather } from '../services/storedQueries';
 
 /**
  * Stands in for something that could not be drawn. Stored weather is the likeliest cause, so a retry starts without it.
- * @param {{ resetErrorBoundary: () => void, children?: ReactNode }} props
+ * @param {{ resetErrorBoundary?: () => void, children?: ReactNode }} props
  */
 export function Crash({ resetErrorBoundary, children }) {
   const { session } = useSession();
   async function retry() {
     if (session) await forgetWeather(session.userId);
-    resetErrorBoundary();
+    resetErrorBoundary?.();
   }
   return (
     <Message

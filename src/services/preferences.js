@@ -1,4 +1,4 @@
-/** @import { Settings } from './contract/account.js' */
+/** @import { AccountChanges } from './contract/account.js' */
 /** @import { Point } from './contract/fields.js' */
 import { create } from 'zustand';
 import { readEntry, writeEntry } from './storage';
@@ -8,7 +8,9 @@ const DEFAULTS = {
   /** The id of the place on Home. */
   selection: /** @type {string | null} */ (null),
   /** Choices that the server has not confirmed yet. */
-  unsentSettings: /** @type {Partial<Pick<Settings, 'units' | 'windUnit'>>} */ ({}),
+  unsentSettings: /** @type {AccountChanges} */ ({}),
+  /** A note that has been typed but not saved. */
+  noteDraft: /** @type {string | null} */ (null),
   /** The phone's clock style and offset from UTC. Reading them would delay launch, so the last answer serves first. */
   hour12: /** @type {boolean | null} */ (null),
   phoneOffset: /** @type {number | null} */ (null),

@@ -1,25 +1,24 @@
-/** @import { InsightView } from './view' */
+/** @import { PlaceView } from './view' */
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import TextIcon from 'lucide-react-native/icons/message-square-text';
 import { StyleSheet } from 'react-native';
 import { Card, CardTitle } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { useInsight } from '../../services/forecast/useInsight';
-import { Earlier, insightNote, InsightText } from './InsightText';
+import { useText } from '../../services/forecast/useText';
+import { ComposedText, noteOf } from './ComposedText';
 
-/** @param {InsightView} view */
+/** @param {PlaceView} view */
 export function BriefingCard(view) {
-  const insight = useInsight('briefing', view);
-  const { isAi } = insight;
+  const text = useText('briefing', view);
+  const { isAi } = text;
   return (
     <Card style={styles.card} testID="briefing">
       <CardTitle icon={isAi ? Sparkles : TextIcon} title={isAi ? 'AI briefing' : 'Briefing'}>
         <Text variant="caption" tone="muted">
-          {insightNote(insight, view)}
+          {noteOf(text, view)}
         </Text>
       </CardTitle>
-      <InsightText insight={insight} minLines={3} />
-      <Earlier insight={insight} view={view} />
+      <ComposedText text={text} minLines={3} />
     </Card>
   );
 }

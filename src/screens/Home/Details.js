@@ -1,6 +1,8 @@
 /** @import { LucideIcon } from 'lucide-react-native' */
 /** @import { ReactNode } from 'react' */
-/** @import { ForecastView } from './view' */
+/** @import { Reading } from '../../services/contract/fields.js' */
+/** @import { Scale } from '../../services/weather/scales.js' */
+/** @import { WeatherView } from './view' */
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -10,68 +12,98 @@ import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
 import { Card, CardTitle } from '../../components/Card';
+import { ScaleBar } from '../../components/ScaleBar';
 import { Text } from '../../components/Text';
-import { colors, space } from '../../components/theme';
+import { colors, RISK_COLORS, space, WATER_COLORS } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
-import { aqiCategory, dewPointComfort, uvCategory } from '../../services/weather/scales.js';
-import { airAt, conditionsAt } from '../../services/weather/snapshot.js';
+import { bandOf, positionOn, SCALES } from '../../services/weather/scales.js';
 import {
   formatPercent,
   formatSpeed,
   formatTemp,
   formatWhole,
-  UNKNOWN,
   WIND_UNITS,
   windDirection,
 } from '../../services/weather/units.js';
 
-/** @param {{ icon: LucideIcon, title: string, value: string, unit?: string, note?: string | null, children?: ReactNode }} props */
-function Tile({ icon, title, value, unit, note, children }) {
+/**
+ * @param {object} props
+ * @param {LucideIcon} props.icon
+ * @param {string} props.title
+ * @param {Reading} props.value Metric.
+ * @param {string} props.figure The value as it is shown.
+ * @param {string} [props.unit]
+ * @param {Scale} props.scale
+ * @param {readonly [string, string, ...string[]]} props.tints
+ * @param {string | null} [props.note]
+ * @param {ReactNode} [props.children]
+ */
+function Tile({ icon, title, value, figure, unit, scale, tints, note, children }) {
   const flexBasis = 130 * useFontScale();
-  const spoken = value === UNKNOWN ? 'unknown' : [value, unit].filter(Boolean).join(' ');
+  const band = value === null ? null : bandOf(scale, value);
+  const spoken = band
+    ? [[figure, unit].filter(Boolean).join(' '), band.word, note, band.meaning]
+    : ['unknown'];
   return (
     <Card
       accessible
       role="group"
-      aria-label={`${title}: ${[spoken, note].filter(Boolean).join(', ')}`}
+      aria-label={`${title}: ${spoken.filter(Boolean).join(', ')}`}
       style={[styles.tile, { flexBasis }]}
     >
       <CardTitle icon={icon} title={title} />
       <View style={styles.value}>
-        <Text variant="figure">{value}</Text>
-        {unit && value !== UNKNOWN && <Text variant="small">{unit}</Text>}
-        {children}
+        <Text variant="figure">{figure}</Text>
+        {band && unit && <Text variant="small">{unit}</Text>}
+        {band && children}
       </View>
-      {note && (
-        <Text variant="caption" tone="muted">
-          {note}
-        </Text>
+      {band && value !== null && (
+        <>
+          <Text variant="label">{[band.word, note].filter(Boolean).join(' · ')}</Text>
+          <ScaleBar position={positionOn(scale, value)} tints={tints} />
+          <Text variant="caption" tone="muted">
+            {band.meaning}
+          </Text>
+        </>
       )}
     </Card>
   );
 }
 
-/** @param {ForecastView} props */
-export function Details({ snapshot, now, preferences }) {
-  const { uv, gust, windDir, humidity, cloud, dewPoint } = conditionsAt(snapshot, now);
-  const air = airAt(snapshot, now);
-  const airCredit = air?.source === 'regional' ? ['AirNow', air.agency].filter(Boolean).join(', ') : 'CAMS';
+/** @param {WeatherView} view */
+export function Details({ outlook: { present, air }, preferences }) {
+  const { uv, gust, windDir, humidity, cloud, dewPoint } = present;
+  const aqi = air?.aqi ?? null;
   const direction = windDir === null ? null : windDirection(windDir);
   return (
     <View style={styles.grid}>
       <Tile
         icon={Leaf}
         title="Air quality"
-        value={formatWhole(air?.aqi ?? null)}
-        note={air && `${aqiCategory(air.aqi)} · ${airCredit}`}
+        value={aqi}
+        figure={formatWhole(aqi)}
+        unit="US AQI"
+        note={air?.source === 'regional' ? ['AirNow', air.agency].filter(Boolean).join(', ') : 'CAMS'}
+        scale={SCALES.aqi}
+        tints={RISK_COLORS}
       />
-      <Tile icon={Sun} title="UV index" value={formatWhole(uv)} note={uv === null ? null : uvCategory(uv)} />
+      <Tile
+        icon={Sun}
+        title="UV index"
+        value={uv}
+        figure={formatWhole(uv)}
+        scale={SCALES.uv}
+        tints={RISK_COLORS}
+      />
       <Tile
         icon={Wind}
         title="Gusts"
-        value={formatSpeed(gust, preferences)}
+        value={gust}
+        figure={formatSpeed(gust, preferences)}
         unit={WIND_UNITS[preferences.windUnit].label}
         note={direction?.label}
+        scale={SCALES.gust}
+        tints={RISK_COLORS}
       >
         {direction && (
           <View testID="wind arrow" style={{ transform: [{ rotate: `${direction.arrow}deg` }] }}>
@@ -79,13 +111,29 @@ export function Details({ snapshot, now, preferences }) {
           </View>
         )}
       </Tile>
-      <Tile icon={Droplets} title="Humidity" value={formatPercent(humidity)} />
-      <Tile icon={Cloud} title="Cloud cover" value={formatPercent(cloud)} />
+      <Tile
+        icon={Droplets}
+        title="Humidity"
+        value={humidity}
+        figure={formatPercent(humidity)}
+        scale={SCALES.humidity}
+        tints={WATER_COLORS}
+      />
+      <Tile
+        icon={Cloud}
+        title="Cloud cover"
+        value={cloud}
+        figure={formatPercent(cloud)}
+        scale={SCALES.cloud}
+        tints={[colors.water, colors.muted]}
+      />
       <Tile
         icon={Thermometer}
         title="Dew point"
-        value={formatTemp(dewPoint, preferences)}
-        note={dewPoint === null ? null : dewPointComfort(dewPoint)}
+        value={dewPoint}
+        figure={formatTemp(dewPoint, preferences)}
+        scale={SCALES.dewPoint}
+        tints={WATER_COLORS}
       />
     </View>
   );

@@ -1,77 +1,82 @@
 /** @import { Update } from './Hero' */
-/** @import { InsightView } from './view' */
+/** @import { PlaceView, WeatherView } from './view' */
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, TextButton } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { openLink } from '../../components/links';
 import { Text } from '../../components/Text';
-import { stormRisk } from '../../services/weather/storm.js';
+import { colors, space } from '../../components/theme';
+import { stormRisk } from '../../services/weather/outlook/storm.js';
+import { rainLine } from '../../services/weather/rainLine.js';
 import { formatMoment } from '../../services/weather/time.js';
+import { AirBanner } from './AirBanner';
 import { BriefingCard } from './BriefingCard';
 import { Days } from './Days';
 import { Details } from './Details';
 import { Hero } from './Hero';
 import { Hours } from './Hours';
-import { RainCard } from './RainCard';
-import { StormCard } from './StormCard';
+import { RainLine } from './RainLine';
+import { StormLine } from './StormLine';
 
 const BelowTheFold = memo(
-  /** @param {{ view: InsightView, onRefresh: () => void }} props */
-  function BelowTheFold({ view, onRefresh }) {
-    const { snapshot, now, preferences } = view;
+  /** @param {{ view: WeatherView }} props */
+  function BelowTheFold({ view }) {
     return (
       <>
         <Days {...view} />
         <Details {...view} />
-        <View style={styles.footer}>
-          <Text variant="caption" tone="muted" testID="updated">
-            Updated {formatMoment(snapshot.fetchedAt, now, snapshot.zone, preferences.hour12)}
-          </Text>
-          <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
-          <TextButton
-            role="link"
-            label="Weather data by Open-Meteo.com"
-            onPress={() => openLink('openMeteo')}
-          />
-        </View>
       </>
     );
   },
 );
 
-/**
- * @param {object} props
- * @param {InsightView} props.view
- * @param {Update} props.update
- * @param {() => void} props.onRefresh
- */
+/** @param {{ view: PlaceView, update: Update, onRefresh: () => void }} props */
 export function Forecast({ view, update, onRefresh }) {
-  const { snapshot, now, place } = view;
-  const risk = stormRisk(snapshot, now);
-  const isUrgent = risk.peak?.level === 'high' || risk.peak?.level === 'severe';
-  const storm = <StormCard key={`${place.id} ${isUrgent}`} {...view} risk={risk} isUrgent={isUrgent} />;
+  const { outlook, preferences, place } = view;
+  const weather = useMemo(() => ({ outlook, preferences }), [outlook, preferences]);
   // On a change of place, the top of the screen does not wait for the rest.
-  const below = useDeferredValue({ view, onRefresh });
+  const deferred = useDeferredValue(weather);
+
+  const risk = useMemo(() => stormRisk(outlook), [outlook]);
+  const line = useMemo(() => rainLine(outlook, preferences.hour12), [outlook, preferences]);
+  const isUrgent = risk.peak?.level === 'high' || risk.peak?.level === 'severe';
+  const isCalm = line.state === 'dry' && risk.peak?.level === 'low' && !risk.thunder;
+  const storm = <StormLine key={`${place.id} ${isUrgent}`} {...view} risk={risk} startsOpen={isUrgent} />;
 
   return (
     <>
+      <AirBanner air={outlook.air} />
       <Hero {...view} update={update} />
-      <RainCard {...view} />
-      {isUrgent && storm}
+      <Card style={styles.bare}>
+        <RainLine line={line} outlook={outlook} isSmall={isCalm} />
+        {isCalm && <View style={styles.divider} />}
+        {isCalm && storm}
+      </Card>
+      {isUrgent && <Card style={[styles.bare, styles.urgent]}>{storm}</Card>}
       <BriefingCard key={`briefing ${place.id}`} {...view} />
-      {!isUrgent && storm}
-      <Hours {...view} />
-      <BelowTheFold {...below} />
+      {!isUrgent && !isCalm && <Card style={styles.bare}>{storm}</Card>}
+      <Hours {...weather} />
+      <BelowTheFold view={deferred} />
+      <View style={styles.footer}>
+        <Text variant="caption" tone="muted" testID="updated">
+          Updated {formatMoment(outlook.fetchedAt, outlook.now, outlook.zone, preferences.hour12)}
+        </Text>
+        <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
+        <TextButton
+          role="link"
+          label="Weather data by Open-Meteo.com"
+          onPress={() => openLink('openMeteo')}
+        />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  bare: { padding: 0 },
+  urgent: { borderWidth: 1, borderColor: colors.alarm },
+  divider: { height: 1, marginHorizontal: space.gutter, backgroundColor: colors.line },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
 });

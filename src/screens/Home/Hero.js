@@ -1,16 +1,22 @@
-/** @import { InsightView } from './view' */
+/** @import { PlaceView } from './view' */
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { WeatherIcon } from '../../components/WeatherIcon';
 import { usePhoneOffset } from '../../services/account/settings';
 import { useIsHere } from '../../services/places/devicePlace';
 import { LAST_KNOWN } from '../../services/places/labels';
-import { CONDITIONS } from '../../services/weather/conditions.js';
-import { conditionsAt, daysFrom, isFresh } from '../../services/weather/snapshot.js';
-import { formatMoment, formatPlaceClock, localDate, offsetAt } from '../../services/weather/time.js';
+import { isFresh } from '../../services/weather/age.js';
+import { labelOf } from '../../services/weather/conditions.js';
+import { FALLS } from '../../services/weather/falls.js';
+import { describeTemperatures, describeYesterday } from '../../services/weather/temperatureLine.js';
+import { formatMoment, formatPlaceClock, offsetAt } from '../../services/weather/time.js';
 import { formatTemp } from '../../services/weather/units.js';
+import { useSwipeToPlace } from './useSwipeToPlace';
 
-/** How the last attempt to fetch stands. @typedef {'pending' | 'done' | 'offline' | 'failed'} Update */
+/**
+ * How the last attempt to fetch stands.
+ * @typedef {'pending' | 'done' | 'offline' | 'failed'} Update
+ */
 
 /** @type {Record<Update, string>} */
 const AGE_REASONS = {
@@ -20,15 +26,14 @@ const AGE_REASONS = {
   failed: 'Could not update · forecast',
 };
 
-/** @param {InsightView & { update: Update }} props */
-export function Hero({ snapshot, now, preferences, place, update }) {
+/** @param {PlaceView & { update: Update }} props */
+export function Hero({ outlook, preferences, place, update }) {
+  const { now, zone, fetchedAt, present } = outlook;
   const phoneOffset = usePhoneOffset();
   const isHere = useIsHere(place);
-  const { zone, fetchedAt } = snapshot;
-  const { temp, feels, condition, isDay } = conditionsAt(snapshot, now);
-  const today = daysFrom(snapshot, now).find((day) => day.date === localDate(now, zone));
-  const degrees = (/** @type {number | null} */ value = null) => formatTemp(value, preferences);
-  const isOld = !isFresh(snapshot, now) || update === 'offline' || update === 'failed';
+  const swipe = useSwipeToPlace();
+  const yesterday = describeYesterday(outlook, preferences);
+  const isOld = !isFresh(outlook, now) || update === 'offline' || update === 'failed';
   const notes = [
     place.isDeviceLocation && !isHere && LAST_KNOWN,
     offsetAt(now, zone) !== phoneOffset &&
@@ -37,19 +42,26 @@ export function Hero({ snapshot, now, preferences, place, update }) {
   ];
 
   return (
-    <View style={styles.hero} testID="now">
+    <View style={[styles.hero, KEEP_SIDEWAYS_TOUCH]} testID="now" {...swipe}>
       <View style={styles.row}>
         <Text variant="hero" testID="temperature">
-          {degrees(temp)}
+          {formatTemp(present.temp, preferences)}
         </Text>
-        <WeatherIcon condition={condition} isDay={isDay} size={84} />
+        <WeatherIcon condition={present.condition} isDay={present.isDay} size={84} />
       </View>
       <Text role="heading" variant="heading">
-        {condition ? CONDITIONS[condition].label : 'Conditions unavailable'}
+        {present.ending
+          ? `${FALLS[present.ending].name} ending`
+          : (labelOf(present) ?? 'Conditions unavailable')}
       </Text>
       <Text variant="small" tone="muted">
-        {`Feels like ${degrees(feels)} · High ${degrees(today?.max)} · Low ${degrees(today?.min)}`}
+        {describeTemperatures(outlook, preferences)}
       </Text>
+      {yesterday && (
+        <Text variant="small" tone="muted">
+          {yesterday}
+        </Text>
+      )}
       {/* The line is there even when empty, so that nothing moves when it has something to say. */}
       <Text variant="caption" tone="muted">
         {notes.filter(Boolean).join(' · ') || '\u00a0'}
@@ -57,6 +69,9 @@ export function Hero({ snapshot, now, preferences, place, update }) {
     </View>
   );
 }
+
+/** A browser would take a sideways swipe for itself. */
+const KEEP_SIDEWAYS_TOUCH = /** @type {import('react-native').ViewStyle} */ ({ touchAction: 'pan-y' });
 
 const styles = StyleSheet.create({
   hero: { gap: 2, paddingHorizontal: 8 },

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useState } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { useMemo, useState } from 'react';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Message } from '../../components/Message';
@@ -14,8 +13,9 @@ import { useForecast } from '../../services/forecast/useForecast';
 import { turnOnLocation, useLocationPermission } from '../../services/places/devicePlace';
 import { usePlaces } from '../../services/places/usePlaces';
 import { useNow } from '../../services/useNow';
-import { groupOf } from '../../services/weather/conditions.js';
-import { glanceAt } from '../../services/weather/snapshot.js';
+import { groupOf, isWet } from '../../services/weather/conditions.js';
+import { LIMITS } from '../../services/weather/outlook/events.js';
+import { outlookOf } from '../../services/weather/outlook/outlook.js';
 import { Crash } from '../Crash';
 import { PlacesNotLoaded } from '../PlacesNotLoaded';
 import { useNavigator } from '../routes';
@@ -25,6 +25,15 @@ import { PullToRefresh } from './PullToRefresh';
 import { useLinkedPlace } from './useLinkedPlace';
 
 const WAITING_SKY = skyGradient(null, false, 'night');
+
+/**
+ * Air that is bad enough for a banner is a haze, whatever the clouds do.
+ * @param {import('../../services/weather/outlook/types.js').Outlook} outlook
+ */
+function skyOf({ present: { condition, isDay, band }, air }) {
+  const isHazy = air !== null && air.aqi > LIMITS.badAir && !isWet(condition);
+  return skyGradient(isHazy ? 'fog' : groupOf(condition), isDay, band);
+}
 
 /** @param {{ error: unknown, onRetry: () => void }} props */
 function NoForecast({ error, onRetry }) {
@@ -50,6 +59,19 @@ function updateOf({ error, isFetching, hasAsked }) {
   return kindOf(error) === 'offline' ? 'offline' : 'failed';
 }
 
+/**
+ * Null for a snapshot that this version cannot read. That leaves the other places and Settings within reach.
+ * @param {import('../../services/contract/forecast.js').Snapshot} snapshot
+ * @param {number} now
+ */
+function outlookOrFault(snapshot, now) {
+  try {
+    return outlookOf(snapshot, now);
+  } catch {
+    return null;
+  }
+}
+
 /** @param {{ linkedPlaceId?: string }} props */
 export function Home({ linkedPlaceId }) {
   useLinkedPlace(linkedPlaceId);
@@ -64,7 +86,7 @@ export function Home({ linkedPlaceId }) {
   const preferences = usePreferences();
   const isInGrace = useAccount()?.entitlement.state === 'grace';
   const [isRefreshing, setRefreshing] = useState(false);
-  const glance = snapshot && glanceAt(snapshot, now);
+  const outlook = useMemo(() => snapshot && outlookOrFault(snapshot, now), [snapshot, now]);
   const openSettings = () => navigation.navigate('Settings');
 
   function refresh() {
@@ -73,7 +95,9 @@ export function Home({ linkedPlaceId }) {
   }
 
   return (
-    <Screen sky={glance ? skyGradient(groupOf(glance.condition), glance.isDay, glance.band) : WAITING_SKY}>
+    <Screen
+      sky={outlook ? skyOf(outlook) : WAITING_SKY}
+    >
       <PlaceBar
         places={list.places ?? []}
         selected={place}
@@ -96,15 +120,13 @@ export function Home({ linkedPlaceId }) {
         )}
         {!place && <PlacesNotLoaded />}
         {place && !snapshot && <NoForecast error={error} onRetry={refresh} />}
-        {place && snapshot && (
-          // One place's fault leaves the other places and Settings within reach.
-          <ErrorBoundary FallbackComponent={Crash} resetKeys={[snapshot]}>
-            <Forecast
-              view={{ snapshot, now, preferences, place, isOnScreen }}
-              update={updateOf(forecast)}
-              onRefresh={refresh}
-            />
-          </ErrorBoundary>
+        {outlook === null && <Crash />}
+        {place && outlook && (
+          <Forecast
+            view={{ outlook, preferences, place, isOnScreen }}
+            update={updateOf(forecast)}
+            onRefresh={refresh}
+          />
         )}
       </PullToRefresh>
     </Screen>

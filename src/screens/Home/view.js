@@ -1,8 +1,11 @@
-/** @import { Snapshot } from '../../services/contract/forecast.js' */
 /** @import { Place } from '../../services/contract/places.js' */
+/** @import { Outlook } from '../../services/weather/outlook/types.js' */
 /** @import { Preferences } from '../../services/weather/types.js' */
 
-/** What every part of Home draws from. @typedef {{ snapshot: Snapshot, now: number, preferences: Preferences }} ForecastView */
-/** @typedef {ForecastView & { place: Place, isOnScreen: boolean }} InsightView */
+/**
+ * What every part of Home draws from.
+ * @typedef {{ outlook: Outlook, preferences: Preferences }} WeatherView
+ * @typedef {WeatherView & { place: Place, isOnScreen: boolean }} PlaceView
+ */
 
 export {};

@@ -28,7 +28,7 @@ export function DeleteAccount() {
         actions={isPending ? [] : actions}
       >
         <Text variant="small" tone="muted">
-          Your places, settings and briefings are erased for good.
+          Your places, settings and note are erased for good.
         </Text>
         <Text variant="strong">Billing continues until you cancel the subscription in the App Store.</Text>
         {isPending && (

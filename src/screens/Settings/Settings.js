@@ -14,6 +14,7 @@ import { WIND_UNITS } from '../../services/weather/units.js';
 import { TopicBanners } from '../messages';
 import { PurchaseStatus } from '../PurchaseStatus';
 import { DeleteAccount } from './DeleteAccount';
+import { Note } from './Note';
 import { Choice, Item, Section } from './parts';
 import { useGoBack } from '../routes';
 
@@ -60,6 +61,7 @@ function Subscription() {
 export function Settings() {
   const goBack = useGoBack();
   const preferences = usePreferences();
+  const hasModel = useAccount()?.hasModel;
   return (
     <Screen>
       <Header title="Settings" onBack={goBack} />
@@ -78,6 +80,7 @@ export function Settings() {
             onChange={(windUnit) => changeSettings({ windUnit })}
           />
         </Section>
+        {hasModel && <Note />}
         <Subscription />
         <Section title="Account">
           <Item label="Sign out" onPress={signOut} />

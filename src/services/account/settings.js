@@ -1,4 +1,4 @@
-/** @import { Account, Settings } from '../contract/account.js' */
+/** @import { Account, AccountChanges } from '../contract/account.js' */
 /** @import { Preferences } from '../weather/types.js' */
 import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -36,7 +36,7 @@ export async function sendSettings() {
 
 /**
  * Applies at once, offline too.
- * @param {Partial<Pick<Settings, 'units' | 'windUnit'>>} change
+ * @param {AccountChanges} change
  */
 export function changeSettings(change) {
   usePreferenceStore.setState({ unsentSettings: { ...unsent(), ...change } });

@@ -1,11 +1,24 @@
 import { z } from 'zod';
 import { zoneNameSchema } from './fields.js';
+import { MAX_NOTE_LENGTH } from './limits.js';
 
 export const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']),
   windUnit: z.enum(['kmh', 'mph', 'ms']),
   timezone: zoneNameSchema,
 });
+
+/** An empty note is no note. */
+const noteSchema = z
+  .string()
+  .trim()
+  .max(MAX_NOTE_LENGTH)
+  .regex(/^[\t\r\n\P{Cc}]*$/u, 'holds a control character')
+  .regex(/^\P{Cs}*$/u, 'holds half of a character')
+  .transform((note) => note || null)
+  .nullable();
+
+export const accountChangesSchema = settingsSchema.extend({ note: noteSchema }).partial();
 
 const entitlementSchema = z.object({
   active: z.boolean(),
@@ -32,6 +45,10 @@ export const accountSchema = settingsSchema.extend({
   timezone: z.string(),
   /** True from the first saved place on. */
   onboarded: z.boolean(),
+  /** What matters to the user, for the model to choose by. */
+  note: z.string().nullable(),
+  /** Whether this server has a model to compose texts. */
+  hasModel: z.boolean(),
   entitlement: entitlementSchema,
 });
 
@@ -51,6 +68,7 @@ export const existenceQuerySchema = z.object({ appAccountToken: z.uuid() });
 export const existenceSchema = z.object({ exists: z.boolean() });
 
 /** @typedef {z.output<typeof settingsSchema>} Settings */
+/** @typedef {z.output<typeof accountChangesSchema>} AccountChanges */
 /** @typedef {z.output<typeof entitlementSchema>} Entitlement */
 /** @typedef {z.output<typeof accountSchema>} Account */
 /** @typedef {z.output<typeof nonceSchema>} Nonce */

@@ -1,33 +1,39 @@
 import { z } from 'zod';
-import { sourceSchema } from './fields.js';
+import { revisionQuery } from './forecast.js';
 import { placeParams } from './places.js';
 
-export const insightParams = placeParams.extend({ kind: z.enum(['briefing', 'storm']) });
+const kindSchema = z.enum(['briefing', 'storm']);
 
-const edge = z.union([z.number(), z.string()]);
+export const insightParams = placeParams.extend({ kind: kindSchema });
 
-const testSchema = z.object({
-  of: z.string(),
-  take: z.enum(['max', 'min', 'mean', 'rise', 'drop']),
-  atLeast: z.number().optional(),
-  atMost: z.number().optional(),
-  from: edge,
-  to: edge,
-  byDay: z.boolean().optional(),
+/** `regenerate` skips the cache, and counts against the quota. */
+export const insightQuery = revisionQuery.extend({ regenerate: z.stringbool().optional() });
+
+/** How advice follows its statement: after ", so", after a colon, or as a sentence of its own. */
+export const linkSchema = z.enum(['so', 'colon', 'apart']);
+
+/** One statement of a text. A wording is its position in the catalogue's list. */
+const lineSchema = z.object({
+  id: z.string(),
+  wording: z.int(),
+  /** Whether it shares a sentence with the line before, where grammar allows. */
+  joinsPrevious: z.boolean(),
+  advice: z.object({ id: z.string(), wording: z.int(), link: linkSchema }).nullable(),
 });
+
+const writtenSchema = z.object({ composition: z.array(lineSchema), writtenAt: z.number() });
 
 export const insightReplySchema = z.object({
+  /** `none`: the server has no model, or there is nothing for one to choose. */
   status: z.enum(['ready', 'failed', 'limit', 'none']),
-  insight: z
-    .object({
-      text: z.string(),
-      source: sourceSchema,
-      writtenAt: z.number(),
-      expiresAt: z.number(),
-      figures: z.record(z.string(), z.number()),
-      claims: z.array(z.array(testSchema)),
-      covers: z.array(z.string()),
-    })
-    .nullable(),
+  /** It holds no words: the phone makes those from the forecast that it shows. */
+  written: writtenSchema.nullable(),
+  /** When a reached limit ends. */
   resetsAt: z.number().nullable(),
 });
+
+/** @typedef {z.output<typeof kindSchema>} Kind */
+/** @typedef {z.output<typeof lineSchema>} Line */
+/** @typedef {Line[]} Composition */
+/** @typedef {z.output<typeof writtenSchema>} Written */
+/** @typedef {z.output<typeof insightReplySchema>} InsightReply */

@@ -6,6 +6,7 @@ export const DUPLICATE_METRES = 500;
 export const MOVE_METRES = 1000;
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_TEXT_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 300;
 
 /** How long a forecast is fresh, in milliseconds from the provider's fetch. */
 export const FRESH_FOR = 15 * 60_000;

@@ -6,7 +6,7 @@ import { FRESH_FOR } from '../contract/limits.js';
 import { now } from '../device/clock';
 import { queryClient } from '../queryClient';
 import { keys } from '../storedQueries';
-import { isFresh } from '../weather/snapshot.js';
+import { isFresh } from '../weather/age.js';
 import { MINUTE } from '../weather/time.js';
 
 /** The server sends an old forecast while it fetches a new one, which it usually has after this long. */

@@ -5,7 +5,8 @@ import { useEffect } from 'react';
 import { request } from '../api';
 import { queryClient } from '../queryClient';
 import { keys, pointId } from '../storedQueries';
-import { glanceAt, isCurrent } from '../weather/snapshot.js';
+import { isCurrent } from '../weather/age.js';
+import { glanceAt } from '../weather/outlook/outlook.js';
 import { MINUTE } from '../weather/time.js';
 
 /**

@@ -15,6 +15,7 @@ export const CONDITIONS =
     showers: { label: 'Showers', group: 'rain', codes: [80, 81] },
     rain: { label: 'Rain', group: 'rain', codes: [61, 63] },
     heavyRain: { label: 'Heavy rain', group: 'rain', codes: [65, 82] },
+    wintry: { label: 'Snow or freezing rain', group: 'snow', codes: [] },
     snowShowers: { label: 'Snow showers', group: 'snow', codes: [85] },
     snow: { label: 'Snow', group: 'snow', codes: [71, 73, 77] },
     heavySnow: { label: 'Heavy snow', group: 'snow', codes: [75, 86] },
@@ -27,7 +28,7 @@ export const CONDITIONS =
     hail: { label: 'Thunderstorm, hail possible', group: 'thunder', codes: [96, 99] },
   });
 
-export const CONDITION_NAMES = /** @type {Condition[]} */ (Object.keys(CONDITIONS));
+const CONDITION_NAMES = /** @type {Condition[]} */ (Object.keys(CONDITIONS));
 
 /** @type {Map<Reading, Condition>} */
 const BY_CODE = new Map(
@@ -43,8 +44,10 @@ export const conditionNamed = (name) => CONDITION_NAMES.find((each) => each === 
 /** @param {Condition | null} condition @returns {Group | null} */
 export const groupOf = (condition) => (condition ? CONDITIONS[condition].group : null);
 
+const SEVERITIES = Object.fromEntries(CONDITION_NAMES.map((name, index) => [name, index]));
+
 /** @param {Condition} condition */
-const severity = (condition) => CONDITION_NAMES.indexOf(condition);
+export const severity = (condition) => SEVERITIES[condition];
 
 /** Whether something falls from the sky. @param {Condition | null} condition */
 export const isWet = (condition) => condition !== null && severity(condition) >= severity('drizzle');
@@ -53,33 +56,32 @@ export const isWet = (condition) => condition !== null && severity(condition) >=
 export const isDangerous = (condition) =>
   condition !== null && severity(condition) >= severity('coldDrizzle');
 
+/** In °C. */
+export const TOO_WARM_FOR_SNOW = 6;
+
 /**
- * Models report plain rain far below freezing, so the temperature has a say.
- * @param {Reading} code @param {Reading} temp @returns {Condition | null}
+ * Models report plain rain far below freezing, and snow far above it, so the temperature has a say.
+ * @param {Reading} code
+ * @param {Reading} temp
+ * @returns {Condition | null}
  */
 export function conditionOf(code, temp) {
   const condition = BY_CODE.get(code) ?? null;
-  if (groupOf(condition) !== 'rain' || temp === null || temp >= 0) return condition;
-  return condition === 'drizzle' ? 'coldDrizzle' : 'coldRain';
+  if (temp === null) return condition;
+  if (groupOf(condition) === 'snow' && temp > TOO_WARM_FOR_SNOW) return 'rain';
+  if (groupOf(condition) === 'rain' && temp < 0) return condition === 'drizzle' ? 'coldDrizzle' : 'coldRain';
+  return condition;
 }
 
-/** @param {(Condition | null)[]} conditions */
-const ranked = (conditions) =>
-  conditions.filter((each) => each !== null).sort((a, b) => severity(a) - severity(b));
-
 /**
- * The provider names a day after its worst hour, so a dawn mist becomes a foggy day. This follows the daylight
- * hours instead, and never hides thunder or ice.
- * @param {{ condition: Condition | null, isDay: boolean }[]} hours All 23 to 25 of the day.
- * @param {Condition | null} reported
+ * @param {(Condition | null)[]} conditions
  * @returns {Condition | null}
  */
-export function dayCondition(hours, reported) {
-  const worst = ranked([reported, ...hours.map((hour) => hour.condition)]).at(-1) ?? null;
-  if (isDangerous(worst)) return worst;
-  const daylight = hours.some((hour) => hour.isDay) ? hours.filter((hour) => hour.isDay) : hours;
-  const known = ranked(daylight.map((hour) => hour.condition));
-  if (known.length * 2 <= daylight.length) return reported;
-  const wettest = known[known.length - 1];
-  return isWet(wettest) ? wettest : known[Math.floor(known.length / 2)];
+export const worstOf = (conditions) => CONDITION_NAMES.findLast((name) => conditions.includes(name)) ?? null;
+
+/** @param {{ condition: Condition | null, isPossible?: boolean }} weather */
+export function labelOf({ condition, isPossible }) {
+  if (!condition) return null;
+  const { label } = CONDITIONS[condition];
+  return isPossible && !/possibl/i.test(label) ? `${label} possible` : label;
 }

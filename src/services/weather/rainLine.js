@@ -1,83 +1,93 @@
-/** @import { Fall, RainOutlook, Spell } from './rain.js' */
-/** @import { Zone } from '../contract/fields.js' */
-import { RAIN_WINDOW } from './rain.js';
-import { daySuffix, formatHour, MINUTE } from './time.js';
-
-/** @type {Record<Fall, string>} */
-export const FALL_NAMES = {
-  rain: 'Rain',
-  snow: 'Snow',
-  freezingRain: 'Freezing rain',
-  coldRain: 'Possibly freezing rain',
-  wintry: 'Snow or freezing rain',
-};
-
-/** @type {Record<Fall, string>} */
-const LIGHT_FALL_NAMES = {
-  rain: 'Drizzle',
-  snow: 'Light snow',
-  freezingRain: 'Freezing drizzle',
-  coldRain: 'Freezing drizzle',
-  wintry: 'Light snow or freezing drizzle',
-};
-
-const LIGHT_BELOW = 2.5;
-const HEAVY_ABOVE = 7.6;
+/** @import { NextTwoHours } from './outlook/nextTwoHours.js' */
+/** @import { Outlook, Spell } from './outlook/types.js' */
+import { FALLS } from './falls.js';
+import { nextTwoHours } from './outlook/nextTwoHours.js';
+import { RAIN_WINDOW } from './outlook/pieces.js';
+import { DAY, floorTo, HOUR, MINUTE, spokenTime } from './time.js';
+import { formatPercent } from './units.js';
 
 /** @param {number} span */
 const minutes = (span) => Math.max(1, Math.round(span / MINUTE));
 
-/** @param {Spell} spell @param {number} now */
-function duration({ end, wetUntil }, now) {
-  const span = wetUntil - now;
-  if (end !== null && span <= RAIN_WINDOW) return `the next ${minutes(span)} min`;
+/**
+ * @param {Spell} spell
+ * @param {number} now
+ */
+function duration({ end, isOpen }, now) {
+  const span = end - now;
+  if (!isOpen && span <= RAIN_WINDOW) return `the next ${minutes(span)} min`;
   return span >= RAIN_WINDOW ? 'at least the next 2 hours' : `at least the next ${minutes(span)} min`;
 }
 
+/** @param {{ fall: keyof typeof FALLS }} what */
+const lowerName = ({ fall }) => FALLS[fall].name.toLowerCase();
+
 /**
- * @param {RainOutlook} outlook @param {number} now @param {Zone} zone @param {boolean} hour12
- * @returns {{ headline: string, detail: string | null }}
+ * The headline for two hours in which the slots time nothing.
+ * @param {NextTwoHours} next
  */
-export function rainLine(outlook, now, zone, hour12) {
-  const about = (/** @type {number} */ time) =>
-    `about ${formatHour(time, zone, hour12)}${daySuffix(time, now, zone)}`;
-
-  if (outlook.state === 'now' || outlook.state === 'soon') {
-    const { fall, start, end, turns } = outlook.spell;
-    const when =
-      outlook.state === 'now'
-        ? `for ${duration(outlook.spell, now)}`
-        : `starts in ${minutes(start - now)} min`;
-    const details = [
-      turns && `Turns to ${FALL_NAMES[turns.fall].toLowerCase()} ${about(turns.time)}`,
-      end !== null && `Ends ${about(end)}`,
-    ];
-    return { headline: `${FALL_NAMES[fall]} ${when}`, detail: details.filter(Boolean).join(' · ') || null };
-  }
-
-  const { spell } = outlook;
-  let detail = null;
-  if (spell) {
-    const name = FALL_NAMES[spell.fall];
-    if (spell.start <= now) detail = `${name} is forecast this hour`;
-    else if (spell.fall === 'rain' || spell.fall === 'snow')
-      detail = `Next ${name.toLowerCase()} ${about(spell.start)}`;
-    else detail = `${name} from ${about(spell.start)}`;
-  }
-  if (outlook.state === 'drizzle') return { headline: `${LIGHT_FALL_NAMES[outlook.fall]} possible`, detail };
-  return {
-    headline: outlook.state === 'dry' ? 'No rain in the next 2 hours' : 'Rain timing unavailable',
-    detail,
-  };
+function untimedHeadline(next) {
+  if (next.state === 'unknown') return 'Rain timing unavailable';
+  if (next.state === 'showers')
+    return `${(next.step.hour.temp ?? 0) < 0 ? 'Snow showers' : 'Showers'} possible`;
+  if (next.state !== 'possible') return 'No rain in the next 2 hours';
+  const { mayFall, strength } = next.step;
+  if (!mayFall) return 'Thunderstorms possible';
+  return `${FALLS[mayFall][strength === 'light' || mayFall === 'coldRain' ? 'lightName' : 'name']} possible`;
 }
 
-/** @param {number} mmPerHour */
-export const intensityOf = (mmPerHour) =>
-  mmPerHour < LIGHT_BELOW ? 'light' : mmPerHour > HEAVY_ABOVE ? 'heavy' : 'moderate';
+/**
+ * The rain card's words.
+ * @param {Outlook} outlook
+ * @param {boolean} hour12
+ * @returns {{ state: NextTwoHours['state'] | 'ending', headline: string, details: string[] }}
+ */
+export function rainLine(outlook, hour12) {
+  const { now, zone, present } = outlook;
+  const next = nextTwoHours(outlook);
+  const { state, spell } = next;
+  const about = (/** @type {number} */ time) => `about ${spokenTime(time, now, zone, hour12)}`;
+  const said = (/** @type {(string | false | null | undefined)[]} */ parts) =>
+    parts.filter((part) => !!part).map(String);
 
-/** A bar's height from 0 to 1: light, moderate and heavy rain take a third each. @param {number} mmPerHour */
-export function barHeight(mmPerHour) {
-  if (mmPerHour < LIGHT_BELOW) return mmPerHour / LIGHT_BELOW / 3;
-  if (mmPerHour <= HEAVY_ABOVE) return (1 + (mmPerHour - LIGHT_BELOW) / (HEAVY_ABOVE - LIGHT_BELOW)) / 3;
-  return Math.min(1, (1 + mmPerHour / HEAVY_ABOVE) / 3);
+  if (state === 'now' || state === 'soon') {
+    const { start, end, turns, isOpen, fall } = spell;
+    const thunder = outlook.events.find(
+      (event) => event.type === 'thunder' && !event.isPossible && event.start < end,
+    );
+    const again = outlook.spells.at(1);
+    return {
+      state,
+      headline: `${FALLS[fall].name} ${state === 'now' ? `for ${duration(spell, now)}` : `starts in ${minutes(start - now)} min`}`,
+      details: said([
+        thunder && (thunder.start > start ? `Thunder from ${about(thunder.start)}` : 'With thunder'),
+        turns && `Turns to ${lowerName(turns)} ${about(turns.time)}`,
+        !isOpen && `Ends ${about(end)}`,
+        again && again.start <= now + RAIN_WINDOW && `More ${lowerName(again)} ${about(again.start)}`,
+      ]),
+    };
+  }
+
+  let later = null;
+  if (spell && spell.start < now + DAY) {
+    const { name } = FALLS[spell.fall];
+    if (spell.start <= now) later = `${name} now`;
+    else if (spell.start < floorTo(now, HOUR) + HOUR) later = `${name} is forecast this hour`;
+    else if (spell.fall === 'rain' || spell.fall === 'snow')
+      later = `Next ${lowerName(spell)} ${about(spell.start)}`;
+    else later = `${name} from ${about(spell.start)}`;
+  }
+  const headline = untimedHeadline(next);
+  if (present.ending && state !== 'unknown') {
+    const then = state === 'dry' ? 'Then dry for at least 2 hours' : headline;
+    return {
+      state: 'ending',
+      headline: `${FALLS[present.ending].name} is ending`,
+      details: said([then, later]),
+    };
+  }
+  const chance = next.state === 'showers' && `${formatPercent(next.step.chance)} chance`;
+  const from =
+    'step' in next && next.step.start > now && `${chance ? 'from' : 'From'} ${about(next.step.start)}`;
+  return { state, headline, details: said([said([chance, from]).join(' '), later]) };
 }

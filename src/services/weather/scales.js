@@ -1,43 +1,104 @@
-/** @typedef {[upTo: number, label: string][]} Scale */
+/**
+ * A range cut into bands: the highest value of each, its word, and what it means for someone outside.
+ * @typedef {{ min: number, bands: [upTo: number, word: string, meaning: string][] }} Scale
+ */
 
-/** @type {Scale} */
-const AQI = [
-  [50, 'Good'],
-  [100, 'Moderate'],
-  [150, 'Unhealthy for sensitive groups'],
-  [200, 'Unhealthy'],
-  [300, 'Very unhealthy'],
-];
+/** @satisfies {Record<string, Scale>} */
+export const SCALES = {
+  aqi: {
+    min: 0,
+    bands: [
+      [50, 'Good', 'Little or no risk to health'],
+      [100, 'Moderate', 'Bothers only the most sensitive'],
+      [150, 'Unhealthy for sensitive groups', 'A risk with heart or lung trouble'],
+      [200, 'Unhealthy', 'Anyone may feel the effects'],
+      [300, 'Very unhealthy', 'A health risk for everyone'],
+      [500, 'Hazardous', 'A health emergency for everyone'],
+    ],
+  },
+  uv: {
+    min: 0,
+    bands: [
+      [2, 'Low', 'Skin is unlikely to burn now'],
+      [5, 'Moderate', 'Fair skin can burn within an hour'],
+      [7, 'High', 'Fair skin can burn in half an hour'],
+      [10, 'Very high', 'Fair skin can burn in 15 minutes'],
+      [13, 'Extreme', 'Skin can burn within minutes'],
+    ],
+  },
+  gust: {
+    min: 0,
+    bands: [
+      [19, 'Light', 'Leaves barely stir'],
+      [39, 'Breezy', 'Small branches move'],
+      [59, 'Blustery', 'Umbrellas are hard to hold'],
+      [89, 'Strong', 'Hard to walk against'],
+      [130, 'Damaging', 'Branches can break'],
+    ],
+  },
+  humidity: {
+    min: 0,
+    bands: [
+      [29, 'Low', 'Skin and lips dry out'],
+      [59, 'Moderate', 'Wet things dry readily'],
+      [84, 'High', 'Wet things dry slowly'],
+      [100, 'Very high', 'Wet things hardly dry'],
+    ],
+  },
+  cloud: {
+    min: 0,
+    bands: [
+      [19, 'Little', 'Most of the sky is open'],
+      [49, 'Some', 'More open sky than cloud'],
+      [79, 'Much', 'At least half the sky is covered'],
+      [100, 'Nearly full', 'Few gaps, if any'],
+    ],
+  },
+  dewPoint: {
+    min: -10,
+    bands: [
+      [4, 'Crisp', 'The air holds little moisture'],
+      [15, 'Comfortable', 'The air does not feel sticky'],
+      [20, 'Muggy', 'Sweat dries slowly'],
+      [27, 'Oppressive', 'Sweat hardly cools you'],
+    ],
+  },
+};
 
-/** @type {Scale} */
-const UV = [
-  [2, 'Low'],
-  [5, 'Moderate'],
-  [7, 'High'],
-  [10, 'Very high'],
-];
+/** The UV index that rounds to the first of "High". */
+export const HIGH_UV = 5.5;
 
-/** Both indexes are defined on whole numbers. @param {Scale} scale @param {number} value */
-const labelOn = (scale, value) => scale.find(([upTo]) => Math.round(value) <= upTo)?.[1];
-
-/** @param {number} aqi */
-export const aqiCategory = (aqi) => labelOn(AQI, aqi) ?? 'Hazardous';
-
-/** @param {number} uv */
-export const uvCategory = (uv) => labelOn(UV, uv) ?? 'Extreme';
-
-/** How the air feels. @param {number} dewPoint */
-export function dewPointComfort(dewPoint) {
-  if (dewPoint >= 21) return 'Oppressive';
-  if (dewPoint >= 16) return 'Muggy';
-  return null;
+/**
+ * Bands are defined on whole numbers, which is how values are shown. The last has no upper end.
+ * @param {Scale} scale
+ * @param {number} value
+ */
+export function bandOf({ bands }, value) {
+  const found = bands.findIndex(([upTo]) => Math.round(value) <= upTo);
+  const index = found < 0 ? bands.length - 1 : found;
+  const [, word, meaning] = bands[index];
+  return { index, word, meaning };
 }
 
 /**
+ * From 0 to 1, with an equal share for each band.
+ * @param {Scale} scale
+ * @param {number} value
+ */
+export function positionOn(scale, value) {
+  const { index } = bandOf(scale, value);
+  const [from, to] = [scale.bands[index - 1]?.[0] ?? scale.min, scale.bands[index][0]];
+  return Math.min(1, Math.max(0, (index + (value - from) / (to - from)) / scale.bands.length));
+}
+
+/** @param {number} aqi */
+export const aqiCategory = (aqi) => bandOf(SCALES.aqi, aqi).word;
+
+/**
  * The span that all day bars share; null when no temperature is known.
- * @param {{ min: number | null, max: number | null }[]} days
+ * @param {{ low: number | null, high: number | null }[]} days
  */
 export function temperatureSpan(days) {
-  const known = days.flatMap((day) => [day.min, day.max]).filter((value) => value !== null);
+  const known = days.flatMap((day) => [day.low, day.high]).filter((value) => value !== null);
   return known.length ? { low: Math.min(...known), high: Math.max(...known) } : null;
 }

@@ -33,6 +33,19 @@ export const daysAfter = (date, time, zone) =>
 /** @param {number} time @param {Zone} zone */
 export const localHour = (time, zone) => wallClock(time, zone).getUTCHours();
 
+/**
+ * Gives the instant at which the zone's clock shows an hour of that date. Hours from 24 on fall on the days after it.
+ * @param {string} date
+ * @param {Zone} zone
+ */
+export const clockOn = (date, zone) => (/** @type {number} */ hour) => {
+  const wall = Date.parse(date) + hour * HOUR;
+  const [before, after] = [wall - DAY, wall + DAY].map((time) => wall - offsetAt(time, zone) * MINUTE);
+  // On the night of a clock change an hour can come twice, or not at all: this gives the first, or the hour after.
+  const shows = (/** @type {number} */ time) => time + offsetAt(time, zone) * MINUTE === wall;
+  return shows(before) || !shows(after) ? before : after;
+};
+
 /** @param {string} date @param {number} days */
 export const addDays = (date, days) => new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
 
@@ -85,4 +98,60 @@ export function formatPlaceClock(now, zone, phoneOffset, hour12) {
   const date = localDate(now, zone);
   const sameDate = date === localDate(now, { name: '', offsets: [[0, phoneOffset]] });
   return formatClock(now, zone, hour12) + (sameDate ? '' : ` ${weekday(date).slice(0, 3)}`);
+}
+
+/** Nobody is told the minute of something that is further off. */
+const TO_THE_MINUTE = 2 * HOUR;
+
+/** Before this hour it is still the night that began yesterday evening. */
+const MORNING = 5;
+
+/**
+ * What must follow the clock time of something that lies ahead: "", " tomorrow" or " on Friday".
+ * @param {number} time
+ * @param {number} now
+ * @param {Zone} zone
+ */
+export function dayAhead(time, now, zone) {
+  const days = daysAfter(localDate(now, zone), time, zone);
+  const isComingNight = days === 1 && localHour(time, zone) < MORNING && localHour(now, zone) >= MORNING;
+  if (days <= 0 || isComingNight) return '';
+  return days === 1 ? ' tomorrow' : ` on ${weekday(localDate(time, zone))}`;
+}
+
+/**
+ * A coming time as people say it, without its day: "14:49" when it is close, else "10:30" or "midnight".
+ * @param {number} time
+ * @param {number} now
+ * @param {Zone} zone
+ * @param {boolean} hour12
+ */
+export function spokenClock(time, now, zone, hour12) {
+  const rounded = time - now > TO_THE_MINUTE ? floorTo(time, SLOT) : time;
+  const isMidnight = formatClock(rounded, zone, false) === '00:00' && !dayAhead(time, now, zone);
+  return isMidnight ? 'midnight' : formatHour(rounded, zone, hour12);
+}
+
+/**
+ * The same with its day: "10:30 tomorrow".
+ * @type {typeof spokenClock}
+ */
+export const spokenTime = (time, now, zone, hour12) =>
+  spokenClock(time, now, zone, hour12) + dayAhead(time, now, zone);
+
+/**
+ * The part of the day that an instant falls in: "this afternoon", "tonight", "on Friday night".
+ * @param {number} time
+ * @param {number} now
+ * @param {Zone} zone
+ */
+export function spokenPart(time, now, zone) {
+  const hour = localHour(time, zone);
+  const date = addDays(localDate(time, zone), hour < MORNING ? -1 : 0);
+  const days = daysBetween(localDate(now, zone), date);
+  if (days < 0) return 'before morning';
+  const part =
+    hour < MORNING || hour >= 21 ? 'night' : hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening';
+  if (days === 0) return part === 'night' ? 'tonight' : `this ${part}`;
+  return days === 1 ? `tomorrow ${part}` : `on ${weekday(date)} ${part}`;
 }

@@ -10,6 +10,7 @@ export const WIND_UNITS = /** @type {const} */ ({
 });
 
 const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+const ARROWS = ['↓', '↙', '←', '↖', '↑', '↗', '→', '↘'];
 
 /** Rounded, with a true minus sign and never "−0". @param {Reading} value @param {string} [suffix] */
 export function formatWhole(value, suffix = '') {
@@ -42,6 +43,24 @@ export function formatPrecip(mm, { units }) {
 }
 
 /**
+ * A difference converts without the 32.
+ * @param {number} celsius
+ * @param {Pick<Preferences, 'units'>} preferences
+ */
+export const formatTempChange = (celsius, { units }) =>
+  formatWhole(Math.abs(celsius) * (units === 'imperial' ? 1.8 : 1), '°');
+
+/**
+ * A depth of snow.
+ * @param {number} cm
+ * @param {Pick<Preferences, 'units'>} preferences
+ */
+export function formatSnow(cm, { units }) {
+  const [depth, unit] = units === 'metric' ? [cm, 'cm'] : [cm / 2.54, 'in'];
+  return depth > 0 && depth < 0.05 ? `<0.1 ${unit}` : `${Number(depth.toFixed(depth < 3 ? 1 : 0))} ${unit}`;
+}
+
+/**
  * @param {number} metres
  * @param {Pick<Preferences, 'units'>} preferences
  */
@@ -57,4 +76,6 @@ export function formatHeight(metres, { units }) {
 export const windDirection = (degrees) => ({
   label: `From ${COMPASS[Math.round(degrees / 45) % 8]}`,
   arrow: (degrees + 180) % 360,
+  // The mark after it asks for the plain arrow, which a phone would otherwise draw as an emoji.
+  glyph: `${ARROWS[Math.round(degrees / 45) % 8]}\ufe0e`,
 });

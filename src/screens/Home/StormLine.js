@@ -1,0 +1,81 @@
+/** @import { StormRisk } from '../../services/weather/outlook/storm.js' */
+/** @import { PlaceView } from './view' */
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Zap from 'lucide-react-native/icons/zap';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { colors, space } from '../../components/theme';
+import { useText } from '../../services/forecast/useText';
+import { STORM_HOURS } from '../../services/weather/outlook/storm.js';
+import { formatHour, spokenTime } from '../../services/weather/time.js';
+import { ComposedText, noteOf } from './ComposedText';
+
+const LEVEL_COLORS = { low: colors.muted, elevated: colors.sun, high: colors.alarm, severe: colors.alarm };
+
+/** @param {PlaceView} view */
+function Explanation(view) {
+  const text = useText('storm', view);
+  const notes = [text.isAi && 'Composed by AI', noteOf(text, view)].filter(Boolean).join(' · ');
+  return (
+    <View style={styles.body}>
+      <ComposedText text={text} minLines={1} />
+      <Text variant="caption" tone="muted">
+        {STORM_HOURS}-hour estimate, not an official warning
+      </Text>
+      {notes !== '' && (
+        <Text variant="caption" tone="muted">
+          {notes}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** @param {PlaceView & { risk: StormRisk, startsOpen: boolean }} props */
+export function StormLine({ risk: { peak, partial, thunder }, startsOpen, ...view }) {
+  const [isOpen, setOpen] = useState(startsOpen);
+  const { now, zone } = view.outlook;
+  const { hour12 } = view.preferences;
+  const thunderTime =
+    thunder && (thunder.start <= now ? 'now' : spokenTime(thunder.start, now, zone, hour12));
+  const tags = [
+    // A closed card must not read as calm while thunder is forecast.
+    thunder && `thunder ${thunder.isPossible ? 'possible ' : ''}${thunderTime}`,
+    peak && peak.level !== 'low' && `peak ${formatHour(peak.time, zone, hour12)}`,
+    peak && partial && 'partial data',
+  ].filter(Boolean);
+  const level = peak?.level ?? 'low';
+  const Chevron = isOpen ? ChevronUp : ChevronDown;
+
+  return (
+    <View testID="storm">
+      <Tap onPress={() => setOpen(!isOpen)} aria-expanded={isOpen} style={styles.line}>
+        <Zap size={18} color={thunder && level === 'low' ? colors.sun : LEVEL_COLORS[level]} />
+        <Text variant="small" style={styles.title}>
+          <Text variant="small" style={styles.level}>
+            Storm risk {peak?.level ?? 'unavailable'}
+          </Text>
+          {tags.map((tag) => ` · ${tag}`).join('')}
+        </Text>
+        <Chevron size={18} color={colors.text} />
+      </Tap>
+      {isOpen && <Explanation {...view} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 12,
+  },
+  title: { flex: 1 },
+  level: { fontWeight: '600' },
+  body: { gap: 4, marginTop: -2, paddingHorizontal: space.gutter, paddingBottom: 14 },
+});

@@ -1,0 +1,111 @@
+// The only file that knows how a snapshot is laid out.
+/** @import { Reading } from '../../contract/fields.js' */
+/** @import { Snapshot } from '../../contract/forecast.js' */
+/** @import { Condition } from '../conditions.js' */
+/** @import { DaySummary, Hour } from './types.js' */
+import { isCurrent } from '../age.js';
+import { conditionNamed, conditionOf, TOO_WARM_FOR_SNOW } from '../conditions.js';
+import { addDays, DAY, floorTo, HOUR, MINUTE, SLOT } from '../time.js';
+import { isDaylight } from './sun.js';
+
+const AIR_HOLDS_FOR = 3 * HOUR;
+
+/**
+ * An hour with what the provider says falls in it, before that is set against finer data.
+ * @typedef {{ hour: Hour, named: Condition | null, coldest: Reading } & Record<'precip' | 'snow' | 'chance', Reading>} HourRow
+ */
+
+/**
+ * A column may be short, and one that was added after 0.1 may be absent.
+ * @param {Reading[] | undefined} column
+ * @param {number} index
+ */
+const at = (column, index) => column?.[index] ?? null;
+
+/**
+ * @param {Snapshot} snapshot
+ * @returns {DaySummary[]}
+ */
+function readDays({ days }) {
+  return days.condition.map((condition, index) => {
+    const date = addDays(days.start, index);
+    const [sunrise, sunset] = [days.sunrise, days.sunset].map((column) => {
+      const minutes = at(column, index);
+      return minutes === null ? null : Date.parse(date) + minutes * MINUTE;
+    });
+    const light = sunrise === null || sunset === null ? null : sunset - sunrise;
+    const polar = light === 0 ? 'night' : light !== null && light >= DAY ? 'day' : null;
+    return {
+      date,
+      condition: conditionNamed(condition),
+      max: at(days.max, index),
+      min: at(days.min, index),
+      precip: at(days.precip, index),
+      chance: at(days.chance, index),
+      uv: at(days.uv, index),
+      sunrise: polar ? null : sunrise,
+      sunset: polar ? null : sunset,
+      polar,
+    };
+  });
+}
+
+/**
+ * Every hour that the snapshot has, and the present ones even if it has none.
+ * @param {Snapshot} snapshot
+ * @param {DaySummary[]} summaries
+ * @param {number} now
+ * @returns {HourRow[]}
+ */
+function readHours({ hours, zone }, summaries, now) {
+  const thisHour = floorTo(now, HOUR);
+  const first = Math.min(thisHour, Math.max(hours.start, thisHour - DAY));
+  const end = Math.max(hours.start + hours.temp.length * HOUR, thisHour + 3 * HOUR);
+  const rows = [];
+  for (let time = first; time < end; time += HOUR) {
+    const index = (time - hours.start) / HOUR;
+    const [temp, nextTemp] = [at(hours.temp, index), at(hours.temp, index + 1)];
+    const coldest = temp === null || nextTemp === null ? (temp ?? nextTemp) : Math.min(temp, nextTemp);
+    rows.push({
+      hour: {
+        time,
+        temp,
+        feels: at(hours.feels, index),
+        wind: at(hours.wind, index),
+        windDir: at(hours.windDir, index),
+        wind80: at(hours.wind80, index),
+        gust: at(hours.gust, index),
+        uv: at(hours.uv, index),
+        cape: at(hours.cape, index),
+        lifted: at(hours.lifted, index),
+        isDay: isDaylight(summaries, time, zone),
+      },
+      named: conditionOf(at(hours.code, index), coldest),
+      coldest,
+      precip: at(hours.precip, index),
+      snow: coldest !== null && coldest > TOO_WARM_FOR_SNOW ? null : at(hours.snow, index),
+      chance: at(hours.chance, index),
+    });
+  }
+  return rows;
+}
+
+/** @typedef {ReturnType<typeof readColumns>} Readings */
+
+/**
+ * What each of the provider's series says, not yet reconciled.
+ * @param {Snapshot} snapshot
+ * @param {number} now
+ */
+export function readColumns(snapshot, now) {
+  const { slots, current, air, fetchedAt } = snapshot;
+  const summaries = readDays(snapshot);
+  return {
+    summaries,
+    rows: readHours(snapshot, summaries, now),
+    /** The amount of the 15 minutes that begin then. */
+    slotFrom: (/** @type {number} */ start) => at(slots.precip, (start + SLOT - slots.start) / SLOT),
+    current: current && isCurrent(current.time, now) ? current : null,
+    air: now - fetchedAt < AIR_HOLDS_FOR ? air : null,
+  };
+}

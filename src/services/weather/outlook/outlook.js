@@ -1,0 +1,109 @@
+/** @import { Snapshot } from '../../contract/forecast.js' */
+/** @import { Readings } from './columns.js' */
+/** @import { Outlook, Present, Step } from './types.js' */
+import { conditionOf, isWet } from '../conditions.js';
+import { fallOf } from '../falls.js';
+import { HOUR, localDate, SLOT } from '../time.js';
+import { readColumns } from './columns.js';
+import { eventsOf } from './events.js';
+import { spellsOf } from './spells.js';
+import { stepsOf } from './steps.js';
+import { bandAt, isDaylight } from './sun.js';
+
+/**
+ * The provider's current values while they hold, then this hour's forecast. What falls is the timeline's to say.
+ * @param {Readings} readings
+ * @param {Step} step The one that holds now.
+ * @param {Pick<Outlook, 'now' | 'zone'>} when
+ * @returns {Present}
+ */
+function presentOf({ current, summaries }, step, { now, zone }) {
+  const { hour } = step;
+  const temp = current?.temp ?? hour.temp;
+  const seen = current && conditionOf(current.code, temp);
+  const sunIsUp = isDaylight(summaries, now, zone);
+  const sunHasCrossed = !current || sunIsUp !== isDaylight(summaries, current.time, zone);
+  const isDay = sunHasCrossed || current.isDay === null ? sunIsUp : current.isDay === 1;
+  const isEnding = current && isWet(seen) && !step.fall && now - current.time < SLOT;
+  return {
+    temp,
+    feels: current?.feels ?? hour.feels,
+    wind: current?.wind ?? hour.wind,
+    windDir: current?.windDir ?? hour.windDir,
+    gust: current?.gust ?? hour.gust,
+    uv: current ? current.uv : hour.uv,
+    humidity: current?.humidity ?? null,
+    dewPoint: current?.dewPoint ?? null,
+    cloud: current?.cloud ?? null,
+    condition: step.fall ? step.condition : isWet(seen) ? 'overcast' : (seen ?? step.sky),
+    ending: isEnding ? fallOf(seen, temp, null) : null,
+    isDay,
+    band: bandAt(summaries, now, isDay),
+  };
+}
+
+/**
+ * The timeline without its events, for a caller that needs none of them.
+ * @param {Snapshot} snapshot
+ * @param {number} now
+ * @returns {Omit<Outlook, 'spells' | 'events'>}
+ */
+export function timelineOf(snapshot, now) {
+  const { zone, source, fetchedAt } = snapshot;
+  const readings = readColumns(snapshot, now);
+  const steps = stepsOf(readings, now);
+  const step = /** @type {Step} */ (steps.find(({ end }) => end > now));
+  const present = presentOf(readings, step, { now, zone });
+  // The present is part of this hour, so no figure for the hour may be lower than what is measured now.
+  if (present.gust !== null) step.hour.gust = Math.max(step.hour.gust ?? 0, present.gust);
+  const hours = readings.rows.map(({ hour }) => hour);
+  return {
+    now,
+    zone,
+    source,
+    fetchedAt,
+    present,
+    air: readings.air,
+    hours,
+    steps,
+    summaries: readings.summaries,
+  };
+}
+
+/**
+ * Reconciles a provider's current values, slots, hours and days into one account. Every card, sentence and figure is a
+ * view of its result, so no two can disagree.
+ * @param {Snapshot} snapshot
+ * @param {number} now
+ * @returns {Outlook}
+ */
+export function outlookOf(snapshot, now) {
+  const timeline = timelineOf(snapshot, now);
+  return { ...timeline, spells: spellsOf(timeline.steps, now), events: eventsOf(timeline) };
+}
+
+/**
+ * What one row of the Places list shows.
+ * @param {Snapshot} snapshot
+ * @param {number} now
+ */
+export function glanceAt(snapshot, now) {
+  const { source, fetchedAt, present } = timelineOf(snapshot, now);
+  const { temp, condition, isDay, band } = present;
+  return { source, fetchedAt, temp, condition, isDay, band };
+}
+
+/**
+ * Whether any temperature is known for now or later.
+ * @param {Snapshot} snapshot
+ * @param {number} now
+ */
+export function hasTemperature(snapshot, now) {
+  const { current, rows, summaries } = readColumns(snapshot, now);
+  const today = localDate(now, snapshot.zone);
+  return (
+    typeof current?.temp === 'number' ||
+    rows.some(({ hour }) => hour.time + HOUR > now && hour.temp !== null) ||
+    summaries.some(({ date, max, min }) => date >= today && (max ?? min) !== null)
+  );
+}

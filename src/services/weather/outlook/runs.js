@@ -1,0 +1,63 @@
+/**
+ * The unbroken runs of items that pass a test.
+ * @template Item
+ * @param {Item[]} items
+ * @param {(item: Item) => unknown} passes
+ * @returns {Item[][]}
+ */
+export function runsOf(items, passes) {
+  const runs = [];
+  let run = null;
+  for (const item of items) {
+    if (!passes(item)) run = null;
+    else if (run) run.push(item);
+    else runs.push((run = [item]));
+  }
+  return runs;
+}
+
+/**
+ * The first item with the highest known value.
+ * @template Item
+ * @param {Item[]} items
+ * @param {(item: Item) => number | null} valueOf
+ * @returns {Item | undefined}
+ */
+export function highest(items, valueOf) {
+  let [best, most] = [/** @type {Item | undefined} */ (undefined), -Infinity];
+  for (const item of items) {
+    const value = valueOf(item);
+    if (value !== null && value > most) [best, most] = [item, value];
+  }
+  return best;
+}
+
+/**
+ * The first item with the lowest known value.
+ * @template Item
+ * @param {Item[]} items
+ * @param {(item: Item) => number | null} valueOf
+ */
+export const lowest = (items, valueOf) =>
+  highest(items, (item) => {
+    const value = valueOf(item);
+    return value === null ? null : -value;
+  });
+
+/**
+ * Adds up an amount of the steps, counting the share of each that lies in the span. The result is rounded, so that
+ * floating point cannot leave an exact 5 mm just under its threshold.
+ * @template {{ start: number, end: number }} Part
+ * @param {Part[]} steps
+ * @param {(step: Part) => number | null} amountOf
+ * @param {number} from
+ * @param {number} to
+ */
+export function totalOf(steps, amountOf, from, to) {
+  let total = 0;
+  for (const step of steps) {
+    const inside = Math.max(0, Math.min(step.end, to) - Math.max(step.start, from));
+    total += ((amountOf(step) ?? 0) * inside) / (step.end - step.start);
+  }
+  return Math.round(total * 1e4) / 1e4;
+}

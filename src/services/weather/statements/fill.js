@@ -1,0 +1,56 @@
+/** @import { Outlook } from '../outlook/types.js' */
+/** @import { Preferences } from '../types.js' */
+/** @import { Facts } from './types.js' */
+import { dayAhead, spokenClock, spokenPart, spokenTime } from '../time.js';
+import { formatPrecip, formatSnow, formatTemp, formatTempChange, formatWind } from '../units.js';
+
+/** @typedef {Pick<Outlook, 'now' | 'zone'> & Preferences} Reader */
+
+/**
+ * "until about 15:00", "from 17:00 to 19:00", or with no known end "from about 17:00".
+ * @param {{ start: number, end: number, isOpen?: boolean }} interval
+ * @param {Reader} reader
+ */
+function formatSpan({ start, end, isOpen }, { now, zone, hour12 }) {
+  const time = (/** @type {number} */ instant) => spokenTime(instant, now, zone, hour12);
+  if (start <= now) return isOpen ? 'for now' : `until about ${time(end)}`;
+  if (isOpen) return `from about ${time(start)}`;
+  const isOneDay = dayAhead(start, now, zone) === dayAhead(end, now, zone);
+  return `from ${isOneDay ? spokenClock(start, now, zone, hour12) : time(start)} to ${time(end)}`;
+}
+
+/**
+ * A figure stays on one line with its unit.
+ * @param {string} text
+ */
+const unbroken = (text) => text.replace(/(\d) (?=mm|cm|in\b|km\/h|mph|m\/s|[AP]M)/g, '$1\u00a0');
+
+/** @type {Record<string, (value: any, reader: Reader) => string>} */
+const FORMATS = {
+  temp: formatTemp,
+  change: formatTempChange,
+  wind: formatWind,
+  // Nobody says "8.2 mm" of a forecast.
+  rain: (mm, reader) => formatPrecip(reader.units === 'metric' && mm >= 2 ? Math.round(mm) : mm, reader),
+  snow: formatSnow,
+  time: (time, { now, zone, hour12 }) => spokenTime(time, now, zone, hour12),
+  /** "now" or "about 15:00". */
+  when: (time, { now, zone, hour12 }) =>
+    time <= now ? 'now' : `about ${spokenTime(time, now, zone, hour12)}`,
+  part: (time, { now, zone }) => spokenPart(time, now, zone),
+  span: formatSpan,
+};
+
+/**
+ * Puts the facts into a wording. A fact with no format is a piece of wording itself.
+ * @param {string} wording
+ * @param {Facts} facts
+ * @param {Reader} reader
+ * @returns {string}
+ */
+export const fill = (wording, facts, reader) =>
+  wording.replace(/\{(\w+)(?::(\w+))?\}/g, (_, name, format) =>
+    format
+      ? unbroken(FORMATS[format](facts[name], reader))
+      : fill(/** @type {string} */ (facts[name]), facts, reader),
+  );

@@ -1,0 +1,68 @@
+/** @import { Kind } from '../../contract/insights.js' */
+/** @import { Scene } from './scene.js' */
+/** @import { Statement } from './types.js' */
+import { DAY, HOUR } from '../time.js';
+import { AHEAD } from './catalogue/ahead.js';
+import { AIR } from './catalogue/air.js';
+import { COLD } from './catalogue/cold.js';
+import { RAIN } from './catalogue/rain.js';
+import { SKY } from './catalogue/sky.js';
+import { SNOW_AND_ICE } from './catalogue/snowAndIce.js';
+import { STORM_CARD } from './catalogue/stormCard.js';
+import { THUNDER_AND_WIND } from './catalogue/thunderAndWind.js';
+import { WARMTH } from './catalogue/warmth.js';
+
+/**
+ * @typedef {object} KindOfText
+ * @property {string} purpose What the model is told that the text is for.
+ * @property {Record<string, Statement<any>>} statements
+ * @property {number} reach How far ahead it looks.
+ * @property {number} maxStatements What is required may go past this, and past the length.
+ * @property {number} maxAdvice
+ * @property {number} maxLength In characters.
+ * @property {number} usualLength What code aims for.
+ * @property {number} life How long a model's composition is reused.
+ * @property {boolean} keepsLast Whether an expired composition that is still true stands in when no new one can be had.
+ * @property {(scene: Scene) => boolean} isWorthAsking Whether a model has anything to choose.
+ */
+
+/** @type {Record<Kind, KindOfText>} */
+export const KINDS = {
+  briefing: {
+    purpose:
+      'The briefing on the main screen. Cards beside it already show the present temperature, the high, the low and ' +
+      'the next two hours of rain. Add what they lack: the next time that this person goes out, the biggest event, ' +
+      'what changes, and what to do about it.',
+    statements: {
+      ...THUNDER_AND_WIND,
+      ...SNOW_AND_ICE,
+      ...RAIN,
+      ...COLD,
+      ...WARMTH,
+      ...AIR,
+      ...SKY,
+      ...AHEAD,
+    },
+    reach: DAY,
+    maxStatements: 3,
+    maxAdvice: 2,
+    maxLength: 280,
+    usualLength: 175,
+    life: 3 * HOUR,
+    keepsLast: true,
+    isWorthAsking: () => true,
+  },
+  storm: {
+    purpose:
+      'The storm card, whose title already gives the level and its peak. Say how real the risk is, and why.',
+    statements: STORM_CARD,
+    reach: 12 * HOUR,
+    maxStatements: 3,
+    maxAdvice: 1,
+    maxLength: 260,
+    usualLength: 230,
+    life: 3 * HOUR,
+    keepsLast: false,
+    isWorthAsking: ({ storm }) => storm.thunder !== undefined || (storm.peak?.level ?? 'low') !== 'low',
+  },
+};

@@ -1,0 +1,65 @@
+/** @import { Composition, Kind } from '../../contract/insights.js' */
+/** @import { Outlook } from '../outlook/types.js' */
+/** @import { Offer, Offered } from './types.js' */
+import { KINDS } from './kinds.js';
+import { sceneOf } from './scene.js';
+
+/**
+ * Lists what is true now, and the advice that follows from it.
+ * @param {Kind} kind
+ * @param {Outlook} outlook
+ * @returns {Offer}
+ */
+export function offerOf(kind, outlook) {
+  const scene = sceneOf(outlook, KINDS[kind].reach);
+  /** @type {Offered[]} */
+  const statements = [];
+  for (const [id, statement] of Object.entries(KINDS[kind].statements)) {
+    const facts = statement.find(scene);
+    if (!facts) continue;
+    const advice = Object.entries(statement.advice ?? {})
+      .filter(([, { when }]) => !when || when(facts, scene))
+      .filter(([, { invites }]) => !invites || scene.isInviting(...invites(facts, scene)))
+      .map(([name]) => name);
+    const isRequired = Boolean(statement.isHazard || statement.leads || statement.isRequired?.(facts, scene));
+    statements.push({ id, statement, facts, isRequired, advice });
+  }
+  statements.sort((a, b) => b.statement.rank - a.statement.rank);
+
+  if (statements.some(({ statement }) => statement.isHazard)) {
+    // A hazard later on must not crowd out what is falling on the reader now.
+    for (const each of statements) if (each.statement.topic === 'falling now') each.isRequired = true;
+  } else if (!statements.some(({ isRequired }) => isRequired)) {
+    // So that no composition is empty.
+    statements[0].isRequired = true;
+  }
+  return { kind, scene, statements };
+}
+
+/**
+ * The same for any user or place that is offered the same choices.
+ * @param {Offer} offer
+ */
+export const offerKey = ({ kind, statements }) =>
+  [kind, ...statements.map(({ id, isRequired, advice }) => `${id}${isRequired ? '!' : ''}(${advice})`)].join(
+    ' ',
+  );
+
+/**
+ * Whether all that a composition says is on offer, and nothing that is required is missing from it. Ids that this
+ * version does not know, as from a later server, are simply not on offer.
+ * @param {Composition} composition
+ * @param {Offer} offer
+ */
+export function isTrue(composition, { statements }) {
+  const isOffered = composition.every(({ id, wording, advice }) => {
+    const offered = statements.find((each) => each.id === id);
+    if (!offered?.statement.says[wording]) return false;
+    if (!advice) return !(offered.statement.isHazard && offered.advice.length);
+    return offered.advice.includes(advice.id) && offered.statement.advice?.[advice.id].says[advice.wording];
+  });
+  return (
+    isOffered &&
+    statements.every(({ id, isRequired }) => !isRequired || composition.some((line) => line.id === id))
+  );
+}

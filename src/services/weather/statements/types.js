@@ -1,0 +1,56 @@
+/** @import { Scene } from './scene.js' */
+
+/**
+ * What a statement found: the figures and times for its wordings. `at` is when it happens, if not now.
+ * @typedef {{ at?: number } & Record<string, unknown>} Facts
+ */
+
+/**
+ * What to do about a statement. Each wording is a command without its capital or full stop.
+ * @template {Facts} Found
+ * @typedef {object} Advice
+ * @property {string[]} says
+ * @property {(facts: Found, scene: Scene) => unknown} [when] Without it, whenever the statement is true.
+ * @property {(facts: Found, scene: Scene) => [from: number, to: number]} [invites] When it sends the reader outside.
+ *   It is offered only if that span is safe and dry.
+ * @property {string} [audience] Only a model that has been told of such a reader picks it.
+ */
+
+/**
+ * Something that can be true of the weather. Each wording is one clause without its capital or full stop, and must
+ * hold whenever `find` gives facts. `{low:temp}` stands for a fact in one of the formats of fill.js.
+ * @template {Facts} Found
+ * @typedef {object} Statement
+ * @property {string} topic A text says one thing about each topic, hazards aside.
+ * @property {number} rank From 0 to 100: how much it matters to a reader of whom nothing is known.
+ * @property {'good' | 'bad' | 'plain'} tone Decides between "and" and "but".
+ * @property {(scene: Scene) => Found | false | null | undefined} find
+ * @property {string[]} says
+ * @property {Record<string, Advice<Found>>} [advice] The first that applies is the default. A text uses each name once.
+ * @property {boolean} [isHazard] It must be said, with advice.
+ * @property {(facts: Found, scene: Scene) => unknown} [isRequired] It must be said.
+ * @property {boolean} [leads] It comes first.
+ * @property {string} [audience]
+ */
+
+/**
+ * A statement that is true now, with the advice that applies.
+ * @typedef {object} Offered
+ * @property {string} id
+ * @property {Statement<any>} statement
+ * @property {Facts} facts
+ * @property {boolean} isRequired
+ * @property {string[]} advice
+ */
+
+/**
+ * All that a text of one kind may say, by falling rank.
+ * @typedef {{ kind: import('../../contract/insights.js').Kind, scene: Scene, statements: Offered[] }} Offer
+ */
+
+/**
+ * Lets the type checker infer each statement's own facts.
+ * @template {Facts} Found
+ * @param {Statement<Found>} rule
+ */
+export const statement = (rule) => rule;
