@@ -19,8 +19,8 @@ async function openPlaces(t, options) {
   return home;
 }
 
-async function openSettings(t) {
-  const home = await openHome(t);
+async function openSettings(t, options) {
+  const home = await openHome(t, options);
   await home.tap('Settings');
   return home;
 }
@@ -124,6 +124,19 @@ const CHANGES = {
         assert.match((await home.stored())[`v1/${home.user.account.id}/unsentSettings`], /"value":{}/);
       });
       await home.page.getByRole('radio', { name: 'mph', checked: true }).waitFor();
+    },
+  },
+  'saving a note': {
+    async open(t) {
+      const home = await openSettings(t, { gemini: true });
+      await home.type('I cycle to work');
+      return home;
+    },
+    request: /^PATCH .*note/,
+    act: (home) => home.tap('Save note'),
+    async check(home) {
+      await home.see(/^Saved$/);
+      assert.equal((await home.user.call('GET', '/v1/account')).body.note, 'I cycle to work');
     },
   },
   buying: {

@@ -3,7 +3,8 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { launchChromium, PHONE } from './support/site.js';
-import { constructedReply, modelReply } from './support/forecasts.js';
+import { constructedReply } from './support/forecasts.js';
+import { modelReply } from './support/model.js';
 import { callAt, CLI, launch, scratchFolder, subscribeAt } from './support/processes.js';
 import { needsAll, needsChromium, needsRecordings, recordingPath } from './support/programs.js';
 import { DENVER } from './support/server.js';
@@ -97,12 +98,12 @@ describe('a replay opens on Home', needsAll(needsChromium, needsRecordings), () 
     [
       'new-york-freezing-drizzle',
       ['--replay', `airnow=${recordingPath('airnow/napa.json')}`],
-      / −1° Overcast .*Rain timing unavailable .* 7 days .*Air quality 49 Good · AirNow, Bay Area Air District/,
+      / −1° Overcast .*Rain timing unavailable .* 7 days .*Air quality 49 US AQI Good · AirNow, Bay Area Air District/,
     ],
     ['enschede-null-lifted-index', [], / 18° .*Storm risk unavailable .*Hourly forecast unavailable 3 days/],
     ['enschede-null-lifted-index', ['--now', '2026-10-02T22:00Z'], /Storm risk low · partial data/],
     ['enschede-null-last-day', [], /No connection, pull to retry/],
-    ['enschede-null-last-day', ['--now', '2026-10-17T12:00Z'], /Today — 18° Sun — —/],
+    ['enschede-null-last-day', ['--now', '2026-10-17T12:00Z'], /Today 17 Oct — 18° Sun 18 Oct — —/],
     ['toronto-us-units', [], /No connection, pull to retry/],
   ]) {
     test([name, ...more.slice(0, 1)].join(' '), async (t) => {
@@ -115,7 +116,14 @@ describe('a replay opens on Home', needsAll(needsChromium, needsRecordings), () 
 
 describe('a constructed replay', needsChromium, () => {
   test('takes a model reply through the real client', async (t) => {
-    const gemini = fileOf(modelReply('It stays dry with a high of {high}, so enjoy a walk.'));
+    const choice = {
+      position: 1,
+      wording: 'sunnyDay.1',
+      joinsPrevious: false,
+      advice: 'none',
+      adviceLink: 'so',
+    };
+    const gemini = fileOf(modelReply(JSON.stringify({ sunnyDay: choice })));
     const { page } = await replayed(
       t,
       '--replay',
@@ -123,7 +131,8 @@ describe('a constructed replay', needsChromium, () => {
       '--replay',
       `gemini=${gemini}`,
     );
-    await page.getByText('It stays dry with a high of 15°').waitFor();
+    await page.getByText('AI briefing').waitFor();
+    await page.getByText('It is sunny for the rest of the day.', { exact: true }).waitFor();
   });
 
   test('serves a status, or a reply that was cut short', async (t) => {

@@ -7,7 +7,6 @@ import pg from 'pg';
 import { openPglite } from '../sandbox/database.js';
 import { places } from '../server/schema/places.js';
 import { openPhone } from './support/browser.js';
-import { constructedReply } from './support/forecasts.js';
 import { quotaOf } from './support/insights.js';
 import { createDatabase } from './support/postgres.js';
 import { scratchFolder } from './support/processes.js';
@@ -33,10 +32,9 @@ for (const version of readdirSync(FIXTURES)) {
       const server = await startServer(t, {
         database,
         now,
-        gemini: true,
         apple: { tokenEncryptionKey: Buffer.alloc(32) },
       });
-      server.standIn.set('forecast', { body: constructedReply({ now }) });
+
       const call = server.callWith(JSON.parse(phoneStore['sandbox.session']).token);
       const { body: saved } = await call('GET', '/v1/places');
       assert.deepEqual(
@@ -46,8 +44,6 @@ for (const version of readdirSync(FIXTURES)) {
           ['Tokyo', false],
         ],
       );
-      const { body: briefing } = await call('POST', `/v1/places/${saved[0].id}/insights/briefing`);
-      assert.deepEqual([briefing.status, server.standIn.calls('gemini')], ['ready', []]);
       assert.equal((await quotaOf(server.db)).used, 2);
       const { units, windUnit, onboarded, entitlement } = (await call('GET', '/v1/account')).body;
       assert.deepEqual([units, windUnit, onboarded, entitlement.state], ['imperial', 'ms', true, 'active']);
@@ -77,7 +73,9 @@ for (const version of readdirSync(FIXTURES)) {
         before: (page) => page.route('**/v1/**', (route) => route.abort()),
       });
       await phone.see('Updated 10:00');
-      await phone.see('It stays dry with a high of 59°');
+      assert.equal(await phone.textOf('temperature'), '59°');
+      assert.match(await phone.textOf('briefing'), /^Briefing/);
+      await phone.see('16 days');
       assert.deepEqual(await phone.page.getByRole('tab').allInnerTexts(), ['Denver', 'Tokyo']);
       assert.equal(await phone.page.getByRole('tab', { selected: true }).innerText(), 'Tokyo');
     });

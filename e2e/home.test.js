@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { HOUR, MINUTE } from '../src/services/weather/time.js';
 import { eventually, openHome } from './support/browser.js';
-import { constructedReply } from './support/forecasts.js';
+import { constructedReply, during, layers, stamps, temperatures, wet } from './support/forecasts.js';
 import { needsChromium } from './support/programs.js';
 import { DENVER, TOKYO } from './support/server.js';
 
@@ -109,7 +109,10 @@ describe('Home', needsChromium, () => {
     await home.see('Updated 12:00');
     await home.see('Local time 12:00');
     const [hours, days] = [await home.labelsIn('hours'), await home.labelsIn('days')];
-    assert.deepEqual([hours.length, hours[0]], [24, 'Now, 12:00: Clear, 15°, gusts 20 km/h']);
+    assert.deepEqual(
+      [hours.length, hours[0]],
+      [24, 'Now, 12:00: Clear, 15°, wind 10 km/h from W, gusts 20 km/h'],
+    );
     assert.deepEqual([days.length, days[4]], [16, 'Saturday, 9 January: Clear, low 15°, high 15°']);
     assert.deepEqual(
       await home.page
@@ -118,12 +121,47 @@ describe('Home', needsChromium, () => {
       [
         'Air quality —',
         'UV index —',
-        'Gusts 20 km/h From W',
-        'Humidity 55%',
-        'Cloud cover 10%',
-        'Dew point 0°',
+        'Gusts 20 km/h Breezy · From W Small branches move',
+        'Humidity 55% Moderate Wet things dry readily',
+        'Cloud cover 10% Little Most of the sky is open',
+        'Dew point 0° Crisp The air holds little moisture',
       ],
     );
+  });
+
+  test('bad air stands at the top, and thunder shows on the closed storm card at any level', async (t) => {
+    const options = { hourly: during(18, 19, wet(3, 95)) };
+    const prepare = (site) => site.standIn.set('air-quality', { body: { current: { us_aqi: 151 } } });
+    const home = await openHome(t, withForecast(options, { prepare }));
+    await home.see('Storm risk low · thunder 18:00');
+    assert.match(await home.textOf('air'), /^Unhealthy air\s+US AQI 151/);
+    const top = async (id) => (await home.page.getByTestId(id).boundingBox()).y;
+    assert.ok((await top('air')) < (await top('temperature')));
+    await home.page.getByRole('group', { name: /^Air quality: 151 US AQI, Unhealthy/ }).waitFor();
+  });
+
+  test("tonight's low, yesterday, and the days' dates, snow and gusts are shown", async (t) => {
+    const hourly = layers(
+      temperatures({ '-10': 2, 14: -2, 30: -9 }),
+      during(50, 60, wet(3, 75)),
+      stamps(84, 84, { wind_gusts_10m: 105 }),
+    );
+    const home = await openHome(t, withForecast({ hourly, hasYesterday: true }));
+    await home.see('Tonight −9°');
+    await home.see('4° cooler than this time yesterday');
+    assert.match(
+      await home.textOf('days'),
+      /Today\s+5 Jan[^]*Thu\s+7 Jan[^]*21 cm snow\s+Fri[^]*Gusts 105 km\/h\s+Sat/,
+    );
+  });
+
+  test('a sideways swipe on the temperature changes place', async (t) => {
+    const home = await openHome(t, { places: [DENVER, TOKYO] });
+    await home.see('Local time 07:00');
+    await home.drag(home.page.getByTestId('now'), -120, 0);
+    await home.see('Local time 23:00');
+    await home.drag(home.page.getByTestId('now'), 120, 0);
+    await home.see('Local time 07:00');
   });
 
   test("the clock style is the phone's", async (t) => {

@@ -1,81 +1,134 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { DAY, HOUR } from '../src/services/weather/time.js';
+import { DAY, HOUR, MINUTE } from '../src/services/weather/time.js';
 import { eventually, openHome } from './support/browser.js';
-import { constructedReply, modelReply } from './support/forecasts.js';
-import { setQuota } from './support/insights.js';
+import { constructedReply, during, stamps, wet } from './support/forecasts.js';
+import { modelSays, setQuota } from './support/insights.js';
+import { modelChoosing, questionIn } from './support/model.js';
 import { needsChromium } from './support/programs.js';
 import { DENVER, TOKYO } from './support/server.js';
 
-const TEXT = 'It stays dry with a high of {high}, so enjoy a walk.';
-const forecast = { body: constructedReply({ now: '2027-01-05T10:00Z' }) };
+const now = '2027-01-05T10:00Z';
+const RAIN_AT_FIVE = { body: constructedReply({ now, hourly: during(17, 19, wet(4)) }) };
 const open = (t, gemini, more) =>
-  openHome(t, { now: '2027-01-05T10:00Z', gemini: true, answers: { forecast, gemini }, ...more });
+  openHome(t, { now, gemini: true, answers: { forecast: RAIN_AT_FIVE, gemini }, ...more });
 const calls = (home) => home.site.standIn.calls('gemini').length;
 
-const spendQuota = (site, user) => setQuota(site, user, 200, site.clock() + DAY / 2);
-
 describe('the briefing', needsChromium, () => {
-  for (const [length, text] of [
-    ['short', TEXT],
-    [
-      'long',
-      'It stays dry and mild with a high of {high}, so this is a good chance to get outside for a long walk, a bike ride or some work in the garden. Skies are clear and winds are light, and you can leave the umbrella at home.',
-    ],
-  ]) {
-    test(`shows its template at once, and nothing moves when a ${length} text arrives`, async (t) => {
-      let release;
-      const home = await open(
-        t,
-        () => new Promise((resolve) => (release = () => resolve({ body: modelReply(text) }))),
-      );
-      await home.see('Updated');
-      await eventually(() => assert.ok(release));
-      assert.match(await home.textOf('briefing'), /^Briefing\s+\w.{30}/);
-      const before = await home.page.getByTestId('hours').boundingBox();
-      release();
-      await home.see('AI briefing');
-      await home.see('with a high of 15°');
-      if (length === 'long') await home.see('Read more');
-      assert.deepEqual(await home.page.getByTestId('hours').boundingBox(), before);
-    });
-  }
+  test("is code's own until the model's comes, moves nothing, and follows the units with no call", async (t) => {
+    let answer;
+    const home = await open(
+      t,
+      (call) =>
+        new Promise((resolve) => (answer = () => resolve(modelChoosing('rainOnRideHome', 'greyDay')(call)))),
+    );
+    await home.see(/8\smm/);
+    assert.equal(await home.shows('AI briefing'), false);
+    const top = async () => (await home.page.getByTestId('hours').boundingBox()).y;
+    const before = await top();
+    await eventually(() => answer());
+    await home.see('AI briefing');
+    await home.see('Rain falls during the evening rush');
+    assert.equal(await top(), before);
 
-  test('changes units with no call, and is written only for the place on screen', async (t) => {
-    const home = await open(t, { body: modelReply(TEXT) }, { places: [DENVER, TOKYO] });
-    await home.see('with a high of 15°, so enjoy');
     await home.tap('Settings');
     await home.tap('°F', 'radio');
     await home.tap('Back');
-    await home.see('with a high of 59°, so enjoy');
+    assert.match(await home.textOf('briefing'), /^AI briefing[^]*0\.31\sin/);
     assert.equal(calls(home), 1);
   });
 
-  test('at a count of 200, shows the limit note and makes no call', async (t) => {
-    const home = await open(t, { body: modelReply(TEXT) }, { prepare: spendQuota });
-    await home.see('Daily AI limit reached');
-    assert.deepEqual([calls(home), await home.shows('AI briefing')], [0, false]);
+  test("is code's own, and not labelled AI, when the model sends prose", async (t) => {
+    const home = await open(t, modelSays('Lovely all day, so go out at five.'));
+    await eventually(() => assert.equal(calls(home), 1));
+    await home.page.waitForTimeout(500);
+    assert.match(await home.textOf('briefing'), /^Briefing[^]*8\smm/);
+    assert.equal(await home.shows('Lovely'), false);
   });
 
-  test('at the limit, a text that is no longer true stands under "Earlier"', async (t) => {
-    const home = await open(t, { body: modelReply(TEXT) });
+  test('is asked for only for the place on screen, and not at all without a model', async (t) => {
+    const home = await open(t, modelChoosing(), { places: [DENVER, TOKYO] });
     await home.see('AI briefing');
-    await spendQuota(home.site, home.user);
-    const wet = {
-      now: '2027-01-05T11:00Z',
-      slots: () => 1,
-      hourly: () => ({ precipitation: 4, precipitation_probability: 90, weather_code: 63 }),
-    };
-    home.site.standIn.set('forecast', { body: constructedReply(wet) });
-    await home.returnAfter(HOUR);
-    await home.see('Daily AI limit reached');
-    assert.match(await home.textOf('briefing'), /^Briefing[^]*rain[^]*Earlier · 10:00\s+It stays dry/i);
-    assert.equal(calls(home), 1);
+    assert.equal(home.requests.filter((request) => request.includes('/insights/')).length, 1);
+
+    const plain = await openHome(t, { now });
+    await plain.tap('Settings');
+    await plain.see('Restore purchases');
+    assert.deepEqual(
+      [
+        plain.requests.some((request) => request.includes('/insights/')),
+        await plain.shows('What matters to you'),
+      ],
+      [false, false],
+    );
   });
 
-  test('never shows a false text or an error', async (t) => {
-    const home = await open(t, { body: modelReply('Heavy snow is on the way, so stay at home.') });
-    await eventually(async () => assert.match(JSON.stringify(await home.stored()), /failed/));
-    assert.doesNotMatch(await home.textOf('briefing'), /snow|AI|fail|error/);
+  test('at the limit is the last one with its time, until that is no longer true', async (t) => {
+    const home = await open(t, modelChoosing());
+    await home.see('AI briefing');
+    await setQuota(home.site, home.user, 200, home.site.clock() + DAY / 2);
+    home.site.standIn.set('forecast', {
+      body: constructedReply({ now: '2027-01-05T13:05Z', hourly: during(17, 19, wet(4)) }),
+    });
+    await home.returnAfter(3 * HOUR + 5 * MINUTE);
+    await home.see('10:00 · Daily AI limit reached');
+    assert.match(await home.textOf('briefing'), /^AI briefing[^]*8\smm/);
+
+    home.site.standIn.set('forecast', { body: constructedReply({ now: '2027-01-05T13:25Z' }) });
+    await home.returnAfter(20 * MINUTE);
+    await eventually(async () =>
+      assert.match(await home.textOf('briefing'), /^Briefing\s+Daily AI limit reached(?![^]*mm)/),
+    );
+    assert.equal(calls(home), 1);
   });
+});
+
+describe('the note', needsChromium, () => {
+  test('is sent only once it is saved, changes the choice, and is withdrawn by clearing it', async (t) => {
+    const model = (call) => modelChoosing(questionIn(call).sheet.readerNote ? 'rainOnRideHome' : '')(call);
+    const home = await open(t, model);
+    const savedNote = async () => (await home.user.call('GET', '/v1/account')).body.note;
+    await home.see('AI briefing');
+    await home.tap('Settings');
+    await home.see('this note is sent to Google’s Gemini');
+    await home.type('x'.repeat(302));
+    await home.see('Too long by 2');
+    await home.type('I cycle to work');
+    await home.tap('Back');
+    await home.tap('Settings');
+    assert.deepEqual(
+      [await home.page.getByRole('textbox').inputValue(), await savedNote()],
+      ['I cycle to work', null],
+    );
+
+    await home.tap('Save note');
+    await home.see(/^Saved$/);
+    await home.tap('Back');
+    await home.see('Rain falls during the evening rush');
+
+    await home.tap('Settings');
+    await home.tap('Clear note');
+    await eventually(async () => assert.equal(await savedNote(), null));
+    await home.tap('Back');
+    await home.gone('Rain falls during the evening rush');
+    await eventually(async () => assert.doesNotMatch(JSON.stringify(await home.stored()), /I cycle/));
+  });
+});
+
+describe('the storm card', needsChromium, () => {
+  const forecast = {
+    body: constructedReply({ now, hourly: stamps(16, 16, { cape: 2500, lifted_index: -6 }) }),
+  };
+
+  for (const [name, gemini, isAi] of [
+    ["the model's composition", modelChoosing(), true],
+    ["code's when the model fails", { status: 500 }, false],
+  ]) {
+    test(`shows ${name}, and still says that it is no official warning`, async (t) => {
+      const home = await open(t, gemini, { answers: { forecast, gemini } });
+      await eventually(() => assert.equal(calls(home), 2));
+      await eventually(async () => assert.equal(await home.shows('Composed by AI'), isAi));
+      assert.match(await home.textOf('storm'), /storms could form[^]*not an official warning/i);
+    });
+  }
 });

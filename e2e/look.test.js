@@ -58,7 +58,8 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
     [320, 568, 357],
   ]) {
     test(`at ${width}×${height} with ${percent}% text`, async (t) => {
-      const site = await startSite(t, { now: '2027-01-05T14:00Z' });
+      const site = await startSite(t, { now: '2027-01-05T14:00Z', gemini: true });
+      site.standIn.set('air-quality', { body: { current: { us_aqi: 220 } } });
       const body = constructedReply({
         slots: (minutes) => Math.max(0, minutes - 30) / 40,
         hourly: ({ hour, day }) => ({ temperature_2m: 12 + hour / 2 - 2 * day, ...(hour === 16 && STORM) }),
@@ -140,6 +141,9 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await phone.tap('Back');
       await phone.tap('Settings');
       await inspect('settings', 'Free trial');
+      await phone.type('I cycle to work, and my daughter has asthma');
+      await scrollTo(phone.page.getByRole('textbox'));
+      await inspect('note', 'Save note');
       await phone.tap('Delete account');
       await inspect('delete', 'Billing continues');
       await phone.cutOff();

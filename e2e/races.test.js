@@ -214,10 +214,15 @@ describe("the device's place", needsChromium, () => {
 
 describe('a message', needsChromium, () => {
   test('about a Restore ends with the subscription', async (t) => {
-    const home = await openHome(t);
-    await home.tap('Settings');
-    await home.tap('Restore purchases');
-    await home.see('Your subscription is restored');
+    const home = await openHome(t, {
+      async prepare(site) {
+        const other = await site.signIn({ subject: 'other', subscribed: false });
+        const [{ signedTransaction }] = await site.apple.store.purchases();
+        await other.call('POST', '/v1/purchases', { signedTransaction, restore: true });
+      },
+    });
+    await home.tap('Restore');
+    await home.see('Feels like');
     home.site.apple.store.apply('refund');
     await home.foreground();
     await home.see('Storm risk, explained');

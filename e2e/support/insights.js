@@ -1,15 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { allowances } from '../../server/schema/allowances.js';
 import { constructedReply } from './forecasts.js';
+import { modelChoosing, modelReply } from './model.js';
 import { startServer } from './server.js';
 
 export const NOON = '2027-05-12T12:00Z';
-export const PREFERENCES = { units: 'metric', windUnit: 'kmh', hour12: false };
 
-/** A finished `generateContent` reply for the stand-in. */
-export const modelSays = (text) => ({
-  body: { candidates: [{ finishReason: 'STOP', content: { role: 'model', parts: [{ text }] } }] },
-});
+/** The stand-in's answer for a model that replies with this text. */
+export const modelSays = (text) => ({ body: modelReply(text) });
 
 /** Options of a constructed forecast, read at noon, in which it rains from 15:00 to 17:00. */
 export const RAIN_AT_THREE = {
@@ -25,7 +23,7 @@ export const STORM_AT_FOUR = {
   hourly: ({ hour, day }) => (!day && hour === 16 ? { cape: 2500, lifted_index: -4 } : {}),
 };
 
-/** A server with a subscriber, a place, fair weather and a model that describes it truly. */
+/** A server with a subscriber, a place, fair weather and a model that chooses what is required. */
 export async function startWithPlace(t, options = {}) {
   const server = await startServer(t, { gemini: true, now: NOON, ...options });
   const user = await server.signIn();
@@ -33,7 +31,7 @@ export async function startWithPlace(t, options = {}) {
   const setWeather = (weather) =>
     server.standIn.set('forecast', () => ({ body: constructedReply({ now: server.clock(), ...weather }) }));
   setWeather({});
-  server.standIn.set('gemini', modelSays('Dry and mild, with a high of {high}.'));
+  server.standIn.set('gemini', modelChoosing());
   return {
     ...server,
     user,

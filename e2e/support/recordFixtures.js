@@ -4,7 +4,8 @@ import { mkdirSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { openPhone } from './browser.js';
-import { constructedReply, modelReply } from './forecasts.js';
+import { constructedReply } from './forecasts.js';
+import { modelChoosing } from './model.js';
 import { initdb, root } from './programs.js';
 import { DENVER, TOKYO } from './server.js';
 import { startSite } from './site.js';
@@ -21,11 +22,12 @@ test(`record the stores of ${version}`, async (t) => {
     apple: { tokenEncryptionKey: Buffer.alloc(32) },
   });
   site.standIn.set('forecast', { body: constructedReply({ now }) });
-  site.standIn.set('gemini', { body: modelReply('It stays dry with a high of {high}, so enjoy a walk.') });
+  site.standIn.set('gemini', modelChoosing());
   const user = await site.signIn({
     subject: 'fixture',
     settings: { units: 'imperial', windUnit: 'ms', timezone: 'UTC' },
   });
+  await user.call('PATCH', '/v1/account', { note: 'I cycle to work' });
   for (const place of [{ ...DENVER, isDeviceLocation: true }, TOKYO]) await user.addPlace(place);
 
   const phone = await openPhone(t, site, { user });

@@ -8,7 +8,6 @@ import { placeNumber } from '../../e2e/support/server.js';
 import { DAY } from '../../src/services/weather/time.js';
 import { payerOf } from '../allowances.js';
 import { users } from '../schema/account.js';
-import { insights } from '../schema/insights.js';
 
 /** Every row of every table as text, whatever tables there are. */
 async function dump(db) {
@@ -40,12 +39,8 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
   async function useEverything(subject, n) {
     const user = await signIn({ subject });
     const place = await user.addPlace(placeNumber(n));
+    await user.call('PATCH', '/v1/account', { note: `I am ${subject}` });
     assert.equal((await user.call('POST', `/v1/places/${place.id}/insights/briefing`)).status, 200);
-    // The stand-in model wrote nothing, which left an attempt and a quota but no insight.
-    const text = { kind: 'briefing', inputHash: 'hash', gist: 'gist', content: {} };
-    await db
-      .insert(insights)
-      .values({ ...text, userId: subject, placeId: place.id, createdAt: new Date(clock()) });
     return user;
   }
   await useEverything('stays', 1);

@@ -7,7 +7,7 @@ import { MINUTE } from '../../src/services/weather/time.js';
 import { ProviderError } from '../errors.js';
 import { createGemini } from './gemini.js';
 
-const PROMPT = { instructions: 'Be brief.', sheet: 'Dry.' };
+const PROMPT = { instructions: 'Be brief.', sheet: 'Dry.', schema: { type: 'object' } };
 
 async function startModel(t, reply, timeout) {
   const clock = testClock('2027-05-12');
@@ -25,16 +25,20 @@ async function startModel(t, reply, timeout) {
     { apiKey: 'key', model: 'test-model', baseUrl: providers.geminiUrl, timeout },
     clock,
   );
-  return { write: () => gemini.write(PROMPT), calls, clock, url: providers.geminiUrl };
+  return { write: () => gemini.choose(PROMPT), calls, clock, url: providers.geminiUrl };
 }
 
-test('sends the prompt with room for thinking, and returns the text', async (t) => {
+test('sends the prompt with its schema and room for thinking, and returns the text', async (t) => {
   const { write, calls } = await startModel(t, modelSays(' It stays dry.\n'));
   assert.equal(await write(), 'It stays dry.');
   const sent = JSON.parse(calls[0].body);
   assert.equal(sent.systemInstruction.parts[0].text, 'Be brief.');
   assert.equal(sent.contents[0].parts[0].text, 'Dry.');
   assert.equal(sent.generationConfig.maxOutputTokens, 1000);
+  assert.deepEqual(
+    [sent.generationConfig.responseMimeType, sent.generationConfig.responseJsonSchema],
+    ['application/json', PROMPT.schema],
+  );
 });
 
 for (const [name, expected] of Object.entries({

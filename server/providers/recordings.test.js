@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { DENVER, needsRecordings, recording, startServer } from '../../e2e/support/server.js';
-import { rainOutlook } from '../../src/services/weather/rain.js';
-import { conditionsAt, daysFrom, hoursFrom } from '../../src/services/weather/snapshot.js';
-import { stormRisk } from '../../src/services/weather/storm.js';
+import { daysOf } from '../../src/services/weather/outlook/days.js';
+import { hoursOf } from '../../src/services/weather/outlook/hours.js';
+import { nextTwoHours } from '../../src/services/weather/outlook/nextTwoHours.js';
+import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
+import { stormRisk } from '../../src/services/weather/outlook/storm.js';
 import { addDays, formatClock } from '../../src/services/weather/time.js';
 
 /** Serves recordings through the real adapters. */
@@ -15,7 +17,7 @@ async function replay(t, files, now) {
   const user = await server.signIn();
   async function forecast(place = DENVER) {
     const { status, body } = await user.call('GET', `/v1/places/${(await user.addPlace(place)).id}/forecast`);
-    return { status, snapshot: body, now: server.clock() };
+    return { status, snapshot: body, outlook: status === 200 && outlookOf(body, server.clock()) };
   }
   const search = async (query) =>
     (await user.call('POST', '/v1/search', { query })).body.results.map(({ name, region, country }) =>
@@ -28,58 +30,58 @@ const forecastOf = async (t, name, now) => (await replay(t, { forecast: [name] }
 
 describe('forecast recordings', needsRecordings, () => {
   test('Sydney', async (t) => {
-    const { snapshot, now } = await forecastOf(t, 'sydney-16-days-clock-change', '2026-10-01T21:45+10:00');
-    const { temp, condition, isDay, uv } = conditionsAt(snapshot, now);
+    const { outlook } = await forecastOf(t, 'sydney-16-days-clock-change', '2026-10-01T21:45+10:00');
+    const { temp, condition, isDay, uv } = outlook.present;
     assert.deepEqual(
       { temp, condition, isDay, uv },
       { temp: 19.7, condition: 'overcast', isDay: false, uv: null },
     );
-    assert.equal(hoursFrom(snapshot, now, 24).length, 24);
-    assert.equal(rainOutlook(snapshot, now).state, 'unknown');
-    assert.equal(stormRisk(snapshot, now).peak, null);
-    const days = daysFrom(snapshot, now);
+    assert.equal(hoursOf(outlook, 24).length, 24);
+    assert.equal(nextTwoHours(outlook).state, 'unknown');
+    assert.equal(stormRisk(outlook).peak, null);
+    const days = daysOf(outlook);
     assert.deepEqual(
       days.map((day) => day.date),
       Array.from({ length: 16 }, (_, index) => addDays('2026-10-01', index)),
     );
-    assert.equal(formatClock(days[3].sunrise, snapshot.zone, false), '06:28');
+    assert.equal(formatClock(days[3].sunrise, outlook.zone, false), '06:28');
   });
 
   test('Sydney has no 02:00 on the night of the clock change', async (t) => {
-    const { snapshot, now } = await forecastOf(t, 'sydney-16-days-clock-change', '2026-10-04T00:00+10:00');
+    const { outlook } = await forecastOf(t, 'sydney-16-days-clock-change', '2026-10-04T00:00+10:00');
     assert.deepEqual(
-      hoursFrom(snapshot, now, 3).map((hour) => formatClock(hour.time, snapshot.zone, false)),
+      hoursOf(outlook, 3).map((hour) => formatClock(hour.start, outlook.zone, false)),
       ['00:00', '01:00', '03:00'],
     );
   });
 
   test('New York: drizzle at −13.8 °C is not plain drizzle', async (t) => {
-    const { snapshot, now } = await forecastOf(t, 'new-york-freezing-drizzle', '2026-02-06T16:30-05:00');
-    assert.equal(conditionsAt(snapshot, now).temp, -1.4);
-    assert.equal(rainOutlook(snapshot, now).state, 'unknown');
-    const conditions = hoursFrom(snapshot, now).map((hour) => hour.condition);
-    assert.ok(conditions.includes('coldDrizzle') && !conditions.includes('drizzle'));
-    const days = daysFrom(snapshot, now);
+    const { outlook } = await forecastOf(t, 'new-york-freezing-drizzle', '2026-02-06T16:30-05:00');
+    assert.equal(outlook.present.temp, -1.4);
+    assert.equal(nextTwoHours(outlook).state, 'unknown');
+    const cold = hoursOf(outlook, 24).find((hour) => hour.start === Date.parse('2026-02-07T10:00-05:00'));
+    assert.equal(cold.condition, 'coldDrizzle');
+    const days = daysOf(outlook);
     assert.deepEqual([days.length, days[1].condition], [7, 'coldDrizzle']);
   });
 
   test('Enschede, whose hours are all past', async (t) => {
-    const { snapshot, now } = await forecastOf(t, 'enschede-null-lifted-index', '2026-10-03T12:30+02:00');
-    assert.deepEqual([conditionsAt(snapshot, now).temp, daysFrom(snapshot, now).length], [17.7, 3]);
-    assert.deepEqual([hoursFrom(snapshot, now), stormRisk(snapshot, now).peak], [[], null]);
+    const { outlook } = await forecastOf(t, 'enschede-null-lifted-index', '2026-10-03T12:30+02:00');
+    assert.deepEqual([outlook.present.temp, daysOf(outlook).length], [17.7, 3]);
+    assert.deepEqual([hoursOf(outlook, 168), stormRisk(outlook).peak], [[], null]);
   });
 
   test('Enschede without a lifted index is low, on partial data', async (t) => {
-    const { snapshot, now } = await forecastOf(t, 'enschede-null-lifted-index', '2026-10-02T22:00Z');
-    const { peak, partial } = stormRisk(snapshot, now);
-    assert.deepEqual([peak.level, partial, conditionsAt(snapshot, now).temp], ['low', true, 11.8]);
+    const { outlook } = await forecastOf(t, 'enschede-null-lifted-index', '2026-10-02T22:00Z');
+    const { peak, partial } = stormRisk(outlook);
+    assert.deepEqual([peak.level, partial, outlook.present.temp], ['low', true, 11.8]);
   });
 
   test('a null last day is a failure on that day, and unknown the day before', async (t) => {
     assert.equal((await forecastOf(t, 'enschede-null-last-day', '2026-10-18T20:00Z')).status, 502);
-    const { snapshot, now } = await forecastOf(t, 'enschede-null-last-day', '2026-10-17T12:00Z');
+    const { outlook } = await forecastOf(t, 'enschede-null-last-day', '2026-10-17T12:00Z');
     assert.deepEqual(
-      daysFrom(snapshot, now).map((day) => [day.date, day.max]),
+      daysOf(outlook).map((day) => [day.date, day.high]),
       [
         ['2026-10-17', 18.3],
         ['2026-10-18', null],

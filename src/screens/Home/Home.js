@@ -95,9 +95,7 @@ export function Home({ linkedPlaceId }) {
   }
 
   return (
-    <Screen
-      sky={outlook ? skyOf(outlook) : WAITING_SKY}
-    >
+    <Screen sky={outlook ? skyOf(outlook) : WAITING_SKY}>
       <PlaceBar
         places={list.places ?? []}
         selected={place}

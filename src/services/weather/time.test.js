@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import moment from 'moment-timezone';
 import { zoneAround } from '../../../server/zones.js';
 import {
   addDays,
@@ -52,7 +53,7 @@ test('property: the offsets that are sent agree with the full zone database', ()
   fc.assert(
     fc.property(zones, instants, fc.integer({ min: -DAY, max: 17 * DAY }), (timeZone, now, ahead) => {
       const zone = zoneAround(timeZone, now);
-      const expected = new Date(now + ahead).toLocaleString('sv', { timeZone }).slice(0, 16);
+      const expected = moment.tz(now + ahead, timeZone).format('YYYY-MM-DD HH:mm');
       assert.equal(`${localDate(now + ahead, zone)} ${formatClock(now + ahead, zone, false)}`, expected);
     }),
     { seed: 11, numRuns: 600 },

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { aqiCategory, temperatureSpan, uvCategory } from './scales.js';
+import { aqiCategory, bandOf, SCALES, temperatureSpan } from './scales.js';
 import { formatPercent, formatPrecip, formatTemp, formatWind, windDirection } from './units.js';
 
 const METRIC = { units: 'metric', windUnit: 'kmh' };
 const IMPERIAL = { units: 'imperial', windUnit: 'mph' };
+
+const uvCategory = (uv) => bandOf(SCALES.uv, uv).word;
 
 test('−0.3 °C is 0°, never −0°', () => {
   assert.equal(formatTemp(-0.3, METRIC), '0°');
@@ -25,8 +27,8 @@ test('an unknown value is a dash, and a real 0 stays 0', () => {
 });
 
 test('an unknown temperature is left out of the shared scale', () => {
-  const unknown = { min: null, max: null };
-  assert.deepEqual(temperatureSpan([{ min: 8, max: 18 }, unknown, { min: 11, max: null }]), {
+  const unknown = { low: null, high: null };
+  assert.deepEqual(temperatureSpan([{ low: 8, high: 18 }, unknown, { low: 11, high: null }]), {
     low: 8,
     high: 18,
   });
@@ -46,7 +48,7 @@ test('a trace of rain is never 0 inches', () => {
 });
 
 test('wind from 270° is "From W", with its arrow pointing east', () => {
-  assert.deepEqual(windDirection(270), { label: 'From W', arrow: 90 });
+  assert.deepEqual(windDirection(270), { label: 'From W', arrow: 90, glyph: '→\ufe0e' });
   assert.equal(windDirection(360).label, 'From N');
   assert.equal(windDirection(350).label, 'From N');
 });

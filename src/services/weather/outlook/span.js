@@ -127,7 +127,7 @@ export function spanOf(timeline, from, to) {
       !telling &&
       totalOf(steps, (step) => (step.water === null ? 0 : step.end - step.start), from, to) >= to - from - 1,
     hasTemperatures: covers(({ hour }) => hour.temp !== null),
-    hasAmounts: covers(({ water }) => water !== null),
+    hasAmounts: covers(({ water, source }) => water !== null || source === 'current'),
     hasConditions: covers(({ condition }) => condition !== null),
   };
 }

@@ -37,7 +37,10 @@ export function compose(offer, rewording = 0) {
   // Good news beside a hazard makes light of it.
   const hasHazard = offer.statements.some(({ statement }) => statement.isHazard);
   const candidates = offer.statements
-    .filter(({ statement, isRequired }) => isRequired || !(statement.audience || (hasHazard && statement.tone === 'good')))
+    .filter(
+      ({ statement, isRequired }) =>
+        isRequired || !(statement.audience || (hasHazard && statement.tone === 'good')),
+    )
     .map(({ id, statement, advice }) => {
       const name = advice.find((each) => !statement.advice?.[each].audience);
       const says = name === undefined ? [] : (statement.advice?.[name].says ?? []);

@@ -1,6 +1,6 @@
 /** @import { Scene } from '../scene.js' */
 import { lowest } from '../../outlook/runs.js';
-import { samplesIn } from '../../outlook/span.js';
+import { sampleAt, samplesIn } from '../../outlook/span.js';
 import { HOUR } from '../../time.js';
 import { statement } from '../types.js';
 
@@ -260,8 +260,8 @@ export const COLD = {
     topic: 'trend',
     rank: 36,
     tone: 'plain',
-    find({ hour, at, span, now }) {
-      const [{ high }, { low }] = [span(now, at(18)), span(at(21), at(21) + 1)];
+    find({ outlook, hour, at, span, now }) {
+      const [{ high }, { temp: low }] = [span(now, at(18)), sampleAt(outlook, at(21))];
       return (
         hour >= 10 &&
         hour < 18 &&

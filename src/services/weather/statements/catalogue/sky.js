@@ -106,7 +106,12 @@ export const SKY = {
     find({ outlook, daytime, present, hour }) {
       const steps = stepsIn(outlook, daytime.start, daytime.end).filter((step) => step.hour.isDay);
       const isAhead = !present.isDay && hour < 12;
-      return isAhead && steps.length >= 4 && areAll(steps, 'clear') && { at: steps[0].start + 3 * HOUR };
+      return (
+        isAhead &&
+        daytime.isDry &&
+        steps.length >= 4 &&
+        areAll(steps, 'clear') && { at: steps[0].start + 3 * HOUR }
+      );
     },
     says: ['skies stay clear all day', 'the day ahead has hardly a cloud'],
   }),

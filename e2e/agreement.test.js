@@ -1,0 +1,203 @@
+// Thousands of seeded forecasts, many at odds with themselves, against an oracle that is written apart from the outlook.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { questionFor } from '../server/insights/question.js';
+import { groupOf, isWet } from '../src/services/weather/conditions.js';
+import { rainBars } from '../src/services/weather/outlook/nextTwoHours.js';
+import { outlookOf } from '../src/services/weather/outlook/outlook.js';
+import { KINDS } from '../src/services/weather/statements/kinds.js';
+import { isTrue } from '../src/services/weather/statements/offer.js';
+import { fit, textOf } from '../src/services/weather/statements/words.js';
+import { CLAIMS } from './support/claims.js';
+import { snapshotOf } from './support/forecasts.js';
+import { homeOf, IMPERIAL, METRIC } from './support/home.js';
+import { anyReply } from './support/model.js';
+import { HOUR, MINUTE, readReply } from './support/oracle.js';
+import { randomForecast } from './support/randomWeather.js';
+
+const FORECASTS = Number(process.env.FORECASTS ?? 3000);
+
+function eachForecast(count, check) {
+  for (let seed = 1; seed <= count; seed++) {
+    const { reply, now, aqi, random } = randomForecast(seed);
+    const outlook = outlookOf({ ...snapshotOf(reply, now), air: { aqi } }, now);
+    const home = homeOf(outlook);
+    try {
+      check({ home, outlook, now, aqi, random, current: reply.current, oracle: readReply(reply, now) });
+    } catch (error) {
+      const where = `seed ${seed} at ${new Date(now).toISOString()}`;
+      assert.fail(`${where}: ${error.message}\n${home.rain}\n${home.briefing}`);
+    }
+  }
+}
+
+const clockOf = (time) => new Date(time).toISOString().slice(11, 16);
+const familyNamed = (text) => (/^Snow/.test(text) ? 'snow' : /freezing/i.test(text) ? 'ice' : 'rain');
+
+test('no two things on Home disagree about whether, when or what falls', () => {
+  const states = new Set();
+  eachForecast(FORECASTS, ({ home, outlook, now, oracle }) => {
+    const { present, rain, hours, days, risk, offers, rainState } = home;
+    const told = offers.briefing.statements
+      .filter(({ facts }) => facts.spell)
+      .map(({ facts }) => facts.spell);
+    const window = oracle.minutes(now, now + 2 * HOUR);
+    const firstSaid = window.find((time) => oracle.slotsAreWet(time) !== false);
+    states.add(rainState);
+
+    // Whether it is falling now.
+    const isFalling = isWet(present.condition);
+    assert.equal(isFalling, oracle.slotsAreWet(now) ?? isFalling, 'the top against the slots');
+    assert.equal(isWet(hours[0]?.condition ?? present.condition), isFalling, 'the first hour');
+    assert.equal(/ for (at least )?the next| now$/.test(rain), isFalling, 'the rain line');
+    assert.equal(rainBars(outlook, 24)[0].fall !== null, isFalling, 'the first bar');
+    if (!isFalling)
+      assert.ok(
+        told.every(({ start }) => start > now),
+        'the briefing',
+      );
+    assert.equal(
+      groupOf(present.condition) === 'thunder',
+      Boolean(risk.thunder && !risk.thunder.isPossible && risk.thunder.start === now),
+      'thunder now',
+    );
+
+    // When it starts.
+    if (firstSaid > now && oracle.slotsAreWet(firstSaid)) {
+      assert.match(rain, new RegExp(` starts in ${(firstSaid - now) / MINUTE} min`));
+      assert.ok(
+        told.every(({ start }) => start >= firstSaid),
+        'the briefing starts earlier',
+      );
+      const firstWet = hours.find(({ condition, isPossible }) => isWet(condition) && !isPossible);
+      if (hours.length > 3)
+        assert.ok(
+          firstWet.start <= firstSaid && firstSaid < firstWet.end,
+          `the hours, against ${clockOf(firstSaid)}`,
+        );
+      if (risk.thunder && !risk.thunder.isPossible)
+        assert.ok(risk.thunder.start >= firstSaid, 'the thunder starts earlier');
+    }
+    if (firstSaid !== undefined && oracle.slotsAreWet(firstSaid) === null) assert.equal(rainState, 'unknown');
+    if (firstSaid === undefined && !oracle.slotsAreWet(now + 2 * HOUR))
+      assert.doesNotMatch(rain, /starts in| for the| for at least the/);
+
+    // "No rain" is believed everywhere.
+    if (rainState === 'dry') {
+      const near = hours.filter(({ end }) => end <= now + 2 * HOUR);
+      assert.ok(
+        near.every(
+          ({ condition, chance, rain: mm, snow }) => !isWet(condition) && chance < 50 && !mm && !snow,
+        ),
+        'the hours under "No rain"',
+      );
+      assert.ok(
+        told.every(({ start }) => start >= now + 2 * HOUR),
+        'the briefing under "No rain"',
+      );
+    }
+
+    // What falls.
+    if (rainState === 'now') {
+      const group = groupOf(present.condition);
+      if (group !== 'thunder')
+        assert.equal(familyNamed(rain.split(' · ')[0]), group, 'the top against the rain line');
+      for (const spell of told.filter(({ start }) => start === now))
+        assert.equal(spell.family, familyNamed(rain.split(' · ')[0]));
+    }
+
+    // Today's row shows what the hours do.
+    const today = hours.filter(({ start }) => new Date(start).getUTCDate() === new Date(now).getUTCDate());
+    if (today.some(({ condition, isPossible }) => isWet(condition) && !isPossible))
+      assert.ok(isWet(days[0].condition), "today's icon");
+    const isComplete = oracle
+      .hoursIn(now, today.at(-1)?.end ?? now)
+      .every((hour) => oracle.closing('precipitation', hour) !== null);
+    if (isComplete && hours.length >= 24) {
+      const total = today.reduce((sum, hour) => sum + hour.rain + hour.snow, 0);
+      assert.ok(Math.abs(total - days[0].rain - days[0].snow) < 0.01, "today's amount");
+    }
+  });
+  assert.deepEqual([...states].sort(), ['dry', 'ending', 'now', 'possible', 'showers', 'soon', 'unknown']);
+});
+
+test('every offered statement holds, every hazard is required, and every invitation is safe', () => {
+  const seen = new Set();
+  eachForecast(FORECASTS, (world) => {
+    const { home, oracle, now, aqi } = world;
+    for (const { scene, statements } of Object.values(home.offers)) {
+      for (const { id, facts, statement, advice } of statements) {
+        seen.add(id);
+        assert.ok(CLAIMS[id](facts, world), `${id} does not hold: ${JSON.stringify(facts)}`);
+        for (const [from, to] of advice.flatMap((name) =>
+          statement.advice[name].invites ? [statement.advice[name].invites(facts, scene)] : [],
+        )) {
+          const isSafe = (time) => !oracle.isSurelyWet(time) && oracle.closing('wind_gusts_10m', time) < 60;
+          assert.ok(
+            aqi <= 100 && oracle.minutes(Math.max(from, now), to).every(isSafe),
+            `${id} invites outside`,
+          );
+        }
+      }
+    }
+
+    const required = home.offers.briefing.statements
+      .filter(({ isRequired }) => isRequired)
+      .map(({ statement }) => statement.topic);
+    const ahead = oracle.hoursIn(now, now + 23 * HOUR);
+    const wetAhead = oracle.minutes(now, now + 23 * HOUR).filter(oracle.isSurelyWet);
+    if (wetAhead.some((time) => oracle.closing('weather_code', time) >= 95))
+      assert.ok(required.includes('thunder'), 'thunder');
+    if (wetAhead.some((time) => time > now + HOUR && oracle.closing('weather_code', time) === 66))
+      assert.ok(required.includes('ice'), 'ice');
+    if (ahead.some((hour) => oracle.closing('wind_gusts_10m', hour) >= 90))
+      assert.ok(required.includes('wind'), 'wind');
+    if (aqi > 100) assert.ok(required.includes('air'), 'air');
+    assert.equal(home.offers.storm.statements.filter(({ statement }) => statement.leads).length, 1);
+  });
+  // Missing CAPE has a test of its own.
+  const ids = Object.values(KINDS).flatMap(({ statements }) => Object.keys(statements));
+  assert.deepEqual(
+    ids.filter((id) => !seen.has(id)),
+    ['unmeasured'],
+  );
+});
+
+const SENTENCE = /^[A-Z][^.]*[^\s.,:]\.$/;
+
+test('any composition that the schema allows is accepted, true, grammatical and within its length', () => {
+  eachForecast(FORECASTS / 3, ({ home, random }) => {
+    for (const offer of Object.values(home.offers)) {
+      const question = questionFor(offer, null);
+      const schema = question.jsonSchema();
+      for (let round = 0; round < 3; round++) {
+        const composition = question.read(JSON.stringify(anyReply(schema, random)));
+        assert.ok(composition && isTrue(composition, offer));
+        const text = textOf(composition, offer, random.pick([METRIC, IMPERIAL]));
+
+        assert.doesNotMatch(
+          text,
+          /undefined|null|NaN|Infinity|[{}—]|\[object| {2}| [,.:]|,,|\b(\w+) \1\b|[−-]0°|\b0\s(mm|cm|in)\b/,
+          text,
+        );
+        for (const sentence of text.replace(/(\d)\.(\d)/g, '$1$2').split(/(?<=\.) /)) {
+          assert.match(sentence, SENTENCE);
+          assert.ok(sentence.split(/, (?:so|but) |: /).length <= 3, sentence);
+        }
+
+        // Only what must be said can take a text past its limits.
+        const shown = fit(composition, offer);
+        const required = offer.statements.filter(({ isRequired }) => isRequired);
+        const { maxLength, maxStatements, maxAdvice } = KINDS[offer.kind];
+        assert.ok(required.every(({ id }) => shown.some((line) => line.id === id)));
+        assert.ok(shown.length <= Math.max(maxStatements, required.length));
+        assert.ok(shown.filter(({ advice }) => advice).length <= maxAdvice);
+        assert.ok(
+          text.length <=
+            (shown.length > required.length ? maxLength : Math.max(maxLength, 70 + 115 * required.length)),
+          text,
+        );
+      }
+    }
+  });
+});

@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { constructedOutlook, during, layers, temperatures, wet } from '../../../../e2e/support/forecasts.js';
+import { homeOf, IMPERIAL, METRIC, ownText } from '../../../../e2e/support/home.js';
+import { addDays, HOUR } from '../time.js';
+import { compose } from './compose.js';
+import { KINDS } from './kinds.js';
+import { offerOf } from './offer.js';
+import { presentText } from './present.js';
+
+const at = (clock) => `2027-01-05T${clock}Z`;
+const home = (options) => homeOf(constructedOutlook(options));
+const offer = (options, readAt) => offerOf('briefing', constructedOutlook(options, readAt));
+const COLD = temperatures({ 0: -4 });
+
+/** Every way in which code can word this forecast. */
+const allTexts = (options) =>
+  [0, 1, 2, 3, 4, 5].map((rewording) => ownText(offer(options), METRIC, rewording));
+
+test('the catalogue has 50 statements and 50 pieces of advice, each with several wordings', () => {
+  const statements = Object.values(KINDS).flatMap((kind) => Object.values(kind.statements));
+  const advice = statements.flatMap((statement) => Object.entries(statement.advice ?? {}));
+  assert.ok(statements.length >= 50 && new Set(advice.map(([name]) => name)).size >= 50);
+  for (const { says } of [...statements, ...advice.map(([, piece]) => piece)])
+    assert.ok(new Set(says).size >= 2, says[0]);
+});
+
+test('two cards never give the same advice', () => {
+  const adviceOf = ({ statements }) =>
+    Object.values(statements).flatMap(({ advice = {} }) =>
+      Object.entries(advice).flatMap(([name, { says }]) => [name, ...says]),
+    );
+  assert.deepEqual(
+    adviceOf(KINDS.storm).filter((each) => adviceOf(KINDS.briefing).includes(each)),
+    [],
+  );
+});
+
+test('rain that is falling now and a later hazard are both said', () => {
+  const options = {
+    slots: (minutes) => (minutes <= 30 ? 0.2 : 0),
+    hourly: during(21, 23, { wind_gusts_10m: 100 }),
+  };
+  for (const text of allTexts(options)) assert.match(text, /(rain is falling|wet out).*100 km\/h/);
+});
+
+test('of a light shower and 8 mm later, the larger is timed', () => {
+  const options = {
+    now: at('07:00'),
+    slots: (minutes) => (minutes === 75 ? 0.2 : 0),
+    hourly: during(17, 19, wet(4)),
+  };
+  for (const text of allTexts(options))
+    assert.match(text, /8 mm.*from 17:00 to 19:00|from 17:00 to 19:00.*8 mm/);
+});
+
+test("the morning's cold is said, with what it feels like", () => {
+  const options = { now: at('05:45'), hourly: temperatures({ 6: 2, 14: 19 }, 6) };
+  for (const text of allTexts(options)) assert.match(text, /2° that feels like −4°/);
+});
+
+test('in the evening, tomorrow morning comes before tomorrow afternoon in any composition', () => {
+  const hourly = layers(during(29, 32, wet(1)), during(38, 40, wet(4)));
+  const evening = offer({ now: at('20:30'), hourly });
+  const written = { composition: compose(evening).toReversed(), writtenAt: evening.scene.now };
+  assert.match(presentText(evening, { status: 'ready', written }, METRIC).text, /05:00.*14:00/);
+});
+
+test('nothing is sunny after sunset or in a polar night', () => {
+  const polar = (day) => ({
+    sunrise: `${addDays('2027-01-05', day)}T00:00`,
+    sunset: `${addDays('2027-01-05', day)}T00:00`,
+  });
+  for (const options of [{ now: at('20:00') }, { now: at('11:00'), daily: polar, current: { is_day: 0 } }]) {
+    const wordings = offer(options).statements.flatMap(({ statement }) => statement.says);
+    assert.doesNotMatch(wordings.join(), /sunny|sunshine/);
+  }
+});
+
+test('there is no invitation outside with a hazard, poor air or a chance of 40%', () => {
+  const invitations = (options) =>
+    offer({ now: at('10:00'), ...options }).statements.filter(
+      ({ statement, advice }) =>
+        statement.topic === 'outdoors' || advice.some((name) => statement.advice[name].invites),
+    );
+  assert.ok(invitations({}).length > 0);
+  assert.deepEqual(invitations({ air: { aqi: 101 } }), []);
+  assert.deepEqual(invitations({ hourly: () => ({ precipitation_probability: 40 }) }), []);
+  assert.deepEqual(invitations({ hourly: () => ({ wind_gusts_10m: 95 }) }), []);
+});
+
+test('twelve hours of heavy snow and a flurry have different words and different advice', () => {
+  const [heavy, flurry] = [during(17, 29, wet(2.5, 75)), during(17, 18, wet(0.2, 71))].map(
+    (snow) => compose(offer({ hourly: layers(COLD, snow) }))[0],
+  );
+  assert.deepEqual([heavy.id, flurry.id], ['deepSnow', 'flurries']);
+  assert.notEqual(heavy.advice.id, flurry.advice.id);
+});
+
+test("the briefing does not repeat the rain card's times, or the high, unless its advice needs them", () => {
+  const slots = (minutes) => (minutes > 45 && minutes <= 90 ? 0.5 : 0);
+  const soon = offer({ slots, hourly: temperatures({ 6: 10, 15: 23, 30: 12, 39: 20 }) });
+  for (const rewording of [0, 1]) {
+    const lines = compose(soon, rewording).map((line) => ({ ...line, advice: null }));
+    const { text } = presentText(
+      soon,
+      { status: 'ready', written: { composition: lines, writtenAt: soon.scene.now } },
+      METRIC,
+    );
+    assert.doesNotMatch(text, /14:48|15:30|23°/);
+  }
+  assert.match(ownText(soon), /(by|before) 14:48/);
+});
+
+test('a time over 2 hours away is rounded as people say it', () => {
+  const { briefing, rain } = home({
+    now: at('07:00'),
+    slots: (minutes) => (minutes > 210 && minutes <= 240 ? 2 : 0),
+  });
+  for (const text of [briefing, rain]) assert.match(text, /10:30/);
+});
+
+test('the wording changes with the date, and is steady within a day', () => {
+  const on = (date, clock) => ownText(offer({ now: `${date}T${clock}Z`, air: { aqi: 400 } })).split('.')[0];
+  const dates = Array.from({ length: 10 }, (_, index) => addDays('2027-01-05', index));
+  assert.ok(new Set(dates.map((date) => on(date, '09:00'))).size > 2);
+  for (const date of dates) assert.equal(on(date, '09:00'), on(date, '15:00'));
+});
+
+test('with no model, a rewording gives other words for the same statements', () => {
+  assert.notEqual(ownText(offer({}), METRIC, 1), ownText(offer({})));
+});
+
+const RAIN_LATER = { now: at('10:00'), hourly: during(15, 17, wet(4)) };
+const written = { composition: compose(offer(RAIN_LATER), 1), writtenAt: Date.parse(at('10:00')) };
+const shown = (status, options, clock, preferences = METRIC, kind = 'briefing') => {
+  const current = offerOf(kind, constructedOutlook({ ...options, now: at(clock) }));
+  return presentText(current, { status, written, resetsAt: Date.parse(at('23:59')) }, preferences);
+};
+
+test("a model's composition is worded from the forecast on screen, in the reader's units", () => {
+  assert.match(shown('ready', RAIN_LATER, '10:00').text, /8\smm/);
+  assert.match(shown('ready', RAIN_LATER, '10:00', IMPERIAL).text, /0\.31\sin/);
+  const heavier = shown('ready', { hourly: during(15, 17, wet(5)) }, '10:30');
+  assert.deepEqual([heavier.isAi, /10\smm/.test(heavier.text)], [true, true]);
+});
+
+test('it ends when a statement stops being true, a hazard appears or 3 hours pass', () => {
+  const withHazard = { hourly: layers(RAIN_LATER.hourly, during(20, 21, wet(1, 95))) };
+  for (const text of [shown('ready', {}, '10:30'), shown('ready', withHazard, '10:30')]) {
+    assert.deepEqual([text.isAi, text.text], [false, text.ownText]);
+  }
+  const later = offer({ ...RAIN_LATER, now: at('10:30') });
+  const old = { ...written, writtenAt: later.scene.now - 3 * HOUR };
+  assert.equal(presentText(later, { status: 'ready', written: old }, METRIC).isAi, false);
+});
+
+test('when AI fails or the limit is reached, the last text stands with its time for as long as it is true', () => {
+  const failed = shown('failed', RAIN_LATER, '10:30');
+  assert.deepEqual([failed.isAi, failed.writtenAt, failed.limitReached], [true, written.writtenAt, false]);
+  const untrue = shown('limit', {}, '10:30');
+  assert.deepEqual([untrue.isAi, untrue.writtenAt, untrue.limitReached], [false, null, true]);
+});
+
+test('ids that this version does not know put no word on screen', () => {
+  const current = offer({});
+  for (const change of [
+    { id: 'sandstorm' },
+    { wording: 99 },
+    { advice: { id: 'constructor', wording: 0, link: 'so' } },
+  ]) {
+    const [first, ...rest] = compose(current);
+    const reply = {
+      status: 'ready',
+      written: { composition: [{ ...first, ...change }, ...rest], writtenAt: current.scene.now },
+    };
+    assert.equal(presentText(current, reply, METRIC).isAi, false);
+  }
+});
