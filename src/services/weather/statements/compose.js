@@ -8,8 +8,11 @@ import { fit } from './words.js';
 const NOTABLE = 55;
 const SMALL_TALK = 30;
 
-/** @type {NonNullable<Composition[number]['advice']>['link'][]} */
-const LINKS = ['apart', 'so', 'colon'];
+/**
+ * Advice seldom stands apart by choice, because it already does so after two joined statements.
+ * @type {NonNullable<Composition[number]['advice']>['link'][]}
+ */
+const LINKS = ['apart', 'so', 'colon', 'so', 'colon'];
 
 /**
  * A number that looks random, and is always the same for one text.

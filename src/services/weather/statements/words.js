@@ -67,11 +67,13 @@ function write(lines, offer, preferences) {
       sentences.push(`${sentences.pop()}, ${isContrast ? 'but' : 'and'} ${clause}`);
     } else sentences.push(clause);
 
-    const link = LINKS[line.advice?.link ?? 'apart'];
-    // The same link twice makes a text drone.
-    if (advice && link && !joins && !sentences.some((each) => each.includes(link))) {
-      sentences.push(sentences.pop() + link + advice);
-    } else if (advice) sentences.push(advice);
+    const chosen = LINKS[line.advice?.link ?? 'apart'];
+    // The same link twice makes a text drone, so the second time it is the other one.
+    const link =
+      chosen &&
+      [chosen, LINKS.so, LINKS.colon].find((each) => !sentences.some((said) => said.includes(each)));
+    if (advice && link && !joins) sentences.push(sentences.pop() + link + advice);
+    else if (advice) sentences.push(advice);
     openTone = isPlain && !joins && !advice ? statement.tone : null;
   }
   return sentences.map(sentence).join(' ');
