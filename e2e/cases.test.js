@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
-import { dayFigures } from '../src/services/weather/dayFigures.js';
+import { dayFigures } from '../src/services/weather/dayWords.js';
 import { outlookOf } from '../src/services/weather/outlook/outlook.js';
 import { describeTemperatures } from '../src/services/weather/temperatureLine.js';
 import { formatClock } from '../src/services/weather/time.js';

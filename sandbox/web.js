@@ -37,5 +37,5 @@ export function serveWebApp(app, sheetRoutes, replay = () => null) {
       .send(page.replace('</head>', () => `${data}</head>`));
   }
   // The app's links, such as /settings and /place/ID, all open the same page.
-  for (const path of ['/', '/:screen([a-z-]+)', '/place/:id']) app.get(path, sendPage);
+  for (const path of ['/', '/:screen([a-z-]+)', '/place/:id', '/day/:date']) app.get(path, sendPage);
 }

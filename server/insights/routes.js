@@ -5,6 +5,7 @@
 import { insightParams, insightQuery, insightReplySchema } from '../../src/services/contract/insights.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
+import { localDate } from '../../src/services/weather/time.js';
 import { forScreen } from '../forecast/forecasts.js';
 
 /**
@@ -19,7 +20,9 @@ export function addInsightRoutes(api, { context, places, forecasts, insights }) 
       const { userId, payer, params, query } = request;
       const place = await places.find(request, params.id, query.revision);
       const snapshot = await forecasts.snapshot(place, forScreen(payer));
-      const offer = offerOf(params.kind, outlookOf(snapshot, context.clock()));
+      const now = context.clock();
+      const date = query.date ?? localDate(now, snapshot.zone);
+      const offer = offerOf(params.kind, outlookOf(snapshot, now), date);
       return insights({ userId, payer, offer, regenerate: query.regenerate });
     },
   );

@@ -4,7 +4,7 @@ import { Dialog, PaperProvider, Portal, Snackbar } from 'react-native-paper';
 import { useAnnouncement } from './announce';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { colors } from './theme';
+import { colors, space } from './theme';
 
 // These are all the colours that a dialog and a notice use. Importing one of Paper's themes would bundle all of Paper.
 const theme = {
@@ -88,7 +88,15 @@ const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', maxWidth: 440, width: '88%', alignSelf: 'center' },
   content: { gap: 12, paddingHorizontal: 24, paddingBottom: 12 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 24 },
-  snackbar: { borderRadius: 16, margin: 16, maxWidth: 528, width: '92%', alignSelf: 'center' },
+  // It stands above Home's bottom bar.
+  snackbar: {
+    borderRadius: 16,
+    margin: 16,
+    marginBottom: space.bar + 8,
+    maxWidth: 528,
+    width: '92%',
+    alignSelf: 'center',
+  },
   undo: { fontWeight: '700' },
   bare: { marginVertical: 4 },
   notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12 },

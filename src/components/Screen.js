@@ -8,14 +8,18 @@ import { IconButton } from './Button';
 import { Text } from './Text';
 import { PLAIN_SKY, space } from './theme';
 
-/** The sky, and a column that stays clear of the status bar. @param {{ sky?: Gradient, children?: ReactNode }} props */
-export function Screen({ sky = PLAIN_SKY, children }) {
+/**
+ * The sky, and a column that stays clear of the status bar.
+ * @param {{ sky?: Gradient, footer?: ReactNode, children?: ReactNode }} props The footer spans the whole width.
+ */
+export function Screen({ sky = PLAIN_SKY, footer, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <LinearGradient colors={sky} style={styles.fill} testID="sky">
       <View role="main" style={[styles.column, { paddingTop: Math.max(top, 8) }]}>
         {children}
       </View>
+      {footer}
     </LinearGradient>
   );
 }
@@ -38,14 +42,19 @@ export const ScreenScroll = ({ children }) => (
   </ScrollView>
 );
 
-/** @param {{ title?: string, onBack?: () => void, children?: ReactNode }} props The children are its actions. */
-export const Header = ({ title, onBack, children }) => (
+/** @param {{ title?: string, subtitle?: string, onBack?: () => void, children?: ReactNode }} props The children are its actions. */
+export const Header = ({ title, subtitle, onBack, children }) => (
   <View style={styles.header}>
     {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} size={26} />}
     <View style={styles.title}>
       {title && (
         <Text role="heading" variant="bar">
           {title}
+        </Text>
+      )}
+      {Boolean(subtitle) && (
+        <Text variant="ribbon" tone="muted" numberOfLines={3} style={styles.subtitle}>
+          {subtitle}
         </Text>
       )}
     </View>
@@ -59,10 +68,10 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.gap, paddingHorizontal: space.gutter },
   header: {
     flexDirection: 'row',
-
     alignItems: 'center',
     minHeight: 52,
     paddingHorizontal: 6,
   },
+  subtitle: { marginBottom: 4, fontWeight: '400' },
   title: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
 });

@@ -12,8 +12,10 @@ export const BODY_LINE = 22;
  */
 const VARIANTS = {
   hero: [92, 98, 1.2, { fontWeight: '200', letterSpacing: -3 }],
+  display: [64, 72, 1.2, { fontWeight: '200', letterSpacing: -2 }],
   title: [32, 38, 1.4, { fontWeight: '700', letterSpacing: -0.6 }],
   figure: [30, 36, 1.5],
+  reading: [24, 32, 1.8, { letterSpacing: -0.4 }],
   heading: [19, 25, 2.2, { fontWeight: '600', letterSpacing: -0.2 }],
   strong: [16, BODY_LINE, 2.6, { fontWeight: '600' }],
   body: [16, BODY_LINE, undefined],
@@ -39,6 +41,7 @@ const tones = StyleSheet.create({
   muted: { color: colors.muted },
   ink: { color: colors.ink },
   water: { color: colors.water },
+  sun: { color: colors.sun },
   alarm: { color: colors.alarm },
 });
 

@@ -15,6 +15,7 @@ export const colors = {
   sun: '#FFD466',
   ice: '#DCCBFF',
   alarm: '#FFB8AC',
+  good: '#8FE3A8',
   destructive: '#B3261E',
 };
 
@@ -22,7 +23,7 @@ export const colors = {
 export const RISK_COLORS = /** @type {const} */ (['#8FE3A8', '#F3DC6B', '#FF9F55', '#FF6B57', '#C98BFF']);
 export const WATER_COLORS = /** @type {const} */ (['#F3DC6B', '#8FE3A8', '#7FD6EE', '#8FB8FF']);
 
-export const space = { gutter: 16, gap: 10, radius: 22, target: 44, maxWidth: 560 };
+export const space = { gutter: 16, gap: 10, radius: 22, target: 44, bar: 56, maxWidth: 560 };
 
 /** @typedef {readonly [top: string, bottom: string]} Gradient */
 

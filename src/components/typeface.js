@@ -9,3 +9,6 @@ export const typeface = (fontSize, lineHeight) => ({ fontSize, lineHeight });
 
 /** How much larger than usual text is, for layouts that must make room. */
 export const useFontScale = () => useWindowDimensions().fontScale;
+
+/** Undefined is the phone's own. */
+export const FONT_FAMILY = /** @type {string | undefined} */ (undefined);

@@ -4,6 +4,8 @@ import { useWindowDimensions } from 'react-native';
 
 const ROOT_PIXELS = 16;
 
+export const FONT_FAMILY = '-apple-system, Inter, system-ui, sans-serif';
+
 /**
  * In rem, so that the browser's text size acts as the phone's does.
  * @type {typeof Phone.typeface}
@@ -11,9 +13,12 @@ const ROOT_PIXELS = 16;
 export const typeface = (fontSize, lineHeight, maxScale) => {
   const size = (/** @type {number} */ pixels) =>
     maxScale ? `min(${pixels / ROOT_PIXELS}rem, ${pixels * maxScale}px)` : `${pixels / ROOT_PIXELS}rem`;
-  const fontFamily = '-apple-system, Inter, system-ui, sans-serif';
   return /** @type {TextStyle} */ (
-    /** @type {unknown} */ ({ fontSize: size(fontSize), lineHeight: size(lineHeight), fontFamily })
+    /** @type {unknown} */ ({
+      fontSize: size(fontSize),
+      lineHeight: size(lineHeight),
+      fontFamily: FONT_FAMILY,
+    })
   );
 };
 

@@ -6,12 +6,15 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { createContext, lazy, Suspense, use } from 'react';
 import { Screen } from '../components/Screen';
 import { colors } from '../components/theme';
+import { Day } from './Day/Day';
 import { Home } from './Home/Home';
+import { Hourly } from './Hourly/Hourly';
 import { Onboarding } from './Onboarding';
 import { Paywall } from './Paywall/Paywall';
 import { Search } from './Search';
 import { Settings } from './Settings/Settings';
 import { SignIn } from './SignIn/SignIn';
+import { Week } from './Week';
 
 // Its drag and swipe libraries are most of the app's code, so a browser gets them as a file of their own.
 const Places = lazy(async () => ({ default: (await import('./Places/Places')).Places }));
@@ -30,6 +33,17 @@ const SCREENS = {
     ),
     linking: { path: '', alias: ['place/:placeId'] },
   },
+  Hourly: {
+    screen: (/** @type {StaticScreenProps<Routes['Hourly']>} */ { route }) => (
+      <Hourly time={route.params?.time} />
+    ),
+    linking: { path: 'hourly', parse: { time: Number } },
+  },
+  Day: {
+    screen: (/** @type {StaticScreenProps<Routes['Day']>} */ { route }) => <Day date={route.params?.date} />,
+    linking: 'day/:date?',
+  },
+  Week: { screen: () => <Week />, linking: 'week' },
   Places: {
     screen: () => (
       <Suspense fallback={<Screen />}>
@@ -66,7 +80,7 @@ const Stack = createStackNavigator({
     paywall: screensOf('paywall', ['Paywall', 'Settings']),
     onboarding: screensOf('onboarding', ['Onboarding', 'Search', 'Settings']),
     noPlaces: screensOf('noPlaces', ['Search', 'Settings']),
-    weather: screensOf('weather', ['Home', 'Places', 'Search', 'Settings']),
+    weather: screensOf('weather', ['Home', 'Hourly', 'Day', 'Week', 'Places', 'Search', 'Settings']),
   },
 });
 

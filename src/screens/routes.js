@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 
 /**
  * Each screen's parameters.
- * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Settings', undefined>
- *   & { Home: { placeId?: string } | undefined }} Routes
+ * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Settings' | 'Week', undefined>
+ *   & { Home: { placeId?: string } | undefined, Hourly: { time?: number } | undefined, Day: { date?: string } | undefined }} Routes
  */
 
 /** @returns {StackNavigationProp<Routes>} */

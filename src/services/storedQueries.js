@@ -9,6 +9,8 @@ import { pruneEntries, readEntry, writeEntry } from './storage';
  */
 export const pointId = ({ id, revision }) => (revision ? `${id}@${revision}` : id);
 
+const DAY_NOTE = 'day';
+
 /** The keys of the queries that outlive a launch. Those of one place start with `place` and its point's id. */
 export const keys = {
   account: ['account'],
@@ -16,6 +18,13 @@ export const keys = {
   glances: ['glances'],
   forecast: (/** @type {Place} */ place) => ['place', pointId(place), 'forecast'],
   insight: (/** @type {Place} */ place, /** @type {string} */ kind) => ['place', pointId(place), kind],
+  /** These are kept only in memory, because each new date would leave one more in the store. */
+  dayNote: (/** @type {Place} */ place, /** @type {string} */ date) => [
+    'place',
+    pointId(place),
+    DAY_NOTE,
+    date,
+  ],
 };
 
 export const ACCOUNT_KEYS = [keys.account, keys.places, keys.glances];
@@ -25,6 +34,7 @@ export const keysOfPlace = (place) => [
   keys.forecast(place),
   keys.insight(place, 'briefing'),
   keys.insight(place, 'storm'),
+  keys.insight(place, 'weekly'),
 ];
 
 /** Marks data as older than anything fetched, and as not worth writing back. */
@@ -54,7 +64,10 @@ export const storeQueries = (userId) =>
   queryClient.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     const { queryKey, state } = event.query;
-    const isStored = queryKey[0] === 'place' || ACCOUNT_KEYS.some(([name]) => name === queryKey[0]);
+    const isStored =
+      queryKey[0] === 'place'
+        ? queryKey[2] !== DAY_NOTE
+        : ACCOUNT_KEYS.some(([name]) => name === queryKey[0]);
     if (isStored && state.dataUpdatedAt !== RESTORED_AT) writeEntry(userId, queryKey.join('/'), state.data);
   });
 

@@ -2,7 +2,7 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Reading } from '../../services/contract/fields.js' */
 /** @import { Scale } from '../../services/weather/scales.js' */
-/** @import { WeatherView } from './view' */
+/** @import { WeatherView } from '../../services/weather/types.js' */
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Cloud from 'lucide-react-native/icons/cloud';
 import Droplets from 'lucide-react-native/icons/droplets';
@@ -11,11 +11,10 @@ import Sun from 'lucide-react-native/icons/sun';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
-import { Card, CardTitle } from '../../components/Card';
 import { ScaleBar } from '../../components/ScaleBar';
 import { Text } from '../../components/Text';
-import { colors, RISK_COLORS, space, WATER_COLORS } from '../../components/theme';
-import { useFontScale } from '../../components/typeface';
+import { colors, RISK_COLORS, WATER_COLORS } from '../../components/theme';
+import { Tile, Tiles } from '../../components/Tile';
 import { bandOf, positionOn, SCALES } from '../../services/weather/scales.js';
 import {
   formatPercent,
@@ -38,20 +37,13 @@ import {
  * @param {string | null} [props.note]
  * @param {ReactNode} [props.children]
  */
-function Tile({ icon, title, value, figure, unit, scale, tints, note, children }) {
-  const flexBasis = 130 * useFontScale();
+function Measure({ icon, title, value, figure, unit, scale, tints, note, children }) {
   const band = value === null ? null : bandOf(scale, value);
   const spoken = band
     ? [[figure, unit].filter(Boolean).join(' '), band.word, note, band.meaning]
     : ['unknown'];
   return (
-    <Card
-      accessible
-      role="group"
-      aria-label={`${title}: ${spoken.filter(Boolean).join(', ')}`}
-      style={[styles.tile, { flexBasis }]}
-    >
-      <CardTitle icon={icon} title={title} />
+    <Tile icon={icon} title={title} spoken={spoken}>
       <View style={styles.value}>
         <Text variant="figure">{figure}</Text>
         {band && unit && <Text variant="small">{unit}</Text>}
@@ -66,7 +58,7 @@ function Tile({ icon, title, value, figure, unit, scale, tints, note, children }
           </Text>
         </>
       )}
-    </Card>
+    </Tile>
   );
 }
 
@@ -76,8 +68,8 @@ export function Details({ outlook: { present, air }, preferences }) {
   const aqi = air?.aqi ?? null;
   const direction = windDir === null ? null : windDirection(windDir);
   return (
-    <View style={styles.grid}>
-      <Tile
+    <Tiles>
+      <Measure
         icon={Leaf}
         title="Air quality"
         value={aqi}
@@ -87,7 +79,7 @@ export function Details({ outlook: { present, air }, preferences }) {
         scale={SCALES.aqi}
         tints={RISK_COLORS}
       />
-      <Tile
+      <Measure
         icon={Sun}
         title="UV index"
         value={uv}
@@ -95,7 +87,7 @@ export function Details({ outlook: { present, air }, preferences }) {
         scale={SCALES.uv}
         tints={RISK_COLORS}
       />
-      <Tile
+      <Measure
         icon={Wind}
         title="Gusts"
         value={gust}
@@ -110,8 +102,8 @@ export function Details({ outlook: { present, air }, preferences }) {
             <ArrowUp size={18} color={colors.text} />
           </View>
         )}
-      </Tile>
-      <Tile
+      </Measure>
+      <Measure
         icon={Droplets}
         title="Humidity"
         value={humidity}
@@ -119,7 +111,7 @@ export function Details({ outlook: { present, air }, preferences }) {
         scale={SCALES.humidity}
         tints={WATER_COLORS}
       />
-      <Tile
+      <Measure
         icon={Cloud}
         title="Cloud cover"
         value={cloud}
@@ -127,7 +119,7 @@ export function Details({ outlook: { present, air }, preferences }) {
         scale={SCALES.cloud}
         tints={[colors.water, colors.muted]}
       />
-      <Tile
+      <Measure
         icon={Thermometer}
         title="Dew point"
         value={dewPoint}
@@ -135,12 +127,10 @@ export function Details({ outlook: { present, air }, preferences }) {
         scale={SCALES.dewPoint}
         tints={WATER_COLORS}
       />
-    </View>
+    </Tiles>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  tile: { flexGrow: 1, flexShrink: 1, gap: 2, minWidth: '45%', minHeight: 104, paddingVertical: 14 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
 });

@@ -1,5 +1,5 @@
-/** @import { Update } from './Hero' */
-/** @import { PlaceView, WeatherView } from './view' */
+/** @import { WeatherView } from '../../services/weather/types.js' */
+/** @import { PlaceView } from '../useWeather' */
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +7,13 @@ import { IconButton, TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { openLink } from '../../components/links';
 import { Text } from '../../components/Text';
+import { TextCard } from '../../components/TextCard';
 import { colors, space } from '../../components/theme';
+import { useText } from '../../services/forecast/useText';
 import { stormRisk } from '../../services/weather/outlook/storm.js';
 import { rainLine } from '../../services/weather/rainLine.js';
 import { formatMoment } from '../../services/weather/time.js';
 import { AirBanner } from './AirBanner';
-import { BriefingCard } from './BriefingCard';
 import { Days } from './Days';
 import { Details } from './Details';
 import { Hero } from './Hero';
@@ -32,8 +33,13 @@ const BelowTheFold = memo(
   },
 );
 
-/** @param {{ view: PlaceView, update: Update, onRefresh: () => void }} props */
-export function Forecast({ view, update, onRefresh }) {
+/** @param {{ view: PlaceView }} props */
+function Briefing({ view }) {
+  return <TextCard name="briefing" text={useText('briefing', view)} view={view} minLines={3} />;
+}
+
+/** @param {{ view: PlaceView, notes: string[], onRefresh: () => void }} props */
+export function Forecast({ view, notes, onRefresh }) {
   const { outlook, preferences, place } = view;
   const weather = useMemo(() => ({ outlook, preferences }), [outlook, preferences]);
   // On a change of place, the top of the screen does not wait for the rest.
@@ -48,14 +54,14 @@ export function Forecast({ view, update, onRefresh }) {
   return (
     <>
       <AirBanner air={outlook.air} />
-      <Hero {...view} update={update} />
+      <Hero {...weather} notes={notes} />
       <Card style={styles.bare}>
         <RainLine line={line} outlook={outlook} isSmall={isCalm} />
         {isCalm && <View style={styles.divider} />}
         {isCalm && storm}
       </Card>
       {isUrgent && <Card style={[styles.bare, styles.urgent]}>{storm}</Card>}
-      <BriefingCard key={`briefing ${place.id}`} {...view} />
+      <Briefing key={`briefing ${place.id}`} view={view} />
       {!isUrgent && !isCalm && <Card style={styles.bare}>{storm}</Card>}
       <Hours {...weather} />
       <BelowTheFold view={deferred} />

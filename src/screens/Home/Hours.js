@@ -1,82 +1,58 @@
 /** @import { HourView } from '../../services/weather/outlook/hours.js' */
-/** @import { Preferences } from '../../services/weather/types.js' */
-/** @import { WeatherView } from './view' */
+/** @import { WeatherView } from '../../services/weather/types.js' */
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card, CardTitle } from '../../components/Card';
+import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { space } from '../../components/theme';
+import { colors, space } from '../../components/theme';
 import { WeatherIcon } from '../../components/WeatherIcon';
-import { SNOW_CM_PER_MM } from '../../services/weather/falls.js';
 import { hoursOf } from '../../services/weather/outlook/hours.js';
 import { sunEvents } from '../../services/weather/outlook/sun.js';
-import { DAY, floorTo, formatClock, formatHour, HOUR } from '../../services/weather/time.js';
 import {
-  formatPrecip,
-  formatSnow,
-  formatTemp,
-  formatWind,
-  windDirection,
-} from '../../services/weather/units.js';
-import { chanceText, sentence, spokenTemp } from './spoken';
+  amountText,
+  chanceText,
+  describeSun,
+  hourName,
+  spokenHour,
+  windText,
+} from '../../services/weather/periodWords.js';
+import { readerOf } from '../../services/weather/reader.js';
+import { DAY, floorTo, HOUR } from '../../services/weather/time.js';
+import { formatTemp } from '../../services/weather/units.js';
+import { useNavigator } from '../routes';
 
 const HOURS = 24;
-const SUN_NAMES = { sunrise: 'Sunrise', sunset: 'Sunset' };
-
-/** What rounds to a tenth of a millimetre. */
-const LEAST_SHOWN = 0.05;
-
-/**
- * The larger of the hour's rain and its snow.
- * @param {HourView} hour
- * @param {Preferences} preferences
- */
-function amountText({ rain, snow }, preferences) {
-  if (snow / SNOW_CM_PER_MM > rain) return `${formatSnow(snow, preferences)} snow`;
-  return rain >= LEAST_SHOWN ? formatPrecip(rain, preferences) : '';
-}
 
 export const Hours = memo(
   /** @param {WeatherView} view */
-  function Hours({ outlook, preferences }) {
-    const { now, zone } = outlook;
+  function Hours(view) {
+    const navigation = useNavigator();
+    const { outlook } = view;
+    const reader = readerOf(view);
     const hours = hoursOf(outlook, HOURS);
     const count = new Set(hours.map(({ start }) => floorTo(start, HOUR))).size;
     const hasChances = hours.some((hour) => chanceText(hour.chance));
-    const hasAmounts = hours.some((hour) => amountText(hour, preferences));
-    const sun = sunEvents(outlook.summaries, now, now + DAY)
-      .slice(0, 2)
-      .map(({ kind, time }) => `${SUN_NAMES[kind]} ${formatClock(time, zone, preferences.hour12)}`);
+    const hasAmounts = hours.some((hour) => amountText(hour, reader));
+    const sun = sunEvents(outlook.summaries, reader.now, reader.now + DAY).slice(0, 2);
 
     /** @param {HourView} hour */
-    function renderHour(hour) {
-      const isNow = hour.start === now;
-      const clock = formatHour(isNow ? floorTo(now, HOUR) : hour.start, zone, preferences.hour12);
-      const direction = hour.windDir === null ? null : windDirection(hour.windDir);
-      const wind = formatWind(hour.wind, preferences);
-      const amount = amountText(hour, preferences);
-      const figures = [
-        spokenTemp(hour.temp, preferences),
-        hour.wind !== null && `wind ${wind}${direction ? ` ${direction.label.replace('From', 'from')}` : ''}`,
-        hour.gust !== null && `gusts ${formatWind(hour.gust, preferences)}`,
-        amount,
-      ];
-      return (
-        <View
-          key={isNow ? 'now' : hour.start}
-          accessible
-          role="listitem"
-          aria-label={sentence(isNow ? `Now, ${clock}` : clock, hour, figures)}
+    const renderHour = (hour) => (
+      <View key={hour.start === reader.now ? 'now' : hour.start} role="listitem">
+        <Tap
+          aria-label={spokenHour(hour, reader)}
+          onPress={() => navigation.navigate('Hourly', { time: hour.start })}
           style={styles.hour}
         >
           <Text variant="caption" tone="muted">
-            {isNow ? 'Now' : clock}
+            {hourName(hour, reader)}
           </Text>
           <WeatherIcon condition={hour.condition} isDay={hour.isDay} />
-          <Text variant="strong">{formatTemp(hour.temp, preferences)}</Text>
+          <Text variant="strong">{formatTemp(hour.temp, reader)}</Text>
           <Text variant="caption" tone="muted">
-            {direction ? `${direction.glyph} ${wind}` : wind}
+            {windText(hour, reader)}
           </Text>
           {hasChances && (
             <Text variant="label" tone="water">
@@ -85,29 +61,39 @@ export const Hours = memo(
           )}
           {hasAmounts && (
             <Text variant="caption" tone="water">
-              {amount || '\u00a0'}
+              {amountText(hour, reader) || '\u00a0'}
             </Text>
           )}
-        </View>
-      );
-    }
+        </Tap>
+      </View>
+    );
 
     return (
       <Card style={styles.card} testID="hours">
         <View style={styles.inset}>
           <CardTitle icon={Clock} title={count > 1 ? `${count} hours` : 'Hours'}>
-            <Text variant="caption" tone="muted">
-              {sun.join(' · ')}
-            </Text>
+            {hours.length > 0 && (
+              <Tap onPress={() => navigation.navigate('Hourly')} style={styles.more}>
+                <Text variant="caption" style={styles.shrink}>
+                  Hour by hour
+                </Text>
+                <ChevronRight size={14} color={colors.text} />
+              </Tap>
+            )}
           </CardTitle>
           {hours.length === 0 && <Text tone="muted">Hourly forecast unavailable</Text>}
         </View>
         {hours.length > 0 && (
-          <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false}>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
             <View role="list" aria-label="Hourly forecast" style={styles.strip}>
               {hours.map(renderHour)}
             </View>
           </ScrollView>
+        )}
+        {sun.length > 0 && (
+          <Text variant="caption" tone="muted" style={styles.inset}>
+            {sun.map((event) => describeSun(event, reader)).join(' · ')}
+          </Text>
         )}
       </Card>
     );
@@ -117,6 +103,9 @@ export const Hours = memo(
 const styles = StyleSheet.create({
   card: { gap: 8, paddingHorizontal: 0, paddingTop: 14, paddingBottom: 12, overflow: 'hidden' },
   inset: { gap: 4, paddingHorizontal: space.gutter },
+  // Its target reaches into the space around the title, so that the title stays low.
+  more: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -13 },
+  shrink: { flexShrink: 1 },
   strip: { flexDirection: 'row', paddingHorizontal: 6 },
   hour: { alignItems: 'center', gap: 3, minWidth: 56, paddingHorizontal: 7 },
 });

@@ -1,17 +1,17 @@
 /** @import { StormRisk } from '../../services/weather/outlook/storm.js' */
-/** @import { PlaceView } from './view' */
+/** @import { PlaceView } from '../useWeather' */
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ComposedText, noteOf } from '../../components/ComposedText';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { useText } from '../../services/forecast/useText';
 import { STORM_HOURS } from '../../services/weather/outlook/storm.js';
 import { formatHour, spokenTime } from '../../services/weather/time.js';
-import { ComposedText, noteOf } from './ComposedText';
 
 const LEVEL_COLORS = { low: colors.muted, elevated: colors.sun, high: colors.alarm, severe: colors.alarm };
 

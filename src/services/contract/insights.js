@@ -2,12 +2,15 @@ import { z } from 'zod';
 import { revisionQuery } from './forecast.js';
 import { placeParams } from './places.js';
 
-const kindSchema = z.enum(['briefing', 'storm']);
+const kindSchema = z.enum(['briefing', 'storm', 'day', 'weekly']);
 
 export const insightParams = placeParams.extend({ kind: kindSchema });
 
-/** `regenerate` skips the cache, and counts against the quota. */
-export const insightQuery = revisionQuery.extend({ regenerate: z.stringbool().optional() });
+/** `regenerate` skips the cache, and counts against the quota. `date` is the day that a note is about. */
+export const insightQuery = revisionQuery.extend({
+  regenerate: z.stringbool().optional(),
+  date: z.iso.date().optional(),
+});
 
 /** How advice follows its statement: after ", so", after a colon, or as a sentence of its own. */
 export const linkSchema = z.enum(['so', 'colon', 'apart']);

@@ -18,11 +18,16 @@ const ASK_AGAIN_AFTER = 2500;
  * @param {'GET' | 'POST'} method
  * @param {Place} place
  * @param {string} path
+ * @param {Record<string, string | boolean | undefined>} [options] What is undefined is left out.
  * @returns {Promise<Reply>}
  */
-export async function requestAbout(method, place, path) {
+export async function requestAbout(method, place, path, options) {
   // Only the device's place can move. One that version 0.1 stored has no revision, and has not moved since.
-  const query = place.isDeviceLocation ? `?revision=${place.revision ?? 0}` : '';
+  const revision = place.isDeviceLocation ? (place.revision ?? 0) : undefined;
+  const given = Object.entries({ revision, ...options }).filter(([, value]) => value !== undefined);
+  const query = given.length
+    ? `?${new URLSearchParams(given.map(([name, value]) => [name, String(value)]))}`
+    : '';
   try {
     return await request(method, `/places/${place.id}/${path}${query}`);
   } catch (error) {

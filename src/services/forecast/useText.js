@@ -3,10 +3,12 @@
 /** @import { Outlook } from '../weather/outlook/types.js' */
 /** @import { Preferences } from '../weather/types.js' */
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '../account/useAccount';
+import { kindOf, messageOf } from '../api';
+import { say, unsay } from '../messages';
 import { queryClient } from '../queryClient';
-import { keys } from '../storedQueries';
+import { keys, replaceData } from '../storedQueries';
 import { isFresh } from '../weather/age.js';
 import { KINDS } from '../weather/statements/kinds.js';
 import { offerKey, offerOf } from '../weather/statements/offer.js';
@@ -18,16 +20,23 @@ import { requestAbout } from './useForecast';
  * @typedef {{ offer: string, note: string | null, fetchedAt: number, reply: InsightReply }} Asked
  */
 
+/** The topic of a regeneration's failure. */
+export const REGENERATE = 'regenerate';
+
 /**
  * The text to show now: the model's composition for as long as it is true, and code's own until there is one.
  * @param {Kind} kind
  * @param {{ place: Place, outlook: Outlook, preferences: Preferences, isOnScreen: boolean }} view
+ * @param {string} [date] The day that a note is about.
  */
-export function useText(kind, { place, outlook, preferences, isOnScreen }) {
+export function useText(kind, { place, outlook, preferences, isOnScreen }, date) {
   const { now } = outlook;
-  const offer = useMemo(() => offerOf(kind, outlook), [kind, outlook]);
+  const offer = useMemo(() => offerOf(kind, outlook, date), [kind, outlook, date]);
   const { hasModel = false, note = null } = useAccount() ?? {};
-  const queryKey = keys.insight(place, kind);
+  const [rewording, setRewording] = useState(0);
+  const [isRegenerating, setRegenerating] = useState(false);
+  const queryKey = date ? keys.dayNote(place, date) : keys.insight(place, kind);
+  const isWorthAsking = hasModel && KINDS[kind].isWorthAsking(offer.scene);
 
   /**
    * A composition that was chosen by another note is not this reader's any more.
@@ -35,26 +44,48 @@ export function useText(kind, { place, outlook, preferences, isOnScreen }) {
    */
   const forThisNote = (asked) => (asked?.note === note ? asked : undefined);
 
-  const { data, refetch } = useQuery({
-    queryKey,
-    /** @returns {Promise<Asked>} */
-    async queryFn() {
-      /** @type {InsightReply} */
-      const reply = await requestAbout('POST', place, `insights/${kind}`);
-      const written = reply.written ?? forThisNote(queryClient.getQueryData(queryKey))?.reply.written ?? null;
-      return { offer: offerKey(offer), note, fetchedAt: now, reply: { ...reply, written } };
-    },
-    enabled: false,
-  });
+  /**
+   * @param {{ regenerate?: boolean }} query
+   * @returns {Promise<Asked>}
+   */
+  async function ask(query) {
+    /** @type {InsightReply} */
+    const reply = await requestAbout('POST', place, `insights/${kind}`, { date, ...query });
+    const written = reply.written ?? forThisNote(queryClient.getQueryData(queryKey))?.reply.written ?? null;
+    return { offer: offerKey(offer), note, fetchedAt: now, reply: { ...reply, written } };
+  }
+
+  const { data, refetch } = useQuery({ queryKey, queryFn: () => ask({}), enabled: false });
   const asked = forThisNote(data);
 
   const hasJustAsked = asked?.offer === offerKey(offer) && isFresh(asked, now);
   // An old forecast is about to be replaced, or cannot be; either way there is nothing to ask yet.
-  const mayAsk = isOnScreen && hasModel && isFresh(outlook, now) && KINDS[kind].isWorthAsking(offer.scene);
+  const mayAsk = isOnScreen && isWorthAsking && isFresh(outlook, now);
   const isDue = mayAsk && !hasJustAsked && !isCurrentText(asked?.reply.written, offer);
   useEffect(() => {
     if (isDue) refetch({ cancelRefetch: false });
   }, [isDue, data, offer, refetch]);
 
-  return useMemo(() => presentText(offer, asked?.reply, preferences), [offer, asked, preferences]);
+  /** Asks the model for another composition. Without one, code takes other words. */
+  async function regenerate() {
+    if (!isWorthAsking) return setRewording(rewording + 1);
+    unsay(REGENERATE);
+    setRegenerating(true);
+    try {
+      const answer = await ask({ regenerate: true });
+      replaceData(queryKey, answer);
+      if (answer.reply.status === 'failed')
+        say({ topic: REGENERATE, text: 'The AI gave no new text, try again' });
+    } catch (error) {
+      if (kindOf(error) !== 'signedOut') say({ topic: REGENERATE, text: messageOf(error) });
+    } finally {
+      setRegenerating(false);
+    }
+  }
+
+  const shown = useMemo(
+    () => presentText(offer, asked?.reply, preferences, rewording),
+    [offer, asked, preferences, rewording],
+  );
+  return { ...shown, regenerate, isRegenerating };
 }

@@ -62,6 +62,12 @@ export function strengthOf(rate, fall) {
 }
 
 /**
+ * Whether a spell of rain is enough to flood low roads.
+ * @param {{ strength: Strength, water: number }} spell
+ */
+export const floods = ({ strength, water }) => water >= 25 || (strength === 'heavy' && water >= 10);
+
+/**
  * A bar's height from 0 to 1: light, moderate and heavy take a third each.
  * @param {number} rate
  * @param {Fall} fall

@@ -13,6 +13,12 @@ const MONTHS = 'January February March April May June July August September Octo
 /** @param {number} time @param {number} step */
 export const floorTo = (time, step) => Math.floor(time / step) * step;
 
+/**
+ * @param {number} time
+ * @param {number} step
+ */
+export const ceilTo = (time, step) => Math.ceil(time / step) * step;
+
 /** Minutes ahead of UTC. @param {number} time @param {Zone} zone */
 export function offsetAt(time, zone) {
   let minutes = zone.offsets[0][1];
@@ -103,6 +109,12 @@ export function formatPlaceClock(now, zone, phoneOffset, hour12) {
 /** Nobody is told the minute of something that is further off. */
 const TO_THE_MINUTE = 2 * HOUR;
 
+/**
+ * @param {number} time
+ * @param {number} now
+ */
+export const roundAsSpoken = (time, now) => (time - now > TO_THE_MINUTE ? floorTo(time, SLOT) : time);
+
 /** Before this hour it is still the night that began yesterday evening. */
 const MORNING = 5;
 
@@ -127,7 +139,7 @@ export function dayAhead(time, now, zone) {
  * @param {boolean} hour12
  */
 export function spokenClock(time, now, zone, hour12) {
-  const rounded = time - now > TO_THE_MINUTE ? floorTo(time, SLOT) : time;
+  const rounded = roundAsSpoken(time, now);
   const isMidnight = formatClock(rounded, zone, false) === '00:00' && !dayAhead(time, now, zone);
   return isMidnight ? 'midnight' : formatHour(rounded, zone, hour12);
 }

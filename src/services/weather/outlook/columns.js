@@ -51,16 +51,18 @@ function readDays({ days }) {
 }
 
 /**
- * Every hour that the snapshot has, and the present ones even if it has none.
+ * Every hour that the snapshot has within reach, and the present ones even if it has none.
  * @param {Snapshot} snapshot
  * @param {DaySummary[]} summaries
  * @param {number} now
+ * @param {number} reach
  * @returns {HourRow[]}
  */
-function readHours({ hours, zone }, summaries, now) {
+function readHours({ hours, zone }, summaries, now, reach) {
   const thisHour = floorTo(now, HOUR);
-  const first = Math.min(thisHour, Math.max(hours.start, thisHour - DAY));
-  const end = Math.max(hours.start + hours.temp.length * HOUR, thisHour + 3 * HOUR);
+  const first = Math.min(thisHour, Math.max(hours.start, thisHour - Math.min(DAY, reach)));
+  const dataEnd = hours.start + hours.temp.length * HOUR;
+  const end = Math.max(Math.min(dataEnd, thisHour + reach), thisHour + 3 * HOUR);
   const rows = [];
   for (let time = first; time < end; time += HOUR) {
     const index = (time - hours.start) / HOUR;
@@ -96,13 +98,14 @@ function readHours({ hours, zone }, summaries, now) {
  * What each of the provider's series says, not yet reconciled.
  * @param {Snapshot} snapshot
  * @param {number} now
+ * @param {number} [reach] How far from now the caller looks.
  */
-export function readColumns(snapshot, now) {
+export function readColumns(snapshot, now, reach = Infinity) {
   const { slots, current, air, fetchedAt } = snapshot;
   const summaries = readDays(snapshot);
   return {
     summaries,
-    rows: readHours(snapshot, summaries, now),
+    rows: readHours(snapshot, summaries, now, reach),
     /** The amount of the 15 minutes that begin then. */
     slotFrom: (/** @type {number} */ start) => at(slots.precip, (start + SLOT - slots.start) / SLOT),
     current: current && isCurrent(current.time, now) ? current : null,

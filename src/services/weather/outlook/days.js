@@ -4,7 +4,7 @@
 /** @import { DaySummary, Outlook, SunDay } from './types.js' */
 import { groupOf, isDangerous, worstOf } from '../conditions.js';
 import { SNOW_CM_PER_MM } from '../falls.js';
-import { clockOn, DAY, localDate, localHour } from '../time.js';
+import { ceilTo, clockOn, DAY, HOUR, localDate, localHour } from '../time.js';
 import { NIGHT } from './events.js';
 import { mostTelling, sampleAt, spanOf, stepsIn, usualSky } from './span.js';
 
@@ -18,9 +18,10 @@ const NAMES_THE_DAYLIGHT = 0.5;
 const FELT_CHANGE = 3;
 
 /**
- * The high and low are the calendar day's. All else is, for today, of the hours that remain.
+ * The high, the low and the UV index are the calendar day's. All else is of `rest`, which for today is the hours that
+ * remain. Without `hasAmounts`, more may fall than `rain` and `snow` say.
  * @typedef {SunDay & Pick<Span, 'high' | 'highAt' | 'low' | 'chance' | 'rain' | 'snow' | 'gust' | 'uv' | 'condition' | 'isPossible'>
- *   & { isDay: boolean }} Day
+ *   & { isDay: boolean, hasAmounts: boolean, rest: Span }} Day
  */
 
 /** @typedef {Timeline & Pick<Outlook, 'zone' | 'summaries'>} Calendar */
@@ -46,16 +47,29 @@ function conditionOfDay(outlook, span) {
 }
 
 /**
+ * A day is the hours that start in it, so that its totals are theirs even where hours fall on the half hour. Today
+ * always holds the present.
+ * @param {string} date Not yet over.
+ * @param {Pick<Outlook, 'now' | 'zone'>} outlook
+ */
+export function boundsOf(date, { now, zone }) {
+  const at = clockOn(date, zone);
+  const start = ceilTo(at(0), HOUR);
+  return { start: at(0) <= now ? Math.min(start, now) : start, end: ceilTo(at(24), HOUR) };
+}
+
+/**
  * @param {Calendar} outlook
  * @param {DaySummary} summary
  * @returns {Day}
  */
 function toDay(outlook, summary) {
   const { date, sunrise, sunset, polar } = summary;
-  const at = clockOn(date, outlook.zone);
-  // Midnight's temperature belongs to the next day.
-  const whole = spanOf(outlook, at(0), at(24) - 1);
-  const rest = at(0) <= outlook.now ? spanOf(outlook, outlook.now, at(24) - 1) : whole;
+  const { start, end } = boundsOf(date, outlook);
+  const isToday = date === localDate(outlook.now, outlook.zone);
+  // The temperature at the end belongs to the next day.
+  const whole = spanOf(outlook, start, end - 1);
+  const rest = { ...(isToday ? spanOf(outlook, outlook.now, end - 1) : whole), end };
 
   /**
    * Where hours are missing the summary fills in, but cannot undo the hours that are there.
@@ -84,22 +98,50 @@ function toDay(outlook, summary) {
     rain: Math.max(rest.rain, isSnow ? 0 : summed),
     snow: Math.max(rest.snow, isSnow ? summed * SNOW_CM_PER_MM : 0),
     chance: rest.hasAmounts ? rest.chance : summary.chance,
+    hasAmounts: rest.hasAmounts || summary.precip !== null,
     gust: rest.gust,
     uv: whole.hasTemperatures ? (whole.uv ?? summary.uv) : summary.uv,
+    rest,
   };
 }
+
+/** @param {Calendar} outlook */
+function summariesAhead({ summaries, now, zone }) {
+  const today = localDate(now, zone);
+  return summaries.filter(({ date }) => date >= today);
+}
+
+/** @param {Calendar} outlook */
+export const datesOf = (outlook) => summariesAhead(outlook).map(({ date }) => date);
 
 /**
  * Today at the place, and the days after it.
  * @param {Calendar} outlook
  * @param {number} [count]
  */
-export function daysOf(outlook, count = Infinity) {
-  const today = localDate(outlook.now, outlook.zone);
-  return outlook.summaries
-    .filter(({ date }) => date >= today)
+export const daysOf = (outlook, count = Infinity) =>
+  summariesAhead(outlook)
     .slice(0, count)
     .map((summary) => toDay(outlook, summary));
+
+/**
+ * @param {Calendar} outlook
+ * @param {string} date
+ * @returns {Day | undefined} Unless it is over, or the forecast ends before it.
+ */
+export function dayOf(outlook, date) {
+  const summary = summariesAhead(outlook).find((each) => each.date === date);
+  return summary && toDay(outlook, summary);
+}
+
+/**
+ * What is left of the night that follows a date.
+ * @param {Calendar} outlook
+ * @param {string} date
+ */
+export function nightAfter(outlook, date) {
+  const at = clockOn(date, outlook.zone);
+  return spanOf(outlook, Math.max(outlook.now, at(NIGHT.from)), at(NIGHT.to));
 }
 
 /**
@@ -108,8 +150,7 @@ export function daysOf(outlook, count = Infinity) {
  */
 export function nightOf(outlook) {
   const { now, zone } = outlook;
-  const at = clockOn(localDate(localHour(now, zone) < NIGHT.to - 24 ? now - DAY / 2 : now, zone), zone);
-  return spanOf(outlook, Math.max(now, at(NIGHT.from)), at(NIGHT.to));
+  return nightAfter(outlook, localDate(localHour(now, zone) < NIGHT.to - 24 ? now - DAY / 2 : now, zone));
 }
 
 /**

@@ -1,39 +1,80 @@
 /** @import { Reading } from '../../contract/fields.js' */
 /** @import { Span } from './span.js' */
 /** @import { Outlook } from './types.js' */
-import { HOUR } from '../time.js';
-import { spanOf, stepsIn } from './span.js';
+import { floorTo, HOUR } from '../time.js';
+import { boundsOf } from './days.js';
+import { spanOf } from './span.js';
+import { isDaylight } from './sun.js';
 
 /**
- * @typedef {Pick<Span, 'start' | 'end' | 'condition' | 'isPossible' | 'chance' | 'rain' | 'snow' | 'gust'>
+ * @typedef {Pick<Span, 'start' | 'end' | 'condition' | 'isPossible' | 'chance' | 'rain' | 'snow' | 'gust' | 'hasAmounts'>
  *   & Record<'temp' | 'feels' | 'wind' | 'windDir', Reading> & { isDay: boolean }} HourView
  */
 
 /**
- * This hour and those after it, as far as the data goes. The first is the present. If it is dry and something starts
- * later in this hour, that start has an entry of its own, so that nothing is shown as falling before it does.
  * @param {Outlook} outlook
- * @param {number} count
+ * @param {number} time
+ * @param {number} start Later than `time` for an hour that has begun.
+ * @returns {HourView}
+ */
+function viewOf(outlook, time, start) {
+  const hour = outlook.hours[(time - outlook.hours[0].time) / HOUR];
+  const { temp = null, feels = null, wind = null, windDir = null } = hour ?? {};
+  const isDay = hour?.isDay ?? isDaylight(outlook.summaries, time, outlook.zone);
+  return { ...spanOf(outlook, start, time + HOUR), temp, feels, wind, windDir, isDay };
+}
+
+/**
+ * What is left of this hour, with the present values. If it is dry and something starts later in the hour, that start
+ * has an entry of its own, so that nothing is shown as falling before it does.
+ * @param {Outlook} outlook
  * @returns {HourView[]}
  */
-export function hoursOf(outlook, count) {
-  const { now, present } = outlook;
-  const ahead = outlook.hours.filter(({ time }) => time + HOUR > now).slice(0, count);
-  const timeline = { ...outlook, hours: ahead, steps: stepsIn(outlook, now, now + count * HOUR) };
-  const last = ahead.findLastIndex(({ temp }) => temp !== null);
-  if (last < 0) return [];
-
-  const views = ahead.slice(0, last + 1).map(({ time, temp, feels, wind, windDir, isDay }) => ({
-    ...spanOf(timeline, Math.max(time, now), time + HOUR),
-    ...{ temp, feels, wind, windDir, isDay },
-  }));
+function thisHour(outlook) {
+  const { now, present, spells } = outlook;
+  const rest = viewOf(outlook, floorTo(now, HOUR), now);
   const { temp, feels, wind, windDir, isDay, condition } = present;
-  const first = { ...views[0], temp, feels, wind, windDir, isDay, condition, isPossible: false };
-  const onset = outlook.spells[0]?.start;
-  if (!(onset > now && onset < first.end)) return [first, ...views.slice(1)];
+  const first = { ...rest, temp, feels, wind, windDir, isDay, condition, isPossible: false };
+  const onset = spells[0]?.start;
+  if (!(onset > now && onset < first.end)) return [first];
   return [
     { ...first, end: onset, chance: null, rain: 0, snow: 0 },
-    { ...views[0], start: onset, temp, feels, isDay },
-    ...views.slice(1),
+    { ...rest, start: onset, temp, feels, isDay },
   ];
+}
+
+/**
+ * Every hour of a span, known or not.
+ * @param {Outlook} outlook
+ * @param {number} from
+ * @param {number} to
+ */
+function hoursBetween(outlook, from, to) {
+  const views = [];
+  for (let time = floorTo(from, HOUR); time < to; time += HOUR) {
+    views.push(...(time === floorTo(outlook.now, HOUR) ? thisHour(outlook) : [viewOf(outlook, time, time)]));
+  }
+  return views;
+}
+
+/**
+ * This hour and those after it, as far as the data goes.
+ * @param {Outlook} outlook
+ * @param {number} count
+ */
+export function hoursOf(outlook, count) {
+  const { now, hours } = outlook;
+  const end = floorTo(now, HOUR) + count * HOUR;
+  const last = hours.findLast(({ time, temp }) => time + HOUR > now && time < end && temp !== null);
+  return last ? hoursBetween(outlook, now, last.time + HOUR) : [];
+}
+
+/**
+ * All of a day's hours, with those that are over.
+ * @param {Outlook} outlook
+ * @param {string} date
+ */
+export function hoursOfDate(outlook, date) {
+  const { start, end } = boundsOf(date, outlook);
+  return hoursBetween(outlook, start, end);
 }

@@ -46,11 +46,12 @@ function presentOf({ current, summaries }, step, { now, zone }) {
  * The timeline without its events, for a caller that needs none of them.
  * @param {Snapshot} snapshot
  * @param {number} now
+ * @param {number} [reach] How far from now the caller looks.
  * @returns {Omit<Outlook, 'spells' | 'events'>}
  */
-export function timelineOf(snapshot, now) {
+export function timelineOf(snapshot, now, reach) {
   const { zone, source, fetchedAt } = snapshot;
-  const readings = readColumns(snapshot, now);
+  const readings = readColumns(snapshot, now, reach);
   const steps = stepsOf(readings, now);
   const step = /** @type {Step} */ (steps.find(({ end }) => end > now));
   const present = presentOf(readings, step, { now, zone });
@@ -88,7 +89,7 @@ export function outlookOf(snapshot, now) {
  * @param {number} now
  */
 export function glanceAt(snapshot, now) {
-  const { source, fetchedAt, present } = timelineOf(snapshot, now);
+  const { source, fetchedAt, present } = timelineOf(snapshot, now, HOUR);
   const { temp, condition, isDay, band } = present;
   return { source, fetchedAt, temp, condition, isDay, band };
 }

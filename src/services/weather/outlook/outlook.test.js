@@ -9,7 +9,7 @@ import {
   wet,
 } from '../../../../e2e/support/forecasts.js';
 import { homeOf, IMPERIAL, METRIC } from '../../../../e2e/support/home.js';
-import { dayFigures } from '../dayFigures.js';
+import { dayFigures } from '../dayWords.js';
 import { describeTemperatures, describeYesterday } from '../temperatureLine.js';
 import { spanOf } from './span.js';
 

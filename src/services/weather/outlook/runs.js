@@ -61,3 +61,24 @@ export function totalOf(steps, amountOf, from, to) {
   }
   return Math.round(total * 1e4) / 1e4;
 }
+
+/**
+ * Cuts a part out of an ordered list by halving it, since a screen asks for hundreds of such parts.
+ * @template Item
+ * @param {Item[]} items
+ * @param {(item: Item) => boolean} hasBegun False for the items before the part, and true from then on.
+ * @param {(item: Item) => boolean} hasEnded Likewise, true for the items after it.
+ */
+export function partOf(items, hasBegun, hasEnded) {
+  /** @param {(item: Item) => boolean} passes */
+  function firstThat(passes) {
+    let [low, high] = [0, items.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (passes(items[middle])) high = middle;
+      else low = middle + 1;
+    }
+    return low;
+  }
+  return items.slice(firstThat(hasBegun), firstThat(hasEnded));
+}

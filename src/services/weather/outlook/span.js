@@ -4,7 +4,7 @@
 import { isDangerous, severity } from '../conditions.js';
 import { familyOf } from '../falls.js';
 import { HOUR } from '../time.js';
-import { highest, lowest, totalOf } from './runs.js';
+import { highest, lowest, partOf, totalOf } from './runs.js';
 
 /** @typedef {Pick<Outlook, 'now' | 'hours' | 'steps' | 'present'>} Timeline */
 /** @typedef {{ time: number, temp: Reading, feels: Reading }} Sample */
@@ -19,7 +19,12 @@ import { highest, lowest, totalOf } from './runs.js';
  * @param {number} from
  * @param {number} to
  */
-export const stepsIn = ({ steps }, from, to) => steps.filter((step) => step.end > from && step.start < to);
+export const stepsIn = ({ steps }, from, to) =>
+  partOf(
+    steps,
+    ({ end }) => end > from,
+    ({ start }) => start >= to,
+  );
 
 /**
  * The temperatures at an instant: the present ones now, and else on the line between the two nearest hours.
@@ -47,7 +52,11 @@ export function sampleAt({ hours, now, present }, time) {
  * @param {number} to
  */
 export function samplesIn(timeline, from, to) {
-  const times = timeline.hours.map(({ time }) => time).filter((time) => from <= time && time <= to);
+  const times = partOf(
+    timeline.hours,
+    ({ time }) => time >= from,
+    ({ time }) => time > to,
+  ).map(({ time }) => time);
   if (from <= timeline.now && timeline.now <= to) times.push(timeline.now);
   if (to - from < 2 * HOUR) times.push(from, to);
   return [...new Set(times)].sort((a, b) => a - b).map((time) => sampleAt(timeline, time));
@@ -94,6 +103,7 @@ export function spanOf(timeline, from, to) {
   const samples = samplesIn(timeline, from, to);
   const [warmest, coldest] = [highest(samples, ({ temp }) => temp), lowest(samples, ({ temp }) => temp)];
   const gustiest = highest(steps, ({ hour }) => hour.gust);
+  const windiest = highest(steps, ({ hour }) => hour.wind);
   const sunniest = highest(steps, ({ hour }) => hour.uv);
   const telling = mostTelling(steps);
 
@@ -110,7 +120,9 @@ export function spanOf(timeline, from, to) {
     lowAt: coldest?.time ?? from,
     feelsHigh: highest(samples, ({ feels }) => feels)?.feels ?? null,
     feelsLow: lowest(samples, ({ feels }) => feels)?.feels ?? null,
-    wind: highest(steps, ({ hour }) => hour.wind)?.hour.wind ?? null,
+    wind: windiest?.hour.wind ?? null,
+    /** That of the strongest wind. */
+    windDir: windiest?.hour.windDir ?? null,
     gust: gustiest?.hour.gust ?? null,
     gustAt: Math.max(gustiest?.start ?? from, from),
     uv: sunniest?.hour.uv ?? null,

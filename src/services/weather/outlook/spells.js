@@ -3,6 +3,7 @@
 import { familyOf } from '../falls.js';
 import { HOUR } from '../time.js';
 import { highest, runsOf, totalOf } from './runs.js';
+import { stepsIn } from './span.js';
 
 /** People speak of rain with shorter breaks than this as one event. */
 const LONGEST_BREAK = 2 * HOUR;
@@ -59,11 +60,14 @@ export const spellsOf = (steps, now) =>
 /**
  * The same precipitation as people speak of it: split where it changes family, and joined across short breaks.
  * @param {Outlook} outlook
+ * @param {number} [from] With `to`, only what falls between these whole hours.
+ * @param {number} [to]
  */
-export function episodesOf({ steps, now }) {
+export function episodesOf(outlook, from = -Infinity, to = Infinity) {
+  const { steps, now } = outlook;
   /** @type {Step[][]} */
   const episodes = [];
-  for (const step of steps.filter(({ fall }) => fall)) {
+  for (const step of stepsIn(outlook, from, to).filter(({ fall }) => fall)) {
     const last = episodes.at(-1)?.at(-1);
     const goesOn =
       last && familyOf(last.fall) === familyOf(step.fall) && step.start - last.end < LONGEST_BREAK;

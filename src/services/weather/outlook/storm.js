@@ -1,6 +1,6 @@
 /** @import { Hour, Outlook, WeatherEvent } from './types.js' */
 import { floorTo, HOUR } from '../time.js';
-import { highest } from './runs.js';
+import { highest, runsOf } from './runs.js';
 import { spanOf } from './span.js';
 
 export const STORM_HOURS = 12;
@@ -46,14 +46,31 @@ export const stormLevel = (score) =>
 /** @param {Hour} hour */
 const isMeasured = ({ cape, lifted }) => cape !== null || lifted !== null;
 
+/** @param {number} now */
+const windowEnd = (now) => floorTo(now, HOUR) + STORM_HOURS * HOUR;
+
+/** @param {Outlook} outlook */
+const hoursInWindow = ({ hours, now }) =>
+  hours.filter(({ time }) => time + HOUR > now && time < windowEnd(now));
+
+/**
+ * When the storm card's score is high, whether or not thunder is forecast.
+ * @param {Outlook} outlook
+ */
+export const stormProneSpans = (outlook) =>
+  runsOf(hoursInWindow(outlook), (hour) => stormScore(hour) >= HIGH_SCORE).map((run) => ({
+    start: Math.max(run[0].time, outlook.now),
+    end: run[run.length - 1].time + HOUR,
+  }));
+
 /**
  * @param {Outlook} outlook
  * @returns {StormRisk}
  */
 export function stormRisk(outlook) {
   const { now } = outlook;
-  const end = floorTo(now, HOUR) + STORM_HOURS * HOUR;
-  const hours = outlook.hours.filter(({ time }) => time + HOUR > now && time < end);
+  const end = windowEnd(now);
+  const hours = hoursInWindow(outlook);
   const peak = hours.some(isMeasured) ? highest(hours, stormScore) : undefined;
   // Where the offset has a part hour, a reply that starts at midnight has no hour for the first minutes of the day.
   const startsLate = hours[0].time < now && hours[0].temp === null && outlook.hours[0] === hours[0];

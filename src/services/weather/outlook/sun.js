@@ -1,7 +1,8 @@
 /** @import { Zone } from '../../contract/fields.js' */
 /** @import { Band } from '../../contract/forecast.js' */
-/** @import { SunDay } from './types.js' */
-import { daysAfter, localHour, MINUTE } from '../time.js';
+/** @import { Outlook, SunDay } from './types.js' */
+import { daysAfter, HOUR, localHour, MINUTE } from '../time.js';
+import { runsOf } from './runs.js';
 
 const TWILIGHT = 45 * MINUTE;
 
@@ -33,3 +34,22 @@ export const sunEvents = (days, from, to) =>
       return time !== null && time > from && time <= to ? [{ kind, time }] : [];
     }),
   );
+
+/**
+ * The dark parts of a span that starts on a whole hour.
+ * @param {Pick<Outlook, 'summaries' | 'zone'>} outlook
+ * @param {number} from
+ * @param {number} to
+ */
+export function nightsBetween({ summaries, zone }, from, to) {
+  // A polar day or night begins with no sunrise or sunset, so every hour is looked at too.
+  const hours = Array.from({ length: Math.ceil((to - from) / HOUR) }, (_, index) => from + index * HOUR);
+  const cuts = [...hours, ...sunEvents(summaries, from, to - 1).map(({ time }) => time)].sort(
+    (a, b) => a - b,
+  );
+  const parts = cuts.map((start, index) => ({ start, end: cuts[index + 1] ?? to }));
+  return runsOf(parts, ({ start }) => !isDaylight(summaries, start, zone)).map((run) => ({
+    start: run[0].start,
+    end: run[run.length - 1].end,
+  }));
+}

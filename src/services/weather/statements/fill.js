@@ -1,10 +1,8 @@
-/** @import { Outlook } from '../outlook/types.js' */
-/** @import { Preferences } from '../types.js' */
+/** @import { Reader } from '../types.js' */
 /** @import { Facts } from './types.js' */
-import { dayAhead, spokenClock, spokenPart, spokenTime } from '../time.js';
+import { clockOfDay, formatDays, formatWindow } from '../dayWords.js';
+import { dayAhead, daysBetween, localDate, spokenClock, spokenPart, spokenTime, weekday } from '../time.js';
 import { formatPrecip, formatSnow, formatTemp, formatTempChange, formatWind } from '../units.js';
-
-/** @typedef {Pick<Outlook, 'now' | 'zone'> & Preferences} Reader */
 
 /**
  * "until about 15:00", "from 17:00 to 19:00", or with no known end "from about 17:00".
@@ -39,6 +37,21 @@ const FORMATS = {
     time <= now ? 'now' : `about ${spokenTime(time, now, zone, hour12)}`,
   part: (time, { now, zone }) => spokenPart(time, now, zone),
   span: formatSpan,
+  /** "of 14° to 16°", or "near 15°". */
+  temps(/** @type {number[]} */ values, reader) {
+    const [low, high] = [Math.min, Math.max].map((pick) => formatTemp(pick(...values), reader));
+    return low === high ? `near ${low}` : `of ${low} to ${high}`;
+  },
+  // These are for a text about the week, or about a day that its screen names.
+  day(date, { now, zone }) {
+    const ahead = daysBetween(localDate(now, zone), date);
+    // Six days ahead has the name of yesterday.
+    return ahead === 0 ? 'today' : `${ahead === 6 ? 'next ' : ''}${weekday(date)}`;
+  },
+  days: (dates, reader) => formatDays(dates, reader),
+  nights: (dates, reader) => formatDays(dates, reader, 'night'),
+  clock: clockOfDay,
+  window: (window, reader) => (window ? formatWindow(window, reader) : 'at some point'),
 };
 
 /**

@@ -5,12 +5,16 @@ import { DAY, HOUR } from '../time.js';
 import { AHEAD } from './catalogue/ahead.js';
 import { AIR } from './catalogue/air.js';
 import { COLD } from './catalogue/cold.js';
+import { DAY_HAZARDS } from './catalogue/dayHazards.js';
+import { DAY_NOTE } from './catalogue/dayNote.js';
 import { RAIN } from './catalogue/rain.js';
 import { SKY } from './catalogue/sky.js';
 import { SNOW_AND_ICE } from './catalogue/snowAndIce.js';
 import { STORM_CARD } from './catalogue/stormCard.js';
 import { THUNDER_AND_WIND } from './catalogue/thunderAndWind.js';
 import { WARMTH } from './catalogue/warmth.js';
+import { WEEK_HAZARDS } from './catalogue/weekHazards.js';
+import { WEEKLY } from './catalogue/weekly.js';
 
 /**
  * @typedef {object} KindOfText
@@ -64,5 +68,32 @@ export const KINDS = {
     life: 3 * HOUR,
     keepsLast: false,
     isWorthAsking: ({ storm }) => storm.thunder !== undefined || (storm.peak?.level ?? 'low') !== 'low',
+  },
+  day: {
+    purpose:
+      'The note on one day. Its screen already shows the high, the low, amounts, wind, UV and every hour. Say what ' +
+      'kind of day it is, how it compares, and how to plan around it.',
+    statements: { ...DAY_HAZARDS, ...DAY_NOTE },
+    reach: DAY,
+    maxStatements: 3,
+    maxAdvice: 2,
+    maxLength: 240,
+    usualLength: 170,
+    life: 3 * HOUR,
+    keepsLast: true,
+    isWorthAsking: ({ day }) => day !== undefined,
+  },
+  weekly: {
+    purpose:
+      'The summary of seven days, above a list of them. Pick out the days that matter for making plans.',
+    statements: { ...WEEK_HAZARDS, ...WEEKLY },
+    reach: 7 * DAY,
+    maxStatements: 6,
+    maxAdvice: 2,
+    maxLength: 460,
+    usualLength: 380,
+    life: 3 * HOUR,
+    keepsLast: true,
+    isWorthAsking: ({ week }) => week.length > 0,
   },
 };

@@ -8,10 +8,11 @@ import { sceneOf } from './scene.js';
  * Lists what is true now, and the advice that follows from it.
  * @param {Kind} kind
  * @param {Outlook} outlook
+ * @param {string} [date] The day that a note is about.
  * @returns {Offer}
  */
-export function offerOf(kind, outlook) {
-  const scene = sceneOf(outlook, KINDS[kind].reach);
+export function offerOf(kind, outlook, date) {
+  const scene = sceneOf(outlook, KINDS[kind].reach, date);
   /** @type {Offered[]} */
   const statements = [];
   for (const [id, statement] of Object.entries(KINDS[kind].statements)) {

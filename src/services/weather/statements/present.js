@@ -21,9 +21,10 @@ export const isCurrentText = (written, offer) =>
  * @param {Offer} offer
  * @param {InsightReply | undefined} reply Its `written` is the last that the phone has had, however old.
  * @param {Preferences} preferences
+ * @param {number} [rewording] Raise it for other words from code.
  */
-export function presentText(offer, reply, preferences) {
-  const ownText = textOf(compose(offer), offer, preferences);
+export function presentText(offer, reply, preferences, rewording) {
+  const ownText = textOf(compose(offer, rewording), offer, preferences);
   const limitReached = reply?.status === 'limit' && offer.scene.now < (reply.resetsAt ?? 0);
   const standsIn = KINDS[offer.kind].keepsLast && (limitReached || reply?.status === 'failed');
   const written = reply?.written;

@@ -1,13 +1,13 @@
 /** @import { Family } from '../falls.js' */
 /** @import { EventType, Outlook } from '../outlook/types.js' */
+/** @import { WeekDay } from '../outlook/week.js' */
+import { dayDetail } from '../outlook/dayDetail.js';
 import { daysOf, nightOf } from '../outlook/days.js';
 import { spanOf, stepsIn } from '../outlook/span.js';
 import { episodesOf } from '../outlook/spells.js';
 import { stormRisk } from '../outlook/storm.js';
+import { UNSETTLED, weekOf } from '../outlook/week.js';
 import { clockOn, HOUR, localDate, offsetAt, DAY, MINUTE } from '../time.js';
-
-/** From this chance on, nobody is invited outside. */
-export const UNSETTLED = 40;
 
 /** @typedef {ReturnType<typeof sceneOf>} Scene */
 
@@ -15,13 +15,16 @@ export const UNSETTLED = 40;
  * The outlook as statements ask about it.
  * @param {Outlook} outlook
  * @param {number} reach How far ahead the text looks.
+ * @param {string} [date] The day that it is about, if it is about one.
  */
-export function sceneOf(outlook, reach) {
+export function sceneOf(outlook, reach, date) {
   const { now, zone, present, air } = outlook;
   const until = now + reach;
   const at = clockOn(localDate(now, zone), zone);
   const hour = ((now + offsetAt(now, zone) * MINUTE) % DAY) / HOUR;
   const episodes = episodesOf(outlook);
+  /** @type {WeekDay[] | undefined} */
+  let week;
 
   /**
    * What is left of a stretch of time.
@@ -51,6 +54,11 @@ export function sceneOf(outlook, reach) {
     events,
     episodes,
     days: daysOf(outlook, 7),
+    day: date === undefined ? undefined : dayDetail(outlook, date),
+    /** Worked out only for a text that asks. */
+    get week() {
+      return (week ??= weekOf(outlook));
+    },
     night: nightOf(outlook),
     storm: stormRisk(outlook),
     /** The next stretch in which people are up and about: the rest of today, or from the evening on, tomorrow. */
@@ -68,9 +76,9 @@ export function sceneOf(outlook, reach) {
      * @param {number} to
      */
     isLight: (from, to) =>
-      outlook.summaries.some(({ sunrise, sunset, polar, date }) =>
+      outlook.summaries.some(({ sunrise, sunset, polar, ...day }) =>
         polar
-          ? polar === 'day' && date === localDate(from, zone)
+          ? polar === 'day' && day.date === localDate(from, zone)
           : sunrise !== null && sunset !== null && sunrise <= from && to <= sunset,
       ),
 

@@ -1,3 +1,4 @@
+/** @import { DayDetail } from '../outlook/dayDetail.js' */
 /** @import { Scene } from './scene.js' */
 
 /**
@@ -54,3 +55,14 @@
  * @param {Statement<Found>} rule
  */
 export const statement = (rule) => rule;
+
+/**
+ * A statement about the day that a note is for.
+ * @template {Facts} Found
+ * @param {Omit<Statement<Found>, 'find'> & { find: (day: DayDetail, scene: Scene) => Found | false | null | undefined }} rule
+ * @returns {Statement<Found>}
+ */
+export const dayStatement = (rule) => ({
+  ...rule,
+  find: (scene) => scene.day && rule.find(scene.day, scene),
+});

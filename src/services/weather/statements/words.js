@@ -1,6 +1,8 @@
 /** @import { Composition, Line } from '../../contract/insights.js' */
 /** @import { Preferences } from '../types.js' */
 /** @import { Offer, Offered } from './types.js' */
+import { capitalised } from '../dayWords.js';
+import { readerOf } from '../reader.js';
 import { fill } from './fill.js';
 import { KINDS } from './kinds.js';
 
@@ -20,7 +22,7 @@ const offeredFor = ({ statements }, { id }) =>
   /** @type {Offered} */ (statements.find((each) => each.id === id));
 
 /** @param {string} text */
-const sentence = (text) => `${text[0].toUpperCase()}${text.slice(1)}.`;
+const sentence = (text) => `${capitalised(text)}.`;
 
 /**
  * The composer's order, except that what leads comes first, and that the night and tomorrow are told as they happen.
@@ -41,8 +43,7 @@ function inReadingOrder(lines, offer) {
  * @param {Preferences} preferences
  */
 function write(lines, offer, preferences) {
-  const { now, zone } = offer.scene.outlook;
-  const reader = { now, zone, ...preferences };
+  const reader = readerOf({ outlook: offer.scene.outlook, preferences });
   /** @type {string[]} */
   const sentences = [];
   /**

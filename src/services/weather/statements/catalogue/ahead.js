@@ -1,8 +1,8 @@
 /** @import { Scene } from '../scene.js' */
 import { LIMITS } from '../../outlook/events.js';
 import { highest } from '../../outlook/runs.js';
+import { UNSETTLED } from '../../outlook/week.js';
 import { DAY, weekday } from '../../time.js';
-import { UNSETTLED } from '../scene.js';
 import { statement } from '../types.js';
 
 /** Further off than this, a single event is too uncertain for a briefing. */

@@ -1,15 +1,16 @@
 /** @import { Spell } from '../../outlook/types.js' */
 /** @import { Scene } from '../scene.js' */
 /** @import { Advice } from '../types.js' */
+import { floods } from '../../falls.js';
 import { RAIN_WINDOW } from '../../outlook/pieces.js';
 import { highest } from '../../outlook/runs.js';
 import { stepsIn } from '../../outlook/span.js';
+import { UNSETTLED } from '../../outlook/week.js';
 import { HOUR } from '../../time.js';
-import { UNSETTLED } from '../scene.js';
 import { statement } from '../types.js';
 
-/** In millimetres: what is worth a figure, what soaks, and what floods. */
-const AMOUNTS = { some: 1, soaking: 5, flooding: 25 };
+/** In millimetres: what is worth a figure, and what soaks. */
+const AMOUNTS = { some: 1, soaking: 5 };
 
 /** An umbrella is no use in gusts of this many km/h. */
 const UMBRELLA_GUST = 45;
@@ -29,9 +30,6 @@ function factsOf(spell, { span, episodes }) {
 }
 
 /** @typedef {ReturnType<typeof factsOf>} RainFacts */
-
-/** @param {Spell} spell */
-const floods = ({ strength, water }) => water >= AMOUNTS.flooding || (strength === 'heavy' && water >= 10);
 
 /**
  * Whether the statement about thunder already gives this episode's times.

@@ -1,11 +1,11 @@
-/** @import { presentText } from '../../services/weather/statements/present.js' */
-/** @import { WeatherView } from './view' */
+/** @import { presentText } from '../services/weather/statements/present.js' */
+/** @import { WeatherView } from '../services/weather/types.js' */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tap } from '../../components/Tap';
-import { BODY_LINE, Text } from '../../components/Text';
-import { useFontScale } from '../../components/typeface';
-import { formatMoment } from '../../services/weather/time.js';
+import { Tap } from './Tap';
+import { BODY_LINE, Text } from './Text';
+import { useFontScale } from './typeface';
+import { formatMoment } from '../services/weather/time.js';
 
 /** @typedef {ReturnType<typeof presentText>} Shown */
 

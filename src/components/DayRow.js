@@ -1,0 +1,114 @@
+/** @import { ReactNode } from 'react' */
+/** @import { Reading } from '../services/contract/fields.js' */
+/** @import { Day } from '../services/weather/outlook/days.js' */
+/** @import { WeatherView } from '../services/weather/types.js' */
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { dayFigures, dayName } from '../services/weather/dayWords.js';
+import { chanceText, sentence, spokenTemp } from '../services/weather/periodWords.js';
+import { formatDate } from '../services/weather/time.js';
+import { formatTemp } from '../services/weather/units.js';
+import { ACROSS, Marker } from './ScaleBar';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { colors, temperatureColor } from './theme';
+import { useFontScale } from './typeface';
+import { WeatherIcon } from './WeatherIcon';
+
+/** The width that one line of a day needs at the usual text size. */
+const ONE_LINE = 315;
+
+/** @typedef {{ low: number, high: number } | null} SharedSpan */
+
+/** @param {{ day: Day, span: SharedSpan, current: Reading }} props */
+function RangeBar({ day: { low, high }, span, current }) {
+  if (!span || low === null || high === null) return <View style={styles.track} />;
+  const share = (/** @type {number} */ degrees) => degrees / (span.high - span.low || 1);
+  return (
+    <View style={styles.track}>
+      <LinearGradient
+        colors={[temperatureColor(low), temperatureColor((low + high) / 2), temperatureColor(high)]}
+        {...ACROSS}
+        style={[
+          styles.range,
+          { left: `${100 * share(low - span.low)}%`, width: `${100 * share(high - low)}%` },
+        ]}
+      />
+      {current !== null && <Marker position={share(Math.min(Math.max(current, low), high) - span.low)} />}
+    </View>
+  );
+}
+
+/**
+ * One day of a list. It is the same on every screen, so that no two can disagree.
+ * @param {object} props
+ * @param {Day} props.day
+ * @param {SharedSpan} props.span The temperatures that the bars of the list share.
+ * @param {WeatherView} props.view
+ * @param {() => void} props.onPress
+ * @param {boolean} [props.hasLineAbove]
+ * @param {string[]} [props.alsoSpoken] What the children say.
+ * @param {ReactNode} [props.children]
+ */
+export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpoken = [], children }) {
+  const { outlook, preferences } = view;
+  const scale = useFontScale();
+  const isStacked = useWindowDimensions().width < ONE_LINE * scale;
+  const name = dayName(day.date, outlook);
+  const isToday = name === 'Today';
+  const figures = dayFigures(day, preferences);
+  const temperatures = [
+    `low ${spokenTemp(day.low, preferences)}`,
+    `high ${spokenTemp(day.high, preferences)}`,
+  ];
+  const label = sentence(`${name}, ${formatDate(day.date)}`, day, [...temperatures, ...figures]);
+
+  return (
+    <View role="listitem" style={hasLineAbove && styles.ruled}>
+      <Tap aria-label={[label, ...alsoSpoken].join('. ')} onPress={onPress} style={styles.day}>
+        <View style={!isStacked && styles.row}>
+          <View style={{ minWidth: 54 * Math.min(scale, 3) }}>
+            <Text variant="strong">{isToday ? name : name.slice(0, 3)}</Text>
+            <Text variant="caption" tone="muted">
+              {formatDate(day.date, 'short')}
+            </Text>
+          </View>
+          <View style={!isStacked && styles.grow}>
+            <View style={[styles.row, isStacked && styles.wrapping]}>
+              <WeatherIcon condition={day.condition} isDay={day.isDay} size={22} />
+              <Text variant="label" tone="water" style={{ minWidth: 36 * scale }}>
+                {chanceText(day.chance)}
+              </Text>
+              {isStacked && <View style={styles.lineBreak} />}
+              <Text tone="muted" style={[styles.figure, !isStacked && { width: 38 * scale }]}>
+                {formatTemp(day.low, preferences)}
+              </Text>
+              <RangeBar day={day} span={span} current={isToday ? outlook.present.temp : null} />
+              <Text style={[styles.figure, !isStacked && { width: 38 * scale }]}>
+                {formatTemp(day.high, preferences)}
+              </Text>
+            </View>
+            {figures.length > 0 && (
+              <Text variant="caption" tone="muted">
+                {figures.join(' · ')}
+              </Text>
+            )}
+          </View>
+        </View>
+        {children}
+      </Tap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruled: { borderTopWidth: 1, borderColor: colors.line },
+  day: { paddingVertical: 6 },
+  grow: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  wrapping: { flexWrap: 'wrap' },
+  lineBreak: { width: '100%' },
+  figure: { textAlign: 'right' },
+  track: { flex: 1, height: 6, marginLeft: 4, borderRadius: 3, backgroundColor: colors.track },
+  range: { position: 'absolute', minWidth: 6, height: 6, borderRadius: 3 },
+});

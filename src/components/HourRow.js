@@ -1,0 +1,121 @@
+/** @import { Entry, SunEvent } from '../services/weather/outlook/hourList.js' */
+/** @import { HourView } from '../services/weather/outlook/hours.js' */
+/** @import { Reader } from '../services/weather/types.js' */
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import Sunset from 'lucide-react-native/icons/sunset';
+import { memo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { isDangerous, labelOf } from '../services/weather/conditions.js';
+import { amountText, describeSun, hourName, spokenHour, windText } from '../services/weather/periodWords.js';
+import { formatPercent, formatSpeed, formatTemp, UNKNOWN } from '../services/weather/units.js';
+import { Text } from './Text';
+import { colors } from './theme';
+import { useFontScale } from './typeface';
+import { WeatherIcon } from './WeatherIcon';
+
+/** At the usual text size, the widths that a row needs: for its four cells, and for the icon beside the time too. */
+const WIDTHS = { fourCells: 315, roomy: 370 };
+
+/** @param {{ hour: HourView, reader: Reader }} props */
+function Hour({ hour, reader }) {
+  const scale = useFontScale();
+  const width = useWindowDimensions().width / scale;
+  const isNarrow = width < WIDTHS.fourCells;
+  const isTight = !isNarrow && width < WIDTHS.roomy;
+  const cell = isNarrow
+    ? { flexGrow: 1, flexBasis: 100 * scale, maxWidth: /** @type {const} */ ('100%') }
+    : null;
+  const amount = amountText(hour, reader) || (hour.hasAmounts ? '' : UNKNOWN);
+  return (
+    <View
+      accessible
+      role="listitem"
+      aria-label={spokenHour(hour, reader, { withFeels: true })}
+      style={styles.row}
+    >
+      <View style={[isTight ? styles.tight : styles.when, cell]}>
+        <Text variant={isTight ? 'caption' : 'small'}>{hourName(hour, reader)}</Text>
+        <WeatherIcon condition={hour.condition} isDay={hour.isDay} size={22} />
+      </View>
+      <View style={[styles.cell, cell]}>
+        <Text variant="strong">{formatTemp(hour.temp, reader)}</Text>
+        <Text variant="caption" tone="muted">
+          Feels {formatTemp(hour.feels, reader)}
+        </Text>
+      </View>
+      <View style={[styles.cell, cell]}>
+        <Text variant={hour.chance ? 'label' : 'caption'} tone={hour.chance ? 'water' : 'muted'}>
+          {formatPercent(hour.chance)}
+        </Text>
+        {amount !== '' && (
+          <Text variant="caption" tone="water">
+            {amount}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.cell, cell ?? styles.last]}>
+        <Text variant="caption">{windText(hour, reader)}</Text>
+        <Text variant="caption" tone="muted">
+          Gusts {formatSpeed(hour.gust, reader)}
+        </Text>
+      </View>
+      {isDangerous(hour.condition) && (
+        <Text variant="label" tone="alarm" style={styles.danger}>
+          {labelOf(hour)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** @param {{ event: SunEvent, reader: Reader }} props */
+function Sun({ event, reader }) {
+  const Icon = event.kind === 'sunrise' ? Sunrise : Sunset;
+  const text = describeSun(event, reader);
+  return (
+    <View accessible role="listitem" aria-label={text} style={[styles.row, styles.sun]}>
+      <Icon size={16} color={colors.sun} />
+      <Text variant="caption" tone="sun">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export const HourRow = memo(
+  /**
+   * An hour with all its figures, or a sunrise or sunset between two hours.
+   * @param {{ entry: Entry, reader: Reader }} props
+   */
+  function HourRow({ entry, reader }) {
+    return entry.kind === 'hour' ? (
+      <Hour hour={entry.hour} reader={reader} />
+    ) : (
+      <Sun event={entry} reader={reader} />
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: 5,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  when: {
+    flex: 1.15,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: 10,
+  },
+  tight: { flex: 0.8 },
+  cell: { flex: 1 },
+  last: { flex: 1.1, alignItems: 'flex-end' },
+  danger: { width: '100%' },
+  sun: { columnGap: 8, paddingVertical: 6 },
+});

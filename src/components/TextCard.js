@@ -1,0 +1,30 @@
+/** @import { ReactNode } from 'react' */
+/** @import { WeatherView } from '../services/weather/types.js' */
+/** @import { Shown } from './ComposedText' */
+import TextIcon from 'lucide-react-native/icons/message-square-text';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { StyleSheet } from 'react-native';
+import { capitalised } from '../services/weather/dayWords.js';
+import { Card, CardTitle } from './Card';
+import { ComposedText, noteOf } from './ComposedText';
+import { Text } from './Text';
+
+/**
+ * A composed text under its name, which says "AI" only if a model chose it.
+ * @param {{ name: string, text: Shown, view: WeatherView, minLines: number, children?: ReactNode }} props
+ */
+export const TextCard = ({ name, text, view, minLines, children }) => (
+  <Card style={styles.card} testID={name}>
+    <CardTitle icon={text.isAi ? Sparkles : TextIcon} title={text.isAi ? `AI ${name}` : capitalised(name)}>
+      <Text variant="caption" tone="muted">
+        {noteOf(text, view)}
+      </Text>
+    </CardTitle>
+    <ComposedText text={text} minLines={minLines} />
+    {children}
+  </Card>
+);
+
+const styles = StyleSheet.create({
+  card: { gap: 4, paddingVertical: 14 },
+});

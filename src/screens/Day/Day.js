@@ -1,0 +1,73 @@
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { ScreenScroll } from '../../components/Screen';
+import { skyGradient, space } from '../../components/theme';
+import { KEEP_SIDEWAYS_TOUCH, useSwipe } from '../../components/useSwipe';
+import { groupOf } from '../../services/weather/conditions.js';
+import { dayName } from '../../services/weather/dayWords.js';
+import { dayDetail } from '../../services/weather/outlook/dayDetail.js';
+import { datesOf } from '../../services/weather/outlook/days.js';
+import { formatDate } from '../../services/weather/time.js';
+import { PlaceScreen } from '../PlaceScreen';
+import { useNavigator } from '../routes';
+import { useWeather } from '../useWeather';
+import { DayForecast } from './DayForecast';
+
+/** @param {{ date?: string }} props Without a date, today. */
+export function Day(props) {
+  const navigation = useNavigator();
+  const weather = useWeather();
+  const { view } = weather;
+  const outlook = view?.outlook;
+  const dates = outlook ? datesOf(outlook) : [];
+  const date = props.date ?? dates[0];
+  const day = useMemo(() => outlook && dayDetail(outlook, date), [outlook, date]);
+  const [previous, next] = day ? [dates[dates.indexOf(date) - 1], dates[dates.indexOf(date) + 1]] : [];
+  const show = useCallback(
+    (/** @type {string} */ other) => navigation.setParams({ date: other }),
+    [navigation],
+  );
+  const swipe = useSwipe(previous, next, show);
+
+  const actions = (
+    <>
+      <IconButton
+        icon={ChevronLeft}
+        label="Previous day"
+        disabled={!previous}
+        onPress={() => previous && show(previous)}
+      />
+      <IconButton icon={ChevronRight} label="Next day" disabled={!next} onPress={() => next && show(next)} />
+    </>
+  );
+
+  return (
+    <PlaceScreen
+      weather={weather}
+      title={day && outlook ? `${dayName(date, outlook)} ${formatDate(date, 'short')}` : 'Day'}
+      sky={day && skyGradient(groupOf(day.condition), day.isDay, day.isDay ? 'day' : 'night')}
+      actions={day && actions}
+    >
+      <ScreenScroll>
+        {view && day ? (
+          <View style={[styles.day, KEEP_SIDEWAYS_TOUCH]} testID="day" {...swipe}>
+            <DayForecast day={day} view={view} />
+          </View>
+        ) : (
+          <Message icon={CalendarX} title="That day is not in the forecast">
+            {dates.length > 0 && <Button label="Show today" onPress={() => show(dates[0])} quiet />}
+          </Message>
+        )}
+      </ScreenScroll>
+    </PlaceScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { gap: space.gap },
+});

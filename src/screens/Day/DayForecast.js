@@ -1,0 +1,112 @@
+/** @import { DayDetail } from '../../services/weather/outlook/dayDetail.js' */
+/** @import { PlaceView } from '../useWeather' */
+import { memo, useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Chart, CHART_PADDING } from '../../components/Chart/Chart';
+import { HourRow } from '../../components/HourRow';
+import { Text } from '../../components/Text';
+import { TextCard } from '../../components/TextCard';
+import { WeatherIcon } from '../../components/WeatherIcon';
+import { useText } from '../../services/forecast/useText';
+import { describeDay } from '../../services/weather/dayWords.js';
+import { WEEK } from '../../services/weather/outlook/dayDetail.js';
+import { withSunEvents } from '../../services/weather/outlook/hourList.js';
+import { hoursOfDate } from '../../services/weather/outlook/hours.js';
+import { spokenTemp } from '../../services/weather/periodWords.js';
+import { readerOf } from '../../services/weather/reader.js';
+import { formatTemp } from '../../services/weather/units.js';
+import { DayTiles } from './DayTiles';
+
+/** @typedef {{ day: DayDetail, view: PlaceView }} Props */
+
+/** @param {Props} props */
+function Top({ day, view }) {
+  const { preferences } = view;
+  const isToday = day.daysAhead === 0;
+  return (
+    <View style={styles.top} testID="top">
+      <View style={styles.row}>
+        <Text
+          variant="display"
+          role="img"
+          aria-label={`High ${spokenTemp(day.high, preferences)}, low ${spokenTemp(day.low, preferences)}`}
+        >
+          {formatTemp(day.high, preferences)}
+          <Text variant="figure" tone="muted" style={styles.low}>
+            {' / '}
+            {formatTemp(day.low, preferences)}
+          </Text>
+        </Text>
+        <WeatherIcon condition={day.condition} isDay={day.isDay} size={64} />
+      </View>
+      <Text variant="heading">{describeDay(day, readerOf(view))}</Text>
+      {(isToday || day.daysAhead >= WEEK) && (
+        <Text variant="small" tone="muted">
+          {isToday
+            ? 'Sky, rain and wind are for the rest of today'
+            : `${day.daysAhead} days ahead, so this is less certain`}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** @param {Props} props */
+function Note({ day, view }) {
+  return <TextCard name="note" text={useText('day', view, day.date)} view={view} minLines={2} />;
+}
+
+const Hours = memo(
+  /** @param {{ hours: ReturnType<typeof hoursOfDate>, view: PlaceView }} props */
+  function Hours({ hours, view }) {
+    const reader = readerOf(view);
+    const ahead = hours.filter(({ start }) => start >= reader.now);
+    return (
+      <Card style={styles.hours} testID="day hours">
+        <View role="list" aria-label="Hours" style={styles.list}>
+          {withSunEvents(view.outlook, ahead).map((entry, index) => (
+            // By position, so that another day reuses these rows.
+            <HourRow key={index} entry={entry} reader={reader} />
+          ))}
+        </View>
+      </Card>
+    );
+  },
+);
+
+/** @param {Props} props */
+export function DayForecast({ day, view }) {
+  const hours = useMemo(() => hoursOfDate(view.outlook, day.date), [view.outlook, day.date]);
+  // The list lies below the fold, so the top of the screen does not wait for it.
+  const listed = useDeferredValue(hours, null);
+  const hasHours = hours.some(({ temp, condition }) => temp !== null || condition !== null);
+  return (
+    <>
+      <Top day={day} view={view} />
+      <Note key={day.date} day={day} view={view} />
+      {hasHours && (
+        <Card style={styles.chart}>
+          <Chart title="Through the day" hours={hours} view={view} />
+        </Card>
+      )}
+      <DayTiles day={day} reader={readerOf(view)} />
+      {hasHours && listed && <Hours hours={listed} view={view} />}
+      {!hasHours && (
+        <Card>
+          <Text tone="muted">There is no forecast by the hour for this day yet.</Text>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: 2, paddingHorizontal: 8, paddingBottom: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  low: { fontWeight: '300', letterSpacing: 0 },
+  chart: { padding: CHART_PADDING, paddingBottom: 8 },
+  hours: { paddingVertical: 0, paddingBottom: 4, overflow: 'hidden' },
+  // Hides the line above the first row.
+  list: { marginTop: -1 },
+});

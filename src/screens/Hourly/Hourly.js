@@ -1,0 +1,15 @@
+import { PlaceScreen } from '../PlaceScreen';
+import { useWeather } from '../useWeather';
+import { HourList } from './HourList';
+
+/** @param {{ time?: number }} props The hour that it opens at. */
+export function Hourly({ time = 0 }) {
+  const weather = useWeather();
+  return (
+    <PlaceScreen weather={weather} title="Hourly">
+      {weather.view && (
+        <HourList key={`${weather.view.place.id} ${time}`} view={weather.view} opensAt={time} />
+      )}
+    </PlaceScreen>
+  );
+}

@@ -1,0 +1,81 @@
+/** @import { Place } from '../services/contract/places.js' */
+/** @import { WeatherView } from '../services/weather/types.js' */
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { skyGradient } from '../components/theme';
+import { usePhoneOffset, usePreferences } from '../services/account/settings';
+import { kindOf } from '../services/api';
+import { useForecast } from '../services/forecast/useForecast';
+import { useOutlook } from '../services/forecast/useOutlook';
+import { useIsHere } from '../services/places/devicePlace';
+import { distinctName, LAST_KNOWN } from '../services/places/labels';
+import { usePlaces } from '../services/places/usePlaces';
+import { isFresh } from '../services/weather/age.js';
+import { groupOf, isWet } from '../services/weather/conditions.js';
+import { LIMITS } from '../services/weather/outlook/events.js';
+import { formatMoment, formatPlaceClock, offsetAt } from '../services/weather/time.js';
+
+/** @typedef {WeatherView & { place: Place, isOnScreen: boolean }} PlaceView */
+/** @typedef {ReturnType<typeof useWeather>} Weather */
+
+const WAITING_SKY = skyGradient(null, false, 'night');
+
+/**
+ * Air that is bad enough for a banner is a haze, whatever the clouds do.
+ * @param {WeatherView['outlook']} outlook
+ */
+function skyOf({ present: { condition, isDay, band }, air }) {
+  const isHazy = air !== null && air.aqi > LIMITS.badAir && !isWet(condition);
+  return skyGradient(isHazy ? 'fog' : groupOf(condition), isDay, band);
+}
+
+/**
+ * When the forecast is from, if it is old or could not be renewed.
+ * @param {WeatherView} view
+ * @param {ReturnType<typeof useForecast>} forecast
+ */
+function describeAge({ outlook, preferences }, { error, isFetching, hasAsked }) {
+  const hasFailed = Boolean(error) && hasAsked && !isFetching;
+  if (!hasFailed && isFresh(outlook, outlook.now)) return null;
+  const reason = kindOf(error) === 'offline' ? 'Offline' : 'Could not update';
+  const time = formatMoment(outlook.fetchedAt, outlook.now, outlook.zone, preferences.hour12);
+  return hasFailed ? `${reason} · forecast from ${time}` : `Forecast from ${time}`;
+}
+
+/** The selected place and its weather. `view` is there once a forecast is; `notes` say how to read it. */
+export function useWeather() {
+  const isOnScreen = useIsFocused();
+  const list = usePlaces();
+  const place = list.selected;
+  const forecast = useForecast(place);
+  const outlook = useOutlook(forecast.snapshot);
+  const preferences = usePreferences();
+  const phoneOffset = usePhoneOffset();
+  const isHere = useIsHere(place);
+  const view = useMemo(
+    () => (place && outlook ? { outlook, preferences, place, isOnScreen } : undefined),
+    [outlook, preferences, place, isOnScreen],
+  );
+
+  const notes = outlook
+    ? [
+        place?.isDeviceLocation && !isHere && LAST_KNOWN,
+        offsetAt(outlook.now, outlook.zone) !== phoneOffset &&
+          `Local time ${formatPlaceClock(outlook.now, outlook.zone, phoneOffset, preferences.hour12)}`,
+        describeAge({ outlook, preferences }, forecast),
+      ]
+    : [];
+
+  return {
+    places: list.places ?? [],
+    place,
+    name: place && distinctName(place, list.places ?? [], isHere),
+    view,
+    notes: notes.flatMap((note) => note || []),
+    sky: outlook ? skyOf(outlook) : WAITING_SKY,
+    source: forecast.snapshot?.source,
+    error: forecast.error,
+    isUnreadable: outlook === null,
+    refetch: place ? forecast.refetch : list.refetch,
+  };
+}

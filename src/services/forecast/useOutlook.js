@@ -1,0 +1,35 @@
+/** @import { Snapshot } from '../contract/forecast.js' */
+/** @import { Outlook } from '../weather/outlook/types.js' */
+import { useNow } from '../useNow';
+import { outlookOf } from '../weather/outlook/outlook.js';
+
+/**
+ * Screens that stand on top of each other share the outlook of a minute.
+ * @type {{ snapshot: Snapshot, now: number, outlook: Outlook | null } | undefined}
+ */
+let latest;
+
+/**
+ * @param {Snapshot} snapshot
+ * @param {number} now
+ */
+function sharedOutlook(snapshot, now) {
+  if (latest?.snapshot !== snapshot || latest.now !== now) {
+    latest = { snapshot, now, outlook: null };
+    try {
+      latest.outlook = outlookOf(snapshot, now);
+    } catch {
+      // The screen says so, and leaves the other places and Settings within reach.
+    }
+  }
+  return latest.outlook;
+}
+
+/**
+ * Null for a snapshot that this version cannot read.
+ * @param {Snapshot | undefined} snapshot
+ */
+export function useOutlook(snapshot) {
+  const now = useNow();
+  return snapshot && sharedOutlook(snapshot, now);
+}
