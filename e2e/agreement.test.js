@@ -4,11 +4,15 @@ import { test } from 'node:test';
 import { questionFor } from '../server/insights/question.js';
 import { groupOf, isWet } from '../src/services/weather/conditions.js';
 import { rainBars } from '../src/services/weather/outlook/nextTwoHours.js';
-import { outlookOf } from '../src/services/weather/outlook/outlook.js';
+import { dayDetail } from '../src/services/weather/outlook/dayDetail.js';
+import { hoursOfDate } from '../src/services/weather/outlook/hours.js';
+import { glanceAt, outlookOf } from '../src/services/weather/outlook/outlook.js';
+import { weekOf } from '../src/services/weather/outlook/week.js';
 import { KINDS } from '../src/services/weather/statements/kinds.js';
-import { isTrue } from '../src/services/weather/statements/offer.js';
+import { isTrue, offerOf } from '../src/services/weather/statements/offer.js';
 import { fit, textOf } from '../src/services/weather/statements/words.js';
 import { CLAIMS } from './support/claims.js';
+import { DAY_CLAIMS } from './support/dayClaims.js';
 import { snapshotOf } from './support/forecasts.js';
 import { homeOf, IMPERIAL, METRIC } from './support/home.js';
 import { anyReply } from './support/model.js';
@@ -20,10 +24,28 @@ const FORECASTS = Number(process.env.FORECASTS ?? 3000);
 function eachForecast(count, check) {
   for (let seed = 1; seed <= count; seed++) {
     const { reply, now, aqi, random } = randomForecast(seed);
-    const outlook = outlookOf({ ...snapshotOf(reply, now), air: { aqi } }, now);
+    const snapshot = { ...snapshotOf(reply, now), air: { aqi } };
+    const outlook = outlookOf(snapshot, now);
     const home = homeOf(outlook);
+    const { date } = home.days[seed % 7];
+    const offers = () => [
+      ...Object.values(home.offers),
+      offerOf('weekly', outlook),
+      offerOf('day', outlook, date),
+    ];
     try {
-      check({ home, outlook, now, aqi, random, current: reply.current, oracle: readReply(reply, now) });
+      check({
+        home,
+        offers,
+        date,
+        snapshot,
+        outlook,
+        now,
+        aqi,
+        random,
+        current: reply.current,
+        oracle: readReply(reply, now),
+      });
     } catch (error) {
       const where = `seed ${seed} at ${new Date(now).toISOString()}`;
       assert.fail(`${where}: ${error.message}\n${home.rain}\n${home.briefing}`);
@@ -36,7 +58,7 @@ const familyNamed = (text) => (/^Snow/.test(text) ? 'snow' : /freezing/i.test(te
 
 test('no two things on Home disagree about whether, when or what falls', () => {
   const states = new Set();
-  eachForecast(FORECASTS, ({ home, outlook, now, oracle }) => {
+  eachForecast(FORECASTS, ({ home, snapshot, outlook, now, oracle }) => {
     const { present, rain, hours, days, risk, offers, rainState } = home;
     const told = offers.briefing.statements
       .filter(({ facts }) => facts.spell)
@@ -50,6 +72,7 @@ test('no two things on Home disagree about whether, when or what falls', () => {
     assert.equal(isFalling, oracle.slotsAreWet(now) ?? isFalling, 'the top against the slots');
     assert.equal(isWet(hours[0]?.condition ?? present.condition), isFalling, 'the first hour');
     assert.equal(/ for (at least )?the next| now$/.test(rain), isFalling, 'the rain line');
+    assert.equal(glanceAt(snapshot, now).condition, present.condition, 'the row in Places');
     assert.equal(rainBars(outlook, 24)[0].fall !== null, isFalling, 'the first bar');
     if (!isFalling)
       assert.ok(
@@ -121,14 +144,52 @@ test('no two things on Home disagree about whether, when or what falls', () => {
   assert.deepEqual([...states].sort(), ['dry', 'ending', 'now', 'possible', 'showers', 'soon', 'unknown']);
 });
 
+test("a day's hours, windows, totals, row on Home and row in the week agree", () => {
+  eachForecast(FORECASTS, ({ home, outlook, now, date }) => {
+    const day = dayDetail(outlook, date);
+    const figuresOf = ({ high, low, rain, snow, chance, gust, condition }) => ({
+      high,
+      low,
+      rain,
+      snow,
+      chance,
+      gust,
+      condition,
+    });
+    for (const rows of [home.days, weekOf(outlook)])
+      assert.deepEqual(figuresOf(rows.find((row) => row.date === date)), figuresOf(day));
+
+    const hours = hoursOfDate(outlook, date).filter(({ start }) => start >= now);
+    assert.ok(
+      hours.every(({ temp }) => temp === null || (day.low <= temp && temp <= day.high)),
+      'temperatures',
+    );
+    const wetHours = hours.filter(({ condition, isPossible }) => isWet(condition) && !isPossible);
+    assert.ok(
+      wetHours.every((hour) => day.wet.some(({ start, end }) => start < hour.end && end > hour.start)),
+      'a wet hour outside every window',
+    );
+    if (!day.rest.hasAmounts) return;
+    for (const name of ['rain', 'snow']) {
+      const listed = hours.reduce((sum, hour) => sum + hour[name], 0);
+      assert.ok(Math.abs(listed - day[name]) < 0.01, `the hours' ${name}`);
+    }
+    assert.ok(
+      Math.abs(day.wet.reduce((sum, { snow }) => sum + snow, 0) - day.snow) < 0.01,
+      "the windows' snow",
+    );
+  });
+});
+
 test('every offered statement holds, every hazard is required, and every invitation is safe', () => {
   const seen = new Set();
   eachForecast(FORECASTS, (world) => {
-    const { home, oracle, now, aqi } = world;
-    for (const { scene, statements } of Object.values(home.offers)) {
+    const { home, offers, oracle, now, aqi } = world;
+    for (const { scene, statements } of offers()) {
       for (const { id, facts, statement, advice } of statements) {
         seen.add(id);
-        assert.ok(CLAIMS[id](facts, world), `${id} does not hold: ${JSON.stringify(facts)}`);
+        if (!(CLAIMS[id] ?? DAY_CLAIMS[id])(facts, world))
+          assert.fail(`${id} does not hold: ${JSON.stringify({ ...facts, days: undefined })}`);
         for (const [from, to] of advice.flatMap((name) =>
           statement.advice[name].invites ? [statement.advice[name].invites(facts, scene)] : [],
         )) {
@@ -155,19 +216,19 @@ test('every offered statement holds, every hazard is required, and every invitat
     if (aqi > 100) assert.ok(required.includes('air'), 'air');
     assert.equal(home.offers.storm.statements.filter(({ statement }) => statement.leads).length, 1);
   });
-  // Missing CAPE has a test of its own.
+  // Missing CAPE and a short or missing weekend have tests of their own.
   const ids = Object.values(KINDS).flatMap(({ statements }) => Object.keys(statements));
   assert.deepEqual(
     ids.filter((id) => !seen.has(id)),
-    ['unmeasured'],
+    ['unmeasured', 'weekendDay', 'weekendUnknown'],
   );
 });
 
 const SENTENCE = /^[A-Z][^.]*[^\s.,:]\.$/;
 
 test('any composition that the schema allows is accepted, true, grammatical and within its length', () => {
-  eachForecast(FORECASTS / 3, ({ home, random }) => {
-    for (const offer of Object.values(home.offers)) {
+  eachForecast(FORECASTS / 3, ({ offers, random }) => {
+    for (const offer of offers()) {
       const question = questionFor(offer, null);
       const schema = question.jsonSchema();
       for (let round = 0; round < 3; round++) {

@@ -130,6 +130,23 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await scrollTo(phone.page.getByText('Updated'));
       await inspect('home-details', 'Updated');
 
+      await phone.tap('Hour by hour');
+      await inspect('hourly', 'Next 24 hours');
+      await phone.tap(/^Sunday/, 'tab');
+      await inspect('hourly-later', 'Sunday 10 Jan');
+      await phone.tap('Back');
+      await phone.tap('Week');
+      await inspect('week', 'Regenerate');
+      await scrollTo(phone.page.getByTestId('week'));
+      await inspect('week-days', 'Storms');
+      await phone.tap(/^Wednesday, 6 January/);
+      await inspect('day', 'Through the day');
+      await scrollTo(phone.page.getByText('Daylight'));
+      await inspect('day-tiles', 'Daylight');
+      await scrollTo(phone.page.getByTestId('day hours'));
+      await inspect('day-hours', 'Sunrise');
+      await phone.page.goto(site.url);
+
       const user = await site.signIn({ subscribed: false });
       for (const place of [LONG_NAME, TOKYO]) await user.addPlace(place);
       await phone.page.reload();

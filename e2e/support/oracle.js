@@ -16,7 +16,11 @@ export function readReply(reply, now) {
   const opening = (name, time) => stamped(name, Math.floor(time / HOUR) * HOUR);
   const minutes = (from, to) =>
     Array.from({ length: Math.ceil((to - from) / MINUTE) }, (_, index) => from + index * MINUTE);
-  const hoursIn = (from, to) => [...new Set(minutes(from, to).map((time) => Math.floor(time / HOUR) * HOUR))];
+  function hoursIn(from, to) {
+    const first = Math.floor(from / HOUR);
+    const length = from < to ? Math.ceil(to / HOUR) - first : 0;
+    return Array.from({ length }, (_, index) => (first + index) * HOUR);
+  }
   const isThisHour = (time) => Math.floor(time / HOUR) === Math.floor(now / HOUR);
 
   /** Whether the slots have rain at that minute; null where they do not say. */
@@ -47,6 +51,7 @@ export function readReply(reply, now) {
     stamped,
     closing,
     slotsAreWet,
+    summary: (name, date) => reply.daily[name][reply.daily.time.indexOf(date)],
 
     /** Whether any source has something falling at that minute, and no finer one denies it. */
     mayBeWet(time) {

@@ -63,7 +63,7 @@ const press = async (name, role = 'button') =>
 const pressApple = () => act(async () => screen.UNSAFE_getByType(AppleAuthenticationButton).props.onPress());
 const emit = (module, name, event) => act(async () => module.emit(name, event));
 
-test('on the iOS modules, a newcomer goes through all seven screens against the real server', async () => {
+test('on the iOS modules, a newcomer goes through every screen against the real server', async () => {
   render(<App />);
   await screen.findByText('Ai Weather Forecast');
   expect(hideSplash).toHaveBeenCalled();
@@ -111,6 +111,19 @@ test('on the iOS modules, a newcomer goes through all seven screens against the 
     location: { coords: { latitude: 52.2, longitude: 0.12 } },
   });
   await screen.findByRole('tab', { name: 'Cambridge' });
+
+  await press('Hour by hour');
+  await screen.findByLabelText(/^Next 24 hours: lowest/);
+  await screen.findAllByLabelText(/feels like/);
+  await press('Back');
+  await press('Week');
+  await press('Regenerate');
+  await press(/^Today, /);
+  await press('Next day');
+  await screen.findByText('The night after');
+  await press('Back');
+  await waitFor(() => expect(screen.queryByText('The night after')).toBeNull());
+  await press('Back');
 
   await press('Places');
   await screen.findByText(/^My location · \d\d:\d\d/);

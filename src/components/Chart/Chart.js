@@ -80,7 +80,7 @@ export function Chart({ title, hours, view }) {
         onResponderGrant={touch}
         onResponderMove={touch}
       >
-        <View style={styles.untouchable}>
+        <View aria-hidden style={styles.untouchable}>
           <Drawing layout={layout} width={width} reader={reader} />
           {touched && <View style={[styles.cursor, { left: touched.x }]} />}
           {touched && touched.y !== null && (

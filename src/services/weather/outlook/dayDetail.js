@@ -69,13 +69,14 @@ function occurrenceFrom(parts, { rest }, isPossible) {
  * @param {EventType} type
  * @returns {Occurrence | null}
  */
-function occurrenceOf({ events }, day, type) {
+function occurrenceOf({ events, now }, day, type) {
   const all = during(
     events.filter((each) => each.type === type),
     day,
   );
   const sure = all.filter(({ isPossible }) => !isPossible);
-  const untimed = groupOf(day.condition) === type ? { when: null, isPossible: false } : null;
+  // Today's summary may be of hours that are over.
+  const untimed = groupOf(day.condition) === type ? { when: null, isPossible: day.rest.start === now } : null;
   return occurrenceFrom(sure, day, false) ?? occurrenceFrom(all, day, true) ?? untimed;
 }
 

@@ -25,6 +25,14 @@ test('the catalogue has 50 statements and 50 pieces of advice, each with several
     assert.ok(new Set(says).size >= 2, says[0]);
 });
 
+test('no two statements share an id', () => {
+  const ids = Object.values(KINDS).flatMap(({ statements }) => Object.keys(statements));
+  assert.deepEqual(
+    ids.filter((id, index) => ids.indexOf(id) !== index),
+    [],
+  );
+});
+
 test('two cards never give the same advice', () => {
   const adviceOf = ({ statements }) =>
     Object.values(statements).flatMap(({ advice = {} }) =>

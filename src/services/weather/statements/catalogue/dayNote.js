@@ -183,7 +183,7 @@ export const DAY_NOTE = {
     },
   }),
 
-  dryDay: dayStatement({
+  staysDry: dayStatement({
     topic: 'kind of day',
     rank: 45,
     tone: 'good',

@@ -1,10 +1,10 @@
 /** @import { WeekDay } from '../../outlook/week.js' */
 /** @import { Scene } from '../scene.js' */
-import { groupOf } from '../../conditions.js';
+import { groupOf, isWet, labelOf } from '../../conditions.js';
 import { WEEK } from '../../outlook/dayDetail.js';
 import { LIMITS } from '../../outlook/events.js';
 import { highest, lowest } from '../../outlook/runs.js';
-import { isDryDay, isNotable, isWeekend, LEAST } from '../../outlook/week.js';
+import { isDryDay, isNotable, isWeekend, LEAST, UNSETTLED } from '../../outlook/week.js';
 import { clockOn, HOUR } from '../../time.js';
 import { statement } from '../types.js';
 import { daysWhere } from './weekHazards.js';
@@ -13,7 +13,7 @@ import { daysWhere } from './weekHazards.js';
 const TREND = 6;
 
 /**
- * One word for a day; null if its sky is unknown.
+ * A word for a day; null if too little is known.
  * @param {WeekDay} day
  */
 function wordFor(day) {
@@ -23,9 +23,13 @@ function wordFor(day) {
   if (wind) return 'very windy';
   if (groupOf(day.condition) === 'snow' && day.snow >= LEAST.snow) return 'snowy';
   if (day.rain >= LEAST.rain) return 'wet';
-  if (!day.condition) return null;
-  if (!isDryDay(day)) return day.hasAmounts ? 'unsettled' : null;
-  return groupOf(day.condition) === 'clear' && day.isDay ? 'sunny' : 'dry';
+  const group = groupOf(day.condition);
+  const mayFall = thunder || isWet(day.condition) || isWet(day.rest.condition) || day.rain + day.snow > 0;
+  if (mayFall || Number(day.chance) >= UNSETTLED) return 'unsettled';
+  if (group === 'clear' && day.isDay) return 'sunny';
+  if (isDryDay(day)) return 'dry';
+  // Some of its hours are unknown, so only its sky is named.
+  return labelOf(day)?.toLowerCase().replace(/^fog$/, 'foggy') ?? null;
 }
 
 /**
@@ -103,11 +107,11 @@ export const WEEKLY = {
       const found = daysWhere(scene, ({ snow }) => snow >= LEAST.snow);
       if (!found) return null;
       const snow = found.days.reduce((sum, day) => sum + day.snow, 0);
-      return { ...found, snow, inAll: found.days.length > 1 ? ' in all' : '' };
+      return { ...found, snow, altogether: found.days.length > 1 ? ' altogether' : '' };
     },
     says: [
-      'about {snow:snow} of snow{inAll} is due {dates:days}',
-      'snow falls {dates:days}, about {snow:snow}{inAll}',
+      'about {snow:snow} of snow is due {dates:days}',
+      'snow falls {dates:days}, about {snow:snow}{altogether}',
     ],
     advice: {
       shovel: {
@@ -315,7 +319,10 @@ export const WEEKLY = {
       week.filter(({ rain }) => rain >= LEAST.rain).length >= 4 && {
         rain: week.reduce((sum, { rain }) => sum + rain, 0),
       },
-    says: ['it rains on most days, about {rain:rain} in all', 'a wet week brings about {rain:rain} of rain'],
+    says: [
+      'it rains on most days, about {rain:rain} altogether',
+      'a wet week brings about {rain:rain} of rain',
+    ],
     advice: { keepUmbrella: { says: ['leave the umbrella in your bag', 'keep your rain gear by the door'] } },
   }),
 
