@@ -23,7 +23,9 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {
-  const resolution = context.resolveRequest(context, name, platform);
+  // The list's published build is CommonJS, which loads all of itself and of react-native-web when it is first used.
+  const module = name === '@shopify/flash-list' ? `${name}/src` : name;
+  const resolution = context.resolveRequest(context, module, platform);
   if (resolution.type !== 'sourceFile') return resolution;
   if (platform === 'web' && process.env.AI_WEATHER_SANDBOX === '1') {
     if (name === 'expo-iap') return { ...resolution, filePath: join(sandbox, 'app/expoIap.js') };

@@ -26,7 +26,7 @@ function read(date, { oracle, now }) {
     to,
     some: (test) => quarters.some((time) => test(time)),
     values: (name) => oracle.values(name, from, to),
-    mostWater: Math.max(oracle.mostWater(from, to), inGaps('precipitation', 'precipitation_sum')),
+    mostWater: Math.max(oracle.mostWater(from, to), inGaps('precipitation', 'precipitation_sum')) + 1e-9,
     summaryCode: inGaps('weather_code', 'weather_code'),
     temps: temps.filter((temp) => temp !== null),
     isComplete: !temps.includes(null),
@@ -49,7 +49,7 @@ const either = (passes) => (day) =>
 const isHot = either((temp) => temp >= 35);
 const isBitter = either((temp) => temp <= -20);
 const isDry = (day, _, { oracle }) => !day.some(oracle.isSurelyWet);
-const mayRain = (day) => day.mostWater > 0;
+const mayRain = (day) => day.mostWater > 0.01;
 const snows = (day, _, { oracle }) => day.some(oracle.maySnow);
 const hasBadAir = (_day, _, { aqi }) => aqi > 100;
 const hasHigh = (high) => (day) => !day.isComplete || day.temps.includes(high);

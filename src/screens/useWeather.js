@@ -1,6 +1,5 @@
 /** @import { Place } from '../services/contract/places.js' */
 /** @import { WeatherView } from '../services/weather/types.js' */
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { skyGradient } from '../components/theme';
 import { usePhoneOffset, usePreferences } from '../services/account/settings';
@@ -15,7 +14,7 @@ import { groupOf, isWet } from '../services/weather/conditions.js';
 import { LIMITS } from '../services/weather/outlook/events.js';
 import { formatMoment, formatPlaceClock, offsetAt } from '../services/weather/time.js';
 
-/** @typedef {WeatherView & { place: Place, isOnScreen: boolean }} PlaceView */
+/** @typedef {WeatherView & { place: Place }} PlaceView */
 /** @typedef {ReturnType<typeof useWeather>} Weather */
 
 const WAITING_SKY = skyGradient(null, false, 'night');
@@ -44,7 +43,6 @@ function describeAge({ outlook, preferences }, { error, isFetching, hasAsked }) 
 
 /** The selected place and its weather. `view` is there once a forecast is; `notes` say how to read it. */
 export function useWeather() {
-  const isOnScreen = useIsFocused();
   const list = usePlaces();
   const place = list.selected;
   const forecast = useForecast(place);
@@ -53,8 +51,8 @@ export function useWeather() {
   const phoneOffset = usePhoneOffset();
   const isHere = useIsHere(place);
   const view = useMemo(
-    () => (place && outlook ? { outlook, preferences, place, isOnScreen } : undefined),
-    [outlook, preferences, place, isOnScreen],
+    () => (place && outlook ? { outlook, preferences, place } : undefined),
+    [outlook, preferences, place],
   );
 
   const notes = outlook

@@ -1,6 +1,6 @@
 /** @import { DayDetail } from '../../services/weather/outlook/dayDetail.js' */
 /** @import { PlaceView } from '../useWeather' */
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chart, CHART_PADDING } from '../../components/Chart/Chart';
@@ -78,8 +78,6 @@ const Hours = memo(
 /** @param {Props} props */
 export function DayForecast({ day, view }) {
   const hours = useMemo(() => hoursOfDate(view.outlook, day.date), [view.outlook, day.date]);
-  // The list lies below the fold, so the top of the screen does not wait for it.
-  const listed = useDeferredValue(hours, null);
   const hasHours = hours.some(({ temp, condition }) => temp !== null || condition !== null);
   return (
     <>
@@ -91,7 +89,7 @@ export function DayForecast({ day, view }) {
         </Card>
       )}
       <DayTiles day={day} reader={readerOf(view)} />
-      {hasHours && listed && <Hours hours={listed} view={view} />}
+      {hasHours && <Hours hours={hours} view={view} />}
       {!hasHours && (
         <Card>
           <Text tone="muted">There is no forecast by the hour for this day yet.</Text>

@@ -24,8 +24,11 @@ import { indexAt, itemsOf } from './items';
 /** From this height on, at the usual text size, the chart stays above the list. Else each day's is in the list. */
 const TALL = 700;
 
-/** No hour's row is lower than this. */
-const LEAST_ROW = 50;
+/** The least that each is high: what stands above the list with and without the chart, and an hour's row. */
+const LEAST = { withChart: 330, withoutChart: 150, row: 50 };
+
+/** By itself the list draws its first rows two at a time, and lays the screen out again for each pair. */
+const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 const AT_THE_TOP = { itemVisiblePercentThreshold: 10, minimumViewTime: 0 };
 
@@ -44,13 +47,13 @@ function DayChart({ date, view }) {
 /** @param {{ view: WeatherView, opensAt: number }} props */
 export function HourList({ view, opensAt }) {
   const { outlook } = view;
-  const isTall = useWindowDimensions().height >= TALL * useFontScale();
+  const { height } = useWindowDimensions();
+  const isTall = height >= TALL * useFontScale();
   const { bottom } = useSafeAreaInsets();
   const reader = useMemo(() => readerOf(view), [view]);
   const items = useMemo(() => itemsOf(outlook, !isTall), [outlook, isTall]);
   const [opening, setOpening] = useState(() => ({ count: 0, index: indexAt(items, opensAt) }));
   const [dateAtTop, setDateAtTop] = useState(items[opening.index]?.under);
-  const [listHeight, setListHeight] = useState(0);
 
   const onViewableItemsChanged = useCallback(
     (/** @type {{ viewableItems: ViewToken<Item>[] }} */ { viewableItems }) => {
@@ -85,7 +88,8 @@ export function HourList({ view, opensAt }) {
   const dates = [...new Set(items.map(({ date }) => date))];
   const lastDay = items.filter(({ under, type }) => under === dates.at(-1) && type === 'row');
   // So that the last day can reach the top too, however few hours it has.
-  const room = Math.max(0, listHeight - (lastDay.length - 2) * LEAST_ROW);
+  const listHeight = height - (isTall ? LEAST.withChart : LEAST.withoutChart);
+  const room = Math.max(0, listHeight - (lastDay.length - 2) * LEAST.row);
   const footer = useMemo(
     () => (
       <View
@@ -122,23 +126,23 @@ export function HourList({ view, opensAt }) {
         <View style={styles.row}>
           <DayHeader date={date} view={view} testID="day at top" />
         </View>
-        <View style={styles.fill} onLayout={(event) => setListHeight(event.nativeEvent.layout.height)}>
-          <FlashList
-            key={opening.count}
-            testID="hourly"
-            role="list"
-            aria-label="Hours"
-            tabIndex={0}
-            data={items}
-            renderItem={renderItem}
-            keyExtractor={keyOf}
-            getItemType={typeOf}
-            initialScrollIndex={opening.index || undefined}
-            viewabilityConfig={AT_THE_TOP}
-            onViewableItemsChanged={onViewableItemsChanged}
-            ListFooterComponent={footer}
-          />
-        </View>
+        <FlashList
+          key={opening.count}
+          testID="hourly"
+          role="list"
+          aria-label="Hours"
+          tabIndex={0}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={typeOf}
+          initialScrollIndex={opening.index || undefined}
+          drawDistance={150}
+          overrideProps={FIRST_DRAW}
+          viewabilityConfig={AT_THE_TOP}
+          onViewableItemsChanged={onViewableItemsChanged}
+          ListFooterComponent={footer}
+        />
       </Card>
     </>
   );
@@ -151,7 +155,6 @@ const keyOf = ({ key }) => key;
 const typeOf = (item) => (item.type === 'row' ? item.entry.kind : item.type);
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   chips: { flexDirection: 'row', marginBottom: 4 },
   pinned: {
     marginHorizontal: space.gutter,

@@ -1,5 +1,6 @@
 /** @import { Snapshot } from '../contract/forecast.js' */
 /** @import { Outlook } from '../weather/outlook/types.js' */
+import { useDeferredValue, useMemo } from 'react';
 import { useNow } from '../useNow';
 import { outlookOf } from '../weather/outlook/outlook.js';
 
@@ -30,6 +31,7 @@ function sharedOutlook(snapshot, now) {
  * @param {Snapshot | undefined} snapshot
  */
 export function useOutlook(snapshot) {
-  const now = useNow();
-  return snapshot && sharedOutlook(snapshot, now);
+  // A new minute redraws every open screen. Deferred, that gives way to scrolling and taps.
+  const now = useDeferredValue(useNow());
+  return useMemo(() => snapshot && sharedOutlook(snapshot, now), [snapshot, now]);
 }

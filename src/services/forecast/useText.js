@@ -2,6 +2,7 @@
 /** @import { Place } from '../contract/places.js' */
 /** @import { Outlook } from '../weather/outlook/types.js' */
 /** @import { Preferences } from '../weather/types.js' */
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '../account/useAccount';
@@ -26,10 +27,11 @@ export const REGENERATE = 'regenerate';
 /**
  * The text to show now: the model's composition for as long as it is true, and code's own until there is one.
  * @param {Kind} kind
- * @param {{ place: Place, outlook: Outlook, preferences: Preferences, isOnScreen: boolean }} view
+ * @param {{ place: Place, outlook: Outlook, preferences: Preferences }} view
  * @param {string} [date] The day that a note is about.
  */
-export function useText(kind, { place, outlook, preferences, isOnScreen }, date) {
+export function useText(kind, { place, outlook, preferences }, date) {
+  const isOnScreen = useIsFocused();
   const { now } = outlook;
   const offer = useMemo(() => offerOf(kind, outlook, date), [kind, outlook, date]);
   const { hasModel = false, note = null } = useAccount() ?? {};
