@@ -100,7 +100,11 @@ describe('a replay opens on Home', needsAll(needsChromium, needsRecordings), () 
       ['--replay', `airnow=${recordingPath('airnow/napa.json')}`],
       / −1° Overcast .*Rain timing unavailable .* 7 days .*Air quality 49 US AQI Good · AirNow, Bay Area Air District/,
     ],
-    ['enschede-null-lifted-index', [], / 18° .*Storm risk unavailable .*Hourly forecast unavailable 3 days/],
+    [
+      'enschede-null-lifted-index',
+      [],
+      / 18° .*Storm risk unavailable .*Hourly forecast unavailable Sunset .* 3 days/,
+    ],
     ['enschede-null-lifted-index', ['--now', '2026-10-02T22:00Z'], /Storm risk low · partial data/],
     ['enschede-null-last-day', [], /No connection, pull to retry/],
     ['enschede-null-last-day', ['--now', '2026-10-17T12:00Z'], /Today 17 Oct — 18° Sun 18 Oct — —/],

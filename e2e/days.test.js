@@ -56,7 +56,7 @@ describe('Hourly', needsChromium, () => {
         ['Friday', 8],
         ['Sunday', 10],
       ]) {
-        await home.tap(`${day}, ${date} January`, 'tab');
+        await home.tap(`${day.slice(0, 3)}, ${date} January`, 'tab');
         await isAtTop(home, `${day} ${date} Jan`, first);
       }
     });
@@ -67,7 +67,7 @@ describe('Hourly', needsChromium, () => {
     await home.tap('Hour by hour');
     await isAtTop(home, 'Today 5 Jan', 'Now');
     await home.page.getByTestId('hourly').evaluate((list) => (list.scrollTop = 900));
-    await home.page.getByRole('tab', { name: /^Wednesday/, selected: true }).waitFor();
+    await home.page.getByRole('tab', { name: /^Wed/, selected: true }).waitFor();
     await home.page.getByRole('img', { name: /^Through the day: lowest −3° \(06:00\)/ }).waitFor();
     await home.page.getByTestId('day at top').tap();
     await home.page.waitForURL('**/day/2027-01-06');
@@ -87,7 +87,7 @@ describe('Hourly', needsChromium, () => {
     await home.drag(drawing, bar - (await middleOf(drawing)), 0);
     assert.equal(await home.textOf('readout'), '17:00 · 7° · 90% · 3 mm · Rain');
 
-    await home.tap(/^Thursday/, 'tab');
+    await home.tap(/^Thu/, 'tab');
     await eventually(async () => assert.deepEqual(await counts('night', 'freezing', 'line'), [2, 0, 2]));
   });
 });

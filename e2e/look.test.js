@@ -132,7 +132,7 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
 
       await phone.tap('Hour by hour');
       await inspect('hourly', 'Next 24 hours');
-      await phone.tap(/^Sunday/, 'tab');
+      await phone.tap(/^Sun/, 'tab');
       await inspect('hourly-later', 'Sunday 10 Jan');
       await phone.tap('Back');
       await phone.tap('Week');

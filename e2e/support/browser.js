@@ -65,7 +65,9 @@ export async function openPhone(t, site, { user, before, ...device } = {}) {
       page
         .getByTestId(testId)
         .getByRole('listitem')
-        .evaluateAll((items) => items.map((item) => item.ariaLabel ?? item.firstElementChild.ariaLabel)),
+        .evaluateAll((items) =>
+          items.map((item) => item.ariaLabel ?? item.querySelector('[role=img]').ariaLabel),
+        ),
     stored: () => page.evaluate(() => ({ ...localStorage })),
     cutOff: () => context.route('**/v1/**', (route) => route.abort()),
     reconnect: () => context.unroute('**/v1/**'),

@@ -65,37 +65,39 @@ export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpok
 
   return (
     <View role="listitem" style={hasLineAbove && styles.ruled}>
-      <Tap aria-label={[label, ...alsoSpoken].join('. ')} onPress={onPress} style={styles.day}>
-        <View style={!isStacked && styles.row}>
-          <View style={{ minWidth: 54 * Math.min(scale, 3) }}>
-            <Text variant="strong">{isToday ? name : name.slice(0, 3)}</Text>
-            <Text variant="caption" tone="muted">
-              {formatDate(day.date, 'short')}
-            </Text>
-          </View>
-          <View style={!isStacked && styles.grow}>
-            <View style={[styles.row, isStacked && styles.wrapping]}>
-              <WeatherIcon condition={day.condition} isDay={day.isDay} size={22} />
-              <Text variant="label" tone="water" style={{ minWidth: 36 * scale }}>
-                {chanceText(day.chance)}
-              </Text>
-              {isStacked && <View style={styles.lineBreak} />}
-              <Text tone="muted" style={[styles.figure, !isStacked && { width: 38 * scale }]}>
-                {formatTemp(day.low, preferences)}
-              </Text>
-              <RangeBar day={day} span={span} current={isToday ? outlook.present.temp : null} />
-              <Text style={[styles.figure, !isStacked && { width: 38 * scale }]}>
-                {formatTemp(day.high, preferences)}
+      <Tap onPress={onPress} style={styles.day}>
+        <View role="img" aria-label={[label, ...alsoSpoken].join('. ')}>
+          <View style={!isStacked && styles.row}>
+            <View style={{ minWidth: 54 * Math.min(scale, 3) }}>
+              <Text variant="strong">{isToday ? name : name.slice(0, 3)}</Text>
+              <Text variant="caption" tone="muted">
+                {formatDate(day.date, 'short')}
               </Text>
             </View>
-            {figures.length > 0 && (
-              <Text variant="caption" tone="muted">
-                {figures.join(' · ')}
-              </Text>
-            )}
+            <View style={!isStacked && styles.grow}>
+              <View style={[styles.row, isStacked && styles.wrapping]}>
+                <WeatherIcon condition={day.condition} isDay={day.isDay} size={22} />
+                <Text variant="label" tone="water" style={{ minWidth: 36 * scale }}>
+                  {chanceText(day.chance)}
+                </Text>
+                {isStacked && <View style={styles.lineBreak} />}
+                <Text tone="muted" style={[styles.figure, !isStacked && { width: 38 * scale }]}>
+                  {formatTemp(day.low, preferences)}
+                </Text>
+                <RangeBar day={day} span={span} current={isToday ? outlook.present.temp : null} />
+                <Text style={[styles.figure, !isStacked && { width: 38 * scale }]}>
+                  {formatTemp(day.high, preferences)}
+                </Text>
+              </View>
+              {figures.length > 0 && (
+                <Text variant="caption" tone="muted">
+                  {figures.join(' · ')}
+                </Text>
+              )}
+            </View>
           </View>
+          {children}
         </View>
-        {children}
       </Tap>
     </View>
   );

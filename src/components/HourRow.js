@@ -31,36 +31,38 @@ function Hour({ hour, reader }) {
       accessible
       role="listitem"
       aria-label={spokenHour(hour, reader, { withFeels: true })}
-      style={styles.row}
+      style={styles.ruled}
     >
-      <View style={[isTight ? styles.tight : styles.when, cell]}>
-        <Text variant={isTight ? 'caption' : 'small'}>{hourName(hour, reader)}</Text>
-        <WeatherIcon condition={hour.condition} isDay={hour.isDay} size={22} />
-      </View>
-      <View style={[styles.cell, cell]}>
-        <Text variant="strong">{formatTemp(hour.temp, reader)}</Text>
-        <Text variant="caption" tone="muted">
-          Feels {formatTemp(hour.feels, reader)}
-        </Text>
-      </View>
-      <View style={[styles.cell, cell]}>
-        <Text variant={hour.chance ? 'label' : 'caption'} tone={hour.chance ? 'water' : 'muted'}>
-          {formatPercent(hour.chance)}
-        </Text>
-        {amount !== '' && (
-          <Text variant="caption" tone="water">
-            {amount}
+      <View style={styles.cells}>
+        <View style={[isTight ? styles.tight : styles.when, cell]}>
+          <Text variant={isTight ? 'caption' : 'small'}>{hourName(hour, reader)}</Text>
+          <WeatherIcon condition={hour.condition} isDay={hour.isDay} size={22} />
+        </View>
+        <View style={[styles.cell, cell]}>
+          <Text variant="strong">{formatTemp(hour.temp, reader)}</Text>
+          <Text variant="caption" tone="muted">
+            Feels {formatTemp(hour.feels, reader)}
           </Text>
-        )}
-      </View>
-      <View style={[styles.cell, cell ?? styles.last]}>
-        <Text variant="caption">{windText(hour, reader)}</Text>
-        <Text variant="caption" tone="muted">
-          Gusts {formatSpeed(hour.gust, reader)}
-        </Text>
+        </View>
+        <View style={[styles.cell, cell]}>
+          <Text variant={hour.chance ? 'label' : 'caption'} tone={hour.chance ? 'water' : 'muted'}>
+            {formatPercent(hour.chance)}
+          </Text>
+          {amount !== '' && (
+            <Text variant="caption" tone="water">
+              {amount}
+            </Text>
+          )}
+        </View>
+        <View style={[styles.cell, cell ?? styles.last]}>
+          <Text variant="caption">{windText(hour, reader)}</Text>
+          <Text variant="caption" tone="muted">
+            Gusts {formatSpeed(hour.gust, reader)}
+          </Text>
+        </View>
       </View>
       {isDangerous(hour.condition) && (
-        <Text variant="label" tone="alarm" style={styles.danger}>
+        <Text variant="label" tone="alarm">
           {labelOf(hour)}
         </Text>
       )}
@@ -73,7 +75,7 @@ function Sun({ event, reader }) {
   const Icon = event.kind === 'sunrise' ? Sunrise : Sunset;
   const text = describeSun(event, reader);
   return (
-    <View accessible role="listitem" aria-label={text} style={[styles.row, styles.sun]}>
+    <View accessible role="listitem" aria-label={text} style={[styles.ruled, styles.cells, styles.sun]}>
       <Icon size={16} color={colors.sun} />
       <Text variant="caption" tone="sun">
         {text}
@@ -97,14 +99,8 @@ export const HourRow = memo(
 );
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    paddingVertical: 5,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-  },
+  ruled: { paddingVertical: 5, borderTopWidth: 1, borderColor: colors.line },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   when: {
     flex: 1.15,
     flexDirection: 'row',
@@ -116,6 +112,5 @@ const styles = StyleSheet.create({
   tight: { flex: 0.8 },
   cell: { flex: 1 },
   last: { flex: 1.1, alignItems: 'flex-end' },
-  danger: { width: '100%' },
   sun: { columnGap: 8, paddingVertical: 6 },
 });

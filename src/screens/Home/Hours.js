@@ -41,29 +41,27 @@ export const Hours = memo(
     /** @param {HourView} hour */
     const renderHour = (hour) => (
       <View key={hour.start === reader.now ? 'now' : hour.start} role="listitem">
-        <Tap
-          aria-label={spokenHour(hour, reader)}
-          onPress={() => navigation.navigate('Hourly', { time: hour.start })}
-          style={styles.hour}
-        >
-          <Text variant="caption" tone="muted">
-            {hourName(hour, reader)}
-          </Text>
-          <WeatherIcon condition={hour.condition} isDay={hour.isDay} />
-          <Text variant="strong">{formatTemp(hour.temp, reader)}</Text>
-          <Text variant="caption" tone="muted">
-            {windText(hour, reader)}
-          </Text>
-          {hasChances && (
-            <Text variant="label" tone="water">
-              {chanceText(hour.chance) || '\u00a0'}
+        <Tap onPress={() => navigation.navigate('Hourly', { time: hour.start })}>
+          <View role="img" aria-label={spokenHour(hour, reader)} style={styles.hour}>
+            <Text variant="caption" tone="muted">
+              {hourName(hour, reader)}
             </Text>
-          )}
-          {hasAmounts && (
-            <Text variant="caption" tone="water">
-              {amountText(hour, reader) || '\u00a0'}
+            <WeatherIcon condition={hour.condition} isDay={hour.isDay} />
+            <Text variant="strong">{formatTemp(hour.temp, reader)}</Text>
+            <Text variant="caption" tone="muted">
+              {windText(hour, reader)}
             </Text>
-          )}
+            {hasChances && (
+              <Text variant="label" tone="water">
+                {chanceText(hour.chance) || '\u00a0'}
+              </Text>
+            )}
+            {hasAmounts && (
+              <Text variant="caption" tone="water">
+                {amountText(hour, reader) || '\u00a0'}
+              </Text>
+            )}
+          </View>
         </Tap>
       </View>
     );

@@ -109,7 +109,8 @@ export function HourList({ view, opensAt }) {
   const date = dates.includes(dateAtTop) ? dateAtTop : dates[0];
   const choices = dates.map((id) => {
     const name = dayName(id, outlook);
-    return { id, name: name === 'Today' ? name : name.slice(0, 3), spoken: `${name}, ${formatDate(id)}` };
+    const short = name === 'Today' ? name : name.slice(0, 3);
+    return { id, name: short, spoken: `${short}, ${formatDate(id)}` };
   });
 
   return (
