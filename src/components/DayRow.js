@@ -4,7 +4,7 @@
 /** @import { WeatherView } from '../services/weather/types.js' */
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { dayFigures, dayName } from '../services/weather/dayWords.js';
+import { dayFigures, dayName, shortDayName } from '../services/weather/dayWords.js';
 import { chanceText, sentence, spokenTemp } from '../services/weather/periodWords.js';
 import { formatDate } from '../services/weather/time.js';
 import { formatTemp } from '../services/weather/units.js';
@@ -69,7 +69,7 @@ export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpok
         <View role="img" aria-label={[label, ...alsoSpoken].join('. ')}>
           <View style={!isStacked && styles.row}>
             <View style={{ minWidth: 54 * Math.min(scale, 3) }}>
-              <Text variant="strong">{isToday ? name : name.slice(0, 3)}</Text>
+              <Text variant="strong">{shortDayName(name)}</Text>
               <Text variant="caption" tone="muted">
                 {formatDate(day.date, 'short')}
               </Text>

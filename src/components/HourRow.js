@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingRight: 10,
   },
-  tight: { flex: 0.8 },
+  tight: { flex: 0.9 },
   cell: { flex: 1 },
   last: { flex: 1.1, alignItems: 'flex-end' },
   sun: { columnGap: 8, paddingVertical: 6 },

@@ -2,14 +2,15 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Message } from '../../components/Message';
 import { ScreenScroll } from '../../components/Screen';
 import { skyGradient, space } from '../../components/theme';
+import { useFontScale } from '../../components/typeface';
 import { KEEP_SIDEWAYS_TOUCH, useSwipe } from '../../components/useSwipe';
 import { groupOf } from '../../services/weather/conditions.js';
-import { dayName } from '../../services/weather/dayWords.js';
+import { dayName, shortDayName } from '../../services/weather/dayWords.js';
 import { dayDetail } from '../../services/weather/outlook/dayDetail.js';
 import { datesOf } from '../../services/weather/outlook/days.js';
 import { formatDate } from '../../services/weather/time.js';
@@ -17,6 +18,9 @@ import { PlaceScreen } from '../PlaceScreen';
 import { useNavigator } from '../routes';
 import { useWeather } from '../useWeather';
 import { DayForecast } from './DayForecast';
+
+/** The width that a weekday's whole name needs between the header's buttons, at the usual text size. */
+const FULL_NAME = 260;
 
 /** @param {{ date?: string }} props Without a date, today. */
 export function Day(props) {
@@ -34,6 +38,9 @@ export function Day(props) {
   );
   const swipe = useSwipe(previous, next, show);
 
+  const isNarrow = useWindowDimensions().width < FULL_NAME * useFontScale();
+  const name = outlook && day ? dayName(date, outlook) : '';
+
   const actions = (
     <>
       <IconButton
@@ -49,7 +56,7 @@ export function Day(props) {
   return (
     <PlaceScreen
       weather={weather}
-      title={day && outlook ? `${dayName(date, outlook)} ${formatDate(date, 'short')}` : 'Day'}
+      title={day ? `${isNarrow ? shortDayName(name) : name} ${formatDate(date, 'short')}` : 'Day'}
       sky={day && skyGradient(groupOf(day.condition), day.isDay, day.isDay ? 'day' : 'night')}
       actions={day && actions}
     >

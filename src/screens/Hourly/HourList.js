@@ -14,7 +14,7 @@ import { Message } from '../../components/Message';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
-import { dayName } from '../../services/weather/dayWords.js';
+import { dayName, shortDayName } from '../../services/weather/dayWords.js';
 import { hoursOf, hoursOfDate } from '../../services/weather/outlook/hours.js';
 import { readerOf } from '../../services/weather/reader.js';
 import { formatDate, localDate } from '../../services/weather/time.js';
@@ -109,7 +109,7 @@ export function HourList({ view, opensAt }) {
   const date = dates.includes(dateAtTop) ? dateAtTop : dates[0];
   const choices = dates.map((id) => {
     const name = dayName(id, outlook);
-    const short = name === 'Today' ? name : name.slice(0, 3);
+    const short = shortDayName(name);
     return { id, name: short, spoken: `${short}, ${formatDate(id)}` };
   });
 

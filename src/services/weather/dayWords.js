@@ -119,3 +119,9 @@ export function formatLength(span) {
   const minutes = Math.round(span / MINUTE);
   return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
+
+/**
+ * "Wed" for "Wednesday"; "Today" stays whole.
+ * @param {string} name
+ */
+export const shortDayName = (name) => (name === 'Today' ? name : name.slice(0, 3));

@@ -1,6 +1,7 @@
 /** @import { WeekDay } from '../../outlook/week.js' */
 /** @import { Scene } from '../scene.js' */
 import { iceName } from '../../dayWords.js';
+import { WEEK } from '../../outlook/dayDetail.js';
 import { highest, lowest } from '../../outlook/runs.js';
 import { aqiCategory } from '../../scales.js';
 import { statement } from '../types.js';
@@ -12,7 +13,9 @@ import { statement } from '../types.js';
  */
 export function daysWhere({ week }, passes) {
   const days = week.filter(passes);
-  return days.length > 0 && { at: days[0].rest.start, days, dates: days.map(({ date }) => date) };
+  // What follows an amount. The whole week is worded as "every day", which says it already.
+  const each = days.length > 1 && days.length < WEEK ? ' a day' : '';
+  return days.length > 0 && { at: days[0].rest.start, days, dates: days.map(({ date }) => date), each };
 }
 
 export const WEEK_HAZARDS = {
@@ -127,7 +130,7 @@ export const WEEK_HAZARDS = {
       const found = daysWhere(scene, ({ hazards }) => hazards.flood);
       if (!found) return null;
       const rain = highest(found.days, (day) => day.rain)?.rain;
-      return { ...found, rain, amount: found.days.length > 1 ? 'up to {rain:rain} a day' : '{rain:rain}' };
+      return { ...found, rain, amount: found.days.length > 1 ? 'up to {rain:rain}{each}' : '{rain:rain}' };
     },
     says: ['downpours bring {amount} {dates:days}', 'expect a soaking of {amount} {dates:days}'],
     advice: {

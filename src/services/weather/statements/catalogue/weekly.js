@@ -133,7 +133,7 @@ export const WEEKLY = {
     find(scene) {
       // Where it floods, that statement has the amount.
       const found = daysWhere(scene, ({ isWettest, hazards }) => isWettest && !hazards.flood);
-      return found && { ...found, rain: found.days[0].rain, each: found.days.length > 1 ? ' a day' : '' };
+      return found && { ...found, rain: found.days[0].rain };
     },
     says: [
       'it is wettest {dates:days}, with {rain:rain}{each}',
