@@ -28,7 +28,7 @@ export function Day(props) {
   const weather = useWeather();
   const { view } = weather;
   const outlook = view?.outlook;
-  const dates = outlook ? datesOf(outlook) : [];
+  const dates = useMemo(() => (outlook ? datesOf(outlook) : []), [outlook]);
   const date = props.date ?? dates[0];
   const day = useMemo(() => outlook && dayDetail(outlook, date), [outlook, date]);
   const [previous, next] = day ? [dates[dates.indexOf(date) - 1], dates[dates.indexOf(date) + 1]] : [];
@@ -39,7 +39,7 @@ export function Day(props) {
   const swipe = useSwipe(previous, next, show);
 
   const isNarrow = useWindowDimensions().width < FULL_NAME * useFontScale();
-  const name = outlook && day ? dayName(date, outlook) : '';
+  const name = outlook && day ? dayName(day.date, outlook) : '';
 
   const actions = (
     <>
