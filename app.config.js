@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 const NIGHT = '#0E1422';
 
@@ -8,6 +8,25 @@ function checkProduction(env) {
     throw new Error('A production build cannot use the sandbox: unset AI_WEATHER_SANDBOX.');
   if (!/^https:\/\/[^/\s]+/.test(env.AI_WEATHER_SERVER_URL ?? '')) {
     throw new Error('A production build needs AI_WEATHER_SERVER_URL to be an https:// address.');
+  }
+  checkFirebase(env);
+}
+
+/** Google's two config files, by the setting that names each. */
+const FIREBASE_FILES = { ios: 'GOOGLE_SERVICES_PLIST', android: 'GOOGLE_SERVICES_JSON' };
+const FIREBASE_APP_ID = /1:\d{6,}:(ios|android):[0-9a-f]{16,}/;
+
+/**
+ * A stub passes the build, and then no push ever arrives.
+ * @param {NodeJS.ProcessEnv} env
+ */
+function checkFirebase(env) {
+  // EAS hands over its secret files only on the machine that builds.
+  for (const [platform, name] of Object.entries(FIREBASE_FILES)) {
+    const path = env[name];
+    if (!path && env.EAS_BUILD_PLATFORM !== platform) continue;
+    if (!path || !existsSync(path) || !FIREBASE_APP_ID.test(readFileSync(path, 'utf8')))
+      throw new Error(`A production build needs ${name} to name the app's real Firebase config file.`);
   }
 }
 
@@ -27,13 +46,21 @@ export default function configure({ projectRoot }) {
       bundleIdentifier: env.APPLE_BUNDLE_ID ?? 'com.aiweatherforecast.app',
       usesAppleSignIn: true,
       supportsTablet: false,
+      googleServicesFile: env[FIREBASE_FILES.ios],
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       config: { usesNonExemptEncryption: false },
     },
+    android: { googleServicesFile: env[FIREBASE_FILES.android] },
     web: { output: 'single', favicon: './assets/icon.png', themeColor: NIGHT },
     plugins: [
       'expo-apple-authentication',
-      // A build made with the iOS 27 tools does not launch without a scene manifest.
-      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+      // A build made with the iOS 27 tools does not launch without a scene manifest. Firebase does not link statically.
+      ['expo-build-properties', { ios: { enableSceneSupport: true, useFrameworks: 'dynamic' } }],
+      // Before Firebase's, which would otherwise write the same entries of Android's manifest.
+      'expo-notifications',
+      '@react-native-firebase/app',
+      '@react-native-firebase/messaging',
+      '@react-native-community/datetimepicker',
       'expo-iap',
       'expo-localization',
       ['expo-secure-store', { faceIDPermission: false }],

@@ -12,6 +12,7 @@ const STAND_INS = new Map(
     'src/services/device/clock.js': 'clock.js',
     'src/services/device/keychain.js': 'keychain.js',
     'src/services/device/phoneSettings.js': 'phoneSettings.js',
+    'src/services/device/push.js': 'push.js',
   }).map(([real, standIn]) => [join(root, real), join(sandbox, 'app', standIn)]),
 );
 

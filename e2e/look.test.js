@@ -3,8 +3,10 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import axe from 'axe-core';
+import { isNotNull } from 'drizzle-orm';
+import { devices } from '../server/schema/push.js';
 import { DAY } from '../src/services/weather/time.js';
-import { openPhone } from './support/browser.js';
+import { eventually, openPhone } from './support/browser.js';
 import { startSite } from './support/site.js';
 import { constructedReply } from './support/forecasts.js';
 import { needsChromium } from './support/programs.js';
@@ -36,7 +38,9 @@ function findLayoutFaults() {
     const { left, right, width, height } = element.getBoundingClientRect();
     const name = element.ariaLabel ?? element.textContent.slice(0, 40);
     if (
-      element.matches('[role=button], [role=tab], [role=radio], [role=link]') &&
+      element.matches(
+        '[role=button], [role=tab], [role=radio], [role=link], [role=switch], input[type=time]',
+      ) &&
       Math.min(width, height) < 43.5
     )
       faults.push(`small: ${name}`);
@@ -58,7 +62,7 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
     [320, 568, 357],
   ]) {
     test(`at ${width}×${height} with ${percent}% text`, async (t) => {
-      const site = await startSite(t, { now: '2027-01-05T14:00Z', gemini: true });
+      const site = await startSite(t, { now: '2027-01-05T14:00Z', gemini: true, push: true });
       site.standIn.set('air-quality', { body: { current: { us_aqi: 220 } } });
       const body = constructedReply({
         slots: (minutes) => Math.max(0, minutes - 30) / 40,
@@ -130,6 +134,19 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await scrollTo(phone.page.getByText('Updated'));
       await inspect('home-details', 'Updated');
 
+      await scrollTo(phone.page.getByTestId('push offer'));
+      await inspect('home-offer', 'Not now');
+      await phone.tap('Alerts');
+      await inspect('alerts-empty', 'No alerts');
+      await phone.tap('Turn on');
+      await phone.tap('Allow');
+      await eventually(async () => assert.equal(await site.db.$count(devices, isNotNull(devices.token)), 1));
+      await site.pass(0);
+      await inspect('push', 'not an official warning. Sample');
+      await phone.tap('Dismiss');
+      await inspect('alerts', 'In force');
+      await phone.tap('Back');
+
       await phone.tap('Hour by hour');
       await inspect('hourly', 'Next 24 hours');
       await phone.tap(/^Sun/, 'tab');
@@ -158,8 +175,10 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await phone.tap('Back');
       await phone.tap('Settings');
       await inspect('settings', 'Free trial');
+      await scrollTo(phone.page.getByRole('heading', { name: 'Notifications' }));
+      await inspect('settings-notifications', 'Send a test');
       await phone.type('I cycle to work, and my daughter has asthma');
-      await scrollTo(phone.page.getByRole('textbox'));
+      await scrollTo(phone.page.locator('textarea'));
       await inspect('note', 'Save note');
       await phone.tap('Delete account');
       await inspect('delete', 'Billing continues');

@@ -7,12 +7,12 @@ const BUILD = join(import.meta.dirname, '../dist/web');
 const SCRIPTS = '_expo/static/js/web';
 
 /**
- * Adds the web build and the stand-in sheets' routes.
+ * Adds the web build and the stand-ins' routes.
  * @param {FastifyInstance} app
- * @param {import('fastify').FastifyPluginAsync} sheetRoutes
+ * @param {import('fastify').FastifyPluginAsync[]} standInRoutes
  * @param {() => object | null} [replay] What the page is told about a replay.
  */
-export function serveWebApp(app, sheetRoutes, replay = () => null) {
+export function serveWebApp(app, standInRoutes, replay = () => null) {
   const index = join(BUILD, 'index.html');
   if (!existsSync(index)) throw new Error('The web build is missing; run npm start in the checkout');
   // A phone has all of the app's code installed. Fetching the later parts early lets a browser open them offline too.
@@ -20,7 +20,7 @@ export function serveWebApp(app, sheetRoutes, replay = () => null) {
   const hints = later.map((name) => `<link rel="prefetch" href="/${SCRIPTS}/${name}">`).join('');
   const page = readFileSync(index, 'utf8').replace('</head>', `${hints}</head>`);
 
-  app.register(sheetRoutes, { prefix: '/sandbox' });
+  for (const routes of standInRoutes) app.register(routes, { prefix: '/sandbox' });
   app.register(fastifyStatic, {
     root: BUILD,
     index: false,

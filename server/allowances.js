@@ -17,6 +17,9 @@ import { allowances } from './schema/allowances.js';
 
 /** @typedef {{ payer: string, name: string, resetsAt: Date }} Taken */
 
+/** Pays for what no user has asked for. */
+export const SERVER = 'server';
+
 /**
  * Counts are kept under a hash, because those of a subscription outlive the account that held it.
  * @param {string} id

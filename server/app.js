@@ -5,12 +5,14 @@ import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { addGate } from './account/gate.js';
 import { addAccountRoutes } from './account/routes.js';
+import { addAlertRoutes } from './alerts/routes.js';
 import { createErrorHandler } from './errorReplies.js';
 import { ApiError } from './errors.js';
 import { addForecastRoutes } from './forecast/routes.js';
 import { addHealthRoute } from './health.js';
 import { addInsightRoutes } from './insights/routes.js';
 import { addPlaceRoutes } from './places/routes.js';
+import { addPushRoutes } from './push/routes.js';
 
 const MAX_BODY_BYTES = 32 * 1024;
 
@@ -83,6 +85,8 @@ export function buildApp(services, trustProxy = false) {
       addPlaceRoutes(api, services);
       addForecastRoutes(api, services);
       addInsightRoutes(api, services);
+      addPushRoutes(api, services);
+      addAlertRoutes(api, services);
       addHealthRoute(api, services);
     },
     { prefix: '/v1' },

@@ -1,7 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { z } from 'zod';
+import { productionFcm } from './providers/fcm.js';
 import { DEFAULT_MODEL } from './providers/gemini.js';
+import { RATE_LIMITS } from './rateLimits.js';
 
 const text = z.string('is missing').trim();
 
@@ -55,6 +57,14 @@ const schema = z.object({
   TOKEN_ENCRYPTION_KEY: shaped(/^[0-9a-f]{64}$/i, '64 hexadecimal digits').transform((hex) =>
     Buffer.from(hex, 'hex'),
   ),
+  FCM_SERVICE_ACCOUNT_FILE: file
+    .transform((bytes) => productionFcm(bytes.toString()))
+    .refine(Boolean, "must name a Google service account's JSON key")
+    .optional(),
+  BRIEFING_BUDGET: shaped(/^\d{1,9}$/, 'a number')
+    .transform(Number)
+    .default(RATE_LIMITS.pushedBriefings.points),
+  SERVE_RUNS_JOBS: z.stringbool('must be true or false').default(true),
   HOST: text.default('127.0.0.1'),
   PORT: shaped(/^\d+$/, 'a number')
     .transform(Number)

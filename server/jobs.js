@@ -1,9 +1,11 @@
 /** @import { Services } from './services.js' */
 import { MINUTE } from '../src/services/weather/time.js';
+import { sweepInbox } from './alerts/inbox.js';
 import { sweepAllowances } from './allowances.js';
 import { recheckDueSubscriptions } from './billing/rechecks.js';
 import { sweepForecasts } from './forecast/rows.js';
 import { sweepCompositions } from './insights/compositions.js';
+import { sweepPushes } from './push/outbox.js';
 
 /**
  * Work that one worker does at a time. Each job finds what is due in our own tables, so a run that is missed,
@@ -12,10 +14,14 @@ import { sweepCompositions } from './insights/compositions.js';
  * @property {string} name
  * @property {string} cron
  * @property {number} lateAfter How long it may go without a finished run before the health check says so.
+ * @property {string} [feeds] The job that takes over its results, and so need not wait for its own next minute.
  * @property {(services: Services, signal: AbortSignal) => Promise<unknown>} run
  */
 
 const EVERY_MINUTE = { cron: '* * * * *', lateAfter: 10 * MINUTE };
+
+/** These may have work for many minutes on end. */
+const LONG = { ...EVERY_MINUTE, lateAfter: 30 * MINUTE };
 
 /** @type {Job[]} */
 export const JOBS = [
@@ -30,6 +36,30 @@ export const JOBS = [
     run: ({ context, checks }, signal) => recheckDueSubscriptions(context, checks, signal),
   },
   {
+    name: 'check-alerts',
+    ...LONG,
+    feeds: 'send-pushes',
+    run: ({ alertChecks }, signal) => alertChecks.checkDue(signal),
+  },
+  {
+    name: 'fetch-for-briefings',
+    ...LONG,
+    feeds: 'compose-briefings',
+    run: async ({ briefings }, signal) => briefings?.fetchAhead(signal),
+  },
+  {
+    name: 'compose-briefings',
+    ...LONG,
+    run: async ({ briefings }, signal) => briefings?.composeAhead(signal),
+  },
+  {
+    name: 'write-briefings',
+    ...EVERY_MINUTE,
+    feeds: 'send-pushes',
+    run: async ({ briefings }, signal) => briefings?.writeDue(signal),
+  },
+  { name: 'send-pushes', ...EVERY_MINUTE, run: async ({ outbox }, signal) => outbox?.sendDue(signal) },
+  {
     name: 'sweep',
     ...EVERY_MINUTE,
     async run({ context: { db, clock }, sessions, identity }) {
@@ -38,6 +68,8 @@ export const JOBS = [
       await sweepAllowances(db, clock());
       await sweepForecasts(db, clock());
       await sweepCompositions(db, clock());
+      await sweepInbox(db, clock());
+      await sweepPushes(db, clock());
     },
   },
 ];

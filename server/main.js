@@ -5,6 +5,7 @@ import { openPostgres } from './database.js';
 import { describeError } from './errors.js';
 import { productionApple } from './providers/appleProduction.js';
 import { liveWeather } from './providers/settings.js';
+import { RATE_LIMITS } from './rateLimits.js';
 import { createServices } from './services.js';
 import { startWorker } from './worker.js';
 
@@ -36,10 +37,19 @@ export async function startProduction(command, env) {
     throw new Error(`The database in DATABASE_URL cannot be opened (${describeError(error).cause})`);
   }
   const database = await openPostgres(config.DATABASE_URL).catch(cannotOpen);
+  const log = pino({ level: config.LOG_LEVEL });
+  const push = config.FCM_SERVICE_ACCOUNT_FILE ?? null;
+  if (!push)
+    log.warn('FCM_SERVICE_ACCOUNT_FILE is not set, so no push is sent. Alerts reach only the inbox.');
   const services = createServices({
     database,
     clock: Date.now,
-    log: pino({ level: config.LOG_LEVEL }),
+    log,
+    push,
+    rateLimits: {
+      ...RATE_LIMITS,
+      pushedBriefings: { ...RATE_LIMITS.pushedBriefings, points: config.BRIEFING_BUDGET },
+    },
     apple,
     weather: {
       ...liveWeather({ openMeteoKey: config.OPEN_METEO_API_KEY, airNowKey: config.AIRNOW_API_KEY }),
@@ -48,12 +58,13 @@ export async function startProduction(command, env) {
     gemini: { apiKey: config.GEMINI_API_KEY, model: config.GEMINI_MODEL },
   });
 
-  const stopWorker = await startWorker(services).catch(cannotOpen);
+  const runsJobs = command === 'worker' || config.SERVE_RUNS_JOBS;
+  const stopWorker = runsJobs ? await startWorker(services).catch(cannotOpen) : null;
   const app = command === 'serve' ? buildApp(services, config.TRUST_PROXY) : null;
   return {
     ready: (await app?.listen({ host: config.HOST, port: config.PORT })) ?? 'worker',
     async close() {
-      await Promise.all([app?.close(), stopWorker()]);
+      await Promise.all([app?.close(), stopWorker?.()]);
       await database.close();
     },
   };

@@ -3,16 +3,24 @@ import { createAccounts } from './account/accounts.js';
 import { createIdentity } from './account/identity.js';
 import { createRevocations } from './account/revocations.js';
 import { createSessions } from './account/sessions.js';
+import { createAlertChecks } from './alerts/checks.js';
+import { createAlertWording } from './alerts/pushes.js';
 import { createSpending } from './allowances.js';
 import { createEntitlements } from './billing/entitlements.js';
 import { createPurchases } from './billing/purchases.js';
 import { createStoreChecks } from './billing/storeChecks.js';
+import { createBriefings } from './briefings/briefings.js';
+import { createSchedule } from './briefings/schedule.js';
 import { createForecasts } from './forecast/forecasts.js';
 import { createInsights } from './insights/insights.js';
 import { createPlaces } from './places/places.js';
 import { createSearch } from './places/search.js';
+import { createAlertScreen } from './providers/alertScreen.js';
 import { createAppStore } from './providers/appStore.js';
+import { createFcm } from './providers/fcm.js';
 import { createOpenMeteo } from './providers/openMeteo.js';
+import { createDevices } from './push/devices.js';
+import { createOutbox } from './push/outbox.js';
 import { RATE_LIMITS } from './rateLimits.js';
 import { createUserLock } from './userLock.js';
 
@@ -24,6 +32,7 @@ import { createUserLock } from './userLock.js';
  * @property {import('./providers/settings.js').WeatherSettings} weather
  * @property {import('./providers/apple.js').AppleSettings} apple
  * @property {import('./providers/gemini.js').GeminiSettings | null} gemini
+ * @property {import('./providers/fcm.js').FcmSettings | null} push
  * @property {Context['rateLimits']} [rateLimits]
  */
 
@@ -33,7 +42,16 @@ import { createUserLock } from './userLock.js';
  * Builds everything once, for the HTTP app and the worker alike. It calls no provider and starts no timer.
  * @param {ServiceOptions} options
  */
-export function createServices({ database, clock, log, weather, apple, gemini, rateLimits = RATE_LIMITS }) {
+export function createServices({
+  database,
+  clock,
+  log,
+  weather,
+  apple,
+  gemini,
+  push,
+  rateLimits = RATE_LIMITS,
+}) {
   const { db } = database;
   /** @type {Context} */
   const context = { db, withUser: createUserLock(db), clock, log, rateLimits };
@@ -56,6 +74,11 @@ export function createServices({ database, clock, log, weather, apple, gemini, r
     ),
   };
 
+  const forecasts = createForecasts(context, weatherParts);
+  const insights = createInsights(context, gemini);
+  const fcm = push && createFcm(push, clock);
+  const schedule = createSchedule(clock);
+
   return {
     context,
     database,
@@ -69,12 +92,21 @@ export function createServices({ database, clock, log, weather, apple, gemini, r
       sessions,
       entitlements,
       revocations,
-      hasModel: gemini !== null,
+      features: { hasModel: insights.hasModel, hasPush: fcm !== null },
+      onChange: schedule.follow,
     }),
     purchases: createPurchases(context, { store, checks, entitlements }),
     places: createPlaces(context),
     search: createSearch(context, weatherParts),
-    forecasts: createForecasts(context, weatherParts),
-    insights: createInsights(context, gemini),
+    forecasts,
+    insights,
+    devices: createDevices(context, { fcm, onSaved: schedule.begin }),
+    alertChecks: createAlertChecks(context, {
+      forecasts,
+      isCalm: createAlertScreen(weather, weatherParts.openMeteo, clock),
+    }),
+    // Without FCM the inbox still fills, but there is nothing to send and no briefing to prepare.
+    outbox: fcm && createOutbox(context, { fcm, wordAlerts: createAlertWording(db) }),
+    briefings: fcm && createBriefings(context, { forecasts, insights }),
   };
 }

@@ -1,6 +1,6 @@
 /** @import { Database } from './database.js' */
 import AsyncLock from 'async-lock';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { DATABASE_TIMEOUT } from './database.js';
 import { unauthorized } from './errors.js';
 import { users } from './schema/account.js';
@@ -29,3 +29,16 @@ export function createUserLock(db) {
       }),
     );
 }
+
+/**
+ * Takes the same lock for many users, as a job does. It is always in one order, so two jobs cannot each wait for the other.
+ * @param {Database} tx
+ * @param {string[]} userIds
+ */
+export const lockUsers = (tx, userIds) =>
+  tx
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(users.id)
+    .for('no key update');

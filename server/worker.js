@@ -20,7 +20,7 @@ const QUEUE = /** @type {const} */ ({
 });
 
 /**
- * Runs a job once, and records that it finished.
+ * Runs a job once, and records that it finished, unless it was stopped with work left to do.
  * @param {Services} services
  * @param {Job} job
  * @param {AbortSignal} signal
@@ -29,6 +29,7 @@ export async function runJob(services, { name, run }, signal) {
   const { db, clock, log } = services.context;
   try {
     await run(services, signal);
+    if (signal.aborted) return;
     const finishedAt = new Date(clock());
     await db
       .insert(jobRuns)
@@ -43,15 +44,17 @@ export async function runJob(services, { name, run }, signal) {
 /**
  * Works the jobs until the returned function is called. Any number of workers may share a database.
  * @param {Services} services
+ * @param {Job[]} [jobs]
  * @returns {Promise<() => Promise<void>>}
  */
-export async function startWorker(services) {
+export async function startWorker(services, jobs = JOBS) {
   const boss = new PgBoss(services.database.jobStore);
   boss.on('error', (error) => services.context.log.error(describeError(error), 'job queue failed'));
   await boss.start();
 
   /** @type {Set<AbortController>} */
   const runs = new Set();
+  let isStopping = false;
 
   /** @param {Job} job */
   async function work(job) {
@@ -61,10 +64,13 @@ export async function startWorker(services) {
     await runJob(services, job, run.signal);
     runs.delete(run);
     clearTimeout(timer);
+    if (isStopping) return;
+    if (run.signal.aborted) await boss.send(job.name);
+    if (job.feeds) await boss.send(job.feeds);
   }
 
-  for (const job of JOBS) {
-    await boss.createQueue(job.name, QUEUE);
+  for (const { name } of jobs) await boss.createQueue(name, QUEUE);
+  for (const job of jobs) {
     await boss.schedule(job.name, job.cron);
     // A first run at once catches up on what fell due while no worker ran.
     await boss.send(job.name);
@@ -72,6 +78,7 @@ export async function startWorker(services) {
   }
 
   return async () => {
+    isStopping = true;
     runs.forEach((run) => run.abort());
     await boss.stop({ timeout: 10_000 });
   };

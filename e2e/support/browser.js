@@ -59,7 +59,7 @@ export async function openPhone(t, site, { user, before, ...device } = {}) {
         .getByRole(role, { name, exact: typeof name === 'string' })
         .last()
         .tap(),
-    type: (text) => page.getByRole('textbox').fill(text),
+    type: (text) => page.getByRole('textbox').and(page.locator(':not([type=time])')).fill(text),
     textOf: (testId) => page.getByTestId(testId).innerText(),
     labelsIn: (testId) =>
       page
@@ -99,9 +99,9 @@ export async function openPhone(t, site, { user, before, ...device } = {}) {
 /** A subscriber with these places, looking at Home. `answers` sets providers' replies first. */
 export async function openHome(
   t,
-  { places = [DENVER], answers = {}, now = '2027-01-05T14:00Z', gemini, prepare, ...device } = {},
+  { places = [DENVER], answers = {}, now = '2027-01-05T14:00Z', gemini, push, prepare, ...device } = {},
 ) {
-  const site = await startSite(t, { now, gemini });
+  const site = await startSite(t, { now, gemini, push });
   for (const [provider, answer] of Object.entries(answers)) site.standIn.set(provider, answer);
   const user = await site.signIn();
   for (const place of places) await user.addPlace(place);

@@ -1,5 +1,8 @@
-// A server process on PostgreSQL with the stand-ins, to be killed or measured from outside.
-// Arguments: the database's URL, and a folder for the Apple stand-in. WEATHER holds provider settings as JSON.
+// A process on PostgreSQL with the stand-ins, to be killed or measured from outside.
+// Arguments: the database's URL, and a folder for the Apple stand-in.
+// WEATHER, PUSH and GEMINI hold providers' settings as JSON. ONLY is `http` or `jobs`.
+// CLOCK_FILE holds the clock's offset, and is read again on SIGUSR2.
+import { readFileSync } from 'node:fs';
 import { pino } from 'pino';
 import { startApple } from '../../sandbox/apple/index.js';
 import { startProviders } from '../../sandbox/providers.js';
@@ -10,25 +13,34 @@ import { createServices } from '../../server/services.js';
 import { startWorker } from '../../server/worker.js';
 
 const [databaseUrl, dir] = process.argv.slice(2);
-const clock = Date.now;
+const { WEATHER = '{}', PUSH = 'null', GEMINI = 'null', ONLY, CLOCK_FILE } = process.env;
+
+const readOffset = () => (CLOCK_FILE ? Number(readFileSync(CLOCK_FILE, 'utf8')) : 0);
+let offset = readOffset();
+process.on('SIGUSR2', () => (offset = readOffset()));
+const clock = () => Date.now() + offset;
+
 const [database, apple, providers] = await Promise.all([
   openPostgres(databaseUrl),
   startApple({ dir, clock }),
   startProviders({ clock }),
 ]);
+const { pushedBriefings, ...ofUsers } = RATE_LIMITS;
 const services = createServices({
   database,
   clock,
   apple: apple.settings,
-  weather: { ...providers.weather, ...JSON.parse(process.env.WEATHER ?? '{}') },
-  gemini: null,
+  weather: { ...providers.weather, ...JSON.parse(WEATHER) },
+  gemini: JSON.parse(GEMINI),
+  push: JSON.parse(PUSH),
   log: pino({ level: 'warn' }),
-  // The limits are counted as usual, but a load must not reach them.
-  rateLimits: Object.fromEntries(
-    Object.entries(RATE_LIMITS).map(([name, limit]) => [name, { ...limit, points: 1e9 }]),
-  ),
+  rateLimits: {
+    pushedBriefings,
+    // The limits are counted as usual, but a load must not reach them.
+    ...Object.fromEntries(Object.entries(ofUsers).map(([name, limit]) => [name, { ...limit, points: 1e9 }])),
+  },
 });
-await startWorker(services);
+if (ONLY !== 'http') await startWorker(services);
 const app = buildApp(services);
 app.register(apple.routes, { prefix: '/sandbox' });
-console.log(`Ready: ${await app.listen({ host: '127.0.0.1', port: 0 })}`);
+console.log(`Ready: ${ONLY === 'jobs' ? 'worker' : await app.listen({ host: '127.0.0.1', port: 0 })}`);

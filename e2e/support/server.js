@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { pino } from 'pino';
 import { startApple } from '../../sandbox/apple/index.js';
+import { passTime } from '../../sandbox/clock.js';
 import { asDatabase, openPglite } from '../../sandbox/database.js';
+import { startFcm, TOKEN_PREFIX } from '../../sandbox/fcm/index.js';
 import { perPoint, startProviders } from '../../sandbox/providers.js';
 import { buildApp } from '../../server/app.js';
 import { openPostgres } from '../../server/database.js';
@@ -73,6 +76,7 @@ async function startStandIn(clock) {
     ...providers,
     /** `answer` is {status?, body, headers?}, a function of the call that gives one, or undefined for sample data. */
     set: (provider, answer) => answers.set(provider, answer),
+    answerOf: (provider) => answers.get(provider),
     hang: (provider) => answers.set(provider, () => new Promise(() => {})),
     calls: (provider) => calls.filter((call) => call.provider === provider),
   };
@@ -82,6 +86,7 @@ async function startStandIn(clock) {
  * The real app on real stand-ins, closed when the test ends.
  * - `database`: 'pglite', 'postgres' or a PostgreSQL URL.
  * - `gemini`: true, or settings to merge, to use the stand-in as the model.
+ * - `push`: true, or settings to merge, to send through the FCM stand-in.
  * - `beside`: an earlier server, whose PostgreSQL database, clock and stand-ins this one shares.
  * - `prepare`: called with the app before it is ready.
  */
@@ -91,10 +96,11 @@ export async function startServer(t, options = {}) {
   const databaseUrl =
     database === 'postgres' ? await createDatabase() : database === 'pglite' ? undefined : database;
   const clock = beside?.clock ?? options.clock ?? testClock(now);
-  const [store, apple, standIn] = await Promise.all([
+  const [store, apple, standIn, fcm] = await Promise.all([
     databaseUrl ? openPostgres(databaseUrl, options.databaseTimeout) : clonePglite(),
     beside?.apple ?? startApple({ dir: null, clock }),
     beside?.standIn ?? startStandIn(clock),
+    beside?.fcm ?? (options.push ? startFcm(clock) : undefined),
   ]);
   const logs = [];
   const services = createServices({
@@ -106,15 +112,16 @@ export async function startServer(t, options = {}) {
     gemini: gemini
       ? { apiKey: 'stand-in-gemini-key', model: 'test-model', baseUrl: standIn.geminiUrl, ...gemini }
       : null,
+    push: fcm ? { ...fcm.settings, ...options.push } : null,
     rateLimits: { ...RATE_LIMITS, ...rateLimits },
     log: pino({ level: 'trace' }, { write: (line) => logs.push(line) }),
   });
   const app = buildApp(services, options.trustProxy);
-  await prepare?.(app, { apple, clock });
+  await prepare?.(app, { apple, clock, fcm });
   const closers = [];
   t.after(async () => {
     await Promise.all(closers.map((close) => close()));
-    if (!beside) await Promise.all([standIn.close(), apple.close()]);
+    if (!beside) await Promise.all([standIn.close(), apple.close(), fcm?.close()]);
     await app.close();
     await store.close();
   });
@@ -130,7 +137,12 @@ export async function startServer(t, options = {}) {
     const session = await apple.signIn(app, signInOptions);
     const call = callWith(session.token);
     const addPlace = async (place = DENVER) => (await call('POST', '/v1/places', place)).body.place;
-    return { ...session, call, addPlace };
+    async function allowPush(device) {
+      const token = device?.token ?? TOKEN_PREFIX + randomUUID();
+      await call('PUT', '/v1/device', { permission: 'granted', hour12: false, token, ...device });
+      return token;
+    }
+    return { ...session, call, addPlace, allowPush };
   }
 
   /** Runs every job once, as a worker does each minute. */
@@ -142,6 +154,9 @@ export async function startServer(t, options = {}) {
     app,
     services,
     runJobs,
+    /** Moves the clock on, running the jobs whenever they have work. */
+    pass: (span) => passTime(services, clock.advance, span),
+    fcm,
     db: store.db,
     databaseUrl,
     apple,

@@ -1,4 +1,5 @@
 import { chromium as playwright } from 'playwright-core';
+import { fcmRoutes } from '../../sandbox/fcm/routes.js';
 import { serveWebApp } from '../../sandbox/web.js';
 import { chromium } from './programs.js';
 import { startServer } from './server.js';
@@ -21,7 +22,7 @@ export const PHONE = {
 export async function startSite(t, options) {
   const server = await startServer(t, {
     ...options,
-    prepare: (app, { apple }) => serveWebApp(app, apple.routes),
+    prepare: (app, { apple, fcm }) => serveWebApp(app, [apple.routes, ...(fcm ? [fcmRoutes(fcm)] : [])]),
   });
   return { ...server, url: await server.app.listen({ host: '127.0.0.1', port: 0 }) };
 }

@@ -1,4 +1,8 @@
-/** Calls local mode's stand-ins for Apple. @param {string} path @param {object} [body] */
+/**
+ * Calls local mode's stand-ins.
+ * @param {string} path
+ * @param {object} [body]
+ */
 export async function callStandIn(path, body) {
   const init = body && {
     method: 'POST',

@@ -1,5 +1,5 @@
 /**
- * Shows a stand-in for one of Apple's sheets.
+ * Shows a stand-in for one of the phone's own sheets.
  * @template {string} Choice
  * @param {string} title
  * @param {string} text

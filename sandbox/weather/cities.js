@@ -1,8 +1,9 @@
 /** @typedef {'sunny' | 'fair' | 'grey' | 'showery' | 'stormy' | 'misty' | 'windy'} Climate */
+/** @typedef {'thunder' | 'hail' | 'ice' | 'gale'} SampleHazard It comes every few hours, so that its alert can always be tried. */
 
 /**
  * The places that sample search knows. Each has a made-up climate, so that there is always some of everything.
- * @type {[name: string, region: string, countryCode: string, lat: number, lon: number, climate: Climate][]}
+ * @type {[name: string, region: string, countryCode: string, lat: number, lon: number, climate: Climate, hazard?: SampleHazard][]}
  */
 const ROWS = [
   ['Tokyo', 'Tokyo', 'JP', 35.69, 139.69, 'sunny'],
@@ -46,13 +47,18 @@ const ROWS = [
   ['Napa', 'California', 'US', 38.3, -122.29, 'sunny'],
   ['Portland', 'Maine', 'US', 43.66, -70.26, 'misty'],
   ['Tromsø', 'Troms', 'NO', 69.65, 18.96, 'showery'],
+  ['Kampala', 'Central Region', 'UG', 0.32, 32.58, 'stormy', 'thunder'],
+  ['Oklahoma City', 'Oklahoma', 'US', 35.47, -97.52, 'fair', 'hail'],
+  ['Iqaluit', 'Nunavut', 'CA', 63.75, -68.52, 'grey', 'ice'],
+  ['Punta Arenas', 'Magallanes', 'CL', -53.16, -70.91, 'windy', 'gale'],
 ];
 
-export const CITIES = ROWS.map(([name, region, countryCode, lat, lon, climate]) => ({
+export const CITIES = ROWS.map(([name, region, countryCode, lat, lon, climate, hazard]) => ({
   name,
   region,
   countryCode,
   lat,
   lon,
   climate,
+  hazard,
 }));

@@ -1,5 +1,5 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
-/** @import { Climate } from './cities.js' */
+/** @import { Climate, SampleHazard } from './cities.js' */
 import SunCalc from 'suncalc';
 import { DAY, HOUR, SLOT } from '../../src/services/weather/time.js';
 import { CITIES } from './cities.js';
@@ -14,6 +14,22 @@ const CLIMATES = {
   misty: { cloud: -0.02, wind: 5, heat: 0 },
   windy: { cloud: 0, wind: 36, heat: 0.1 },
 };
+
+const STORM = { cape: 2400, lifted_index: -6, precipitation_probability: 90, wind_gusts_10m: 65 };
+
+/**
+ * What each hazard puts in a slot, and in place of the other variables.
+ * @type {Record<SampleHazard, { slot?: number, variables: Record<string, number> }>}
+ */
+const HAZARDS = {
+  thunder: { slot: 1.2, variables: { ...STORM, weather_code: 95 } },
+  hail: { slot: 1.5, variables: { ...STORM, weather_code: 96 } },
+  ice: { slot: 0.2, variables: { weather_code: 66, precipitation_probability: 90, snowfall: 0 } },
+  gale: { variables: { wind_speed_10m: 66, wind_speed_80m: 84, wind_gusts_10m: 104 } },
+};
+
+/** A hazard fills the last hours of each such stretch. */
+const HAZARD = { every: 6 * HOUR, lasts: 2 * HOUR };
 
 /** @param {number} value @param {number} low @param {number} high */
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
@@ -49,8 +65,18 @@ export function weatherModel({ lat, lon }) {
   /** @param {number} time */
   const moisture = (time) => climate.cloud + 0.55 * wave(1, time, 1.5 * DAY) + 0.45 * wave(2, time, 2 * HOUR);
 
+  /**
+   * The city's hazard, if it fills the time before a stamp.
+   * @param {number} time
+   */
+  const hazardAt = (time) =>
+    city?.hazard && (time - 1) % HAZARD.every >= HAZARD.every - HAZARD.lasts
+      ? HAZARDS[city.hazard]
+      : undefined;
+
   /** Millimetres in the 15 minutes before a stamp. @param {number} time */
-  const slot = (time) => tenths(Math.max(0, moisture(time - SLOT / 2) - 0.84) * (4 + 8 * climate.heat));
+  const slot = (time) =>
+    hazardAt(time)?.slot ?? tenths(Math.max(0, moisture(time - SLOT / 2) - 0.84) * (4 + 8 * climate.heat));
 
   /** @param {number} time */
   const hourBefore = (time) =>
@@ -62,8 +88,9 @@ export function weatherModel({ lat, lon }) {
     const sun = Math.sin(SunCalc.getPosition(new Date(time), lat, lon).altitude);
     const afternoon = Math.cos(2 * Math.PI * (time / DAY + lon / 360 - 15 / 24));
     const summer = -Math.cos(2 * Math.PI * (time / (365.25 * DAY) - 0.05)) * lat * 0.2;
-    const temp =
+    const usualTemp =
       28 - lat * lat * 0.0062 + summer + 10 * (wave(3, time, 3 * DAY) - 0.5) + afternoon * (6 - 3 * damp);
+    const temp = city?.hazard === 'ice' ? afternoon - 2 : usualTemp;
     const cloud = clamp((damp - 0.25) * 190, 0, 100);
     const wind = climate.wind * (0.4 + 1.1 * wave(4, time, 7 * HOUR));
 
@@ -97,6 +124,7 @@ export function weatherModel({ lat, lon }) {
       weather_code: code,
       is_day: Number(sun > -0.0145),
       us_aqi: Math.round((name === 'misty' ? 70 : 15) + 50 * wave(6, time, DAY)),
+      ...hazardAt(time)?.variables,
     };
   }
 

@@ -1,6 +1,7 @@
 /** @import { Account, AccountChanges, Credentials, Entitlement } from '../../src/services/contract/account.js' */
 /** @import { Entitlements } from '../billing/entitlements.js' */
 /** @import { Context } from '../context.js' */
+/** @import { Database } from '../database.js' */
 /** @import { User } from '../userLock.js' */
 /** @import { Identity } from './identity.js' */
 /** @import { Revocations } from './revocations.js' */
@@ -15,19 +16,20 @@ import { compositions } from '../schema/insights.js';
 
 /**
  * @param {Context} context
- * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements, revocations: Revocations, hasModel: boolean }} parts
+ * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements, revocations: Revocations,
+ *   features: Pick<Account, 'hasModel' | 'hasPush'>, onChange: (tx: Database, before: User, after: User) => Promise<void> }} parts
  */
 export function createAccounts(
   { db, withUser, clock, log },
-  { identity, sessions, entitlements, revocations, hasModel },
+  { identity, sessions, entitlements, revocations, features, onChange },
 ) {
   /**
    * @param {User} user
    * @param {Entitlement} entitlement
    * @returns {Account}
    */
-  function toAccount({ id, appAccountToken, units, windUnit, timezone, onboarded, note }, entitlement) {
-    return { id, appAccountToken, units, windUnit, timezone, onboarded, note, hasModel, entitlement };
+  function toAccount({ createdAt: _created, appleRefreshToken: _secret, ...shown }, entitlement) {
+    return { ...shown, ...features, entitlement };
   }
 
   /**
@@ -70,8 +72,15 @@ export function createAccounts(
      */
     async update(userId, changes) {
       if (Object.keys(changes).length > 0) {
-        await withUser(userId, async (tx) => {
-          await tx.update(users).set(changes).where(eq(users.id, userId));
+        await withUser(userId, async (tx, before) => {
+          // A phone that has been offline must not mark as unread what another has read since.
+          const alertsReadThrough = Math.max(before.alertsReadThrough, changes.alertsReadThrough ?? 0);
+          const [after] = await tx
+            .update(users)
+            .set({ ...changes, alertsReadThrough })
+            .where(eq(users.id, userId))
+            .returning();
+          await onChange(tx, before, after);
           // What was chosen by a note goes with it.
           if (changes.note !== undefined)
             await tx.delete(compositions).where(eq(compositions.userId, userId));

@@ -7,8 +7,14 @@ export const OUTAGE_ALLOWANCE = 72 * HOUR;
 
 /** @typedef {Pick<Subscription, 'productId' | 'status' | 'expiresAt' | 'willRenew' | 'verifiedAt'>} Facts */
 
-/** @param {Subscription['status']} status */
-export const givesAccess = (status) => status === 'trial' || status === 'active' || status === 'grace';
+/** @type {Subscription['status'][]} */
+export const WITH_ACCESS = ['trial', 'active', 'grace'];
+
+/**
+ * @param {Subscription['status']} status
+ * @returns {status is 'trial' | 'active' | 'grace'}
+ */
+export const givesAccess = (status) => WITH_ACCESS.includes(status);
 
 /**
  * Whether the store's last answer covers this instant by itself.

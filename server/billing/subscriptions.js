@@ -1,8 +1,8 @@
 /** @import { Database } from '../database.js' */
 /** @import { StoreAnswer, SubscriptionKey } from '../providers/appStore.js' */
-import { and, eq, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, or, sql } from 'drizzle-orm';
 import { subscriptions } from '../schema/billing.js';
-import { nextCheck } from './access.js';
+import { nextCheck, OUTAGE_ALLOWANCE, WITH_ACCESS } from './access.js';
 
 /**
  * @typedef {typeof subscriptions.$inferSelect} Subscription
@@ -18,6 +18,21 @@ export const hasKey = ({ originalTransactionId, environment }) =>
     eq(subscriptions.originalTransactionId, originalTransactionId),
     eq(subscriptions.environment, environment),
   );
+
+/**
+ * Whether a user's stored entitlement is active, as a condition for queries over many users.
+ * @param {import('drizzle-orm').Column} userId
+ * @param {number} now
+ */
+export function hasAccess(userId, now) {
+  const { status, expiresAt, willRenew } = subscriptions;
+  const isActive = and(
+    eq(subscriptions.userId, userId),
+    inArray(status, WITH_ACCESS),
+    or(gt(expiresAt, new Date(now)), and(willRenew, gt(expiresAt, new Date(now - OUTAGE_ALLOWANCE)))),
+  );
+  return sql`exists (select from ${subscriptions} where ${isActive})`;
+}
 
 /**
  * Prepared, because every active user's are read again twice a minute.

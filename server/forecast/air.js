@@ -5,13 +5,17 @@
 /** @import { WeatherSettings } from '../providers/settings.js' */
 import { LRUCache } from 'lru-cache';
 import { HOUR } from '../../src/services/weather/time.js';
+import { SERVER, take } from '../allowances.js';
 import { describeError } from '../errors.js';
-import { createAirNowProvider } from '../providers/airNow.js';
+import { createAirNowProvider, isInAirNowCover } from '../providers/airNow.js';
 import { createGlobalAirProvider } from '../providers/airQuality.js';
 import { cellOf } from './cells.js';
 
 /** About 10 km: the finest grid of the global model, and closer than most monitors stand. */
 const CELLS_PER_DEGREE = 10;
+
+/** Half of what an AirNow key is allowed, so that jobs never use up the calls that users need. */
+const JOB_CALLS_AN_HOUR = 250;
 
 /**
  * The measured value where there is one, else the modelled one, else null. It never fails.
@@ -20,7 +24,7 @@ const CELLS_PER_DEGREE = 10;
  * @param {OpenMeteo} openMeteo
  * @returns {(point: Point, caller: Caller) => Promise<AirQuality | null>}
  */
-export function createAir({ clock, log }, settings, openMeteo) {
+export function createAir({ db, clock, log }, settings, openMeteo) {
   const regional = createAirNowProvider(settings, clock);
   const global = createGlobalAirProvider(settings, openMeteo);
 
@@ -28,6 +32,18 @@ export function createAir({ clock, log }, settings, openMeteo) {
   function report(error) {
     log.warn(describeError(error), 'air quality failed');
     return undefined;
+  }
+
+  /**
+   * @param {Point} cell
+   * @param {Caller} caller
+   */
+  async function measured(cell, caller) {
+    if (caller === 'job' && isInAirNowCover(cell)) {
+      const allowance = { payer: SERVER, name: 'airnow', limit: JOB_CALLS_AN_HOUR, resetsAt: clock() + HOUR };
+      if (!(await take(db, allowance, 1, clock()))) return null;
+    }
+    return regional(cell);
   }
 
   /** @type {LRUCache<number, AirQuality, { cell: Point, caller: Caller }>} */
@@ -39,7 +55,7 @@ export function createAir({ clock, log }, settings, openMeteo) {
     perf: { now: clock },
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context: { cell, caller } }) =>
-      (await regional(cell).catch(report)) ?? global(cell, caller).catch(report),
+      (await measured(cell, caller).catch(report)) ?? global(cell, caller).catch(report),
   });
 
   return async (point, caller) => {

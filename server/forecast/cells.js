@@ -13,3 +13,12 @@ export function cellOf(point, perDegree = 100) {
   const column = Math.round(point.lon * perDegree);
   return { lat: row / perDegree, lon: column / perDegree, key: row * 361 * perDegree + column };
 }
+
+/**
+ * The cell of about 1 km that has this key.
+ * @param {number} key
+ */
+export function cellAt(key) {
+  const row = Math.round(key / 36_100);
+  return cellOf({ lat: row / 100, lon: (key - row * 36_100) / 100 });
+}

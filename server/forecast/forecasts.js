@@ -1,5 +1,5 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
-/** @import { PlaceGlance } from '../../src/services/contract/forecast.js' */
+/** @import { PlaceGlance, Snapshot } from '../../src/services/contract/forecast.js' */
 /** @import { Place } from '../../src/services/contract/places.js' */
 /** @import { Spend } from '../allowances.js' */
 /** @import { Context } from '../context.js' */
@@ -9,15 +9,17 @@
 /** @import { Need } from './cache.js' */
 /** @import { Cell } from './cells.js' */
 /** @import { Packed } from './packing.js' */
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as afterThisTurn, setTimeout as sleep } from 'node:timers/promises';
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
 import { isCurrent } from '../../src/services/weather/age.js';
 import { glanceAt } from '../../src/services/weather/outlook/outlook.js';
+import { batchesOf } from '../batches.js';
+import { describeError } from '../errors.js';
 import { createForecastProvider } from '../providers/forecast.js';
 import { zoneAround } from '../zones.js';
 import { createAir } from './air.js';
 import { createForecastCache } from './cache.js';
-import { cellOf } from './cells.js';
+import { cellAt, cellOf } from './cells.js';
 import { unpack } from './packing.js';
 import { KEPT_FOR } from './rows.js';
 
@@ -29,6 +31,9 @@ const FORMAT = 2;
 
 /** How long a fetch may keep someone from an older forecast that would do. A healthy provider needs less. */
 const PATIENCE = 600;
+
+/** A job claims this many cells at a time, so that it has fetched them long before the claims run out. */
+const CELLS_PER_CLAIM = 50;
 
 /**
  * Someone who is looking at a screen would rather see an old forecast, with its age, than none.
@@ -45,7 +50,7 @@ export const forScreen = (payer) => ({ maxAge: FRESH_FOR, fallbackAge: KEPT_FOR,
  * @param {{ settings: WeatherSettings, openMeteo: OpenMeteo, spend: Spend }} parts
  */
 export function createForecasts(context, { settings, openMeteo, spend }) {
-  const { clock } = context;
+  const { clock, log } = context;
   const provider = createForecastProvider(settings, openMeteo, clock);
   const airAt = createAir(context, settings, openMeteo);
   const patience = () => sleep(settings.patience ?? PATIENCE, undefined, { ref: false });
@@ -124,8 +129,43 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
       : whole;
   }
 
+  /**
+   * Makes the forecasts of many cells as new as a job needs, as far as the provider allows.
+   * @param {number[]} keys
+   * @param {Need} need
+   */
+  async function fetchAhead(keys, need) {
+    for (const cells of batchesOf(await full.readShared(keys.map(cellAt), need.maxAge), CELLS_PER_CLAIM))
+      await Promise.allSettled(full.renew(cells, need));
+  }
+
   return {
     packed,
+    fetchAhead,
+
+    /**
+     * Reads many cells. One whose forecast cannot be had, or read, is left out.
+     * @template Result
+     * @param {number[]} keys
+     * @param {Need} need
+     * @param {(snapshot: Snapshot, key: number) => Result} read
+     * @returns {Promise<Map<number, Result>>}
+     */
+    async forJob(keys, need, read) {
+      await fetchAhead(keys, need);
+      const results = new Map();
+      for (const key of keys) {
+        const held = full.held(cellAt(key), need.fallbackAge ?? need.maxAge);
+        try {
+          if (held) results.set(key, read(unpack(held), key));
+        } catch (error) {
+          log.error(describeError(error), 'forecast not read');
+        }
+        // The same process may be serving requests.
+        await afterThisTurn();
+      }
+      return results;
+    },
 
     /**
      * @param {Point} point

@@ -1,4 +1,4 @@
-/** @import { Composition, InsightReply } from '../../src/services/contract/insights.js' */
+/** @import { Composition, InsightReply, Written } from '../../src/services/contract/insights.js' */
 /** @import { Offer } from '../../src/services/weather/statements/types.js' */
 /** @import { Context } from '../context.js' */
 /** @import { GeminiSettings } from '../providers/gemini.js' */
@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { KINDS } from '../../src/services/weather/statements/kinds.js';
 import { isCurrentText } from '../../src/services/weather/statements/present.js';
+import { giveBack, SERVER, take } from '../allowances.js';
 import { describeError, ProviderPaused, unauthorized } from '../errors.js';
 import { createGemini } from '../providers/gemini.js';
 import { users } from '../schema/account.js';
@@ -16,15 +17,20 @@ import { limitEnd, refund, reserve } from './quota.js';
 /** How often to look whether another request has finished the same call. */
 const POLL_EVERY = 50;
 
-/** @typedef {{ userId: string, payer: string, offer: Offer, regenerate?: boolean }} Ask */
+/**
+ * Who pays for a call. `reserve` counts one if it may be made, and gives a way to take that back.
+ * @typedef {() => Promise<((wasCalled: boolean) => Promise<unknown>) | undefined>} Reserve
+ */
+
+/** @typedef {{ userId: string, note: string | null, offer: Offer }} Ask */
+/** @typedef {ReturnType<typeof createInsights>} Insights */
 /** @typedef {ReturnType<typeof questionFor>} Question */
 
 /**
  * @param {Context} context
  * @param {GeminiSettings | null} settings
- * @returns {(ask: Ask) => Promise<InsightReply>}
  */
-export function createInsights({ db, clock, log }, settings) {
+export function createInsights({ db, clock, log, rateLimits }, settings) {
   const gemini = settings && createGemini(settings, clock);
 
   /**
@@ -45,38 +51,79 @@ export function createInsights({ db, clock, log }, settings) {
     return 'failed';
   }
 
-  return async ({ userId, payer, offer, regenerate = false }) => {
-    if (!gemini || !KINDS[offer.kind].isWorthAsking(offer.scene))
-      return { status: 'none', written: null, resetsAt: null };
-    const [user] = await db.select().from(users).where(eq(users.id, userId));
-    if (!user) throw unauthorized();
-    const question = questionFor(offer, user.note);
+  /**
+   * The stored composition, or else a new one. Without either, the stored one that a regeneration passed over.
+   * @param {NonNullable<typeof gemini>} model
+   * @param {Ask & { regenerate?: boolean }} ask
+   * @param {Reserve} reserveCall
+   * @returns {Promise<{ isReady: boolean, written: Written | null }>}
+   */
+  async function choose(model, { userId, note, offer, regenerate = false }, reserveCall) {
+    const question = questionFor(offer, note);
     const { hash } = question;
 
     // Each round ends with an answer, unless another request is making the same call.
     for (let mayUseStored = !regenerate; ; mayUseStored = true) {
       const { written, isPaused } = await readComposition(db, hash, clock());
       const current = isCurrentText(written, offer) ? written : null;
-      if (current && mayUseStored) return { status: 'ready', written: current, resetsAt: null };
+      if (current && mayUseStored) return { isReady: true, written: current };
+      if (isPaused) return { isReady: false, written: current };
 
-      if (
-        !isPaused &&
-        !(await claimCall(db, { hash, userId: user.note && userId, seen: written }, clock()))
-      ) {
+      if (!(await claimCall(db, { hash, userId: note && userId, seen: written }, clock()))) {
         await sleep(POLL_EVERY);
         continue;
       }
-      const reserved = !isPaused && (await reserve(db, { payer, timezone: user.timezone }, clock()));
-      const result = reserved ? await callModel(gemini, question, offer.kind) : 'notCalled';
+      const undo = await reserveCall();
+      const result = undo ? await callModel(model, question, offer.kind) : 'notCalled';
       const now = clock();
-      if (reserved && typeof result === 'string')
-        await refund(db, reserved, { wasCalled: result === 'failed', now });
-      if (!isPaused) await endCall(db, hash, result, now);
-
-      if (typeof result !== 'string')
-        return { status: 'ready', written: { composition: result, writtenAt: now }, resetsAt: null };
-      const resetsAt = await limitEnd(db, payer, now);
-      return { status: resetsAt ? 'limit' : 'failed', written: current, resetsAt };
+      if (typeof result === 'string') await undo?.(result === 'failed');
+      await endCall(db, hash, result, now);
+      return typeof result === 'string'
+        ? { isReady: false, written: current }
+        : { isReady: true, written: { composition: result, writtenAt: now } };
     }
+  }
+
+  return {
+    hasModel: gemini !== null,
+
+    /**
+     * A text on a screen, which counts against its reader's quota.
+     * @param {Omit<Ask, 'note'> & { payer: string, regenerate?: boolean }} ask
+     * @returns {Promise<InsightReply>}
+     */
+    async forScreen({ payer, ...ask }) {
+      if (!gemini || !KINDS[ask.offer.kind].isWorthAsking(ask.offer.scene))
+        return { status: 'none', written: null, resetsAt: null };
+      const [user] = await db.select().from(users).where(eq(users.id, ask.userId));
+      if (!user) throw unauthorized();
+      const { isReady, written } = await choose(gemini, { ...ask, note: user.note }, async () => {
+        const reserved = await reserve(db, { payer, timezone: user.timezone }, clock());
+        return reserved && ((wasCalled) => refund(db, reserved, { wasCalled, now: clock() }));
+      });
+      if (isReady) return { status: 'ready', written, resetsAt: null };
+      const resetsAt = await limitEnd(db, payer, clock());
+      return { status: resetsAt ? 'limit' : 'failed', written, resetsAt };
+    },
+
+    /**
+     * A pushed text, which the server's own budget pays for, failed calls too.
+     * @param {Ask} ask
+     */
+    async forPush(ask) {
+      if (!gemini) return null;
+      const { points, duration } = rateLimits.pushedBriefings;
+      const { written } = await choose(gemini, ask, async () => {
+        const budget = {
+          payer: SERVER,
+          name: 'briefings',
+          limit: points,
+          resetsAt: clock() + duration * 1000,
+        };
+        const taken = await take(db, budget, 1, clock());
+        return taken && (async (wasCalled) => wasCalled || giveBack(db, taken, 1));
+      });
+      return written?.composition ?? null;
+    },
   };
 }

@@ -1,7 +1,7 @@
 /** @import { Api, Context } from '../context.js' */
 /** @import { Forecasts } from '../forecast/forecasts.js' */
 /** @import { Places } from '../places/places.js' */
-/** @import { createInsights } from './insights.js' */
+/** @import { Insights } from './insights.js' */
 import { insightParams, insightQuery, insightReplySchema } from '../../src/services/contract/insights.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
@@ -10,7 +10,7 @@ import { forScreen } from '../forecast/forecasts.js';
 
 /**
  * @param {Api} api
- * @param {{ context: Context, places: Places, forecasts: Forecasts, insights: ReturnType<typeof createInsights> }} services
+ * @param {{ context: Context, places: Places, forecasts: Forecasts, insights: Insights }} services
  */
 export function addInsightRoutes(api, { context, places, forecasts, insights }) {
   api.post(
@@ -23,7 +23,7 @@ export function addInsightRoutes(api, { context, places, forecasts, insights }) 
       const now = context.clock();
       const date = query.date ?? localDate(now, snapshot.zone);
       const offer = offerOf(params.kind, outlookOf(snapshot, now), date);
-      return insights({ userId, payer, offer, regenerate: query.regenerate });
+      return insights.forScreen({ userId, payer, offer, regenerate: query.regenerate });
     },
   );
 }

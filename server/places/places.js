@@ -12,7 +12,13 @@ import { users } from '../schema/account.js';
 import { places } from '../schema/places.js';
 import { zoneNameAt } from '../zones.js';
 
-const { userId: _owner, position: _position, createdAt: _createdAt, ...shown } = getTableColumns(places);
+const {
+  userId: _owner,
+  position: _position,
+  createdAt: _createdAt,
+  cell: _cell,
+  ...shown
+} = getTableColumns(places);
 
 const notFound = () => new ApiError(404, 'place_not_found', 'That place is no longer saved.');
 
@@ -119,7 +125,7 @@ export function createPlaces({ db, withUser, clock }) {
      */
     add: (userId, fields) =>
       withList(userId, async (tx, list) => {
-        const { isDeviceLocation, index = list.length } = fields;
+        const { isDeviceLocation, alertsEnabled, index = list.length } = fields;
         const device = isDeviceLocation && list.find((place) => place.isDeviceLocation);
         if (device) return moveDevice(tx, list, device, fields);
         if (list.length >= MAX_PLACES) throw new ApiError(409, 'place_limit', PLACE_LIMIT_MESSAGE);
@@ -132,6 +138,7 @@ export function createPlaces({ db, withUser, clock }) {
           .values({
             ...columnsOf(fields),
             isDeviceLocation,
+            alertsEnabled,
             userId,
             position: index,
             createdAt: new Date(clock()),
@@ -150,6 +157,18 @@ export function createPlaces({ db, withUser, clock }) {
         const device = list.find((place) => place.isDeviceLocation);
         if (!device) throw notFound();
         return moveDevice(tx, list, device, position);
+      }),
+
+    /**
+     * @param {string} userId
+     * @param {string} id
+     * @param {Pick<Place, 'alertsEnabled'>} changes
+     */
+    update: (userId, id, changes) =>
+      withList(userId, async (tx, list) => {
+        if (!list.some((place) => place.id === id)) throw notFound();
+        await tx.update(places).set(changes).where(eq(places.id, id));
+        return list.map((place) => (place.id === id ? { ...place, ...changes } : place));
       }),
 
     /**

@@ -5,6 +5,7 @@ import {
   foundSchema,
   newPlaceSchema,
   orderSchema,
+  placeChangesSchema,
   placeParams,
   placesSchema,
   positionSchema,
@@ -33,6 +34,12 @@ export function addPlaceRoutes(api, { places, search }) {
 
   api.put('/places/order', { schema: { body: orderSchema, response: list } }, ({ userId, body }) =>
     places.reorder(userId, body.ids),
+  );
+
+  api.patch(
+    '/places/:id',
+    { schema: { params: placeParams, body: placeChangesSchema, response: list } },
+    ({ userId, params, body }) => places.update(userId, params.id, body),
   );
 
   api.delete('/places/:id', { schema: { params: placeParams, response: list } }, ({ userId, params }) =>

@@ -23,16 +23,17 @@ const replySchema = z.union([
   z.object({ WebServiceError: z.unknown().nonoptional() }).transform(() => []),
 ]);
 
+/** @param {Point} point */
+export const isInAirNowCover = ({ lat, lon }) =>
+  COVERAGE.some(([south, north, west, east]) => lat >= south && lat <= north && lon >= west && lon <= east);
+
 /** AirNow's measured AQI; null where it has none. @param {WeatherSettings} settings @param {() => number} clock */
 export function createAirNowProvider({ airNow, timeout = 1500 }, clock) {
   const client = createClient({ provider: 'airnow', timeout, clock });
 
   /** @param {Point} point @returns {Promise<AirQuality | null>} */
   return async ({ lat, lon }) => {
-    const covered = COVERAGE.some(
-      ([south, north, west, east]) => lat >= south && lat <= north && lon >= west && lon <= east,
-    );
-    if (!airNow || !covered) return null;
+    if (!airNow || !isInAirNowCover({ lat, lon })) return null;
     const query = { format: 'application/json', latitude: lat, longitude: lon, API_KEY: airNow.apiKey };
     const rows = await client.json(replySchema, withQuery(airNow.url, query));
     const [worst] = rows

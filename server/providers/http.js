@@ -40,9 +40,16 @@ export function parseReply(provider, schema, body) {
  * @param {string} options.provider
  * @param {number} options.timeout
  * @param {() => number} options.clock
+ * @param {boolean} [options.pauses] False where a 429 is about one request only.
  * @param {(retryAfter: string | null) => number} [options.askedWait] Reads the header as milliseconds to wait.
  */
-export function createClient({ provider, timeout, clock, askedWait = (seconds) => Number(seconds) * 1000 }) {
+export function createClient({
+  provider,
+  timeout,
+  clock,
+  pauses = true,
+  askedWait = (seconds) => Number(seconds) * 1000,
+}) {
   let pausedUntil = 0;
   let pause = 0;
 
@@ -61,9 +68,9 @@ export function createClient({ provider, timeout, clock, askedWait = (seconds) =
     const signal = AbortSignal.timeout(timeout);
     try {
       const response = await fetch(url, { ...init, signal, redirect: 'error' });
-      if (response.status === 429) backOff(response);
+      if (response.status === 429 && pauses) backOff(response);
       else if (response.ok) pause = 0;
-      return { status: response.status, text: await readText(provider, response) };
+      return { status: response.status, headers: response.headers, text: await readText(provider, response) };
     } catch (error) {
       if (error instanceof ProviderError) throw error;
       throw new ProviderError(provider, signal.aborted ? 'timed out' : 'unreachable');

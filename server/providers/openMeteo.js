@@ -40,7 +40,16 @@ const repliesSchema = z.unknown().transform((body) => (Array.isArray(body) ? bod
  * @param {() => number} clock
  */
 export function createOpenMeteo(settings, clock) {
-  const queue = new PQueue({ concurrency: settings.concurrency ?? DEFAULT_CONCURRENCY });
+  const concurrency = settings.concurrency ?? DEFAULT_CONCURRENCY;
+  const queue = new PQueue({ concurrency });
+  // Jobs leave one call free, so that a user never waits behind a batch of theirs.
+  const jobs = new PQueue({ concurrency: Math.max(1, concurrency - 1) });
+
+  /** @type {Record<Caller, (turn: () => Promise<void>) => unknown>} */
+  const enqueue = {
+    user: (turn) => queue.add(turn, { priority: PRIORITIES.user }),
+    job: (turn) => jobs.add(() => queue.add(turn, { priority: PRIORITIES.job })),
+  };
 
   /** @param {Endpoint} endpoint */
   return function connect({ provider, url, timeout }) {
@@ -110,7 +119,7 @@ export function createOpenMeteo(settings, clock) {
         return async (point, caller) => {
           const reply = await new Promise((resolve) => {
             waiting[caller].push({ point, queuedAt: performance.now(), resolve });
-            queue.add(() => takeTurn(waiting[caller]), { priority: PRIORITIES[caller] });
+            enqueue[caller](() => takeTurn(waiting[caller]));
           });
           return parseReply(provider, schema, reply);
         };

@@ -1,4 +1,5 @@
-import { boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { DEFAULT_TIMES } from '../../src/services/contract/limits.js';
 
 /** @param {string} name */
 export const instant = (name) => timestamp(name, { withTimezone: true });
@@ -13,6 +14,9 @@ export const users = pgTable('users', {
   onboarded: boolean('onboarded').notNull().default(false),
   /** What matters to the user, in their own words. It goes to the model with each question. */
   note: text('note'),
+  morningTime: text('morning_time').default(DEFAULT_TIMES.morningTime),
+  eveningTime: text('evening_time').default(DEFAULT_TIMES.eveningTime),
+  alertsReadThrough: bigint('alerts_read_through', { mode: 'number' }).notNull().default(0),
   /** Encrypted. Kept only to be revoked when the account is deleted. */
   appleRefreshToken: text('apple_refresh_token'),
 });

@@ -25,12 +25,18 @@ export const places = pgTable(
     elevation: doublePrecision('elevation'),
     timezone: text('timezone').notNull(),
     isDeviceLocation: boolean('is_device_location').notNull(),
+    alertsEnabled: boolean('alerts_enabled').notNull().default(true),
+    /** The key that `cellOf` gives, so that a job can go from a cell to its places. */
+    cell: integer('cell')
+      .notNull()
+      .generatedAlwaysAs(sql`floor(lat * 100 + 0.5) * 36100 + floor(lon * 100 + 0.5)`),
     revision: integer('revision').notNull().default(0),
     position: integer('position').notNull(),
     createdAt: instant('created_at').notNull(),
   },
   (table) => [
     index('places_user').on(table.userId),
+    index('places_cell').on(table.cell),
     uniqueIndex('places_one_device')
       .on(table.userId)
       .where(sql`${table.isDeviceLocation}`),

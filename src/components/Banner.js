@@ -1,5 +1,6 @@
 /** @import { Source } from '../services/contract/fields.js' */
 import { StyleSheet, View } from 'react-native';
+import { SOURCE_WARNINGS } from '../services/weather/sources.js';
 import { useAnnouncement } from './announce';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -23,11 +24,6 @@ export function Banner({ message, action }) {
     </View>
   );
 }
-
-const SOURCE_WARNINGS = {
-  sample: 'Sample weather, not a real forecast',
-  replay: 'Replayed weather, not a live forecast',
-};
 
 /** Stays for as long as anything on screen is not live. @param {{ sources: (Source | undefined)[] }} props */
 export function SourceBanner({ sources }) {

@@ -6,6 +6,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { createContext, lazy, Suspense, use } from 'react';
 import { Screen } from '../components/Screen';
 import { colors } from '../components/theme';
+import { Alerts } from './Alerts/Alerts';
 import { Day } from './Day/Day';
 import { Home } from './Home/Home';
 import { Hourly } from './Hourly/Hourly';
@@ -44,6 +45,7 @@ const SCREENS = {
     linking: 'day/:date?',
   },
   Week: { screen: () => <Week />, linking: 'week' },
+  Alerts: { screen: () => <Alerts />, linking: 'alerts' },
   Places: {
     screen: () => (
       <Suspense fallback={<Screen />}>
@@ -80,7 +82,16 @@ const Stack = createStackNavigator({
     paywall: screensOf('paywall', ['Paywall', 'Settings']),
     onboarding: screensOf('onboarding', ['Onboarding', 'Search', 'Settings']),
     noPlaces: screensOf('noPlaces', ['Search', 'Settings']),
-    weather: screensOf('weather', ['Home', 'Hourly', 'Day', 'Week', 'Places', 'Search', 'Settings']),
+    weather: screensOf('weather', [
+      'Home',
+      'Hourly',
+      'Day',
+      'Week',
+      'Alerts',
+      'Places',
+      'Search',
+      'Settings',
+    ]),
   },
 });
 

@@ -1,33 +1,43 @@
 import { useMutation } from '@tanstack/react-query';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import Navigation from 'lucide-react-native/icons/navigation';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../components/Button';
+import { Card, CardTitle } from '../components/Card';
 import { Feature, Pitch } from '../components/Feature';
 import { Header, Screen, ScreenScroll } from '../components/Screen';
+import { Text } from '../components/Text';
 import { BRAND_SKY, colors } from '../components/theme';
+import { turnOnPushes, usePushPermission } from '../services/alerts/registration';
 import { ADDITIONS } from '../services/places/changes';
 import { saveDevicePlace, useLocationPermission } from '../services/places/devicePlace';
 import { TopicBanners } from './messages';
+import { BriefingTimes, WHY_PUSHES } from './notifications';
 import { useNavigator } from './routes';
 
-/** On a shorter phone the picture would push the buttons off the screen. */
-const ROOM_FOR_PICTURE = 760;
-
-const Beacon = () =>
-  useWindowDimensions().height >= ROOM_FOR_PICTURE && (
-    <View style={styles.beacon}>
-      <Svg width={168} height={168} viewBox="-84 -84 168 168" aria-hidden>
-        {[84, 60, 36].map((radius) => (
-          <Circle key={radius} r={radius} fill={colors.water} opacity={0.12} />
-        ))}
-        <Circle r={14} fill={colors.sun} stroke={colors.text} strokeWidth={4} />
-      </Svg>
-    </View>
+/** It stands beside the choice of a place, and need not be answered first: Home asks once more. */
+function NotificationChoice() {
+  const permission = usePushPermission();
+  if (permission === null) return null;
+  return (
+    <Card style={styles.card}>
+      <CardTitle icon={BellRing} title="Alerts and briefings" />
+      <Text variant="small">{WHY_PUSHES}</Text>
+      <BriefingTimes />
+      {permission === 'undetermined' ? (
+        <Button label="Allow notifications" onPress={turnOnPushes} quiet />
+      ) : (
+        <Text role="status" variant="label" tone={permission === 'granted' ? 'text' : 'sun'}>
+          {permission === 'granted'
+            ? 'Notifications are on'
+            : 'Notifications are off. You can turn them on in Settings.'}
+        </Text>
+      )}
+    </Card>
   );
+}
 
 export function Onboarding() {
   const navigation = useNavigator();
@@ -39,19 +49,12 @@ export function Onboarding() {
         <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
       </Header>
       <ScreenScroll>
-        <Beacon />
         <Pitch title="Start with the weather where you are">
           <Feature
             icon={CloudRain}
             color={colors.water}
             title="Rain is local"
-            text="Your location gives the rain timing for your part of town"
-          />
-          <Feature
-            icon={Navigation}
-            color={colors.sun}
-            title="It follows you"
-            text="The forecast moves with you, only while the app is open"
+            text="The forecast follows you, only while the app is open"
           />
           <Feature
             icon={ShieldCheck}
@@ -59,6 +62,7 @@ export function Onboarding() {
             text="Location is used only to fetch forecasts and is never sold"
           />
         </Pitch>
+        <NotificationChoice />
         <TopicBanners topic={ADDITIONS} />
         {!isRefused && <Button label="Use my location" onPress={locate} busy={isPending} />}
         <Button label="Search for a place" onPress={() => navigation.navigate('Search')} quiet={!isRefused} />
@@ -67,4 +71,4 @@ export function Onboarding() {
   );
 }
 
-const styles = StyleSheet.create({ beacon: { alignItems: 'center' } });
+const styles = StyleSheet.create({ card: { gap: 8 } });

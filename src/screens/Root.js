@@ -3,16 +3,23 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Button } from '../components/Button';
 import { Screen, ScreenScroll } from '../components/Screen';
 import { signOut } from '../services/account/signIn';
+import { useForgetPushToken } from '../services/alerts/registration';
 import { useBackgroundWork } from '../services/app/useBackgroundWork';
 import { useStage } from '../services/app/useStage';
 import { useSession } from '../services/session';
 import { Crash } from './Crash';
 import { Notices } from './messages';
 import { Navigator } from './Navigator';
+import { PushBanners } from './PushBanners';
 
 /** @param {{ hasAccess: boolean }} props */
 function Background({ hasAccess }) {
   useBackgroundWork(hasAccess);
+  return null;
+}
+
+function SignedOutBackground() {
+  useForgetPushToken();
   return null;
 }
 
@@ -21,7 +28,8 @@ function Screens() {
   return (
     <>
       <Navigator stage={stage} onReady={hideSplash} />
-      {stage !== 'signedOut' && <Background hasAccess={stage !== 'paywall'} />}
+      {stage === 'signedOut' ? <SignedOutBackground /> : <Background hasAccess={stage !== 'paywall'} />}
+      <PushBanners />
       <Notices />
     </>
   );

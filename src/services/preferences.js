@@ -1,5 +1,6 @@
 /** @import { AccountChanges } from './contract/account.js' */
 /** @import { Point } from './contract/fields.js' */
+/** @import { Device } from './contract/push.js' */
 import { create } from 'zustand';
 import { readEntry, writeEntry } from './storage';
 
@@ -16,6 +17,11 @@ const DEFAULTS = {
   phoneOffset: /** @type {number | null} */ (null),
   /** The latest time that the phone's clock has shown since the entitlement was checked. */
   latestTime: 0,
+  /** As last read from the phone, so that the first screen need not wait for it. */
+  pushPermission: /** @type {Device['permission'] | null} */ (null),
+  wasOfferedPush: false,
+  /** The times that briefings had when they were turned off. */
+  lastTimes: /** @type {{ morningTime?: string, eveningTime?: string }} */ ({}),
   /** Where this phone last was, while it may use its location. */
   lastFix: /** @type {Point | null} */ (null),
 };

@@ -16,6 +16,7 @@ export const keys = {
   account: ['account'],
   places: ['places'],
   glances: ['glances'],
+  inbox: ['inbox'],
   forecast: (/** @type {Place} */ place) => ['place', pointId(place), 'forecast'],
   insight: (/** @type {Place} */ place, /** @type {string} */ kind) => ['place', pointId(place), kind],
   /** These are kept only in memory, because each new date would leave one more in the store. */
@@ -27,7 +28,7 @@ export const keys = {
   ],
 };
 
-export const ACCOUNT_KEYS = [keys.account, keys.places, keys.glances];
+export const ACCOUNT_KEYS = [keys.account, keys.places, keys.glances, keys.inbox];
 
 /** @param {Place} place */
 export const keysOfPlace = (place) => [

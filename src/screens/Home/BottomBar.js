@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import List from 'lucide-react-native/icons/list';
 import { memo } from 'react';
@@ -6,20 +7,31 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
+import { useUnreadCount } from '../../services/alerts/inbox';
 import { useNavigator } from '../routes';
 
 export const BottomBar = memo(function BottomBar() {
   const navigation = useNavigator();
   const { bottom } = useSafeAreaInsets();
+  const unread = useUnreadCount();
   const buttons = /** @type {const} */ ([
     ['Week', CalendarDays],
+    ['Alerts', Bell],
     ['Places', List],
   ]);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       {buttons.map(([name, Icon]) => (
-        <Tap key={name} onPress={() => navigation.navigate(name)} style={styles.button}>
-          <Icon size={22} color={colors.text} strokeWidth={1.8} />
+        <Tap
+          key={name}
+          aria-label={name === 'Alerts' && unread ? `Alerts, ${unread} unread` : name}
+          onPress={() => navigation.navigate(name)}
+          style={styles.button}
+        >
+          <View>
+            <Icon size={22} color={colors.text} strokeWidth={1.8} />
+            {name === 'Alerts' && unread > 0 && <View style={styles.dot} />}
+          </View>
           <Text variant="ribbon" style={styles.label}>
             {name}
           </Text>
@@ -32,5 +44,14 @@ export const BottomBar = memo(function BottomBar() {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', justifyContent: 'center', backgroundColor: colors.ground },
   button: { flex: 1, maxWidth: 180, minHeight: space.bar, alignItems: 'center', gap: 2 },
+  dot: {
+    position: 'absolute',
+    top: -2,
+    right: -4,
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: colors.alarm,
+  },
   label: { fontWeight: '500' },
 });

@@ -18,6 +18,7 @@ import { Days } from './Days';
 import { Details } from './Details';
 import { Hero } from './Hero';
 import { Hours } from './Hours';
+import { PushOffer } from './PushOffer';
 import { RainLine } from './RainLine';
 import { StormLine } from './StormLine';
 
@@ -61,6 +62,7 @@ export function Forecast({ view, notes, onRefresh }) {
         {isCalm && storm}
       </Card>
       {isUrgent && <Card style={[styles.bare, styles.urgent]}>{storm}</Card>}
+      <PushOffer />
       <Briefing key={`briefing ${place.id}`} view={view} />
       {!isUrgent && !isCalm && <Card style={styles.bare}>{storm}</Card>}
       <Hours {...weather} />

@@ -1,16 +1,25 @@
 import { useEffect } from 'react';
+import { usePushes } from '../../services/alerts/pushes';
 import { say } from '../../services/messages';
 import { selectPlace, usePlaces } from '../../services/places/usePlaces';
 import { useNavigator } from '../routes';
 
 /**
- * Shows the place that a link names.
+ * Shows the place that a link or a tapped push names.
  * @param {string | undefined} placeId
  */
 export function useLinkedPlace(placeId) {
   const navigation = useNavigator();
   const { places, refetch } = usePlaces();
   const isSaved = places?.some(({ id }) => id === placeId);
+
+  // Home lies under every other screen, so it hears of a tap whichever is open.
+  const pushed = usePushes((state) => state.placeToOpen);
+  useEffect(() => {
+    if (!pushed) return;
+    usePushes.setState({ placeToOpen: null });
+    navigation.navigate('Home', { placeId: pushed }, { pop: true });
+  }, [pushed, navigation]);
 
   useEffect(() => {
     if (!placeId) return;

@@ -6,6 +6,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
@@ -19,9 +21,10 @@ import { useFontScale } from '../../components/typeface';
 import { WeatherIcon } from '../../components/WeatherIcon';
 import { usePhoneOffset } from '../../services/account/settings';
 import { useIsPending } from '../../services/changes';
-import { removalOf } from '../../services/places/changes';
+import { removalOf, switchAlerts } from '../../services/places/changes';
 import { useIsHere } from '../../services/places/devicePlace';
 import { describeSaved, nameOf } from '../../services/places/labels';
+import { hasAlertsOn } from '../../services/places/usePlaces';
 import { conditionNamed, CONDITIONS, groupOf } from '../../services/weather/conditions.js';
 import { formatPlaceClock } from '../../services/weather/time.js';
 import { formatTemp } from '../../services/weather/units.js';
@@ -38,6 +41,26 @@ const SwipeHint = () => (
   </View>
 );
 
+/** @param {{ place: Place, name: string }} props */
+function AlertSwitch({ place, name }) {
+  const isOn = hasAlertsOn(place);
+  return (
+    <Tap
+      role="switch"
+      aria-label={`Alerts for ${name}`}
+      aria-checked={isOn}
+      onPress={() => switchAlerts(place, !isOn)}
+      style={styles.bell}
+    >
+      {isOn ? (
+        <Bell size={20} color={colors.text} fill={colors.text} />
+      ) : (
+        <BellOff size={20} color={colors.muted} />
+      )}
+    </Tap>
+  );
+}
+
 /**
  * @param {object} props
  * @param {Place} props.place
@@ -46,6 +69,7 @@ const SwipeHint = () => (
  * @param {number} props.now
  * @param {Preferences} props.preferences
  * @param {boolean} props.isEditing Shows the buttons that do what the gestures do.
+ * @param {boolean} props.hasBriefings
  * @param {() => void} props.onOpen
  * @param {() => void} props.onDrag
  * @param {() => Promise<boolean>} props.onDelete
@@ -59,6 +83,7 @@ export function PlaceRow({
   now,
   preferences,
   isEditing,
+  hasBriefings,
   onOpen,
   onDrag,
   onDelete,
@@ -109,6 +134,7 @@ export function PlaceRow({
               <Text variant="caption" tone="muted">
                 {isLeaving ? 'Deleting…' : [where, clock].filter(Boolean).join(' · ') || ' '}
               </Text>
+              {hasBriefings && <Text variant="label">Your briefings</Text>}
             </View>
             <View style={styles.weather}>
               {glance && condition && (
@@ -121,6 +147,7 @@ export function PlaceRow({
               </Text>
             </View>
           </Tap>
+          <AlertSwitch place={place} name={name} />
         </View>
         {isEditing && (
           <View style={styles.tools}>
@@ -158,8 +185,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 8,
     paddingVertical: 12,
-    paddingRight: 18,
   },
+  bell: { width: 52, alignItems: 'center' },
   words: { flexGrow: 1, flexShrink: 1 },
   weather: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   temp: { fontWeight: '300', minWidth: 52, textAlign: 'right' },

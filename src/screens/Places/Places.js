@@ -12,6 +12,8 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
 import { usePreferences } from '../../services/account/settings';
+import { useBriefingTime } from '../../services/alerts/briefingTimes';
+import { usePushPermission } from '../../services/alerts/registration';
 import { kindOf } from '../../services/api';
 import { useGlances } from '../../services/forecast/useGlances';
 import { removePlace, reorderPlaces } from '../../services/places/changes';
@@ -36,6 +38,8 @@ export function Places() {
   const glances = useGlances(places, now);
   const preferences = usePreferences();
   const [isEditing, setEditing] = useState(false);
+  const times = [useBriefingTime('morning').time, useBriefingTime('evening').time];
+  const hasBriefings = usePushPermission() !== null && times.some(Boolean);
   const contentStyle = useContentStyle();
 
   /** @param {number} upper The first of the two neighbours. */
@@ -58,6 +62,7 @@ export function Places() {
       now={now}
       preferences={preferences}
       isEditing={isEditing}
+      hasBriefings={hasBriefings && place.id === places[0].id}
       onOpen={() => {
         selectPlace(place);
         navigation.popTo('Home');
@@ -103,6 +108,9 @@ export function Places() {
                     ? `${places.length} of ${MAX_PLACES} places`
                     : PLACE_LIMIT_MESSAGE}
                 </Text>
+                <Text variant="caption" tone="muted" style={styles.hint}>
+                  A place’s bell turns its alerts on or off.
+                </Text>
               </View>
             )
           }
@@ -125,6 +133,7 @@ const styles = StyleSheet.create({
   list: { height: '100%' },
   edit: { paddingHorizontal: 10 },
   editLabel: { fontWeight: '400' },
-  count: { textAlign: 'center', paddingTop: 8, paddingBottom: 64 },
+  count: { textAlign: 'center', paddingTop: 8 },
+  hint: { textAlign: 'center', paddingBottom: 64 },
   below: { flexGrow: 0, paddingTop: space.gap },
 });

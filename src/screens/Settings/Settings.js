@@ -12,9 +12,11 @@ import { useAccount } from '../../services/account/useAccount';
 import { phoneOffset } from '../../services/device/locale';
 import { WIND_UNITS } from '../../services/weather/units.js';
 import { TopicBanners } from '../messages';
+import { PushesOffBanner } from '../notifications';
 import { PurchaseStatus } from '../PurchaseStatus';
 import { DeleteAccount } from './DeleteAccount';
 import { Note } from './Note';
+import { Notifications } from './Notifications';
 import { Choice, Item, Section } from './parts';
 import { useGoBack } from '../routes';
 
@@ -66,6 +68,7 @@ export function Settings() {
     <Screen>
       <Header title="Settings" onBack={goBack} />
       <ScreenScroll>
+        <PushesOffBanner />
         <Section title="Units">
           <Choice
             label="Temperature"
@@ -80,6 +83,7 @@ export function Settings() {
             onChange={(windUnit) => changeSettings({ windUnit })}
           />
         </Section>
+        <Notifications />
         {hasModel && <Note />}
         <Subscription />
         <Section title="Account">

@@ -2,6 +2,9 @@ import { useEffect } from 'react';
 import { usePurchaseListener } from '../account/purchases';
 import { sendSettings, usePhoneSettingsChecks } from '../account/settings';
 import { useAccountChecks } from '../account/useAccount';
+import { useInboxSync } from '../alerts/inbox';
+import { usePushListener } from '../alerts/pushes';
+import { useDeviceRegistration } from '../alerts/registration';
 import { useFollowDevice } from '../places/devicePlace';
 import { usePlacesSync } from '../places/usePlaces';
 import { restoreOtherPlaces } from './launch';
@@ -16,6 +19,9 @@ export function useBackgroundWork(hasAccess) {
   usePurchaseListener();
   usePlacesSync(hasAccess);
   useFollowDevice(hasAccess);
+  useInboxSync(hasAccess);
+  useDeviceRegistration();
+  usePushListener();
   useEffect(() => {
     sendSettings();
     restoreOtherPlaces();

@@ -18,7 +18,22 @@ const noteSchema = z
   .transform((note) => note || null)
   .nullable();
 
-export const accountChangesSchema = settingsSchema.extend({ note: noteSchema }).partial();
+/** A time on the user's own clock. Null turns that briefing off. */
+const briefingTimeSchema = z
+  .string('must be "HH:mm" or null')
+  .trim()
+  .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be a time from 00:00 to 23:59, as "HH:mm", or null')
+  .transform((time) => time.padStart(5, '0'))
+  .nullable();
+
+export const accountChangesSchema = settingsSchema
+  .extend({
+    note: noteSchema,
+    morningTime: briefingTimeSchema,
+    eveningTime: briefingTimeSchema,
+    alertsReadThrough: z.int().min(0),
+  })
+  .partial();
 
 const entitlementSchema = z.object({
   active: z.boolean(),
@@ -49,6 +64,12 @@ export const accountSchema = settingsSchema.extend({
   note: z.string().nullable(),
   /** Whether this server has a model to compose texts. */
   hasModel: z.boolean(),
+  /** Whether this server can send pushes. */
+  hasPush: z.boolean(),
+  morningTime: z.string().nullable(),
+  eveningTime: z.string().nullable(),
+  /** The id of the newest inbox entry that has been seen. */
+  alertsReadThrough: z.int(),
   entitlement: entitlementSchema,
 });
 

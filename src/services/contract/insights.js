@@ -35,7 +35,8 @@ export const insightReplySchema = z.object({
   resetsAt: z.number().nullable(),
 });
 
-/** @typedef {z.output<typeof kindSchema>} Kind */
+/** @typedef {'morning' | 'evening'} BriefingKind Only the server composes these, to push them. */
+/** @typedef {z.output<typeof kindSchema> | BriefingKind} Kind */
 /** @typedef {z.output<typeof lineSchema>} Line */
 /** @typedef {Line[]} Composition */
 /** @typedef {z.output<typeof writtenSchema>} Written */

@@ -19,3 +19,11 @@ export const PLANS = /** @type {const} */ ({ annual: 'aiweather.annual', monthly
 
 /** The request header in which the app names its version. */
 export const VERSION_HEADER = 'app-version';
+
+export const DEFAULT_TIMES = /** @type {const} */ ({ morningTime: '07:00', eveningTime: '20:00' });
+
+/** How many days an inbox entry is kept. */
+export const INBOX_DAYS = 30;
+
+/** Android's notification channels. The app makes them, and each push names one. */
+export const CHANNELS = /** @type {const} */ ({ loud: 'alerts', quiet: 'storm-risk', plain: 'briefings' });

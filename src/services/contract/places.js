@@ -23,8 +23,11 @@ export const positionSchema = z.object({
 
 export const newPlaceSchema = positionSchema.extend({
   isDeviceLocation: z.boolean().default(false),
+  alertsEnabled: z.boolean().default(true),
   index: z.int().min(0).max(MAX_PLACES).optional(),
 });
+
+export const placeChangesSchema = z.object({ alertsEnabled: z.boolean() });
 
 const foundPlaceSchema = z.object({
   name: z.string(),
@@ -42,6 +45,7 @@ const foundPlaceSchema = z.object({
 const placeSchema = foundPlaceSchema.extend({
   id: z.string(),
   isDeviceLocation: z.boolean(),
+  alertsEnabled: z.boolean(),
   /** How often the place has moved. A forecast belongs to one revision. */
   revision: z.int(),
 });

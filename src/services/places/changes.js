@@ -8,7 +8,14 @@ import { usePreferenceStore } from '../preferences';
 import { hasMoved } from '../weather/geo.js';
 import { reorder } from '../weather/order.js';
 import { sleep } from '../waiting';
-import { beginChoice, knownPlaces, placesResource as resource, selectedAmong, showPlace } from './usePlaces';
+import {
+  beginChoice,
+  hasAlertsOn,
+  knownPlaces,
+  placesResource as resource,
+  selectedAmong,
+  showPlace,
+} from './usePlaces';
 
 /** A deleted row stays this long, so that the second tap of a double tap cannot land on the row below. */
 const DOUBLE_TAP = 400;
@@ -119,6 +126,21 @@ export async function removePlace(place) {
     words: { subject: place.name, verb: 'deleted' },
   });
 }
+
+/**
+ * @param {Place} place
+ * @param {boolean} alertsEnabled
+ */
+export const switchAlerts = ({ id, name }, alertsEnabled) =>
+  makeChange({
+    resource,
+    topic: `alerts ${id}`,
+    send: () => request('PATCH', `/places/${id}`, { alertsEnabled }),
+    isMade: (/** @type {Place[]} */ places) =>
+      places.every((place) => place.id !== id || hasAlertsOn(place) === alertsEnabled),
+    preview: (places) => places.map((place) => (place.id === id ? { ...place, alertsEnabled } : place)),
+    words: { subject: `The alert switch for ${name}`, verb: 'changed' },
+  });
 
 /** @param {string[]} ids */
 export const reorderPlaces = (ids) =>

@@ -37,6 +37,12 @@ export const selectedAmong = (places, selection) =>
   places.find((place) => (selection === 'device' ? place.isDeviceLocation : place.id === selection)) ??
   places.at(0);
 
+/**
+ * A place that version 0.1 stored has no switch yet, and on is the default.
+ * @param {Place} place
+ */
+export const hasAlertsOn = (place) => place.alertsEnabled !== false;
+
 let choices = 0;
 
 /** Starts a choice of place that takes time. The returned test fails once a later choice has been made. */

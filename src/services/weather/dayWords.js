@@ -20,7 +20,7 @@ export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 export const dayName = (date, { now, zone }) => (date === localDate(now, zone) ? 'Today' : weekday(date));
 
 /** @param {string[]} words */
-const listed = (words) => [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+export const listed = (words) => [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 
 /**
  * "today and on Friday", "from Tuesday to Friday" or "every day"; or the same for the nights after those dates.

@@ -14,6 +14,9 @@ const NAMES_THE_DAY = { rain: 5, snow: 2 };
 /** In daylight a smaller amount does, but not a trace. */
 const NAMES_THE_DAYLIGHT = 0.5;
 
+/** A high that came before people were up, and this far above the rest of the day, would mislead as "High". */
+const MISLEADS_FROM = 3;
+
 /** A smaller difference from yesterday is not felt. */
 const FELT_CHANGE = 3;
 
@@ -162,4 +165,17 @@ export function changeSinceYesterday(outlook) {
   if (today === null || yesterday === null) return null;
   const change = Math.round((today - yesterday) * 1e6) / 1e6;
   return Math.abs(change) >= FELT_CHANGE ? change : null;
+}
+
+/**
+ * Whether today's high is long past, and far above anything that people will feel.
+ * @param {Calendar} outlook
+ * @param {Day} today
+ */
+export function isHighMisleading(outlook, { date, high, highAt }) {
+  const at = clockOn(date, outlook.zone);
+  if (high === null || highAt >= Math.min(outlook.now, at(6))) return false;
+  const waking = spanOf(outlook, at(6), at(24) - 1);
+  const isKnown = spanOf(outlook, highAt, highAt + 1).high !== null && waking.hasTemperatures;
+  return isKnown && high - Number(waking.high) >= MISLEADS_FROM;
 }

@@ -37,7 +37,7 @@ export function stormScore(hour) {
   return Math.round((instability(hour) + 30 * share(shear / 40)) * 1e6) / 1e6;
 }
 
-const HIGH_SCORE = 50;
+export const HIGH_SCORE = 50;
 
 /** @param {number} score @returns {StormLevel} */
 export const stormLevel = (score) =>

@@ -7,6 +7,7 @@ import { AIR } from './catalogue/air.js';
 import { COLD } from './catalogue/cold.js';
 import { DAY_HAZARDS } from './catalogue/dayHazards.js';
 import { DAY_NOTE } from './catalogue/dayNote.js';
+import { EVENING_FIGURES, MORNING_FIGURES } from './catalogue/pushed.js';
 import { RAIN } from './catalogue/rain.js';
 import { SKY } from './catalogue/sky.js';
 import { SNOW_AND_ICE } from './catalogue/snowAndIce.js';
@@ -30,6 +31,34 @@ import { WEEKLY } from './catalogue/weekly.js';
  * @property {(scene: Scene) => boolean} isWorthAsking Whether a model has anything to choose.
  */
 
+const BRIEFING = {
+  ...THUNDER_AND_WIND,
+  ...SNOW_AND_ICE,
+  ...RAIN,
+  ...COLD,
+  ...WARMTH,
+  ...AIR,
+  ...SKY,
+  ...AHEAD,
+};
+
+/** These would repeat a push's opening figures, or point to a screen. */
+const NOT_PUSHED = ['nothingMore', 'sameTomorrow', 'mildStartTomorrow', 'coldStartTomorrow'];
+
+const PUSHED = Object.fromEntries(Object.entries(BRIEFING).filter(([id]) => !NOT_PUSHED.includes(id)));
+
+/** The server pays for these, and a lock screen shows about four lines of one. */
+const PUSH_LIMITS = {
+  reach: DAY,
+  maxStatements: 3,
+  maxAdvice: 1,
+  maxLength: 260,
+  usualLength: 200,
+  life: 3 * HOUR,
+  keepsLast: false,
+  isWorthAsking: () => true,
+};
+
 /** @type {Record<Kind, KindOfText>} */
 export const KINDS = {
   briefing: {
@@ -37,16 +66,7 @@ export const KINDS = {
       'The briefing on the main screen. Cards beside it already show the present temperature, the high, the low and ' +
       'the next two hours of rain. Add what they lack: the next time that this person goes out, the biggest event, ' +
       'what changes, and what to do about it.',
-    statements: {
-      ...THUNDER_AND_WIND,
-      ...SNOW_AND_ICE,
-      ...RAIN,
-      ...COLD,
-      ...WARMTH,
-      ...AIR,
-      ...SKY,
-      ...AHEAD,
-    },
+    statements: BRIEFING,
     reach: DAY,
     maxStatements: 3,
     maxAdvice: 2,
@@ -95,5 +115,17 @@ export const KINDS = {
     life: 3 * HOUR,
     keepsLast: true,
     isWorthAsking: ({ week }) => week.length > 0,
+  },
+  morning: {
+    purpose:
+      'A notification at the start of the day. After its figures, add what most changes how to spend today.',
+    statements: { ...MORNING_FIGURES, ...PUSHED },
+    ...PUSH_LIMITS,
+  },
+  evening: {
+    purpose:
+      'A notification in the evening. After its figures, add what to prepare for tonight and tomorrow morning.',
+    statements: { ...EVENING_FIGURES, ...PUSHED },
+    ...PUSH_LIMITS,
   },
 };

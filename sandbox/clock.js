@@ -1,0 +1,88 @@
+/** @import { FastifyPluginAsync } from 'fastify' */
+/** @import { Api } from '../server/context.js' */
+/** @import { Services } from '../server/services.js' */
+import AsyncLock from 'async-lock';
+import { eq, min } from 'drizzle-orm';
+import { z } from 'zod';
+import { LEAD } from '../server/briefings/briefings.js';
+import { JOBS } from '../server/jobs.js';
+import { watches } from '../server/schema/alerts.js';
+import { subscriptions } from '../server/schema/billing.js';
+import { briefings } from '../server/schema/briefings.js';
+import { pushes } from '../server/schema/push.js';
+import { runJob } from '../server/worker.js';
+import { MINUTE } from '../src/services/weather/time.js';
+
+const advanceSchema = z.object({
+  advanceMinutes: z
+    .number()
+    .min(0)
+    .max(60 * 24 * 62),
+});
+
+/**
+ * When a job next has work to do.
+ * @param {Services} services
+ */
+async function nextWork({ context: { db } }) {
+  const [[waiting], ...others] = await Promise.all([
+    db
+      .select({ at: min(briefings.dueAt) })
+      .from(briefings)
+      .where(eq(briefings.stage, 'waiting')),
+    ...[briefings, watches, pushes].map((table) => db.select({ at: min(table.dueAt) }).from(table)),
+    db.select({ at: min(subscriptions.checkAt) }).from(subscriptions),
+  ]);
+  const times = others.map(([{ at }]) => at?.getTime() ?? Infinity);
+  return Math.min((waiting.at?.getTime() ?? Infinity) - LEAD.least, ...times);
+}
+
+/**
+ * Moves a clock on, stopping to run the jobs at each minute in which they have work, as a worker would have.
+ * @param {Services} services
+ * @param {(span: number) => void} advance
+ * @param {number} span
+ */
+export async function passTime(services, advance, span) {
+  for (let left = span; ;) {
+    for (const job of JOBS) await runJob(services, job, new AbortController().signal);
+    if (left <= 0) return;
+    const step = Math.min(left, Math.max(MINUTE, (await nextWork(services)) - services.context.clock()));
+    advance(step);
+    left -= step;
+  }
+}
+
+/** A replay's clock, which can be set and moved on. */
+export function createReplayClock() {
+  let offset = 0;
+  const turns = new AsyncLock({ maxPending: Infinity });
+
+  return {
+    now: () => Date.now() + offset,
+    offset: () => offset,
+    /** @param {number} time */
+    set: (time) => void (offset = time - Date.now()),
+
+    /**
+     * For the worker. They wait while the clock moves, so that none is half done when the move is answered.
+     * @type {typeof JOBS}
+     */
+    jobs: JOBS.map((job) => ({ ...job, run: (...args) => turns.acquire('jobs', () => job.run(...args)) })),
+
+    /**
+     * @param {Services} services
+     * @returns {FastifyPluginAsync}
+     */
+    routes: (services) => async (scope) => {
+      const api = /** @type {Api} */ (scope);
+      const state = () => ({ now: Date.now() + offset, clockOffset: offset });
+      api.get('/clock', async () => state());
+      api.post('/clock', { schema: { body: advanceSchema } }, async ({ body }) => {
+        const span = Math.round(body.advanceMinutes * MINUTE);
+        await turns.acquire('jobs', () => passTime(services, (step) => (offset += step), span));
+        return state();
+      });
+    },
+  };
+}

@@ -1,0 +1,37 @@
+// For jobs, which work on many rows at once.
+import { sql } from 'drizzle-orm';
+
+/**
+ * @template Item
+ * @param {Item[]} items
+ * @param {number} size
+ */
+export const batchesOf = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+
+/**
+ * @template Item, Key
+ * @param {Item[]} items
+ * @param {(item: Item) => Key} keyOf
+ * @returns {(key: Key) => Item[]} The items with that key.
+ */
+export function indexBy(items, keyOf) {
+  /** @type {Map<Key, Item[]>} */
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return (key) => groups.get(key) ?? [];
+}
+
+/**
+ * The `set` of an upsert that gives these columns their new values, so that one statement can update many rows.
+ * @param {Record<string, { name: string }>} columns
+ */
+export const replacing = (columns) =>
+  Object.fromEntries(
+    Object.entries(columns).map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]),
+  );

@@ -1,0 +1,27 @@
+import { index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant, owner } from './account.js';
+
+/** Each user's next morning and evening briefing. */
+export const briefings = pgTable(
+  'briefings',
+  {
+    userId: owner(),
+    kind: text('kind', { enum: ['morning', 'evening'] }).notNull(),
+    /** Its date and chosen time on the user's clock, as "2027-01-05 07:00". All three are null while it is off. */
+    occasion: text('occasion'),
+    chosenAt: instant('chosen_at'),
+    dueAt: instant('due_at'),
+    stage: text('stage', { enum: ['waiting', 'fetched', 'composed'] }).notNull(),
+    /** The model's, if it answered in time. */
+    composition: jsonb('composition'),
+    /** Where the first place last was. It only brings neighbours into one batch, so it may be out of date. */
+    cell: integer('cell').notNull().default(0),
+    /** The latest occasions that were sent, which a change of time or zone must not bring back. */
+    sent: text('sent').array().notNull().default([]),
+  },
+  (table) => [
+    primaryKey({ columns: [table.userId, table.kind] }),
+    index('briefings_due').on(table.dueAt, table.cell),
+    index('briefings_stage').on(table.stage, table.dueAt, table.cell),
+  ],
+);

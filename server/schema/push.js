@@ -1,0 +1,46 @@
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, owner, sessions } from './account.js';
+import { places } from './places.js';
+
+/** One row for each phone. It goes with the phone's session, so a phone that has signed out is sent nothing. */
+export const devices = pgTable(
+  'devices',
+  {
+    sessionId: text('session_id')
+      .primaryKey()
+      .references(() => sessions.tokenHash, { onDelete: 'cascade' }),
+    userId: owner(),
+    token: text('token').unique(),
+    permission: text('permission', { enum: ['granted', 'denied', 'undetermined'] }).notNull(),
+    hour12: boolean('hour12').notNull(),
+  },
+  (table) => [index('devices_user').on(table.userId)],
+);
+
+/** The pushes that have yet to reach FCM. Each is written in the transaction of what it tells. */
+export const pushes = pgTable(
+  'pushes',
+  {
+    /** Shared by all phones of one user. A phone replaces a push with a later one of the same id. */
+    id: uuid('id').notNull(),
+    deviceId: text('device_id')
+      .notNull()
+      .references(() => devices.sessionId, { onDelete: 'cascade' }),
+    placeId: uuid('place_id')
+      .notNull()
+      .references(() => places.id, { onDelete: 'cascade' }),
+    kind: text('kind', { enum: ['alert', 'morning', 'evening'] }).notNull(),
+    /** An alert has neither: it is worded as it leaves, from its inbox entries as they then stand. */
+    title: text('title'),
+    body: text('body'),
+    dueAt: instant('due_at').notNull(),
+    expiresAt: instant('expires_at').notNull(),
+    tries: integer('tries').notNull().default(0),
+  },
+  (table) => [
+    primaryKey({ columns: [table.id, table.deviceId] }),
+    index('pushes_due').on(table.kind, table.dueAt),
+    index('pushes_device').on(table.deviceId),
+    index('pushes_place').on(table.placeId),
+  ],
+);

@@ -1,0 +1,105 @@
+/** @import { Alert } from '../../services/contract/alerts.js' */
+/** @import { Place } from '../../services/contract/places.js' */
+import Bell from 'lucide-react-native/icons/bell';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import SettingsIcon from 'lucide-react-native/icons/settings';
+import { StyleSheet, View } from 'react-native';
+import { Banner, SourceBanner } from '../../components/Banner';
+import { Button, IconButton } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { Header, Screen, ScreenScroll } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { usePhoneOffset, usePreferences } from '../../services/account/settings';
+import { useInbox } from '../../services/alerts/inbox';
+import { kindOf, messageOf } from '../../services/api';
+import { INBOX_DAYS } from '../../services/contract/limits.js';
+import { hasAlertsOn, usePlaces } from '../../services/places/usePlaces';
+import { useNow } from '../../services/useNow';
+import { isInForce } from '../../services/weather/alerts/hazards.js';
+import { PushesOffBanner } from '../notifications';
+import { useGoBack, useNavigator } from '../routes';
+import { AlertRow } from './AlertRow';
+
+/** @param {Place[]} places */
+function describeWatch(places) {
+  const count = places.filter(hasAlertsOn).length;
+  if (count === 0) return 'Alerts are off for every place. Turn one on with its bell in Places.';
+  const which =
+    count === places.length
+      ? `your ${count > 1 ? `${count} places` : 'place'}`
+      : `${count} of your ${places.length} places`;
+  return `We watch ${which} for thunderstorms, hail, freezing rain and damaging wind, 6 hours ahead. These alerts come from the forecast, and are not official warnings.`;
+}
+
+export function Alerts() {
+  const navigation = useNavigator();
+  const goBack = useGoBack();
+  const { alerts, isUnread, error, refetch, older } = useInbox();
+  const { places = [] } = usePlaces();
+  const reader = { ...usePreferences(), now: useNow(), ownOffset: usePhoneOffset() };
+  const cause = kindOf(error) === 'offline' ? 'No connection' : 'The service is not answering';
+
+  /**
+   * @param {string} title
+   * @param {Alert[]} group
+   */
+  const renderGroup = (title, group) =>
+    group.length > 0 && (
+      <View style={styles.group} testID={title}>
+        <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.inset}>
+          {title}
+        </Text>
+        <View role="list" style={styles.list}>
+          {group.map((alert) => (
+            <AlertRow
+              key={alert.id}
+              alert={alert}
+              reader={reader}
+              isUnread={isUnread(alert)}
+              onPress={() => navigation.popTo('Home', { placeId: alert.placeId })}
+            />
+          ))}
+        </View>
+      </View>
+    );
+
+  return (
+    <Screen>
+      <Header title="Alerts" onBack={goBack}>
+        <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+      </Header>
+      <SourceBanner sources={alerts?.map(({ hazard }) => hazard.source) ?? []} />
+      <ScreenScroll>
+        <PushesOffBanner />
+        {alerts && error && (
+          <Banner
+            message={`${cause}. There may be newer alerts.`}
+            action={{ label: 'Retry', onPress: refetch }}
+          />
+        )}
+        {!alerts && !error && <Message title="Loading alerts" />}
+        {!alerts && error && (
+          <Message icon={CloudOff} title={cause} text="Your alerts could not be loaded." isFailure>
+            <Button label="Retry" onPress={refetch} quiet />
+          </Message>
+        )}
+        {alerts?.length === 0 && <Message icon={Bell} title={`No alerts in the last ${INBOX_DAYS} days`} />}
+        {renderGroup('In force', alerts?.filter((alert) => isInForce(alert, reader.now)) ?? [])}
+        {renderGroup('Earlier', alerts?.filter((alert) => !isInForce(alert, reader.now)) ?? [])}
+        {older?.error && <Banner message={messageOf(older.error)} />}
+        {older && <Button label="Show older alerts" onPress={older.load} busy={older.isLoading} quiet />}
+        <Text variant="caption" tone="muted" style={[styles.inset, styles.centred]}>
+          {describeWatch(places)}
+        </Text>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 6, marginBottom: 8 },
+  list: { gap: space.gap },
+  inset: { paddingHorizontal: space.gutter },
+  centred: { textAlign: 'center' },
+});

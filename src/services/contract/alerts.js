@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { sourceSchema, zoneSchema } from './fields.js';
+
+export const alertTypeSchema = z.enum(['thunderstorm', 'hail', 'freezing_rain', 'damaging_wind']);
+
+/** What the forecast holds of one danger. It has no words, so that it reads in the user's units at any later time. */
+const hazardSchema = z.object({
+  type: alertTypeSchema,
+  start: z.number(),
+  end: z.number(),
+  /** It has calm breaks. */
+  isBroken: z.boolean(),
+  /** The forecast does not commit to it. */
+  isPossible: z.boolean(),
+  /** The storm card's level, where that is high or severe. */
+  level: z.enum(['high', 'severe']).nullable(),
+  /** It rests on the storm score alone, with no thunder and no rain forecast. */
+  isDryRisk: z.boolean(),
+  gust: z.number().nullable(),
+  rain: z.number(),
+  zone: zoneSchema,
+  source: sourceSchema,
+});
+
+/** `dropped`: no longer forecast. `renewed`: a newer entry carries it on. `left`: the device's place moved away. */
+const outcomeSchema = z.enum(['dropped', 'renewed', 'left']);
+
+const alertSchema = z.object({
+  /** A later entry has a higher one. */
+  id: z.int(),
+  placeId: z.string(),
+  /** As it was when the hazard was last found, since the device's place moves. */
+  placeName: z.string(),
+  createdAt: z.number(),
+  hazard: hazardSchema,
+  outcome: outcomeSchema.nullable(),
+});
+
+export const inboxQuery = z.object({ before: z.coerce.number().int().min(1).optional() });
+
+export const inboxSchema = z.object({
+  /** Newest first. The first page also holds every older entry that is still in force. */
+  alerts: z.array(alertSchema),
+  /** The `before` of the next page. */
+  next: z.int().nullable(),
+});
+
+/** @typedef {z.output<typeof alertTypeSchema>} AlertType */
+/** @typedef {z.output<typeof hazardSchema>} Hazard */
+/** @typedef {z.output<typeof outcomeSchema>} Outcome */
+/** @typedef {z.output<typeof alertSchema>} Alert */
+/** @typedef {z.output<typeof inboxSchema>} Inbox */

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const deviceSchema = z.object({
+  /** FCM's. Null while the phone may not be sent anything. */
+  token: z
+    .string()
+    .trim()
+    .min(16)
+    .max(1024)
+    .regex(/^[\w:.-]+$/, 'is not an FCM token')
+    .nullable(),
+  permission: z.enum(['granted', 'denied', 'undetermined']),
+  hour12: z.boolean(),
+});
+
+/** @typedef {z.output<typeof deviceSchema>} Device */
+
+/**
+ * What a push carries beside its words. FCM allows only strings.
+ * @typedef {object} PushData
+ * @property {string} id The same for a push that is sent again.
+ * @property {'alert' | 'morning' | 'evening' | 'test'} kind
+ * @property {string} expiresAt
+ * @property {string} [placeId]
+ */

@@ -1,0 +1,2 @@
+/** Only Android has channels. */
+export const makeChannels = async () => {};
