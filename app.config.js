@@ -34,6 +34,7 @@ function checkFirebase(env) {
 export default function configure({ projectRoot }) {
   const { env } = process;
   if (env.AI_WEATHER_PROFILE === 'production') checkProduction(env);
+  const hasFirebase = Object.values(FIREBASE_FILES).some((name) => env[name]);
   return {
     name: 'Ai Weather Forecast',
     slug: 'ai-weather-forecast',
@@ -58,8 +59,7 @@ export default function configure({ projectRoot }) {
       ['expo-build-properties', { ios: { enableSceneSupport: true, useFrameworks: 'dynamic' } }],
       // Before Firebase's, which would otherwise write the same entries of Android's manifest.
       'expo-notifications',
-      '@react-native-firebase/app',
-      '@react-native-firebase/messaging',
+      ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/messaging'] : []),
       '@react-native-community/datetimepicker',
       'expo-iap',
       'expo-localization',

@@ -6,52 +6,18 @@ import { groupOf, isWet } from '../src/services/weather/conditions.js';
 import { rainBars } from '../src/services/weather/outlook/nextTwoHours.js';
 import { dayDetail } from '../src/services/weather/outlook/dayDetail.js';
 import { hoursOfDate } from '../src/services/weather/outlook/hours.js';
-import { glanceAt, outlookOf } from '../src/services/weather/outlook/outlook.js';
+import { glanceAt } from '../src/services/weather/outlook/outlook.js';
 import { weekOf } from '../src/services/weather/outlook/week.js';
 import { KINDS } from '../src/services/weather/statements/kinds.js';
-import { isTrue, offerOf } from '../src/services/weather/statements/offer.js';
+import { isTrue } from '../src/services/weather/statements/offer.js';
 import { fit, textOf } from '../src/services/weather/statements/words.js';
 import { CLAIMS } from './support/claims.js';
 import { DAY_CLAIMS } from './support/dayClaims.js';
-import { snapshotOf } from './support/forecasts.js';
-import { homeOf, IMPERIAL, METRIC } from './support/home.js';
+import { eachForecast, FORECASTS } from './support/eachForecast.js';
+import { IMPERIAL, METRIC } from './support/home.js';
 import { anyReply } from './support/model.js';
-import { HOUR, MINUTE, readReply } from './support/oracle.js';
-import { randomForecast } from './support/randomWeather.js';
-
-const FORECASTS = Number(process.env.FORECASTS ?? 3000);
-
-function eachForecast(count, check) {
-  for (let seed = 1; seed <= count; seed++) {
-    const { reply, now, aqi, random } = randomForecast(seed);
-    const snapshot = { ...snapshotOf(reply, now), air: { aqi } };
-    const outlook = outlookOf(snapshot, now);
-    const home = homeOf(outlook);
-    const { date } = home.days[seed % 7];
-    const offers = () => [
-      ...Object.values(home.offers),
-      offerOf('weekly', outlook),
-      offerOf('day', outlook, date),
-    ];
-    try {
-      check({
-        home,
-        offers,
-        date,
-        snapshot,
-        outlook,
-        now,
-        aqi,
-        random,
-        current: reply.current,
-        oracle: readReply(reply, now),
-      });
-    } catch (error) {
-      const where = `seed ${seed} at ${new Date(now).toISOString()}`;
-      assert.fail(`${where}: ${error.message}\n${home.rain}\n${home.briefing}`);
-    }
-  }
-}
+import { HOUR, MINUTE } from './support/oracle.js';
+import { PUSH_CLAIMS } from './support/pushClaims.js';
 
 const clockOf = (time) => new Date(time).toISOString().slice(11, 16);
 const familyNamed = (text) => (/^Snow/.test(text) ? 'snow' : /freezing/i.test(text) ? 'ice' : 'rain');
@@ -188,7 +154,7 @@ test('every offered statement holds, every hazard is required, and every invitat
     for (const { scene, statements } of offers()) {
       for (const { id, facts, statement, advice } of statements) {
         seen.add(id);
-        if (!(CLAIMS[id] ?? DAY_CLAIMS[id])(facts, world))
+        if (!(CLAIMS[id] ?? DAY_CLAIMS[id] ?? PUSH_CLAIMS[id])(facts, world))
           assert.fail(`${id} does not hold: ${JSON.stringify({ ...facts, days: undefined })}`);
         for (const [from, to] of advice.flatMap((name) =>
           statement.advice[name].invites ? [statement.advice[name].invites(facts, scene)] : [],

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { cpSync, readdirSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
@@ -52,13 +52,32 @@ test('a production build refuses the sandbox and a server that is not HTTPS', as
   );
 });
 
+/** A constructed Firebase config for iOS. */
+function firebaseFile(appId) {
+  const path = join(scratchFolder(), 'GoogleService-Info.plist');
+  writeFileSync(
+    path,
+    `<plist version="1.0"><dict><key>GOOGLE_APP_ID</key><string>${appId}</string></dict></plist>`,
+  );
+  return path;
+}
+
+test('a store build refuses a Firebase config that is missing or a stub', async () => {
+  for (const env of [{ EAS_BUILD_PLATFORM: 'ios' }, { GOOGLE_SERVICES_PLIST: firebaseFile('stub') }])
+    await assert.rejects(expo(['config'], { ...PRODUCTION, ...env }), /needs GOOGLE_SERVICES_PLIST/);
+});
+
 test('the iPhone app asks only for while-in-use location, and has what an upload and a launch need', async () => {
   // In a copy, because the config plugins may write to the project.
   const copy = scratchFolder();
   for (const name of ['package.json', 'app.config.js', 'assets'])
     cpSync(join(root, name), join(copy, name), { recursive: true });
   symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'));
-  const { stdout } = await expo(['config', '--type', 'introspect', '--json'], PRODUCTION, copy);
+  const { stdout } = await expo(
+    ['config', '--type', 'introspect', '--json'],
+    { ...PRODUCTION, GOOGLE_SERVICES_PLIST: firebaseFile('1:123456789012:ios:0123456789abcdef') },
+    copy,
+  );
   const { infoPlist, entitlements } = JSON.parse(stdout.slice(stdout.indexOf('{"'))).ios;
   // The development launcher removes its own local-network entry from release builds.
   const released = Object.keys(infoPlist).filter(
@@ -70,7 +89,11 @@ test('the iPhone app asks only for while-in-use location, and has what an upload
     ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'],
   );
   assert.ok(infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
-  assert.deepEqual(Object.keys(entitlements), ['com.apple.developer.applesignin']);
+  assert.deepEqual(Object.keys(entitlements).sort(), [
+    'aps-environment',
+    'com.apple.developer.applesignin',
+    'com.apple.developer.usernotifications.time-sensitive',
+  ]);
 });
 
 test('src holds screens, services and components, and the linter keeps them apart', async () => {

@@ -47,6 +47,11 @@ for (const version of readdirSync(FIXTURES)) {
       assert.equal((await quotaOf(server.db)).used, 2);
       const { units, windUnit, onboarded, entitlement } = (await call('GET', '/v1/account')).body;
       assert.deepEqual([units, windUnit, onboarded, entitlement.state], ['imperial', 'ms', true, 'active']);
+      const { morningTime, eveningTime } = (await call('GET', '/v1/account')).body;
+      assert.deepEqual(
+        [morningTime, eveningTime, saved.map((place) => place.alertsEnabled)],
+        ['07:00', '20:00', [true, true]],
+      );
       await call('DELETE', '/v1/account');
       assert.equal(server.apple.appleId.revokedTokens.length, 1);
     });

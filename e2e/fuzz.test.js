@@ -74,7 +74,7 @@ test('no request to any route gives a 500', async (t) => {
   const routes = [];
   const prepare = (app) =>
     app.addHook('onRoute', ({ method, url }) => method !== 'HEAD' && routes.push({ method, url }));
-  const { app, signIn, apple } = await startServer(t, { rateLimits, prepare, gemini: true });
+  const { app, signIn, apple } = await startServer(t, { rateLimits, prepare, gemini: true, push: true });
   await app.ready();
   assert.ok(routes.length > 12);
 
@@ -85,11 +85,12 @@ test('no request to any route gives a 500', async (t) => {
     const { nonce } = (await user.call('POST', '/v1/auth/nonce')).body;
     const valid = {
       '/v1/auth/apple': { ...(await apple.appleId.authorize({ nonce })), settings: SETTINGS },
-      '/v1/account': { ...SETTINGS, note: 'I cycle to work' },
+      '/v1/account': { ...SETTINGS, note: 'I cycle to work', morningTime: '06:30', alertsReadThrough: 1 },
+      '/v1/device': { token: 'stand-in:a-token-for-fuzzing', permission: 'granted', hour12: true },
       '/v1/purchases': { signedTransaction, restore: false },
       '/v1/places/order': { ids: [id] },
       '/v1/search': { query: 'Portland, ME' },
-    }[url] ?? { ...DENVER, timezone: 'UTC', isDeviceLocation: false, index: 0 };
+    }[url] ?? { ...DENVER, timezone: 'UTC', isDeviceLocation: false, alertsEnabled: true, index: 0 };
     const segment = (good) =>
       fc.oneof(
         { arbitrary: fc.constant(good), weight: 3 },

@@ -97,3 +97,9 @@ test("a failed job is logged without its query's values, and does not count as a
   assert.deepEqual([job, cause, await rowsOf(db, 'job_runs')], ['broken', 'error 42P01', []]);
   assert.doesNotMatch(logs.join(), /Denver/);
 });
+
+test('a run that is stopped with work left does not count, so a backlog shows as late', async (t) => {
+  const { services, db } = await startServer(t);
+  await runJob(services, { name: 'behind', run: async () => {} }, AbortSignal.abort());
+  assert.deepEqual(await rowsOf(db, 'job_runs'), []);
+});

@@ -140,3 +140,45 @@ export async function connectRestricted() {
 export const network = emitter();
 
 export const calendar = { timeZone: 'Europe/London', uses24hourClock: true };
+
+let notificationStatus = 'undetermined';
+const notificationAnswer = () => ({
+  status: notificationStatus,
+  canAskAgain: notificationStatus === 'undetermined',
+});
+
+export const notificationPermissions = {
+  getPermissionsAsync: async () => notificationAnswer(),
+  requestPermissionsAsync: jest.fn(async () => {
+    notificationStatus = 'granted';
+    return notificationAnswer();
+  }),
+};
+
+export const PUSH_TOKEN = 'stand-in:token-of-the-iphone';
+
+export const messaging = {
+  // As firebase.json sets it.
+  isAutoInitEnabled: false,
+  setAutoInitEnabled: jest.fn(async () => {}),
+  getToken: jest.fn(async () => PUSH_TOKEN),
+  deleteToken: jest.fn(async () => {}),
+  getInitialNotification: jest.fn(async () => null),
+};
+
+const ignore = () => {};
+
+/** React Native Firebase's native modules, by their names. */
+export const firebase = {
+  NativeRNFBTurboMessaging: messaging,
+  NativeRNFBTurboUtils: {},
+  NativeRNFBTurboApp: {
+    NATIVE_FIREBASE_APPS: [{ appConfig: { name: '[DEFAULT]' }, options: { messagingSenderId: '123456' } }],
+    FIREBASE_RAW_JSON: '{}',
+    eventsNotifyReady: ignore,
+    eventsAddListener: ignore,
+    eventsRemoveListener: ignore,
+    addListener: ignore,
+    removeListeners: ignore,
+  },
+};

@@ -34,3 +34,8 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { version: '9.8.7', extra: require('./iphone').extra } },
 }));
+jest.mock(
+  'expo-notifications/build/NotificationPermissionsModule',
+  () => require('./iphone').notificationPermissions,
+);
+Object.assign(require('react-native').NativeModules, require('./iphone').firebase);

@@ -13,7 +13,8 @@ import { createServices } from '../../server/services.js';
 import { startWorker } from '../../server/worker.js';
 
 const [databaseUrl, dir] = process.argv.slice(2);
-const { WEATHER = '{}', PUSH = 'null', GEMINI = 'null', ONLY, CLOCK_FILE } = process.env;
+const { env } = process;
+const { WEATHER = '{}', PUSH = 'null', GEMINI = 'null', ONLY, CLOCK_FILE } = env;
 
 const readOffset = () => (CLOCK_FILE ? Number(readFileSync(CLOCK_FILE, 'utf8')) : 0);
 let offset = readOffset();

@@ -28,7 +28,7 @@ export async function askPushPermission() {
   const text = 'This is a stand-in. Ai Weather Forecast would like to send you notifications.';
   const choice = await showSheet('Stand-in for the notification prompt', text, ['Allow', 'Don’t allow']);
   if (choice !== 'Cancel') setPushPermission(choice === 'Allow');
-  return readPushPermission();
+  return (await readPushPermission()) ?? 'undetermined';
 }
 
 /** @type {typeof Real.fetchPushToken} */

@@ -40,7 +40,7 @@ function readingsOf(valueOf) {
  * @param {ForecastReply} reply
  * @param {number} now
  */
-function isCalm(reply, now) {
+export function isCalm(reply, now) {
   const { hourly, current } = reply;
   const hours = (hourly?.time ?? []).flatMap((wall, index) => {
     const ahead = (hourlyInstantOf(reply, wall) - now) / HOUR;

@@ -145,14 +145,16 @@ for (const [name, act] of Object.entries({
   });
 }
 
-test('a payer who has not opened the app since the renewal still gets alerts', async (t) => {
-  const { subscriber, pass, pushes, clock, standIn, runJobs } = await startPushServer(t);
+test('a payer who has not opened the app for many renewals still gets alerts', async (t) => {
+  const { subscriber, pushes, clock, standIn, runJobs } = await startPushServer(t);
   await subscriber({ places: [{ name: 'Punta Arenas', lat: -53.16, lon: -70.91 }] });
   standIn.set('forecast', undefined);
-  clock.advance(45 * DAY);
-  await runJobs();
-  await pass(0);
-  assert.match(pushes()[0].title, /amaging wind/);
+  for (const days of [45, 150, 1]) {
+    const before = pushes().length;
+    clock.advance(days * DAY);
+    await runJobs();
+    assert.match(pushes()[before].title, /amaging wind/);
+  }
 });
 
 test('jobs and the gate agree on who has access', async (t) => {

@@ -6,10 +6,11 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { AccessibilityInfo, RefreshControl } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, RefreshControl } from 'react-native';
 import { App } from '../../App';
 import {
   appleAuthentication,
@@ -18,6 +19,8 @@ import {
   keychain,
   location,
   loopbackFetch,
+  messaging,
+  PUSH_TOKEN,
   standIn,
   storeKit,
   toPurchase,
@@ -94,6 +97,15 @@ test('on the iOS modules, a newcomer goes through every screen against the real 
   );
   await emit(storeKit, 'purchase-updated', purchase);
 
+  // Firebase hears nothing of this phone until its user agrees.
+  await screen.findByText('Allow notifications');
+  expect([messaging.getToken.mock.calls, messaging.setAutoInitEnabled.mock.calls]).toEqual([[], []]);
+  await press('Allow notifications');
+  await waitFor(() => expect(messaging.getToken).toHaveBeenCalledWith('[DEFAULT]', '123456'));
+  const [morning] = screen.UNSAFE_getAllByType(DateTimePicker);
+  await act(async () => morning.props.onValueChange({}, new Date('2000-01-01T06:30Z')));
+  await waitFor(() => expect(queryClient.getQueryData(['account']).account.morningTime).toBe('06:30'));
+
   await press('Use my location');
   expect(storeKit.finishTransaction).toHaveBeenCalledWith(purchase, false);
   await screen.findByText(/^Updated \d\d:\d\d/);
@@ -132,6 +144,22 @@ test('on the iOS modules, a newcomer goes through every screen against the real 
   await press(/Tokyo, Japan/);
   await screen.findByRole('tab', { name: 'Tokyo', selected: true });
 
+  await press('Settings');
+  await press('Send a test notification');
+  await screen.findByText(/^Sent/);
+  const [{ message }] = (await standIn('/pushes')).filter((push) => push.message.data.kind === 'test');
+  expect(message.token).toBe(PUSH_TOKEN);
+  await emit(DeviceEventEmitter, 'rnfb_messaging_message_received', message);
+  await screen.findByText('Alerts and briefings can reach this phone.');
+  const [{ id: placeId }] = queryClient.getQueryData(['places']);
+  await emit(DeviceEventEmitter, 'rnfb_messaging_notification_opened', {
+    data: { ...message.data, placeId },
+  });
+  await screen.findByRole('tab', { name: 'Cambridge', selected: true });
+  await press(/^Alerts/);
+  await screen.findByText(/^We watch your 2 places/);
+  await press('Back');
+
   await press('Places');
   await press('Edit');
   await press('Delete Tokyo');
@@ -149,4 +177,6 @@ test('on the iOS modules, a newcomer goes through every screen against the real 
   await press('Sign out');
   await screen.findByText('Ai Weather Forecast');
   await waitFor(async () => expect([keychain.size, await AsyncStorage.getAllKeys()]).toEqual([0, []]));
+  await waitFor(() => expect(messaging.setAutoInitEnabled).toHaveBeenLastCalledWith(false));
+  expect(messaging.deleteToken).toHaveBeenCalledTimes(1);
 });

@@ -20,7 +20,7 @@ export function usePushPermission() {
   return usePreferenceStore((state) => (hasPush ? state.pushPermission : null));
 }
 
-/** @param {() => Promise<Device['permission']>} learn */
+/** @param {() => Promise<Device['permission'] | null>} learn */
 async function learnPermission(learn) {
   const isSameSession = watchSession();
   const pushPermission = await learn().catch(() => null);

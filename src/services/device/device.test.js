@@ -8,6 +8,7 @@ import {
   connectRestricted,
   keychain,
   location,
+  messaging,
   network,
   storeKit,
   toPurchase,
@@ -18,6 +19,7 @@ import { buy, listen, loadPlans, manage, restore } from './appStore';
 import { readSession } from './keychain';
 import { phoneOffset } from './locale';
 import { currentPoint, namePoint } from './location';
+import { fetchPushToken, forgetPushToken, listenToPushes } from './push';
 
 test("cancelling Apple's sheet is not a failure", async () => {
   appleAuthentication.requestAsync.mockRejectedValueOnce(
@@ -119,4 +121,21 @@ test('a fix that never comes is given up', async () => {
   await jest.advanceTimersByTimeAsync(15_000);
   expect(await point).toBeNull();
   jest.useRealTimers();
+});
+
+test('the push that started the app is opened', async () => {
+  messaging.getInitialNotification.mockResolvedValueOnce({ data: { id: '1', placeId: 'tokyo' } });
+  const onOpen = jest.fn();
+  const stop = listenToPushes({ onOpen, onArrive: jest.fn(), onNewToken: jest.fn() });
+  await waitFor(() => expect(onOpen).toHaveBeenCalledWith(expect.objectContaining({ placeId: 'tokyo' })));
+  stop();
+});
+
+test('a push token that could not be ended offline is ended at the next try, and then left alone', async () => {
+  await fetchPushToken();
+  messaging.deleteToken.mockRejectedValueOnce(new Error('offline'));
+  await expect(forgetPushToken()).rejects.toThrow('offline');
+  await forgetPushToken();
+  await forgetPushToken();
+  expect(messaging.deleteToken).toHaveBeenCalledTimes(2);
 });

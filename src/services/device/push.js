@@ -1,5 +1,6 @@
 /** @import { RemoteMessage } from '@react-native-firebase/messaging' */
 /** @import { Device, PushData } from '../contract/push.js' */
+import { getApps } from '@react-native-firebase/app';
 import {
   deleteToken,
   getInitialNotification,
@@ -21,10 +22,12 @@ import { makeChannels } from './pushChannels';
  * @param {Notifications.NotificationPermissionsStatus} response
  * @returns {Device['permission']}
  */
-const toPermission = ({ granted, canAskAgain }) =>
-  granted ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
+const toPermission = ({ status, canAskAgain }) =>
+  status === 'granted' ? 'granted' : canAskAgain ? 'undetermined' : 'denied';
 
-export const readPushPermission = () => Notifications.getPermissionsAsync().then(toPermission);
+/** Null in a development build that was made without Firebase's config, which can get no push. */
+export const readPushPermission = async () =>
+  getApps().length ? toPermission(await Notifications.getPermissionsAsync()) : null;
 
 /** Firebase's own request reports success on Android without asking. */
 export async function askPushPermission() {

@@ -18,7 +18,7 @@ const allTexts = (options) =>
   [0, 1, 2, 3, 4, 5].map((rewording) => ownText(offer(options), METRIC, rewording));
 
 test('the catalogue has 50 statements and 50 pieces of advice, each with several wordings', () => {
-  const statements = Object.values(KINDS).flatMap((kind) => Object.values(kind.statements));
+  const statements = [...new Set(Object.values(KINDS).flatMap((kind) => Object.values(kind.statements)))];
   const advice = statements.flatMap((statement) => Object.entries(statement.advice ?? {}));
   assert.ok(statements.length >= 50 && new Set(advice.map(([name]) => name)).size >= 50);
   for (const { says } of [...statements, ...advice.map(([, piece]) => piece)])
@@ -26,9 +26,10 @@ test('the catalogue has 50 statements and 50 pieces of advice, each with several
 });
 
 test('no two statements share an id', () => {
-  const ids = Object.values(KINDS).flatMap(({ statements }) => Object.keys(statements));
+  const entries = Object.values(KINDS).flatMap(({ statements }) => Object.entries(statements));
+  const byId = new Map(entries);
   assert.deepEqual(
-    ids.filter((id, index) => ids.indexOf(id) !== index),
+    entries.filter(([id, statement]) => byId.get(id) !== statement).map(([id]) => id),
     [],
   );
 });
@@ -184,4 +185,32 @@ test('ids that this version does not know put no word on screen', () => {
     };
     assert.equal(presentText(current, reply, METRIC).isAi, false);
   }
+});
+
+test('a pushed briefing always opens with its figures, and they never mislead', () => {
+  const opening = (kind, options) =>
+    ownText(offerOf(kind, constructedOutlook({ now: at('07:00'), ...options })))
+      .replace(/brings|has/g, 'has')
+      .replace('The low tonight', 'Tonight’s low');
+  const warmMidnight = temperatures({ 0: 18, 5: 2, 23: 0 });
+  assert.match(
+    opening('morning', { hourly: warmMidnight }),
+    /^The rest of today has a high of 2°, a low of 0° and/,
+  );
+  const rainOver = layers(during(2, 4, wet(3)), during(15, 16, { precipitation_probability: 80 }));
+  assert.match(opening('morning', { hourly: during(2, 4, wet(3)) }), / and a 0% chance of rain\./);
+  assert.match(opening('morning', { hourly: rainOver }), / and an 80% chance of rain\./);
+  assert.match(
+    opening('morning', { slots: (minutes) => (minutes === 45 ? 1 : 0) }),
+    / and some rain to come\./,
+  );
+  assert.match(
+    opening('morning', { hourly: layers(COLD, during(12, 15, wet(1, 73))) }),
+    / a 90% chance of snow\./,
+  );
+  assert.match(
+    opening('evening', { now: at('20:00'), days: 1 }),
+    /^Tonight’s low is unknown\. Tomorrow has an unknown high and an unknown chance of rain\./,
+  );
+  assert.match(opening('evening', { now: at('04:00') }), /^Tonight’s low is 15°\. Today starts clear at 15°/);
 });

@@ -7,10 +7,11 @@ import { fill } from './fill.js';
 import { KINDS } from './kinds.js';
 
 /**
- * Lengths are measured in the settings that make the longest text, so that a change of units changes no choice.
- * @type {Preferences}
+ * Lengths are measured in the settings that make the longest text, so that a change of units changes no choice. Either
+ * clock can be the longer: "2:30 PM" is, and "2 PM" is not.
+ * @type {Preferences[]}
  */
-const LONGEST = { units: 'imperial', windUnit: 'kmh', hour12: true };
+const LONGEST = [true, false].map((hour12) => ({ units: 'imperial', windUnit: 'kmh', hour12 }));
 
 const LINKS = { so: ', so ', colon: ': ', apart: null };
 
@@ -101,7 +102,7 @@ export function fit(composition, offer, maxLength = KINDS[offer.kind].maxLength)
    */
   function addIfItFits(line, form, limit = maxLength) {
     const more = new Map(kept).set(line, form);
-    if (write(linesOf(more), offer, LONGEST).length <= limit) kept = more;
+    if (LONGEST.every((settings) => write(linesOf(more), offer, settings).length <= limit)) kept = more;
   }
 
   /** @param {Line} line */

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
+import { offerOf } from '../../src/services/weather/statements/offer.js';
+import { snapshotOf } from './forecasts.js';
+import { homeOf } from './home.js';
+import { readReply } from './oracle.js';
+import { randomForecast } from './randomWeather.js';
+
+export const FORECASTS = Number(process.env.FORECASTS ?? 3000);
+
+/** Checks seeded forecasts, each with the oracle's reading of it, and names the seed of one that fails. */
+export function eachForecast(count, check) {
+  for (let seed = 1; seed <= count; seed++) {
+    const { reply, now, aqi, random } = randomForecast(seed);
+    const snapshot = { ...snapshotOf(reply, now), air: { aqi } };
+    const outlook = outlookOf(snapshot, now);
+    const home = homeOf(outlook);
+    const { date } = home.days[seed % 7];
+    const offers = () => [
+      ...Object.values(home.offers),
+      offerOf(seed % 2 ? 'morning' : 'evening', outlook),
+      offerOf('weekly', outlook),
+      offerOf('day', outlook, date),
+    ];
+    try {
+      check({
+        home,
+        offers,
+        date,
+        reply,
+        snapshot,
+        outlook,
+        now,
+        aqi,
+        random,
+        current: reply.current,
+        oracle: readReply(reply, now),
+      });
+    } catch (error) {
+      const where = `seed ${seed} at ${new Date(now).toISOString()}`;
+      assert.fail(`${where}: ${error.message}\n${home.rain}\n${home.briefing}`);
+    }
+  }
+}
