@@ -57,6 +57,7 @@ const IMPORT_RULES = [
       'account',
       'places',
       'forecast',
+      'radar',
       'insights',
       'push',
       'alerts',

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 // `npm start` reads the options before it has installed anything, so this file uses no package.
 
-export const PROVIDERS = ['forecast', 'geocoding', 'air-quality', 'airnow', 'gemini'];
+export const PROVIDERS = ['forecast', 'geocoding', 'air-quality', 'airnow', 'gemini', 'radar'];
 
 export const HELP = `Usage: ai-weather local [options]   the app and its server on this computer, with stand-ins for Apple
        ai-weather serve             the production server and its jobs, set up through environment variables
@@ -17,7 +17,8 @@ Options of local (and of npm start --):
   --offline       contact nothing beyond loopback, and show sample weather
   --replay PROVIDER=FILE[@STATUS]
                   serve FILE as that provider's reply; repeatable. Implies --offline and
-                  leaves --data untouched. PROVIDER: ${PROVIDERS.join(', ')}
+                  leaves --data untouched. PROVIDER: ${PROVIDERS.join(', ')}.
+                  For radar, FILE is a folder of frames with an event.json
   --now INSTANT   start a replay's clocks here, such as 2026-10-02T22:00Z`;
 
 /** @typedef {{ provider: string, file: string, status: number | null }} ReplayOption */
@@ -32,8 +33,11 @@ function parseReplay(text, cwd) {
   if (status && !/^[2-5]\d\d$/.test(status))
     throw new Error(`--replay: the status must be from 200 to 599, not ${status}`);
   const file = resolve(cwd, path);
-  if (!statSync(file, { throwIfNoEntry: false })?.isFile())
-    throw new Error(`--replay: no such file: ${path}`);
+  const found = statSync(file, { throwIfNoEntry: false });
+  if (provider === 'radar') {
+    if (!found?.isDirectory() || status)
+      throw new Error(`--replay: radar takes an event's folder, not ${path}`);
+  } else if (!found?.isFile()) throw new Error(`--replay: no such file: ${path}`);
   accessSync(file, constants.R_OK);
   return { provider, file, status: status ? Number(status) : null };
 }

@@ -74,7 +74,13 @@ test('no request to any route gives a 500', async (t) => {
   const routes = [];
   const prepare = (app) =>
     app.addHook('onRoute', ({ method, url }) => method !== 'HEAD' && routes.push({ method, url }));
-  const { app, signIn, apple } = await startServer(t, { rateLimits, prepare, gemini: true, push: true });
+  const { app, signIn, apple } = await startServer(t, {
+    rateLimits,
+    prepare,
+    gemini: true,
+    push: true,
+    radar: true,
+  });
   await app.ready();
   assert.ok(routes.length > 12);
 
@@ -85,7 +91,13 @@ test('no request to any route gives a 500', async (t) => {
     const { nonce } = (await user.call('POST', '/v1/auth/nonce')).body;
     const valid = {
       '/v1/auth/apple': { ...(await apple.appleId.authorize({ nonce })), settings: SETTINGS },
-      '/v1/account': { ...SETTINGS, note: 'I cycle to work', morningTime: '06:30', alertsReadThrough: 1 },
+      '/v1/account': {
+        ...SETTINGS,
+        note: 'I cycle to work',
+        morningTime: '06:30',
+        rainSoon: { placeId: id, from: '07:00', to: '22:00' },
+        alertsReadThrough: 1,
+      },
       '/v1/device': { token: 'stand-in:a-token-for-fuzzing', permission: 'granted', hour12: true },
       '/v1/purchases': { signedTransaction, restore: false },
       '/v1/places/order': { ids: [id] },
@@ -121,7 +133,7 @@ test('no request to any route gives a 500', async (t) => {
       };
       const response = await app.inject({
         method,
-        url: url.replace(/:(\w+)/g, (_, name) => params[name]),
+        url: url.replace(/:(\w+)/g, (_, name) => params[name] ?? params.kind),
         payload,
         headers,
       });

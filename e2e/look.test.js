@@ -39,7 +39,7 @@ function findLayoutFaults() {
     const name = element.ariaLabel ?? element.textContent.slice(0, 40);
     if (
       element.matches(
-        '[role=button], [role=tab], [role=radio], [role=link], [role=switch], input[type=time]',
+        '[role=button], [role=tab], [role=radio], [role=link], [role=switch], input[type=time], input[type=range]',
       ) &&
       Math.min(width, height) < 43.5
     )
@@ -62,7 +62,7 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
     [320, 568, 357],
   ]) {
     test(`at ${width}×${height} with ${percent}% text`, async (t) => {
-      const site = await startSite(t, { now: '2027-01-05T14:00Z', gemini: true, push: true });
+      const site = await startSite(t, { now: '2027-01-05T14:00Z', gemini: true, push: true, radar: true });
       site.standIn.set('air-quality', { body: { current: { us_aqi: 220 } } });
       const body = constructedReply({
         slots: (minutes) => Math.max(0, minutes - 30) / 40,
@@ -147,6 +147,13 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await inspect('alerts', 'In force');
       await phone.tap('Back');
 
+      await phone.tap('Radar');
+      await phone.tap('Clouds', 'switch');
+      await inspect('radar', 'Clouds at');
+      await phone.page.getByRole('slider').fill('15');
+      await inspect('radar-forecast', 'Forecast · in');
+      await phone.tap('Back');
+
       await phone.tap('Hour by hour');
       await inspect('hourly', 'Next 24 hours');
       await phone.tap(/^Sun/, 'tab');
@@ -175,6 +182,7 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await phone.tap('Back');
       await phone.tap('Settings');
       await inspect('settings', 'Free trial');
+      await phone.tap('Rain soon', 'switch');
       await scrollTo(phone.page.getByRole('heading', { name: 'Notifications' }));
       await inspect('settings-notifications', 'Send a test');
       await phone.type('I cycle to work, and my daughter has asthma');

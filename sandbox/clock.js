@@ -10,6 +10,7 @@ import { watches } from '../server/schema/alerts.js';
 import { subscriptions } from '../server/schema/billing.js';
 import { briefings } from '../server/schema/briefings.js';
 import { pushes } from '../server/schema/push.js';
+import { rainWatches } from '../server/schema/radar.js';
 import { runJob } from '../server/worker.js';
 import { MINUTE } from '../src/services/weather/time.js';
 
@@ -30,7 +31,9 @@ async function nextWork({ context: { db } }) {
       .select({ at: min(briefings.dueAt) })
       .from(briefings)
       .where(eq(briefings.stage, 'waiting')),
-    ...[briefings, watches, pushes].map((table) => db.select({ at: min(table.dueAt) }).from(table)),
+    ...[briefings, watches, rainWatches, pushes].map((table) =>
+      db.select({ at: min(table.dueAt) }).from(table),
+    ),
     db.select({ at: min(subscriptions.checkAt) }).from(subscriptions),
   ]);
   const times = others.map(([{ at }]) => at?.getTime() ?? Infinity);

@@ -1,4 +1,5 @@
 /** @import { LocalOptions } from '../bin/options.js' */
+/** @import { RadarSettings } from '../server/providers/radar.js' */
 /** @import { FastifyInstance } from 'fastify' */
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
@@ -19,6 +20,24 @@ import { lockFolder } from './lock.js';
 import { startProviders } from './providers.js';
 import { loadReplays } from './replay.js';
 import { serveWebApp } from './web.js';
+
+/**
+ * Its host allows no commercial use, so only local mode asks it, and gently.
+ * @type {RadarSettings}
+ */
+const PUBLIC_RADAR = {
+  provider: 'librewxr',
+  url: 'https://api.librewxr.net',
+  source: 'live',
+  baseMap: null,
+  callsAMinute: 300,
+};
+
+/**
+ * An event is served in RainViewer's form, which alone can say where there is no cover.
+ * @type {Partial<RadarSettings>}
+ */
+const REPLAYED_RADAR = { provider: 'rainviewer', source: 'replay', callsAMinute: 30_000 };
 
 /** Open-Meteo, if it answers now. @param {NodeJS.ProcessEnv} env */
 async function reachLiveWeather(env) {
@@ -96,6 +115,7 @@ export async function startLocal({ port, data, offline, replays, now }, env) {
     },
     gemini: replay.has('gemini') ? { apiKey: 'replay', model, baseUrl: providers.geminiUrl } : liveGemini,
     push: fcm.settings,
+    radar: live ? PUBLIC_RADAR : { ...providers.radar, ...(replay.has('radar') && REPLAYED_RADAR) },
     log: pino({ level: 'warn' }),
   });
   const app = buildApp(services);
@@ -119,7 +139,7 @@ export async function startLocal({ port, data, offline, replays, now }, env) {
     ready: url,
     async close() {
       await Promise.all([app.close(), stopWorker()]);
-      await Promise.all([providers.close(), apple.close(), fcm.close(), database.close()]);
+      await Promise.all([providers.close(), apple.close(), fcm.close(), services.close()]);
       await unlock?.();
     },
   };

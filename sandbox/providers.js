@@ -1,12 +1,15 @@
 /** @import { AddressInfo } from 'node:net' */
+/** @import { RadarSettings } from '../server/providers/radar.js' */
 /** @import { WeatherSettings } from '../server/providers/settings.js' */
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
+import { radarReply } from './radar/provider.js';
+import { sampleRadar } from './radar/sample.js';
 import { sampleAirQuality, sampleForecast, sampleSearch } from './weather/sample.js';
 
 /** @typedef {{ status?: number, body: string | Buffer, headers?: Record<string, string> }} Reply */
-/** @typedef {{ provider: string, query: URLSearchParams, body: string }} Call */
+/** @typedef {{ provider: string, origin: string, path: string, query: URLSearchParams, body: string }} Call */
 
 /** @param {URLSearchParams} query */
 export function pointsOf(query) {
@@ -28,7 +31,9 @@ export function perPoint(query, replyFor) {
 }
 
 /** @param {Call} call @param {number} now @returns {Reply} */
-function sampleReply({ provider, query }, now) {
+function sampleReply(call, now) {
+  const { provider, query } = call;
+  if (provider === 'radar') return radarReply(call, sampleRadar(now));
   if (provider === 'geocoding') return { body: JSON.stringify(sampleSearch(query.get('name') ?? '')) };
   if (provider === 'airnow')
     return { body: JSON.stringify({ WebServiceError: [{ Message: 'No sample monitors' }] }) };
@@ -38,7 +43,7 @@ function sampleReply({ provider, query }, now) {
 }
 
 /**
- * Stands in for the weather providers and Gemini on loopback, so that the real adapters run. It answers with
+ * Stands in for the weather and radar providers and Gemini on loopback, so that the real adapters run. It answers with
  * sample weather wherever `answer` has nothing to say.
  * @param {{ clock: () => number, answer?: (call: Call) => Reply | undefined | Promise<Reply | undefined> }} options
  */
@@ -48,6 +53,8 @@ export async function startProviders({ clock, answer }) {
       const url = new URL(request.url ?? '/', 'http://127.0.0.1');
       const call = {
         provider: url.pathname.split('/')[1],
+        origin: `http://127.0.0.1:${request.socket.localPort}`,
+        path: url.pathname,
         query: url.searchParams,
         body: await text(request),
       };
@@ -71,6 +78,8 @@ export async function startProviders({ clock, answer }) {
   };
   return {
     weather,
+    /** @type {RadarSettings} */
+    radar: { provider: 'librewxr', url: `${url}/radar`, source: 'sample', baseMap: null },
     geminiUrl: `${url}/gemini`,
     async close() {
       server.close().closeAllConnections();

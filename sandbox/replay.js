@@ -7,6 +7,8 @@ import { cellOf } from '../server/forecast/cells.js';
 import { forecastReplySchema, hourlyInstantOf, instantOf } from '../server/providers/forecastReply.js';
 import { zoneNameSchema } from '../src/services/contract/fields.js';
 import { perPoint, pointsOf } from './providers.js';
+import { loadRadarEvent } from './radar/event.js';
+import { radarReply } from './radar/provider.js';
 import { sampleForecast } from './weather/sample.js';
 
 /** An error reply names no place, and still has to be asked for one. */
@@ -56,21 +58,27 @@ function readForecast({ file, status, body }) {
 /** @param {ReplayOption[]} options */
 export function loadReplays(options) {
   const files = new Map(
-    options.map((option) => [option.provider, { ...option, body: readFileSync(option.file) }]),
+    options
+      .filter(({ provider }) => provider !== 'radar')
+      .map((option) => [option.provider, { ...option, body: readFileSync(option.file) }]),
   );
+  const radarFolder = options.find(({ provider }) => provider === 'radar')?.file;
+  const radar = radarFolder ? loadRadarEvent(radarFolder) : null;
   const forecastFile = files.get('forecast');
   const forecast = forecastFile && readForecast(forecastFile);
   const isReplayed = (/** @type {Point} */ point) =>
     forecast !== undefined && cellOf(point).key === cellOf(forecast.place).key;
 
   return {
-    place: forecast?.place ?? null,
-    time: forecast?.time ?? null,
-    has: (/** @type {string} */ provider) => files.has(provider),
+    place: forecast?.place ?? (radar && { name: 'Replayed place', ...radar.middle }),
+    time: forecast?.time ?? radar?.start ?? null,
+    has: (/** @type {string} */ provider) => options.some((option) => option.provider === provider),
     sourceAt: (/** @type {Point} */ point) => /** @type {Source} */ (isReplayed(point) ? 'replay' : 'sample'),
 
     /** The file's bytes, or nothing where sample data should answer. @param {Call} call @param {number} now @returns {Reply | undefined} */
-    answer({ provider, query }, now) {
+    answer(call, now) {
+      const { provider, query } = call;
+      if (provider === 'radar') return radar ? radarReply(call, radar.at(now)) : undefined;
       const file = files.get(provider);
       if (!file) return undefined;
       const reply = { status: file.status ?? 200, body: file.body };

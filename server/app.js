@@ -13,6 +13,7 @@ import { addHealthRoute } from './health.js';
 import { addInsightRoutes } from './insights/routes.js';
 import { addPlaceRoutes } from './places/routes.js';
 import { addPushRoutes } from './push/routes.js';
+import { addRadarRoutes } from './radar/routes.js';
 
 const MAX_BODY_BYTES = 32 * 1024;
 
@@ -85,6 +86,7 @@ export function buildApp(services, trustProxy = false) {
       addPlaceRoutes(api, services);
       addForecastRoutes(api, services);
       addInsightRoutes(api, services);
+      addRadarRoutes(api, services);
       addPushRoutes(api, services);
       addAlertRoutes(api, services);
       addHealthRoute(api, services);

@@ -38,7 +38,7 @@ const proxies = text
     'must list the addresses or ranges of the proxies, such as 10.0.0.0/8',
   );
 
-/** Nothing here names a host or a root of trust that is not pinned, so no setting can bring in a stand-in. */
+/** Nothing here names a host of Apple's or Google's, or a root of trust that is not pinned, so no setting can bring in their stand-ins. */
 const schema = z.object({
   DATABASE_URL: shaped(/^postgres(ql)?:\/\//, 'a postgres:// URL'),
   OPEN_METEO_API_KEY: text,
@@ -61,6 +61,18 @@ const schema = z.object({
     .transform((bytes) => productionFcm(bytes.toString()))
     .refine(Boolean, "must name a Google service account's JSON key")
     .optional(),
+  RADAR_URL: shaped(/^https?:\/\/[^\s?#]+$/, 'an http:// or https:// address')
+    .transform((url) => url.replace(/(\/public\/weather-maps\.json|\/+)$/, ''))
+    .optional(),
+  RADAR_PROVIDER: text
+    .toLowerCase()
+    .pipe(z.enum(['librewxr', 'rainviewer'], 'must be librewxr or rainviewer'))
+    .optional(),
+  BASE_MAP_URL: shaped(
+    /^https:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})\S+$/,
+    'an https:// address with {z}, {x} and {y}',
+  ).optional(),
+  BASE_MAP_CREDIT: text.optional(),
   BRIEFING_BUDGET: shaped(/^\d{1,9}$/, 'a number')
     .transform(Number)
     .default(RATE_LIMITS.pushedBriefings.points),
@@ -77,9 +89,20 @@ const schema = z.object({
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 
+/** The two providers' tiles look alike and mean different things, and a base map may not be shown without its credit. */
+const withPairs = schema
+  .refine((config) => !config.RADAR_URL || config.RADAR_PROVIDER, {
+    path: ['RADAR_PROVIDER'],
+    message: 'is missing',
+  })
+  .refine((config) => !config.BASE_MAP_URL || config.BASE_MAP_CREDIT, {
+    path: ['BASE_MAP_CREDIT'],
+    message: 'is missing',
+  });
+
 /** Names every missing or unusable setting at once, and never a value. @param {NodeJS.ProcessEnv} env */
 export function readConfig(env) {
-  const result = schema.safeParse(
+  const result = withPairs.safeParse(
     Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim())),
   );
   if (result.success) return result.data;

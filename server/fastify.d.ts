@@ -10,7 +10,7 @@ declare module 'fastify' {
     payer: string;
   }
   interface FastifyContextConfig {
-    /** Who may call the route. Without it, only a subscriber may. */
-    access?: 'public' | 'session';
+    /** Who may call the route. Without it, only a subscriber may. A route with `pass` checks a signed address itself. */
+    access?: 'public' | 'session' | 'pass';
   }
 }

@@ -6,6 +6,7 @@ import { recheckDueSubscriptions } from './billing/rechecks.js';
 import { sweepForecasts } from './forecast/rows.js';
 import { sweepCompositions } from './insights/compositions.js';
 import { sweepPushes } from './push/outbox.js';
+import { sweepRadarFiles } from './radar/files.js';
 
 /**
  * Work that one worker does at a time. Each job finds what is due in our own tables, so a run that is missed,
@@ -42,6 +43,12 @@ export const JOBS = [
     run: ({ alertChecks }, signal) => alertChecks.checkDue(signal),
   },
   {
+    name: 'check-rain',
+    ...EVERY_MINUTE,
+    feeds: 'send-pushes',
+    run: async ({ rainWatches }, signal) => rainWatches?.checkDue(signal),
+  },
+  {
     name: 'fetch-for-briefings',
     ...LONG,
     feeds: 'compose-briefings',
@@ -70,6 +77,7 @@ export const JOBS = [
       await sweepCompositions(db, clock());
       await sweepInbox(db, clock());
       await sweepPushes(db, clock());
+      await sweepRadarFiles(db, clock());
     },
   },
 ];

@@ -41,11 +41,15 @@ export async function startProduction(command, env) {
   const push = config.FCM_SERVICE_ACCOUNT_FILE ?? null;
   if (!push)
     log.warn('FCM_SERVICE_ACCOUNT_FILE is not set, so no push is sent. Alerts reach only the inbox.');
+  const { RADAR_URL: url, RADAR_PROVIDER: provider, BASE_MAP_URL, BASE_MAP_CREDIT = '' } = config;
+  if (!url) log.warn('RADAR_URL is not set, so there is no radar. Rain is timed by the forecast alone.');
+  const baseMap = BASE_MAP_URL ? { url: BASE_MAP_URL, credit: BASE_MAP_CREDIT } : null;
   const services = createServices({
     database,
     clock: Date.now,
     log,
     push,
+    radar: url && provider ? { url, provider, baseMap, source: 'live' } : null,
     rateLimits: {
       ...RATE_LIMITS,
       pushedBriefings: { ...RATE_LIMITS.pushedBriefings, points: config.BRIEFING_BUDGET },
@@ -65,7 +69,7 @@ export async function startProduction(command, env) {
     ready: (await app?.listen({ host: config.HOST, port: config.PORT })) ?? 'worker',
     async close() {
       await Promise.all([app?.close(), stopWorker?.()]);
-      await database.close();
+      await services.close();
     },
   };
 }

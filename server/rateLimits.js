@@ -16,6 +16,10 @@ export const RATE_LIMITS = {
   providerDay: { points: 3000, duration: 86_400 },
   /** Calls to the store that one account's purchases and Restores cause, on all servers. */
   storeCalls: { points: 10, duration: 60 },
+  /** Map tiles of one subscription, on each server. */
+  tiles: { points: 1500, duration: 60 },
+  /** Tiles that one subscription makes the server fetch, on all servers. */
+  radarHour: { points: 3000, duration: 3600 },
   /** Test notifications of one account, on all servers. */
   testPushes: { points: 10, duration: 600 },
   /** Model calls for pushed briefings, on all servers together. Past this, code composes. */

@@ -5,6 +5,7 @@ import { createRevocations } from './account/revocations.js';
 import { createSessions } from './account/sessions.js';
 import { createAlertChecks } from './alerts/checks.js';
 import { createAlertWording } from './alerts/pushes.js';
+import { createRainWatches } from './alerts/rainWatches.js';
 import { createSpending } from './allowances.js';
 import { createEntitlements } from './billing/entitlements.js';
 import { createPurchases } from './billing/purchases.js';
@@ -21,6 +22,7 @@ import { createFcm } from './providers/fcm.js';
 import { createOpenMeteo } from './providers/openMeteo.js';
 import { createDevices } from './push/devices.js';
 import { createOutbox } from './push/outbox.js';
+import { createRadar } from './radar/radar.js';
 import { RATE_LIMITS } from './rateLimits.js';
 import { createUserLock } from './userLock.js';
 
@@ -33,6 +35,7 @@ import { createUserLock } from './userLock.js';
  * @property {import('./providers/apple.js').AppleSettings} apple
  * @property {import('./providers/gemini.js').GeminiSettings | null} gemini
  * @property {import('./providers/fcm.js').FcmSettings | null} push
+ * @property {import('./providers/radar.js').RadarSettings | null} radar
  * @property {Context['rateLimits']} [rateLimits]
  */
 
@@ -42,16 +45,8 @@ import { createUserLock } from './userLock.js';
  * Builds everything once, for the HTTP app and the worker alike. It calls no provider and starts no timer.
  * @param {ServiceOptions} options
  */
-export function createServices({
-  database,
-  clock,
-  log,
-  weather,
-  apple,
-  gemini,
-  push,
-  rateLimits = RATE_LIMITS,
-}) {
+export function createServices(options) {
+  const { database, clock, log, weather, apple, gemini, push, rateLimits = RATE_LIMITS } = options;
   const { db } = database;
   /** @type {Context} */
   const context = { db, withUser: createUserLock(db), clock, log, rateLimits };
@@ -77,6 +72,7 @@ export function createServices({
   const forecasts = createForecasts(context, weatherParts);
   const insights = createInsights(context, gemini);
   const fcm = push && createFcm(push, clock);
+  const radar = options.radar ? createRadar(context, options.radar, apple.tokenEncryptionKey) : null;
   const schedule = createSchedule(clock);
 
   return {
@@ -92,7 +88,7 @@ export function createServices({
       sessions,
       entitlements,
       revocations,
-      features: { hasModel: insights.hasModel, hasPush: fcm !== null },
+      features: { hasModel: insights.hasModel, hasPush: fcm !== null, hasRadar: radar !== null },
       onChange: schedule.follow,
     }),
     purchases: createPurchases(context, { store, checks, entitlements }),
@@ -100,13 +96,20 @@ export function createServices({
     search: createSearch(context, weatherParts),
     forecasts,
     insights,
+    radar,
     devices: createDevices(context, { fcm, onSaved: schedule.begin }),
     alertChecks: createAlertChecks(context, {
       forecasts,
       isCalm: createAlertScreen(weather, weatherParts.openMeteo, clock),
     }),
-    // Without FCM the inbox still fills, but there is nothing to send and no briefing to prepare.
+    // Without FCM the inbox still fills, but there is nothing to send and no push to prepare.
     outbox: fcm && createOutbox(context, { fcm, wordAlerts: createAlertWording(db) }),
     briefings: fcm && createBriefings(context, { forecasts, insights }),
+    rainWatches: fcm && createRainWatches(context, { forecasts, radar }),
+
+    async close() {
+      await radar?.close();
+      await database.close();
+    },
   };
 }

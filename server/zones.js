@@ -14,6 +14,12 @@ export const isKnownZone = (name) => moment.tz.zone(name) !== null;
 export const zoneNameAt = ({ lat, lon }) => lookUpZone(lat, lon);
 
 /**
+ * The countries that use a point's time zone. Its own is one of them, and at sea there are none.
+ * @param {Point} point
+ */
+export const countriesAt = (point) => moment.tz.zone(zoneNameAt(point))?.countries() ?? [];
+
+/**
  * The zone with every offset change that a forecast made now can reach. One that has no known rules counts as UTC.
  * @param {string} name
  * @param {number} now

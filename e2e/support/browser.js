@@ -99,9 +99,18 @@ export async function openPhone(t, site, { user, before, ...device } = {}) {
 /** A subscriber with these places, looking at Home. `answers` sets providers' replies first. */
 export async function openHome(
   t,
-  { places = [DENVER], answers = {}, now = '2027-01-05T14:00Z', gemini, push, prepare, ...device } = {},
+  {
+    places = [DENVER],
+    answers = {},
+    now = '2027-01-05T14:00Z',
+    gemini,
+    push,
+    radar,
+    prepare,
+    ...device
+  } = {},
 ) {
-  const site = await startSite(t, { now, gemini, push });
+  const site = await startSite(t, { now, gemini, push, radar });
   for (const [provider, answer] of Object.entries(answers)) site.standIn.set(provider, answer);
   const user = await site.signIn();
   for (const place of places) await user.addPlace(place);

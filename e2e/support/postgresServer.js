@@ -1,6 +1,6 @@
 // A process on PostgreSQL with the stand-ins, to be killed or measured from outside.
 // Arguments: the database's URL, and a folder for the Apple stand-in.
-// WEATHER, PUSH and GEMINI hold providers' settings as JSON. ONLY is `http` or `jobs`.
+// WEATHER, PUSH, RADAR and GEMINI hold providers' settings as JSON. ONLY is `http` or `jobs`.
 // CLOCK_FILE holds the clock's offset, and is read again on SIGUSR2.
 import { readFileSync } from 'node:fs';
 import { pino } from 'pino';
@@ -14,7 +14,7 @@ import { startWorker } from '../../server/worker.js';
 
 const [databaseUrl, dir] = process.argv.slice(2);
 const { env } = process;
-const { WEATHER = '{}', PUSH = 'null', GEMINI = 'null', ONLY, CLOCK_FILE } = env;
+const { WEATHER = '{}', PUSH = 'null', GEMINI = 'null', RADAR = 'null', ONLY, CLOCK_FILE } = env;
 
 const readOffset = () => (CLOCK_FILE ? Number(readFileSync(CLOCK_FILE, 'utf8')) : 0);
 let offset = readOffset();
@@ -33,6 +33,7 @@ const services = createServices({
   apple: apple.settings,
   weather: { ...providers.weather, ...JSON.parse(WEATHER) },
   gemini: JSON.parse(GEMINI),
+  radar: JSON.parse(RADAR),
   push: JSON.parse(PUSH),
   log: pino({ level: 'warn' }),
   rateLimits: {

@@ -25,3 +25,5 @@ export const needsPostgres = { skip: !initdb && 'PostgreSQL is not installed' };
 export const needsChromium = { skip: !chromium && 'Chromium is not installed' };
 export const needsRecordings = { skip: !existsSync(recordings) && 'the recordings folder is absent' };
 export const needsAll = (...needs) => ({ skip: needs.find(({ skip }) => skip)?.skip ?? false });
+
+export const radarEventPath = (name) => recordingPath(`../radar/${name}`);

@@ -67,7 +67,10 @@ async function startStandIn(clock) {
       return (
         reply && {
           ...reply,
-          body: typeof reply.body === 'string' ? reply.body : JSON.stringify(reply.body ?? {}),
+          body:
+            typeof reply.body === 'string' || Buffer.isBuffer(reply.body)
+              ? reply.body
+              : JSON.stringify(reply.body ?? {}),
         }
       );
     },
@@ -87,6 +90,7 @@ async function startStandIn(clock) {
  * - `database`: 'pglite', 'postgres' or a PostgreSQL URL.
  * - `gemini`: true, or settings to merge, to use the stand-in as the model.
  * - `push`: true, or settings to merge, to send through the FCM stand-in.
+ * - `radar`: true, or settings to merge, to use the stand-in as the radar provider.
  * - `beside`: an earlier server, whose PostgreSQL database, clock and stand-ins this one shares.
  * - `prepare`: called with the app before it is ready.
  */
@@ -113,6 +117,7 @@ export async function startServer(t, options = {}) {
       ? { apiKey: 'stand-in-gemini-key', model: 'test-model', baseUrl: standIn.geminiUrl, ...gemini }
       : null,
     push: fcm ? { ...fcm.settings, ...options.push } : null,
+    radar: options.radar ? { ...standIn.radar, timeout: 30_000, ...options.radar } : null,
     rateLimits: { ...RATE_LIMITS, ...rateLimits },
     log: pino({ level: 'trace' }, { write: (line) => logs.push(line) }),
   });
@@ -123,7 +128,7 @@ export async function startServer(t, options = {}) {
     await Promise.all(closers.map((close) => close()));
     if (!beside) await Promise.all([standIn.close(), apple.close(), fcm?.close()]);
     await app.close();
-    await store.close();
+    await services.close();
   });
 
   /** Requests with a bearer token, or with none. */

@@ -1,6 +1,17 @@
 /** @typedef {'sunny' | 'fair' | 'grey' | 'showery' | 'stormy' | 'misty' | 'windy'} Climate */
 /** @typedef {'thunder' | 'hail' | 'ice' | 'gale'} SampleHazard It comes every few hours, so that its alert can always be tried. */
 
+/** @type {Record<Climate, { cloud: number, wind: number, heat: number }>} */
+export const CLIMATES = {
+  sunny: { cloud: -0.38, wind: 8, heat: 0 },
+  fair: { cloud: -0.1, wind: 11, heat: 0.2 },
+  grey: { cloud: 0.14, wind: 13, heat: 0 },
+  showery: { cloud: 0.22, wind: 16, heat: 0.35 },
+  stormy: { cloud: 0.16, wind: 17, heat: 1 },
+  misty: { cloud: -0.02, wind: 5, heat: 0 },
+  windy: { cloud: 0, wind: 36, heat: 0.1 },
+};
+
 /**
  * The places that sample search knows. Each has a made-up climate, so that there is always some of everything.
  * @type {[name: string, region: string, countryCode: string, lat: number, lon: number, climate: Climate, hazard?: SampleHazard][]}

@@ -2,18 +2,9 @@
 /** @import { Climate, SampleHazard } from './cities.js' */
 import SunCalc from 'suncalc';
 import { DAY, HOUR, SLOT } from '../../src/services/weather/time.js';
-import { CITIES } from './cities.js';
-
-/** @type {Record<Climate, { cloud: number, wind: number, heat: number }>} */
-const CLIMATES = {
-  sunny: { cloud: -0.38, wind: 8, heat: 0 },
-  fair: { cloud: -0.1, wind: 11, heat: 0.2 },
-  grey: { cloud: 0.14, wind: 13, heat: 0 },
-  showery: { cloud: 0.22, wind: 16, heat: 0.35 },
-  stormy: { cloud: 0.16, wind: 17, heat: 1 },
-  misty: { cloud: -0.02, wind: 5, heat: 0 },
-  windy: { cloud: 0, wind: 36, heat: 0.1 },
-};
+import { CITIES, CLIMATES } from './cities.js';
+import { moistureAt, SATURATED } from './moisture.js';
+import { random, seedOf, waveOf } from './noise.js';
 
 const STORM = { cape: 2400, lifted_index: -6, precipitation_probability: 90, wind_gusts_10m: 65 };
 
@@ -29,7 +20,7 @@ const HAZARDS = {
 };
 
 /** A hazard fills the last hours of each such stretch. */
-const HAZARD = { every: 6 * HOUR, lasts: 2 * HOUR };
+export const HAZARD = { every: 6 * HOUR, lasts: 2 * HOUR };
 
 /** @param {number} value @param {number} low @param {number} high */
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
@@ -37,46 +28,45 @@ const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 /** @param {number} value */
 export const tenths = (value) => Math.round(value * 10) / 10;
 
-/** A repeatable number from 0 to 1. @param {number} seed @param {number} step */
-function random(seed, step) {
-  const mixed = Math.imul(seed ^ Math.imul(step, 0x9e3779b1), 0x85ebca6b);
-  return (Math.imul(mixed ^ (mixed >>> 15), 0xc2b2ae35) >>> 0) / 2 ** 32;
-}
+/**
+ * A city's hazard, if it fills the time before a stamp.
+ * @param {{ hazard?: SampleHazard } | undefined} city
+ * @param {number} time
+ */
+export const hazardOf = (city, time) =>
+  city?.hazard && (time - 1) % HAZARD.every >= HAZARD.every - HAZARD.lasts ? HAZARDS[city.hazard] : undefined;
+
+/**
+ * Millimetres in a quarter of an hour.
+ * @param {number} moisture
+ * @param {{ heat: number }} [climate]
+ */
+export const rainOf = (moisture, { heat } = CLIMATES.fair) =>
+  Math.max(0, moisture - SATURATED) * (4 + 8 * heat);
+
+/**
+ * In percent.
+ * @param {number} moisture
+ */
+export const cloudOf = (moisture) => clamp((moisture - 0.25) * 190, 0, 100);
 
 /**
  * Made-up weather for a point, as a smooth function of time, so that every request agrees with the last.
  * @param {Point} point
  */
 export function weatherModel({ lat, lon }) {
-  const seed = Math.round(lat * 4) * 2003 + Math.round(lon * 4);
+  const seed = seedOf({ lat, lon });
   const city = CITIES.find((each) => Math.abs(each.lat - lat) < 0.15 && Math.abs(each.lon - lon) < 0.15);
   const names = /** @type {Climate[]} */ (Object.keys(CLIMATES));
   const name = city?.climate ?? names[Math.floor(random(seed, 1) * names.length)];
   const climate = CLIMATES[name];
 
-  /** @param {number} channel @param {number} time @param {number} period */
-  function wave(channel, time, period) {
-    const step = Math.floor(time / period);
-    const blend = (1 - Math.cos((time / period - step) * Math.PI)) / 2;
-    const channelSeed = Math.imul(seed, 31) + channel * 7919;
-    return random(channelSeed, step) * (1 - blend) + random(channelSeed, step + 1) * blend;
-  }
-
-  /** @param {number} time */
-  const moisture = (time) => climate.cloud + 0.55 * wave(1, time, 1.5 * DAY) + 0.45 * wave(2, time, 2 * HOUR);
-
-  /**
-   * The city's hazard, if it fills the time before a stamp.
-   * @param {number} time
-   */
-  const hazardAt = (time) =>
-    city?.hazard && (time - 1) % HAZARD.every >= HAZARD.every - HAZARD.lasts
-      ? HAZARDS[city.hazard]
-      : undefined;
+  /** @type {(channel: number, time: number, period: number) => number} */
+  const wave = (channel, time, period) => waveOf(seed, channel, time / period);
+  const moisture = moistureAt({ lat, lon });
 
   /** Millimetres in the 15 minutes before a stamp. @param {number} time */
-  const slot = (time) =>
-    hazardAt(time)?.slot ?? tenths(Math.max(0, moisture(time - SLOT / 2) - 0.84) * (4 + 8 * climate.heat));
+  const slot = (time) => hazardOf(city, time)?.slot ?? tenths(rainOf(moisture(time - SLOT / 2), climate));
 
   /** @param {number} time */
   const hourBefore = (time) =>
@@ -91,7 +81,7 @@ export function weatherModel({ lat, lon }) {
     const usualTemp =
       28 - lat * lat * 0.0062 + summer + 10 * (wave(3, time, 3 * DAY) - 0.5) + afternoon * (6 - 3 * damp);
     const temp = city?.hazard === 'ice' ? afternoon - 2 : usualTemp;
-    const cloud = clamp((damp - 0.25) * 190, 0, 100);
+    const cloud = cloudOf(damp);
     const wind = climate.wind * (0.4 + 1.1 * wave(4, time, 7 * HOUR));
 
     const energy = climate.heat * clamp(temp / 26, 0, 1) * (0.6 + 0.4 * afternoon) * (0.4 + damp);
@@ -124,7 +114,7 @@ export function weatherModel({ lat, lon }) {
       weather_code: code,
       is_day: Number(sun > -0.0145),
       us_aqi: Math.round((name === 'misty' ? 70 : 15) + 50 * wave(6, time, DAY)),
-      ...hazardAt(time)?.variables,
+      ...hazardOf(city, time)?.variables,
     };
   }
 

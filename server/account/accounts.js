@@ -11,25 +11,27 @@ import { eraseAllowances, payerOf } from '../allowances.js';
 import { describeError, unauthorized } from '../errors.js';
 import { users } from '../schema/account.js';
 import { compositions } from '../schema/insights.js';
+import { readRainWatch, saveRainWatch } from './rainWatch.js';
 
 /** @typedef {ReturnType<typeof createAccounts>} Accounts */
 
 /**
  * @param {Context} context
  * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements, revocations: Revocations,
- *   features: Pick<Account, 'hasModel' | 'hasPush'>, onChange: (tx: Database, before: User, after: User) => Promise<void> }} parts
+ *   features: Pick<Account, 'hasModel' | 'hasPush' | 'hasRadar'>, onChange: (tx: Database, before: User, after: User) => Promise<void> }} parts
  */
 export function createAccounts(
   { db, withUser, clock, log },
   { identity, sessions, entitlements, revocations, features, onChange },
 ) {
   /**
+   * @param {Database} tx
    * @param {User} user
    * @param {Entitlement} entitlement
-   * @returns {Account}
+   * @returns {Promise<Account>}
    */
-  function toAccount({ createdAt: _created, appleRefreshToken: _secret, ...shown }, entitlement) {
-    return { ...shown, ...features, entitlement };
+  async function toAccount(tx, { createdAt: _created, appleRefreshToken: _secret, ...shown }, entitlement) {
+    return { ...shown, ...features, rainSoon: await readRainWatch(tx, shown.id), entitlement };
   }
 
   /**
@@ -40,7 +42,7 @@ export function createAccounts(
     const [user] = await db.select().from(users).where(eq(users.id, userId));
     // Deleted through another server, while this one still remembers the session.
     if (!user) throw unauthorized();
-    return toAccount(user, entitlement ?? (await entitlements.recheck(userId)));
+    return toAccount(db, user, entitlement ?? (await entitlements.recheck(userId)));
   }
 
   return {
@@ -62,7 +64,7 @@ export function createAccounts(
             set: { appleRefreshToken: appleRefreshToken ?? sql`${users.appleRefreshToken}` },
           })
           .returning();
-        return { token: await sessions.open(tx, id), account: toAccount(user, entitlement) };
+        return { token: await sessions.open(tx, id), account: await toAccount(tx, user, entitlement) };
       });
     },
 
@@ -70,8 +72,8 @@ export function createAccounts(
      * @param {string} userId
      * @param {AccountChanges} changes
      */
-    async update(userId, changes) {
-      if (Object.keys(changes).length > 0) {
+    async update(userId, { rainSoon, ...changes }) {
+      if (Object.keys(changes).length > 0 || rainSoon !== undefined) {
         await withUser(userId, async (tx, before) => {
           // A phone that has been offline must not mark as unread what another has read since.
           const alertsReadThrough = Math.max(before.alertsReadThrough, changes.alertsReadThrough ?? 0);
@@ -81,6 +83,7 @@ export function createAccounts(
             .where(eq(users.id, userId))
             .returning();
           await onChange(tx, before, after);
+          if (rainSoon !== undefined) await saveRainWatch(tx, userId, rainSoon, clock());
           // What was chosen by a note goes with it.
           if (changes.note !== undefined)
             await tx.delete(compositions).where(eq(compositions.userId, userId));

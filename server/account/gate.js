@@ -26,6 +26,7 @@ export function addGate(api, { context, sessions, entitlements: { subscribers } 
   api.decorateRequest('payer', '');
   api.addHook('onRequest', async (request) => {
     const { access, url } = request.routeOptions.config;
+    if (access === 'pass') return;
     if (access === 'public') {
       if (url !== healthUrl) await limitAddress(request.ip);
       return;

@@ -94,7 +94,14 @@ export async function writeDueBriefings({ db, clock, log }, forecasts, signal) {
         if (!offer) return { ...row, dueAt: new Date(now + RETRY_AFTER) };
         // One that leaves late still needs time to reach the phone.
         const expiresAt = new Date(Math.max(Number(row.chosenAt) + LATEST, now + 10 * MINUTE));
-        const push = { id: randomUUID(), kind: row.kind, placeId: place.id, dueAt: new Date(now), expiresAt };
+        const push = {
+          id: randomUUID(),
+          kind: row.kind,
+          placeId: place.id,
+          canWait: true,
+          dueAt: new Date(now),
+          expiresAt,
+        };
         const composition = /** @type {Composition | null} */ (row.composition);
         for (const { sessionId, hour12 } of devicesOf(row.userId)) {
           const body = write(offer, composition, { units: user.units, windUnit: user.windUnit, hour12 });

@@ -2,17 +2,19 @@
 /** @import { Forecasts } from '../forecast/forecasts.js' */
 /** @import { Places } from '../places/places.js' */
 /** @import { Insights } from './insights.js' */
+/** @import { Radar } from '../radar/radar.js' */
 import { insightParams, insightQuery, insightReplySchema } from '../../src/services/contract/insights.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
 import { localDate } from '../../src/services/weather/time.js';
 import { forScreen } from '../forecast/forecasts.js';
+import { seriesIfAny } from '../radar/radar.js';
 
 /**
  * @param {Api} api
- * @param {{ context: Context, places: Places, forecasts: Forecasts, insights: Insights }} services
+ * @param {{ context: Context, places: Places, forecasts: Forecasts, insights: Insights, radar: Radar | null }} services
  */
-export function addInsightRoutes(api, { context, places, forecasts, insights }) {
+export function addInsightRoutes(api, { context, places, forecasts, insights, radar }) {
   api.post(
     '/places/:id/insights/:kind',
     { schema: { params: insightParams, querystring: insightQuery, response: { 200: insightReplySchema } } },
@@ -20,9 +22,10 @@ export function addInsightRoutes(api, { context, places, forecasts, insights }) 
       const { userId, payer, params, query } = request;
       const place = await places.find(request, params.id, query.revision);
       const snapshot = await forecasts.snapshot(place, forScreen(payer));
+      const series = query.radar ? await seriesIfAny(radar, place, payer) : null;
       const now = context.clock();
       const date = query.date ?? localDate(now, snapshot.zone);
-      const offer = offerOf(params.kind, outlookOf(snapshot, now), date);
+      const offer = offerOf(params.kind, outlookOf(snapshot, now, series), date);
       return insights.forScreen({ userId, payer, offer, regenerate: query.regenerate });
     },
   );

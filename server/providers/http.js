@@ -9,7 +9,7 @@ const LONGEST_PAUSE = 15 * MINUTE;
 const LONGEST_ASKED_PAUSE = 60 * MINUTE;
 
 /** @param {string} provider @param {Response} response */
-async function readText(provider, response) {
+async function readBytes(provider, response) {
   const chunks = [];
   let size = 0;
   for await (const chunk of response.body ?? []) {
@@ -17,7 +17,7 @@ async function readText(provider, response) {
     if (size > MAX_REPLY_BYTES) throw new ProviderError(provider, 'reply too large');
     chunks.push(chunk);
   }
-  return new TextDecoder().decode(Buffer.concat(chunks));
+  return Buffer.concat(chunks);
 }
 
 /**
@@ -70,7 +70,15 @@ export function createClient({
       const response = await fetch(url, { ...init, signal, redirect: 'error' });
       if (response.status === 429 && pauses) backOff(response);
       else if (response.ok) pause = 0;
-      return { status: response.status, headers: response.headers, text: await readText(provider, response) };
+      const bytes = await readBytes(provider, response);
+      return {
+        status: response.status,
+        headers: response.headers,
+        bytes,
+        get text() {
+          return new TextDecoder().decode(bytes);
+        },
+      };
     } catch (error) {
       if (error instanceof ProviderError) throw error;
       throw new ProviderError(provider, signal.aborted ? 'timed out' : 'unreachable');

@@ -41,8 +41,7 @@ function claimDue(db, now) {
     .select({ id: pushes.id, deviceId: pushes.deviceId })
     .from(pushes)
     .where(lte(pushes.dueAt, new Date(now)))
-    // "alert" sorts before the briefings, which may be many.
-    .orderBy(pushes.kind, pushes.dueAt)
+    .orderBy(pushes.canWait, pushes.dueAt)
     .limit(BATCH)
     .for('update', { skipLocked: true });
   const { id, deviceId, placeId, kind, title, body, expiresAt, tries } = pushes;

@@ -2,7 +2,7 @@ import { customType, index, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from './account.js';
 
 /** @type {import('drizzle-orm/pg-core').CustomTypeParams<{ data: Buffer, driverData: Uint8Array }>} */
-const BYTES = {
+export const BYTES = {
   dataType: () => 'bytea',
   // A driver's buffer can be a view of a much larger block, which the memory cache would keep alive.
   fromDriver: (bytes) => Buffer.from(new Uint8Array(bytes).buffer),

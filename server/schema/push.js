@@ -29,17 +29,19 @@ export const pushes = pgTable(
     placeId: uuid('place_id')
       .notNull()
       .references(() => places.id, { onDelete: 'cascade' }),
-    kind: text('kind', { enum: ['alert', 'morning', 'evening'] }).notNull(),
+    kind: text('kind', { enum: ['alert', 'rain', 'morning', 'evening'] }).notNull(),
     /** An alert has neither: it is worded as it leaves, from its inbox entries as they then stand. */
     title: text('title'),
     body: text('body'),
+    /** Briefings come in their thousands, and must not hold up a warning. */
+    canWait: boolean('can_wait').notNull().default(false),
     dueAt: instant('due_at').notNull(),
     expiresAt: instant('expires_at').notNull(),
     tries: integer('tries').notNull().default(0),
   },
   (table) => [
     primaryKey({ columns: [table.id, table.deviceId] }),
-    index('pushes_due').on(table.kind, table.dueAt),
+    index('pushes_due').on(table.canWait, table.dueAt),
     index('pushes_device').on(table.deviceId),
     index('pushes_place').on(table.placeId),
   ],

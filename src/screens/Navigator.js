@@ -20,6 +20,9 @@ import { Week } from './Week';
 // Its drag and swipe libraries are most of the app's code, so a browser gets them as a file of their own.
 const Places = lazy(async () => ({ default: (await import('./Places/Places')).Places }));
 
+// The same goes for the map.
+const Radar = lazy(async () => ({ default: (await import('./Radar/Radar')).Radar }));
+
 const StageContext = createContext(/** @type {Stage} */ ('signedOut'));
 
 // Metro loads a module when it is first used. Naming each screen only inside a function therefore keeps it, and its
@@ -45,6 +48,14 @@ const SCREENS = {
     linking: 'day/:date?',
   },
   Week: { screen: () => <Week />, linking: 'week' },
+  Radar: {
+    screen: () => (
+      <Suspense fallback={<Screen />}>
+        <Radar />
+      </Suspense>
+    ),
+    linking: 'radar',
+  },
   Alerts: { screen: () => <Alerts />, linking: 'alerts' },
   Places: {
     screen: () => (
@@ -87,6 +98,7 @@ const Stack = createStackNavigator({
       'Hourly',
       'Day',
       'Week',
+      'Radar',
       'Alerts',
       'Places',
       'Search',

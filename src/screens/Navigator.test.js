@@ -7,6 +7,7 @@ import { createInterface } from 'node:readline';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from '@react-native-community/datetimepicker';
+import Slider from '@react-native-community/slider';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { hide as hideSplash } from 'expo-splash-screen';
@@ -123,6 +124,14 @@ test('on the iOS modules, a newcomer goes through every screen against the real 
     location: { coords: { latitude: 52.2, longitude: 0.12 } },
   });
   await screen.findByRole('tab', { name: 'Cambridge' });
+
+  await press(/^Radar$/);
+  await screen.findByText(/^Latest/);
+  const slider = screen.UNSAFE_getByType(Slider);
+  await act(async () => slider.props.onValueChange(0));
+  await screen.findByText(/^2 h.* ago$/);
+  expect(screen.getByLabelText('Time').props.accessibilityValue.text).toMatch(/^\d\d:\d\d$/);
+  await press('Back');
 
   await press('Hour by hour');
   await screen.findByLabelText(/^Next 24 hours: lowest/);

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 /**
  * Each screen's parameters.
- * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Settings' | 'Week' | 'Alerts', undefined>
+ * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Settings' | 'Week' | 'Alerts' | 'Radar', undefined>
  *   & { Home: { placeId?: string } | undefined, Hourly: { time?: number } | undefined, Day: { date?: string } | undefined }} Routes
  */
 

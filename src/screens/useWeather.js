@@ -6,6 +6,7 @@ import { usePhoneOffset, usePreferences } from '../services/account/settings';
 import { kindOf } from '../services/api';
 import { useForecast } from '../services/forecast/useForecast';
 import { useOutlook } from '../services/forecast/useOutlook';
+import { usePlaceRadar } from '../services/forecast/useRadar';
 import { useIsHere } from '../services/places/devicePlace';
 import { distinctName, LAST_KNOWN } from '../services/places/labels';
 import { usePlaces } from '../services/places/usePlaces';
@@ -46,7 +47,7 @@ export function useWeather() {
   const list = usePlaces();
   const place = list.selected;
   const forecast = useForecast(place);
-  const outlook = useOutlook(forecast.snapshot);
+  const outlook = useOutlook(forecast.snapshot, usePlaceRadar(place)?.series);
   const preferences = usePreferences();
   const phoneOffset = usePhoneOffset();
   const isHere = useIsHere(place);
@@ -71,7 +72,7 @@ export function useWeather() {
     view,
     notes: notes.flatMap((note) => note || []),
     sky: outlook ? skyOf(outlook) : WAITING_SKY,
-    source: forecast.snapshot?.source,
+    source: [forecast.snapshot?.source, outlook?.radar?.source].find((each) => each !== 'live'),
     error: forecast.error,
     isUnreadable: outlook === null,
     refetch: place ? forecast.refetch : list.refetch,

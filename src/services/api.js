@@ -5,6 +5,8 @@ import { queryClient } from './queryClient';
 import { closeSession, useSession, watchSession } from './session';
 import { keys } from './storedQueries';
 
+export const serverUrl = () => String(Constants.expoConfig?.extra?.serverUrl);
+
 const TIMEOUT = 20_000;
 
 /**
@@ -50,7 +52,7 @@ async function send(method, path, body, token) {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TIMEOUT);
   try {
-    const response = await fetch(`${Constants.expoConfig?.extra?.serverUrl}/v1${path}`, {
+    const response = await fetch(`${serverUrl()}/v1${path}`, {
       method,
       headers: {
         [VERSION_HEADER]: String(Constants.expoConfig?.version),

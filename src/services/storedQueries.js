@@ -18,6 +18,7 @@ export const keys = {
   glances: ['glances'],
   inbox: ['inbox'],
   forecast: (/** @type {Place} */ place) => ['place', pointId(place), 'forecast'],
+  radar: (/** @type {Place} */ place) => ['place', pointId(place), 'radar'],
   insight: (/** @type {Place} */ place, /** @type {string} */ kind) => ['place', pointId(place), kind],
   /** These are kept only in memory, because each new date would leave one more in the store. */
   dayNote: (/** @type {Place} */ place, /** @type {string} */ date) => [
@@ -33,6 +34,7 @@ export const ACCOUNT_KEYS = [keys.account, keys.places, keys.glances, keys.inbox
 /** @param {Place} place */
 export const keysOfPlace = (place) => [
   keys.forecast(place),
+  keys.radar(place),
   keys.insight(place, 'briefing'),
   keys.insight(place, 'storm'),
   keys.insight(place, 'weekly'),

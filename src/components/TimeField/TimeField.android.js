@@ -1,6 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { StyleSheet } from 'react-native';
-import { formatClock } from '../../services/weather/time.js';
+import { formatClock, zoneOfOffset } from '../../services/weather/time.js';
 import { Tap } from '../Tap';
 import { Text } from '../Text';
 import { colors } from '../theme';
@@ -8,7 +8,7 @@ import { PICKER_ZONE, toDate, toTime } from './dates';
 
 /** @type {typeof import('./TimeField').TimeField} */
 export function TimeField({ label, time, hour12, onChange }) {
-  const shown = formatClock(toDate(time).getTime(), { name: PICKER_ZONE, offsets: [[0, 0]] }, hour12);
+  const shown = formatClock(toDate(time).getTime(), zoneOfOffset(0), hour12);
   const open = () =>
     DateTimePickerAndroid.open({
       mode: 'time',

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { isInForce } from '../../services/weather/alerts/hazards.js';
 import { describeHazard, headlineOf } from '../../services/weather/alerts/words.js';
-import { formatClock, formatDate, localDate } from '../../services/weather/time.js';
+import { formatClock, formatDate, localDate, zoneOfOffset } from '../../services/weather/time.js';
 
 const LOOKS = {
   thunderstorm: { Icon: CloudLightning, color: colors.sun },
@@ -31,7 +31,7 @@ const OUTCOMES = {
  * @param {AlertReader} reader
  */
 function formatArrival(time, { now, ownOffset, hour12 }) {
-  const zone = { name: '', offsets: [/** @type {[number, number]} */ ([0, ownOffset])] };
+  const zone = zoneOfOffset(ownOffset);
   const date = localDate(time, zone);
   return date === localDate(now, zone) ? formatClock(time, zone, hour12) : formatDate(date, 'short');
 }

@@ -1,24 +1,28 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import List from 'lucide-react-native/icons/list';
+import Radar from 'lucide-react-native/icons/radar';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
+import { useAccount } from '../../services/account/useAccount';
 import { useUnreadCount } from '../../services/alerts/inbox';
 import { useNavigator } from '../routes';
 
 export const BottomBar = memo(function BottomBar() {
   const navigation = useNavigator();
   const { bottom } = useSafeAreaInsets();
+  const hasRadar = useAccount()?.hasRadar;
   const unread = useUnreadCount();
   const buttons = /** @type {const} */ ([
+    ['Radar', Radar],
     ['Week', CalendarDays],
     ['Alerts', Bell],
     ['Places', List],
-  ]);
+  ]).filter(([name]) => name !== 'Radar' || hasRadar);
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: bottom }]}>
       {buttons.map(([name, Icon]) => (

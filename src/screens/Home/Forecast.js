@@ -57,7 +57,7 @@ export function Forecast({ view, notes, onRefresh }) {
       <AirBanner air={outlook.air} />
       <Hero {...weather} notes={notes} />
       <Card style={styles.bare}>
-        <RainLine line={line} outlook={outlook} isSmall={isCalm} />
+        <RainLine line={line} outlook={outlook} hour12={preferences.hour12} isSmall={isCalm} />
         {isCalm && <View style={styles.divider} />}
         {isCalm && storm}
       </Card>

@@ -1,13 +1,17 @@
 /** @import { Outlook } from '../../services/weather/outlook/types.js' */
 /** @import { rainLine } from '../../services/weather/rainLine.js' */
+import Radar from 'lucide-react-native/icons/radar';
 import UmbrellaOff from 'lucide-react-native/icons/umbrella-off';
 import { StyleSheet, View } from 'react-native';
+import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
 import { barHeight, familyOf, strengthOf } from '../../services/weather/falls.js';
 import { rainBars } from '../../services/weather/outlook/nextTwoHours.js';
 import { highest } from '../../services/weather/outlook/runs.js';
+import { formatClock } from '../../services/weather/time.js';
+import { useNavigator } from '../routes';
 
 const BARS = 24;
 const CHART_HEIGHT = 42;
@@ -54,14 +58,33 @@ function Bars({ outlook }) {
   );
 }
 
-/** @param {{ line: ReturnType<typeof rainLine>, outlook: Outlook, isSmall: boolean }} props */
-export const RainLine = ({ line: { state, headline, details }, outlook, isSmall }) => (
+/**
+ * Says that radar has timed the rain, and leads to the map that shows it.
+ * @param {{ time: string }} props
+ */
+function RadarLink({ time }) {
+  const navigation = useNavigator();
+  return (
+    <Tap onPress={() => navigation.navigate('Radar')} style={styles.radar}>
+      <Radar size={14} color={colors.muted} />
+      <Text variant="caption" tone="muted" style={styles.shrink}>
+        Radar {time}
+      </Text>
+    </Tap>
+  );
+}
+
+/** @param {{ line: ReturnType<typeof rainLine>, outlook: Outlook, hour12: boolean, isSmall: boolean }} props */
+export const RainLine = ({ line: { state, headline, details, radarTime }, outlook, hour12, isSmall }) => (
   <View testID="rain" style={[styles.line, isSmall && styles.small]}>
     {isSmall && <UmbrellaOff size={18} color={colors.muted} />}
     <View style={styles.words}>
-      <Text variant={isSmall ? 'small' : 'heading'} style={isSmall && styles.bold}>
-        {headline}
-      </Text>
+      <View style={styles.top}>
+        <Text variant={isSmall ? 'small' : 'heading'} style={isSmall && styles.bold}>
+          {headline}
+        </Text>
+        {radarTime !== undefined && <RadarLink time={formatClock(radarTime, outlook.zone, hour12)} />}
+      </View>
       {details.length > 0 && (
         <Text variant="small" tone="muted">
           {details.join(' · ')}
@@ -82,6 +105,16 @@ const styles = StyleSheet.create({
   },
   small: { paddingVertical: 12 },
   words: { flex: 1 },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  // Its target reaches into the space around the headline, so that the card stays low.
+  radar: { flexDirection: 'row', alignItems: 'center', gap: 4, marginVertical: -12 },
+  shrink: { flexShrink: 1 },
   bold: { fontWeight: '600' },
   chart: { gap: 4, marginTop: 2, marginBottom: -2 },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: CHART_HEIGHT },

@@ -6,6 +6,7 @@ import { sendTestPush, usePushPermission } from '../../services/alerts/registrat
 import { usePlaces } from '../../services/places/usePlaces';
 import { BriefingTimes } from '../notifications';
 import { Item, Section } from './parts';
+import { RainSoon } from './RainSoon';
 
 export function Notifications() {
   const permission = usePushPermission();
@@ -20,6 +21,7 @@ export function Notifications() {
         Briefings follow this phone’s clock, and are for the first of your places{first && `, ${first.name}`}.
         Each place has its own alert switch in Places.
       </Text>
+      <RainSoon />
       {permission === 'granted' && (
         <Item label="Send a test notification" onPress={sendTest} disabled={isPending} />
       )}

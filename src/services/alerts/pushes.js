@@ -25,7 +25,8 @@ useSession.subscribe(() => usePushes.setState(NONE));
  */
 function catchUpWith({ placeId }) {
   const place = knownPlaces()?.find(({ id }) => id === placeId);
-  if (place) queryClient.invalidateQueries({ queryKey: keys.forecast(place) });
+  for (const queryKey of place ? [keys.forecast(place), keys.radar(place)] : [])
+    queryClient.invalidateQueries({ queryKey });
   if (placeId) queryClient.invalidateQueries({ queryKey: keys.inbox });
 }
 

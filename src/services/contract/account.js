@@ -18,19 +18,23 @@ const noteSchema = z
   .transform((note) => note || null)
   .nullable();
 
-/** A time on the user's own clock. Null turns that briefing off. */
-const briefingTimeSchema = z
-  .string('must be "HH:mm" or null')
+/** A time on the user's own clock. */
+const timeSchema = z
+  .string('must be a time, as "HH:mm"')
   .trim()
-  .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be a time from 00:00 to 23:59, as "HH:mm", or null')
-  .transform((time) => time.padStart(5, '0'))
-  .nullable();
+  .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be a time from 00:00 to 23:59, as "HH:mm"')
+  .transform((time) => time.padStart(5, '0'));
+
+/** The place whose rain is pushed, and the hours in which it may be. They can run past midnight. */
+const rainWatchSchema = z.object({ placeId: z.uuid().toLowerCase(), from: timeSchema, to: timeSchema });
 
 export const accountChangesSchema = settingsSchema
   .extend({
     note: noteSchema,
-    morningTime: briefingTimeSchema,
-    eveningTime: briefingTimeSchema,
+    // Null turns each of these off.
+    morningTime: timeSchema.nullable(),
+    eveningTime: timeSchema.nullable(),
+    rainSoon: rainWatchSchema.nullable(),
     alertsReadThrough: z.int().min(0),
   })
   .partial();
@@ -66,6 +70,9 @@ export const accountSchema = settingsSchema.extend({
   hasModel: z.boolean(),
   /** Whether this server can send pushes. */
   hasPush: z.boolean(),
+  /** Whether this server has a radar provider. */
+  hasRadar: z.boolean(),
+  rainSoon: z.object({ placeId: z.string(), from: z.string(), to: z.string() }).nullable(),
   morningTime: z.string().nullable(),
   eveningTime: z.string().nullable(),
   /** The id of the newest inbox entry that has been seen. */
@@ -97,3 +104,4 @@ export const existenceSchema = z.object({ exists: z.boolean() });
 /** @typedef {z.output<typeof signedInSchema>} SignedIn */
 /** @typedef {z.output<typeof purchaseSchema>} Purchase */
 /** @typedef {z.output<typeof existenceSchema>} Existence */
+/** @typedef {z.output<typeof rainWatchSchema>} RainWatch */

@@ -4,7 +4,7 @@
  *   | 'unauthorized' | 'invalid_identity_token' | 'subscription_required'
  *   | 'invalid_transaction' | 'outdated_transaction' | 'owned_by_another_account' | 'moved_too_often'
  *   | 'place_not_found' | 'place_moved' | 'place_limit' | 'duplicate_place'
- *   | 'no_device' | 'provider_failed' | 'database_unavailable' | 'internal'} ErrorCode
+ *   | 'no_device' | 'invalid_pass' | 'provider_failed' | 'database_unavailable' | 'internal'} ErrorCode
  */
 
 export {};

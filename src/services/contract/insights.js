@@ -6,9 +6,13 @@ const kindSchema = z.enum(['briefing', 'storm', 'day', 'weekly']);
 
 export const insightParams = placeParams.extend({ kind: kindSchema });
 
-/** `regenerate` skips the cache, and counts against the quota. `date` is the day that a note is about. */
+/**
+ * `regenerate` skips the cache, and counts against the quota. `date` is the day that a note is about. `radar` says
+ * that the caller's outlook holds the place's radar series.
+ */
 export const insightQuery = revisionQuery.extend({
   regenerate: z.stringbool().optional(),
+  radar: z.stringbool().optional(),
   date: z.iso.date().optional(),
 });
 

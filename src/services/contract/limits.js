@@ -27,3 +27,11 @@ export const INBOX_DAYS = 30;
 
 /** Android's notification channels. The app makes them, and each push names one. */
 export const CHANNELS = /** @type {const} */ ({ loud: 'alerts', quiet: 'storm-risk', plain: 'briefings' });
+
+/** Radar whose newest frame is older says nothing about now. */
+export const RADAR_FRESH_FOR = 20 * 60_000;
+
+/** The map's zooms. Radar has no more detail than at `sharpest`, where a pixel is about 1 km. */
+export const ZOOMS = { widest: 5, sharpest: 7, closest: 10 };
+
+export const DEFAULT_RAIN_HOURS = { from: '07:00', to: '22:00' };

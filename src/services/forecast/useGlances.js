@@ -1,12 +1,14 @@
 /** @import { PlaceGlance, Snapshot } from '../contract/forecast.js' */
 /** @import { Place } from '../contract/places.js' */
+/** @import { PlaceRadar } from '../contract/radar.js' */
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { request } from '../api';
 import { queryClient } from '../queryClient';
 import { keys, pointId } from '../storedQueries';
-import { isCurrent } from '../weather/age.js';
+import { isCurrent, isFresh } from '../weather/age.js';
 import { glanceAt } from '../weather/outlook/outlook.js';
+import { readRadar } from '../weather/outlook/radar.js';
 import { MINUTE } from '../weather/time.js';
 
 /**
@@ -36,16 +38,19 @@ export function useGlances(places, now) {
   }, [missing, refetch]);
 
   /**
-   * Offline, a stored forecast still knows this hour.
+   * Offline, a stored forecast still knows this hour. Where Home has radar, the row goes by that too.
    * @param {Place} place
    * @returns {Pick<PlaceGlance, 'zone' | 'glance'> | undefined}
    */
   function glanceOf(place) {
     const sent = sentFor(place);
-    if (sent?.glance && isCurrent(sent.glance.fetchedAt, now)) return sent;
     const snapshot = /** @type {Snapshot | undefined} */ (queryClient.getQueryData(keys.forecast(place)));
+    const series = /** @type {PlaceRadar | undefined} */ (queryClient.getQueryData(keys.radar(place)))
+      ?.series;
+    const hasRadar = snapshot && isFresh(snapshot, now) && readRadar(series, snapshot.source, now);
+    if (!hasRadar && sent?.glance && isCurrent(sent.glance.fetchedAt, now)) return sent;
     return snapshot
-      ? { zone: snapshot.zone, glance: glanceAt(snapshot, now) }
+      ? { zone: snapshot.zone, glance: glanceAt(snapshot, now, series) }
       : sent && { ...sent, glance: null };
   }
 

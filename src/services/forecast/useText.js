@@ -52,7 +52,11 @@ export function useText(kind, { place, outlook, preferences }, date) {
    */
   async function ask(query) {
     /** @type {InsightReply} */
-    const reply = await requestAbout('POST', place, `insights/${kind}`, { date, ...query });
+    const reply = await requestAbout('POST', place, `insights/${kind}`, {
+      date,
+      radar: outlook.radar ? true : undefined,
+      ...query,
+    });
     const written = reply.written ?? forThisNote(queryClient.getQueryData(queryKey))?.reply.written ?? null;
     return { offer: offerKey(offer), note, fetchedAt: now, reply: { ...reply, written } };
   }

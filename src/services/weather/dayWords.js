@@ -117,6 +117,7 @@ export function describeWetWindow(spell, reader) {
  */
 export function formatLength(span) {
   const minutes = Math.round(span / MINUTE);
+  if (minutes < 60) return `${minutes} min`;
   return `${Math.floor(minutes / 60)} h${minutes % 60 ? ` ${minutes % 60} min` : ''}`;
 }
 

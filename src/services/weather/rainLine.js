@@ -40,7 +40,8 @@ function untimedHeadline(next) {
  * The rain card's words.
  * @param {Outlook} outlook
  * @param {boolean} hour12
- * @returns {{ state: NextTwoHours['state'] | 'ending', headline: string, details: string[] }}
+ * @returns {{ state: NextTwoHours['state'] | 'ending', headline: string, details: string[], radarTime?: number }}
+ *   The last is that of the radar frame, where radar has timed the rain.
  */
 export function rainLine(outlook, hour12) {
   const { now, zone, present } = outlook;
@@ -58,6 +59,7 @@ export function rainLine(outlook, hour12) {
     const again = outlook.spells.at(1);
     return {
       state,
+      radarTime: spell.source === 'radar' ? outlook.radar?.time : undefined,
       headline: `${FALLS[fall].name} ${state === 'now' ? `for ${duration(spell, now)}` : `starts in ${minutes(start - now)} min`}`,
       details: said([
         thunder && (thunder.start > start ? `Thunder from ${about(thunder.start)}` : 'With thunder'),
@@ -66,6 +68,13 @@ export function rainLine(outlook, hour12) {
         again && again.start <= now + RAIN_WINDOW && `More ${lowerName(again)} ${about(again.start)}`,
       ]),
     };
+  }
+
+  if (next.state === 'possible' && next.step.isDoubted) {
+    const { mayFall, start } = next.step;
+    const name = FALLS[mayFall === 'coldRain' ? 'freezingRain' : (mayFall ?? 'rain')].name;
+    const headline = `${name} possible ${start > now ? `from ${about(start)}` : 'now'}`;
+    return { state, headline, details: ['It is forecast, but radar does not show it yet'] };
   }
 
   let later = null;

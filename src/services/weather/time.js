@@ -26,6 +26,13 @@ export function offsetAt(time, zone) {
   return minutes;
 }
 
+/**
+ * A zone whose clocks never change, for the phone's own, of which only the present offset is known.
+ * @param {number} minutes Ahead of UTC.
+ * @returns {Zone}
+ */
+export const zoneOfOffset = (minutes) => ({ name: '', offsets: [[0, minutes]] });
+
 /** A date whose UTC fields read as the zone's wall clock. @param {number} time @param {Zone} zone */
 const wallClock = (time, zone) => new Date(time + offsetAt(time, zone) * MINUTE);
 
@@ -102,7 +109,7 @@ export const formatMoment = (time, now, zone, hour12) =>
  */
 export function formatPlaceClock(now, zone, phoneOffset, hour12) {
   const date = localDate(now, zone);
-  const sameDate = date === localDate(now, { name: '', offsets: [[0, phoneOffset]] });
+  const sameDate = date === localDate(now, zoneOfOffset(phoneOffset));
   return formatClock(now, zone, hour12) + (sameDate ? '' : ` ${weekday(date).slice(0, 3)}`);
 }
 

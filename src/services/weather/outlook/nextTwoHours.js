@@ -1,7 +1,7 @@
 /** @import { Reading } from '../../contract/fields.js' */
 /** @import { Fall } from '../falls.js' */
 /** @import { Outlook, Spell, Step } from './types.js' */
-import { floorTo, HOUR, SLOT } from '../time.js';
+import { HOUR } from '../time.js';
 import { RAIN_WINDOW } from './pieces.js';
 import { highest } from './runs.js';
 import { stepsIn } from './span.js';
@@ -10,11 +10,14 @@ import { stepsIn } from './span.js';
 const LIKELY = 50;
 
 /**
- * `now` and `soon` are timed by the slots. `possible` has a step in which something may fall or thunder, and `showers`
+ * `now` and `soon` are timed by radar or the slots. `possible` has a step in which something may fall or thunder, and `showers`
  * one with a high chance. `spell` is the present or next one.
  * @typedef {{ state: 'now' | 'soon', spell: Spell } | { state: 'possible' | 'showers', step: Step, spell?: Spell }
  *   | { state: 'dry' | 'unknown', spell?: Spell }} NextTwoHours
  */
+
+/** @param {Pick<Step, 'source'>} what */
+const isTimed = ({ source }) => source === 'radar' || source === 'slot';
 
 /**
  * @param {Outlook} outlook
@@ -24,8 +27,10 @@ export function nextTwoHours(outlook) {
   const { now } = outlook;
   const spell = outlook.spells.at(0);
   const window = stepsIn(outlook, now, now + RAIN_WINDOW);
-  const untimedFrom = window.find(({ source }) => source !== 'slot')?.start ?? Infinity;
-  if (spell?.source === 'slot' && spell.start <= now + RAIN_WINDOW && spell.start < untimedFrom) {
+  const doubted = window.find(({ isDoubted }) => isDoubted);
+  if (doubted) return { state: 'possible', step: doubted, spell };
+  const untimedFrom = window.find((step) => !isTimed(step))?.start ?? Infinity;
+  if (spell && isTimed(spell) && spell.start <= now + RAIN_WINDOW && spell.start < untimedFrom) {
     return { state: spell.start > now ? 'soon' : 'now', spell };
   }
   if (untimedFrom < Infinity) return { state: 'unknown', spell };
@@ -51,7 +56,7 @@ export function rainBars(outlook, count) {
   return Array.from({ length: count }, (_, index) => {
     // The first bar is the present itself, so that it agrees with the headline.
     const time = now + (index && ((index + 0.5) * RAIN_WINDOW) / count);
-    const { water, fall, start, end } = /** @type {Step} */ (window.find((step) => step.end > time));
-    return { rate: water === null ? null : fall ? (water * HOUR) / (end - floorTo(start, SLOT)) : 0, fall };
+    const { rate, fall } = /** @type {Step} */ (window.find((step) => step.end > time));
+    return { rate: rate === null || fall ? rate : 0, fall };
   });
 }

@@ -1,4 +1,5 @@
 /** @import { Snapshot } from '../../contract/forecast.js' */
+/** @import { RadarSeries } from '../../contract/radar.js' */
 /** @import { Readings } from './columns.js' */
 /** @import { Outlook, Present, Step } from './types.js' */
 import { conditionOf, isWet } from '../conditions.js';
@@ -6,6 +7,7 @@ import { fallOf } from '../falls.js';
 import { HOUR, localDate, SLOT } from '../time.js';
 import { readColumns } from './columns.js';
 import { eventsOf } from './events.js';
+import { readRadar } from './radar.js';
 import { spellsOf } from './spells.js';
 import { stepsOf } from './steps.js';
 import { bandAt, isDaylight } from './sun.js';
@@ -24,7 +26,7 @@ function presentOf({ current, summaries }, step, { now, zone }) {
   const sunIsUp = isDaylight(summaries, now, zone);
   const sunHasCrossed = !current || sunIsUp !== isDaylight(summaries, current.time, zone);
   const isDay = sunHasCrossed || current.isDay === null ? sunIsUp : current.isDay === 1;
-  const isEnding = current && isWet(seen) && !step.fall && now - current.time < SLOT;
+  const isEnding = current && isWet(seen) && !step.fall && !step.isDoubted && now - current.time < SLOT;
   return {
     temp,
     feels: current?.feels ?? hour.feels,
@@ -46,13 +48,15 @@ function presentOf({ current, summaries }, step, { now, zone }) {
  * The timeline without its events, for a caller that needs none of them.
  * @param {Snapshot} snapshot
  * @param {number} now
+ * @param {RadarSeries | null} [series]
  * @param {number} [reach] How far from now the caller looks.
  * @returns {Omit<Outlook, 'spells' | 'events'>}
  */
-export function timelineOf(snapshot, now, reach) {
+export function timelineOf(snapshot, now, series, reach) {
   const { zone, source, fetchedAt } = snapshot;
   const readings = readColumns(snapshot, now, reach);
-  const steps = stepsOf(readings, now);
+  const radar = readRadar(series, source, now);
+  const steps = stepsOf(readings, now, radar);
   const step = /** @type {Step} */ (steps.find(({ end }) => end > now));
   const present = presentOf(readings, step, { now, zone });
   // The present is part of this hour, so no figure for the hour may be lower than what is measured now.
@@ -63,6 +67,7 @@ export function timelineOf(snapshot, now, reach) {
     zone,
     source,
     fetchedAt,
+    radar: radar && { time: radar.time, source: radar.source },
     present,
     air: readings.air,
     hours,
@@ -72,14 +77,15 @@ export function timelineOf(snapshot, now, reach) {
 }
 
 /**
- * Reconciles a provider's current values, slots, hours and days into one account. Every card, sentence and figure is a
+ * Reconciles radar and a provider's current values, slots, hours and days into one account. Every card, sentence and figure is a
  * view of its result, so no two can disagree.
  * @param {Snapshot} snapshot
  * @param {number} now
+ * @param {RadarSeries | null} [series]
  * @returns {Outlook}
  */
-export function outlookOf(snapshot, now) {
-  const timeline = timelineOf(snapshot, now);
+export function outlookOf(snapshot, now, series) {
+  const timeline = timelineOf(snapshot, now, series);
   return { ...timeline, spells: spellsOf(timeline.steps, now), events: eventsOf(timeline) };
 }
 
@@ -87,9 +93,10 @@ export function outlookOf(snapshot, now) {
  * What one row of the Places list shows.
  * @param {Snapshot} snapshot
  * @param {number} now
+ * @param {RadarSeries | null} [series]
  */
-export function glanceAt(snapshot, now) {
-  const { source, fetchedAt, present } = timelineOf(snapshot, now, HOUR);
+export function glanceAt(snapshot, now, series) {
+  const { source, fetchedAt, present } = timelineOf(snapshot, now, series, HOUR);
   const { temp, condition, isDay, band } = present;
   return { source, fetchedAt, temp, condition, isDay, band };
 }

@@ -1,4 +1,4 @@
-// Decides when it is wet. A finer series, such as radar's, belongs here, ahead of the slots.
+// Decides when it is wet by the forecast. Radar then has its say on the pieces.
 /** @import { Reading } from '../../contract/fields.js' */
 /** @import { HourRow, Readings } from './columns.js' */
 /** @import { Step } from './types.js' */
@@ -14,7 +14,10 @@ export const CODE_HOLDS_FOR = 2 * SLOT;
 
 const QUARTERS = [0, SLOT, 2 * SLOT, 3 * SLOT];
 
-/** @typedef {Pick<Step, 'start' | 'end' | 'water' | 'source'> & { isWet: boolean }} Piece */
+/**
+ * `isSnow` is what radar makes of it.
+ * @typedef {Pick<Step, 'start' | 'end' | 'water' | 'rate' | 'source' | 'isDoubted' | 'isCutOff'> & { isWet: boolean, isSnow?: boolean }} Piece
+ */
 
 /**
  * @param {Reading} mm
@@ -42,7 +45,7 @@ export const isInWindow = ({ hour: { time } }, now) => time + HOUR > now && time
 function fromHour(row, start, length) {
   const wet = isWetRow(row);
   const water = row.precip === null ? null : wet ? (row.precip * length) / HOUR : 0;
-  return { start, end: start + length, water, isWet: wet, source: 'hour' };
+  return { start, end: start + length, water, rate: water && row.precip, isWet: wet, source: 'hour' };
 }
 
 /**
@@ -56,13 +59,14 @@ function fromHour(row, start, length) {
 function fromSlot(start, water, before) {
   const end = start + SLOT;
   /** @type {Piece} */
-  const dry = { start, end, water: 0, isWet: false, source: 'slot' };
+  const dry = { start, end, water: 0, rate: 0, isWet: false, source: 'slot' };
   if (water < WET_MM) return [dry];
   const previous = before ?? 0;
   const share = isWetAmount(previous) ? 0 : Math.min((WET_MM - previous) / (water - previous), 0.5);
   // To the minute, so that a countdown and a clock time always agree.
   const onset = start + Math.round((share * SLOT) / MINUTE + 1e-9) * MINUTE;
-  const wet = { ...dry, start: onset, water, isWet: true };
+  // The amount is that of the whole quarter hour, however late in it the rain begins.
+  const wet = { ...dry, start: onset, water, rate: (water * HOUR) / SLOT, isWet: true };
   return onset > start ? [{ ...dry, end: onset }, wet] : [wet];
 }
 
@@ -93,6 +97,7 @@ export function piecesOf(row, { slotFrom, current }, now) {
     const piece = fromHour(row, start, SLOT);
     const isPresent = start <= now && now < piece.end;
     if (!isPresent || !seen || isWet(seen) === piece.isWet) return piece;
-    return { ...piece, isWet: !piece.isWet, water: piece.isWet ? 0 : null, source: 'current' };
+    const amount = piece.isWet ? 0 : null;
+    return { ...piece, isWet: !piece.isWet, water: amount, rate: amount, source: 'current' };
   });
 }

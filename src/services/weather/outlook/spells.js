@@ -26,7 +26,11 @@ function toSpell(wet, steps, now) {
   return {
     start: Math.max(first.start, now),
     end: last.end,
-    isOpen: !after || last.source === 'current' || (after.water === null && !after.condition),
+    isOpen:
+      !after ||
+      last.source === 'current' ||
+      (Boolean(last.isCutOff) && !after.fall) ||
+      (after.water === null && !after.condition),
     isBroken: ahead.some((step, index) => index > 0 && step.start > ahead[index - 1].end),
     fall,
     family: /** @type {Family} */ (familyOf(fall)),

@@ -2,11 +2,13 @@
 /** @import { Condition, Group } from '../conditions.js' */
 /** @import { HourRow, Readings } from './columns.js' */
 /** @import { Piece } from './pieces.js' */
+/** @import { Radar } from './radar.js' */
 /** @import { Step } from './types.js' */
-import { conditionOf, groupOf, isDangerous, isWet } from '../conditions.js';
+import { conditionOf, groupOf, isDangerous, isWet, TOO_WARM_FOR_SNOW } from '../conditions.js';
 import { conditionOfFall, fallOf, familyOf, SNOW_CM_PER_MM, strengthOf } from '../falls.js';
 import { floorTo, HOUR, SLOT } from '../time.js';
 import { CODE_HOLDS_FOR, isInWindow, isWetRow, piecesOf, RAIN_WINDOW } from './pieces.js';
+import { withRadar } from './radar.js';
 import { runsOf } from './runs.js';
 
 /** Four slots that each round to nothing can hold this much. */
@@ -47,10 +49,8 @@ const dryHoursOf = (rows, group, now) =>
  * @param {Condition | null} named
  * @returns {Pick<Step, 'condition' | 'fall' | 'strength' | 'snow' | 'hasThunder'>}
  */
-function describeWet({ start, end, water, source }, row, named) {
+function describeWet({ start, end, water, rate }, row, named) {
   const fall = fallOf(named, row.coldest, row.snow);
-  // A slot's amount is that of its whole quarter hour, however late in it the rain begins.
-  const rate = water === null ? null : (water * HOUR) / (source === 'slot' ? SLOT : end - start);
   const strength = rate === null ? (named?.startsWith('heavy') ? 'heavy' : 'light') : strengthOf(rate, fall);
   const hasThunder = groupOf(row.named) === 'thunder';
 
@@ -64,26 +64,38 @@ function describeWet({ start, end, water, source }, row, named) {
 }
 
 /**
+ * Radar's word on what falls counts only where no code has one.
+ * @param {Piece} piece
+ * @param {HourRow} row
+ */
+const namedByRadar = ({ isSnow }, { coldest }) =>
+  isSnow && (coldest ?? 0) <= TOO_WARM_FOR_SNOW ? 'snow' : null;
+
+/**
  * The timeline.
  * @param {Readings} readings
  * @param {number} now
+ * @param {Radar | null} radar
  * @returns {Step[]}
  */
-export function stepsOf(readings, now) {
+export function stepsOf(readings, now, radar) {
   /** @type {CutRow[]} */
   const rows = readings.rows.map((row) => {
-    const pieces = piecesOf(row, readings, now);
-    const isWetAhead = pieces.some((piece) => piece.isWet && piece.end > now);
+    const pieces = piecesOf(row, readings, now).flatMap((piece) => withRadar(piece, radar));
+    const isWetAhead = pieces.some((piece) => (piece.isWet || piece.isDoubted) && piece.end > now);
     return { ...row, named: namedNow(row, readings, now), pieces, isWetAhead };
   });
   const dryHazards = new Set([...dryHoursOf(rows, 'thunder', now), ...dryHoursOf(rows, 'ice', now)]);
   const isWindowWet = rows.some(({ pieces }) =>
-    pieces.some(({ isWet: wet, start, end }) => wet && end > now && start <= now + RAIN_WINDOW),
+    pieces.some(
+      ({ isWet: wet, isDoubted, start, end }) =>
+        (wet || isDoubted) && end > now && start <= now + RAIN_WINDOW,
+    ),
   );
 
   return rows.flatMap((row, index) => {
     const { hour, pieces } = row;
-    const hasWetPiece = pieces.some((piece) => piece.isWet);
+    const hasWetPiece = pieces.some((piece) => piece.isWet || piece.isDoubted);
     const sky = isWet(row.named) || (hasWetPiece && !row.named) ? 'overcast' : row.named;
     // A slot can be wet in an hour whose code is dry. The hours beside it then say what falls.
     const named =
@@ -95,7 +107,7 @@ export function stepsOf(readings, now) {
       hasWetPiece && (!isWetRow(row) || (!row.isWetAhead && isInWindow(row, now))) ? null : row.chance;
 
     return pieces.map((piece) => {
-      const { start, end, water, source } = piece;
+      const { start, end, water, rate, source, isDoubted, isCutOff } = piece;
       /** @type {Step} */
       const step = {
         start,
@@ -105,6 +117,9 @@ export function stepsOf(readings, now) {
         sky,
         chance,
         water,
+        rate,
+        isDoubted,
+        isCutOff,
         snow: 0,
         condition: sky,
         fall: null,
@@ -112,7 +127,11 @@ export function stepsOf(readings, now) {
         strength: null,
         hasThunder: false,
       };
-      if (piece.isWet) return Object.assign(step, describeWet(piece, row, named));
+      if (piece.isWet) return Object.assign(step, describeWet(piece, row, named ?? namedByRadar(piece, row)));
+      if (isDoubted) {
+        const { fall, strength, condition, hasThunder } = describeWet(piece, row, named);
+        return Object.assign(step, { mayFall: fall, strength, condition, hasThunder });
+      }
       if (isDryHazard && groupOf(row.named) === 'thunder') {
         return Object.assign(step, { hasThunder: true, condition: row.named });
       }

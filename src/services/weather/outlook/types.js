@@ -22,9 +22,12 @@
  * @property {Strength | null} strength
  * @property {boolean} hasThunder With no `fall`, it is only possible.
  * @property {Reading} water Millimetres, whatever their form.
+ * @property {Reading} rate Millimetres of water an hour.
+ * @property {boolean} [isDoubted] The slots have rain that radar does not see, so it is only possible.
+ * @property {boolean} [isCutOff] Radar's hour ends with it, so the next step says nothing of when its rain does.
  * @property {number} snow Centimetres.
  * @property {Reading} chance
- * @property {'slot' | 'current' | 'hour'} source The finest data that there is for it.
+ * @property {'radar' | 'slot' | 'current' | 'hour'} source The finest data that there is for it.
  */
 
 /** @typedef {{ start: number, end: number }} Interval */
@@ -79,6 +82,7 @@
  * @property {Zone} zone
  * @property {Source} source
  * @property {number} fetchedAt
+ * @property {{ time: number, source: Source } | null} radar The frame that has had a say in the timeline.
  * @property {Present} present
  * @property {AirQuality | null} air
  * @property {Hour[]} hours From up to a day ago, and at least through the next two hours.

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { constructedReply } from '../../e2e/support/forecasts.js';
+import { LIVE, startPushServer } from '../../e2e/support/pushes.js';
+import { FRAME, radarShowing, showerOver } from '../../e2e/support/radar.js';
+import { DENVER, needsPostgres, TOKYO } from '../../e2e/support/server.js';
+import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
+
+/** Slots are wet between these minutes after 14:00. */
+async function start(t, spells, { hours, account, ...options } = {}) {
+  const server = await startPushServer(t, { now: FRAME, ...LIVE, ...options });
+  const slots = (minutes) => (spells.some(([from, to]) => minutes > from && minutes <= to) ? 1 : 0);
+  server.standIn.set('forecast', { body: constructedReply({ slots }) });
+  const ada = await server.subscriber({ places: [TOKYO, DENVER], account });
+  const watch = (change) =>
+    ada.call('PATCH', '/v1/account', {
+      rainSoon: { placeId: ada.places[1].id, from: '07:00', to: '22:00', ...hours, ...change },
+    });
+  return { ...server, ada, watch, times: () => server.pushes().map(({ time }) => time.slice(6)) };
+}
+
+test('it is off until asked for, and then comes by the slots, with strength and length', async (t) => {
+  const { pass, watch, pushes, ada } = await start(t, [
+    [30, 45],
+    [120, 210],
+  ]);
+  await pass(HOUR);
+  assert.deepEqual([ada.account.rainSoon, pushes()], [null, []]);
+  await watch();
+  await pass(4 * HOUR);
+  assert.deepEqual(
+    pushes().map(({ time, title, body, data }) => [time, title, body, data.placeId, Number(data.expiresAt)]),
+    [
+      [
+        '01-05T15:35',
+        'Rain starts about 16:02 · Denver',
+        'Expect moderate rain for about 1 h 28 min. From the forecast.',
+        ada.places[1].id,
+        FRAME + 122 * MINUTE,
+      ],
+    ],
+  );
+});
+
+test('it comes once for a spell with short breaks, and again for the next', async (t) => {
+  const { pass, watch, times } = await start(t, [
+    [45, 90],
+    [120, 135],
+    [240, 270],
+  ]);
+  await watch();
+  await pass(6 * HOUR);
+  assert.deepEqual(times(), ['14:20', '17:35']);
+});
+
+test("it comes only in the user's hours, on their own clock, which may run past midnight", async (t) => {
+  for (const [hours, timezone, expected] of [
+    [{ to: '15:00' }, 'UTC', ['14:20']],
+    [{ from: '23:00', to: '01:00' }, 'Asia/Tokyo', ['14:20']],
+    [{ from: '14:40' }, 'UTC', ['17:35']],
+    [{ from: '09:00', to: '09:00' }, 'UTC', ['14:20', '17:35']],
+  ]) {
+    const { pass, watch, times } = await start(
+      t,
+      [
+        [45, 90],
+        [240, 270],
+      ],
+      { hours, account: { timezone } },
+    );
+    await watch();
+    await pass(4 * HOUR);
+    assert.deepEqual(times(), expected, JSON.stringify(hours));
+  }
+});
+
+test('radar times it where it can, holds it back when it sees nothing, and leaves it to the slots when it fails', async (t) => {
+  for (const [dbzAt, spells, expected] of [
+    [
+      showerOver(DENVER, 24),
+      [],
+      /^14:00 Rain starts about 14:2[2-5] · Denver Expect heavy rain for about (19|2[0-4]) min\. From radar at 14:00\.$/,
+    ],
+    [() => 0, [[15, 30]], /^$/],
+    [null, [[15, 30]], /^14:00 Rain starts about 14:17 .* From the forecast\.$/],
+  ]) {
+    const { pass, watch, pushes, standIn, clock } = await start(t, spells, { radar: { source: 'live' } });
+    const frames = () => [20, 10, 0].map((age) => floorTo(clock(), 10 * MINUTE) - age * MINUTE);
+    standIn.set('radar', dbzAt ? radarShowing(dbzAt, { frames }) : { status: 500 });
+    await pass(0);
+    assert.equal(standIn.calls('radar').length, 0);
+    await watch();
+    await pass(15 * MINUTE);
+    assert.match(
+      pushes()
+        .map(({ time, title, body }) => `${time.slice(6)} ${title} ${body}`)
+        .join(),
+      expected,
+    );
+  }
+});
+
+test("it goes with its place, takes no stranger's place, and names a bad field", async (t) => {
+  const { ada, watch, subscriber } = await start(t, []);
+  assert.equal((await watch({ from: '6:00' })).body.rainSoon.from, '06:00');
+  assert.match((await watch({ to: '25:00' })).body.message, /^rainSoon\.to: /);
+  await ada.call('DELETE', `/v1/places/${ada.places[1].id}`);
+  assert.equal((await ada.call('GET', '/v1/account')).body.rainSoon, null);
+  const bob = await subscriber({ subject: 'bob' });
+  assert.equal((await watch({ placeId: bob.places[0].id })).body.rainSoon, null);
+});
+
+test('two workers send it once', needsPostgres, async (t) => {
+  const first = await start(t, [[15, 60]], { database: 'postgres' });
+  const second = await startPushServer(t, { beside: first, ...LIVE });
+  await first.watch();
+  for (let round = 0; round < 3; round++) {
+    await Promise.all([first.runJobs(), second.runJobs()]);
+    first.clock.advance(5 * MINUTE);
+  }
+  assert.deepEqual(first.times(), ['14:00']);
+});

@@ -1,0 +1,312 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { colorOnMap, FRAME, framesAt, radarShowing, showerOver } from '../../e2e/support/radar.js';
+import { DENVER, needsPostgres, needsRecordings, recording, startServer } from '../../e2e/support/server.js';
+import { drawTile } from '../../sandbox/radar/provider.js';
+import { sampleRadar } from '../../sandbox/radar/sample.js';
+import { CITIES } from '../../sandbox/weather/cities.js';
+import { weatherModel } from '../../sandbox/weather/model.js';
+import { RADAR_COLORS } from '../../src/services/weather/reflectivity.js';
+import { HOUR, MINUTE, SLOT } from '../../src/services/weather/time.js';
+import { radarFiles } from '../schema/radar.js';
+import { pointOf } from './geometry.js';
+import { levelOfRainViewer } from './work/rainViewerColors.js';
+
+const RAINVIEWER = { provider: 'rainviewer' };
+const isTile = ({ path }) => path.endsWith('.png');
+
+async function start(t, answer, { place = DENVER, radar = true, ...options } = {}) {
+  const server = await startServer(t, { now: FRAME + 2 * MINUTE, radar, ...options });
+  if (answer) server.standIn.set('radar', answer);
+  const user = await server.signIn();
+  const { id } = await user.addPlace({ name: 'Here', ...place });
+  return {
+    ...server,
+    user,
+    ask: () => user.call('GET', `/v1/places/${id}/radar`),
+    map: async () => (await user.call('GET', '/v1/radar')).body,
+  };
+}
+
+/** The shower takes 20 minutes to pass. */
+function assertShowerFrom({ dbz }, minute) {
+  const [first, last] = [dbz.findIndex(Boolean), dbz.findLastIndex(Boolean) + 1];
+  assert.ok(
+    Math.abs(first - minute) <= 2 && Math.abs(last - minute - 20) <= 3,
+    `wet from ${first} to ${last}`,
+  );
+  assert.ok(dbz.slice(first, last).every(Boolean) && Math.max(...dbz) >= 38, String(dbz));
+}
+
+for (const provider of ['librewxr', 'rainviewer']) {
+  test(`with ${provider}, the series times a shower to the minute, and every frame of the map agrees`, async (t) => {
+    const answer = radarShowing(showerOver(DENVER, 23), { provider });
+    const { ask, map, app } = await start(t, answer, { radar: { provider } });
+    const { isCovered, series } = (await ask()).body;
+    assert.deepEqual([isCovered, series.time, series.isSnow], [true, FRAME, false]);
+    assertShowerFrom(series, 23);
+
+    const shown = await map();
+    assert.deepEqual(
+      shown.frames.map(({ time, isForecast }) => [(time - FRAME) / MINUTE, isForecast]),
+      Array.from({ length: 19 }, (_, index) => [10 * index - 120, index > 12]),
+    );
+    for (const { id, time } of shown.frames.slice(12)) {
+      const dbz = series.dbz[(time - FRAME) / MINUTE];
+      assert.equal(
+        await colorOnMap(app, shown, id, DENVER),
+        RADAR_COLORS.rain.findLast(([from]) => from <= dbz)?.[1] ?? null,
+      );
+    }
+  });
+
+  test(`with ${provider}, snow has its own colours in past and future frames`, async (t) => {
+    const answer = radarShowing(showerOver(DENVER, -5, { core: 30 }), { provider, isSnow: true });
+    const { ask, map, app } = await start(t, answer, { radar: { provider } });
+    const shown = await map();
+    for (const { id } of shown.frames.slice(12, 14))
+      assert.ok(RADAR_COLORS.snow.flat().includes(await colorOnMap(app, shown, id, DENVER)));
+    assert.equal((await ask()).body.series.isSnow, true);
+  });
+}
+
+for (const [name, place] of [
+  ["just past a provider's tile edge", pointOf(14 * 512 + 2, 24 * 512 + 1, 7)],
+  ["just past a region's edge", pointOf(14 * 512 + 257, 24 * 512 + 255, 7)],
+  ['just past longitude 180', { lat: -16.8, lon: -179.98 }],
+  ['at longitude 180', { lat: 51.8, lon: 180 }],
+]) {
+  test(`${name}, rain comes in from the next tile`, async (t) => {
+    const { ask } = await start(t, radarShowing(showerOver(place, 27), RAINVIEWER), {
+      place,
+      radar: RAINVIEWER,
+    });
+    assertShowerFrom((await ask()).body.series, 27);
+  });
+}
+
+test('a missing frame is skipped on the map, and does not change the timing', async (t) => {
+  const { ask, map } = await start(
+    t,
+    radarShowing(showerOver(DENVER, 23), { frames: framesAt(40, 30, 20, 0) }),
+  );
+  assertShowerFrom((await ask()).body.series, 23);
+  assert.deepEqual(
+    (await map()).frames.slice(0, 4).map(({ time }) => time),
+    framesAt(40, 30, 20, 0),
+  );
+});
+
+test('with the newest frame over 20 minutes old, or too few frames, there is no nowcast', async (t) => {
+  const { ask, map, clock, standIn } = await start(t, radarShowing(showerOver(DENVER, 23)));
+  clock.set(FRAME + 20 * MINUTE);
+  assert.ok((await ask()).body.series);
+  clock.advance(MINUTE);
+  assert.deepEqual(
+    [(await ask()).body, (await map()).frames.some(({ isForecast }) => isForecast)],
+    [{ isCovered: true, series: null }, false],
+  );
+  standIn.set(
+    'radar',
+    radarShowing(() => 0, { frames: framesAt(-10, -20) }),
+  );
+  clock.advance(MINUTE);
+  assert.equal((await ask()).body.series, null);
+});
+
+test("without cover there is no series: by RainViewer's mask, or by LibreWXR's countries", async (t) => {
+  const masked = radarShowing(showerOver(DENVER, 0), { ...RAINVIEWER, isCovered: ({ lon }) => lon < -105.2 });
+  const sydney = { lat: -33.87, lon: 151.21 };
+  for (const server of [
+    await start(t, masked, { radar: RAINVIEWER }),
+    await start(t, radarShowing(showerOver(sydney, 0)), { place: sydney }),
+    await start(t, undefined, { place: { lat: 63.75, lon: -68.52 } }),
+  ])
+    assert.deepEqual((await server.ask()).body, { isCovered: false, series: null });
+});
+
+const RAIN_TILE = drawTile((x) => (x % 7 ? 0x505050ff + (x % 3) * 0x01010100 : 0));
+const notice = (color) => drawTile((x, y) => (y > 200 && y < 230 && x % 9 < 5 ? 0xffffffff : color));
+
+for (const provider of ['librewxr', 'rainviewer']) {
+  test(`with ${provider}, a corrupt, oversized or placeholder tile (constructed) is never read as rain`, async (t) => {
+    const { ask, map, app, standIn, clock, logs } = await start(t, undefined, { radar: { provider } });
+    const good = radarShowing(() => 0, { provider });
+    const huge = Buffer.from(RAIN_TILE);
+    huge.writeUInt32BE(60_000, 16);
+    const flipped = Buffer.from(RAIN_TILE);
+    flipped[200] ^= 0xff;
+    for (const [name, body] of Object.entries({
+      empty: '',
+      page: '<html>Not found</html>',
+      truncated: RAIN_TILE.subarray(0, 300),
+      flipped,
+      huge,
+      small: drawTile(() => 0x505050ff, 256),
+      long: Buffer.concat([RAIN_TILE, Buffer.alloc(3e6)]),
+      'notice on grey': notice(0x505050c0),
+      'notice alone': notice(0),
+      flat: drawTile(() => (provider === 'librewxr' ? 0x505050ff : 0x00a3e0ff)),
+    })) {
+      standIn.set('radar', (call) => (/v2\/radar.*png$/.test(call.path) ? { body } : good(call)));
+      clock.advance(MINUTE);
+      const shown = await map();
+      assert.deepEqual(
+        [(await ask()).status, await colorOnMap(app, shown, shown.frames[12].id, DENVER)],
+        [502, 502],
+        name,
+      );
+    }
+    assert.doesNotMatch(logs.join(), /\/512\/|39\.7|tiles\/[\w-]{20}/);
+  });
+}
+
+test('when the provider fails, the map still has its outlines, and the provider is not pestered', async (t) => {
+  const { ask, map, app, standIn } = await start(t, { status: 503 });
+  const { frames, clouds, tiles } = await map();
+  assert.deepEqual([frames, clouds, (await ask()).status, standIn.calls('radar').length], [[], [], 502, 1]);
+  assert.match((await app.inject(`${tiles}/names/7/26/48`)).body, />Denver</);
+  assert.match((await app.inject(`${tiles}/outlines/5/6/12`)).body, /d="M[\d.-]+ /);
+});
+
+test('tiles are for subscribers, for a short time and at a limited rate', async (t) => {
+  const rateLimits = { tiles: { points: 8, duration: 60 } };
+  const { map, app, clock, signIn, standIn } = await start(
+    t,
+    radarShowing(() => 0),
+    { rateLimits },
+  );
+  assert.equal(
+    (await (await signIn({ subject: 'bob', subscribed: false })).call('GET', '/v1/radar')).status,
+    402,
+  );
+  const { tiles, frames } = await map();
+  const statusOf = async (url) => (await app.inject(url)).statusCode;
+  const tile = `${frames[12].id}/7/26/48`;
+  const later = tiles.replace(/\.(\d)(\d+)\./, '.9$2.');
+  assert.deepEqual(
+    [
+      await statusOf(`${tiles}/${tile}`),
+      await statusOf(`${later}/${tile}`),
+      await statusOf(`/v1/tiles/x/${tile}`),
+    ],
+    [200, 403, 403],
+  );
+  // Beyond the provider's zoom, off the world, or not in its index.
+  for (const path of [
+    `${frames[12].id}/8/52/96`,
+    `${frames[12].id}/7/128/48`,
+    'outlines/2/1/1',
+    'rain-1/7/26/48',
+    `${frames[3].id}-1/7/26/48`,
+  ])
+    assert.equal(await statusOf(`${tiles}/${path}`), 404, path);
+  assert.equal(standIn.calls('radar').filter(isTile).length, 1);
+  assert.deepEqual(
+    [
+      await statusOf(`${tiles}/${tile}`),
+      await statusOf(`${tiles}/${tile}`),
+      await statusOf(`${tiles}/${tile}`),
+    ],
+    [200, 200, 429],
+  );
+  clock.advance(30 * MINUTE);
+  assert.equal(await statusOf(`${tiles}/${tile}`), 403);
+});
+
+test("no minute has more calls than RainViewer's 100", async (t) => {
+  const times = [];
+  const [blank, index] = [drawTile(() => 0), radarShowing(() => 0)];
+  const { map, app, clock, standIn } = await start(t, undefined, { radar: RAINVIEWER });
+  standIn.set('radar', (call) => (times.push(clock()), isTile(call) ? { body: blank } : index(call)));
+  const { tiles, frames } = await map();
+  for (let second = 0; second < 75; second += 5) {
+    await Promise.all(
+      Array.from({ length: 16 }, (_, n) =>
+        app.inject(`${tiles}/${frames[12].id}/7/${2 * n}/${2 * (second / 5)}`),
+      ),
+    );
+    clock.advance(5000);
+  }
+  const busiest = Math.max(
+    ...times.map((from) => times.filter((time) => time >= from && time <= from + MINUTE).length),
+  );
+  assert.ok(busiest > 60 && busiest <= 100, String(busiest));
+});
+
+test(
+  'two servers fetch each tile once, and make one nowcast, for all their users',
+  needsPostgres,
+  async (t) => {
+    const first = await start(t, radarShowing(showerOver(DENVER, 23)), { database: 'postgres' });
+    const second = await startServer(t, { beside: first, radar: true });
+    assert.equal(first.standIn.calls('radar').length, 0);
+    await Promise.all(
+      [first, second].flatMap(({ services }) =>
+        [0, 1, 2, 3].map((n) => services.radar.at({ ...DENVER, lat: DENVER.lat + n / 50 })),
+      ),
+    );
+    const paths = first.standIn.calls('radar').map(({ path }) => path);
+    const nowcasts = (await first.db.select().from(radarFiles)).filter(({ key }) => key.includes('nowcast'));
+    assert.deepEqual([paths.length, new Set(paths).size, nowcasts.length], [13, 13, 1]);
+    first.clock.advance(5 * HOUR);
+    await first.runJobs();
+    assert.equal(await first.db.$count(radarFiles), 0);
+  },
+);
+
+test("a provider's own nowcast frames, and entries that are malformed, are never fetched (constructed)", async (t) => {
+  const { map, ask, standIn } = await start(t, (call) => {
+    const reply = radarShowing(() => 0)(call);
+    if (isTile(call)) return reply;
+    const index = JSON.parse(reply.body);
+    const next = (FRAME + 10 * MINUTE) / 1000;
+    index.radar.nowcast = [{ time: next, path: `/v2/radar/${next}` }];
+    index.radar.past.push({ time: FRAME / 1000 + 30, path: '/../secret?' }, null);
+    return { body: { ...index, satellite: null } };
+  });
+  assert.deepEqual([(await ask()).body.series.time, (await map()).frames.length], [FRAME, 19]);
+  assert.doesNotMatch(
+    standIn
+      .calls('radar')
+      .map(({ path }) => path)
+      .join(),
+    new RegExp(`secret|${FRAME / 1000 + 600}`),
+  );
+});
+
+test('sample radar shows rain at a city when its sample forecast does', () => {
+  for (const city of CITIES.filter(({ name }) => ['Seattle', 'Boulder', 'Oklahoma City'].includes(name))) {
+    const seen = Array.from({ length: 60 }, (_, hour) => {
+      const stamp = FRAME + hour * (HOUR + SLOT);
+      const color = sampleRadar(stamp).painter('radar', stamp - SLOT / 2, () => city)(0, 0);
+      assert.equal(color > 0, weatherModel(city).slot(stamp) >= 0.1, `${city.name} ${hour}`);
+      return color > 0;
+    });
+    assert.ok(city.name === 'Boulder' || new Set(seen).size === 2);
+  }
+});
+
+describe('recordings', needsRecordings, () => {
+  test("RainViewer's index gives 13 past frames, our own six, and no clouds", async (t) => {
+    const body = recording('radar/rainviewer-2026-11-16.json');
+    const { map } = await start(t, { body }, { radar: RAINVIEWER, now: JSON.parse(body).generated * 1000 });
+    const { frames, clouds } = await map();
+    const past = frames.filter(({ isForecast }) => !isForecast).map(({ time }) => time / 1000);
+    assert.deepEqual(
+      [past, frames.length, clouds],
+      [JSON.parse(body).radar.past.map(({ time }) => time), 19, []],
+    );
+  });
+
+  test("every colour of RainViewer's table reads as its own reflectivity and kind", () => {
+    const rows = recording('radar/rainviewer-universal-blue.csv').trim().split(/\r?\n/).slice(1);
+    assert.ok(rows.length > 150);
+    for (const [kind, dbz, color] of rows.map((row) => row.split(',')))
+      assert.equal(
+        levelOfRainViewer(parseInt(color.slice(1), 16)),
+        Number(dbz) + 32 + (kind === 'snow' ? 128 : 0),
+        `${kind} ${dbz}`,
+      );
+  });
+});

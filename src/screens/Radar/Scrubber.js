@@ -1,0 +1,26 @@
+import Slider from '@react-native-community/slider';
+import { colors, space } from '../../components/theme';
+
+/**
+ * It draws only its thumb; the track behind it shows which frames are forecast.
+ * @param {{ label: string, index: number, spoken: string[], onChange: (index: number) => void }} props
+ *   `spoken` has the words for each frame.
+ */
+export const Scrubber = ({ label, index, spoken, onChange }) => (
+  <Slider
+    accessibilityLabel={label}
+    accessibilityValue={{ text: spoken[index] }}
+    accessibilityUnits="frames"
+    accessibilityIncrements={spoken}
+    value={index}
+    minimumValue={0}
+    maximumValue={spoken.length - 1}
+    step={1}
+    tapToSeek
+    onValueChange={onChange}
+    minimumTrackTintColor="transparent"
+    maximumTrackTintColor="transparent"
+    thumbTintColor={colors.text}
+    style={{ height: space.target }}
+  />
+);

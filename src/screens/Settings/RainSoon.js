@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { Chips } from '../../components/Chips';
+import { Text } from '../../components/Text';
+import { space } from '../../components/theme';
+import { TimeField } from '../../components/TimeField/TimeField';
+import { Toggle } from '../../components/Toggle';
+import { usePreferences } from '../../services/account/settings';
+import { useRainSoon } from '../../services/alerts/rainSoon';
+import { distinctName } from '../../services/places/labels';
+
+export function RainSoon() {
+  const { watch, places, turn, change } = useRainSoon();
+  const { hour12 } = usePreferences();
+  if (places.length === 0) return null;
+  return (
+    <View style={styles.section}>
+      <View style={styles.row}>
+        <View style={styles.words}>
+          <Text variant="small">Rain soon</Text>
+          <Text variant="caption" tone="muted">
+            A push 10 to 30 minutes before it starts
+          </Text>
+        </View>
+        <Toggle label="Rain soon" isOn={watch !== null} onChange={turn} />
+      </View>
+      {watch && (
+        <>
+          <View style={styles.places}>
+            <Chips
+              label="Place for rain soon"
+              choices={places.map((place) => ({ id: place.id, name: distinctName(place, places, true) }))}
+              selectedId={watch.placeId}
+              onSelect={(placeId) => change({ placeId })}
+            />
+          </View>
+          <View style={[styles.row, styles.wrapping]}>
+            <Text variant="small">From</Text>
+            <TimeField
+              label="Rain soon, from"
+              time={watch.from}
+              hour12={hour12}
+              onChange={(from) => change({ from })}
+            />
+            <Text variant="small">to</Text>
+            <TimeField
+              label="Rain soon, until"
+              time={watch.to}
+              hour12={hour12}
+              onChange={(to) => change({ to })}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 4, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  wrapping: { flexWrap: 'wrap' },
+  words: { flex: 1 },
+  places: { flexDirection: 'row', marginHorizontal: -space.gutter },
+});
