@@ -24,8 +24,10 @@ test('the iOS and Android bundles export, and hold nothing from the sandbox or t
     AI_WEATHER_SANDBOX: '1',
   });
   const maps = readdirSync(output, { recursive: true }).filter((name) => name.endsWith('.map'));
-  assert.equal(maps.length, 2);
-  for (const map of maps) {
+  const [webView, ...others] = maps.filter((name) => name.startsWith('www.bundle'));
+  assert.match(readFileSync(join(output, webView), 'utf8'), /node_modules\/leaflet/);
+  assert.deepEqual([maps.length, others], [3, []]);
+  for (const map of maps.filter((name) => name !== webView)) {
     const own = JSON.parse(readFileSync(join(output, map), 'utf8')).sources.filter(
       (path) => !path.includes('node_modules'),
     );

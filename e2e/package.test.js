@@ -4,6 +4,7 @@ import { generateKeyPairSync, randomBytes } from 'node:crypto';
 import { cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { describe, test } from 'node:test';
+import { JOBS } from '../server/jobs.js';
 import { appleRoot } from './support/appleRoot.js';
 import { eventually } from './support/eventually.js';
 import { createDatabase, queryAt } from './support/postgres.js';
@@ -54,6 +55,11 @@ test('the package serves the app and a forecast in local mode', async (t) => {
   const call = callAt(server.url, (await subscribeAt(server.url)).token);
   const { place } = (await call('POST', '/v1/places', DENVER)).body;
   assert.equal((await call('GET', `/v1/places/${place.id}/forecast`)).body.days.condition.length, 16);
+  assert.equal((await call('GET', `/v1/places/${place.id}/radar`)).body.series.dbz.length, 61);
+  assert.equal(
+    (await fetch(`${server.url}${(await call('GET', '/v1/radar')).body.tiles}/names/7/26/48`)).status,
+    200,
+  );
 });
 
 /** Runs a production command with exactly the settings that 0.1 asked for, and any others given. */
@@ -111,10 +117,47 @@ describe('in production', needsPostgres, () => {
   test('worker runs the jobs and serves nothing', async (t) => {
     const worker = await production(t, 'worker');
     await eventually(async () =>
-      assert.equal((await queryAt(worker.databaseUrl, 'table job_runs')).length, 3),
+      assert.equal((await queryAt(worker.databaseUrl, 'table job_runs')).length, JOBS.length),
     );
     assert.equal(await worker.stop(), 0);
-    assert.equal(worker.output(), 'Ready: worker\n');
+    assert.match(
+      worker.output(),
+      /^.*FCM_SERVICE_ACCOUNT_FILE is not set.*\n.*RADAR_URL is not set.*\nReady: worker\n$/,
+    );
+  });
+
+  test('pushes and radar are turned on by their settings, which are checked at start', async (t) => {
+    const account = join(scratchFolder(), 'account.json');
+    const key = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({
+      type: 'pkcs8',
+      format: 'pem',
+    });
+    writeFileSync(
+      account,
+      JSON.stringify({ project_id: 'made-up', client_email: 'a@made-up.example', private_key: key }),
+    );
+    const settings = {
+      FCM_SERVICE_ACCOUNT_FILE: account,
+      RADAR_URL: 'https://radar.example/',
+      RADAR_PROVIDER: 'LibreWXR',
+    };
+    const server = await production(t, 'serve', { ...settings, SERVE_RUNS_JOBS: 'false' });
+    assert.doesNotMatch(server.output(), /is not set/);
+    assert.equal((await callAt(server.url)('GET', '/v1/radar')).status, 401);
+    assert.deepEqual(
+      await queryAt(server.databaseUrl, "select from pg_namespace where nspname = 'pgboss'"),
+      [],
+    );
+
+    for (const [change, message] of [
+      [
+        { FCM_SERVICE_ACCOUNT_FILE: join(root, 'package.json') },
+        /FCM_SERVICE_ACCOUNT_FILE must name a Google service account/,
+      ],
+      [{ RADAR_PROVIDER: '' }, /Missing settings: RADAR_PROVIDER/],
+      [{ BASE_MAP_URL: 'https://map.example/{z}/{x}/{y}.png' }, /Missing settings: BASE_MAP_CREDIT/],
+    ])
+      assert.match((await production(t, 'serve', { ...settings, ...change })).output(), message);
   });
 
   test("behind a proxy, one client's flood keeps nobody else from signing in", async (t) => {

@@ -38,4 +38,9 @@ jest.mock(
   'expo-notifications/build/NotificationPermissionsModule',
   () => require('./iphone').notificationPermissions,
 );
-Object.assign(require('react-native').NativeModules, require('./iphone').firebase);
+Object.assign(require('react-native').NativeModules, require('./iphone').firebase, { RNCWebViewModule: {} });
+// Where the map's web view would load its page from.
+jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
+  __esModule: true,
+  default: () => ({ url: 'http://127.0.0.1/' }),
+}));

@@ -12,6 +12,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { AppleAuthenticationButton } from 'expo-apple-authentication';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { AccessibilityInfo, DeviceEventEmitter, RefreshControl } from 'react-native';
+import { WebView } from 'react-native-webview';
 import { App } from '../../App';
 import {
   appleAuthentication,
@@ -127,6 +128,8 @@ test('on the iOS modules, a newcomer goes through every screen against the real 
 
   await press(/^Radar$/);
   await screen.findByText(/^Latest/);
+  const { initialProps } = screen.UNSAFE_getByType(WebView).props.injectedJavaScriptObject;
+  expect([initialProps.props.place, initialProps.names]).toEqual([{ lat: 52.2, lon: 0.12 }, ['onStates']]);
   const slider = screen.UNSAFE_getByType(Slider);
   await act(async () => slider.props.onValueChange(0));
   await screen.findByText(/^2 h.* ago$/);

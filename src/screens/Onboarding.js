@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, IconButton } from '../components/Button';
 import { Card, CardTitle } from '../components/Card';
 import { Feature, Pitch } from '../components/Feature';
@@ -16,6 +16,9 @@ import { saveDevicePlace, useLocationPermission } from '../services/places/devic
 import { TopicBanners } from './messages';
 import { BriefingTimes, WHY_PUSHES } from './notifications';
 import { useNavigator } from './routes';
+
+/** On a shorter phone the card would push the buttons off the screen, so it comes after them. */
+const ROOM_FOR_ALL = 780;
 
 /** It stands beside the choice of a place, and need not be answered first: Home asks once more. */
 function NotificationChoice() {
@@ -42,6 +45,7 @@ function NotificationChoice() {
 export function Onboarding() {
   const navigation = useNavigator();
   const { mutate: locate, isPending, isSuccess: hasTried } = useMutation({ mutationFn: saveDevicePlace });
+  const isTall = useWindowDimensions().height >= ROOM_FOR_ALL;
   const isRefused = useLocationPermission() === 'denied' && hasTried;
   return (
     <Screen sky={BRAND_SKY}>
@@ -62,10 +66,11 @@ export function Onboarding() {
             text="Location is used only to fetch forecasts and is never sold"
           />
         </Pitch>
-        <NotificationChoice />
+        {isTall && <NotificationChoice />}
         <TopicBanners topic={ADDITIONS} />
         {!isRefused && <Button label="Use my location" onPress={locate} busy={isPending} />}
         <Button label="Search for a place" onPress={() => navigation.navigate('Search')} quiet={!isRefused} />
+        {!isTall && <NotificationChoice />}
       </ScreenScroll>
     </Screen>
   );

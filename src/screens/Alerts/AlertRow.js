@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
+import { useFontScale } from '../../components/typeface';
 import { isInForce } from '../../services/weather/alerts/hazards.js';
 import { describeHazard, headlineOf } from '../../services/weather/alerts/words.js';
 import { formatClock, formatDate, localDate, zoneOfOffset } from '../../services/weather/time.js';
@@ -40,12 +41,13 @@ function formatArrival(time, { now, ownOffset, hour12 }) {
 export function AlertRow({ alert, reader, isUnread, onPress }) {
   const { hazard, outcome } = alert;
   const { Icon, color } = LOOKS[hazard.type];
+  const hasRoomForIcon = useFontScale() < 1.5;
   const isOver = !isInForce(alert, reader.now);
   const status = isOver ? ((outcome && OUTCOMES[outcome]) ?? 'ended') : 'from the forecast';
   return (
     <View role="listitem">
       <Tap onPress={onPress} style={styles.card}>
-        <Icon size={24} color={color} strokeWidth={1.8} />
+        {hasRoomForIcon && <Icon size={24} color={color} strokeWidth={1.8} />}
         <View style={styles.words}>
           <View style={styles.top}>
             <Text variant="strong" style={styles.headline}>
