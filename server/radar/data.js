@@ -3,7 +3,7 @@
 /** @import { Frame, RadarIndex, RadarSettings } from '../providers/radar.js' */
 /** @import { createFiles } from './files.js' */
 /** @import { Address } from './geometry.js' */
-/** @import { createThreads } from './threads.js' */
+/** @import { createWorkers } from './workers.js' */
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { SERVER, take } from '../allowances.js';
 import { ProviderError, ProviderPaused } from '../errors.js';
@@ -24,9 +24,9 @@ const RATE_WINDOW = MINUTE / 2;
  * The provider's frames and tiles, and our nowcasts of them, each fetched or computed once for everybody.
  * @param {Context} context
  * @param {RadarSettings} settings
- * @param {{ files: ReturnType<typeof createFiles>, threads: ReturnType<typeof createThreads>, spend: Spend }} parts
+ * @param {{ files: ReturnType<typeof createFiles>, workers: ReturnType<typeof createWorkers>, spend: Spend }} parts
  */
-export function createRadarData({ db, clock }, settings, { files, threads, spend }) {
+export function createRadarData({ db, clock }, settings, { files, workers, spend }) {
   const provider = createRadarProvider(settings, clock);
   const { hasCoverTiles, callsAMinute } = RADAR_PROVIDERS[settings.provider];
 
@@ -75,7 +75,7 @@ export function createRadarData({ db, clock }, settings, { files, threads, spend
       if (payer) await spend(payer, 1);
       await countCall();
       const png = await provider.tiles[kind](host, path, address);
-      const values = await threads.run('readSheet', {
+      const values = await workers.run('readSheet', {
         format: kind === 'rain' ? settings.provider : kind,
         png,
       });
@@ -118,7 +118,7 @@ export function createRadarData({ db, clock }, settings, { files, threads, spend
           age: (time - layer.time) / STEP,
         })),
       ]);
-      return threads.run('nowcastRegion', { frames, cover });
+      return workers.run('nowcastRegion', { frames, cover });
     });
   }
 

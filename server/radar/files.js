@@ -3,6 +3,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import PQueue from 'p-queue';
 import { HOUR } from '../../src/services/weather/time.js';
 import { ProviderError } from '../errors.js';
 import { radarFiles } from '../schema/radar.js';
@@ -33,40 +34,61 @@ export function createFiles({ db, clock }) {
     maxSize: MEMORY_BYTES,
     sizeCalculation: ({ length }) => length + 200,
     ignoreFetchAbort: true,
-    // Copied, since it can be a view of a much larger block, which the cache would keep alive.
-    fetchMethod: async (_key, _stale, { context: make }) => new Uint8Array(await make()),
+    async fetchMethod(_key, _stale, { context: make }) {
+      const bytes = await make();
+      // A view of a larger block would keep all of that alive.
+      return bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
+    },
   });
 
   /** @type {LRUCache<string, ProviderError>} */
   const failures = new LRUCache({ max: 5000, ttl: FAILURE_LASTS, ttlResolution: 0, perf: { now: clock } });
+
+  // Prepared, because building a query takes longer than most requests do.
+  const row = eq(radarFiles.key, sql.placeholder('key'));
+  const read = db.select({ bytes: radarFiles.bytes }).from(radarFiles).where(row).prepare('');
+  const store = db
+    .update(radarFiles)
+    .set({ bytes: sql`${sql.placeholder('bytes')}` })
+    .where(row)
+    .prepare('');
+  const claim = db
+    .insert(radarFiles)
+    .values({
+      key: sql.placeholder('key'),
+      claimedUntil: CLAIM_ENDS,
+      keepUntil: sql.placeholder('keepUntil'),
+    })
+    .onConflictDoUpdate({
+      target: radarFiles.key,
+      set: { claimedUntil: CLAIM_ENDS },
+      setWhere: and(isNull(radarFiles.bytes), lte(radarFiles.claimedUntil, NOW)),
+    })
+    .returning({ key: radarFiles.key })
+    .prepare('');
+
+  // A region needs 16 files. Begun all at once, their queries and calls would hold up other requests for many milliseconds.
+  const starts = new PQueue({ interval: 6, intervalCap: 1 });
 
   /**
    * @param {string} key
    * @param {Make} make
    */
   async function readOrMake(key, make) {
-    const row = eq(radarFiles.key, key);
+    await starts.add(() => {});
     for (; ; await sleep(POLL_EVERY)) {
-      const [stored] = await db.select().from(radarFiles).where(row);
+      const [stored] = await read.execute({ key });
       if (stored?.bytes) return stored.bytes;
-      const claimed = await db
-        .insert(radarFiles)
-        .values({ key, claimedUntil: CLAIM_ENDS, keepUntil: new Date(clock() + KEPT_FOR) })
-        .onConflictDoUpdate({
-          target: radarFiles.key,
-          set: { claimedUntil: CLAIM_ENDS },
-          setWhere: and(isNull(radarFiles.bytes), lte(radarFiles.claimedUntil, NOW)),
-        })
-        .returning({ key: radarFiles.key });
-      if (claimed.length) break;
+      if ((await claim.execute({ key, keepUntil: new Date(clock() + KEPT_FOR) })).length) break;
     }
     try {
-      const bytes = Buffer.from(await make());
-      await db.update(radarFiles).set({ bytes }).where(row);
+      const { buffer, byteOffset, length } = await make();
+      const bytes = Buffer.from(buffer, byteOffset, length);
+      await store.execute({ key, bytes });
       return bytes;
     } catch (error) {
       if (error instanceof ProviderError) failures.set(key, error);
-      await db.update(radarFiles).set({ claimedUntil: NOW }).where(row);
+      await db.update(radarFiles).set({ claimedUntil: NOW }).where(eq(radarFiles.key, key));
       throw error;
     }
   }

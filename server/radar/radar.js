@@ -12,7 +12,7 @@ import { createFiles } from './files.js';
 import { pixelOf, regionAt, sheetAt, TILE } from './geometry.js';
 import { LEADS } from './nowcast/nowcast.js';
 import { createPasses } from './passes.js';
-import { createThreads } from './threads.js';
+import { createWorkers } from './workers.js';
 
 const OUTLINE_CREDIT = { text: 'Natural Earth, GeoNames', url: 'https://www.geonames.org/' };
 
@@ -38,14 +38,14 @@ export function createRadar(context, settings, secret) {
   const { source, baseMap } = settings;
   const { hasCoverTiles, credit } = RADAR_PROVIDERS[settings.provider];
   const files = createFiles(context);
-  const threads = createThreads();
+  const workers = createWorkers();
   const passes = createPasses(secret, clock);
   const spend = createSpending(
     context,
     { 'radar hour': rateLimits.radarHour },
     'Too much new radar was asked for. Try again later.',
   );
-  const data = createRadarData(context, settings, { files, threads, spend });
+  const data = createRadarData(context, settings, { files, workers, spend });
 
   /**
    * The frames for a nowcast, unless the newest is too old for one.
@@ -69,7 +69,7 @@ export function createRadar(context, settings, secret) {
     if (!lead) {
       const { sheet, ...corner } = sheetAt(x * TILE, y * TILE, z);
       const palette = kind === 'rain' ? 'rain' : 'clouds';
-      return threads.run('drawSheet', {
+      return workers.run('drawSheet', {
         palette,
         sheet: await data.sheet(palette, layer, sheet, payer),
         ...corner,
@@ -80,7 +80,7 @@ export function createRadar(context, settings, secret) {
       kind === 'rain' && clock() - layer.time <= RADAR_FRESH_FOR + STEP && data.historyOf(past, layer.time);
     if (!history) throw noSuchTile();
     const { region, ...corner } = regionAt(x * TILE, y * TILE, z);
-    return threads.run('drawForecast', {
+    return workers.run('drawForecast', {
       region: await data.nowcast(history, region, payer),
       lead: Number(lead),
       ...corner,
@@ -89,7 +89,7 @@ export function createRadar(context, settings, secret) {
 
   return {
     payerOfPass: passes.read,
-    close: threads.close,
+    close: workers.close,
 
     /**
      * @param {string} payer
@@ -131,7 +131,7 @@ export function createRadar(context, settings, secret) {
       if (z < ZOOMS.widest || z > ZOOMS.closest || Math.max(x, y) >= 2 ** z) throw noSuchTile();
       const drawn = DRAWN.get(/** @type {'names'} */ (id));
       const bytes = await files.local(`${id} ${z} ${x} ${y}`, () =>
-        drawn ? threads.run(drawn, address) : drawFrame(id, address, payer),
+        drawn ? workers.run(drawn, address) : drawFrame(id, address, payer),
       );
       return { bytes, type: drawn ? 'image/svg+xml' : 'image/png' };
     },
@@ -153,7 +153,7 @@ export function createRadar(context, settings, secret) {
       const read = async () => {
         if (hasCoverTiles) {
           const { sheet, ...pixel } = sheetAt(x, y, ZOOMS.sharpest);
-          const isUncovered = await threads.run('valueInSheet', {
+          const isUncovered = await workers.run('valueInSheet', {
             sheet: await data.sheet('cover', latest, sheet, payer),
             ...pixel,
           });
@@ -161,7 +161,7 @@ export function createRadar(context, settings, secret) {
         }
         if (!history) return { isCovered: true, series: null };
         const { region, ...pixel } = regionAt(x, y, ZOOMS.sharpest);
-        const minutes = await threads.run('seriesInRegion', {
+        const minutes = await workers.run('seriesInRegion', {
           region: await data.nowcast(history, region, payer),
           ...pixel,
         });

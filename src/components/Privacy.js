@@ -1,7 +1,7 @@
 import { Text } from './Text';
 
 const STATEMENT = [
-  'We keep an anonymous Apple identifier, your saved places, units, time zone, briefing times, your note if you write one, 30 days of alerts, each phone’s notification token, and subscription status. We never ask for your name or email.',
+  'We keep an anonymous Apple identifier, your saved places, units, time zone, notification settings, your note if you write one, 30 days of alerts, each phone’s notification token, and subscription status. We never ask for your name or email.',
   'Your location is used only to fetch forecasts and is never sold. Weather providers get a position rounded to about 1 km and what you search for, but never who you are.',
   'Google’s Gemini chooses what a briefing says from a list of weather facts, and by your note if you have saved one. It gets no place, position or account.',
   'If you allow notifications, they travel through Google’s Firebase and your phone’s maker, with their text and the place’s name.',
