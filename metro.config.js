@@ -18,6 +18,9 @@ const STAND_INS = new Map(
 
 const config = getDefaultConfig(root);
 
+// Metro's cache is shared by all checkouts on a machine, and what it keeps of the map's web view holds an absolute path.
+config.cacheVersion = root;
+
 // A module is evaluated when it is first used, so launch pays only for what Home touches.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -4,6 +4,8 @@ import { test } from 'node:test';
 import { eq, sql } from 'drizzle-orm';
 import { CompactEncrypt } from 'jose';
 import { outcome, startAccountServer } from '../../e2e/support/accounts.js';
+import { constructedReply } from '../../e2e/support/forecasts.js';
+import { fcmError } from '../../sandbox/fcm/errors.js';
 import { placeNumber } from '../../e2e/support/server.js';
 import { DAY } from '../../src/services/weather/time.js';
 import { payerOf } from '../allowances.js';
@@ -35,16 +37,37 @@ test('settings change one at a time, and nothing else can be set', async (t) => 
 });
 
 test('deletion leaves nothing of the user in any table, and all of everyone else', async (t) => {
-  const { db, signIn, clock, runJobs } = await startAccountServer(t, { gemini: true });
+  const { db, signIn, clock, runJobs, standIn, fcm } = await startAccountServer(t, {
+    gemini: true,
+    push: true,
+  });
+  standIn.set('forecast', {
+    body: constructedReply({ now: clock(), hourly: () => ({ wind_gusts_10m: 95 }) }),
+  });
+  // So that each user's push is still waiting.
+  fcm.answer = () => fcmError('UNAVAILABLE');
   async function useEverything(subject, n) {
     const user = await signIn({ subject });
     const place = await user.addPlace(placeNumber(n));
-    await user.call('PATCH', '/v1/account', { note: `I am ${subject}` });
+    await user.call('PATCH', '/v1/account', {
+      note: `I am ${subject}`,
+      rainSoon: { placeId: place.id, from: '07:00', to: '22:00' },
+    });
+    await user.allowPush();
+    await runJobs();
     assert.equal((await user.call('POST', `/v1/places/${place.id}/insights/briefing`)).status, 200);
     return user;
   }
-  await useEverything('stays', 1);
-  const NAMELESS = ['spent_nonces', 'forecasts', 'allowances', 'revocations', 'job_runs'];
+  const stayer = await useEverything('stays', 1);
+  const NAMELESS = [
+    'spent_nonces',
+    'forecasts',
+    'allowances',
+    'revocations',
+    'job_runs',
+    'watches',
+    'radar_files',
+  ];
   const personal = (tables) => Object.entries(tables).filter(([table]) => !NAMELESS.includes(table));
   const before = await dump(db);
   const leaver = await useEverything('leaves', 2);
@@ -63,10 +86,11 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
 
   // What the subscription had used outlives the account, but not for long.
   assert.ok(after.allowances.length > before.allowances.length);
+  await stayer.call('DELETE', '/v1/account');
   clock.advance(30 * DAY);
   await runJobs();
-  const { allowances, forecasts, revocations } = await dump(db);
-  assert.deepEqual([allowances, forecasts, revocations], [[], [], []]);
+  const { allowances, forecasts, revocations, watches } = await dump(db);
+  assert.deepEqual([allowances, forecasts, revocations, watches], [[], [], [], []]);
 });
 
 test('anyone who holds its token can ask whether an account still exists', async (t) => {

@@ -21,7 +21,19 @@ test("a first sign-in creates the user with the phone's settings, and a later on
   const settings = { units: 'imperial', windUnit: 'mph', timezone: 'America/Denver' };
   const first = await present({ ...(await authorize('ada')), settings });
   const { appAccountToken, entitlement, ...user } = first.body.account;
-  assert.deepEqual(user, { id: 'ada', onboarded: false, note: null, hasModel: false, ...settings });
+  assert.deepEqual(user, {
+    id: 'ada',
+    onboarded: false,
+    note: null,
+    hasModel: false,
+    hasPush: false,
+    hasRadar: false,
+    morningTime: '07:00',
+    eveningTime: '20:00',
+    rainSoon: null,
+    alertsReadThrough: 0,
+    ...settings,
+  });
   assert.match(appAccountToken, /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
   assert.deepEqual([entitlement.active, entitlement.state, entitlement.checkedAt], [false, 'none', clock()]);
 
