@@ -96,3 +96,8 @@ test('an entry reads from now while it is in force, and with its day once it is 
     ],
   );
 });
+
+test('a start to the minute is told as an estimate', () => {
+  const ice = found(during(12, 13, wet(1, 66)), { slots: (minutes) => (minutes === 45 ? 0.4 : 0) });
+  assert.match(textOf(ice), / from about 12:34 to 12:45,/);
+});

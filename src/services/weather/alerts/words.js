@@ -81,7 +81,9 @@ function timeOf(hazard, reader, isOver) {
   const span = isOver
     ? `from ${from} to ${formatHour(end, zone, hour12)}${lastDay}`
     : fill('{hazard:span}', { hazard }, { ...reader, zone });
-  return `${isBroken ? 'at times ' : ''}${span}${offsetAt(now, zone) === ownOffset ? '' : ' local time'}`;
+  // A start to the minute is an estimate, which radar may since have moved on Home.
+  const told = span.replace(/^from (?=\d+:(?!00|15|30|45))/, 'from about ');
+  return `${isBroken ? 'at times ' : ''}${told}${offsetAt(now, zone) === ownOffset ? '' : ' local time'}`;
 }
 
 /**
