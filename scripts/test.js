@@ -4,7 +4,13 @@ import { availableParallelism } from 'node:os';
 import { fail } from '../bin/options.js';
 import { ensureInstalled, ensureWebBuild, filesIn, root } from './setup.js';
 
-/** Runs a test runner, showing its output and returning it too. @param {string[]} args */
+/** A file that leaves a server open never ends. With this limit, in milliseconds, it fails by name instead. */
+const LONGEST_FILE = 20 * 60_000;
+
+/**
+ * Runs a test runner, showing its output and returning it too.
+ * @param {string[]} args
+ */
 async function runTests(args) {
   const child = spawn(process.execPath, args, { cwd: root, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
@@ -31,7 +37,13 @@ const files = filesIn(['src/services/weather', 'server', 'sandbox', 'bench', 'e2
 const concurrency = Math.max(2, availableParallelism() - 1);
 const results = [
   await runTests(['node_modules/jest/bin/jest.js']),
-  await runTests(['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, ...files]),
+  await runTests([
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${concurrency}`,
+    `--test-timeout=${LONGEST_FILE}`,
+    ...files,
+  ]),
 ];
 
 // Node marks a skipped test or suite with this sign, and Jest counts them in its summary.

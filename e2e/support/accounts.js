@@ -15,7 +15,6 @@ export async function startAccountServer(t, options = {}) {
     ...options,
     apple: { store: { ...apple.settings.store, recheckAfter: MINUTE }, ...options.apple },
   });
-  if (!options.beside) t.after(server.standIn.close);
 
   const anonymous = server.callWith();
   const newNonce = async () => (await anonymous('POST', '/v1/auth/nonce')).body.nonce;

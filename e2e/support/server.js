@@ -126,7 +126,9 @@ export async function startServer(t, options = {}) {
   const closers = [];
   t.after(async () => {
     await Promise.all(closers.map((close) => close()));
-    if (!beside) await Promise.all([standIn.close(), apple.close(), fcm?.close()]);
+    // A stand-in that was handed in is closed by whoever started it.
+    const own = Object.entries({ standIn, apple, fcm }).filter(([name]) => !beside?.[name]);
+    await Promise.all(own.map(([, started]) => started?.close()));
     await app.close();
     await services.close();
   });
