@@ -1,6 +1,28 @@
 import { existsSync, readFileSync } from 'node:fs';
 
 const NIGHT = '#0E1422';
+const APP_ID = 'com.aiweatherforecast.app';
+
+/** Libraries and Expo's template ask for these, and the app uses none. */
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'RECEIVE_BOOT_COMPLETED',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+].map((name) => `android.permission.${name}`);
+
+/**
+ * The link by which Apple's web flow returns. Android opens it in the app once the server has vouched for the app.
+ * @param {string} serverUrl
+ */
+const handBackLink = (serverUrl) => ({
+  action: 'VIEW',
+  autoVerify: true,
+  category: ['BROWSABLE', 'DEFAULT'],
+  data: [{ scheme: 'https', host: new URL(serverUrl).hostname, path: '/signed-in' }],
+});
 
 /** A store build must talk to a real server, over HTTPS. @param {NodeJS.ProcessEnv} env */
 function checkProduction(env) {
@@ -34,6 +56,7 @@ function checkFirebase(env) {
 export default function configure({ projectRoot }) {
   const { env } = process;
   if (env.AI_WEATHER_PROFILE === 'production') checkProduction(env);
+  const serverUrl = (env.AI_WEATHER_SERVER_URL ?? '').replace(/\/+$/, '');
   const hasFirebase = Object.values(FIREBASE_FILES).some((name) => env[name]);
   return {
     name: 'Ai Weather Forecast',
@@ -44,21 +67,33 @@ export default function configure({ projectRoot }) {
     userInterfaceStyle: 'dark',
     icon: './assets/icon.png',
     ios: {
-      bundleIdentifier: env.APPLE_BUNDLE_ID ?? 'com.aiweatherforecast.app',
+      bundleIdentifier: env.APPLE_BUNDLE_ID ?? APP_ID,
       usesAppleSignIn: true,
       supportsTablet: false,
       googleServicesFile: env[FIREBASE_FILES.ios],
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       config: { usesNonExemptEncryption: false },
     },
-    android: { googleServicesFile: env[FIREBASE_FILES.android] },
+    android: {
+      package: env.ANDROID_PACKAGE ?? APP_ID,
+      googleServicesFile: env[FIREBASE_FILES.android],
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        monochromeImage: './assets/monochrome-icon.png',
+        backgroundColor: '#16448A',
+      },
+      // A backup would copy the user's places and last position to Google.
+      allowBackup: false,
+      blockedPermissions: UNUSED_PERMISSIONS,
+      intentFilters: serverUrl ? [handBackLink(serverUrl)] : [],
+    },
     web: { output: 'single', favicon: './assets/icon.png', themeColor: NIGHT },
     plugins: [
       'expo-apple-authentication',
       // A build made with the iOS 27 tools does not launch without a scene manifest. Firebase does not link statically.
       ['expo-build-properties', { ios: { enableSceneSupport: true, useFrameworks: 'dynamic' } }],
       // Before Firebase's, which would otherwise write the same entries of Android's manifest.
-      'expo-notifications',
+      ['expo-notifications', { icon: './assets/notification-icon.png', color: '#1D5AA4' }],
       ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/messaging'] : []),
       '@react-native-community/datetimepicker',
       'expo-iap',
@@ -76,6 +111,6 @@ export default function configure({ projectRoot }) {
       ],
       ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: NIGHT }],
     ],
-    extra: { serverUrl: (env.AI_WEATHER_SERVER_URL ?? '').replace(/\/+$/, '') },
+    extra: { serverUrl },
   };
 }

@@ -7,14 +7,21 @@ const sandbox = join(root, 'sandbox');
 /** What the local web build uses in place of the phone's own modules. */
 const STAND_INS = new Map(
   Object.entries({
-    'src/screens/SignIn/AppleButton.js': 'AppleButton.js',
-    'src/services/device/appleSignIn.js': 'appleSignIn.js',
+    'src/services/device/appleSignIn.ios.js': 'appleSignIn.js',
+    'src/services/device/browser.js': 'browser.js',
     'src/services/device/clock.js': 'clock.js',
     'src/services/device/keychain.js': 'keychain.js',
     'src/services/device/phoneSettings.js': 'phoneSettings.js',
     'src/services/device/push.js': 'push.js',
+    'src/services/device/store.ios.js': 'store.js',
   }).map(([real, standIn]) => [join(root, real), join(sandbox, 'app', standIn)]),
 );
+
+/** And in place of these libraries. */
+const STAND_IN_PACKAGES = new Map([
+  ['expo-apple-authentication', join(sandbox, 'app/appleSheet.js')],
+  ['expo-iap', join(sandbox, 'app/expoIap.js')],
+]);
 
 const config = getDefaultConfig(root);
 
@@ -29,11 +36,17 @@ config.transformer.getTransformOptions = async () => ({
 config.resolver.resolveRequest = (context, name, platform) => {
   // The list's published build is CommonJS, which loads all of itself and of react-native-web when it is first used.
   const module = name === '@shopify/flash-list' ? `${name}/src` : name;
-  const resolution = context.resolveRequest(context, module, platform);
+  // Where the app has only a file for each phone, a browser takes the iPhone's.
+  const isOurs = platform === 'web' && context.originModulePath.startsWith(join(root, 'src'));
+  const sourceExts = isOurs ? [...context.sourceExts, 'ios.js'] : context.sourceExts;
+  const resolution = context.resolveRequest({ ...context, sourceExts }, module, platform);
   if (resolution.type !== 'sourceFile') return resolution;
   if (platform === 'web' && process.env.AI_WEATHER_SANDBOX === '1') {
-    if (name === 'expo-iap') return { ...resolution, filePath: join(sandbox, 'app/expoIap.js') };
-    return { ...resolution, filePath: STAND_INS.get(resolution.filePath) ?? resolution.filePath };
+    const standIn = STAND_IN_PACKAGES.get(name) ?? STAND_INS.get(resolution.filePath);
+    // A stand-in may build on the file that it replaces.
+    return standIn && standIn !== context.originModulePath
+      ? { ...resolution, filePath: standIn }
+      : resolution;
   }
   if (resolution.filePath.startsWith(sandbox)) throw new Error(`Only the local web build may import ${name}`);
   return resolution;

@@ -34,7 +34,9 @@ async function nextWork({ context: { db } }) {
     ...[briefings, watches, rainWatches, pushes].map((table) =>
       db.select({ at: min(table.dueAt) }).from(table),
     ),
-    db.select({ at: min(subscriptions.checkAt) }).from(subscriptions),
+    ...[subscriptions.checkAt, subscriptions.acknowledgeAt].map((column) =>
+      db.select({ at: min(column) }).from(subscriptions),
+    ),
   ]);
   const times = others.map(([{ at }]) => at?.getTime() ?? Infinity);
   return Math.min((waiting.at?.getTime() ?? Infinity) - LEAD.least, ...times);

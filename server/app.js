@@ -1,19 +1,36 @@
 /** @import { FastifyInstance } from 'fastify' */
 /** @import { Api } from './context.js' */
 /** @import { Services } from './services.js' */
+import formBody from '@fastify/formbody';
 import Fastify, { LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { addGate } from './account/gate.js';
 import { addAccountRoutes } from './account/routes.js';
+import { addWebRoutes } from './account/webRoutes.js';
 import { addAlertRoutes } from './alerts/routes.js';
+import { addNoticeRoute } from './billing/notices.js';
 import { createErrorHandler } from './errorReplies.js';
 import { ApiError } from './errors.js';
 import { addForecastRoutes } from './forecast/routes.js';
 import { addHealthRoute } from './health.js';
+import { addReportRoute } from './insights/reports.js';
 import { addInsightRoutes } from './insights/routes.js';
 import { addPlaceRoutes } from './places/routes.js';
 import { addPushRoutes } from './push/routes.js';
 import { addRadarRoutes } from './radar/routes.js';
+
+const API_ROUTES = [
+  addAccountRoutes,
+  addNoticeRoute,
+  addPlaceRoutes,
+  addForecastRoutes,
+  addInsightRoutes,
+  addReportRoute,
+  addRadarRoutes,
+  addPushRoutes,
+  addAlertRoutes,
+  addHealthRoute,
+];
 
 const MAX_BODY_BYTES = 32 * 1024;
 
@@ -77,21 +94,15 @@ export function buildApp(services, trustProxy = false) {
   });
   closePromptly(app);
 
-  app.register(
-    async (scope) => {
-      const api = /** @type {Api} */ (scope);
-      api.addHook('onRequest', keepOutOfCaches);
-      addGate(api, services);
-      addAccountRoutes(api, services);
-      addPlaceRoutes(api, services);
-      addForecastRoutes(api, services);
-      addInsightRoutes(api, services);
-      addRadarRoutes(api, services);
-      addPushRoutes(api, services);
-      addAlertRoutes(api, services);
-      addHealthRoute(api, services);
-    },
-    { prefix: '/v1' },
-  );
+  app.register(async (scope) => {
+    const site = /** @type {Api} */ (scope);
+    site.addHook('onRequest', keepOutOfCaches);
+    addGate(site, services);
+    site.register(async (api) => API_ROUTES.forEach((add) => add(api, services)), { prefix: '/v1' });
+
+    const { web } = services.identity;
+    // Only the pages take forms, which any site can make a browser post.
+    if (web) site.register(async (pages) => addWebRoutes(pages.register(formBody), services, web));
+  });
   return app;
 }

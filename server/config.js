@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { z } from 'zod';
-import { productionFcm } from './providers/fcm.js';
 import { DEFAULT_MODEL } from './providers/gemini.js';
+import { readGoogleAccount } from './providers/googleAccount.js';
 import { RATE_LIMITS } from './rateLimits.js';
 
 const text = z.string('is missing').trim();
@@ -18,6 +18,39 @@ const file = text.transform((path, context) => {
 
 /** @param {RegExp} pattern @param {string} description */
 const shaped = (pattern, description) => text.regex(pattern, `must be ${description}`);
+
+const googleAccount = file.transform((bytes, context) => {
+  const account = readGoogleAccount(bytes.toString());
+  if (!account) context.addIssue("must name a Google service account's JSON key");
+  return account ?? z.NEVER;
+});
+
+/** As Play Console shows them, or in lower case, or with no colons. */
+const fingerprints = text
+  .transform((list) =>
+    list
+      .toUpperCase()
+      .replaceAll(':', '')
+      .split(/[\s,]+/)
+      .filter(Boolean),
+  )
+  .refine(
+    (entries) => entries.length > 0 && entries.every((entry) => /^[0-9A-F]{64}$/.test(entry)),
+    'must list SHA-256 fingerprints',
+  )
+  .transform((entries) => entries.map((entry) => entry.replace(/..(?!$)/g, '$&:')));
+
+/** Android needs all of these. With none, the server serves only iPhones. */
+const androidSchema = z.object({
+  PUBLIC_URL: shaped(/^https:\/\/[a-z0-9.-]+\/?$/i, 'an https:// address with no port or path').transform(
+    (url) => url.toLowerCase().replace(/\/$/, ''),
+  ),
+  APPLE_SERVICES_ID: text,
+  ANDROID_PACKAGE: shaped(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'a package name, such as com.example.app'),
+  ANDROID_CERTIFICATE_SHA256: fingerprints,
+  PLAY_SERVICE_ACCOUNT_FILE: googleAccount,
+});
+const ANDROID_SETTINGS = androidSchema.keyof().options;
 
 /** The TLS proxy in front of the server stands on one of these, and no user on the internet does. */
 const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
@@ -57,10 +90,12 @@ const schema = z.object({
   TOKEN_ENCRYPTION_KEY: shaped(/^[0-9a-f]{64}$/i, '64 hexadecimal digits').transform((hex) =>
     Buffer.from(hex, 'hex'),
   ),
-  FCM_SERVICE_ACCOUNT_FILE: file
-    .transform((bytes) => productionFcm(bytes.toString()))
-    .refine(Boolean, "must name a Google service account's JSON key")
+  android: androidSchema.optional(),
+  PLAY_NOTIFICATION_SENDER: text
+    .toLowerCase()
+    .pipe(z.email("must be a service account's address"))
     .optional(),
+  FCM_SERVICE_ACCOUNT_FILE: googleAccount.optional(),
   RADAR_URL: shaped(/^https?:\/\/[^\s?#]+$/, 'an http:// or https:// address')
     .transform((url) => url.replace(/(\/public\/weather-maps\.json|\/+)$/, ''))
     .optional(),
@@ -102,15 +137,16 @@ const withPairs = schema
 
 /** Names every missing or unusable setting at once, and never a value. @param {NodeJS.ProcessEnv} env */
 export function readConfig(env) {
-  const result = withPairs.safeParse(
-    Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim())),
-  );
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value?.trim()));
+  // Some hosts set PUBLIC_URL by themselves, so it alone does not ask for Android.
+  const wantsAndroid = ANDROID_SETTINGS.some((name) => name !== 'PUBLIC_URL' && given[name]);
+  const result = withPairs.safeParse({ ...given, android: wantsAndroid ? given : undefined });
   if (result.success) return result.data;
   const { issues } = result.error;
-  const missing = issues.filter(({ message }) => message === 'is missing').map(({ path }) => path[0]);
+  const missing = issues.filter(({ message }) => message === 'is missing').map(({ path }) => path.at(-1));
   const faults = issues
     .filter(({ message }) => message !== 'is missing')
-    .map(({ path, message }) => `${String(path[0])} ${message}`);
+    .map(({ path, message }) => `${String(path.at(-1))} ${message}`);
   throw new Error(
     [missing.length && `Missing settings: ${missing.join(', ')}`, ...faults].filter(Boolean).join('; '),
   );

@@ -10,7 +10,7 @@ declare module 'fastify' {
     payer: string;
   }
   interface FastifyContextConfig {
-    /** Who may call the route. Without it, only a subscriber may. A route with `pass` checks a signed address itself. */
+    /** Who may call the route. Without it, only a subscriber may. A route with `pass` checks a signature itself. */
     access?: 'public' | 'session' | 'pass';
   }
 }

@@ -1,10 +1,12 @@
 /** @import { Services } from './services.js' */
 import { MINUTE } from '../src/services/weather/time.js';
+import { sweepWebSignIns } from './account/webSignIn.js';
 import { sweepInbox } from './alerts/inbox.js';
 import { sweepAllowances } from './allowances.js';
-import { recheckDueSubscriptions } from './billing/rechecks.js';
+import { acknowledgeDuePurchases, recheckDueSubscriptions } from './billing/dueWork.js';
 import { sweepForecasts } from './forecast/rows.js';
 import { sweepCompositions } from './insights/compositions.js';
+import { sweepReports } from './insights/reports.js';
 import { sweepPushes } from './push/outbox.js';
 import { sweepRadarFiles } from './radar/files.js';
 
@@ -35,6 +37,11 @@ export const JOBS = [
     name: 'recheck-subscriptions',
     ...EVERY_MINUTE,
     run: ({ context, checks }, signal) => recheckDueSubscriptions(context, checks, signal),
+  },
+  {
+    name: 'acknowledge-purchases',
+    ...EVERY_MINUTE,
+    run: ({ context, stores }, signal) => acknowledgeDuePurchases(context, stores, signal),
   },
   {
     name: 'check-alerts',
@@ -72,6 +79,8 @@ export const JOBS = [
     async run({ context: { db, clock }, sessions, identity }) {
       await sessions.sweep();
       await identity.sweepNonces();
+      await sweepWebSignIns(db, clock());
+      await sweepReports(db, clock());
       await sweepAllowances(db, clock());
       await sweepForecasts(db, clock());
       await sweepCompositions(db, clock());

@@ -4,6 +4,8 @@ import { readConfig } from './config.js';
 import { openPostgres } from './database.js';
 import { describeError } from './errors.js';
 import { productionApple } from './providers/appleProduction.js';
+import { productionFcm } from './providers/fcm.js';
+import { productionPlay } from './providers/play.js';
 import { liveWeather } from './providers/settings.js';
 import { RATE_LIMITS } from './rateLimits.js';
 import { createServices } from './services.js';
@@ -38,7 +40,15 @@ export async function startProduction(command, env) {
   }
   const database = await openPostgres(config.DATABASE_URL).catch(cannotOpen);
   const log = pino({ level: config.LOG_LEVEL });
-  const push = config.FCM_SERVICE_ACCOUNT_FILE ?? null;
+  const android = config.android && {
+    publicUrl: config.android.PUBLIC_URL,
+    servicesId: config.android.APPLE_SERVICES_ID,
+    packageName: config.android.ANDROID_PACKAGE,
+    certificates: config.android.ANDROID_CERTIFICATE_SHA256,
+    play: productionPlay(config.android.PLAY_SERVICE_ACCOUNT_FILE, config.PLAY_NOTIFICATION_SENDER),
+  };
+  if (!android) log.warn('PLAY_SERVICE_ACCOUNT_FILE is not set, so Android phones cannot sign in or pay.');
+  const push = config.FCM_SERVICE_ACCOUNT_FILE ? productionFcm(config.FCM_SERVICE_ACCOUNT_FILE) : null;
   if (!push)
     log.warn('FCM_SERVICE_ACCOUNT_FILE is not set, so no push is sent. Alerts reach only the inbox.');
   const { RADAR_URL: url, RADAR_PROVIDER: provider, BASE_MAP_URL, BASE_MAP_CREDIT = '' } = config;
@@ -55,6 +65,7 @@ export async function startProduction(command, env) {
       pushedBriefings: { ...RATE_LIMITS.pushedBriefings, points: config.BRIEFING_BUDGET },
     },
     apple,
+    android,
     weather: {
       ...liveWeather({ openMeteoKey: config.OPEN_METEO_API_KEY, airNowKey: config.AIRNOW_API_KEY }),
       concurrency: config.OPEN_METEO_CONCURRENCY,

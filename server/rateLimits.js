@@ -14,7 +14,11 @@ export const RATE_LIMITS = {
   /** Billed weather calls that one subscription causes, on all servers. Cached answers are free. */
   providerHour: { points: 1000, duration: 3600 },
   providerDay: { points: 3000, duration: 86_400 },
-  /** Calls to the store that one account's purchases and Restores cause, on all servers. */
+  /** Store notifications from one address, on each server. A store sends them in bursts, from few addresses. */
+  storeNotices: { points: 3000, duration: 60 },
+  /** Reports of AI texts by one subscription, on all servers. */
+  reports: { points: 20, duration: 86_400 },
+  /** Calls to the store that one account's purchases, or one subscription's notifications, cause on all servers. */
   storeCalls: { points: 10, duration: 60 },
   /** Map tiles of one subscription, on each server. */
   tiles: { points: 1500, duration: 60 },

@@ -20,6 +20,7 @@ import { createAlertScreen } from './providers/alertScreen.js';
 import { createAppStore } from './providers/appStore.js';
 import { createFcm } from './providers/fcm.js';
 import { createOpenMeteo } from './providers/openMeteo.js';
+import { createPlay } from './providers/play.js';
 import { createDevices } from './push/devices.js';
 import { createOutbox } from './push/outbox.js';
 import { createRadar } from './radar/radar.js';
@@ -33,6 +34,7 @@ import { createUserLock } from './userLock.js';
  * @property {Context['log']} log
  * @property {import('./providers/settings.js').WeatherSettings} weather
  * @property {import('./providers/apple.js').AppleSettings} apple
+ * @property {import('./providers/play.js').AndroidSettings | null} [android]
  * @property {import('./providers/gemini.js').GeminiSettings | null} gemini
  * @property {import('./providers/fcm.js').FcmSettings | null} push
  * @property {import('./providers/radar.js').RadarSettings | null} radar
@@ -46,15 +48,28 @@ import { createUserLock } from './userLock.js';
  * @param {ServiceOptions} options
  */
 export function createServices(options) {
-  const { database, clock, log, weather, apple, gemini, push, rateLimits = RATE_LIMITS } = options;
+  const {
+    database,
+    clock,
+    log,
+    weather,
+    apple,
+    android = null,
+    gemini,
+    push,
+    rateLimits = RATE_LIMITS,
+  } = options;
   const { db } = database;
   /** @type {Context} */
   const context = { db, withUser: createUserLock(db), clock, log, rateLimits };
 
-  const store = createAppStore(apple, clock);
-  const checks = createStoreChecks(context, store);
+  const stores = {
+    apple: createAppStore(apple, clock),
+    google: android ? createPlay(android, clock) : undefined,
+  };
+  const checks = createStoreChecks(context, stores);
   const entitlements = createEntitlements(context, checks, apple.store.recheckAfter);
-  const identity = createIdentity(context, apple);
+  const identity = createIdentity(context, apple, android);
   const sessions = createSessions(context);
   const revocations = createRevocations(context, identity);
 
@@ -78,6 +93,7 @@ export function createServices(options) {
   return {
     context,
     database,
+    stores,
     checks,
     entitlements,
     identity,
@@ -91,7 +107,7 @@ export function createServices(options) {
       features: { hasModel: insights.hasModel, hasPush: fcm !== null, hasRadar: radar !== null },
       onChange: schedule.follow,
     }),
-    purchases: createPurchases(context, { store, checks, entitlements }),
+    purchases: createPurchases(context, { stores, checks, entitlements }),
     places: createPlaces(context),
     search: createSearch(context, weatherParts),
     forecasts,

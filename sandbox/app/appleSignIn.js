@@ -1,13 +1,6 @@
-import { callStandIn } from './callStandIn';
-import { showSheet } from './sheet';
+import * as android from '../../src/services/device/appleSignIn.android';
+import * as iphone from '../../src/services/device/appleSignIn.ios';
+import { isAndroid } from './phone';
 
-/** @type {typeof import('../../src/services/device/appleSignIn').authorize} */
-export async function authorize(nonce) {
-  const choice = await showSheet(
-    'Stand-in for Apple sign-in',
-    'This is a stand-in. No Apple Account is used.',
-    ['Continue', 'Cancel', 'Fail'],
-  );
-  if (choice === 'Fail') throw new Error('The stand-in was told to fail');
-  return choice === 'Cancel' ? null : callStandIn('/apple/authorize', { nonce });
-}
+/** @type {typeof iphone.appleSignIn} */
+export const appleSignIn = isAndroid ? android.appleSignIn : iphone.appleSignIn;

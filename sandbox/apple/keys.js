@@ -1,7 +1,7 @@
 import { generateKeyPair, KeyObject, randomBytes, webcrypto } from 'node:crypto';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { readJson, writeJson } from './folder.js';
+import { readJson, writeJson } from '../folder.js';
 
 /**
  * Private keys are PKCS #8 PEM; the rest is base64.

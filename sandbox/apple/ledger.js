@@ -1,9 +1,11 @@
+/** @import { EVENTS } from '../storeTerms.js' */
 import { randomInt } from 'node:crypto';
 import { join } from 'node:path';
 import { ApiError } from '../../server/errors.js';
 import { PLANS } from '../../src/services/contract/limits.js';
 import { DAY } from '../../src/services/weather/time.js';
-import { readJson, writeJson } from './folder.js';
+import { readJson, writeJson } from '../folder.js';
+import { GRACE_DAYS, periodOf, TRIAL_DAYS } from '../storeTerms.js';
 
 /**
  * A store account's one subscription, with its latest transaction.
@@ -30,14 +32,9 @@ import { readJson, writeJson } from './folder.js';
 
 /** @typedef {ReturnType<typeof createLedger>} Ledger */
 
-export const EVENTS = /** @type {const} */ (['renew', 'lapse', 'grace', 'retry', 'refund', 'cancel']);
 export const STATUS = { active: 1, expired: 2, retry: 3, grace: 4, revoked: 5 };
-export const TRIAL_DAYS = 7;
-const GRACE_DAYS = 16;
 
 const newId = () => String(2e15 + randomInt(2 ** 47));
-/** @param {string} productId */
-const periodOf = (productId) => (productId === PLANS.annual ? 365 : 30) * DAY;
 
 /**
  * @param {Payment['reason']} reason

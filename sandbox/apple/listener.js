@@ -1,20 +1,29 @@
-/** @import { FastifyReply, FastifyRequest } from 'fastify' */
 /** @import { AppleId } from './appleId.js' */
 /** @import { Store } from './store.js' */
+import formBody from '@fastify/formbody';
 import Fastify from 'fastify';
+import { createFaults } from '../faults.js';
+import { CHOICES } from './appleId.js';
+
+/** @param {string} text */
+const escaped = (text) => text.replace(/[&<"]/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /**
- * @typedef {'keys' | 'token' | 'revoke' | 'store'} Endpoint
- * @typedef {(reply: FastifyReply) => unknown} Interception The endpoint answers after it, unless it has replied.
+ * Apple's page, with a form for each thing that can happen there.
+ * @param {AppleId} appleId
+ * @param {string} url
  */
-
-const FAULTS = {
-  hang: () => new Promise(() => {}),
-  /** @type {Interception} */
-  fail: (reply) => reply.code(500).send(),
-  /** @type {Interception} */
-  rubbish: (reply) => reply.type('application/json').send('{"data":[{"lastTransa'),
-};
+async function signInPage(appleId, url) {
+  let html = `<!doctype html><meta name="viewport" content="width=device-width"><h1>Stand-in for Apple sign-in</h1>`;
+  for (const choice of CHOICES) {
+    const { action, fields } = await appleId.answerPage(url, choice);
+    const inputs = Object.entries(fields).map(
+      ([name, value]) => `<input type="hidden" name="${name}" value="${escaped(value)}">`,
+    );
+    html += `<form method="post" action="${escaped(action)}">${inputs.join('')}<p><button>${choice}</button></form>`;
+  }
+  return html;
+}
 
 /**
  * The endpoints that the server calls, on a loopback port.
@@ -22,26 +31,12 @@ const FAULTS = {
  * @param {Store} store
  */
 export async function listen(appleId, store) {
-  /** @type {Partial<Record<Endpoint, keyof typeof FAULTS | Interception>>} */
-  const faults = {};
-  /** @type {Record<Endpoint, number>} */
-  const calls = { keys: 0, token: 0, revoke: 0, store: 0 };
-
-  /** @param {Endpoint} name */
-  const endpoint = (name) => ({
-    /** @param {FastifyRequest} _request @param {FastifyReply} reply */
-    async preHandler(_request, reply) {
-      calls[name] += 1;
-      const fault = faults[name];
-      await (typeof fault === 'string' ? FAULTS[fault] : fault)?.(reply);
-    },
-  });
-
+  const { faults, calls, endpoint } = createFaults(['keys', 'token', 'revoke', 'store']);
   const app = Fastify({ forceCloseConnections: true });
-  app.addContentTypeParser(
-    'application/x-www-form-urlencoded',
-    { parseAs: 'string' },
-    (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(String(body)))),
+  app.register(formBody);
+
+  app.get('/auth/authorize', async (request, reply) =>
+    reply.type('text/html').send(await signInPage(appleId, `http://127.0.0.1${request.url}`)),
   );
 
   app.get('/auth/keys', endpoint('keys'), async () => appleId.keySet);
@@ -49,14 +44,14 @@ export async function listen(appleId, store) {
   app.post('/auth/token', endpoint('token'), async (request, reply) => {
     const form = /** @type {Record<string, string>} */ (request.body ?? {});
     if (!(await appleId.isOurClient(form))) return reply.code(400).send({ error: 'invalid_client' });
-    const tokens = form.grant_type === 'authorization_code' && (await appleId.redeem(form.code));
+    const tokens = form.grant_type === 'authorization_code' && (await appleId.redeem(form));
     return tokens || reply.code(400).send({ error: 'invalid_grant' });
   });
 
   app.post('/auth/revoke', endpoint('revoke'), async (request, reply) => {
     const form = /** @type {Record<string, string>} */ (request.body ?? {});
     if (!(await appleId.isOurClient(form))) return reply.code(400).send({ error: 'invalid_client' });
-    appleId.revokedTokens.push(form.token);
+    appleId.revoke(form);
     return reply.send();
   });
 

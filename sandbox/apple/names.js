@@ -1,4 +1,5 @@
 export const BUNDLE_ID = 'com.aiweatherforecast.app';
+export const SERVICES_ID = 'com.aiweatherforecast.web';
 export const APP_APPLE_ID = 1;
 /** Not Apple's, so that a production server turns a stand-in token away at a glance. */
 export const ISSUER = 'https://stand-in.invalid';

@@ -1,9 +1,9 @@
 /** @import { Keys } from './keys.js' */
-/** @import { EVENTS, Ledger, Subscription } from './ledger.js' */
-import { createPrivateKey, createPublicKey } from 'node:crypto';
+/** @import { EVENTS } from '../storeTerms.js' */
+/** @import { Ledger, Subscription } from './ledger.js' */
+import { createPrivateKey, createPublicKey, randomUUID } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
-import { PLANS } from '../../src/services/contract/limits.js';
-import { TRIAL_DAYS } from './ledger.js';
+import { productsFor } from '../storeTerms.js';
 import { APP_APPLE_ID, BUNDLE_ID, DEFAULT_SUBJECT, STORE_ISSUER_ID } from './names.js';
 
 const GROUP = '1';
@@ -71,16 +71,7 @@ export function createStore(keys, ledger, clock) {
   return {
     sign,
 
-    /** The prices are made up. */
-    products: (account = DEFAULT_SUBJECT) => [
-      {
-        id: PLANS.annual,
-        displayPrice: '$29.99',
-        period: 'year',
-        trialDays: ledger.find(account) ? null : TRIAL_DAYS,
-      },
-      { id: PLANS.monthly, displayPrice: '$3.99', period: 'month', trialDays: null },
-    ],
+    products: (account = DEFAULT_SUBJECT) => productsFor(ledger.find(account) !== undefined),
 
     /** @param {Parameters<Ledger['buy']>[1]} order */
     async purchase(order, account = DEFAULT_SUBJECT) {
@@ -100,6 +91,26 @@ export function createStore(keys, ledger, clock) {
 
     /** @param {(typeof EVENTS)[number]} event */
     apply: (event, account = DEFAULT_SUBJECT) => ledger.apply(account, event),
+
+    /**
+     * The request by which the store would tell of a change to this account's subscription.
+     * @param {string} [account]
+     * @param {object} [changes] To its `data`.
+     */
+    async notice(account = DEFAULT_SUBJECT, changes) {
+      const subscription = ledger.find(account);
+      const data = subscription && {
+        appAppleId: APP_APPLE_ID,
+        bundleId: BUNDLE_ID,
+        environment: subscription.environment,
+        signedTransactionInfo: await signTransaction(subscription),
+        signedRenewalInfo: await signRenewal(subscription),
+        ...changes,
+      };
+      const about = { notificationType: 'DID_RENEW', notificationUUID: randomUUID(), version: '2.0' };
+      const payload = { signedPayload: await sign({ ...about, data }) };
+      return { method: /** @type {const} */ ('POST'), url: '/v1/stores/apple', payload };
+    },
 
     /**
      * By the machine's clock, which is the one that Apple's library signs with.

@@ -3,25 +3,16 @@
 /** @import { FcmSettings } from '../../server/providers/fcm.js' */
 /** @import { Reply } from './errors.js' */
 /** @import { Message } from './message.js' */
-import { generateKeyPair, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
-import { promisify } from 'node:util';
-import { jwtVerify } from 'jose';
+import { FCM_SCOPE } from '../../server/providers/fcm.js';
+import { createTokenService, PROJECT } from '../googleTokens.js';
 import { fcmError } from './errors.js';
 import { sendSchema } from './message.js';
 
-const PROJECT = 'stand-in';
-const ACCOUNT = 'sender@stand-in.example';
-
 /** The tokens that this stand-in takes for its own begin with this. */
 export const TOKEN_PREFIX = 'stand-in:';
-
-const makeKeys = () => promisify(generateKeyPair)('rsa', { modulusLength: 2048 });
-
-/** @type {ReturnType<typeof makeKeys> | undefined} */
-let keys;
 
 /** @typedef {Awaited<ReturnType<typeof startFcm>>} FcmStandIn */
 
@@ -30,12 +21,11 @@ let keys;
  * @param {() => number} clock
  */
 export async function startFcm(clock) {
-  const { privateKey, publicKey } = await (keys ??= makeKeys());
+  const tokens = await createTokenService(FCM_SCOPE);
   const standIn = {
     /** @type {{ at: number, message: Message }[]} */
     accepted: [],
-    /** @type {Set<string>} */
-    accessTokens: new Set(),
+    accessTokens: tokens.granted,
     /** @type {Set<string>} */
     unregistered: new Set(),
     /**
@@ -46,34 +36,12 @@ export async function startFcm(clock) {
   };
 
   /**
-   * @param {URLSearchParams} form
-   * @returns {Promise<Reply>}
-   */
-  async function grantToken(form) {
-    const claims = await jwtVerify(form.get('assertion') ?? '', publicKey, {
-      algorithms: ['RS256'],
-      issuer: ACCOUNT,
-      audience: 'https://oauth2.googleapis.com/token',
-      requiredClaims: ['exp'],
-      maxTokenAge: '1h',
-    }).catch(() => null);
-    const isGranted =
-      form.get('grant_type') === 'urn:ietf:params:oauth:grant-type:jwt-bearer' &&
-      claims?.payload.scope === 'https://www.googleapis.com/auth/firebase.messaging';
-    if (!isGranted)
-      return { status: 400, body: { error: 'invalid_grant', error_description: 'Invalid JWT' } };
-    const token = randomUUID();
-    standIn.accessTokens.add(`Bearer ${token}`);
-    return { status: 200, body: { access_token: token, expires_in: 3599, token_type: 'Bearer' } };
-  }
-
-  /**
    * @param {IncomingMessage} request
    * @returns {Promise<Reply>}
    */
   async function respond(request) {
     const body = await text(request);
-    if (request.url === '/token') return grantToken(new URLSearchParams(body));
+    if (request.url === '/token') return tokens.grant(new URLSearchParams(body));
     if (request.url !== `/v1/projects/${PROJECT}/messages:send`) return fcmError('NOT_FOUND');
     if (!standIn.accessTokens.has(String(request.headers.authorization))) return fcmError('UNAUTHENTICATED');
     const { data, error } = sendSchema.safeParse(JSON.parse(body));
@@ -97,13 +65,7 @@ export async function startFcm(clock) {
 
   return Object.assign(standIn, {
     /** @type {FcmSettings} */
-    settings: {
-      projectId: PROJECT,
-      clientEmail: ACCOUNT,
-      privateKey: String(privateKey.export({ type: 'pkcs8', format: 'pem' })),
-      url,
-      tokenUrl: `${url}/token`,
-    },
+    settings: { ...tokens.accountAt(`${url}/token`), url },
     async close() {
       server.close().closeAllConnections();
       await once(server, 'close');

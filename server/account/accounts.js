@@ -1,15 +1,15 @@
-/** @import { Account, AccountChanges, Credentials, Entitlement } from '../../src/services/contract/account.js' */
+/** @import { Account, AccountChanges, Entitlement, Settings } from '../../src/services/contract/account.js' */
 /** @import { Entitlements } from '../billing/entitlements.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
 /** @import { User } from '../userLock.js' */
-/** @import { Identity } from './identity.js' */
+/** @import { Identity, Person } from './identity.js' */
 /** @import { Revocations } from './revocations.js' */
 /** @import { Sessions } from './sessions.js' */
 import { eq, sql } from 'drizzle-orm';
 import { eraseAllowances, payerOf } from '../allowances.js';
 import { describeError, unauthorized } from '../errors.js';
-import { users } from '../schema/account.js';
+import { users, webSignIns } from '../schema/account.js';
 import { compositions } from '../schema/insights.js';
 import { readRainWatch, saveRainWatch } from './rainWatch.js';
 
@@ -45,14 +45,37 @@ export function createAccounts(
     return toAccount(db, user, entitlement ?? (await entitlements.recheck(userId)));
   }
 
+  /**
+   * Every other row of the user goes by cascade.
+   * @param {string} userId
+   */
+  async function remove(userId) {
+    const revocation = await withUser(userId, async (tx, { appleRefreshToken }) => {
+      await tx.delete(users).where(eq(users.id, userId));
+      await tx.delete(webSignIns).where(eq(webSignIns.subject, userId));
+      await eraseAllowances(tx, payerOf(userId));
+      return appleRefreshToken && revocations.add(tx, appleRefreshToken);
+    });
+    sessions.valid.forgetAll();
+    entitlements.subscribers.forget(userId);
+    if (!revocation) return;
+    // The account is gone, so nothing that fails from here on may be reported as a failed deletion.
+    await revocations
+      .attempt(revocation)
+      .catch((error) => log.warn(describeError(error), 'revocation left to the worker'));
+  }
+
   return {
     read,
 
-    /** @param {Credentials} credentials */
-    async signIn({ identityToken, authorizationCode, settings }) {
-      const id = await identity.verify(identityToken);
+    /**
+     * @param {Person} person
+     * @param {Settings} settings They apply only to a new user.
+     */
+    async signIn(person, settings) {
+      const id = person.subject;
       const [appleRefreshToken, entitlement] = await Promise.all([
-        identity.fetchRefreshToken(authorizationCode, id),
+        identity.fetchRefreshToken(person),
         entitlements.recheck(id),
       ]);
       return db.transaction(async (tx) => {
@@ -92,23 +115,16 @@ export function createAccounts(
       return read(userId);
     },
 
+    remove,
+
     /**
-     * Every other row of the user goes by cascade.
      * @param {string} userId
+     * @returns {Promise<boolean>} Whether there was such an account.
      */
-    async remove(userId) {
-      const revocation = await withUser(userId, async (tx, { appleRefreshToken }) => {
-        await tx.delete(users).where(eq(users.id, userId));
-        await eraseAllowances(tx, payerOf(userId));
-        return appleRefreshToken && revocations.add(tx, appleRefreshToken);
-      });
-      sessions.valid.forgetAll();
-      entitlements.subscribers.forget(userId);
-      if (!revocation) return;
-      // The account is gone, so nothing that fails from here on may be reported as a failed deletion.
-      await revocations
-        .attempt(revocation)
-        .catch((error) => log.warn(describeError(error), 'revocation left to the worker'));
+    async removeIfAny(userId) {
+      if ((await db.$count(users, eq(users.id, userId))) === 0) return false;
+      await remove(userId);
+      return true;
     },
 
     /** @param {string} appAccountToken */

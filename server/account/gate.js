@@ -1,15 +1,9 @@
-/** @import { FastifyRequest } from 'fastify' */
 /** @import { Entitlements } from '../billing/entitlements.js' */
 /** @import { Api, Context } from '../context.js' */
 /** @import { Sessions } from './sessions.js' */
+import { bearerToken } from '../bearer.js';
 import { ApiError, unauthorized } from '../errors.js';
 import { createLimiter } from '../rateLimits.js';
-
-const SCHEME = 'Bearer ';
-
-/** @param {FastifyRequest} request */
-export const bearerToken = ({ headers: { authorization } }) =>
-  authorization?.startsWith(SCHEME) ? authorization.slice(SCHEME.length) : '';
 
 /**
  * Closes every route of the scope to all but subscribers, unless its `config.access` opens it.
@@ -19,7 +13,6 @@ export const bearerToken = ({ headers: { authorization } }) =>
 export function addGate(api, { context, sessions, entitlements: { subscribers } }) {
   const limitAccount = createLimiter(context.rateLimits.account);
   const limitAddress = createLimiter(context.rateLimits.anonymous);
-  const healthUrl = `${api.prefix}/health`;
 
   api.decorateRequest('userId', '');
   api.decorateRequest('sessionId', '');
@@ -28,7 +21,7 @@ export function addGate(api, { context, sessions, entitlements: { subscribers } 
     const { access, url } = request.routeOptions.config;
     if (access === 'pass') return;
     if (access === 'public') {
-      if (url !== healthUrl) await limitAddress(request.ip);
+      if (url !== '/v1/health') await limitAddress(request.ip);
       return;
     }
 

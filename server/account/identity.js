@@ -1,9 +1,20 @@
 /** @import { Context } from '../context.js' */
 /** @import { AppleSettings } from '../providers/apple.js' */
+/** @import { AndroidSettings } from '../providers/play.js' */
 import { compactDecrypt, CompactEncrypt } from 'jose';
 import { ApiError, describeError } from '../errors.js';
 import { createAppleSignIn } from '../providers/apple.js';
 import { createNonces } from './nonces.js';
+import { createWebSignIn } from './webSignIn.js';
+
+/** @typedef {import('../providers/apple.js').Client} Client */
+
+/**
+ * Someone whom Apple has just vouched for.
+ * @typedef {{ subject: string, authorizationCode: string, client: Client }} Person
+ */
+
+export const signInFailed = () => new ApiError(401, 'invalid_identity_token', 'Sign-in failed, try again.');
 
 /** @typedef {ReturnType<typeof createIdentity>} Identity */
 
@@ -11,39 +22,40 @@ import { createNonces } from './nonces.js';
  * Who Apple says a person is, and the token that ends that link.
  * @param {Context} context
  * @param {AppleSettings} settings
+ * @param {AndroidSettings | null} android
  */
-export function createIdentity(context, settings) {
+export function createIdentity(context, settings, android) {
   const { clock, log } = context;
   const { tokenEncryptionKey } = settings;
   const apple = createAppleSignIn(settings, clock);
   const nonces = createNonces(context, tokenEncryptionKey);
+  const iphone = { id: settings.bundleId };
 
   return {
     issueNonce: nonces.issue,
     sweepNonces: nonces.sweep,
+    web: android && createWebSignIn(context, apple, android),
 
     /**
-     * The token's subject, the first time that it is shown.
-     * @param {string} identityToken
+     * Whom the answer of an iPhone's sheet names, the first time that it is shown.
+     * @param {{ identityToken: string, authorizationCode: string }} credentials
+     * @returns {Promise<Person>}
      */
-    async verify(identityToken) {
-      const claims = await apple.verifyIdentity(identityToken);
-      if (!claims || !(await nonces.spend(claims.nonce))) {
-        throw new ApiError(401, 'invalid_identity_token', 'Sign-in failed, try again.');
-      }
-      return claims.subject;
+    async verify({ identityToken, authorizationCode }) {
+      const claims = await apple.verifyIdentity(identityToken, iphone);
+      if (!claims || !(await nonces.spend(claims.nonce))) throw signInFailed();
+      return { subject: claims.subject, authorizationCode, client: iphone };
     },
 
     /**
      * Encrypted, or null: nobody is kept from signing in for want of it.
-     * @param {string} code
-     * @param {string} subject
+     * @param {Person} person
      */
-    async fetchRefreshToken(code, subject) {
+    async fetchRefreshToken({ authorizationCode, subject, client }) {
       try {
-        const token = await apple.exchangeCode(code, subject);
+        const token = await apple.exchangeCode(authorizationCode, subject, client);
         return await new CompactEncrypt(Buffer.from(token))
-          .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+          .setProtectedHeader({ alg: 'dir', enc: 'A256GCM', client: client.id })
           .encrypt(tokenEncryptionKey);
       } catch (error) {
         log.warn(describeError(error), 'authorization code not exchanged');
@@ -53,8 +65,11 @@ export function createIdentity(context, settings) {
 
     /** @param {string} encryptedToken */
     async revoke(encryptedToken) {
-      const { plaintext } = await compactDecrypt(encryptedToken, tokenEncryptionKey);
-      await apple.revoke(Buffer.from(plaintext).toString());
+      const { plaintext, protectedHeader } = await compactDecrypt(encryptedToken, tokenEncryptionKey);
+      // Tokens that 0.1 stored name no client.
+      await apple.revoke(Buffer.from(plaintext).toString(), {
+        id: String(protectedHeader.client ?? iphone.id),
+      });
     },
   };
 }

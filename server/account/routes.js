@@ -14,8 +14,13 @@ import {
   purchaseSchema,
   signedInSchema,
   signInSchema,
+  webFlowSchema,
+  webSignInSchema,
+  webStartSchema,
 } from '../../src/services/contract/account.js';
-import { bearerToken } from './gate.js';
+import { bearerToken } from '../bearer.js';
+import { ApiError } from '../errors.js';
+import { signInFailed } from './identity.js';
 
 const PUBLIC = /** @type {const} */ ({ access: 'public' });
 const SIGNED_IN = /** @type {const} */ ({ access: 'session' });
@@ -34,7 +39,28 @@ export function addAccountRoutes(api, { accounts, identity, sessions, purchases,
   api.post(
     '/auth/apple',
     { config: PUBLIC, schema: { body: signInSchema, response: { 200: signedInSchema } } },
-    ({ body }) => accounts.signIn(body),
+    async ({ body }) => accounts.signIn(await identity.verify(body), body.settings),
+  );
+
+  function webSignIn() {
+    if (!identity.web) throw new ApiError(404, 'not_found', 'This server is not set up for Android.');
+    return identity.web;
+  }
+
+  api.post(
+    '/auth/web/start',
+    { config: PUBLIC, schema: { body: webStartSchema, response: { 200: webFlowSchema } } },
+    async ({ body }) => ({ url: await webSignIn().begin(body.secretHash) }),
+  );
+
+  api.post(
+    '/auth/web',
+    { config: PUBLIC, schema: { body: webSignInSchema, response: { 200: signedInSchema } } },
+    async ({ body }) => {
+      const person = await webSignIn().redeem(body.code, body.secret);
+      if (!person) throw signInFailed();
+      return accounts.signIn(person, body.settings);
+    },
   );
 
   api.delete('/session', { config: SIGNED_IN, schema: { response: NO_CONTENT } }, async (request, reply) => {

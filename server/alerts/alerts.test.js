@@ -88,7 +88,7 @@ test('a score of 50 with no rain is sent without sound, also where the lifted in
   const [{ title, apns, android }] = pushes();
   assert.deepEqual(
     [title, apns.payload.aps.sound, android.notification.channel_id, android.notification.default_sound],
-    ['Storms could form · Denver', undefined, 'storm-risk', false],
+    ['Storms could form · Denver', undefined, 'quiet', false],
   );
 });
 

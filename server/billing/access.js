@@ -5,7 +5,7 @@ import { DAY, HOUR } from '../../src/services/weather/time.js';
 /** How long a renewal is taken on trust while the store cannot confirm it. */
 export const OUTAGE_ALLOWANCE = 72 * HOUR;
 
-/** @typedef {Pick<Subscription, 'productId' | 'status' | 'expiresAt' | 'willRenew' | 'verifiedAt'>} Facts */
+/** @typedef {Pick<Subscription, 'store' | 'productId' | 'status' | 'expiresAt' | 'willRenew' | 'verifiedAt'>} Facts */
 
 /** @type {Subscription['status'][]} */
 export const WITH_ACCESS = ['trial', 'active', 'grace'];
@@ -24,20 +24,22 @@ export const givesAccess = (status) => WITH_ACCESS.includes(status);
 export const isPaidUp = ({ status, expiresAt }, now) => givesAccess(status) && now < expiresAt.getTime();
 
 /**
- * @param {Facts} subscription
+ * @param {Subscription} subscription
  * @param {number} now
  * @param {number} maxAge
  */
-export function isDueForCheck({ status, expiresAt, verifiedAt }, now, maxAge) {
+export function isDueForCheck({ status, expiresAt, verifiedAt, checkAt }, now, maxAge) {
+  if (checkAt === null) return false;
   const endedSince = givesAccess(status) && verifiedAt < expiresAt && expiresAt.getTime() <= now;
   return endedSince || Math.abs(now - verifiedAt.getTime()) >= maxAge;
 }
 
 /**
  * When the worker should next ask the store: as the period ends, and at least daily.
- * @param {Facts} subscription
+ * @param {Omit<Facts, 'store'>} subscription
  */
 export function nextCheck({ status, expiresAt, verifiedAt }) {
+  if (status === 'pending') return new Date(verifiedAt.getTime() + HOUR);
   const inADay = verifiedAt.getTime() + DAY;
   if (!givesAccess(status)) return new Date(inADay);
   // The store can go on reporting the old period for a while after it has ended.
@@ -50,9 +52,10 @@ export function nextCheck({ status, expiresAt, verifiedAt }) {
  * @param {number} now
  * @returns {Entitlement}
  */
-function entitlementFrom({ productId, status, expiresAt, willRenew, verifiedAt }, now) {
+function entitlementFrom({ store, productId, status, expiresAt, willRenew, verifiedAt }, now) {
   const paymentFailed = status === 'grace' || status === 'retry';
-  const shared = { productId, expiresAt: expiresAt.getTime(), paymentFailed, checkedAt: now };
+  const held = status === 'paused' || status === 'pending' ? status : null;
+  const shared = { store, productId, expiresAt: expiresAt.getTime(), paymentFailed, held, checkedAt: now };
   if (!givesAccess(status)) {
     return {
       ...shared,
@@ -70,11 +73,20 @@ function entitlementFrom({ productId, status, expiresAt, willRenew, verifiedAt }
   return { ...shared, active, state: active ? status : 'expired', willRenew, accessUntil, unconfirmed };
 }
 
-/** @param {Entitlement} a @param {Entitlement} b */
+/**
+ * One that a store may yet charge for comes before one that is over, so that nobody is asked to pay twice.
+ * @param {Entitlement} entitlement
+ */
+const mayReturn = ({ paymentFailed, held }) => Number(paymentFailed || held !== null);
+
+/**
+ * @param {Entitlement} a
+ * @param {Entitlement} b
+ */
 const bestFirst = (a, b) =>
   Number(b.active) - Number(a.active) ||
   Number(b.unconfirmed) - Number(a.unconfirmed) ||
-  (b.accessUntil ?? 0) - (a.accessUntil ?? 0) ||
+  (b.active ? Number(b.accessUntil) - Number(a.accessUntil) : mayReturn(b) - mayReturn(a)) ||
   (b.expiresAt ?? 0) - (a.expiresAt ?? 0);
 
 /**
@@ -98,6 +110,8 @@ export function entitlementOf(subscriptions, now) {
   return {
     active: false,
     state: 'none',
+    store: null,
+    held: null,
     productId: null,
     expiresAt: null,
     willRenew: false,

@@ -24,7 +24,7 @@ export function createEntitlements({ db, clock }, checks, recheckAfter) {
   async function checkedSubscriptions(userId, maxAgeIfPaidUp) {
     const subscriptions = await subscriptionsOf(userId);
     const now = clock();
-    // A lapsed user may have paid in the App Store a moment ago.
+    // A lapsed user may have paid in the store a moment ago.
     const maxAge = subscriptions.some((one) => isPaidUp(one, now)) ? maxAgeIfPaidUp : recheckAfter;
     const due = subscriptions.filter((one) => isDueForCheck(one, now, maxAge));
     if (due.length === 0) return subscriptions;
@@ -44,6 +44,9 @@ export function createEntitlements({ db, clock }, checks, recheckAfter) {
   return {
     /** Who has access, by user id, and whose allowances they use. */
     subscribers,
+
+    /** @param {string[]} [userIds] Those whose subscriptions have changed. */
+    forget: (userIds = []) => userIds.forEach(subscribers.forget),
 
     /** @param {string} userId */
     stored: async (userId) => entitlementOf(await subscriptionsOf(userId), clock()),

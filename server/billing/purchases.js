@@ -1,72 +1,53 @@
 /** @import { Purchase } from '../../src/services/contract/account.js' */
 /** @import { Context } from '../context.js' */
-/** @import { createAppStore, Transaction } from '../providers/appStore.js' */
+/** @import { Stores } from '../providers/store.js' */
 /** @import { Entitlements } from './entitlements.js' */
 /** @import { StoreChecks } from './storeChecks.js' */
-import { createSpending, payerOf } from '../allowances.js';
-import { ApiError, ProviderError, ProviderPaused } from '../errors.js';
+import { ApiError, ProviderError } from '../errors.js';
 import { givesAccess } from './access.js';
 import { assignSubscription } from './ownership.js';
 import { recordAnswer } from './subscriptions.js';
 
 /** @param {string} message */
 const invalidTransaction = (message) => new ApiError(422, 'invalid_transaction', message);
+const notOurs = () => invalidTransaction('The store does not know this as a purchase of this app.');
 const refunded = () => invalidTransaction('This purchase was refunded.');
 
 /** @typedef {ReturnType<typeof createPurchases>} Purchases */
 
 /**
  * @param {Context} context
- * @param {{ store: ReturnType<typeof createAppStore>, checks: StoreChecks, entitlements: Entitlements }} parts
+ * @param {{ stores: Stores, checks: StoreChecks, entitlements: Entitlements }} parts
  */
-export function createPurchases(context, { store, checks, entitlements }) {
-  const { db, withUser, clock, rateLimits } = context;
-  const spend = createSpending(
-    context,
-    { 'store calls': rateLimits.storeCalls },
-    'Too many purchases were checked. Try again shortly.',
-  );
-
+export const createPurchases = ({ db, withUser, clock }, { stores, checks, entitlements }) => ({
   /**
    * @param {string} userId
-   * @param {Transaction} transaction
+   * @param {Purchase} purchase
    */
-  async function askStore(userId, transaction) {
-    const refund = await spend(payerOf(userId), 1);
-    try {
-      return await checks.ask(transaction);
-    } catch (error) {
-      if (error instanceof ProviderPaused) await refund(1);
-      throw error;
+  async claim(userId, { signedTransaction, purchaseToken, restore }) {
+    /** @type {keyof Stores} */
+    const name = purchaseToken === undefined ? 'apple' : 'google';
+    const store = stores[name];
+    // The operator may only have left out a setting, so the phone must keep the purchase and try again.
+    if (!store) throw new ProviderError(name, 'this store is not set up');
+    const proof = await store.readProof(purchaseToken ?? signedTransaction ?? '');
+    if (!proof) throw notOurs();
+    if (proof.isRefunded) throw refunded();
+
+    const key = { store: name, storeId: proof.storeId };
+    const answer = await checks.askFor(userId, key);
+    if (answer === 'invalid') throw notOurs();
+    // The phone can hear of a payment before the store's API does. It must try again, not give up.
+    const notKnownYet = new ProviderError(store.name, 'purchase not known yet');
+    if (answer === 'unknown') throw notKnownYet;
+    const { payment = answer.latest } = proof;
+    if (answer.latest.purchasedAt < payment.purchasedAt && !givesAccess(answer.status)) throw notKnownYet;
+
+    if (answer.status === 'revoked') {
+      entitlements.forget(await recordAnswer(db, key, answer));
+      throw refunded();
     }
-  }
-
-  /** @param {string | undefined} owner */
-  function forgetAccess(owner) {
-    if (owner) entitlements.subscribers.forget(owner);
-  }
-
-  return {
-    /**
-     * @param {string} userId
-     * @param {Purchase} purchase
-     */
-    async claim(userId, { signedTransaction, restore }) {
-      const transaction = await store.verifyTransaction(signedTransaction);
-      if (!transaction) throw invalidTransaction('The App Store did not sign this purchase for this app.');
-      if (transaction.revocationDate) throw refunded();
-
-      const answer = await askStore(userId, transaction);
-      // The phone can hear of a payment before the store's API does. It must try again, not give up.
-      if (!answer || (answer.purchasedAt < transaction.purchaseDate && !givesAccess(answer.status))) {
-        throw new ProviderError('App Store', 'purchase not known yet');
-      }
-      if (answer.status === 'revoked') {
-        forgetAccess(await recordAnswer(db, transaction, answer));
-        throw refunded();
-      }
-      const claim = { transaction, answer, restore };
-      forgetAccess(await withUser(userId, (tx, user) => assignSubscription(tx, user, claim, clock())));
-    },
-  };
-}
+    const claim = { key, payment, answer, restore };
+    entitlements.forget(await withUser(userId, (tx, user) => assignSubscription(tx, user, claim, clock())));
+  },
+});

@@ -1,23 +1,23 @@
 /** @import { Database } from '../database.js' */
-/** @import { StoreAnswer, SubscriptionKey } from '../providers/appStore.js' */
-import { and, eq, gt, inArray, lte, or, sql } from 'drizzle-orm';
+/** @import { StoreAnswer, SubscriptionKey } from '../providers/store.js' */
+import { and, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
 import { subscriptions } from '../schema/billing.js';
 import { nextCheck, OUTAGE_ALLOWANCE, WITH_ACCESS } from './access.js';
 
 /**
  * @typedef {typeof subscriptions.$inferSelect} Subscription
- * @typedef {Omit<StoreAnswer, 'purchasedAt'> & { verifiedAt: Date }} Answer
+ * @typedef {Omit<StoreAnswer, 'latest' | 'status'> & Pick<Subscription, 'status' | 'verifiedAt'>} Answer
  */
 
-/** @param {SubscriptionKey} key */
-export const idOf = ({ environment, originalTransactionId }) => `${environment} ${originalTransactionId}`;
+/**
+ * An id of Apple's holds a space, and one of Google's never does, so the two cannot be the same.
+ * @param {SubscriptionKey} key
+ */
+export const idOf = ({ storeId }) => storeId;
 
 /** @param {SubscriptionKey} key */
-export const hasKey = ({ originalTransactionId, environment }) =>
-  and(
-    eq(subscriptions.originalTransactionId, originalTransactionId),
-    eq(subscriptions.environment, environment),
-  );
+export const hasKey = ({ store, storeId }) =>
+  and(eq(subscriptions.store, store), eq(subscriptions.storeId, storeId));
 
 /**
  * Whether a user's stored entitlement is active, as a condition for queries over many users.
@@ -42,7 +42,7 @@ export function prepareSubscriptionsOf(db) {
   const query = db
     .select()
     .from(subscriptions)
-    .where(eq(subscriptions.userId, sql.placeholder('userId')))
+    .where(and(eq(subscriptions.userId, sql.placeholder('userId')), ne(subscriptions.status, 'replaced')))
     .prepare('');
   return (/** @type {string} */ userId) => query.execute({ userId });
 }
@@ -51,9 +51,50 @@ export function prepareSubscriptionsOf(db) {
  * The columns that an answer sets.
  * @param {Answer} answer
  */
-export function columnsOf(answer) {
+function columnsOf(answer) {
   const { productId, status, expiresAt, willRenew, signedAt, verifiedAt } = answer;
-  return { productId, status, expiresAt, willRenew, signedAt, verifiedAt, checkAt: nextCheck(answer) };
+  return {
+    ...{ productId, status, expiresAt, willRenew, signedAt, verifiedAt },
+    checkAt: answer.isFinal ? null : nextCheck(answer),
+    acknowledgeAt: answer.mustAcknowledge ? verifiedAt : null,
+  };
+}
+
+/**
+ * Ends the subscription that this one continues. If that has no row, one is made, so that nobody can claim it later.
+ * @param {Database} db
+ * @param {SubscriptionKey} key
+ * @param {string} userId
+ * @param {Answer} answer
+ * @returns {Promise<string[]>} Its owner, if there is such a subscription.
+ */
+async function retirePrevious(db, { store }, userId, answer) {
+  const storeId = answer.previous?.storeId;
+  if (!storeId || answer.status === 'pending') return [];
+  const ended = /** @type {const} */ ({
+    status: 'replaced',
+    willRenew: false,
+    checkAt: null,
+    acknowledgeAt: null,
+  });
+  const rows = await db
+    .insert(subscriptions)
+    .values({ ...columnsOf(answer), ...ended, store, storeId, userId, claimedThrough: answer.verifiedAt })
+    .onConflictDoUpdate({ target: [subscriptions.store, subscriptions.storeId], set: ended })
+    .returning({ userId: subscriptions.userId });
+  return rows.map((row) => row.userId);
+}
+
+/**
+ * @param {Database} tx
+ * @param {SubscriptionKey} key
+ * @param {Pick<Subscription, 'userId' | 'claimedThrough'>} ownership
+ * @param {Answer} answer
+ * @returns {Promise<string[]>} The users whose access may have changed.
+ */
+export async function insertSubscription(tx, key, ownership, answer) {
+  await tx.insert(subscriptions).values({ ...key, ...ownership, ...columnsOf(answer) });
+  return [ownership.userId, ...(await retirePrevious(tx, key, ownership.userId, answer))];
 }
 
 /**
@@ -61,13 +102,14 @@ export function columnsOf(answer) {
  * @param {Database} db
  * @param {SubscriptionKey} key
  * @param {Answer} answer
- * @returns {Promise<string | undefined>} The owner, if anything was stored.
+ * @returns {Promise<string[] | undefined>} The users whose access may have changed, if anything was stored.
  */
 export async function recordAnswer(db, key, answer) {
+  const { signedAt, status, userId } = subscriptions;
   const [updated] = await db
     .update(subscriptions)
     .set(columnsOf(answer))
-    .where(and(hasKey(key), lte(subscriptions.signedAt, answer.signedAt)))
-    .returning({ userId: subscriptions.userId });
-  return updated?.userId;
+    .where(and(hasKey(key), lte(signedAt, answer.signedAt), ne(status, 'replaced')))
+    .returning({ userId });
+  return updated && [updated.userId, ...(await retirePrevious(db, key, updated.userId, answer))];
 }

@@ -1,25 +1,14 @@
 /** @import { AppleSettings } from './apple.js' */
-import { decodeJwt } from 'jose';
+/** @import { Payment, Store, StoreAnswer } from './store.js' */
 import { z } from 'zod';
-import { PLANS } from '../../src/services/contract/limits.js';
+import { isPlanId } from '../../src/services/contract/limits.js';
 import { ProviderError } from '../errors.js';
 import { createClient } from './http.js';
+import { peekClaims } from './signedTokens.js';
 
 /**
  * @typedef {z.infer<typeof environmentSchema>} Environment
  * @typedef {z.infer<typeof transactionSchema>} Transaction
- * @typedef {{ originalTransactionId: string, environment: Environment }} SubscriptionKey
- */
-
-/**
- * What the store says of a subscription now.
- * @typedef {object} StoreAnswer
- * @property {string} productId
- * @property {'trial' | 'active' | 'grace' | 'retry' | 'expired' | 'revoked'} status
- * @property {Date} expiresAt End of the paid period, trial or grace period.
- * @property {boolean} willRenew
- * @property {Date} purchasedAt Of its latest transaction.
- * @property {Date} signedAt
  */
 
 const PROVIDER = 'App Store';
@@ -61,8 +50,26 @@ const entrySchema = z.object({
 });
 const statusesSchema = z.object({ data: z.array(z.object({ lastTransactions: z.array(entrySchema) })) });
 
-/** @param {Transaction} transaction */
-const isForPlan = ({ productId }) => Object.values(PLANS).some((plan) => plan === productId);
+const noticeSchema = z.object({ signedPayload: z.string() });
+
+/**
+ * Each environment numbers its own transactions, so a subscription's id holds both.
+ * @param {Transaction} transaction
+ */
+const storeIdOf = ({ environment, originalTransactionId }) => `${environment} ${originalTransactionId}`;
+
+/** @param {string} storeId */
+const partsOf = (storeId) => /** @type {[Environment, string]} */ (storeId.split(' '));
+
+/**
+ * @param {Transaction} transaction
+ * @returns {Payment}
+ */
+const toPayment = ({ purchaseDate, appAccountToken, transactionReason }) => ({
+  purchasedAt: purchaseDate,
+  accountToken: appAccountToken || undefined,
+  isRenewal: transactionReason !== 'PURCHASE',
+});
 
 /**
  * @param {keyof typeof STATUSES} code
@@ -71,7 +78,7 @@ const isForPlan = ({ productId }) => Object.values(PLANS).some((plan) => plan ==
  */
 function statusOf(code, latest) {
   if (latest.revocationDate) return 'revoked';
-  if (!isForPlan(latest)) return 'expired';
+  if (!isPlanId(latest.productId)) return 'expired';
   return STATUSES[code] === 'active' && latest.offerDiscountType === 'FREE_TRIAL' ? 'trial' : STATUSES[code];
 }
 
@@ -123,45 +130,54 @@ async function connect({ bundleId, timeout, store }, name, clock) {
 }
 
 /**
- * Unverified: it only picks the verifier, which checks it again.
- * @param {string} signedTransaction
+ * @param {AppleSettings} settings
+ * @param {() => number} clock
+ * @returns {Store}
  */
-function claimedEnvironment(signedTransaction) {
-  try {
-    return environmentSchema.parse(decodeJwt(signedTransaction).environment);
-  } catch {
-    return null;
-  }
-}
-
-/** @param {AppleSettings} settings @param {() => number} clock */
 export function createAppStore(settings, clock) {
   /** @type {Partial<Record<Environment, ReturnType<typeof connect>>>} */
   const connections = {};
   /** @param {Environment} environment */
   const connection = (environment) => (connections[environment] ??= connect(settings, environment, clock));
 
+  /**
+   * The environment that a signed document claims only picks the verifier, which checks it again.
+   * @param {unknown} claimed
+   */
+  async function verifierFor(claimed) {
+    const environment = environmentSchema.safeParse(claimed).data;
+    return environment && (await connection(environment)).verifier;
+  }
+
+  /** @type {Store['readProof']} */
+  async function readProof(signedTransaction) {
+    const verifier = await verifierFor(peekClaims(signedTransaction).environment);
+    const payload = await verifier?.verifyAndDecodeTransaction(signedTransaction).catch(() => null);
+    const transaction = transactionSchema.safeParse(payload).data;
+    if (!transaction || !isPlanId(transaction.productId)) return null;
+    const isRefunded = transaction.revocationDate !== undefined;
+    return { storeId: storeIdOf(transaction), payment: toPayment(transaction), isRefunded };
+  }
+
   return {
-    /**
-     * Null unless the store signed it for one of this app's plans. Calls nobody.
-     * @param {string} signedTransaction
-     * @returns {Promise<Transaction | null>}
-     */
-    async verifyTransaction(signedTransaction) {
-      const environment = claimedEnvironment(signedTransaction);
-      if (!environment) return null;
-      const { verifier } = await connection(environment);
-      const payload = await verifier.verifyAndDecodeTransaction(signedTransaction).catch(() => null);
-      const transaction = transactionSchema.safeParse(payload).data;
-      return transaction && isForPlan(transaction) ? transaction : null;
+    name: PROVIDER,
+    hostOf: (storeId) => partsOf(storeId)[0],
+    readProof,
+
+    async readNotice({ body }) {
+      const signedPayload = noticeSchema.safeParse(body).data?.signedPayload ?? '';
+      const { data, summary } = /** @type {Record<string, { environment?: unknown } | undefined>} */ (
+        peekClaims(signedPayload)
+      );
+      const verifier = await verifierFor((data ?? summary)?.environment);
+      const notice = await verifier?.verifyAndDecodeNotification(signedPayload).catch(() => null);
+      if (!notice) return null;
+      // A test notification, or one about many subscriptions, holds no transaction.
+      return { storeId: (await readProof(notice.data?.signedTransactionInfo ?? ''))?.storeId };
     },
 
-    /**
-     * Null when the store knows no such subscription. A ProviderError has a status if the store replied at all.
-     * @param {SubscriptionKey} key
-     * @returns {Promise<StoreAnswer | null>}
-     */
-    async fetchStatus({ originalTransactionId, environment }) {
+    async fetchStatus(storeId) {
+      const [environment, originalTransactionId] = partsOf(storeId);
       const { client, verifier, APIException } = await connection(environment);
       try {
         const { data } = statusesSchema.parse(await client.getAllSubscriptionStatuses(originalTransactionId));
@@ -181,13 +197,13 @@ export function createAppStore(settings, clock) {
           status,
           expiresAt: (status === 'grace' && renewal.gracePeriodExpiresDate) || latest.expiresDate,
           willRenew: renewal.autoRenewStatus === 1,
-          purchasedAt: latest.purchaseDate,
+          latest: toPayment(latest),
           signedAt: renewal.signedDate,
         };
       } catch (error) {
         if (error instanceof ProviderError) throw error;
         if (!(error instanceof APIException)) throw new ProviderError(PROVIDER, 'invalid reply', 200);
-        if (NOT_FOUND.includes(Number(error.apiError))) return null;
+        if (NOT_FOUND.includes(Number(error.apiError))) return 'unknown';
         throw new ProviderError(PROVIDER, `HTTP ${error.httpStatusCode}`, error.httpStatusCode);
       }
     },

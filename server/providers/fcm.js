@@ -1,7 +1,7 @@
-/** @import { JWT } from 'google-auth-library' */
-import { z } from 'zod';
+/** @import { GoogleAccount } from './googleAccount.js' */
 import { MINUTE } from '../../src/services/weather/time.js';
 import { ProviderError } from '../errors.js';
+import { createAccessTokens } from './googleAccount.js';
 import { createClient } from './http.js';
 
 export const FCM_SCOPE = 'https://www.googleapis.com/auth/firebase.messaging';
@@ -12,13 +12,8 @@ const TIMEOUT = 5000;
 const QUOTA_WAIT = MINUTE;
 
 /**
- * @typedef {object} FcmSettings
- * @property {string} projectId
- * @property {string} clientEmail
- * @property {string} privateKey
- * @property {string} url
- * @property {string} tokenUrl
- * @property {number} [timeout] Milliseconds.
+ * The timeout is in milliseconds.
+ * @typedef {GoogleAccount & { url: string, timeout?: number }} FcmSettings
  */
 
 /**
@@ -27,31 +22,12 @@ const QUOTA_WAIT = MINUTE;
  * @typedef {{ result: 'sent' | 'unregistered' | 'refused' | 'failed', cause?: string, wait?: number }} Delivery
  */
 
-const accountFileSchema = z.object({
-  project_id: z.string().regex(/^[\w.:-]+$/),
-  client_email: z.string(),
-  private_key: z.string().includes('PRIVATE KEY'),
-});
-
 /**
- * The real service, for a service account's key file; null if it is not one.
- * @param {string} text
- * @returns {FcmSettings | null}
+ * The real service.
+ * @param {GoogleAccount} account
+ * @returns {FcmSettings}
  */
-export function productionFcm(text) {
-  try {
-    const account = accountFileSchema.parse(JSON.parse(text));
-    return {
-      projectId: account.project_id,
-      clientEmail: account.client_email,
-      privateKey: account.private_key,
-      url: 'https://fcm.googleapis.com',
-      tokenUrl: 'https://oauth2.googleapis.com/token',
-    };
-  } catch {
-    return null;
-  }
-}
+export const productionFcm = (account) => ({ ...account, url: 'https://fcm.googleapis.com' });
 
 /**
  * FCM's own code for an error. Its messages can quote the request, so nothing else is read.
@@ -66,39 +42,10 @@ const errorCodeIn = (text) => /"errorCode"\s*:\s*"([A-Z_]{1,40})"/.exec(text)?.[
  * @param {FcmSettings} settings
  * @param {() => number} clock
  */
-export function createFcm({ projectId, clientEmail, privateKey, url, tokenUrl, timeout = TIMEOUT }, clock) {
+export function createFcm({ url, timeout = TIMEOUT, ...account }, clock) {
   // A 429 can be about one phone, so it must not pause the pushes to all others.
   const client = createClient({ provider: 'fcm', timeout, clock, pauses: false });
-
-  /**
-   * The library has no timeout or size limit, so it asks for its token through our client.
-   * @type {typeof fetch}
-   */
-  async function fetchToken(_url, init) {
-    const { status, text } = await client.send(tokenUrl, init);
-    return new Response(text, { status, headers: { 'content-type': 'application/json' } });
-  }
-
-  /** @type {Promise<JWT> | undefined} */
-  let signer;
-
-  /** The library keeps a token until it nearly expires. Given the key, it never looks for a metadata server. */
-  async function accessToken() {
-    signer ??= import('google-auth-library').then(
-      ({ JWT }) =>
-        new JWT({
-          email: clientEmail,
-          key: privateKey,
-          scopes: [FCM_SCOPE],
-          transporterOptions: { fetchImplementation: fetchToken },
-        }),
-    );
-    try {
-      return (await (await signer).getAccessToken()).token;
-    } catch {
-      throw new ProviderError('fcm', 'no access token for the service account');
-    }
-  }
+  const tokens = createAccessTokens(account, { provider: 'fcm', scope: FCM_SCOPE, client });
 
   /**
    * @param {string | null} header Seconds, or a date.
@@ -110,18 +57,21 @@ export function createFcm({ projectId, clientEmail, privateKey, url, tokenUrl, t
    * @returns {Promise<Delivery>}
    */
   async function post(message) {
-    const { status, text, headers } = await client.send(`${url}/v1/projects/${projectId}/messages:send`, {
-      method: 'POST',
-      headers: { authorization: `Bearer ${await accessToken()}`, 'content-type': 'application/json' },
-      body: JSON.stringify({ message }),
-    });
+    const { status, text, headers } = await client.send(
+      `${url}/v1/projects/${account.projectId}/messages:send`,
+      {
+        method: 'POST',
+        headers: { ...(await tokens.header()), 'content-type': 'application/json' },
+        body: JSON.stringify({ message }),
+      },
+    );
     if (status === 200) return { result: 'sent' };
     const code = errorCodeIn(text);
     const cause = `fcm: HTTP ${status} ${code ?? ''}`.trim();
     if (status === 404 && code === 'UNREGISTERED') return { result: 'unregistered' };
     if (status === 400 || code === 'SENDER_ID_MISMATCH') return { result: 'refused', cause };
     // With a code, it is the operator's APNs key that was refused, and our token is good.
-    if (status === 401 && !code) signer = undefined;
+    if (status === 401 && !code) tokens.forget();
     return {
       result: 'failed',
       cause,

@@ -34,6 +34,24 @@ export function parseReply(provider, schema, body) {
 }
 
 /**
+ * The body of a 200 reply that matches the schema.
+ * @template Reply
+ * @param {string} provider
+ * @param {ZodType<Reply>} schema
+ * @param {{ status: number, text: string }} reply
+ */
+export function parseJson(provider, schema, { status, text }) {
+  if (status !== 200) throw new ProviderError(provider, `HTTP ${status}`, status);
+  let body;
+  try {
+    body = JSON.parse(text);
+  } catch {
+    throw new ProviderError(provider, 'reply is not valid JSON');
+  }
+  return parseReply(provider, schema, body);
+}
+
+/**
  * One provider's HTTP client: a timeout, a size limit, and a pause after each 429, which is as long as
  * the provider asks or else grows each time. Every failure is a ProviderError.
  * @param {object} options
@@ -86,21 +104,12 @@ export function createClient({
   }
 
   /**
-   * A 200 reply that matches the schema.
    * @template Reply
-   * @param {ZodType<Reply>} schema @param {string | URL} url @param {RequestInit} [init] @returns {Promise<Reply>}
+   * @param {ZodType<Reply>} schema
+   * @param {string | URL} url
+   * @param {RequestInit} [init]
    */
-  async function json(schema, url, init) {
-    const { status, text } = await send(url, init);
-    if (status !== 200) throw new ProviderError(provider, `HTTP ${status}`, status);
-    let body;
-    try {
-      body = JSON.parse(text);
-    } catch {
-      throw new ProviderError(provider, 'reply is not valid JSON');
-    }
-    return parseReply(provider, schema, body);
-  }
+  const json = async (schema, url, init) => parseJson(provider, schema, await send(url, init));
 
   return { send, json };
 }

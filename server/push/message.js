@@ -1,13 +1,12 @@
 /** @import { Source } from '../../src/services/contract/fields.js' */
 /** @import { PushData } from '../../src/services/contract/push.js' */
-import { CHANNELS } from '../../src/services/contract/limits.js';
 import { SOURCE_WARNINGS } from '../../src/services/weather/sources.js';
 
 /**
  * @typedef {object} Content
  * @property {string} title
  * @property {string} body
- * @property {keyof typeof CHANNELS} tone
+ * @property {'loud' | 'plain' | 'quiet'} tone
  * @property {number} expiresAt After this it is of no use, so FCM need not deliver it.
  */
 
@@ -30,6 +29,8 @@ export const aboutPlace = ({ headline, body }, placeName, source) => ({
  */
 export function toMessage({ id, kind, token, placeId }, { title, body, tone, expiresAt }, now) {
   const isQuiet = tone === 'quiet';
+  /** @type {keyof typeof import('../../src/services/contract/limits.js').CHANNELS} */
+  const channel = isQuiet ? 'quiet' : kind;
   return {
     token,
     notification: { title, body },
@@ -38,7 +39,7 @@ export function toMessage({ id, kind, token, placeId }, { title, body, tone, exp
     android: {
       priority: 'HIGH',
       ttl: `${Math.ceil((expiresAt - now) / 1000)}s`,
-      notification: { tag: id, channel_id: CHANNELS[tone], default_sound: !isQuiet },
+      notification: { tag: id, channel_id: channel, default_sound: !isQuiet },
     },
     apns: {
       headers: {

@@ -50,3 +50,16 @@ export const revocations = pgTable('revocations', {
   tries: integer('tries').notNull().default(0),
   dueAt: instant('due_at').notNull(),
 });
+
+/** Apple's web flows that are under way: first at Apple's page, and then with a code that waits to be used. */
+export const webSignIns = pgTable('web_sign_ins', {
+  stateHash: text('state_hash').primaryKey(),
+  nonce: text('nonce').notNull(),
+  /** Of the secret that the app holds. Null if the deletion page began the flow. */
+  secretHash: text('secret_hash'),
+  codeHash: text('code_hash').unique(),
+  subject: text('subject'),
+  /** Apple's own. It is of no use without the server's key, and lasts five minutes. */
+  authorizationCode: text('authorization_code'),
+  expiresAt: instant('expires_at').notNull(),
+});

@@ -1,5 +1,5 @@
-import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
-import { instant, users } from './account.js';
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant, owner, users } from './account.js';
 
 /** The model's composition for each list of choices, shared by every user and place that is offered that list. */
 export const compositions = pgTable(
@@ -17,4 +17,18 @@ export const compositions = pgTable(
     runningUntil: instant('running_until').notNull(),
   },
   (table) => [index('compositions_user').on(table.userId), index('compositions_age').on(table.triedAt)],
+);
+
+/** AI texts that users have reported, as they read on the screen. */
+export const reports = pgTable(
+  'reports',
+  {
+    id: uuid('id').primaryKey().defaultRandom(),
+    userId: owner(),
+    kind: text('kind').notNull(),
+    reason: text('reason').notNull(),
+    text: text('text').notNull(),
+    createdAt: instant('created_at').notNull(),
+  },
+  (table) => [index('reports_user').on(table.userId)],
 );

@@ -2,7 +2,7 @@
 /** @import { Gradient } from './theme' */
 import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Text } from './Text';
@@ -16,9 +16,14 @@ export function Screen({ sky = PLAIN_SKY, footer, children }) {
   const { top } = useSafeAreaInsets();
   return (
     <LinearGradient colors={sky} style={styles.fill} testID="sky">
-      <View role="main" style={[styles.column, { paddingTop: Math.max(top, 8) }]}>
+      {/* Android draws the app under its keyboard too. An iPhone's scroll views make room by themselves. */}
+      <KeyboardAvoidingView
+        role="main"
+        behavior={Platform.select({ android: 'padding' })}
+        style={[styles.column, { paddingTop: Math.max(top, 8) }]}
+      >
         {children}
-      </View>
+      </KeyboardAvoidingView>
       {footer}
     </LinearGradient>
   );

@@ -1,7 +1,6 @@
 import { Linking } from 'react-native';
 
 const LINKS = {
-  terms: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
   openMeteo: 'https://open-meteo.com/',
   licence: 'https://creativecommons.org/licenses/by/4.0/',
   geoNames: 'https://www.geonames.org/',

@@ -6,6 +6,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ComposedText, noteOf } from '../../components/ComposedText';
+import { ReportButton } from '../../components/ReportButton';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
@@ -26,9 +27,12 @@ function Explanation(view) {
         {STORM_HOURS}-hour estimate, not an official warning
       </Text>
       {notes !== '' && (
-        <Text variant="caption" tone="muted">
-          {notes}
-        </Text>
+        <View style={styles.notes}>
+          <Text variant="caption" tone="muted" style={styles.title}>
+            {notes}
+          </Text>
+          {text.isAi && <ReportButton text={text.text} onReport={text.report} />}
+        </View>
       )}
     </View>
   );
@@ -76,6 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
   },
   title: { flex: 1 },
+  notes: { flexDirection: 'row', alignItems: 'center' },
   level: { fontWeight: '600' },
   body: { gap: 4, marginTop: -2, paddingHorizontal: space.gutter, paddingBottom: 14 },
 });

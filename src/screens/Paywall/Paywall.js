@@ -4,18 +4,19 @@ import CloudRain from 'lucide-react-native/icons/cloud-rain';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button, IconButton, TextButton } from '../../components/Button';
 import { Feature, Pitch } from '../../components/Feature';
-import { openLink } from '../../components/links';
 import { Message } from '../../components/Message';
 import { Prompt } from '../../components/Paper';
 import { PrivacyStatement } from '../../components/Privacy';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
 import { BRAND_SKY, colors } from '../../components/theme';
 import { manageSubscription, restorePurchases, usePurchaseStep } from '../../services/account/purchases';
+import { describeHoldUp } from '../../services/account/purchaseWords';
 import { signOut } from '../../services/account/signIn';
+import { phoneStore } from '../../services/account/stores';
 import {
   refreshAccount,
   useAccess,
@@ -68,6 +69,7 @@ export function Paywall() {
   const account = useAccount();
   const isChecking = useIsCheckingAccount();
   const isOnOffer = useAccess() === 'denied' && account !== undefined;
+  const holdUp = isOnOffer ? describeHoldUp(account.entitlement) : null;
   const isBusy = usePurchaseStep() !== undefined;
   const [showsPrivacy, setShowsPrivacy] = useState(false);
   const closePrivacy = () => setShowsPrivacy(false);
@@ -79,17 +81,14 @@ export function Paywall() {
       </Header>
       <ScreenScroll>
         {isOnOffer ? <Benefits /> : <Unconfirmed isChecking={isChecking} />}
-        {isOnOffer && account.entitlement.paymentFailed && (
-          <Banner
-            message="Your last payment did not go through. Update your payment method to get your forecast back."
-            action={{ label: 'Open the App Store', onPress: manageSubscription }}
-          />
+        {holdUp && (
+          <Banner message={holdUp.message} action={{ label: holdUp.label, onPress: manageSubscription }} />
         )}
         <PurchaseStatus />
-        {isOnOffer && <Plans appAccountToken={account.appAccountToken} />}
+        {isOnOffer && holdUp?.mayBuy !== false && <Plans appAccountToken={account.appAccountToken} />}
         <View style={styles.links}>
           <TextButton label="Restore" onPress={restorePurchases} disabled={isBusy} />
-          <TextButton label="Terms" role="link" onPress={() => openLink('terms')} />
+          <TextButton label="Terms" role="link" onPress={() => Linking.openURL(phoneStore().terms)} />
           <TextButton label="Privacy" onPress={() => setShowsPrivacy(true)} />
           <TextButton label="Sign out" onPress={signOut} />
         </View>

@@ -1,4 +1,4 @@
-/** @import { Plan } from '../../services/device/appStore' */
+/** @import { Plan } from '../../services/device/billing' */
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -7,10 +7,8 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { describePlan } from '../../services/account/plans';
-import { describeStoreError } from '../../services/account/purchaseWords';
+import { describeStoreError, storeIsDown } from '../../services/account/purchaseWords';
 import { buy, usePlans, usePurchaseStep } from '../../services/account/purchases';
-
-const STORE_DOWN = 'The App Store is unavailable';
 
 /** @param {{ plan: Plan, isChosen: boolean, onChoose: () => void }} props */
 function PlanOption({ plan, isChosen, onChoose }) {
@@ -49,7 +47,7 @@ export function Plans({ appAccountToken }) {
           <ActivityIndicator aria-label="Loading plans" color={colors.text} />
         ) : (
           <Banner
-            message={describeStoreError(error, STORE_DOWN) ?? STORE_DOWN}
+            message={describeStoreError(error, storeIsDown()) ?? storeIsDown()}
             action={{ label: 'Retry', onPress: refetch }}
           />
         )}

@@ -5,10 +5,13 @@ import { Prompt } from '../../components/Paper';
 import { Text } from '../../components/Text';
 import { colors } from '../../components/theme';
 import { deleteAccount } from '../../services/account/deleteAccount';
+import { billerOf } from '../../services/account/stores';
+import { useAccount } from '../../services/account/useAccount';
 import { Item } from './parts';
 
 export function DeleteAccount() {
   const [isAsking, setAsking] = useState(false);
+  const biller = billerOf(useAccount()?.entitlement);
   const close = () => setAsking(false);
   // The outcome is told on the screen behind, where a Cancel cannot seem to undo it.
   const { mutate, isPending } = useMutation({ mutationFn: deleteAccount, onSettled: close });
@@ -30,7 +33,7 @@ export function DeleteAccount() {
         <Text variant="small" tone="muted">
           Your places, settings and note are erased for good.
         </Text>
-        <Text variant="strong">Billing continues until you cancel the subscription in the App Store.</Text>
+        <Text variant="strong">Billing continues until you cancel the subscription with {biller.name}.</Text>
         {isPending && (
           <View role="status" style={styles.progress}>
             <ActivityIndicator aria-hidden color={colors.text} />

@@ -4,20 +4,17 @@ import { openLink } from '../../components/links';
 import { PrivacyStatement } from '../../components/Privacy';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
 import { DELETION } from '../../services/account/deleteAccount';
-import { describeSubscription } from '../../services/account/plans';
-import { manageSubscription, restorePurchases, usePurchaseStep } from '../../services/account/purchases';
 import { signOut } from '../../services/account/signIn';
 import { changeSettings, usePreferences } from '../../services/account/settings';
 import { useAccount } from '../../services/account/useAccount';
-import { phoneOffset } from '../../services/device/locale';
 import { WIND_UNITS } from '../../services/weather/units.js';
 import { TopicBanners } from '../messages';
 import { PushesOffBanner } from '../notifications';
-import { PurchaseStatus } from '../PurchaseStatus';
 import { DeleteAccount } from './DeleteAccount';
 import { Note } from './Note';
 import { Notifications } from './Notifications';
 import { Choice, Item, Section } from './parts';
+import { Subscription } from './Subscription';
 import { useGoBack } from '../routes';
 
 /** @type {[Preferences['units'], string][]} */
@@ -38,27 +35,6 @@ const CREDITS = [
   ['airNow', 'AirNow', 'Preliminary US air quality, from its reporting agencies'],
   ['licence', 'CC BY 4.0', 'The licence of the forecasts and place names'],
 ];
-
-function Subscription() {
-  const entitlement = useAccount()?.entitlement;
-  const step = usePurchaseStep();
-  const { status, detail } = entitlement
-    ? describeSubscription(entitlement, phoneOffset(entitlement.expiresAt ?? entitlement.checkedAt))
-    : { status: 'Not confirmed', detail: null };
-
-  return (
-    <Section title="Subscription">
-      <Item label={status} text={detail} />
-      <Item label="Manage subscription" onPress={manageSubscription} />
-      <Item
-        label={step?.phase === 'confirming' ? 'Confirming purchase' : 'Restore purchases'}
-        onPress={restorePurchases}
-        disabled={step !== undefined}
-      />
-      <PurchaseStatus />
-    </Section>
-  );
-}
 
 export function Settings() {
   const goBack = useGoBack();

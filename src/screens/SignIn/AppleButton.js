@@ -1,19 +1,7 @@
-import {
-  AppleAuthenticationButton,
-  AppleAuthenticationButtonStyle,
-  AppleAuthenticationButtonType,
-} from 'expo-apple-authentication';
-import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
 
-/** @param {{ onPress: () => void }} props */
-export const AppleButton = ({ onPress }) => (
-  <AppleAuthenticationButton
-    buttonType={AppleAuthenticationButtonType.SIGN_IN}
-    buttonStyle={AppleAuthenticationButtonStyle.WHITE}
-    cornerRadius={27}
-    onPress={onPress}
-    style={styles.button}
-  />
-);
-
-const styles = StyleSheet.create({ button: { width: '100%', height: 54 } });
+/**
+ * Only an iPhone has Apple's own button.
+ * @type {typeof import('./AppleButton.ios').AppleButton}
+ */
+export const AppleButton = ({ onPress }) => <Button label="Sign in with Apple" onPress={onPress} />;

@@ -1,17 +1,16 @@
-import { useMutation } from '@tanstack/react-query';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Screen, ScreenScroll } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { BRAND_SKY, colors } from '../../components/theme';
 import { DELETION } from '../../services/account/deleteAccount';
-import { signIn } from '../../services/account/signIn';
+import { useSignIn } from '../../services/account/signIn';
 import { TopicBanners } from '../messages';
 import { AppleButton } from './AppleButton';
 import { Emblem } from './Emblem';
 
 export function SignIn() {
-  const { mutate, isPending, isError } = useMutation({ mutationFn: signIn });
+  const { signIn, isPending, isError } = useSignIn();
   return (
     <Screen sky={BRAND_SKY}>
       <ScreenScroll>
@@ -29,9 +28,9 @@ export function SignIn() {
           <TopicBanners topic={DELETION} />
           {isError && <Banner message="Sign-in failed, try again" />}
         </View>
-        <AppleButton onPress={() => isPending || mutate()} />
+        <AppleButton onPress={signIn} />
         <Text variant="caption" tone="muted" style={[styles.centred, styles.purpose]}>
-          Your account keeps your places and subscription on every iPhone you use.
+          Your account keeps your places and subscription on every phone you use.
         </Text>
       </ScreenScroll>
     </Screen>

@@ -1,7 +1,9 @@
 /** @import { Entitlement } from '../contract/account.js' */
-/** @import { Offer, Period, Plan } from '../device/appStore' */
+/** @import { Offer, Period, Plan } from '../device/billing' */
 import { PLANS } from '../contract/limits.js';
+import { capitalised } from '../weather/dayWords.js';
 import { formatDate, localDate } from '../weather/time.js';
+import { billerOf } from './stores';
 
 /** @param {string | null} productId */
 export const planName = (productId) => (productId === PLANS.annual ? 'Annual' : 'Monthly');
@@ -35,11 +37,17 @@ export function describePlan({ id, price, period, offer }) {
 
 /** @param {Entitlement} entitlement @param {number} phoneOffset Minutes ahead of UTC. */
 export function describeSubscription(entitlement, phoneOffset) {
-  const { state, productId, expiresAt, willRenew, unconfirmed, paymentFailed } = entitlement;
+  const { state, productId, expiresAt, willRenew, unconfirmed, paymentFailed, held } = entitlement;
   if (state === 'none' || expiresAt === null) return { status: 'No subscription', detail: null };
   const day = localDate(expiresAt, { name: '', offsets: [[0, phoneOffset]] });
   const date = `${formatDate(day)} ${day.slice(0, 4)}`;
-  if (unconfirmed) return { status: 'Not confirmed', detail: 'The App Store could not be reached' };
+  if (unconfirmed)
+    return {
+      status: 'Not confirmed',
+      detail: `${capitalised(billerOf(entitlement).name)} could not be reached`,
+    };
+  if (held)
+    return { status: held === 'paused' ? 'Paused' : 'Waiting for payment', detail: 'Your places are kept' };
   if (state === 'expired')
     return { status: paymentFailed ? 'Payment failed' : 'Expired', detail: 'Your places are kept' };
   if (state === 'grace')

@@ -1,26 +1,57 @@
+/** @import { Entitlement } from '../contract/account.js' */
 import { codeOf, kindOf, messageOf } from '../api';
+import { capitalised } from '../weather/dayWords.js';
+import { billerOf, phoneStore } from './stores';
 
-/** What a slow step is waiting for. */
-export const SLOW = {
-  buying: 'Waiting for the App Store…',
-  restoring: 'Waiting for the App Store…',
-  confirming: 'Waiting for our server to confirm your purchase…',
-};
+/** @typedef {'buying' | 'restoring' | 'confirming'} Phase */
+
+/**
+ * What a slow step is waiting for.
+ * @param {Phase} phase
+ */
+export const describeWait = (phase) =>
+  phase === 'confirming'
+    ? 'Waiting for our server to confirm your purchase…'
+    : `Waiting for ${phoneStore().name}…`;
+
+export const storeIsDown = () => `${capitalised(phoneStore().name)} is unavailable`;
 
 const NEEDS_APPROVAL = 'Purchase waiting for approval. The app opens as soon as it is approved.';
 
 /**
  * By the store's error code.
- * @type {Record<string, string | null>}
+ * @returns {Record<string, string | null>}
  */
-const STORE_MESSAGES = {
+const storeMessages = () => ({
   'user-cancelled': null,
   pending: NEEDS_APPROVAL,
   'deferred-payment': NEEDS_APPROVAL,
-  'already-owned': 'This Apple Account already has a subscription. Tap Restore to use it.',
-  'iap-not-available': 'Purchases are turned off on this phone. Allow them in Settings, under Screen Time.',
+  'already-owned': `This ${phoneStore().account} already has a subscription. Tap Restore to use it.`,
+  'iap-not-available': phoneStore().restricted,
+  'billing-unavailable': phoneStore().restricted,
   'restore-stopped': 'Restore was stopped before it finished.',
-};
+});
+
+/**
+ * Why a subscription that is not over gives no access, if there is one. `mayBuy` is false where a new purchase could
+ * leave its user paying twice.
+ * @param {Entitlement} entitlement
+ */
+export function describeHoldUp(entitlement) {
+  const { held, paymentFailed } = entitlement;
+  const { name, isOnThisPhone } = billerOf(entitlement);
+  const label = isOnThisPhone ? `Open ${name}` : `Manage with ${name}`;
+  if (held === 'pending') return { message: NEEDS_APPROVAL, label, mayBuy: false };
+  if (held === 'paused')
+    return {
+      message: 'Your subscription is paused. Resume it to get your forecast back.',
+      label,
+      mayBuy: false,
+    };
+  const message =
+    'Your last payment did not go through. Update your payment method to get your forecast back.';
+  return paymentFailed ? { message, label, mayBuy: isOnThisPhone } : null;
+}
 
 /**
  * Null if there is nothing to say.
@@ -29,7 +60,8 @@ const STORE_MESSAGES = {
  */
 export function describeStoreError(error, otherwise) {
   const code = /** @type {{ code?: string } | null} */ (error)?.code ?? '';
-  return code in STORE_MESSAGES ? STORE_MESSAGES[code] : otherwise;
+  const messages = storeMessages();
+  return code in messages ? messages[code] : otherwise;
 }
 
 /**
@@ -48,7 +80,7 @@ export const describeRefusal = (error) =>
 export function describeTrouble(error) {
   let cause = 'Our server is not answering';
   if (kindOf(error) === 'offline') cause = 'No connection';
-  else if (codeOf(error) === 'provider_failed') cause = 'The App Store is not answering';
+  else if (codeOf(error) === 'provider_failed') cause = `${capitalised(phoneStore().name)} is not answering`;
   else if (codeOf(error) === 'rate_limited') cause = 'Too many tries in a minute';
   return `${cause}. Your purchase is safe, and the app keeps trying to confirm it.`;
 }

@@ -1,15 +1,24 @@
 /** @import { Account } from '../contract/account.js' */
-/** @import { Transaction } from '../device/appStore' */
+/** @import { Transaction } from '../device/billing' */
+/** @import { Phase } from './purchaseWords' */
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { Linking } from 'react-native';
 import { create } from 'zustand';
 import { codeOf, kindOf, request } from '../api';
 import { insistOn } from '../changes';
 import { PLANS } from '../contract/limits.js';
-import * as appStore from '../device/appStore';
+import { store } from '../device/store';
 import { say, unsay } from '../messages';
 import { useSession, watchSession } from '../session';
-import { describeRefusal, describeStoreError, describeTrouble, SLOW } from './purchaseWords';
+import {
+  describeRefusal,
+  describeStoreError,
+  describeTrouble,
+  describeWait,
+  storeIsDown,
+} from './purchaseWords';
+import { billerOf } from './stores';
 import { accountResource, refreshAccount } from './useAccount';
 
 export const PURCHASE = 'purchase';
@@ -19,7 +28,7 @@ const SLOW_AFTER = 2000;
 
 /**
  * What is under way. `waiting` is part of the step, so it cannot outlive it.
- * @typedef {{ id: string, phase: keyof typeof SLOW, waiting: string | null }} Step
+ * @typedef {{ id: string, phase: Phase, waiting: string | null }} Step
  */
 
 const useSteps = create(() => ({ steps: /** @type {Step[]} */ ([]) }));
@@ -43,7 +52,7 @@ async function during({ id, phase }, work) {
     step = { ...step, waiting };
     useSteps.setState(({ steps }) => ({ steps: steps.map((each) => (each === before ? step : each)) }));
   }
-  const timer = setTimeout(() => step.waiting || waitFor(SLOW[phase]), SLOW_AFTER);
+  const timer = setTimeout(() => step.waiting || waitFor(describeWait(phase)), SLOW_AFTER);
   useSteps.setState(({ steps }) => ({ steps: [...steps, step] }));
   try {
     return await work(waitFor);
@@ -73,18 +82,17 @@ function tell(text) {
  */
 const confirm = (transaction, restore) =>
   during({ id: transaction.id, phase: 'confirming' }, async (waitFor) => {
-    // If this fails, the store hands the transaction over again at the next launch.
-    const finish = () => transaction.finish().catch(() => {});
     /** @returns {Promise<Account>} */
-    const send = () => request('POST', '/purchases', { signedTransaction: transaction.signed, restore });
+    const send = () => request('POST', '/purchases', { ...transaction.proof, restore });
     try {
       const { entitlement } = await insistOn(accountResource, send, (error) =>
         waitFor(describeTrouble(error)),
       );
-      await finish();
+      // If this fails, the store hands the transaction over again at the next launch.
+      await transaction.finish().catch(() => {});
       return entitlement.active;
     } catch (error) {
-      if (codeOf(error) === 'invalid_transaction') await finish();
+      if (codeOf(error) === 'invalid_transaction') await transaction.discard().catch(() => {});
       throw error;
     }
   });
@@ -108,7 +116,7 @@ const reportFailedPurchase = (error) =>
 
 /** Hears of purchases, renewals and approvals for as long as someone is signed in. */
 export function usePurchaseListener() {
-  useEffect(() => appStore.listen({ onPurchase: confirmPurchase, onFailure: reportFailedPurchase }), []);
+  useEffect(() => store.listen({ onPurchase: confirmPurchase, onFailure: reportFailedPurchase }), []);
 }
 
 /**
@@ -134,19 +142,15 @@ async function askStore(phase, ask, onError) {
  * @param {string} appAccountToken
  */
 export async function buy(productId, appAccountToken) {
-  const bought = await askStore(
-    'buying',
-    () => appStore.buy(productId, appAccountToken),
-    reportFailedPurchase,
-  );
+  const bought = await askStore('buying', () => store.buy(productId, appAccountToken), reportFailedPurchase);
   await Promise.all((bought ?? []).map(confirmPurchase));
 }
 
 /** @param {unknown} error */
-const reportStoreDown = (error) => tell(describeStoreError(error, 'The App Store is unavailable, try again'));
+const reportStoreDown = (error) => tell(describeStoreError(error, `${storeIsDown()}, try again`));
 
 export async function restorePurchases() {
-  const transactions = await askStore('restoring', appStore.restore, reportStoreDown);
+  const transactions = await askStore('restoring', store.restore, reportStoreDown);
   if (!transactions) return;
   const results = await Promise.allSettled(transactions.map((transaction) => confirm(transaction, true)));
   const refusal = results.find((result) => result.status === 'rejected')?.reason;
@@ -156,14 +160,20 @@ export async function restorePurchases() {
   else if (kindOf(refusal) === 'refused') tell(describeRefusal(refusal));
 }
 
-export const manageSubscription = () => appStore.manage().then(refreshAccount, reportStoreDown);
+/** Opens the page of the store that bills the user, which may be the other phone's. */
+export function manageSubscription() {
+  const entitlement = accountResource.known()?.entitlement;
+  const { isOnThisPhone, manageUrl } = billerOf(entitlement);
+  const opened = isOnThisPhone ? store.manage(entitlement?.productId ?? null) : Linking.openURL(manageUrl);
+  return opened.then(refreshAccount, reportStoreDown);
+}
 
 /** The store's plans, annual first. */
 export const usePlans = () =>
   useQuery({
     queryKey: ['plans'],
     async queryFn() {
-      const plans = await appStore.loadPlans();
+      const plans = await store.loadPlans();
       const ordered = Object.values(PLANS).flatMap((id) => plans.filter((plan) => plan.id === id));
       if (ordered.length === 0) throw new Error('The store returned no plans');
       return ordered;

@@ -39,9 +39,13 @@ export const accountChangesSchema = settingsSchema
   })
   .partial();
 
+export const storeNameSchema = z.enum(['apple', 'google']);
+
 const entitlementSchema = z.object({
   active: z.boolean(),
   state: z.enum(['none', 'trial', 'active', 'grace', 'expired']),
+  /** The store that bills it. */
+  store: storeNameSchema.nullable(),
   productId: z.string().nullable(),
   /** The end of the paid period, trial or grace period. */
   expiresAt: z.number().nullable(),
@@ -52,6 +56,8 @@ const entitlementSchema = z.object({
   unconfirmed: z.boolean(),
   /** A renewal could not be charged, and the store is still trying. */
   paymentFailed: z.boolean(),
+  /** It gives no access now, but will: its user has paused it, or its first payment is still to come. */
+  held: z.enum(['paused', 'pending']).nullable(),
   /** The server's time of this answer. */
   checkedAt: z.number(),
 });
@@ -88,9 +94,34 @@ export const signInSchema = z.object({
   settings: settingsSchema,
 });
 
+export const webStartSchema = z.object({
+  secretHash: z
+    .string()
+    .toLowerCase()
+    .regex(/^[0-9a-f]{64}$/, 'must be a SHA-256 in hexadecimal'),
+});
+
+export const webFlowSchema = z.object({ url: z.string() });
+
+export const webSignInSchema = z.object({
+  code: z.string().max(256),
+  secret: z.string().min(32).max(256),
+  settings: settingsSchema,
+});
+
 export const signedInSchema = z.object({ token: z.string(), account: accountSchema });
 
-export const purchaseSchema = z.object({ signedTransaction: z.string().max(16_384), restore: z.boolean() });
+export const purchaseSchema = z
+  .object({
+    signedTransaction: z.string().max(16_384).optional(),
+    purchaseToken: z.string().max(2048).optional(),
+    restore: z.boolean(),
+  })
+  .refine(
+    ({ signedTransaction, purchaseToken }) =>
+      (signedTransaction === undefined) !== (purchaseToken === undefined),
+    "must hold either Apple's signedTransaction or Google's purchaseToken",
+  );
 
 export const existenceQuerySchema = z.object({ appAccountToken: z.uuid() });
 export const existenceSchema = z.object({ exists: z.boolean() });
@@ -100,7 +131,7 @@ export const existenceSchema = z.object({ exists: z.boolean() });
 /** @typedef {z.output<typeof entitlementSchema>} Entitlement */
 /** @typedef {z.output<typeof accountSchema>} Account */
 /** @typedef {z.output<typeof nonceSchema>} Nonce */
-/** @typedef {z.output<typeof signInSchema>} Credentials */
+/** @typedef {z.output<typeof storeNameSchema>} StoreName */
 /** @typedef {z.output<typeof signedInSchema>} SignedIn */
 /** @typedef {z.output<typeof purchaseSchema>} Purchase */
 /** @typedef {z.output<typeof existenceSchema>} Existence */

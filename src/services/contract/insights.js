@@ -39,6 +39,18 @@ export const insightReplySchema = z.object({
   resetsAt: z.number().nullable(),
 });
 
+export const reportSchema = z.object({
+  kind: kindSchema,
+  reason: z.enum(['wrong', 'harmful']),
+  /** As it read on the screen. */
+  text: z
+    .string()
+    .min(1)
+    .max(2000)
+    .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'holds a control character or half of a character'),
+});
+
+/** @typedef {z.output<typeof reportSchema>} Report */
 /** @typedef {'morning' | 'evening'} BriefingKind Only the server composes these, to push them. */
 /** @typedef {z.output<typeof kindSchema> | BriefingKind} Kind */
 /** @typedef {z.output<typeof lineSchema>} Line */

@@ -14,8 +14,14 @@ export const FRESH_FOR = 15 * 60_000;
 /** How often a subscription may move to another account, and within how many days. */
 export const MOVES = { count: 3, days: 30 };
 
-/** The App Store product ids of the two plans. */
+/** The product ids of the two plans, which are the same in both stores. */
 export const PLANS = /** @type {const} */ ({ annual: 'aiweather.annual', monthly: 'aiweather.monthly' });
+
+/** @param {string} productId */
+export const isPlanId = (productId) => Object.values(PLANS).some((plan) => plan === productId);
+
+/** The App Link by which Apple's web flow returns to the Android app. */
+export const HAND_BACK_PATH = '/signed-in';
 
 /** The request header in which the app names its version. */
 export const VERSION_HEADER = 'app-version';
@@ -25,8 +31,18 @@ export const DEFAULT_TIMES = /** @type {const} */ ({ morningTime: '07:00', eveni
 /** How many days an inbox entry is kept. */
 export const INBOX_DAYS = 30;
 
-/** Android's notification channels. The app makes them, and each push names one. */
-export const CHANNELS = /** @type {const} */ ({ loud: 'alerts', quiet: 'storm-risk', plain: 'briefings' });
+/**
+ * Android's notification channels: one for each kind of push, and one for alerts that make no sound. The app makes
+ * them, and each push names one.
+ */
+export const CHANNELS = /** @type {const} */ ({
+  alert: { name: 'Severe weather', importance: 'HIGH' },
+  quiet: { name: 'Storms that could form', importance: 'LOW' },
+  rain: { name: 'Rain soon', importance: 'HIGH' },
+  morning: { name: 'Morning briefing', importance: 'DEFAULT' },
+  evening: { name: 'Evening briefing', importance: 'DEFAULT' },
+  test: { name: 'Test notifications', importance: 'DEFAULT' },
+});
 
 /** Radar whose newest frame is older says nothing about now. */
 export const RADAR_FRESH_FOR = 20 * 60_000;

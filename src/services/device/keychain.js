@@ -17,3 +17,18 @@ export const writeSession = (session) =>
   });
 
 export const eraseSession = () => SecureStore.deleteItemAsync(KEY);
+
+const SECRET_KEY = 'sign-in-secret';
+
+/**
+ * Kept here, because the app may be ended while its user is in the browser.
+ * @param {string} secret
+ */
+export const keepSignInSecret = (secret) => SecureStore.setItemAsync(SECRET_KEY, secret);
+
+/** Gives it once. */
+export async function takeSignInSecret() {
+  const secret = await SecureStore.getItemAsync(SECRET_KEY);
+  await SecureStore.deleteItemAsync(SECRET_KEY);
+  return secret;
+}

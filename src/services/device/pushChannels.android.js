@@ -3,18 +3,12 @@ import { CHANNELS } from '../contract/limits.js';
 
 /**
  * On Android a push's sound is its channel's, and the user can turn each channel off.
- * @type {typeof import('./pushChannels').makeChannels}
+ * @type {typeof import('./pushChannels.ios').makeChannels}
  */
 export async function makeChannels() {
-  await Promise.all([
-    setNotificationChannelAsync(CHANNELS.loud, {
-      name: 'Severe weather',
-      importance: AndroidImportance.HIGH,
-    }),
-    setNotificationChannelAsync(CHANNELS.quiet, {
-      name: 'Storms that could form',
-      importance: AndroidImportance.LOW,
-    }),
-    setNotificationChannelAsync(CHANNELS.plain, { name: 'Briefings', importance: AndroidImportance.DEFAULT }),
-  ]);
+  await Promise.all(
+    Object.entries(CHANNELS).map(([id, { name, importance }]) =>
+      setNotificationChannelAsync(id, { name, importance: AndroidImportance[importance] }),
+    ),
+  );
 }

@@ -1,4 +1,4 @@
-/** @import { InsightReply, Kind } from '../contract/insights.js' */
+/** @import { InsightReply, Kind, Report } from '../contract/insights.js' */
 /** @import { Place } from '../contract/places.js' */
 /** @import { Outlook } from '../weather/outlook/types.js' */
 /** @import { Preferences } from '../weather/types.js' */
@@ -6,7 +6,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import { useAccount } from '../account/useAccount';
-import { kindOf, messageOf } from '../api';
+import { kindOf, messageOf, request } from '../api';
 import { say, unsay } from '../messages';
 import { queryClient } from '../queryClient';
 import { keys, replaceData } from '../storedQueries';
@@ -23,6 +23,7 @@ import { requestAbout } from './useForecast';
 
 /** The topic of a regeneration's failure. */
 export const REGENERATE = 'regenerate';
+const REPORT = 'report';
 
 /**
  * The text to show now: the model's composition for as long as it is true, and code's own until there is one.
@@ -89,9 +90,24 @@ export function useText(kind, { place, outlook, preferences }, date) {
     }
   }
 
+  /**
+   * @param {string} text
+   * @param {Report['reason']} reason
+   */
+  function report(text, reason) {
+    request('POST', '/reports', { kind, reason, text }).then(
+      () => say({ topic: REPORT, text: 'Thank you. Your report was sent.' }),
+      (error) => {
+        // A lost reply may follow a report that arrived. Sending it again does no harm.
+        if (kindOf(error) !== 'signedOut')
+          say({ topic: REPORT, text: `Report not confirmed. ${messageOf(error)}` });
+      },
+    );
+  }
+
   const shown = useMemo(
     () => presentText(offer, asked?.reply, preferences, rewording),
     [offer, asked, preferences, rewording],
   );
-  return { ...shown, regenerate, isRegenerating };
+  return { ...shown, regenerate, isRegenerating, report };
 }
