@@ -1,8 +1,10 @@
-export default {
-  preset: 'jest-expo/ios',
+/** @param {'ios' | 'android'} phone */
+const project = (phone) => ({
+  preset: `jest-expo/${phone}`,
+  displayName: phone,
   // The server, the pure rules and the browser tests run under Node's own runner.
   testMatch: ['<rootDir>/src/**/*.test.js'],
-  testPathIgnorePatterns: ['/src/services/weather/'],
+  testPathIgnorePatterns: ['/src/services/weather/', phone === 'ios' ? '.android.test.js' : '.ios.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/e2e/phone/nativeModules.js'],
   moduleNameMapper: {
@@ -11,5 +13,6 @@ export default {
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/$1',
     '^react-native-(draggable-flatlist|gesture-handler)$': '<rootDir>/node_modules/react-native-$1/src/index',
   },
-  testTimeout: 300_000,
-};
+});
+
+export default { projects: [project('ios'), project('android')], testTimeout: 300_000 };

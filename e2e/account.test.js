@@ -161,13 +161,13 @@ describe('a subscriber', needsChromium, () => {
     const home = await openHome(t);
     await home.tap('Settings');
     await home.see('Renews on');
-    await choose(home, 'Manage subscription', 'Enter grace');
+    await choose(home, /^Manage subscription/, 'Enter grace');
     await home.see('Payment problem');
     await home.tap('Back');
     await home.see('Your payment did not go through');
     await home.see('Feels like');
     await home.tap('Update');
-    await choose(home, 'Manage subscription', 'Refund');
+    await choose(home, /^Manage subscription/, 'Refund');
     await home.see(PAYWALL);
   });
 

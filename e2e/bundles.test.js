@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { cpSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { ESLint } from 'eslint';
+import { HAND_BACK_PATH } from '../src/services/contract/limits.js';
 import { scratchFolder } from './support/processes.js';
 import { root } from './support/programs.js';
 
@@ -31,7 +32,14 @@ test('the iOS and Android bundles export, and hold nothing from the sandbox or t
     const own = JSON.parse(readFileSync(join(output, map), 'utf8')).sources.filter(
       (path) => !path.includes('node_modules'),
     );
-    assert.ok(own.some((path) => path.endsWith('src/services/device/appStore.js')));
+    const phone = map.includes('android') ? 'android' : 'ios';
+    assert.deepEqual(
+      own
+        .filter((path) => /device\/(store|appleSignIn)\./.test(path))
+        .map((path) => basename(path))
+        .sort(),
+      [`appleSignIn.${phone}.js`, `store.${phone}.js`],
+    );
     assert.doesNotMatch(readFileSync(join(output, map), 'utf8'), /"[^"]*node_modules\/zod\//);
     assert.deepEqual(
       own.filter((path) => /(^|\/)(sandbox|server)\/|\.web\.js/.test(path)),
@@ -69,12 +77,17 @@ test('a store build refuses a Firebase config that is missing or a stub', async 
     await assert.rejects(expo(['config'], { ...PRODUCTION, ...env }), /needs GOOGLE_SERVICES_PLIST/);
 });
 
-test('the iPhone app asks only for while-in-use location, and has what an upload and a launch need', async () => {
-  // In a copy, because the config plugins may write to the project.
+/** The config plugins write to the project that they run in. */
+function copyOfProject() {
   const copy = scratchFolder();
   for (const name of ['package.json', 'app.config.js', 'assets'])
     cpSync(join(root, name), join(copy, name), { recursive: true });
   symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'));
+  return copy;
+}
+
+test('the iPhone app asks only for while-in-use location, and has what an upload and a launch need', async () => {
+  const copy = copyOfProject();
   const { stdout } = await expo(
     ['config', '--type', 'introspect', '--json'],
     { ...PRODUCTION, GOOGLE_SERVICES_PLIST: firebaseFile('1:123456789012:ios:0123456789abcdef') },
@@ -96,6 +109,63 @@ test('the iPhone app asks only for while-in-use location, and has what an upload
     'com.apple.developer.applesignin',
     'com.apple.developer.usernotifications.time-sensitive',
   ]);
+});
+
+test('the Android project has its icons and App Link, and asks only for location while in use and notifications', async () => {
+  const copy = copyOfProject();
+  const GOOGLE_SERVICES_JSON = join(copy, 'google-services.json');
+  writeFileSync(
+    GOOGLE_SERVICES_JSON,
+    JSON.stringify({ mobilesdk_app_id: '1:123456789012:android:0123456789abcdef' }),
+  );
+  await expo(
+    ['prebuild', '--no-install', '--platform', 'android'],
+    { ...PRODUCTION, GOOGLE_SERVICES_JSON, CI: '1' },
+    copy,
+  );
+  const read = (path) => readFileSync(join(copy, 'android', path), 'utf8');
+  const manifest = read('app/src/main/AndroidManifest.xml');
+
+  // The build merges each library's manifest into the app's.
+  const libraries = readdirSync(join(root, 'node_modules'))
+    .flatMap((name) =>
+      name[0] === '@' ? readdirSync(join(root, 'node_modules', name)).map((each) => join(name, each)) : name,
+    )
+    .map((name) => join(root, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter(existsSync);
+  const entries = [manifest, ...libraries.map((path) => readFileSync(path, 'utf8'))]
+    .join()
+    .match(/<uses-permission[^>]*>/g);
+  const nameOf = (entry) => /name="[^"]*\.(\w+)"/.exec(entry)[1];
+  const removed = entries.filter((entry) => entry.includes('tools:node="remove"')).map(nameOf);
+  const GRANTED_UNASKED = [
+    'INTERNET',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'WAKE_LOCK',
+    'VIBRATE',
+    'BILLING',
+  ];
+  assert.deepEqual(
+    [...new Set(entries.map(nameOf))]
+      .filter((name) => ![...removed, ...GRANTED_UNASKED].includes(name))
+      .sort(),
+    ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'POST_NOTIFICATIONS'],
+  );
+
+  assert.match(
+    manifest,
+    new RegExp(
+      `autoVerify="true"[^]*?scheme="https" android:host="weather.example" android:path="${HAND_BACK_PATH}"`,
+    ),
+  );
+  assert.match(
+    manifest,
+    /messaging.default_notification_icon" android:resource="@drawable\/notification_icon"/,
+  );
+  assert.match(manifest, /allowBackup="false"/);
+  assert.match(read('app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<foreground[^]*<monochrome/);
+  assert.match(read('gradle.properties'), /^edgeToEdgeEnabled=true/m);
 });
 
 test('src holds screens, services and components, and the linter keeps them apart', async () => {

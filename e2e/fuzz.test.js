@@ -17,6 +17,7 @@ const rateLimits = {
   providerHour: UNLIMITED,
   providerDay: UNLIMITED,
   storeCalls: UNLIMITED,
+  reports: UNLIMITED,
 };
 
 const oddValues = fc.oneof(
@@ -74,7 +75,8 @@ test('no request to any route gives a 500', async (t) => {
   const routes = [];
   const prepare = (app) =>
     app.addHook('onRoute', ({ method, url }) => method !== 'HEAD' && routes.push({ method, url }));
-  const { app, signIn, apple } = await startServer(t, {
+  const { app, signIn, apple, play } = await startServer(t, {
+    android: true,
     rateLimits,
     prepare,
     gemini: true,
@@ -100,6 +102,15 @@ test('no request to any route gives a 500', async (t) => {
       },
       '/v1/device': { token: 'stand-in:a-token-for-fuzzing', permission: 'granted', hour12: true },
       '/v1/purchases': { signedTransaction, restore: false },
+      '/v1/auth/web/start': { secretHash: '0'.repeat(64) },
+      '/v1/auth/web': { code: 'c'.repeat(43), secret: 's'.repeat(43), settings: SETTINGS },
+      '/auth/apple/return': { state: 's', code: 'c', id_token: 'a.b.c' },
+      '/delete-account/confirm': { code: 'c'.repeat(43) },
+      '/v1/stores/:store': {
+        ...(await apple.store.notice(`fuzz${index}`)).payload,
+        ...(await play.notice('t')).payload,
+      },
+      '/v1/reports': { kind: 'briefing', reason: 'wrong', text: 'Dry all day.' },
       '/v1/places/order': { ids: [id] },
       '/v1/search': { query: 'Portland, ME' },
     }[url] ?? { ...DENVER, timezone: 'UTC', isDeviceLocation: false, alertsEnabled: true, index: 0 };
@@ -112,6 +123,7 @@ test('no request to any route gives a 500', async (t) => {
     const requests = fc.record({
       id: segment(id),
       kind: segment('briefing'),
+      store: fc.oneof(segment('apple'), segment('google')),
       payload: fc.oneof(
         { arbitrary: mutationsOf(valid), weight: 6 },
         fc.string({ unit: 'binary' }),

@@ -122,11 +122,11 @@ describe('in production', needsPostgres, () => {
     assert.equal(await worker.stop(), 0);
     assert.match(
       worker.output(),
-      /^.*FCM_SERVICE_ACCOUNT_FILE is not set.*\n.*RADAR_URL is not set.*\nReady: worker\n$/,
+      /^.*PLAY_SERVICE_ACCOUNT_FILE is not set.*\n.*FCM_SERVICE_ACCOUNT_FILE is not set.*\n.*RADAR_URL is not set.*\nReady: worker\n$/,
     );
   });
 
-  test('pushes and radar are turned on by their settings, which are checked at start', async (t) => {
+  test('Android, pushes and radar are turned on by their settings, which are checked at start', async (t) => {
     const account = join(scratchFolder(), 'account.json');
     const key = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey.export({
       type: 'pkcs8',
@@ -140,10 +140,26 @@ describe('in production', needsPostgres, () => {
       FCM_SERVICE_ACCOUNT_FILE: account,
       RADAR_URL: 'https://radar.example/',
       RADAR_PROVIDER: 'LibreWXR',
+      PUBLIC_URL: 'https://Weather.example/',
+      APPLE_SERVICES_ID: 'com.example.web',
+      ANDROID_PACKAGE: 'com.example.app',
+      ANDROID_CERTIFICATE_SHA256: ` ${'ab'.repeat(32)}, ${Array(32).fill('CD').join(':')}`,
+      PLAY_SERVICE_ACCOUNT_FILE: account,
     };
     const server = await production(t, 'serve', { ...settings, SERVE_RUNS_JOBS: 'false' });
     assert.doesNotMatch(server.output(), /is not set/);
     assert.equal((await callAt(server.url)('GET', '/v1/radar')).status, 401);
+    const [{ target }] = (await callAt(server.url)('GET', '/.well-known/assetlinks.json')).body;
+    assert.deepEqual(
+      target.sha256_cert_fingerprints,
+      ['AB', 'CD'].map((byte) => Array(32).fill(byte).join(':')),
+    );
+    const { url } = (await callAt(server.url)('POST', '/v1/auth/web/start', { secretHash: '0'.repeat(64) }))
+      .body;
+    assert.match(
+      url,
+      /^https:\/\/appleid.apple.com\/auth\/authorize\?.*redirect_uri=https%3A%2F%2Fweather.example%2Fauth/,
+    );
     assert.deepEqual(
       await queryAt(server.databaseUrl, "select from pg_namespace where nspname = 'pgboss'"),
       [],
@@ -154,6 +170,8 @@ describe('in production', needsPostgres, () => {
         { FCM_SERVICE_ACCOUNT_FILE: join(root, 'package.json') },
         /FCM_SERVICE_ACCOUNT_FILE must name a Google service account/,
       ],
+      [{ APPLE_SERVICES_ID: '', PUBLIC_URL: '' }, /Missing settings: PUBLIC_URL, APPLE_SERVICES_ID/],
+      [{ PUBLIC_URL: 'http://weather.example' }, /PUBLIC_URL must be an https/],
       [{ RADAR_PROVIDER: '' }, /Missing settings: RADAR_PROVIDER/],
       [{ BASE_MAP_URL: 'https://map.example/{z}/{x}/{y}.png' }, /Missing settings: BASE_MAP_CREDIT/],
     ])

@@ -14,33 +14,52 @@ jest.mock(
   'expo-apple-authentication/build/ExpoAppleAuthentication',
   () => require('./iphone').appleAuthentication,
 );
-jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./iphone').secureStore);
-jest.mock('expo-location/build/ExpoLocation', () => require('./iphone').location);
+jest.mock('expo-secure-store/build/ExpoSecureStore', () => require('./common').secureStore);
+jest.mock('expo-location/build/ExpoLocation', () => require('./common').location);
 jest.mock('expo-location/build/LocationEventEmitter', () => ({
-  LocationEventEmitter: require('./iphone').location,
+  LocationEventEmitter: require('./common').location,
 }));
 jest.mock('expo-iap/build/ExpoIapModule', () => {
-  const { storeKit } = require('./iphone');
-  return { __esModule: true, default: storeKit, getNativeModule: () => storeKit, NATIVE_ERROR_CODES: {} };
+  const isAndroid = require('react-native').Platform.OS === 'android';
+  const store = isAndroid ? require('./android').playBilling : require('./iphone').storeKit;
+  return { __esModule: true, default: store, getNativeModule: () => store, NATIVE_ERROR_CODES: {} };
 });
+jest.mock('expo-web-browser/build/ExpoWebBrowser', () => require('./android').customTabs);
+jest.mock('expo-crypto/build/ExpoCrypto', () => require('./android').crypto);
+jest.mock('expo-notifications/build/NotificationChannelManager', () => require('./android').channels);
 jest.mock('expo-localization/build/ExpoLocalization', () => ({
   ...jest.requireActual('expo-localization/build/ExpoLocalization'),
   getLocales: () => [{ temperatureUnit: 'celsius', measurementSystem: 'uk', regionCode: 'GB' }],
-  getCalendars: () => [require('./iphone').calendar],
+  getCalendars: () => [require('./common').calendar],
 }));
-jest.mock('expo-network/build/ExpoNetwork', () => require('./iphone').network);
+jest.mock('expo-network/build/ExpoNetwork', () => require('./common').network);
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-constants', () => ({
   __esModule: true,
-  default: { expoConfig: { version: '9.8.7', extra: require('./iphone').extra } },
+  default: {
+    expoConfig: {
+      version: '9.8.7',
+      android: { package: 'com.example.app' },
+      extra: require('./common').extra,
+    },
+  },
 }));
 jest.mock(
   'expo-notifications/build/NotificationPermissionsModule',
-  () => require('./iphone').notificationPermissions,
+  () => require('./common').notificationPermissions,
 );
-Object.assign(require('react-native').NativeModules, require('./iphone').firebase, { RNCWebViewModule: {} });
+Object.assign(require('react-native').NativeModules, require('./common').firebase, {
+  RNCWebViewModule: {},
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 // Where the map's web view would load its page from.
 jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
   __esModule: true,
   default: () => ({ url: 'http://127.0.0.1/' }),
 }));
+jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
+// The preset acts as Expo Go, in which the app never runs.
+jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));

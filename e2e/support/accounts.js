@@ -23,8 +23,13 @@ export async function startAccountServer(t, options = {}) {
   async function user(subject = 'ada') {
     const session = await server.signIn({ subject, subscribed: false });
     const { call, account } = session;
-    const send = ({ signedTransaction }, restore = false) =>
-      call('POST', '/v1/purchases', { signedTransaction, restore });
+    const send = ({ signedTransaction, purchaseToken }, restore = false) =>
+      call('POST', '/v1/purchases', { signedTransaction, purchaseToken, restore });
+    const payGoogle = (order, storeAccount) =>
+      server.play.purchase(
+        { productId: PLANS.monthly, accountToken: account.appAccountToken, ...order },
+        storeAccount,
+      );
     const pay = (order, storeAccount) =>
       apple.store.purchase(
         { productId: PLANS.monthly, appAccountToken: account.appAccountToken, ...order },
@@ -34,6 +39,7 @@ export async function startAccountServer(t, options = {}) {
       ...session,
       send,
       pay,
+      payGoogle,
       buy: async (order, storeAccount) => send(await pay(order, storeAccount)),
       restore: async () => send((await apple.store.purchases())[0], true),
       entitlement: async () => (await call('GET', '/v1/account')).body.entitlement,

@@ -13,7 +13,7 @@ after(async () => (await browser)?.close());
  * A phone-sized page on the site's clock. With `user`, it is signed in; an uncaught error fails the test.
  * `before(page)` runs ahead of the first load.
  */
-export async function openPhone(t, site, { user, before, ...device } = {}) {
+export async function openPhone(t, site, { user, before, phone, ...device } = {}) {
   const context = await (
     await (browser ??= launchChromium())
   ).newContext({ ...PHONE, storageState: user && signedInState(site, user), ...device });
@@ -37,7 +37,7 @@ export async function openPhone(t, site, { user, before, ...device } = {}) {
   }
   await setPhoneTime(site.clock());
   await before?.(page);
-  await page.goto(site.url);
+  await page.goto(phone ? `${site.url}/?phone=${phone}` : site.url);
 
   const cdp = await context.newCDPSession(page);
   const touch = (type, point) =>
@@ -110,7 +110,7 @@ export async function openHome(
     ...device
   } = {},
 ) {
-  const site = await startSite(t, { now, gemini, push, radar });
+  const site = await startSite(t, { now, gemini, push, radar, android: device.phone === 'android' });
   for (const [provider, answer] of Object.entries(answers)) site.standIn.set(provider, answer);
   const user = await site.signIn();
   for (const place of places) await user.addPlace(place);

@@ -4,6 +4,7 @@ import { startApple } from '../../sandbox/apple/index.js';
 import { passTime } from '../../sandbox/clock.js';
 import { asDatabase, openPglite } from '../../sandbox/database.js';
 import { startFcm, TOKEN_PREFIX } from '../../sandbox/fcm/index.js';
+import { startPlay } from '../../sandbox/play/index.js';
 import { perPoint, startProviders } from '../../sandbox/providers.js';
 import { buildApp } from '../../server/app.js';
 import { openPostgres } from '../../server/database.js';
@@ -91,6 +92,7 @@ async function startStandIn(clock) {
  * - `gemini`: true, or settings to merge, to use the stand-in as the model.
  * - `push`: true, or settings to merge, to send through the FCM stand-in.
  * - `radar`: true, or settings to merge, to use the stand-in as the radar provider.
+ * - `android`: true to serve Android phones, with the stand-in for Google Play.
  * - `beside`: an earlier server, whose PostgreSQL database, clock and stand-ins this one shares.
  * - `prepare`: called with the app before it is ready.
  */
@@ -100,11 +102,12 @@ export async function startServer(t, options = {}) {
   const databaseUrl =
     database === 'postgres' ? await createDatabase() : database === 'pglite' ? undefined : database;
   const clock = beside?.clock ?? options.clock ?? testClock(now);
-  const [store, apple, standIn, fcm] = await Promise.all([
+  const [store, apple, standIn, fcm, play] = await Promise.all([
     databaseUrl ? openPostgres(databaseUrl, options.databaseTimeout) : clonePglite(),
     beside?.apple ?? startApple({ dir: null, clock }),
     beside?.standIn ?? startStandIn(clock),
     beside?.fcm ?? (options.push ? startFcm(clock) : undefined),
+    beside?.play ?? (options.android ? startPlay({ dir: null, clock }) : undefined),
   ]);
   const logs = [];
   const services = createServices({
@@ -113,6 +116,7 @@ export async function startServer(t, options = {}) {
     // A busy machine must not make a healthy provider look slow.
     weather: { ...standIn.weather, patience: 60_000, ...weather },
     apple: { ...apple.settings, ...options.apple },
+    android: play?.settings,
     gemini: gemini
       ? { apiKey: 'stand-in-gemini-key', model: 'test-model', baseUrl: standIn.geminiUrl, ...gemini }
       : null,
@@ -122,12 +126,12 @@ export async function startServer(t, options = {}) {
     log: pino({ level: 'trace' }, { write: (line) => logs.push(line) }),
   });
   const app = buildApp(services, options.trustProxy);
-  await prepare?.(app, { apple, clock, fcm });
+  await prepare?.(app, { apple, clock, fcm, play });
   const closers = [];
   t.after(async () => {
     await Promise.all(closers.map((close) => close()));
     // A stand-in that was handed in is closed by whoever started it.
-    const own = Object.entries({ standIn, apple, fcm }).filter(([name]) => !beside?.[name]);
+    const own = Object.entries({ standIn, apple, fcm, play }).filter(([name]) => !beside?.[name]);
     await Promise.all(own.map(([, started]) => started?.close()));
     await app.close();
     await services.close();
@@ -164,6 +168,7 @@ export async function startServer(t, options = {}) {
     /** Moves the clock on, running the jobs whenever they have work. */
     pass: (span) => passTime(services, clock.advance, span),
     fcm,
+    play,
     db: store.db,
     databaseUrl,
     apple,

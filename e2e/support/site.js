@@ -1,5 +1,6 @@
 import { chromium as playwright } from 'playwright-core';
 import { fcmRoutes } from '../../sandbox/fcm/routes.js';
+import { playRoutes } from '../../sandbox/play/routes.js';
 import { serveWebApp } from '../../sandbox/web.js';
 import { chromium } from './programs.js';
 import { startServer } from './server.js';
@@ -22,9 +23,12 @@ export const PHONE = {
 export async function startSite(t, options) {
   const server = await startServer(t, {
     ...options,
-    prepare: (app, { apple, fcm }) => serveWebApp(app, [apple.routes, ...(fcm ? [fcmRoutes(fcm)] : [])]),
+    prepare: (app, { apple, fcm, play }) =>
+      serveWebApp(app, [apple.routes, fcm && fcmRoutes(fcm), play && playRoutes(play)].filter(Boolean)),
   });
-  return { ...server, url: await server.app.listen({ host: '127.0.0.1', port: 0 }) };
+  const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  if (server.play) server.play.settings.publicUrl = url;
+  return { ...server, url };
 }
 
 /** A browser's storage once this user has signed in. */

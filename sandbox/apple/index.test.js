@@ -9,6 +9,9 @@ import { createAppleSignIn } from '../../server/providers/apple.js';
 import { createAppStore } from '../../server/providers/appStore.js';
 import { PLANS } from '../../src/services/contract/limits.js';
 import { startApple } from './index.js';
+import { BUNDLE_ID } from './names.js';
+
+const IPHONE = { id: BUNDLE_ID };
 
 const prepare = (app, { apple }) => void app.register(apple.routes, { prefix: '/sandbox' });
 
@@ -77,8 +80,8 @@ test('a restart keeps the keys and the subscriptions, with no need for a clean s
   const second = await startApple({ dir, clock });
   t.after(second.close);
   const store = createAppStore(second.settings, clock);
-  assert.equal((await store.fetchStatus(await store.verifyTransaction(signedTransaction))).status, 'grace');
-  assert.ok(await createAppleSignIn(second.settings, clock).verifyIdentity(identityToken));
+  assert.equal((await store.fetchStatus((await store.readProof(signedTransaction)).storeId)).status, 'grace');
+  assert.ok(await createAppleSignIn(second.settings, clock).verifyIdentity(identityToken, IPHONE));
   assert.deepEqual(second.settings.tokenEncryptionKey, first.settings.tokenEncryptionKey);
 });
 
@@ -94,7 +97,14 @@ test('the stand-ins refuse a server that holds the wrong keys', async (t) => {
   };
   const { authorizationCode } = await apple.appleId.authorize({ nonce: 'n', subject: 'ada' });
   const { signedTransaction } = await apple.store.purchase({ productId: PLANS.monthly });
-  await assert.rejects(createAppleSignIn(swapped, clock).exchangeCode(authorizationCode, 'ada'), /HTTP 400/);
-  await assert.rejects(createAppleSignIn(swapped, clock).revoke('token'), /HTTP 400/);
-  await assert.rejects(createAppStore(swapped, clock).fetchStatus(claimsOf(signedTransaction)), /HTTP 401/);
+  await assert.rejects(
+    createAppleSignIn(swapped, clock).exchangeCode(authorizationCode, 'ada', IPHONE),
+    /HTTP 400/,
+  );
+  await assert.rejects(createAppleSignIn(swapped, clock).revoke('token', IPHONE), /HTTP 400/);
+  const appStore = createAppStore(swapped, clock);
+  await assert.rejects(
+    appStore.fetchStatus((await appStore.readProof(signedTransaction)).storeId),
+    /HTTP 401/,
+  );
 });

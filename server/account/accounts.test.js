@@ -5,6 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import { CompactEncrypt } from 'jose';
 import { outcome, startAccountServer } from '../../e2e/support/accounts.js';
 import { constructedReply } from '../../e2e/support/forecasts.js';
+import { startWebSignIn } from '../../e2e/support/webSignIn.js';
 import { fcmError } from '../../sandbox/fcm/errors.js';
 import { placeNumber } from '../../e2e/support/server.js';
 import { DAY } from '../../src/services/weather/time.js';
@@ -37,10 +38,8 @@ test('settings change one at a time, and nothing else can be set', async (t) => 
 });
 
 test('deletion leaves nothing of the user in any table, and all of everyone else', async (t) => {
-  const { db, signIn, clock, runJobs, standIn, fcm } = await startAccountServer(t, {
-    gemini: true,
-    push: true,
-  });
+  const server = await startAccountServer(t, { gemini: true, push: true, android: true });
+  const { db, signIn, clock, runJobs, standIn, fcm } = server;
   standIn.set('forecast', {
     body: constructedReply({ now: clock(), hourly: () => ({ wind_gusts_10m: 95 }) }),
   });
@@ -54,6 +53,8 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
       rainSoon: { placeId: place.id, from: '07:00', to: '22:00' },
     });
     await user.allowPush();
+    await user.call('POST', '/v1/reports', { kind: 'briefing', reason: 'wrong', text: `For ${subject}` });
+    await startWebSignIn(server).answer({ subject });
     await runJobs();
     assert.equal((await user.call('POST', `/v1/places/${place.id}/insights/briefing`)).status, 200);
     return user;

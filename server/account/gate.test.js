@@ -9,7 +9,16 @@ const PUBLIC = [
   'POST /v1/account/exists',
   'POST /v1/auth/apple',
   'POST /v1/auth/nonce',
-];
+  'POST /v1/auth/web',
+  'POST /v1/auth/web/start',
+  ...['/.well-known/assetlinks.json', '/delete-account', '/signed-in'].flatMap((url) => [
+    `GET ${url}`,
+    `HEAD ${url}`,
+  ]),
+  'POST /auth/apple/return',
+  'POST /delete-account',
+  'POST /delete-account/confirm',
+].sort();
 const SIGNED_IN = [
   'DELETE /v1/account',
   'DELETE /v1/session',
@@ -19,18 +28,24 @@ const SIGNED_IN = [
   'POST /v1/purchases',
   'PUT /v1/device',
 ];
-/** These take a signed path in place of a session, which radar.test.js tries. */
-const TILES = '/v1/tiles/:pass/:id/:z/:x/:y';
+/** These take a signature in place of a session, which radar.test.js and notices.test.js try. */
+const SIGNED = ['/v1/tiles/:pass/:id/:z/:x/:y', '/v1/stores/:store'];
 
 /** Routes are collected as they are added, so that a new one is walked without anyone asking. */
 async function startWithRoutes(t) {
   const routes = [];
   const prepare = (app) =>
     app.addHook('onRoute', ({ method, url, schema }) => {
-      if (url === TILES) return;
+      if (SIGNED.includes(url)) return;
       for (const verb of [method].flat()) routes.push({ name: `${verb} ${url}`, method: verb, url, schema });
     });
-  const server = await startAccountServer(t, { prepare, gemini: true, push: true, radar: true });
+  const server = await startAccountServer(t, {
+    prepare,
+    gemini: true,
+    push: true,
+    radar: true,
+    android: true,
+  });
   await server.app.ready();
   return { ...server, routes };
 }
@@ -89,6 +104,7 @@ test("no route shows or changes another user's data", async (t) => {
       query: 'Denver',
       alertsEnabled: false,
     },
+    { kind: 'briefing', reason: 'wrong', text: 'Dry all day.', userId: ada.account.id },
     { token: 'stand-in:the-phone-of-eve', permission: 'granted', hour12: true, userId: ada.account.id },
     { units: 'imperial', windUnit: 'ms', hour12: true, id: ada.account.id, userId: ada.account.id },
   ];

@@ -13,6 +13,8 @@ test('a trial gives access, and renews into a paid year with no scheduler', asyn
   assert.deepEqual(await ada.entitlement(), {
     active: true,
     state: 'trial',
+    store: 'apple',
+    held: null,
     productId: PLANS.annual,
     expiresAt,
     willRenew: true,

@@ -85,7 +85,12 @@ test("a stand-in token in Apple's name fails against the keys at Apple's address
   };
   const network = cutOff(t, async () => Response.json({ keys: [otherKey] }));
   const token = await appleId.signIdentity({ iss: 'https://appleid.apple.com', sub: 'ada', nonce: 'n' });
-  assert.equal(await createAppleSignIn(productionApple(credentials), clock).verifyIdentity(token), null);
+  assert.equal(
+    await createAppleSignIn(productionApple(credentials), clock).verifyIdentity(token, {
+      id: credentials.bundleId,
+    }),
+    null,
+  );
   assert.deepEqual(
     network.calls.map((call) => String(call.arguments[0])),
     ['https://appleid.apple.com/auth/keys'],
@@ -100,8 +105,8 @@ test('production refuses stand-in transactions for their root alone, and contact
   const { signedTransaction } = await store.purchase({ productId: PLANS.monthly });
   for (const environment of ['Production', 'Sandbox']) {
     const transaction = await store.sign({ ...claimsOf(signedTransaction), environment });
-    assert.equal(await createAppStore(production, clock).verifyTransaction(transaction), null);
-    assert.ok(await createAppStore(trusting, clock).verifyTransaction(transaction));
+    assert.equal(await createAppStore(production, clock).readProof(transaction), null);
+    assert.ok(await createAppStore(trusting, clock).readProof(transaction));
   }
   assert.equal(network.callCount(), 0);
 });

@@ -1,42 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
-import {
-  appleAuthentication,
-  calendar,
-  connectRestricted,
-  keychain,
-  location,
-  messaging,
-  network,
-  storeKit,
-  toPurchase,
-} from '../../../e2e/phone/iphone';
+import { calendar, keychain, location, messaging, network } from '../../../e2e/phone/common';
 import '../queryClient';
-import { authorize } from './appleSignIn';
-import { buy, listen, loadPlans, manage, restore } from './appStore';
 import { readSession } from './keychain';
 import { phoneOffset } from './locale';
 import { currentPoint, namePoint } from './location';
 import { fetchPushToken, forgetPushToken, listenToPushes } from './push';
-
-test("cancelling Apple's sheet is not a failure", async () => {
-  appleAuthentication.requestAsync.mockRejectedValueOnce(
-    Object.assign(new Error('Cancelled'), { code: 'ERR_REQUEST_CANCELED' }),
-  );
-  expect(await authorize('nonce')).toBeNull();
-});
-
-test('a trial that has been used is not offered again', async () => {
-  storeKit.isEligibleForIntroOfferIOS.mockResolvedValueOnce(false);
-  expect((await loadPlans()).map((plan) => plan.offer)).toEqual([null, null]);
-});
-
-test("the manage link opens Apple's subscriptions page", async () => {
-  await manage();
-  expect(Linking.openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
-});
 
 test('a point that the phone cannot name is "My location"', async () => {
   jest.spyOn(location, 'reverseGeocodeAsync').mockRejectedValueOnce(new Error('Offline'));
@@ -52,46 +22,6 @@ test('a point that the phone cannot name is "My location"', async () => {
 test('a keychain entry that is not a session is no session', async () => {
   keychain.set('session.v1', '{"token":7}');
   expect(await readSession()).toBeNull();
-});
-
-const PURCHASE = toPurchase({ transactionId: '7', signedTransaction: 'signed' });
-
-function startListening() {
-  const listener = { onPurchase: jest.fn(), onFailure: jest.fn() };
-  return { ...listener, stop: listen(listener) };
-}
-
-test('a transaction that was announced before is still returned by a second Subscribe', async () => {
-  const { onPurchase, stop } = startListening();
-  const again = async () => (storeKit.emit('purchase-updated', PURCHASE), PURCHASE);
-  storeKit.requestPurchase.mockImplementationOnce(again).mockImplementationOnce(again);
-  await buy('aiweather.annual', 'token');
-  expect(await buy('aiweather.annual', 'token')).toMatchObject([{ id: '7', signed: 'signed' }]);
-  expect(onPurchase).toHaveBeenCalledTimes(1);
-  stop();
-});
-
-test('an unfinished purchase is found on connecting', async () => {
-  storeKit.getPendingTransactionsIOS.mockResolvedValueOnce([PURCHASE]);
-  const { onPurchase, stop } = startListening();
-  await waitFor(() => expect(onPurchase).toHaveBeenCalledWith(expect.objectContaining({ signed: 'signed' })));
-  stop();
-});
-
-test('restricted purchasing is no failed purchase, and is named when the plans are asked for', async () => {
-  storeKit.initConnection.mockImplementationOnce(connectRestricted).mockImplementationOnce(connectRestricted);
-  const { onFailure, stop } = startListening();
-  await expect(loadPlans()).rejects.toMatchObject({ code: 'iap-not-available' });
-  expect(onFailure).not.toHaveBeenCalled();
-  stop();
-});
-
-test.each([
-  ['UnexpectedException: Request Canceled', 'user-cancelled'],
-  ['UnexpectedException: The operation could not be completed', 'restore-stopped'],
-])('a Restore that ends with "%s" is %s', async (message, code) => {
-  storeKit.syncIOS.mockRejectedValueOnce(Object.assign(new Error(message), { code: 'ERR_UNEXPECTED' }));
-  await expect(restore()).rejects.toMatchObject({ code });
 });
 
 test("the phone's offset follows its zone's name after travel", () => {
