@@ -4,7 +4,17 @@ import { parseArgs } from 'node:util';
 
 // `npm start` reads the options before it has installed anything, so this file uses no package.
 
-export const PROVIDERS = ['forecast', 'geocoding', 'air-quality', 'airnow', 'gemini', 'radar'];
+export const PROVIDERS = [
+  'forecast',
+  'geocoding',
+  'air-quality',
+  'airnow',
+  'gemini',
+  'radar',
+  'nws',
+  'nws-points',
+  'eccc',
+];
 
 export const HELP = `Usage: ai-weather local [options]   the app and its server on this computer, with stand-ins for Apple
        ai-weather serve             the production server and its jobs, set up through environment variables

@@ -173,11 +173,11 @@ test('src holds screens, services and components, and the linter keeps them apar
   const eslint = new ESLint({ cwd: root });
   for (const [filePath, code, rule = 'import/no-restricted-paths'] of [
     ['src/components/Card.js', "import '../services/api';"],
-    ['src/components/Card.js', "import '../screens/Search';"],
+    ['src/components/Card.js', "import '../screens/Week';"],
     ['src/services/api.js', "import '../components/Card';"],
     ['src/services/weather/geo.js', "import '../device/clock';"],
-    ['src/screens/Search.js', "import '../../server/errors.js';"],
-    ['src/screens/Search.js', "import '../../sandbox/app/clock';"],
+    ['src/screens/Week.js', "import '../../server/errors.js';"],
+    ['src/screens/Week.js', "import '../../sandbox/app/clock';"],
     ['server/errors.js', "import '../src/services/api.js';"],
     ['server/errors.js', "import '../sandbox/lock.js';"],
     ['src/services/weather/geo.js', 'export const now = Date.now();', 'no-restricted-syntax'],

@@ -9,6 +9,7 @@ import { JOBS } from '../server/jobs.js';
 import { watches } from '../server/schema/alerts.js';
 import { subscriptions } from '../server/schema/billing.js';
 import { briefings } from '../server/schema/briefings.js';
+import { plans } from '../server/schema/plans.js';
 import { pushes } from '../server/schema/push.js';
 import { rainWatches } from '../server/schema/radar.js';
 import { runJob } from '../server/worker.js';
@@ -31,7 +32,7 @@ async function nextWork({ context: { db } }) {
       .select({ at: min(briefings.dueAt) })
       .from(briefings)
       .where(eq(briefings.stage, 'waiting')),
-    ...[briefings, watches, rainWatches, pushes].map((table) =>
+    ...[briefings, watches, rainWatches, plans, pushes].map((table) =>
       db.select({ at: min(table.dueAt) }).from(table),
     ),
     ...[subscriptions.checkAt, subscriptions.acknowledgeAt].map((column) =>

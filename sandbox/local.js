@@ -9,6 +9,7 @@ import { DEFAULT_MODEL } from '../server/providers/gemini.js';
 import { createGeocoder } from '../server/providers/geocoding.js';
 import { createOpenMeteo } from '../server/providers/openMeteo.js';
 import { liveWeather } from '../server/providers/settings.js';
+import { liveWarnings } from '../server/providers/warnings/index.js';
 import { createServices } from '../server/services.js';
 import { startWorker } from '../server/worker.js';
 import { startApple } from './apple/index.js';
@@ -72,6 +73,8 @@ async function openReplayAccount(app, apple, place) {
   const headers = { authorization: `Bearer ${token}` };
   const pushToken = TOKEN_PREFIX + randomUUID();
   await app.inject({ method: 'POST', url: '/v1/places', headers, payload: place });
+  // This finds its zones, so that the worker's first run has a place to read warnings for.
+  await app.inject({ url: '/v1/warnings', headers });
   const device = { token: pushToken, permission: 'granted', hour12: false };
   await app.inject({ method: 'PUT', url: '/v1/device', headers, payload: device });
   return { session: { token, userId: account.id }, pushToken };
@@ -120,6 +123,9 @@ export async function startLocal({ port, data, offline, replays, now }, env) {
     gemini: replay.has('gemini') ? { apiKey: 'replay', model, baseUrl: providers.geminiUrl } : liveGemini,
     push: fcm.settings,
     radar: live ? PUBLIC_RADAR : { ...providers.radar, ...(replay.has('radar') && REPLAYED_RADAR) },
+    warnings: live
+      ? liveWarnings(env.WARNINGS_CONTACT || 'local development')
+      : providers.warnings((agency) => (replay.has(agency) ? 'replay' : 'sample')),
     log: pino({ level: 'warn' }),
   });
   const app = buildApp(services);

@@ -6,10 +6,11 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { radarReply } from './radar/provider.js';
 import { sampleRadar } from './radar/sample.js';
+import { sampleWarnings } from './warnings/standIn.js';
 import { sampleAirQuality, sampleForecast, sampleSearch } from './weather/sample.js';
 
 /** @typedef {{ status?: number, body: string | Buffer, headers?: Record<string, string> }} Reply */
-/** @typedef {{ provider: string, origin: string, path: string, query: URLSearchParams, body: string }} Call */
+/** @typedef {{ provider: string, origin: string, path: string, query: URLSearchParams, body: string, userAgent?: string }} Call */
 
 /** @param {URLSearchParams} query */
 export function pointsOf(query) {
@@ -34,6 +35,7 @@ export function perPoint(query, replyFor) {
 function sampleReply(call, now) {
   const { provider, query } = call;
   if (provider === 'radar') return radarReply(call, sampleRadar(now));
+  if (provider === 'nws' || provider === 'eccc') return sampleWarnings(call, now);
   if (provider === 'geocoding') return { body: JSON.stringify(sampleSearch(query.get('name') ?? '')) };
   if (provider === 'airnow')
     return { body: JSON.stringify({ WebServiceError: [{ Message: 'No sample monitors' }] }) };
@@ -43,7 +45,7 @@ function sampleReply(call, now) {
 }
 
 /**
- * Stands in for the weather and radar providers and Gemini on loopback, so that the real adapters run. It answers with
+ * Stands in for the weather, radar and warning providers and Gemini on loopback, so that the real adapters run. It answers with
  * sample weather wherever `answer` has nothing to say.
  * @param {{ clock: () => number, answer?: (call: Call) => Reply | undefined | Promise<Reply | undefined> }} options
  */
@@ -57,6 +59,7 @@ export async function startProviders({ clock, answer }) {
         path: url.pathname,
         query: url.searchParams,
         body: await text(request),
+        userAgent: request.headers['user-agent'],
       };
       const { status = 200, body, headers } = (await answer?.(call)) ?? sampleReply(call, clock());
       response.writeHead(status, { 'content-type': 'application/json', ...headers }).end(body);
@@ -80,6 +83,14 @@ export async function startProviders({ clock, answer }) {
     weather,
     /** @type {RadarSettings} */
     radar: { provider: 'librewxr', url: `${url}/radar`, source: 'sample', baseMap: null },
+    /**
+     * @param {(agency: string) => import('../src/services/contract/fields.js').Source} sourceOf
+     * @returns {import('../server/providers/warnings/index.js').WarningSettings}
+     */
+    warnings: (sourceOf) => ({
+      nws: { url: `${url}/nws`, source: sourceOf('nws'), userAgent: 'stand-in' },
+      eccc: { url: `${url}/eccc`, source: sourceOf('eccc'), userAgent: 'stand-in' },
+    }),
     geminiUrl: `${url}/gemini`,
     async close() {
       server.close().closeAllConnections();

@@ -9,6 +9,8 @@ import { zoneNameSchema } from '../src/services/contract/fields.js';
 import { perPoint, pointsOf } from './providers.js';
 import { loadRadarEvent } from './radar/event.js';
 import { radarReply } from './radar/provider.js';
+import { readWarningFeed } from './warnings/replay.js';
+import { pointReply } from './warnings/standIn.js';
 import { sampleForecast } from './weather/sample.js';
 
 /** An error reply names no place, and still has to be asked for one. */
@@ -66,12 +68,15 @@ export function loadReplays(options) {
   const radar = radarFolder ? loadRadarEvent(radarFolder) : null;
   const forecastFile = files.get('forecast');
   const forecast = forecastFile && readForecast(forecastFile);
+  const feedFile = files.get('nws') ?? files.get('eccc');
+  const feed = feedFile && readWarningFeed(parseOrNull(feedFile.body));
+  const point = radar?.middle ?? feed?.point;
   const isReplayed = (/** @type {Point} */ point) =>
     forecast !== undefined && cellOf(point).key === cellOf(forecast.place).key;
 
   return {
-    place: forecast?.place ?? (radar && { name: 'Replayed place', ...radar.middle }),
-    time: forecast?.time ?? radar?.start ?? null,
+    place: forecast?.place ?? (point && { name: 'Replayed place', ...point }),
+    time: forecast?.time ?? radar?.start ?? feed?.time ?? null,
     has: (/** @type {string} */ provider) => options.some((option) => option.provider === provider),
     sourceAt: (/** @type {Point} */ point) => /** @type {Source} */ (isReplayed(point) ? 'replay' : 'sample'),
 
@@ -79,7 +84,9 @@ export function loadReplays(options) {
     answer(call, now) {
       const { provider, query } = call;
       if (provider === 'radar') return radar ? radarReply(call, radar.at(now)) : undefined;
-      const file = files.get(provider);
+      const isAboutPoint = provider === 'nws' && call.path.includes('/points/');
+      if (isAboutPoint && !files.has('nws-points')) return pointReply(call, feed?.zone);
+      const file = files.get(isAboutPoint ? 'nws-points' : provider);
       if (!file) return undefined;
       const reply = { status: file.status ?? 200, body: file.body };
       if (provider !== 'forecast' && provider !== 'air-quality') return reply;

@@ -16,8 +16,10 @@ import { addHealthRoute } from './health.js';
 import { addReportRoute } from './insights/reports.js';
 import { addInsightRoutes } from './insights/routes.js';
 import { addPlaceRoutes } from './places/routes.js';
+import { addPlanRoutes } from './plans/routes.js';
 import { addPushRoutes } from './push/routes.js';
 import { addRadarRoutes } from './radar/routes.js';
+import { addWarningRoutes } from './warnings/routes.js';
 
 const API_ROUTES = [
   addAccountRoutes,
@@ -29,6 +31,8 @@ const API_ROUTES = [
   addRadarRoutes,
   addPushRoutes,
   addAlertRoutes,
+  addPlanRoutes,
+  addWarningRoutes,
   addHealthRoute,
 ];
 

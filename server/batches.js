@@ -35,3 +35,15 @@ export const replacing = (columns) =>
   Object.fromEntries(
     Object.entries(columns).map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]),
   );
+
+/** A statement may have 65,535 parameters. */
+const ROWS_PER_INSERT = 1000;
+
+/**
+ * @template Row
+ * @param {Row[]} rows
+ * @param {(rows: Row[]) => PromiseLike<unknown>} insert
+ */
+export async function insertAll(rows, insert) {
+  for (const batch of batchesOf(rows, ROWS_PER_INSERT)) await insert(batch);
+}

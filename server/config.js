@@ -108,6 +108,7 @@ const schema = z.object({
     'an https:// address with {z}, {x} and {y}',
   ).optional(),
   BASE_MAP_CREDIT: text.optional(),
+  WARNINGS_CONTACT: shaped(/^[!-'*-~]{3,200}$/, 'an email or web address').optional(),
   BRIEFING_BUDGET: shaped(/^\d{1,9}$/, 'a number')
     .transform(Number)
     .default(RATE_LIMITS.pushedBriefings.points),

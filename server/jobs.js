@@ -2,11 +2,13 @@
 import { MINUTE } from '../src/services/weather/time.js';
 import { sweepWebSignIns } from './account/webSignIn.js';
 import { sweepInbox } from './alerts/inbox.js';
+import { readAndTell } from './alerts/officialEntries.js';
 import { sweepAllowances } from './allowances.js';
 import { acknowledgeDuePurchases, recheckDueSubscriptions } from './billing/dueWork.js';
 import { sweepForecasts } from './forecast/rows.js';
 import { sweepCompositions } from './insights/compositions.js';
 import { sweepReports } from './insights/reports.js';
+import { AGENCY_IDS } from './providers/warnings/index.js';
 import { sweepPushes } from './push/outbox.js';
 import { sweepRadarFiles } from './radar/files.js';
 
@@ -43,11 +45,25 @@ export const JOBS = [
     ...EVERY_MINUTE,
     run: ({ context, stores }, signal) => acknowledgeDuePurchases(context, stores, signal),
   },
+  { name: 'survey-places', ...LONG, run: ({ warnings }, signal) => warnings.surveyDue(signal) },
+  // A job for each, so that a slow agency delays only its own warnings.
+  ...AGENCY_IDS.map((id) => ({
+    name: `read-${id}`,
+    ...EVERY_MINUTE,
+    feeds: 'send-pushes',
+    run: (/** @type {Services} */ { context, warnings }) => readAndTell(context, warnings, id),
+  })),
   {
     name: 'check-alerts',
     ...LONG,
     feeds: 'send-pushes',
     run: ({ alertChecks }, signal) => alertChecks.checkDue(signal),
+  },
+  {
+    name: 'check-plans',
+    ...LONG,
+    feeds: 'send-pushes',
+    run: ({ planChecks }, signal) => planChecks.checkDue(signal),
   },
   {
     name: 'check-rain',

@@ -7,6 +7,7 @@ import { productionApple } from './providers/appleProduction.js';
 import { productionFcm } from './providers/fcm.js';
 import { productionPlay } from './providers/play.js';
 import { liveWeather } from './providers/settings.js';
+import { liveWarnings } from './providers/warnings/index.js';
 import { RATE_LIMITS } from './rateLimits.js';
 import { createServices } from './services.js';
 import { startWorker } from './worker.js';
@@ -53,6 +54,8 @@ export async function startProduction(command, env) {
     log.warn('FCM_SERVICE_ACCOUNT_FILE is not set, so no push is sent. Alerts reach only the inbox.');
   const { RADAR_URL: url, RADAR_PROVIDER: provider, BASE_MAP_URL, BASE_MAP_CREDIT = '' } = config;
   if (!url) log.warn('RADAR_URL is not set, so there is no radar. Rain is timed by the forecast alone.');
+  const contact = config.WARNINGS_CONTACT;
+  if (!contact) log.warn('WARNINGS_CONTACT is not set, so there are no official warnings.');
   const baseMap = BASE_MAP_URL ? { url: BASE_MAP_URL, credit: BASE_MAP_CREDIT } : null;
   const services = createServices({
     database,
@@ -60,6 +63,7 @@ export async function startProduction(command, env) {
     log,
     push,
     radar: url && provider ? { url, provider, baseMap, source: 'live' } : null,
+    warnings: contact ? liveWarnings(contact) : null,
     rateLimits: {
       ...RATE_LIMITS,
       pushedBriefings: { ...RATE_LIMITS.pushedBriefings, points: config.BRIEFING_BUDGET },

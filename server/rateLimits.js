@@ -24,6 +24,8 @@ export const RATE_LIMITS = {
   tiles: { points: 1500, duration: 60 },
   /** Tiles that one subscription makes the server fetch, on all servers. */
   radarHour: { points: 3000, duration: 3600 },
+  /** New places whose zones one subscription has looked up at once, on all servers. The worker does the rest. */
+  zoneLookups: { points: 150, duration: 3600 },
   /** Test notifications of one account, on all servers. */
   testPushes: { points: 10, duration: 600 },
   /** Model calls for pushed briefings, on all servers together. Past this, code composes. */

@@ -16,16 +16,20 @@ import { createForecasts } from './forecast/forecasts.js';
 import { createInsights } from './insights/insights.js';
 import { createPlaces } from './places/places.js';
 import { createSearch } from './places/search.js';
+import { createPlanChecks } from './plans/checks.js';
+import { createPlans } from './plans/plans.js';
 import { createAlertScreen } from './providers/alertScreen.js';
 import { createAppStore } from './providers/appStore.js';
 import { createFcm } from './providers/fcm.js';
 import { createOpenMeteo } from './providers/openMeteo.js';
 import { createPlay } from './providers/play.js';
+import { createAgencies } from './providers/warnings/index.js';
 import { createDevices } from './push/devices.js';
 import { createOutbox } from './push/outbox.js';
 import { createRadar } from './radar/radar.js';
 import { RATE_LIMITS } from './rateLimits.js';
 import { createUserLock } from './userLock.js';
+import { createWarnings } from './warnings/warnings.js';
 
 /**
  * @typedef {object} ServiceOptions
@@ -38,6 +42,7 @@ import { createUserLock } from './userLock.js';
  * @property {import('./providers/gemini.js').GeminiSettings | null} gemini
  * @property {import('./providers/fcm.js').FcmSettings | null} push
  * @property {import('./providers/radar.js').RadarSettings | null} radar
+ * @property {import('./providers/warnings/index.js').WarningSettings | null} [warnings]
  * @property {Context['rateLimits']} [rateLimits]
  */
 
@@ -88,6 +93,9 @@ export function createServices(options) {
   const insights = createInsights(context, gemini);
   const fcm = push && createFcm(push, clock);
   const radar = options.radar ? createRadar(context, options.radar, apple.tokenEncryptionKey) : null;
+  const agencies = options.warnings ? createAgencies(options.warnings, clock) : [];
+  const warnings = createWarnings(context, agencies, weather.sourceAt);
+  const plans = createPlans(context);
   const schedule = createSchedule(clock);
 
   return {
@@ -104,11 +112,19 @@ export function createServices(options) {
       sessions,
       entitlements,
       revocations,
-      features: { hasModel: insights.hasModel, hasPush: fcm !== null, hasRadar: radar !== null },
+      features: {
+        hasModel: insights.hasModel,
+        hasPush: fcm !== null,
+        hasRadar: radar !== null,
+        hasWarnings: agencies.length > 0,
+      },
       onChange: schedule.follow,
     }),
     purchases: createPurchases(context, { stores, checks, entitlements }),
-    places: createPlaces(context),
+    places: createPlaces(context, plans.restore),
+    plans,
+    planChecks: createPlanChecks(context, { forecasts, warnings }),
+    warnings,
     search: createSearch(context, weatherParts),
     forecasts,
     insights,
@@ -116,11 +132,12 @@ export function createServices(options) {
     devices: createDevices(context, { fcm, onSaved: schedule.begin }),
     alertChecks: createAlertChecks(context, {
       forecasts,
+      warnings,
       isCalm: createAlertScreen(weather, weatherParts.openMeteo, clock),
     }),
     // Without FCM the inbox still fills, but there is nothing to send and no push to prepare.
     outbox: fcm && createOutbox(context, { fcm, wordAlerts: createAlertWording(db) }),
-    briefings: fcm && createBriefings(context, { forecasts, insights }),
+    briefings: fcm && createBriefings(context, { forecasts, plans, warnings, insights }),
     rainWatches: fcm && createRainWatches(context, { forecasts, radar }),
 
     async close() {

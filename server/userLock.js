@@ -37,7 +37,7 @@ export function createUserLock(db) {
  */
 export const lockUsers = (tx, userIds) =>
   tx
-    .select({ id: users.id })
+    .select({ id: users.id, timezone: users.timezone })
     .from(users)
     .where(inArray(users.id, userIds))
     .orderBy(users.id)

@@ -19,6 +19,25 @@ export const zoneNameAt = ({ lat, lon }) => lookUpZone(lat, lon);
  */
 export const countriesAt = (point) => moment.tz.zone(zoneNameAt(point))?.countries() ?? [];
 
+/** The lookup of zones can be several kilometres out at a border. */
+const BORDER_DEGREES = 0.1;
+
+/**
+ * The same for a point and its surroundings, so that its own country is surely among them.
+ * @param {Point} point
+ */
+export const countriesNear = ({ lat, lon }) =>
+  [
+    [0, 0],
+    [1, 0],
+    [-1, 0],
+    [0, 1],
+    [0, -1],
+  ]
+    .map(([north, east]) => ({ lat: lat + north * BORDER_DEGREES, lon: lon + east * BORDER_DEGREES }))
+    .filter((point) => Math.abs(point.lat) <= 90 && Math.abs(point.lon) <= 180)
+    .flatMap(countriesAt);
+
 /**
  * The zone with every offset change that a forecast made now can reach. One that has no known rules counts as UTC.
  * @param {string} name

@@ -106,11 +106,19 @@ export async function openHome(
     gemini,
     push,
     radar,
+    warnings,
     prepare,
     ...device
   } = {},
 ) {
-  const site = await startSite(t, { now, gemini, push, radar, android: device.phone === 'android' });
+  const site = await startSite(t, {
+    now,
+    gemini,
+    push,
+    radar,
+    warnings,
+    android: device.phone === 'android',
+  });
   for (const [provider, answer] of Object.entries(answers)) site.standIn.set(provider, answer);
   const user = await site.signIn();
   for (const place of places) await user.addPlace(place);

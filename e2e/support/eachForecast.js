@@ -20,7 +20,7 @@ export function eachForecast(count, check) {
       ...Object.values(home.offers),
       offerOf(seed % 2 ? 'morning' : 'evening', outlook),
       offerOf('weekly', outlook),
-      offerOf('day', outlook, date),
+      offerOf('day', outlook, { date }),
     ];
     try {
       check({

@@ -92,6 +92,7 @@ async function startStandIn(clock) {
  * - `gemini`: true, or settings to merge, to use the stand-in as the model.
  * - `push`: true, or settings to merge, to send through the FCM stand-in.
  * - `radar`: true, or settings to merge, to use the stand-in as the radar provider.
+ * - `warnings`: what to label the stand-in agencies' warnings as, such as 'replay'. Without it there are none.
  * - `android`: true to serve Android phones, with the stand-in for Google Play.
  * - `beside`: an earlier server, whose PostgreSQL database, clock and stand-ins this one shares.
  * - `prepare`: called with the app before it is ready.
@@ -122,6 +123,7 @@ export async function startServer(t, options = {}) {
       : null,
     push: fcm ? { ...fcm.settings, ...options.push } : null,
     radar: options.radar ? { ...standIn.radar, timeout: 30_000, ...options.radar } : null,
+    warnings: options.warnings ? standIn.warnings(() => options.warnings) : null,
     rateLimits: { ...RATE_LIMITS, ...rateLimits },
     log: pino({ level: 'trace' }, { write: (line) => logs.push(line) }),
   });

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
-import { claimsOf, outcome, SETTINGS } from '../../e2e/support/accounts.js';
+import { outcome, SETTINGS } from '../../e2e/support/accounts.js';
 import { startServer, testClock } from '../../e2e/support/server.js';
 import { createAppleSignIn } from '../../server/providers/apple.js';
 import { createAppStore } from '../../server/providers/appStore.js';

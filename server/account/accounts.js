@@ -18,7 +18,7 @@ import { readRainWatch, saveRainWatch } from './rainWatch.js';
 /**
  * @param {Context} context
  * @param {{ identity: Identity, sessions: Sessions, entitlements: Entitlements, revocations: Revocations,
- *   features: Pick<Account, 'hasModel' | 'hasPush' | 'hasRadar'>, onChange: (tx: Database, before: User, after: User) => Promise<void> }} parts
+ *   features: Pick<Account, 'hasModel' | 'hasPush' | 'hasRadar' | 'hasWarnings'>, onChange: (tx: Database, before: User, after: User) => Promise<void> }} parts
  */
 export function createAccounts(
   { db, withUser, clock, log },

@@ -7,10 +7,10 @@ import { hazardsOf } from '../../src/services/weather/alerts/hazards.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { batchesOf } from '../batches.js';
-import { describeError, isDatabaseAway } from '../errors.js';
+import { describeError } from '../errors.js';
 import { cellAt } from '../forecast/cells.js';
 import { SCREENED_PER_CALL } from '../providers/alertScreen.js';
-import { recordHazards } from './inbox.js';
+import { forEachUser, recordHazards } from './inbox.js';
 import { cellsInForce, checkAgainAt, claimWatches, updateWatches, watchersOf } from './watches.js';
 
 const CHECK_EVERY = 30 * MINUTE;
@@ -24,15 +24,12 @@ const NEED = { maxAge: FRESH_FOR, fallbackAge: HOUR };
 /** Enough that the few cells which need a full forecast fill a call. */
 const CELLS_PER_ROUND = 500;
 
-/** Their own changes wait while they are locked. */
-const USERS_PER_TRANSACTION = 100;
-
 /**
  * Looks for hazards in every watched cell that is due. A cheap request screens them, and the full forecast decides.
  * @param {Context} context
- * @param {{ isCalm: (cell: Point) => Promise<boolean>, forecasts: Forecasts }} parts
+ * @param {{ isCalm: (cell: Point) => Promise<boolean>, forecasts: Forecasts, warnings: import('../warnings/warnings.js').Warnings }} parts
  */
-export function createAlertChecks(context, { isCalm, forecasts }) {
+export function createAlertChecks(context, { isCalm, forecasts, warnings }) {
   const { db, clock, log } = context;
 
   /**
@@ -57,23 +54,11 @@ export function createAlertChecks(context, { isCalm, forecasts }) {
    * @returns {Promise<boolean>} Whether every inbox is up to date.
    */
   async function record(found) {
-    let isWhole = true;
-    for (const userIds of batchesOf(
-      await watchersOf(db, [...found.keys()], clock()),
-      USERS_PER_TRANSACTION,
-    )) {
-      // If they fail together, each gets a try alone, so that one user's fault costs the others nothing.
-      await recordHazards(context, userIds, found).catch(async () => {
-        for (const userId of userIds) {
-          await recordHazards(context, [userId], found).catch((error) => {
-            if (isDatabaseAway(error)) throw error;
-            isWhole = false;
-            log.error(describeError(error), 'alerts not recorded');
-          });
-        }
-      });
-    }
-    return isWhole;
+    const [userIds, official] = await Promise.all([
+      watchersOf(db, [...found.keys()], clock()),
+      warnings.current(),
+    ]);
+    return forEachUser(context, userIds, (some) => recordHazards(context, some, found, official.at));
   }
 
   /** @param {number[]} cells */

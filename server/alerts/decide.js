@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import { isInForce } from '../../src/services/weather/alerts/hazards.js';
 import { metresBetween } from '../../src/services/weather/geo.js';
 import { HOUR } from '../../src/services/weather/time.js';
+import { isAbout, warningsDuring } from '../../src/services/weather/warnings.js';
 
 /** One entry and one push for each place and type in this long, counted from the entry. */
 export const ONCE_IN = 6 * HOUR;
@@ -15,8 +16,9 @@ const NEARLY_OVER = 3 * HOUR;
 /** The device's place and a saved one this close have the same weather, so one push serves both. */
 const SAME_WEATHER_METRES = 5000;
 
-/** @typedef {Omit<typeof alerts.$inferSelect, 'hazard' | 'id'> & { id?: number, hazard: Hazard }} Entry */
+/** @typedef {Omit<typeof alerts.$inferSelect, 'hazard' | 'warning' | 'planChange' | 'id'> & { id?: number, hazard: Hazard }} Entry */
 /** @typedef {typeof places.$inferSelect} Place */
+/** @typedef {(place: Place) => import('../../src/services/contract/warnings.js').WarningSummary[]} WarningsAt */
 
 /**
  * @param {Place} place
@@ -61,11 +63,11 @@ function closed(entry, place, now) {
  * What a check means for one user's inbox.
  * @param {Place[]} places All of the user's.
  * @param {Entry[]} recent Oldest first: those of the last six hours, and those in force.
- * @param {Map<number, Hazard[]>} found By cell, for the cells that were checked.
+ * @param {{ found: Map<number, Hazard[]>, warningsAt: WarningsAt }} check `found` is by cell, for the cells that were checked.
  * @param {number} now
  * @returns {Entry[]} The same entries as they now stand, and then the new ones, which have no id.
  */
-export function decide(places, recent, found, now) {
+export function decide(places, recent, { found, warningsAt }, now) {
   const entries = [...recent];
   const isNew = (/** @type {Entry} */ { createdAt }) => now - createdAt.getTime() < ONCE_IN;
 
@@ -80,6 +82,15 @@ export function decide(places, recent, found, now) {
       if (!other || other.isDeviceLocation === place.isDeviceLocation) return false;
       return metresBetween(place, other) <= SAME_WEATHER_METRES;
     });
+
+  /**
+   * @param {Place} place
+   * @param {Hazard} hazard
+   */
+  const isToldOfficially = (place, { type, start, end }) =>
+    warningsDuring(warningsAt(place), start, end).some(
+      (warning) => warning.level === 'warning' && isAbout(warning, type),
+    );
 
   // A saved place goes first, so that the one push names a place that stays where it is.
   for (const place of places.toSorted((a, b) => Number(a.isDeviceLocation) - Number(b.isDeviceLocation))) {
@@ -107,7 +118,7 @@ export function decide(places, recent, found, now) {
           ...foundAt(place, hazard),
           userId: place.userId,
           placeId: place.id,
-          pushId: isToldNearby(place, hazard) ? null : pushId,
+          pushId: isToldNearby(place, hazard) || isToldOfficially(place, hazard) ? null : pushId,
           createdAt: new Date(now),
         });
       }

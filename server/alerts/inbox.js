@@ -3,10 +3,11 @@
 /** @import { Database } from '../database.js' */
 /** @import { Entry } from './decide.js' */
 import { isDeepStrictEqual } from 'node:util';
-import { and, desc, eq, gt, inArray, isNull, lt, lte, or } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, isNull, lt, lte, or } from 'drizzle-orm';
 import { INBOX_DAYS } from '../../src/services/contract/limits.js';
 import { DAY } from '../../src/services/weather/time.js';
-import { batchesOf, indexBy, replacing } from '../batches.js';
+import { batchesOf, indexBy, insertAll, replacing } from '../batches.js';
+import { describeError, isDatabaseAway } from '../errors.js';
 import { reachableDevices } from '../push/devices.js';
 import { alerts } from '../schema/alerts.js';
 import { places } from '../schema/places.js';
@@ -16,11 +17,40 @@ import { decide, ONCE_IN } from './decide.js';
 
 export const PAGE = 30;
 
-/** A statement may have 65,535 parameters. */
-const ROWS_PER_INSERT = 1000;
+/** Their own changes wait while they are locked. */
+const USERS_PER_TRANSACTION = 100;
 
 /** @param {number} now */
-export const inForceAt = (now) => and(isNull(alerts.outcome), gt(alerts.endsAt, new Date(now)));
+export const isOpenAt = (now) => and(isNull(alerts.outcome), gt(alerts.endsAt, new Date(now)));
+
+/**
+ * The same, of the entries that come from the forecast.
+ * @param {number} now
+ */
+export const inForceAt = (now) => and(isNotNull(alerts.hazard), isOpenAt(now));
+
+/**
+ * Writes to many users' inboxes. If a batch fails, each gets a try alone, so that one user's fault costs the others nothing.
+ * @param {Context} context
+ * @param {string[]} userIds
+ * @param {(userIds: string[]) => Promise<unknown>} write
+ * @returns {Promise<boolean>} Whether every inbox is up to date.
+ */
+export async function forEachUser({ log }, userIds, write) {
+  let isWhole = true;
+  for (const batch of batchesOf(userIds, USERS_PER_TRANSACTION)) {
+    await write(batch).catch(async () => {
+      for (const userId of batch) {
+        await write([userId]).catch((error) => {
+          if (isDatabaseAway(error)) throw error;
+          isWhole = false;
+          log.error(describeError(error), 'alerts not recorded');
+        });
+      }
+    });
+  }
+  return isWhole;
+}
 
 /**
  * @param {Database} db
@@ -35,14 +65,15 @@ export const readEntries = async (db, where) =>
  * @param {Context} context
  * @param {string[]} userIds
  * @param {Map<number, Hazard[]>} found By cell.
+ * @param {import('./decide.js').WarningsAt} warningsAt
  */
-export const recordHazards = ({ db, clock }, userIds, found) =>
+export const recordHazards = ({ db, clock }, userIds, found, warningsAt) =>
   db.transaction(async (tx) => {
     await lockUsers(tx, userIds);
     const now = clock();
     const isRecent = or(gt(alerts.createdAt, new Date(now - ONCE_IN)), inForceAt(now));
     const recentOf = indexBy(
-      await readEntries(tx, and(inArray(alerts.userId, userIds), isRecent)),
+      await readEntries(tx, and(inArray(alerts.userId, userIds), isNotNull(alerts.hazard), isRecent)),
       (row) => row.userId,
     );
     const placesOf = indexBy(
@@ -52,7 +83,7 @@ export const recordHazards = ({ db, clock }, userIds, found) =>
     const devicesOf = await reachableDevices(tx, userIds);
 
     const changed = userIds.flatMap((id) =>
-      decide(placesOf(id), recentOf(id), found, now).filter(
+      decide(placesOf(id), recentOf(id), { found, warningsAt }, now).filter(
         (entry, index) => !isDeepStrictEqual(entry, recentOf(id)[index]),
       ),
     );
@@ -68,9 +99,10 @@ export const recordHazards = ({ db, clock }, userIds, found) =>
 
     const { placeName, revision, hazard, endsAt, outcome } = alerts;
     const set = replacing({ placeName, revision, hazard, endsAt, outcome });
-    for (const rows of batchesOf(changed, ROWS_PER_INSERT))
-      await tx.insert(alerts).values(rows).onConflictDoUpdate({ target: alerts.id, set });
-    for (const rows of batchesOf(outgoing, ROWS_PER_INSERT)) await tx.insert(pushes).values(rows);
+    await insertAll(changed, (rows) =>
+      tx.insert(alerts).values(rows).onConflictDoUpdate({ target: alerts.id, set }),
+    );
+    await insertAll(outgoing, (rows) => tx.insert(pushes).values(rows));
   });
 
 /**
@@ -89,7 +121,7 @@ export async function readInbox({ db, clock }, userId, before) {
     .limit(PAGE + 1);
   const next = page.length > PAGE ? page[PAGE - 1].id : null;
   const older =
-    next && !before ? await readEntries(db, and(isOwn, lt(alerts.id, next), inForceAt(clock()))) : [];
+    next && !before ? await readEntries(db, and(isOwn, lt(alerts.id, next), isOpenAt(clock()))) : [];
   const entries = [...page.slice(0, PAGE), ...older.reverse()];
   return {
     next,

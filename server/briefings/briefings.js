@@ -3,7 +3,7 @@
 /** @import { Composition } from '../../src/services/contract/insights.js' */
 /** @import { Offer } from '../../src/services/weather/statements/types.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Forecasts } from '../forecast/forecasts.js' */
+/** @import { Sources } from './offers.js' */
 /** @import { Insights } from '../insights/insights.js' */
 /** @import { Briefing } from './rows.js' */
 import { and, eq, gt } from 'drizzle-orm';
@@ -23,9 +23,9 @@ const MODEL_CALLS_AT_ONCE = 16;
 
 /**
  * @param {Context} context
- * @param {{ forecasts: Forecasts, insights: Insights }} parts
+ * @param {Sources & { insights: Insights }} parts
  */
-export function createBriefings(context, { forecasts, insights }) {
+export function createBriefings(context, { insights, ...sources }) {
   const { db, clock, log } = context;
 
   /**
@@ -35,7 +35,7 @@ export function createBriefings(context, { forecasts, insights }) {
   async function composeBatch(batch) {
     const composed = new Map();
     if (!insights.hasModel) return composed;
-    const offerFor = await offersFor(forecasts, batch, clock());
+    const offerFor = await offersFor(sources, batch, clock());
     const queue = new PQueue({ concurrency: MODEL_CALLS_AT_ONCE });
 
     /**
@@ -68,7 +68,7 @@ export function createBriefings(context, { forecasts, insights }) {
 
   return {
     /** @param {AbortSignal} signal */
-    writeDue: (signal) => writeDueBriefings(context, forecasts, signal),
+    writeDue: (signal) => writeDueBriefings(context, sources, signal),
 
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
     async fetchAhead(signal) {
@@ -79,7 +79,7 @@ export function createBriefings(context, { forecasts, insights }) {
         const where = and(eq(briefings.stage, 'waiting'), isDueBy(now + lead));
         const batch = await readBriefings(db, where, now);
         if (batch.length === 0) return;
-        await forecasts.fetchAhead(cellsOf(batch), { maxAge: FRESH_FOR });
+        await sources.forecasts.fetchAhead(cellsOf(batch), { maxAge: FRESH_FOR });
         await changeBriefings(db, { batch, where, now }, (current) =>
           current.map(({ row, place }) => ({ ...row, stage: 'fetched', cell: place?.cell ?? row.cell })),
         );

@@ -9,29 +9,48 @@ import { indexBy } from '../batches.js';
 /** What was fetched ahead is not fetched again. With no forecast under three hours old, there is no briefing. */
 const NEED = { maxAge: 75 * MINUTE, fallbackAge: 3 * HOUR };
 
+/**
+ * What a briefing is made from.
+ * @typedef {{ forecasts: Forecasts, plans: import('../plans/plans.js').Plans, warnings: import('../warnings/warnings.js').Warnings }} Sources
+ */
+
 /** @param {Briefing[]} batch */
 export const cellsOf = (batch) => [...new Set(batch.flatMap(({ place }) => place?.cell ?? []))];
 
 /**
  * What each briefing may say at its chosen minute, or now if that is past. Neighbours share the work.
- * @param {Forecasts} forecasts
+ * @param {Sources} sources
  * @param {Briefing[]} batch
  * @param {number} now
  * @returns {Promise<(briefing: Briefing) => Offer | undefined>}
  */
-export async function offersFor(forecasts, batch, now) {
-  const timeOf = (/** @type {Briefing} */ { row }) => Math.max(now, Number(row.chosenAt));
-  const nameOf = (/** @type {Briefing} */ briefing) => `${briefing.row.kind} ${timeOf(briefing)}`;
-  const inCell = indexBy(batch, ({ place }) => place?.cell);
+export async function offersFor({ forecasts, plans, warnings }, batch, now) {
+  const [plansAt, official] = await Promise.all([
+    plans.activeAt(batch.flatMap(({ place }) => place?.id ?? [])),
+    warnings.current(),
+  ]);
+  const asks = batch.flatMap(({ row, place }) => {
+    if (!place) return [];
+    const ask = {
+      kind: row.kind,
+      time: Math.max(now, Number(row.chosenAt)),
+      plans: plansAt(place.id),
+      warnings: official.at(place),
+    };
+    const shared = [ask.kind, ask.time, ...[...ask.plans, ...ask.warnings].map(({ id }) => id)].join();
+    return { ...ask, shared, cell: place.cell, own: `${row.kind} ${place.id} ${place.cell}` };
+  });
+  const inCell = indexBy(asks, ({ cell }) => cell);
 
   const byCell = await forecasts.forJob(cellsOf(batch), NEED, (snapshot, cell) => {
-    /** @type {Map<string, Offer>} */
-    const offers = new Map();
-    for (const briefing of inCell(cell)) {
-      if (offers.has(nameOf(briefing))) continue;
-      offers.set(nameOf(briefing), offerOf(briefing.row.kind, outlookOf(snapshot, timeOf(briefing))));
-    }
-    return offers;
+    /** @type {Record<string, Offer>} */
+    const offers = {};
+    return inCell(cell).map((ask) => {
+      offers[ask.shared] ??= offerOf(ask.kind, outlookOf(snapshot, ask.time, null, ask.warnings), ask);
+      return /** @type {const} */ ([ask.own, offers[ask.shared]]);
+    });
   });
-  return (briefing) => byCell.get(briefing.place?.cell ?? NaN)?.get(nameOf(briefing));
+  const byOwner = new Map([...byCell.values()].flat());
+  // By the place, so that a user whose first place has changed since is not sent the weather of the old one.
+  return ({ row, place }) => byOwner.get(`${row.kind} ${place?.id} ${place?.cell}`);
 }

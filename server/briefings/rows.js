@@ -36,7 +36,14 @@ export function readBriefings(db, where, now) {
       .where(and(eq(devices.userId, users.id), IS_REACHABLE)),
   );
   const first = db
-    .select({ id: places.id, name: places.name, cell: places.cell })
+    .select({
+      id: places.id,
+      name: places.name,
+      cell: places.cell,
+      lat: places.lat,
+      lon: places.lon,
+      zones: places.zones,
+    })
     .from(places)
     .where(and(eq(places.userId, users.id), hasPhone, hasAccess(users.id, now)))
     .orderBy(places.position)
@@ -47,7 +54,14 @@ export function readBriefings(db, where, now) {
     .select({
       row: getTableColumns(briefings),
       user: { units, windUnit, timezone, morningTime, eveningTime, note },
-      place: { id: first.id, name: first.name, cell: first.cell },
+      place: {
+        id: first.id,
+        name: first.name,
+        cell: first.cell,
+        lat: first.lat,
+        lon: first.lon,
+        zones: first.zones,
+      },
     })
     .from(briefings)
     .innerJoin(users, eq(users.id, briefings.userId))

@@ -2,7 +2,7 @@
 /** @import { Offer } from '../../src/services/weather/statements/types.js' */
 /** @import { Preferences } from '../../src/services/weather/types.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Forecasts } from '../forecast/forecasts.js' */
+/** @import { Sources } from './offers.js' */
 /** @import { Briefing, Row } from './rows.js' */
 import { randomUUID } from 'node:crypto';
 import { compose } from '../../src/services/weather/statements/compose.js';
@@ -62,17 +62,17 @@ function rolledOn({ row, user, place }, wasSent, now) {
 /**
  * Turns each briefing that is due into pushes, in the transaction that schedules the next.
  * @param {Context} context
- * @param {Forecasts} forecasts
+ * @param {Sources} sources
  * @param {AbortSignal} signal Ends the run early; the next goes on from there.
  */
-export async function writeDueBriefings({ db, clock, log }, forecasts, signal) {
+export async function writeDueBriefings({ db, clock, log }, sources, signal) {
   while (!signal.aborted) {
     const now = clock();
     const where = isDueBy(now);
     const batch = await readBriefings(db, where, now);
     if (batch.length === 0) return;
     const isInTime = (/** @type {Briefing} */ { row }) => now <= Number(row.chosenAt) + LATEST;
-    const offerFor = await offersFor(forecasts, batch.filter(isInTime), now);
+    const offerFor = await offersFor(sources, batch.filter(isInTime), now);
     const write = createWriter();
 
     await changeBriefings(db, { batch, where, now }, async (current, tx) => {

@@ -1,5 +1,5 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
-/** @import { PlaceGlance, Snapshot } from '../../src/services/contract/forecast.js' */
+/** @import { PlaceOverview, Snapshot } from '../../src/services/contract/forecast.js' */
 /** @import { Place } from '../../src/services/contract/places.js' */
 /** @import { Spend } from '../allowances.js' */
 /** @import { Context } from '../context.js' */
@@ -11,11 +11,9 @@
 /** @import { Packed } from './packing.js' */
 import { setImmediate as afterThisTurn, setTimeout as sleep } from 'node:timers/promises';
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
-import { isCurrent } from '../../src/services/weather/age.js';
-import { glanceAt } from '../../src/services/weather/outlook/outlook.js';
 import { batchesOf } from '../batches.js';
 import { describeError } from '../errors.js';
-import { createForecastProvider } from '../providers/forecast.js';
+import { asBrief, createForecastProvider } from '../providers/forecast.js';
 import { zoneAround } from '../zones.js';
 import { createAir } from './air.js';
 import { createForecastCache } from './cache.js';
@@ -121,12 +119,8 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
    * @param {Cell} cell
    */
   function bestForRow(cell) {
-    const [whole, current] = [full.held(cell, KEPT_FOR), brief.held(cell, KEPT_FOR)];
-    if (full.held(cell, FRESH_FOR) || !current) return whole;
-    // The brief one holds no hours, so it says nothing once its current values are old.
-    return isCurrent(current.fetchedAt, clock()) && current.fetchedAt > (whole?.fetchedAt ?? 0)
-      ? current
-      : whole;
+    const [whole, lean] = [full.held(cell, KEPT_FOR), brief.held(cell, KEPT_FOR)];
+    return full.held(cell, FRESH_FOR) ?? ((lean?.fetchedAt ?? 0) > (whole?.fetchedAt ?? 0) ? lean : whole);
   }
 
   /**
@@ -177,9 +171,9 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
      * A place whose weather cannot be had keeps its row and its clock.
      * @param {Place[]} places
      * @param {string} payer
-     * @returns {Promise<PlaceGlance[]>}
+     * @returns {Promise<PlaceOverview[]>}
      */
-    async glances(places, payer) {
+    async overviews(places, payer) {
       const cells = places.map((place) => cellOf(place));
       const missing = await brief.readShared(await full.readShared(cells, FRESH_FOR), FRESH_FOR);
       const renewed = Promise.allSettled(brief.renew(missing, forScreen(payer)));
@@ -190,7 +184,7 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
         const entry = bestForRow(cells[index]);
         const snapshot = entry && unpack(entry);
         const zone = snapshot?.zone ?? zoneAround(timezone, now);
-        return { id, revision, zone, glance: snapshot ? glanceAt(snapshot, now) : null };
+        return { id, revision, zone, snapshot: snapshot ? asBrief(snapshot) : null };
       });
     },
   };

@@ -168,7 +168,7 @@ test('the Places list asks once, for what it shows, of the cells that are not ca
   assert.equal(body.filter(({ glance }) => glance.temp !== null).length, 50);
   assert.equal(body[0].glance.temp, home.current.temp);
   const [, { query }, ...more] = standIn.calls('forecast');
-  assert.deepEqual([query.get('latitude').split(',').length, query.has('hourly'), more], [49, false, []]);
+  assert.deepEqual([query.get('latitude').split(',').length, query.has('daily'), more], [49, false, []]);
 });
 
 test('without weather, a row keeps its clock', async (t) => {

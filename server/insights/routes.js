@@ -12,9 +12,10 @@ import { seriesIfAny } from '../radar/radar.js';
 
 /**
  * @param {Api} api
- * @param {{ context: Context, places: Places, forecasts: Forecasts, insights: Insights, radar: Radar | null }} services
+ * @param {{ context: Context, places: Places, forecasts: Forecasts, insights: Insights, radar: Radar | null,
+ *   plans: import('../plans/plans.js').Plans, warnings: import('../warnings/warnings.js').Warnings }} services
  */
-export function addInsightRoutes(api, { context, places, forecasts, insights, radar }) {
+export function addInsightRoutes(api, { context, places, forecasts, insights, radar, plans, warnings }) {
   api.post(
     '/places/:id/insights/:kind',
     { schema: { params: insightParams, querystring: insightQuery, response: { 200: insightReplySchema } } },
@@ -22,10 +23,17 @@ export function addInsightRoutes(api, { context, places, forecasts, insights, ra
       const { userId, payer, params, query } = request;
       const place = await places.find(request, params.id, query.revision);
       const snapshot = await forecasts.snapshot(place, forScreen(payer));
-      const series = query.radar ? await seriesIfAny(radar, place, payer) : null;
+      const [series, official, plansAt] = await Promise.all([
+        query.radar ? seriesIfAny(radar, place, payer) : null,
+        warnings.atPlace(place.id),
+        plans.activeAt([place.id]),
+      ]);
       const now = context.clock();
       const date = query.date ?? localDate(now, snapshot.zone);
-      const offer = offerOf(params.kind, outlookOf(snapshot, now, series), date);
+      const offer = offerOf(params.kind, outlookOf(snapshot, now, series, official), {
+        date,
+        plans: plansAt(place.id),
+      });
       return insights.forScreen({ userId, payer, offer, regenerate: query.regenerate });
     },
   );

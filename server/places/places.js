@@ -1,4 +1,4 @@
-/** @import { NewPlace, Place, Position } from '../../src/services/contract/places.js' */
+/** @import { NewPlace, Place, PlaceChanges, Position } from '../../src/services/contract/places.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
@@ -17,10 +17,13 @@ const {
   position: _position,
   createdAt: _createdAt,
   cell: _cell,
+  agencies: _agencies,
+  zones: _zones,
+  surveyAt: _surveyAt,
   ...shown
 } = getTableColumns(places);
 
-const notFound = () => new ApiError(404, 'place_not_found', 'That place is no longer saved.');
+export const placeNotFound = () => new ApiError(404, 'place_not_found', 'That place is no longer saved.');
 
 /**
  * @param {Database} db
@@ -66,18 +69,33 @@ const columnsOf = ({ name, county, region, country, lat, lon, elevation, timezon
  */
 async function moveDevice(tx, list, device, position) {
   if (!hasMoved(device, position)) return { place: device, places: list };
+  // A name that the user has given stays.
+  const names = device.mapName ? { name: device.name, mapName: position.name } : {};
+  const unsurveyed = { agencies: null, zones: null, surveyAt: null };
   const [place] = await tx
     .update(places)
-    .set({ ...columnsOf(position), revision: device.revision + 1 })
+    .set({ ...columnsOf(position), ...names, ...unsurveyed, revision: device.revision + 1 })
     .where(eq(places.id, device.id))
     .returning(shown);
   return { place, places: list.with(list.indexOf(device), place) };
 }
 
+/**
+ * @param {Place} place
+ * @param {string} name Empty to go back to the one on the map.
+ */
+function renamed(place, name) {
+  const onMap = place.mapName || place.name;
+  return name && name !== onMap ? { name, mapName: onMap } : { name: onMap, mapName: '' };
+}
+
 /** @typedef {ReturnType<typeof createPlaces>} Places */
 
-/** @param {Context} context */
-export function createPlaces({ db, withUser, clock }) {
+/**
+ * @param {Context} context
+ * @param {(tx: Database, userId: string, place: Place, plans: NewPlace['plans']) => Promise<void>} restorePlans
+ */
+export function createPlaces({ db, withUser, clock }, restorePlans) {
   /**
    * Each entry serves only the session that read it, so an account that is deleted and made again sees none.
    * @type {LRUCache<string, { sessionId: string, place: Place }>}
@@ -113,7 +131,7 @@ export function createPlaces({ db, withUser, clock }) {
       if (cached?.sessionId === sessionId && isRight) return cached.place;
 
       const [place] = await byId.execute({ userId, id });
-      if (!place) throw notFound();
+      if (!place) throw placeNotFound();
       known.set(id, { sessionId, place });
       if (revision === undefined || revision === place.revision) return place;
       throw new ApiError(409, 'place_moved', 'That place has moved.');
@@ -125,7 +143,7 @@ export function createPlaces({ db, withUser, clock }) {
      */
     add: (userId, fields) =>
       withList(userId, async (tx, list) => {
-        const { isDeviceLocation, alertsEnabled, index = list.length } = fields;
+        const { isDeviceLocation, alertsEnabled, mapName, index = list.length } = fields;
         const device = isDeviceLocation && list.find((place) => place.isDeviceLocation);
         if (device) return moveDevice(tx, list, device, fields);
         if (list.length >= MAX_PLACES) throw new ApiError(409, 'place_limit', PLACE_LIMIT_MESSAGE);
@@ -139,11 +157,13 @@ export function createPlaces({ db, withUser, clock }) {
             ...columnsOf(fields),
             isDeviceLocation,
             alertsEnabled,
+            mapName,
             userId,
             position: index,
             createdAt: new Date(clock()),
           })
           .returning(shown);
+        await restorePlans(tx, userId, place, fields.plans);
         return { place, places: await saveOrder(tx, userId, list.toSpliced(index, 0, place)) };
       }),
 
@@ -155,18 +175,20 @@ export function createPlaces({ db, withUser, clock }) {
     move: (userId, position) =>
       withList(userId, async (tx, list) => {
         const device = list.find((place) => place.isDeviceLocation);
-        if (!device) throw notFound();
+        if (!device) throw placeNotFound();
         return moveDevice(tx, list, device, position);
       }),
 
     /**
      * @param {string} userId
      * @param {string} id
-     * @param {Pick<Place, 'alertsEnabled'>} changes
+     * @param {PlaceChanges} changes
      */
-    update: (userId, id, changes) =>
+    update: (userId, id, { name, ...rest }) =>
       withList(userId, async (tx, list) => {
-        if (!list.some((place) => place.id === id)) throw notFound();
+        const saved = list.find((place) => place.id === id);
+        if (!saved) throw placeNotFound();
+        const changes = { ...rest, ...(name !== undefined && renamed(saved, name)) };
         await tx.update(places).set(changes).where(eq(places.id, id));
         return list.map((place) => (place.id === id ? { ...place, ...changes } : place));
       }),
@@ -183,7 +205,7 @@ export function createPlaces({ db, withUser, clock }) {
      */
     async remove(userId, id) {
       const rest = await withList(userId, async (tx, list) => {
-        if (!list.some((place) => place.id === id)) throw notFound();
+        if (!list.some((place) => place.id === id)) throw placeNotFound();
         await tx.delete(places).where(eq(places.id, id));
         return list.filter((place) => place.id !== id);
       });

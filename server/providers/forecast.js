@@ -6,6 +6,7 @@ import { hasTemperature } from '../../src/services/weather/outlook/outlook.js';
 import { ProviderError } from '../errors.js';
 import { zoneNameAt } from '../zones.js';
 import { forecastReplySchema } from './forecastReply.js';
+import { sunDays } from './sunTimes.js';
 import { FORECAST_DAYS, toSnapshot } from './toSnapshot.js';
 
 export const FULL = {
@@ -28,27 +29,39 @@ export const FULL = {
   forecast_days: FORECAST_DAYS,
 };
 
-/** What a row of the Places list shows. The slots say whether it is wet, as on Home, and the sun times choose its sky. */
-const BRIEF = {
-  current: 'temperature_2m,weather_code,is_day',
-  minutely_15: 'precipitation',
-  past_minutely_15: 8,
-  forecast_minutely_15: 12,
-  daily: 'sunrise,sunset',
-  forecast_days: 1,
+/** What Places compares. Ten variables are the most that one billed call holds, and hours cost nothing. */
+export const BRIEF = {
+  current: 'temperature_2m,weather_code,wind_gusts_10m',
+  minutely_15: FULL.minutely_15,
+  past_minutely_15: FULL.past_minutely_15,
+  forecast_minutely_15: FULL.forecast_minutely_15,
+  hourly: 'temperature_2m,precipitation_probability,precipitation,wind_gusts_10m,weather_code,snowfall',
+  past_hours: FULL.past_hours,
+  forecast_hours: FULL.forecast_hours,
 };
+
+/**
+ * A full snapshot without the hourly columns that a brief one lacks.
+ * @param {Snapshot} snapshot
+ * @returns {Snapshot}
+ */
+export const asBrief = (snapshot) => ({
+  ...snapshot,
+  hours: { ...snapshot.hours, feels: [], wind: [], windDir: [], wind80: [], uv: [], cape: [], lifted: [] },
+});
 
 /** The default models of the UK, Benelux and the Nordics have no lifted index; this one has. */
 const LIFTED_INDEX = { hourly: 'lifted_index', models: 'gfs_seamless', forecast_days: 4 };
 
 /** A whole forecast is about 35 kB, and a reply may have 2 MB. */
 const FULL_PER_CALL = 25;
+const BRIEF_PER_CALL = 50;
 const SMALL_PER_CALL = 100;
 
 /** @typedef {(cell: Point, caller: Caller) => Promise<Snapshot>} FetchSnapshot */
 
 /**
- * Open-Meteo's forecast: all of it, or the current conditions alone.
+ * Open-Meteo's forecast: all of it, or what Places compares.
  * @param {WeatherSettings} settings
  * @param {OpenMeteo} connect
  * @param {() => number} clock
@@ -65,6 +78,7 @@ export function createForecastProvider(settings, connect, clock) {
     const ask = endpoint.batched(forecastReplySchema, { ...variables, timezone: 'auto' }, perCall);
     return async (/** @type {Point} */ cell, /** @type {Caller} */ caller, now = clock()) => {
       const reply = await ask(cell, caller);
+      if (variables === BRIEF) reply.daily ??= sunDays(cell, reply, { now, days: FORECAST_DAYS });
       const snapshot = toSnapshot(reply, {
         now,
         source: settings.sourceAt(cell),
@@ -74,7 +88,7 @@ export function createForecastProvider(settings, connect, clock) {
     };
   }
   const askFull = request(FULL, FULL_PER_CALL);
-  const askBrief = request(BRIEF, SMALL_PER_CALL);
+  const askBrief = request(BRIEF, BRIEF_PER_CALL);
   const askLiftedIndex = request(LIFTED_INDEX, SMALL_PER_CALL);
 
   /** @param {Snapshot} snapshot */

@@ -8,13 +8,17 @@ const LONGEST_PAUSE = 15 * MINUTE;
 /** One wrong header must not turn a provider off for days. */
 const LONGEST_ASKED_PAUSE = 60 * MINUTE;
 
-/** @param {string} provider @param {Response} response */
-async function readBytes(provider, response) {
+/**
+ * @param {string} provider
+ * @param {Response} response
+ * @param {number} maxBytes
+ */
+async function readBytes(provider, response, maxBytes) {
   const chunks = [];
   let size = 0;
   for await (const chunk of response.body ?? []) {
     size += chunk.length;
-    if (size > MAX_REPLY_BYTES) throw new ProviderError(provider, 'reply too large');
+    if (size > maxBytes) throw new ProviderError(provider, 'reply too large');
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
@@ -58,6 +62,7 @@ export function parseJson(provider, schema, { status, text }) {
  * @param {string} options.provider
  * @param {number} options.timeout
  * @param {() => number} options.clock
+ * @param {number} [options.maxBytes]
  * @param {boolean} [options.pauses] False where a 429 is about one request only.
  * @param {(retryAfter: string | null) => number} [options.askedWait] Reads the header as milliseconds to wait.
  */
@@ -65,6 +70,7 @@ export function createClient({
   provider,
   timeout,
   clock,
+  maxBytes = MAX_REPLY_BYTES,
   pauses = true,
   askedWait = (seconds) => Number(seconds) * 1000,
 }) {
@@ -88,7 +94,7 @@ export function createClient({
       const response = await fetch(url, { ...init, signal, redirect: 'error' });
       if (response.status === 429 && pauses) backOff(response);
       else if (response.ok) pause = 0;
-      const bytes = await readBytes(provider, response);
+      const bytes = await readBytes(provider, response, maxBytes);
       return {
         status: response.status,
         headers: response.headers,

@@ -23,11 +23,11 @@ export const aboutPlace = ({ headline, body }, placeName, source) => ({
 
 /**
  * FCM's message, for either kind of phone.
- * @param {{ id: string, kind: PushData['kind'], token: string, placeId?: string }} push
+ * @param {{ id: string, kind: PushData['kind'], token: string, placeId?: string, planId?: string | null }} push
  * @param {Content} content
  * @param {number} now
  */
-export function toMessage({ id, kind, token, placeId }, { title, body, tone, expiresAt }, now) {
+export function toMessage({ id, kind, token, placeId, planId }, { title, body, tone, expiresAt }, now) {
   const isQuiet = tone === 'quiet';
   /** @type {keyof typeof import('../../src/services/contract/limits.js').CHANNELS} */
   const channel = isQuiet ? 'quiet' : kind;
@@ -35,7 +35,7 @@ export function toMessage({ id, kind, token, placeId }, { title, body, tone, exp
     token,
     notification: { title, body },
     /** @type {PushData} */
-    data: { id, kind, placeId, expiresAt: String(expiresAt) },
+    data: { id, kind, placeId, planId: planId ?? undefined, expiresAt: String(expiresAt) },
     android: {
       priority: 'HIGH',
       ttl: `${Math.ceil((expiresAt - now) / 1000)}s`,

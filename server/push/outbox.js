@@ -44,7 +44,7 @@ function claimDue(db, now) {
     .orderBy(pushes.canWait, pushes.dueAt)
     .limit(BATCH)
     .for('update', { skipLocked: true });
-  const { id, deviceId, placeId, kind, title, body, expiresAt, tries } = pushes;
+  const { id, deviceId, placeId, planId, kind, title, body, expiresAt, tries } = pushes;
   const { units, windUnit, timezone } = users;
   return db
     .update(pushes)
@@ -53,7 +53,7 @@ function claimDue(db, now) {
     .innerJoin(users, eq(users.id, devices.userId))
     .where(and(sql`(${id}, ${deviceId}) in ${due}`, eq(devices.sessionId, deviceId)))
     .returning({
-      ...{ id, deviceId, placeId, kind, title, body, expiresAt, tries, units, windUnit, timezone },
+      ...{ id, deviceId, placeId, planId, kind, title, body, expiresAt, tries, units, windUnit, timezone },
       token: devices.token,
       hour12: devices.hour12,
       isWanted: sql`${and(IS_REACHABLE, hasAccess(users.id, now))}`.mapWith(Boolean),
@@ -74,9 +74,15 @@ export function createOutbox({ db, clock, log }, { fcm, wordAlerts }) {
    */
   async function deliver(push, alertContent) {
     const { token, title, body } = push;
+    /** @type {Content | null} */
     const content =
       title && body
-        ? { title, body, tone: /** @type {const} */ ('plain'), expiresAt: push.expiresAt.getTime() }
+        ? {
+            title,
+            body,
+            tone: push.kind === 'warning' ? 'loud' : 'plain',
+            expiresAt: push.expiresAt.getTime(),
+          }
         : alertContent(push);
     const now = clock();
     if (!token || !push.isWanted || !content || content.expiresAt <= now) return null;

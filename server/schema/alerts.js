@@ -21,8 +21,11 @@ export const alerts = pgTable(
     /** The name and revision that the place had when the hazard was last found. */
     placeName: text('place_name').notNull(),
     revision: integer('revision').notNull(),
-    hazard: jsonb('hazard').notNull(),
-    /** The hazard's end again, for queries. */
+    /** An entry has exactly one of these three. */
+    hazard: jsonb('hazard'),
+    warning: jsonb('warning'),
+    planChange: jsonb('plan_change'),
+    /** Its end again, for queries. */
     endsAt: instant('ends_at').notNull(),
     outcome: text('outcome', { enum: ['dropped', 'renewed', 'left'] }),
     /** Null where a push about a place close by has told the same. */

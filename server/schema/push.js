@@ -1,6 +1,7 @@
 import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, owner, sessions } from './account.js';
 import { places } from './places.js';
+import { plans } from './plans.js';
 
 /** One row for each phone. It goes with the phone's session, so a phone that has signed out is sent nothing. */
 export const devices = pgTable(
@@ -29,7 +30,8 @@ export const pushes = pgTable(
     placeId: uuid('place_id')
       .notNull()
       .references(() => places.id, { onDelete: 'cascade' }),
-    kind: text('kind', { enum: ['alert', 'rain', 'morning', 'evening'] }).notNull(),
+    planId: uuid('plan_id').references(() => plans.id, { onDelete: 'cascade' }),
+    kind: text('kind', { enum: ['warning', 'alert', 'plan', 'rain', 'morning', 'evening'] }).notNull(),
     /** An alert has neither: it is worded as it leaves, from its inbox entries as they then stand. */
     title: text('title'),
     body: text('body'),
@@ -44,5 +46,6 @@ export const pushes = pgTable(
     index('pushes_due').on(table.canWait, table.dueAt),
     index('pushes_device').on(table.deviceId),
     index('pushes_place').on(table.placeId),
+    index('pushes_plan').on(table.planId),
   ],
 );

@@ -4,11 +4,11 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors } from './theme';
 
-/** @param {{ label: string, onPress: () => void, busy?: boolean, quiet?: boolean }} props */
-export const Button = ({ label, onPress, busy = false, quiet = false }) => (
+/** @param {{ label: string, onPress: () => void, busy?: boolean, disabled?: boolean, quiet?: boolean }} props */
+export const Button = ({ label, onPress, busy = false, disabled = false, quiet = false }) => (
   <Tap
     onPress={() => onPress()}
-    disabled={busy}
+    disabled={busy || disabled}
     aria-busy={busy}
     style={[styles.button, quiet && styles.quiet]}
   >

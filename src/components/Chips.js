@@ -12,8 +12,8 @@ const PEEK = 56;
 /** @typedef {{ id: string, name: string, spoken?: string, icon?: LucideIcon }} Choice */
 
 const Chip = memo(
-  /** @param {Choice & { isSelected: boolean, onSelect: (id: string) => void, onPlaced: (id: string, x: number) => void }} props */
-  function Chip({ id, name, spoken, icon: Icon, isSelected, onSelect, onPlaced }) {
+  /** @param {Choice & { isSelected: boolean, isOnSky: boolean, onSelect: (id: string) => void, onPlaced: (id: string, x: number) => void }} props */
+  function Chip({ id, name, spoken, icon: Icon, isSelected, isOnSky, onSelect, onPlaced }) {
     return (
       <Tap
         role="tab"
@@ -22,7 +22,7 @@ const Chip = memo(
         onPress={() => onSelect(id)}
         onLayout={(/** @type {LayoutChangeEvent} */ event) => onPlaced(id, event.nativeEvent.layout.x)}
       >
-        <View style={[styles.chip, isSelected && styles.selected]}>
+        <View style={[styles.chip, isOnSky && styles.onSky, isSelected && styles.selected]}>
           {Icon && <Icon size={13} color={isSelected ? colors.ink : colors.text} />}
           <Text variant="pinned" tone={isSelected ? 'ink' : 'text'} numberOfLines={1} style={styles.name}>
             {name}
@@ -35,9 +35,9 @@ const Chip = memo(
 
 /**
  * A row of choices that scrolls to keep the selected one in view.
- * @param {{ label: string, choices: Choice[], selectedId: string | undefined, onSelect: (id: string) => void }} props
+ * @param {{ label: string, choices: Choice[], selectedId: string | undefined, onSelect: (id: string) => void, isOnSky?: boolean }} props
  */
-export function Chips({ label, choices, selectedId, onSelect }) {
+export function Chips({ label, choices, selectedId, onSelect, isOnSky = false }) {
   const scroller = useRef(/** @type {ScrollView | null} */ (null));
   const layout = useRef({ selectedId, offsets: /** @type {Map<string | undefined, number>} */ (new Map()) });
 
@@ -67,6 +67,7 @@ export function Chips({ label, choices, selectedId, onSelect }) {
             key={choice.id}
             {...choice}
             isSelected={choice.id === selectedId}
+            isOnSky={isOnSky}
             onSelect={onSelect}
             onPlaced={onPlaced}
           />
@@ -87,8 +88,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderRadius: 40,
-    backgroundColor: colors.card,
+    backgroundColor: colors.chip,
   },
+  onSky: { backgroundColor: colors.card },
   selected: { backgroundColor: colors.text },
   name: { flexShrink: 1, fontWeight: '500' },
 });

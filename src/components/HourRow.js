@@ -4,7 +4,7 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isDangerous, labelOf } from '../services/weather/conditions.js';
 import { amountText, describeSun, hourName, spokenHour, windText } from '../services/weather/periodWords.js';
 import { formatPercent, formatSpeed, formatTemp, UNKNOWN } from '../services/weather/units.js';
@@ -16,8 +16,8 @@ import { WeatherIcon } from './WeatherIcon';
 /** At the usual text size, the widths that a row needs: for its four cells, and for the icon beside the time too. */
 const WIDTHS = { fourCells: 315, roomy: 370 };
 
-/** @param {{ hour: HourView, reader: Reader }} props */
-function Hour({ hour, reader }) {
+/** @param {{ hour: HourView, reader: Reader, onPlan: (time: number) => void }} props */
+function Hour({ hour, reader, onPlan }) {
   const scale = useFontScale();
   const width = useWindowDimensions().width / scale;
   const isNarrow = width < WIDTHS.fourCells;
@@ -27,11 +27,12 @@ function Hour({ hour, reader }) {
     : null;
   const amount = amountText(hour, reader) || (hour.hasAmounts ? '' : UNKNOWN);
   return (
-    <View
-      accessible
+    <Pressable
       role="listitem"
       aria-label={spokenHour(hour, reader, { withFeels: true })}
-      style={styles.ruled}
+      accessibilityHint="Makes a plan at this hour"
+      onPress={() => onPlan(hour.start)}
+      style={({ pressed }) => [styles.ruled, pressed && styles.pressed]}
     >
       <View style={styles.cells}>
         <View style={[isTight ? styles.tight : styles.when, cell]}>
@@ -66,7 +67,7 @@ function Hour({ hour, reader }) {
           {labelOf(hour)}
         </Text>
       )}
-    </View>
+    </Pressable>
   );
 }
 
@@ -87,11 +88,11 @@ function Sun({ event, reader }) {
 export const HourRow = memo(
   /**
    * An hour with all its figures, or a sunrise or sunset between two hours.
-   * @param {{ entry: Entry, reader: Reader }} props
+   * @param {{ entry: Entry, reader: Reader, onPlan: (time: number) => void }} props
    */
-  function HourRow({ entry, reader }) {
+  function HourRow({ entry, reader, onPlan }) {
     return entry.kind === 'hour' ? (
-      <Hour hour={entry.hour} reader={reader} />
+      <Hour hour={entry.hour} reader={reader} onPlan={onPlan} />
     ) : (
       <Sun event={entry} reader={reader} />
     );
@@ -100,6 +101,7 @@ export const HourRow = memo(
 
 const styles = StyleSheet.create({
   ruled: { paddingVertical: 5, borderTopWidth: 1, borderColor: colors.line },
+  pressed: { opacity: 0.55 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   when: {
     flex: 1.15,

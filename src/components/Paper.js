@@ -31,11 +31,21 @@ export const PaperRoot = ({ children }) => (
 
 /** @typedef {{ label: string, onPress: () => void, destructive?: boolean }} Action */
 
-/** @param {{ visible: boolean, title: string, onDismiss?: () => void, actions: Action[], children: ReactNode }} props */
-export const Prompt = ({ visible, title, onDismiss, actions, children }) => (
+/** @param {{ visible: boolean, title: string, onDismiss?: () => void, actions: Action[], hasField?: boolean, children?: ReactNode }} props */
+export const Prompt = ({ visible, title, onDismiss, actions, hasField, children }) => (
   <Portal>
-    <Dialog visible={visible} dismissable={Boolean(onDismiss)} onDismiss={onDismiss} style={styles.dialog}>
-      <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
+    <Dialog
+      visible={visible}
+      dismissable={Boolean(onDismiss)}
+      onDismiss={onDismiss}
+      style={[styles.dialog, hasField && styles.aboveKeyboard]}
+    >
+      <ScrollView
+        role="dialog"
+        aria-label={title}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <Text role="heading" variant="heading">
           {title}
         </Text>
@@ -86,6 +96,7 @@ export function Notice({ text, onUndo }) {
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', maxWidth: 440, width: '88%', alignSelf: 'center' },
+  aboveKeyboard: { marginTop: 24, marginBottom: 'auto' },
   content: { gap: 12, paddingHorizontal: 24, paddingBottom: 12 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 24 },
   // It stands above Home's bottom bar.

@@ -35,9 +35,10 @@ export function useContentStyle() {
   return [styles.content, { paddingBottom: Math.max(bottom, space.gutter) }];
 }
 
-/** @param {{ children: ReactNode }} props */
-export const ScreenScroll = ({ children }) => (
+/** @param {{ ref?: import('react').Ref<ScrollView>, children: ReactNode }} props */
+export const ScreenScroll = ({ ref, children }) => (
   <ScrollView
+    ref={ref}
     contentContainerStyle={useContentStyle()}
     tabIndex={0}
     keyboardShouldPersistTaps="handled"

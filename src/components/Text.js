@@ -42,6 +42,7 @@ const tones = StyleSheet.create({
   ink: { color: colors.ink },
   water: { color: colors.water },
   sun: { color: colors.sun },
+  good: { color: colors.good },
   alarm: { color: colors.alarm },
 });
 

@@ -5,6 +5,7 @@ export const colors = {
   ground: '#0E1422',
   surface: '#1C2538',
   card: 'rgba(8, 14, 28, 0.34)',
+  chip: 'rgba(255, 255, 255, 0.1)',
   track: 'rgba(4, 8, 18, 0.45)',
   line: 'rgba(255, 255, 255, 0.13)',
   text: '#FFFFFF',
@@ -22,6 +23,9 @@ export const colors = {
 /** Along a scale, from harmless to dangerous and from dry to wet. */
 export const RISK_COLORS = /** @type {const} */ (['#8FE3A8', '#F3DC6B', '#FF9F55', '#FF6B57', '#C98BFF']);
 export const WATER_COLORS = /** @type {const} */ (['#F3DC6B', '#8FE3A8', '#7FD6EE', '#8FB8FF']);
+
+/** @param {import('../services/contract/warnings.js').WarningSummary['level']} level */
+export const warningColor = (level) => (level === 'warning' ? colors.alarm : colors.sun);
 
 export const space = { gutter: 16, gap: 10, radius: 22, target: 44, bar: 56, maxWidth: 560 };
 

@@ -12,16 +12,20 @@ import { Home } from './Home/Home';
 import { Hourly } from './Hourly/Hourly';
 import { Onboarding } from './Onboarding';
 import { Paywall } from './Paywall/Paywall';
-import { Search } from './Search';
+import { PlanForm } from './Plans/PlanForm';
+import { Plans } from './Plans/Plans';
+import { Search } from './Search/Search';
 import { Settings } from './Settings/Settings';
 import { SignIn } from './SignIn/SignIn';
+import { Warning } from './Warning';
 import { Week } from './Week';
 
 // Its drag and swipe libraries are most of the app's code, so a browser gets them as a file of their own.
 const Places = lazy(async () => ({ default: (await import('./Places/Places')).Places }));
 
 // The same goes for the map.
-const Radar = lazy(async () => ({ default: (await import('./Radar/Radar')).Radar }));
+const Radar = lazy(async () => ({ default: (await import('./Radar/screens')).Radar }));
+const Pin = lazy(async () => ({ default: (await import('./Radar/screens')).Pin }));
 
 const StageContext = createContext(/** @type {Stage} */ ('signedOut'));
 
@@ -55,6 +59,28 @@ const SCREENS = {
       </Suspense>
     ),
     linking: 'radar',
+  },
+  Pin: {
+    screen: () => (
+      <Suspense fallback={<Screen />}>
+        <Pin />
+      </Suspense>
+    ),
+    linking: 'pin',
+  },
+  Plans: {
+    screen: (/** @type {StaticScreenProps<Routes['Plans']>} */ { route }) => (
+      <Plans planId={route.params?.planId} />
+    ),
+    linking: 'plans',
+  },
+  Plan: {
+    screen: (/** @type {StaticScreenProps<Routes['Plan']>} */ { route }) => <PlanForm {...route.params} />,
+    linking: { path: 'plan', parse: { time: Number, starter: Number } },
+  },
+  Warning: {
+    screen: (/** @type {StaticScreenProps<Routes['Warning']>} */ { route }) => <Warning {...route.params} />,
+    linking: 'warning',
   },
   Alerts: { screen: () => <Alerts />, linking: 'alerts' },
   Places: {
@@ -99,7 +125,11 @@ const Stack = createStackNavigator({
       'Day',
       'Week',
       'Radar',
+      'Plans',
+      'Plan',
       'Alerts',
+      'Warning',
+      'Pin',
       'Places',
       'Search',
       'Settings',

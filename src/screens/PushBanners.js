@@ -14,7 +14,11 @@ import { useNow } from '../services/useNow';
 function PushBanner({ push }) {
   useAnnouncement(`${push.title}. ${push.body}`);
   return (
-    <View role="alert" style={[styles.banner, push.kind === 'alert' && styles.alarm]} testID="push">
+    <View
+      role="alert"
+      style={[styles.banner, ['alert', 'warning'].includes(push.kind) && styles.alarm]}
+      testID="push"
+    >
       <Tap onPress={() => openPush(push)} style={styles.words}>
         <Text variant="pinned" tone="ink" style={styles.title}>
           {push.title}

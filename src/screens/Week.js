@@ -3,6 +3,7 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Badge } from '../components/Badge';
 import { Card } from '../components/Card';
 import { DayRow } from '../components/DayRow';
 import { ScreenScroll } from '../components/Screen';
@@ -49,11 +50,7 @@ function Summary({ view }) {
 /** @param {Mark} mark */
 const Reason = ({ label, tone, reason }) => (
   <View style={styles.reason}>
-    <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
-      <Text variant="label" tone="ink">
-        {label}
-      </Text>
-    </View>
+    <Badge label={label} tone={tone} />
     <Text variant="caption" style={styles.words}>
       {reason}
     </Text>
@@ -125,6 +122,5 @@ const styles = StyleSheet.create({
   spinner: { width: 16, height: 16 },
   days: { paddingVertical: 6 },
   reason: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, paddingVertical: 3 },
-  badge: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 2, borderRadius: 11 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -8,12 +8,12 @@ const NOTICE_LASTS = 8000;
 
 /**
  * Shows a topic's messages in place, for as long as its screen is the open one.
- * @param {{ topic: string }} props
+ * @param {{ topic: string, isHidden?: boolean }} props They are hidden while a dialog shows them.
  */
-export function TopicBanners({ topic }) {
+export function TopicBanners({ topic, isHidden = false }) {
   useFocusEffect(useCallback(() => claimTopic(topic), [topic]));
   return useMessages()
-    .messages.filter((message) => isAbout(message, topic))
+    .messages.filter((message) => !isHidden && isAbout(message, topic))
     .map((message) => <Banner key={message.topic} message={message.text} />);
 }
 

@@ -7,6 +7,7 @@ import { kindOf } from '../services/api';
 import { useForecast } from '../services/forecast/useForecast';
 import { useOutlook } from '../services/forecast/useOutlook';
 import { usePlaceRadar } from '../services/forecast/useRadar';
+import { useWarnings } from '../services/forecast/useWarnings';
 import { useIsHere } from '../services/places/devicePlace';
 import { distinctName, LAST_KNOWN } from '../services/places/labels';
 import { usePlaces } from '../services/places/usePlaces';
@@ -47,7 +48,11 @@ export function useWeather() {
   const list = usePlaces();
   const place = list.selected;
   const forecast = useForecast(place);
-  const outlook = useOutlook(forecast.snapshot, usePlaceRadar(place)?.series);
+  const outlook = useOutlook(
+    forecast.snapshot,
+    usePlaceRadar(place)?.series,
+    useWarnings().warningsAt(place),
+  );
   const preferences = usePreferences();
   const phoneOffset = usePhoneOffset();
   const isHere = useIsHere(place);

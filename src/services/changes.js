@@ -1,6 +1,7 @@
 // Every change that the app asks of the server goes through here, so that three rules hold for all of them:
 // changes arrive in the order in which they were made, a failure is reported only once the server has confirmed it,
 // and nothing goes on after its session has ended.
+import { useMemo } from 'react';
 import { create } from 'zustand';
 import { kindOf, messageOf, signedOut } from './api';
 import { say, unsay } from './messages';
@@ -157,3 +158,23 @@ export const isPending = (topic) => useChanges.getState().pending.some((change) 
 
 /** @param {string} topic */
 export const useIsPending = (topic) => useChanges(() => isPending(topic));
+
+/**
+ * A resource's state with the changes that are on their way.
+ * @template State
+ * @param {Resource<State>} resource
+ * @param {State | undefined} saved
+ * @returns {State | undefined}
+ */
+export function usePreviewed(resource, saved) {
+  const { pending } = useChanges();
+  return useMemo(
+    () =>
+      pending.reduce(
+        (shown, change) =>
+          shown && change.preview && change.resource === resource ? change.preview(shown) : shown,
+        saved,
+      ),
+    [resource, saved, pending],
+  );
+}

@@ -63,3 +63,10 @@ queryClient.getQueryCache().subscribe((event) => {
   if (event.type === 'updated' && event.action.type === 'success')
     endMessages(({ holds }) => holds?.() === false);
 });
+
+/**
+ * The newest message of a topic, for a form to show beside its field.
+ * @param {string} topic
+ */
+export const useMessageAbout = (topic) =>
+  useMessages(({ messages }) => messages.findLast((each) => isAbout(each, topic))?.text);

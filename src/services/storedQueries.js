@@ -1,5 +1,6 @@
 /** @import { QueryKey } from '@tanstack/react-query' */
 /** @import { Place } from './contract/places.js' */
+import { useEffect } from 'react';
 import { queryClient } from './queryClient';
 import { pruneEntries, readEntry, writeEntry } from './storage';
 
@@ -15,7 +16,9 @@ const DAY_NOTE = 'day';
 export const keys = {
   account: ['account'],
   places: ['places'],
-  glances: ['glances'],
+  plans: ['plans'],
+  warnings: ['warnings'],
+  overviews: ['overviews'],
   inbox: ['inbox'],
   forecast: (/** @type {Place} */ place) => ['place', pointId(place), 'forecast'],
   radar: (/** @type {Place} */ place) => ['place', pointId(place), 'radar'],
@@ -29,7 +32,8 @@ export const keys = {
   ],
 };
 
-export const ACCOUNT_KEYS = [keys.account, keys.places, keys.glances, keys.inbox];
+/** What the first screen needs, besides its own place's weather. */
+export const ACCOUNT_KEYS = [keys.account, keys.places, keys.plans, keys.warnings, keys.inbox];
 
 /** @param {Place} place */
 export const keysOfPlace = (place) => [
@@ -70,7 +74,7 @@ export const storeQueries = (userId) =>
     const isStored =
       queryKey[0] === 'place'
         ? queryKey[2] !== DAY_NOTE
-        : ACCOUNT_KEYS.some(([name]) => name === queryKey[0]);
+        : [...ACCOUNT_KEYS, keys.overviews].some(([name]) => name === queryKey[0]);
     if (isStored && state.dataUpdatedAt !== RESTORED_AT) writeEntry(userId, queryKey.join('/'), state.data);
   });
 
@@ -81,7 +85,9 @@ export const storeQueries = (userId) =>
  */
 export function keepOnlyPlaces(userId, places) {
   const wanted = places.map(pointId);
-  const isWanted = (/** @type {QueryKey} */ [kind, id]) => kind !== 'place' || wanted.includes(String(id));
+  // Version 0.1 stored `glances`: each place's weather of that hour, which `overviews` has taken over from.
+  const isWanted = (/** @type {QueryKey} */ [kind, id]) =>
+    kind === 'place' ? wanted.includes(String(id)) : kind !== 'glances';
   queryClient.removeQueries({ predicate: (query) => !isWanted(query.queryKey) });
   return pruneEntries(userId, (name) => isWanted(name.split('/')));
 }
@@ -91,7 +97,7 @@ export function keepOnlyPlaces(userId, places) {
  * @param {string} userId
  */
 export function forgetWeather(userId) {
-  const isWeather = (/** @type {QueryKey} */ [kind]) => kind === 'place' || kind === 'glances';
+  const isWeather = (/** @type {QueryKey} */ [kind]) => kind === 'place' || kind === 'overviews';
   queryClient.resetQueries({ predicate: (query) => isWeather(query.queryKey) });
   return pruneEntries(userId, (name) => !isWeather(name.split('/')));
 }
@@ -104,4 +110,23 @@ export function forgetWeather(userId) {
 export function replaceData(queryKey, data) {
   queryClient.cancelQueries({ queryKey }, { revert: false, silent: true });
   queryClient.setQueryData(queryKey, data);
+}
+
+/**
+ * Asks again for something about all places, when one has been added, restored or moved since the last answer.
+ * @param {Place[] | undefined} places
+ * @param {Pick<Place, 'id' | 'revision'>[] | undefined} answered
+ * @param {() => unknown} refetch
+ */
+export function useAskAgainFor(places, answered, refetch) {
+  const known = answered?.map(pointId);
+  const missing =
+    known &&
+    places
+      ?.map(pointId)
+      .filter((id) => !known.includes(id))
+      .join();
+  useEffect(() => {
+    if (missing) refetch();
+  }, [missing, refetch]);
 }

@@ -46,9 +46,9 @@ function describe(hours, reader) {
 
 /**
  * Temperature as a line and precipitation as bars, with the nights shaded. A finger on it reads out that hour.
- * @param {{ title: string, hours: HourView[], view: WeatherView }} props
+ * @param {{ title: string, hours: HourView[], view: WeatherView, marked?: { start: number, end: number } }} props `marked` is framed.
  */
-export function Chart({ title, hours, view }) {
+export function Chart({ title, hours, view, marked }) {
   const { outlook, preferences } = view;
   const width = Math.min(useWindowDimensions().width, space.maxWidth) - 2 * (space.gutter + CHART_PADDING);
   const reader = useMemo(() => readerOf({ outlook, preferences }), [outlook, preferences]);
@@ -82,6 +82,7 @@ export function Chart({ title, hours, view }) {
       >
         <View aria-hidden style={styles.untouchable}>
           <Drawing layout={layout} width={width} reader={reader} />
+          {marked && <View testID="marked" style={[styles.marked, layout.boxOf(marked)]} />}
           {touched && <View style={[styles.cursor, { left: touched.x }]} />}
           {touched && touched.y !== null && (
             <View style={[styles.dot, { left: touched.x, top: touched.y }]} />
@@ -97,6 +98,15 @@ const styles = StyleSheet.create({
   readout: { paddingHorizontal: space.gutter - CHART_PADDING },
   // A touch's position is then always measured from the chart's own corner.
   untouchable: { pointerEvents: 'none' },
+  marked: {
+    position: 'absolute',
+    top: 0,
+    height: ROWS.floor,
+    borderRadius: 6,
+    borderWidth: 1,
+    borderColor: colors.hint,
+    backgroundColor: colors.chip,
+  },
   cursor: { position: 'absolute', top: 0, width: 1, height: ROWS.floor, backgroundColor: colors.text },
   dot: {
     position: 'absolute',

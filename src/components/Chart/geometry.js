@@ -90,6 +90,8 @@ export function layOut(outlook, hours, width) {
     })),
     /** Where the present is, in a chart that starts before this hour. */
     nowX: outlook.now >= from + HOUR && outlook.now < to ? xOf(outlook.now) : null,
+    /** @param {{ start: number, end: number }} interval */
+    boxOf: ({ start, end }) => ({ left: xOf(Math.max(start, from)), right: width - xOf(end) }),
     /** @param {number} x */
     pointAt: (x) => points.findLast((point) => point.x <= x) ?? points[0],
   };

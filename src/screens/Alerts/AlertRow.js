@@ -1,30 +1,13 @@
 /** @import { Alert } from '../../services/contract/alerts.js' */
 /** @import { AlertReader } from '../../services/weather/alerts/words.js' */
-import CloudHail from 'lucide-react-native/icons/cloud-hail';
-import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
-import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
-import Wind from 'lucide-react-native/icons/wind';
 import { StyleSheet, View } from 'react-native';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
 import { isInForce } from '../../services/weather/alerts/hazards.js';
-import { describeHazard, headlineOf } from '../../services/weather/alerts/words.js';
 import { formatClock, formatDate, localDate, zoneOfOffset } from '../../services/weather/time.js';
-
-const LOOKS = {
-  thunderstorm: { Icon: CloudLightning, color: colors.sun },
-  hail: { Icon: CloudHail, color: colors.sun },
-  freezing_rain: { Icon: ThermometerSnowflake, color: colors.ice },
-  damaging_wind: { Icon: Wind, color: colors.alarm },
-};
-
-const OUTCOMES = {
-  dropped: 'no longer forecast',
-  renewed: 'see the newer alert',
-  left: 'you have moved away',
-};
+import { lookOf } from './entries';
 
 /**
  * When it came, by the reader's own clock.
@@ -39,11 +22,11 @@ function formatArrival(time, { now, ownOffset, hour12 }) {
 
 /** @param {{ alert: Alert, reader: AlertReader, isUnread: boolean, onPress: () => void }} props */
 export function AlertRow({ alert, reader, isUnread, onPress }) {
-  const { hazard, outcome } = alert;
-  const { Icon, color } = LOOKS[hazard.type];
   const hasRoomForIcon = useFontScale() < 1.5;
+  const look = lookOf(alert, reader);
+  if (!look) return null;
+  const { Icon, color, headline, status, detail } = look;
   const isOver = !isInForce(alert, reader.now);
-  const status = isOver ? ((outcome && OUTCOMES[outcome]) ?? 'ended') : 'from the forecast';
   return (
     <View role="listitem">
       <Tap onPress={onPress} style={styles.card}>
@@ -51,7 +34,7 @@ export function AlertRow({ alert, reader, isUnread, onPress }) {
         <View style={styles.words}>
           <View style={styles.top}>
             <Text variant="strong" style={styles.headline}>
-              {headlineOf(hazard)}
+              {headline}
             </Text>
             <View style={styles.arrival}>
               <Text variant="caption" tone="muted">
@@ -64,7 +47,7 @@ export function AlertRow({ alert, reader, isUnread, onPress }) {
             {alert.placeName} · {status}
           </Text>
           <Text variant="small" tone={isOver ? 'muted' : 'text'} style={styles.detail}>
-            {describeHazard(hazard, reader, isOver)}
+            {detail}
           </Text>
         </View>
       </Tap>

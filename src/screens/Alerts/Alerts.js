@@ -20,6 +20,8 @@ import { isInForce } from '../../services/weather/alerts/hazards.js';
 import { PushesOffBanner } from '../notifications';
 import { useGoBack, useNavigator } from '../routes';
 import { AlertRow } from './AlertRow';
+import { merged } from './entries';
+import { OfficialCover, UncheckedBanner } from './OfficialCover';
 
 /** @param {Place[]} places */
 function describeWatch(places) {
@@ -29,7 +31,7 @@ function describeWatch(places) {
     count === places.length
       ? `your ${count > 1 ? `${count} places` : 'place'}`
       : `${count} of your ${places.length} places`;
-  return `We watch ${which} for thunderstorms, hail, freezing rain and damaging wind, 6 hours ahead. These alerts come from the forecast, and are not official warnings.`;
+  return `We watch ${which} for thunderstorms, hail, freezing rain and damaging wind, 6 hours ahead. Those alerts come from the forecast, and are not official warnings.`;
 }
 
 export function Alerts() {
@@ -39,6 +41,15 @@ export function Alerts() {
   const { places = [] } = usePlaces();
   const reader = { ...usePreferences(), now: useNow(), ownOffset: usePhoneOffset() };
   const cause = kindOf(error) === 'offline' ? 'No connection' : 'The service is not answering';
+
+  /** @param {Alert} alert */
+  function open(alert) {
+    const { placeId, warning, planChange } = alert;
+    if (planChange) navigation.navigate('Plans', { planId: planChange.planId });
+    else if (warning && isInForce(alert, reader.now))
+      navigation.navigate('Warning', { placeId, id: warning.id });
+    else navigation.popTo('Home', { placeId });
+  }
 
   /**
    * @param {string} title
@@ -51,13 +62,13 @@ export function Alerts() {
           {title}
         </Text>
         <View role="list" style={styles.list}>
-          {group.map((alert) => (
+          {merged(group).map((alert) => (
             <AlertRow
               key={alert.id}
               alert={alert}
               reader={reader}
               isUnread={isUnread(alert)}
-              onPress={() => navigation.popTo('Home', { placeId: alert.placeId })}
+              onPress={() => open(alert)}
             />
           ))}
         </View>
@@ -69,12 +80,17 @@ export function Alerts() {
       <Header title="Alerts" onBack={goBack}>
         <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
       </Header>
-      <SourceBanner sources={alerts?.map(({ hazard }) => hazard.source) ?? []} />
+      <SourceBanner
+        sources={
+          alerts?.map(({ hazard, warning, planChange }) => (hazard ?? warning ?? planChange)?.source) ?? []
+        }
+      />
       <ScreenScroll>
         <PushesOffBanner />
+        {!error && <UncheckedBanner places={places} />}
         {alerts && error && (
           <Banner
-            message={`${cause}. There may be newer alerts.`}
+            message={`${cause}. There may be newer alerts and official warnings.`}
             action={{ label: 'Retry', onPress: refetch }}
           />
         )}
@@ -89,6 +105,7 @@ export function Alerts() {
         {renderGroup('Earlier', alerts?.filter((alert) => !isInForce(alert, reader.now)) ?? [])}
         {older?.error && <Banner message={messageOf(older.error)} />}
         {older && <Button label="Show older alerts" onPress={older.load} busy={older.isLoading} quiet />}
+        <OfficialCover places={places} />
         <Text variant="caption" tone="muted" style={[styles.inset, styles.centred]}>
           {describeWatch(places)}
         </Text>

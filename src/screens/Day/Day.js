@@ -15,12 +15,13 @@ import { dayDetail } from '../../services/weather/outlook/dayDetail.js';
 import { datesOf } from '../../services/weather/outlook/days.js';
 import { formatDate } from '../../services/weather/time.js';
 import { PlaceScreen } from '../PlaceScreen';
+import { PlanButton } from '../PlanButton';
 import { useNavigator } from '../routes';
 import { useWeather } from '../useWeather';
 import { DayForecast } from './DayForecast';
 
 /** The width that a weekday's whole name needs between the header's buttons, at the usual text size. */
-const FULL_NAME = 260;
+const FULL_NAME = 360;
 
 /** @param {{ date?: string }} props Without a date, today. */
 export function Day(props) {
@@ -43,6 +44,7 @@ export function Day(props) {
 
   const actions = (
     <>
+      {!isNarrow && <PlanButton date={date} />}
       <IconButton
         icon={ChevronLeft}
         label="Previous day"
@@ -64,6 +66,9 @@ export function Day(props) {
         {view && day ? (
           <View style={[styles.day, KEEP_SIDEWAYS_TOUCH]} testID="day" {...swipe}>
             <DayForecast day={day} view={view} />
+            {isNarrow && (
+              <Button label="Make a plan" onPress={() => navigation.navigate('Plan', { date })} quiet />
+            )}
           </View>
         ) : (
           <Message icon={CalendarX} title="That day is not in the forecast">

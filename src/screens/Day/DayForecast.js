@@ -16,6 +16,7 @@ import { hoursOfDate } from '../../services/weather/outlook/hours.js';
 import { spokenTemp } from '../../services/weather/periodWords.js';
 import { readerOf } from '../../services/weather/reader.js';
 import { formatTemp } from '../../services/weather/units.js';
+import { usePlanAt } from '../routes';
 import { DayTiles } from './DayTiles';
 
 /** @typedef {{ day: DayDetail, view: PlaceView }} Props */
@@ -54,20 +55,21 @@ function Top({ day, view }) {
 
 /** @param {Props} props */
 function Note({ day, view }) {
-  return <TextCard name="note" text={useText('day', view, day.date)} view={view} minLines={2} />;
+  return <TextCard name="note" text={useText('day', view, { date: day.date })} view={view} minLines={2} />;
 }
 
 const Hours = memo(
   /** @param {{ hours: ReturnType<typeof hoursOfDate>, view: PlaceView }} props */
   function Hours({ hours, view }) {
     const reader = readerOf(view);
+    const planAt = usePlanAt();
     const ahead = hours.filter(({ start }) => start >= reader.now);
     return (
       <Card style={styles.hours} testID="day hours">
         <View role="list" aria-label="Hours" style={styles.list}>
           {withSunEvents(view.outlook, ahead).map((entry, index) => (
             // By position, so that another day reuses these rows.
-            <HourRow key={index} entry={entry} reader={reader} />
+            <HourRow key={index} entry={entry} reader={reader} onPlan={planAt} />
           ))}
         </View>
       </Card>

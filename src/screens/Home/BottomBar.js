@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import List from 'lucide-react-native/icons/list';
 import Radar from 'lucide-react-native/icons/radar';
@@ -20,6 +21,7 @@ export const BottomBar = memo(function BottomBar() {
   const buttons = /** @type {const} */ ([
     ['Radar', Radar],
     ['Week', CalendarDays],
+    ['Plans', CalendarCheck],
     ['Alerts', Bell],
     ['Places', List],
   ]).filter(([name]) => name !== 'Radar' || hasRadar);

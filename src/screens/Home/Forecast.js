@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { TextCard } from '../../components/TextCard';
 import { colors, space } from '../../components/theme';
 import { useText } from '../../services/forecast/useText';
+import { usePlans } from '../../services/plans/usePlans';
 import { stormRisk } from '../../services/weather/outlook/storm.js';
 import { rainLine } from '../../services/weather/rainLine.js';
 import { formatMoment } from '../../services/weather/time.js';
@@ -18,6 +19,7 @@ import { Days } from './Days';
 import { Details } from './Details';
 import { Hero } from './Hero';
 import { Hours } from './Hours';
+import { NextPlan } from './NextPlan';
 import { PushOffer } from './PushOffer';
 import { RainLine } from './RainLine';
 import { StormLine } from './StormLine';
@@ -36,7 +38,12 @@ const BelowTheFold = memo(
 
 /** @param {{ view: PlaceView }} props */
 function Briefing({ view }) {
-  return <TextCard name="briefing" text={useText('briefing', view)} view={view} minLines={3} />;
+  const { coming } = usePlans();
+  const plans = useMemo(
+    () => coming?.flatMap(({ plan }) => (plan.placeId === view.place.id ? plan : [])),
+    [coming, view.place.id],
+  );
+  return <TextCard name="briefing" text={useText('briefing', view, { plans })} view={view} minLines={3} />;
 }
 
 /** @param {{ view: PlaceView, notes: string[], onRefresh: () => void }} props */
@@ -48,8 +55,8 @@ export function Forecast({ view, notes, onRefresh }) {
 
   const risk = useMemo(() => stormRisk(outlook), [outlook]);
   const line = useMemo(() => rainLine(outlook, preferences.hour12), [outlook, preferences]);
-  const isUrgent = risk.peak?.level === 'high' || risk.peak?.level === 'severe';
-  const isCalm = line.state === 'dry' && risk.peak?.level === 'low' && !risk.thunder;
+  const isUrgent = risk.warning !== undefined || risk.peak?.level === 'high' || risk.peak?.level === 'severe';
+  const isCalm = !isUrgent && line.state === 'dry' && risk.peak?.level === 'low' && !risk.thunder;
   const storm = <StormLine key={`${place.id} ${isUrgent}`} {...view} risk={risk} startsOpen={isUrgent} />;
 
   return (
@@ -65,6 +72,7 @@ export function Forecast({ view, notes, onRefresh }) {
       <PushOffer />
       <Briefing key={`briefing ${place.id}`} view={view} />
       {!isUrgent && !isCalm && <Card style={styles.bare}>{storm}</Card>}
+      <NextPlan />
       <Hours {...weather} />
       <BelowTheFold view={deferred} />
       <View style={styles.footer}>

@@ -11,6 +11,7 @@ import { Forecast } from './Forecast';
 import { PlaceBar } from './PlaceBar';
 import { PullToRefresh } from './PullToRefresh';
 import { useLinkedPlace } from './useLinkedPlace';
+import { WarningBanners } from './WarningBanners';
 
 /** @param {{ linkedPlaceId?: string }} props */
 export function Home({ linkedPlaceId }) {
@@ -33,6 +34,7 @@ export function Home({ linkedPlaceId }) {
       <PlaceBar places={weather.places} selected={place} onSettings={openSettings} />
       <SourceBanner sources={[weather.source]} />
       <PullToRefresh refreshing={isRefreshing} onRefresh={refresh}>
+        {place && <WarningBanners place={place} />}
         {isInGrace && (
           <Banner
             message="Your payment did not go through. Update it to keep your forecast."

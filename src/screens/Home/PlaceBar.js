@@ -21,7 +21,7 @@ export function PlaceBar({ places, selected, onSettings }) {
   }));
   return (
     <View style={styles.bar}>
-      <Chips label="Saved places" choices={choices} selectedId={selected?.id} onSelect={select} />
+      <Chips isOnSky label="Saved places" choices={choices} selectedId={selected?.id} onSelect={select} />
       <IconButton icon={SettingsIcon} label="Settings" onPress={onSettings} />
     </View>
   );

@@ -11,20 +11,22 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { useText } from '../../services/forecast/useText';
+import { capitalised } from '../../services/weather/dayWords.js';
 import { STORM_HOURS } from '../../services/weather/outlook/storm.js';
 import { formatHour, spokenTime } from '../../services/weather/time.js';
 
 const LEVEL_COLORS = { low: colors.muted, elevated: colors.sun, high: colors.alarm, severe: colors.alarm };
 
-/** @param {PlaceView} view */
-function Explanation(view) {
+/** @param {PlaceView & { hasWarning: boolean }} props */
+function Explanation({ hasWarning, ...view }) {
   const text = useText('storm', view);
   const notes = [text.isAi && 'Composed by AI', noteOf(text, view)].filter(Boolean).join(' · ');
   return (
     <View style={styles.body}>
       <ComposedText text={text} minLines={1} />
       <Text variant="caption" tone="muted">
-        {STORM_HOURS}-hour estimate, not an official warning
+        {hasWarning ? `Our own ${STORM_HOURS}-hour estimate is` : `${STORM_HOURS}-hour estimate,`} not an
+        official warning
       </Text>
       {notes !== '' && (
         <View style={styles.notes}>
@@ -39,19 +41,21 @@ function Explanation(view) {
 }
 
 /** @param {PlaceView & { risk: StormRisk, startsOpen: boolean }} props */
-export function StormLine({ risk: { peak, partial, thunder }, startsOpen, ...view }) {
+export function StormLine({ risk: { peak, partial, thunder, warning }, startsOpen, ...view }) {
   const [isOpen, setOpen] = useState(startsOpen);
   const { now, zone } = view.outlook;
   const { hour12 } = view.preferences;
   const thunderTime =
     thunder && (thunder.start <= now ? 'now' : spokenTime(thunder.start, now, zone, hour12));
+  const ownLevel = peak?.level ?? 'unavailable';
   const tags = [
+    warning && `our own estimate is ${ownLevel}`,
     // A closed card must not read as calm while thunder is forecast.
     thunder && `thunder ${thunder.isPossible ? 'possible ' : ''}${thunderTime}`,
     peak && peak.level !== 'low' && `peak ${formatHour(peak.time, zone, hour12)}`,
     peak && partial && 'partial data',
   ].filter(Boolean);
-  const level = peak?.level ?? 'low';
+  const level = warning ? 'severe' : (peak?.level ?? 'low');
   const Chevron = isOpen ? ChevronUp : ChevronDown;
 
   return (
@@ -60,13 +64,13 @@ export function StormLine({ risk: { peak, partial, thunder }, startsOpen, ...vie
         <Zap size={18} color={thunder && level === 'low' ? colors.sun : LEVEL_COLORS[level]} />
         <Text variant="small" style={styles.title}>
           <Text variant="small" style={styles.level}>
-            Storm risk {peak?.level ?? 'unavailable'}
+            {warning ? capitalised(warning.name) : `Storm risk ${ownLevel}`}
           </Text>
           {tags.map((tag) => ` · ${tag}`).join('')}
         </Text>
         <Chevron size={18} color={colors.text} />
       </Tap>
-      {isOpen && <Explanation {...view} />}
+      {isOpen && <Explanation {...view} hasWarning={warning !== undefined} />}
     </View>
   );
 }

@@ -14,11 +14,12 @@ export function useLinkedPlace(placeId) {
   const isSaved = places?.some(({ id }) => id === placeId);
 
   // Home lies under every other screen, so it hears of a tap whichever is open.
-  const pushed = usePushes((state) => state.placeToOpen);
+  const pushed = usePushes((state) => state.toOpen);
   useEffect(() => {
     if (!pushed) return;
-    usePushes.setState({ placeToOpen: null });
-    navigation.navigate('Home', { placeId: pushed }, { pop: true });
+    usePushes.setState({ toOpen: null });
+    navigation.navigate('Home', { placeId: pushed.placeId }, { pop: true });
+    if (pushed.planId) navigation.navigate('Plans', { planId: pushed.planId });
   }, [pushed, navigation]);
 
   useEffect(() => {

@@ -18,6 +18,7 @@ import { dayName, shortDayName } from '../../services/weather/dayWords.js';
 import { hoursOf, hoursOfDate } from '../../services/weather/outlook/hours.js';
 import { readerOf } from '../../services/weather/reader.js';
 import { formatDate, localDate } from '../../services/weather/time.js';
+import { usePlanAt } from '../routes';
 import { DayHeader } from './DayHeader';
 import { indexAt, itemsOf } from './items';
 
@@ -74,15 +75,16 @@ export function HourList({ view, opensAt }) {
     [items],
   );
 
+  const planAt = usePlanAt();
   const renderItem = useCallback(
     (/** @type {{ item: Item }} */ { item }) => (
       <View role={item.type === 'row' ? undefined : 'listitem'} style={styles[item.type]}>
-        {item.type === 'row' && <HourRow entry={item.entry} reader={reader} />}
+        {item.type === 'row' && <HourRow entry={item.entry} reader={reader} onPlan={planAt} />}
         {item.type === 'day' && <DayHeader date={item.date} view={view} />}
         {item.type === 'chart' && <DayChart date={item.date} view={view} />}
       </View>
     ),
-    [reader, view],
+    [reader, view, planAt],
   );
 
   const dates = [...new Set(items.map(({ date }) => date))];
@@ -116,7 +118,7 @@ export function HourList({ view, opensAt }) {
   return (
     <>
       <View style={styles.chips}>
-        <Chips label="Days" choices={choices} selectedId={date} onSelect={jumpTo} />
+        <Chips isOnSky label="Days" choices={choices} selectedId={date} onSelect={jumpTo} />
       </View>
       {isTall && (
         <Card style={styles.pinned}>

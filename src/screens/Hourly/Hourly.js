@@ -1,4 +1,5 @@
 import { PlaceScreen } from '../PlaceScreen';
+import { PlanButton } from '../PlanButton';
 import { useWeather } from '../useWeather';
 import { HourList } from './HourList';
 
@@ -6,7 +7,7 @@ import { HourList } from './HourList';
 export function Hourly({ time = 0 }) {
   const weather = useWeather();
   return (
-    <PlaceScreen weather={weather} title="Hourly">
+    <PlaceScreen weather={weather} title="Hourly" actions={<PlanButton time={time} />}>
       {weather.view && (
         <HourList key={`${weather.view.place.id} ${time}`} view={weather.view} opensAt={time} />
       )}

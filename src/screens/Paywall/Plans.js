@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { describePlan } from '../../services/account/plans';
 import { describeStoreError, storeIsDown } from '../../services/account/purchaseWords';
-import { buy, usePlans, usePurchaseStep } from '../../services/account/purchases';
+import { buy, useStorePlans, usePurchaseStep } from '../../services/account/purchases';
 
 /** @param {{ plan: Plan, isChosen: boolean, onChoose: () => void }} props */
 function PlanOption({ plan, isChosen, onChoose }) {
@@ -36,7 +36,7 @@ function PlanOption({ plan, isChosen, onChoose }) {
 
 /** @param {{ appAccountToken: string }} props */
 export function Plans({ appAccountToken }) {
-  const { data: plans, error, isFetching, refetch } = usePlans();
+  const { data: plans, error, isFetching, refetch } = useStorePlans();
   const step = usePurchaseStep();
   const [chosenId, setChosenId] = useState('');
 

@@ -1,33 +1,33 @@
 /** @import { ViewStyle } from 'react-native' */
 /** @import { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable' */
-/** @import { PlaceGlance } from '../../services/contract/forecast.js' */
 /** @import { Place } from '../../services/contract/places.js' */
 /** @import { Preferences } from '../../services/weather/types.js' */
+/** @import { RowWeather } from './rowWeather' */
 import { LinearGradient } from 'expo-linear-gradient';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { colors, skyGradient, space } from '../../components/theme';
+import { colors, space } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
 import { WeatherIcon } from '../../components/WeatherIcon';
-import { usePhoneOffset } from '../../services/account/settings';
 import { useIsPending } from '../../services/changes';
 import { removalOf, switchAlerts } from '../../services/places/changes';
 import { useIsHere } from '../../services/places/devicePlace';
 import { describeSaved, nameOf } from '../../services/places/labels';
 import { hasAlertsOn } from '../../services/places/usePlaces';
-import { conditionNamed, CONDITIONS, groupOf } from '../../services/weather/conditions.js';
-import { formatPlaceClock } from '../../services/weather/time.js';
-import { formatTemp } from '../../services/weather/units.js';
+import { CONDITIONS } from '../../services/weather/conditions.js';
+import { capitalised } from '../../services/weather/dayWords.js';
 
 const SWIPE_TO_DELETE = 110;
 const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
@@ -65,12 +65,14 @@ function AlertSwitch({ place, name }) {
  * @param {object} props
  * @param {Place} props.place
  * @param {Place[]} props.places
- * @param {Pick<PlaceGlance, 'zone' | 'glance'> | undefined} props.weather
- * @param {number} props.now
+ * @param {RowWeather} props.weather
+ * @param {boolean} props.isComparing Leaves out the handle and the bell, to make room.
+ * @param {boolean} props.isBest
  * @param {Preferences} props.preferences
  * @param {boolean} props.isEditing Shows the buttons that do what the gestures do.
  * @param {boolean} props.hasBriefings
  * @param {() => void} props.onOpen
+ * @param {() => void} props.onRename
  * @param {() => void} props.onDrag
  * @param {() => Promise<boolean>} props.onDelete
  * @param {(() => void) | null} props.onMoveUp
@@ -80,11 +82,13 @@ export function PlaceRow({
   place,
   places,
   weather,
-  now,
+  isComparing,
+  isBest,
   preferences,
   isEditing,
   hasBriefings,
   onOpen,
+  onRename,
   onDrag,
   onDelete,
   onMoveUp,
@@ -92,15 +96,11 @@ export function PlaceRow({
 }) {
   const swipeable = useRef(/** @type {SwipeableMethods | null} */ (null));
   const fontScale = useFontScale();
-  const glance = weather?.glance;
-  const condition = conditionNamed(glance?.condition ?? null);
+  const { sky, icon, figure, low, when, line, warning } = weather;
   const isHere = useIsHere(place);
   const isLeaving = useIsPending(removalOf(place));
-  const phoneOffset = usePhoneOffset();
   const name = nameOf(place, isHere);
   const where = describeSaved(place, places, isHere, preferences);
-  const clock = weather && formatPlaceClock(now, weather.zone, phoneOffset, preferences.hour12);
-  const temp = formatTemp(glance?.temp ?? null, preferences);
 
   return (
     <Swipeable
@@ -110,44 +110,60 @@ export function PlaceRow({
       rightThreshold={SWIPE_TO_DELETE}
       onSwipeableWillOpen={() => onDelete().then((isGone) => isGone || swipeable.current?.close())}
     >
-      <LinearGradient
-        colors={
-          glance
-            ? skyGradient(groupOf(condition), glance.isDay, glance.band)
-            : [colors.surface, colors.surface]
-        }
-        {...ACROSS}
-        style={styles.card}
-      >
-        <View style={styles.row}>
-          <View
-            onTouchStart={onDrag}
-            onPointerDown={onDrag}
-            testID={`drag ${name}`}
-            style={[styles.handle, HOLD_TOUCH]}
-          >
-            <GripVertical size={18} color={colors.muted} />
-          </View>
+      <LinearGradient colors={sky} {...ACROSS} style={styles.card}>
+        <View style={[styles.row, isComparing && styles.inset]}>
+          {!isComparing && (
+            <View
+              onTouchStart={onDrag}
+              onPointerDown={onDrag}
+              testID={`drag ${name}`}
+              style={[styles.handle, HOLD_TOUCH]}
+            >
+              <GripVertical size={18} color={colors.muted} />
+            </View>
+          )}
           <Tap onPress={onOpen} disabled={isLeaving} style={styles.body}>
-            <View style={[styles.words, { flexBasis: 110 * fontScale }]}>
-              <Text variant="heading">{name}</Text>
-              <Text variant="caption" tone="muted">
-                {isLeaving ? 'Deleting…' : [where, clock].filter(Boolean).join(' · ') || ' '}
-              </Text>
-              {hasBriefings && <Text variant="label">Your briefings</Text>}
-            </View>
-            <View style={styles.weather}>
-              {glance && condition && (
-                <View role="img" aria-label={CONDITIONS[condition].label}>
-                  <WeatherIcon condition={condition} isDay={glance.isDay} size={26} />
+            <View style={styles.top}>
+              <View style={[styles.words, { flexBasis: 110 * fontScale }]}>
+                <View style={styles.named}>
+                  <Text variant="heading">{name}</Text>
+                  {isBest && <Badge label="Best" tone="good" />}
                 </View>
-              )}
-              <Text variant="figure" style={styles.temp}>
-                {temp}
-              </Text>
+                <Text variant="caption" tone="muted">
+                  {isLeaving ? 'Deleting…' : [where, when].filter(Boolean).join(' · ') || ' '}
+                </Text>
+              </View>
+              <View style={styles.weather}>
+                {icon?.condition && (
+                  <View role="img" aria-label={CONDITIONS[icon.condition].label}>
+                    <WeatherIcon {...icon} size={26} />
+                  </View>
+                )}
+                <Text variant="figure" style={styles.temp}>
+                  {figure}
+                  {low && (
+                    <Text variant="pinned" tone="muted">
+                      {' '}
+                      / {low}
+                    </Text>
+                  )}
+                </Text>
+              </View>
             </View>
+            <Text variant="caption">{line}</Text>
+            {(warning || hasBriefings) && (
+              <View style={styles.named}>
+                {warning && (
+                  <Badge
+                    label={capitalised(warning.name)}
+                    tone={warning.level === 'warning' ? 'alarm' : 'sun'}
+                  />
+                )}
+                {hasBriefings && <Text variant="label">Your briefings</Text>}
+              </View>
+            )}
           </Tap>
-          <AlertSwitch place={place} name={name} />
+          {!isComparing && <AlertSwitch place={place} name={name} />}
         </View>
         {isEditing && (
           <View style={styles.tools}>
@@ -163,6 +179,7 @@ export function PlaceRow({
               disabled={!onMoveDown}
               onPress={() => onMoveDown?.()}
             />
+            <IconButton icon={Pencil} label={`Rename ${name}`} size={20} onPress={onRename} />
             <IconButton icon={Trash} label={`Delete ${name}`} color={colors.alarm} onPress={onDelete} />
           </View>
         )}
@@ -176,16 +193,16 @@ const styles = StyleSheet.create({
   card: { borderRadius: space.radius, overflow: 'hidden' },
   row: { flexDirection: 'row', minHeight: 84 },
   handle: { width: space.target, alignItems: 'center', justifyContent: 'center' },
-  body: {
-    flex: 1,
+  inset: { paddingHorizontal: space.gutter },
+  body: { flex: 1, gap: 4, paddingVertical: 12 },
+  top: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
-    paddingVertical: 12,
   },
+  named: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   bell: { width: 52, alignItems: 'center' },
   words: { flexGrow: 1, flexShrink: 1 },
   weather: { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -1,27 +1,33 @@
 /** @import { RenderItemParams } from 'react-native-draggable-flatlist' */
 /** @import { Place } from '../../services/contract/places.js' */
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
+import { NamePrompt } from '../../components/NamePrompt';
 import { Header, Screen, useContentStyle } from '../../components/Screen';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { usePreferences } from '../../services/account/settings';
+import { usePhoneOffset, usePreferences } from '../../services/account/settings';
 import { useBriefingTime } from '../../services/alerts/briefingTimes';
 import { usePushPermission } from '../../services/alerts/registration';
 import { kindOf } from '../../services/api';
-import { useGlances } from '../../services/forecast/useGlances';
-import { removePlace, reorderPlaces } from '../../services/places/changes';
+import { useOverviews } from '../../services/forecast/useOverviews';
+import { useMessageAbout } from '../../services/messages';
+import { removePlace, renamePlace, renamingOf, reorderPlaces } from '../../services/places/changes';
 import { selectPlace, usePlaces } from '../../services/places/usePlaces';
 import { useNow } from '../../services/useNow';
 import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../services/contract/limits.js';
+import { bestAmong, comparedSpan } from '../../services/weather/compare.js';
+import { localDate, zoneOfOffset } from '../../services/weather/time.js';
 import { PlacesNotLoaded } from '../PlacesNotLoaded';
+import { CompareChips } from './CompareChips';
 import { PlaceRow } from './PlaceRow';
+import { weatherNow, weatherThen } from './rowWeather';
 import { useGoBack, useNavigator } from '../routes';
 
 /** Leaves sideways movement to the swipe. */
@@ -30,13 +36,41 @@ const DRAG_AFTER = 8;
 /** @param {Place} place */
 const idOf = (place) => place.id;
 
+/** @type {Place[]} */
+const NO_PLACES = [];
+
+/** @param {{ place: Place, onClose: () => void }} props */
+const RenamePrompt = ({ place, onClose }) => (
+  <NamePrompt
+    title="Rename this place"
+    initial={place.name}
+    placeholder={place.mapName || place.name}
+    failure={useMessageAbout(renamingOf(place))}
+    onSave={(name) => renamePlace(place, name)}
+    onClose={onClose}
+  />
+);
+
 export function Places() {
   const navigation = useNavigator();
   const goBack = useGoBack();
-  const { places = [] } = usePlaces();
+  const { places = NO_PLACES } = usePlaces();
   const now = useNow();
-  const glances = useGlances(places, now);
-  const preferences = usePreferences();
+  const { overviews, isIncomplete, error, refetch } = useOverviews(places, now);
+  const viewer = { now, phoneOffset: usePhoneOffset(), preferences: usePreferences() };
+  const [date, setDate] = useState(/** @type {string | null} */ (null));
+  const [part, setPart] = useState(/** @type {import('../../services/weather/compare.js').Part} */ ('all'));
+  const [renamed, setRenamed] = useState(/** @type {Place | null} */ (null));
+  const compared = useMemo(
+    () =>
+      date
+        ? overviews.map(({ snapshot, ...rest }) =>
+            snapshot ? comparedSpan({ snapshot, ...rest }, now, { date, part }) : null,
+          )
+        : [],
+    [overviews, now, date, part],
+  );
+  const best = bestAmong([...compared.entries()]);
   const [isEditing, setEditing] = useState(false);
   const times = [useBriefingTime('morning').time, useBriefingTime('evening').time];
   const hasBriefings = usePushPermission() !== null && times.some(Boolean);
@@ -53,26 +87,41 @@ export function Places() {
             ),
           );
 
+  /** @param {Place} place */
+  function open(place) {
+    selectPlace(place);
+    if (date) navigation.navigate('Day', { date });
+    else navigation.popTo('Home');
+  }
+
   /** @param {RenderItemParams<Place>} item */
-  const renderPlace = ({ item: place, drag }) => (
-    <PlaceRow
-      place={place}
-      places={places}
-      weather={glances.glanceOf(place)}
-      now={now}
-      preferences={preferences}
-      isEditing={isEditing}
-      hasBriefings={hasBriefings && place.id === places[0].id}
-      onOpen={() => {
-        selectPlace(place);
-        navigation.popTo('Home');
-      }}
-      onDrag={drag}
-      onDelete={() => removePlace(place)}
-      onMoveUp={swapAt(places.indexOf(place) - 1)}
-      onMoveDown={swapAt(places.indexOf(place))}
-    />
-  );
+  function renderPlace({ item: place, drag }) {
+    const index = places.findIndex(({ id }) => id === place.id);
+    // The list can draw a row once more after its place has gone.
+    if (index < 0) return null;
+    return (
+      <PlaceRow
+        place={place}
+        places={places}
+        weather={
+          date
+            ? weatherThen(overviews[index], compared[index], part, viewer)
+            : weatherNow(overviews[index], viewer)
+        }
+        isComparing={date !== null}
+        isBest={index === best}
+        preferences={viewer.preferences}
+        isEditing={isEditing}
+        hasBriefings={hasBriefings && index === 0 && !date}
+        onOpen={() => open(place)}
+        onRename={() => setRenamed(place)}
+        onDrag={drag}
+        onDelete={() => removePlace(place)}
+        onMoveUp={swapAt(index - 1)}
+        onMoveDown={swapAt(index)}
+      />
+    );
+  }
 
   return (
     <GestureHandlerRootView style={styles.fill}>
@@ -90,7 +139,14 @@ export function Places() {
             size={26}
           />
         </Header>
-        <SourceBanner sources={places.map((place) => glances.glanceOf(place)?.glance?.source)} />
+        <CompareChips
+          today={localDate(now, zoneOfOffset(viewer.phoneOffset))}
+          date={date}
+          part={part}
+          onDate={setDate}
+          onPart={setPart}
+        />
+        <SourceBanner sources={overviews.map(({ snapshot }) => snapshot?.source)} />
         <DraggableFlatList
           data={places}
           keyExtractor={idOf}
@@ -109,20 +165,21 @@ export function Places() {
                     : PLACE_LIMIT_MESSAGE}
                 </Text>
                 <Text variant="caption" tone="muted" style={styles.hint}>
-                  A place’s bell turns its alerts on or off.
+                  {date ? 'Tap a place to see that day.' : 'A place’s bell turns its alerts on or off.'}
                 </Text>
               </View>
             )
           }
         />
-        {places.length > 0 && glances.isIncomplete && (
+        {places.length > 0 && isIncomplete && (
           <View style={[contentStyle, styles.below]}>
             <Banner
-              message={kindOf(glances.error) === 'offline' ? 'No connection' : 'Some weather is unavailable'}
-              action={{ label: 'Retry', onPress: glances.refetch }}
+              message={kindOf(error) === 'offline' ? 'No connection' : 'Some weather is unavailable'}
+              action={{ label: 'Retry', onPress: refetch }}
             />
           </View>
         )}
+        {renamed && <RenamePrompt place={renamed} onClose={() => setRenamed(null)} />}
       </Screen>
     </GestureHandlerRootView>
   );

@@ -7,6 +7,9 @@ import { useEffect, useRef, useState } from 'react';
 import { ZOOMS } from '../../services/contract/limits.js';
 import { createAnimation, createLayer } from './tileLayers';
 
+/** A street's width. The map's own outlines are only made larger this close. */
+const CLOSEST_FOR_A_PIN = 17;
+
 /** @typedef {{ ids: string[], shown?: string }} Frames */
 
 /**
@@ -17,7 +20,9 @@ import { createAnimation, createLayer } from './tileLayers';
  * @property {Frames} rain
  * @property {Frames} clouds
  * @property {{ count: number, zoomBy: number }} move Done whenever its count changes. With no zoom, it goes back to the place.
- * @property {(layer: 'rain' | 'clouds', states: Record<string, 'ready' | 'failed'>) => Promise<void>} onStates
+ * @property {(layer: 'rain' | 'clouds', states: Record<string, 'ready' | 'failed'>) => Promise<void>} [onStates]
+ * @property {{ shape: number[][][][], color: string }[]} [outlines] Of official warnings.
+ * @property {(point: { lat: number, lon: number }) => Promise<void>} [onPick] Given this, the map is for choosing the point at its middle.
  * @property {import('expo/dom').DOMProps} [dom]
  */
 
@@ -26,12 +31,12 @@ import { createAnimation, createLayer } from './tileLayers';
  * @param {() => Props} props
  */
 function createMap(element, props) {
-  const { place } = props();
+  const { place, onPick } = props();
   const map = L.map(element, {
     center: [place.lat, place.lon],
-    zoom: ZOOMS.sharpest + 1,
+    zoom: onPick ? ZOOMS.closest : ZOOMS.sharpest + 1,
     minZoom: ZOOMS.widest,
-    maxZoom: ZOOMS.closest,
+    maxZoom: onPick ? CLOSEST_FOR_A_PIN : ZOOMS.closest,
     zoomControl: false,
     attributionControl: false,
     fadeAnimation: false,
@@ -50,6 +55,13 @@ function createMap(element, props) {
     interactive: false,
   });
   marker.addTo(map);
+  if (onPick) {
+    map.on('click', ({ latlng }) => map.panTo(latlng));
+    map.on('moveend', () => {
+      const { lat, lng } = map.getCenter().wrap();
+      props().onPick?.({ lat: Number(lat.toFixed(5)), lon: Number(lng.toFixed(5)) });
+    });
+  }
 
   /**
    * @param {string} id
@@ -62,7 +74,9 @@ function createMap(element, props) {
    * @param {L.TileLayerOptions & { opacity: number }} options
    */
   const animation = (name, options) =>
-    createAnimation(map, urlOf, { ...options, className: name }, (states) => props().onStates(name, states));
+    createAnimation(map, urlOf, { ...options, className: name }, (states) =>
+      props().onStates?.(name, states),
+    );
 
   return {
     map,
@@ -75,7 +89,7 @@ function createMap(element, props) {
 
 /** @param {Props} props */
 export default function LeafletMap(props) {
-  const { place, tiles, baseMap, rain, clouds, move } = props;
+  const { place, tiles, baseMap, rain, clouds, outlines, move } = props;
   const latest = useRef(props);
   const element = useRef(/** @type {HTMLDivElement | null} */ (null));
   const [view, setView] = useState(/** @type {ReturnType<typeof createMap> | null} */ (null));
@@ -102,7 +116,7 @@ export default function LeafletMap(props) {
     const drawn = (id, zIndex) =>
       createLayer(
         (address) => view.urlOf(id, address),
-        { zIndex },
+        { zIndex, maxNativeZoom: ZOOMS.closest },
         () => {},
       );
     const layers = baseMap
@@ -116,6 +130,22 @@ export default function LeafletMap(props) {
   useEffect(() => view?.showClouds(clouds.ids, clouds.shown), [view, clouds]);
 
   useEffect(() => {
+    if (!view) return;
+    const drawn = (outlines ?? []).map(({ shape, color }) =>
+      L.polygon(L.GeoJSON.coordsToLatLngs(shape, 2), {
+        color,
+        weight: 2,
+        fillOpacity: 0.08,
+        interactive: false,
+        className: 'warning-area',
+      })
+        .addTo(view.map)
+        .bringToBack(),
+    );
+    return () => drawn.forEach((polygon) => polygon.remove());
+  }, [view, outlines]);
+
+  useEffect(() => {
     view?.marker.setLatLng([place.lat, place.lon]);
     view?.map.panTo([place.lat, place.lon]);
   }, [view, place.lat, place.lon]);
@@ -126,5 +156,13 @@ export default function LeafletMap(props) {
     else view.map.setView(view.marker.getLatLng(), ZOOMS.sharpest + 1, { animate: false });
   }, [view, move.count, move.zoomBy]);
 
-  return <div ref={element} className="radar-map" role="group" aria-label="Radar map" data-testid="map" />;
+  return (
+    <div
+      ref={element}
+      className="radar-map"
+      role="group"
+      aria-label={props.onPick ? 'Map' : 'Radar map'}
+      data-testid="map"
+    />
+  );
 }

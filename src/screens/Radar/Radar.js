@@ -13,29 +13,23 @@ import { IconButton } from '../../components/Button';
 import { Header, Screen } from '../../components/Screen';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { colors, space } from '../../components/theme';
+import { colors, space, warningColor } from '../../components/theme';
 import { usePhoneOffset, usePreferences } from '../../services/account/settings';
 import { serverUrl } from '../../services/api';
 import { RADAR_FRESH_FOR } from '../../services/contract/limits.js';
 import { usePlaceRadar, useRadarMap } from '../../services/forecast/useRadar';
+import { useOutlines, useWarnings } from '../../services/forecast/useWarnings';
 import { useNow } from '../../services/useNow';
 import { rainLine } from '../../services/weather/rainLine.js';
 import { formatClock, zoneOfOffset } from '../../services/weather/time.js';
+import { describeWarning, standing } from '../../services/weather/warnings.js';
 import { PlacesNotLoaded } from '../PlacesNotLoaded';
 import { useGoBack } from '../routes';
 import { useWeather } from '../useWeather';
 import LeafletMap from './LeafletMap';
 import { Timeline } from './Timeline';
 import { usePlayback } from './usePlayback';
-
-/** The spec's web view, in place of Expo's own. */
-const WEB_VIEW = {
-  useExpoDOMWebView: false,
-  scrollEnabled: false,
-  style: { backgroundColor: colors.ground },
-};
-
-const NO_FRAMES = { ids: [] };
+import { NO_FRAMES, WEB_VIEW } from './webView';
 
 /** @param {{ label: string, isOn: boolean, onChange: (isOn: boolean) => void }} props */
 const LayerSwitch = ({ label, isOn, onChange }) => (
@@ -79,6 +73,13 @@ function RadarView({ weather: { view, name }, place }) {
     /** @type {Record<'rain' | 'clouds', Record<string, string>>} */ ({ rain: {}, clouds: {} }),
   );
 
+  const warnings = standing(useWarnings().warningsAt(place), reader.now);
+  const areas = useOutlines(place, warnings);
+  const outlines = useMemo(
+    () => areas?.map(({ shape, level }) => ({ shape, color: warningColor(level) })),
+    [areas],
+  );
+
   const frames = useMemo(() => data?.frames ?? [], [data]);
   const playback = usePlayback(frames, ({ id }) => !layers.rain || id in states.rain, isOnScreen);
   const frame = frames.at(playback.index);
@@ -95,6 +96,9 @@ function RadarView({ weather: { view, name }, place }) {
     Boolean(error) || (data && !frame) || (layers.rain && frame && states.rain[frame.id] === 'failed');
   const hasNoClouds = data && (!cloud || states.clouds[cloud.id] === 'failed');
   const notes = [
+    ...warnings.map(
+      (warning) => describeWarning(warning, reader) + (warning.hasOutline ? '' : ', with no outline'),
+    ),
     isCovered === false &&
       `No radar cover at ${name}.${data?.hasEstimates ? ' The map shows estimates here.' : ' A blank map does not mean that it is dry.'}`,
     latest &&
@@ -122,6 +126,7 @@ function RadarView({ weather: { view, name }, place }) {
           baseMap={data?.baseMap ?? null}
           rain={layers.rain ? rain : NO_FRAMES}
           clouds={layers.clouds ? clouds : NO_FRAMES}
+          outlines={outlines}
           move={move}
           onStates={async (layer, each) => setStates((all) => ({ ...all, [layer]: each }))}
         />

@@ -10,7 +10,7 @@ import {
   buy,
   manageSubscription,
   restorePurchases,
-  usePlans,
+  useStorePlans,
   usePurchaseStep,
 } from '../../services/account/purchases';
 import { billerOf, canChangePlanHere } from '../../services/account/stores';
@@ -21,7 +21,7 @@ import { Item, Section } from './parts';
 
 /** @param {{ account: Account, onClose: () => void }} props */
 function ChangePlan({ account: { entitlement, appAccountToken }, onClose }) {
-  const { data: plans, isFetching } = usePlans();
+  const { data: plans, isFetching } = useStorePlans();
   const other = plans?.find(({ id }) => id !== entitlement.productId);
   const words = other && describePlan(other);
 

@@ -169,9 +169,9 @@ export function manageSubscription() {
 }
 
 /** The store's plans, annual first. */
-export const usePlans = () =>
+export const useStorePlans = () =>
   useQuery({
-    queryKey: ['plans'],
+    queryKey: ['store plans'],
     async queryFn() {
       const plans = await store.loadPlans();
       const ordered = Object.values(PLANS).flatMap((id) => plans.filter((plan) => plan.id === id));

@@ -43,7 +43,9 @@ function useShown(alerts) {
   const now = useNow();
   return alerts.filter(
     ({ placeId, createdAt, hazard }) =>
-      now - createdAt < INBOX_DAYS * DAY && isKnownHazard(hazard) && places.some(({ id }) => id === placeId),
+      now - createdAt < INBOX_DAYS * DAY &&
+      (!hazard || isKnownHazard(hazard)) &&
+      places.some(({ id }) => id === placeId),
   );
 }
 

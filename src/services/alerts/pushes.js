@@ -11,8 +11,8 @@ import { registerAgain, usePushPermission } from './registration';
 const NONE = {
   /** Those that came while the app was open, newest first. The phone keeps no copy, so they stay until dismissed. */
   arrived: /** @type {Push[]} */ ([]),
-  /** The place of a tapped push, until Home has shown it. */
-  placeToOpen: /** @type {string | null} */ (null),
+  /** A tapped push, until its place or plan has been shown. */
+  toOpen: /** @type {Push | null} */ (null),
 };
 
 export const usePushes = create(() => NONE);
@@ -27,7 +27,8 @@ function catchUpWith({ placeId }) {
   const place = knownPlaces()?.find(({ id }) => id === placeId);
   for (const queryKey of place ? [keys.forecast(place), keys.radar(place)] : [])
     queryClient.invalidateQueries({ queryKey });
-  if (placeId) queryClient.invalidateQueries({ queryKey: keys.inbox });
+  for (const queryKey of placeId ? [keys.inbox, keys.warnings, keys.plans] : [])
+    queryClient.invalidateQueries({ queryKey });
 }
 
 /** @param {Push} push */
@@ -38,7 +39,7 @@ export const dismissPush = ({ id }) =>
 export function openPush(push) {
   dismissPush(push);
   catchUpWith(push);
-  if (push.placeId) usePushes.setState({ placeToOpen: push.placeId });
+  if (push.placeId) usePushes.setState({ toOpen: push });
 }
 
 /** @param {Push} push */

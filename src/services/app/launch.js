@@ -2,7 +2,7 @@ import { readSession } from '../device/keychain';
 import { knownPlaces, selectedAmong } from '../places/usePlaces';
 import { restorePreferences, usePreferenceStore } from '../preferences';
 import { openSession, useSession, watchSession } from '../session';
-import { ACCOUNT_KEYS, keysOfPlace, restoreQueries } from '../storedQueries';
+import { ACCOUNT_KEYS, keys, keysOfPlace, restoreQueries } from '../storedQueries';
 
 /** Reads what the first screen needs from the phone, and opens the session. */
 export async function launch() {
@@ -20,5 +20,9 @@ export async function launch() {
 export async function restoreOtherPlaces() {
   const { session } = useSession.getState();
   if (session)
-    await restoreQueries(session.userId, (knownPlaces() ?? []).flatMap(keysOfPlace), watchSession());
+    await restoreQueries(
+      session.userId,
+      [keys.overviews, ...(knownPlaces() ?? []).flatMap(keysOfPlace)],
+      watchSession(),
+    );
 }

@@ -5,8 +5,10 @@ import { useAccountChecks } from '../account/useAccount';
 import { useInboxSync } from '../alerts/inbox';
 import { usePushListener } from '../alerts/pushes';
 import { useDeviceRegistration } from '../alerts/registration';
+import { useWarningsSync } from '../forecast/useWarnings';
 import { useFollowDevice } from '../places/devicePlace';
-import { usePlacesSync } from '../places/usePlaces';
+import { usePlaces, usePlacesSync } from '../places/usePlaces';
+import { usePlansSync } from '../plans/usePlans';
 import { restoreOtherPlaces } from './launch';
 
 /**
@@ -19,6 +21,8 @@ export function useBackgroundWork(hasAccess) {
   usePurchaseListener();
   usePlacesSync(hasAccess);
   useFollowDevice(hasAccess);
+  usePlansSync(hasAccess);
+  useWarningsSync(usePlaces().places, hasAccess);
   useInboxSync(hasAccess);
   useDeviceRegistration();
   usePushListener();

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { zoneNameSchema } from './fields.js';
+import { timeSchema, zoneNameSchema } from './fields.js';
 import { MAX_NOTE_LENGTH } from './limits.js';
 
 export const settingsSchema = z.object({
@@ -17,13 +17,6 @@ const noteSchema = z
   .regex(/^\P{Cs}*$/u, 'holds half of a character')
   .transform((note) => note || null)
   .nullable();
-
-/** A time on the user's own clock. */
-const timeSchema = z
-  .string('must be a time, as "HH:mm"')
-  .trim()
-  .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be a time from 00:00 to 23:59, as "HH:mm"')
-  .transform((time) => time.padStart(5, '0'));
 
 /** The place whose rain is pushed, and the hours in which it may be. They can run past midnight. */
 const rainWatchSchema = z.object({ placeId: z.uuid().toLowerCase(), from: timeSchema, to: timeSchema });
@@ -78,6 +71,8 @@ export const accountSchema = settingsSchema.extend({
   hasPush: z.boolean(),
   /** Whether this server has a radar provider. */
   hasRadar: z.boolean(),
+  /** Whether this server reads official warnings. */
+  hasWarnings: z.boolean(),
   rainSoon: z.object({ placeId: z.string(), from: z.string(), to: z.string() }).nullable(),
   morningTime: z.string().nullable(),
   eveningTime: z.string().nullable(),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { sourceSchema, zoneSchema } from './fields.js';
+import { planChangeSchema } from './plans.js';
+import { warningSummarySchema } from './warnings.js';
 
 export const alertTypeSchema = z.enum(['thunderstorm', 'hail', 'freezing_rain', 'damaging_wind']);
 
@@ -22,7 +24,7 @@ const hazardSchema = z.object({
   source: sourceSchema,
 });
 
-/** `dropped`: no longer forecast. `renewed`: a newer entry carries it on. `left`: the device's place moved away. */
+/** `dropped`: no longer forecast, or no longer listed by its agency. `renewed`: a newer entry carries it on. `left`: the device's place moved away. */
 const outcomeSchema = z.enum(['dropped', 'renewed', 'left']);
 
 const alertSchema = z.object({
@@ -32,7 +34,10 @@ const alertSchema = z.object({
   /** As it was when the hazard was last found, since the device's place moves. */
   placeName: z.string(),
   createdAt: z.number(),
-  hazard: hazardSchema,
+  /** An entry has exactly one of these three. */
+  hazard: hazardSchema.nullable(),
+  warning: warningSummarySchema.extend({ zone: zoneSchema }).nullable(),
+  planChange: planChangeSchema.extend({ source: sourceSchema }).nullable(),
   outcome: outcomeSchema.nullable(),
 });
 

@@ -17,6 +17,26 @@ export function isZoneName(timeZone) {
 
 export const zoneNameSchema = z.string().max(64).refine(isZoneName, 'not an IANA time zone');
 
+/** A time on a wall clock. */
+export const timeSchema = z
+  .string('must be a time, as "HH:mm"')
+  .trim()
+  .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be a time from 00:00 to 23:59, as "HH:mm"')
+  .transform((time) => time.padStart(5, '0'));
+
+/**
+ * A name or some other single line of a user's own.
+ * @param {number} longest
+ * @param {string} [tooLong]
+ */
+export const lineSchema = (longest, tooLong) =>
+  z
+    .string()
+    .trim()
+    .max(longest, tooLong)
+    .regex(/^\P{Cc}*$/u, 'holds a control character')
+    .regex(/^\P{Cs}*$/u, 'holds half of a character');
+
 /** A time zone with its offset changes, so that the phone needs no zone data. */
 export const zoneSchema = z.object({
   name: z.string(),

@@ -35,7 +35,12 @@ import { sourceSchema, zoneSchema } from './fields.js';
 /** With a revision, a request is refused if the place has moved since the caller read it. */
 export const revisionQuery = z.object({ revision: z.coerce.number().int().min(0).optional() });
 
-/** What one row of the Places list shows. */
+/**
+ * A place's forecast with only what Places compares. Null if it cannot be had.
+ * @typedef {{ id: string, revision: number, zone: Zone, snapshot: Snapshot | null }} PlaceOverview
+ */
+
+/** What one row of the Places list shows in version 0.1 of the app. */
 const glanceSchema = z.object({
   source: sourceSchema,
   fetchedAt: z.number(),

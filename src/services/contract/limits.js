@@ -8,6 +8,11 @@ export const MIN_SEARCH_LENGTH = 2;
 export const MAX_TEXT_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 300;
 
+export const MAX_PLANS = 20;
+export const PLAN_LIMIT_MESSAGE = `Limit of ${MAX_PLANS} plans reached. Delete one to make another.`;
+export const MAX_PLAN_NAME = 40;
+export const PLAN_NAME_MESSAGE = `A name has at most ${MAX_PLAN_NAME} characters`;
+
 /** How long a forecast is fresh, in milliseconds from the provider's fetch. */
 export const FRESH_FOR = 15 * 60_000;
 
@@ -36,9 +41,11 @@ export const INBOX_DAYS = 30;
  * them, and each push names one.
  */
 export const CHANNELS = /** @type {const} */ ({
+  warning: { name: 'Official warnings', importance: 'MAX' },
   alert: { name: 'Severe weather', importance: 'HIGH' },
   quiet: { name: 'Storms that could form', importance: 'LOW' },
   rain: { name: 'Rain soon', importance: 'HIGH' },
+  plan: { name: 'Changes to plans', importance: 'DEFAULT' },
   morning: { name: 'Morning briefing', importance: 'DEFAULT' },
   evening: { name: 'Evening briefing', importance: 'DEFAULT' },
   test: { name: 'Test notifications', importance: 'DEFAULT' },

@@ -1,12 +1,9 @@
 import { z } from 'zod';
-import { sourceSchema, zoneNameSchema } from './fields.js';
-import { MAX_PLACES, MAX_TEXT_LENGTH, MIN_SEARCH_LENGTH } from './limits.js';
+import { lineSchema, sourceSchema, zoneNameSchema } from './fields.js';
+import { MAX_PLACES, MAX_PLANS, MAX_TEXT_LENGTH, MIN_SEARCH_LENGTH } from './limits.js';
+import { planFieldsSchema } from './plans.js';
 
-const text = z
-  .string()
-  .trim()
-  .max(MAX_TEXT_LENGTH)
-  .regex(/^\P{Cc}*$/u, 'holds a control character');
+const text = lineSchema(MAX_TEXT_LENGTH);
 
 export const placeParams = z.object({ id: z.uuid().toLowerCase() });
 
@@ -24,10 +21,17 @@ export const positionSchema = z.object({
 export const newPlaceSchema = positionSchema.extend({
   isDeviceLocation: z.boolean().default(false),
   alertsEnabled: z.boolean().default(true),
+  mapName: text.default(''),
+  /** These two bring a deleted place back as it was. */
   index: z.int().min(0).max(MAX_PLACES).optional(),
+  plans: z.array(planFieldsSchema).max(MAX_PLANS).default([]),
 });
 
-export const placeChangesSchema = z.object({ alertsEnabled: z.boolean() });
+/** An empty name goes back to the one on the map. */
+export const placeChangesSchema = z
+  .object({ alertsEnabled: z.boolean(), name: text })
+  .partial()
+  .refine((changes) => Object.keys(changes).length > 0, 'must hold alertsEnabled or name');
 
 const foundPlaceSchema = z.object({
   name: z.string(),
@@ -46,6 +50,8 @@ const placeSchema = foundPlaceSchema.extend({
   id: z.string(),
   isDeviceLocation: z.boolean(),
   alertsEnabled: z.boolean(),
+  /** What the map calls it, if the user has given it another name. */
+  mapName: z.string(),
   /** How often the place has moved. A forecast belongs to one revision. */
   revision: z.int(),
 });
@@ -68,6 +74,7 @@ export const foundSchema = z.object({
 /** @typedef {z.output<typeof positionSchema>} Position */
 /** @typedef {z.output<typeof newPlaceSchema>} NewPlace */
 /** @typedef {z.input<typeof newPlaceSchema>} PlaceToSave */
+/** @typedef {z.output<typeof placeChangesSchema>} PlaceChanges */
 /** @typedef {z.output<typeof foundPlaceSchema>} FoundPlace */
 /** @typedef {z.output<typeof placeSchema>} Place */
 /** @typedef {z.output<typeof savedSchema>} Saved */

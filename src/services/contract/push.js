@@ -19,7 +19,8 @@ export const deviceSchema = z.object({
  * What a push carries beside its words. FCM allows only strings.
  * @typedef {object} PushData
  * @property {string} id The same for a push that is sent again.
- * @property {'alert' | 'rain' | 'morning' | 'evening' | 'test'} kind
+ * @property {'warning' | 'alert' | 'plan' | 'rain' | 'morning' | 'evening' | 'test'} kind
  * @property {string} expiresAt
  * @property {string} [placeId]
+ * @property {string} [planId]
  */

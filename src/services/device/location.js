@@ -1,5 +1,6 @@
 /** @import { Point } from '../contract/fields.js' */
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 import { MAX_TEXT_LENGTH } from '../contract/limits.js';
 
 /** @typedef {'granted' | 'denied' | 'undetermined'} Permission */
@@ -71,4 +72,19 @@ export async function namePoint({ lat, lon }) {
     region: text(address?.region),
     country: text(address?.country),
   };
+}
+
+/** A browser has no geocoder. */
+export const CAN_FIND_ADDRESSES = Platform.OS !== 'web';
+
+/**
+ * Null if the phone's own geocoder does not find it. That is rate-limited, so it is never asked while someone types.
+ * @param {string} address
+ * @returns {Promise<Point | null>}
+ */
+export async function findAddress(address) {
+  // Android's geocoder answers only an app that may use the location.
+  if (Platform.OS === 'android') await askPermission();
+  const [found] = (await within(FIX_TIMEOUT, Location.geocodeAsync(address))) ?? [];
+  return found ? { lat: found.latitude, lon: found.longitude } : null;
 }

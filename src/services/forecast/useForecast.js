@@ -1,6 +1,6 @@
 /** @import { Snapshot } from '../contract/forecast.js' */
 /** @import { Place } from '../contract/places.js' */
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { codeOf, request } from '../api';
 import { FRESH_FOR } from '../contract/limits.js';
 import { now } from '../device/clock';
@@ -81,3 +81,12 @@ export function useForecast(place) {
   const { data, error, isFetching, isFetchedAfterMount, refetch } = useQuery(forecastQuery(place));
   return { snapshot: data, error, isFetching, hasAsked: isFetchedAfterMount, refetch };
 }
+
+/**
+ * What these places' forecasts are labelled as. It causes no request.
+ * @param {Place[]} places
+ */
+export const useSources = (places) =>
+  useQueries({
+    queries: [...new Set(places)].map((place) => ({ ...forecastQuery(place), enabled: false })),
+  }).map(({ data }) => data?.source);

@@ -1,40 +1,45 @@
 /** @import { Snapshot } from '../contract/forecast.js' */
 /** @import { RadarSeries } from '../contract/radar.js' */
+/** @import { Warning } from '../contract/warnings.js' */
 /** @import { Outlook } from '../weather/outlook/types.js' */
 import { useDeferredValue, useMemo } from 'react';
 import { useNow } from '../useNow';
 import { outlookOf } from '../weather/outlook/outlook.js';
 
 /**
- * Screens that stand on top of each other share the outlook of a minute.
- * @type {{ snapshot: Snapshot, now: number, series: RadarSeries | null, outlook: Outlook | null } | undefined}
+ * Screens that stand on top of each other, and plans at one place, share the outlook of a minute.
+ * @type {WeakMap<Snapshot, { inputs: unknown[], outlook: Outlook | null }>}
  */
-let latest;
+const latest = new WeakMap();
 
 /**
  * @param {Snapshot} snapshot
- * @param {number} now
- * @param {RadarSeries | null} series
+ * @param {[now: number, series: RadarSeries | null, warnings: Warning[]]} inputs
  */
-function sharedOutlook(snapshot, now, series) {
-  if (latest?.snapshot !== snapshot || latest.now !== now || latest.series !== series) {
-    latest = { snapshot, now, series, outlook: null };
-    try {
-      latest.outlook = outlookOf(snapshot, now, series);
-    } catch {
-      // The screen says so, and leaves the other places and Settings within reach.
-    }
+function sharedOutlook(snapshot, ...inputs) {
+  const known = latest.get(snapshot);
+  if (known?.inputs.every((input, index) => input === inputs[index])) return known.outlook;
+  let outlook = null;
+  try {
+    outlook = outlookOf(snapshot, ...inputs);
+  } catch {
+    // The screen says so, and leaves the other places and Settings within reach.
   }
-  return latest.outlook;
+  latest.set(snapshot, { inputs, outlook });
+  return outlook;
 }
 
 /**
  * Null for a snapshot that this version cannot read.
  * @param {Snapshot | undefined} snapshot
- * @param {RadarSeries | null} [series]
+ * @param {RadarSeries | null | undefined} series
+ * @param {Warning[]} warnings
  */
-export function useOutlook(snapshot, series = null) {
+export function useOutlook(snapshot, series, warnings) {
   // A new minute redraws every open screen. Deferred, that gives way to scrolling and taps.
   const now = useDeferredValue(useNow());
-  return useMemo(() => snapshot && sharedOutlook(snapshot, now, series), [snapshot, now, series]);
+  return useMemo(
+    () => snapshot && sharedOutlook(snapshot, now, series ?? null, warnings),
+    [snapshot, now, series, warnings],
+  );
 }

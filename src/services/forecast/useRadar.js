@@ -14,15 +14,16 @@ const RETRY_AFTER = MINUTE / 3;
 /**
  * What radar says of a place. It is asked for beside the forecast, and nothing waits for it.
  * @param {Place | undefined} place
+ * @param {boolean} [mayAsk] Without asking, it gives what another screen has had.
  */
-export function usePlaceRadar(place) {
+export function usePlaceRadar(place, mayAsk = true) {
   const hasRadar = Boolean(useAccount()?.hasRadar);
   return useQuery({
     queryKey: place ? keys.radar(place) : ['no place', 'radar'],
     queryFn: place
       ? () => /** @type {Promise<PlaceRadar>} */ (requestAbout('GET', place, 'radar'))
       : skipToken,
-    enabled: hasRadar,
+    enabled: hasRadar && mayAsk,
     staleTime: ASK_EVERY / 2,
     refetchInterval: ({ state }) => (state.error ? RETRY_AFTER : ASK_EVERY),
   }).data;

@@ -29,12 +29,12 @@ const REPORT = 'report';
  * The text to show now: the model's composition for as long as it is true, and code's own until there is one.
  * @param {Kind} kind
  * @param {{ place: Place, outlook: Outlook, preferences: Preferences }} view
- * @param {string} [date] The day that a note is about.
+ * @param {import('../weather/statements/scene.js').Subject} [subject]
  */
-export function useText(kind, { place, outlook, preferences }, date) {
+export function useText(kind, { place, outlook, preferences }, { date, plans } = {}) {
   const isOnScreen = useIsFocused();
   const { now } = outlook;
-  const offer = useMemo(() => offerOf(kind, outlook, date), [kind, outlook, date]);
+  const offer = useMemo(() => offerOf(kind, outlook, { date, plans }), [kind, outlook, date, plans]);
   const { hasModel = false, note = null } = useAccount() ?? {};
   const [rewording, setRewording] = useState(0);
   const [isRegenerating, setRegenerating] = useState(false);

@@ -1,12 +1,19 @@
 /** @import { Point } from '../contract/fields.js' */
 /** @import { Place, PlaceToSave, Saved } from '../contract/places.js' */
+/** @import { Plan } from '../contract/plans.js' */
+import { changeSettings } from '../account/settings';
+import { accountResource } from '../account/useAccount';
 import { codeOf, messageOf, request } from '../api';
 import { isPending, makeChange } from '../changes';
 import { prefetchForecast } from '../forecast/useForecast';
 import { say } from '../messages';
 import { usePreferenceStore } from '../preferences';
+import { queryClient } from '../queryClient';
+import { keys } from '../storedQueries';
+import { listed } from '../weather/dayWords.js';
 import { hasMoved } from '../weather/geo.js';
 import { reorder } from '../weather/order.js';
+import { titleOf } from '../weather/plans/activities.js';
 import { sleep } from '../waiting';
 import {
   beginChoice,
@@ -40,9 +47,9 @@ const deviceAt = (places, point) => places.find((place) => place.isDeviceLocatio
 /**
  * What saving a place and restoring one have in common.
  * @param {PlaceToSave} fields
- * @param {() => boolean} isChosen Whether Home should show it once it is saved.
+ * @param {(place: Place) => void} onSaved
  */
-function saving(fields, isChosen) {
+function saving(fields, onSaved) {
   const before = (knownPlaces() ?? []).map(({ id }) => id);
 
   /** @param {Place[]} places */
@@ -57,7 +64,7 @@ function saving(fields, isChosen) {
     isMade: (/** @type {Place[]} */ places) => Boolean(savedIn(places)),
     onMade(/** @type {Place[]} */ places) {
       const place = savedIn(places);
-      if (place && isChosen()) showPlace(place);
+      if (place) onSaved(place);
     },
   };
 }
@@ -73,7 +80,7 @@ export async function addPlace(fields, isChosen) {
   if (isPending(topic)) return false;
   const isStillChosen = isChosen ?? beginChoice();
   const isSaved = await makeChange({
-    ...saving(fields, isStillChosen),
+    ...saving(fields, (place) => isStillChosen() && showPlace(place)),
     topic,
     words: { subject: fields.name, verb: 'saved' },
     explain: (error) => ['duplicate_place', 'place_limit'].includes(codeOf(error) ?? '') && messageOf(error),
@@ -82,16 +89,41 @@ export async function addPlace(fields, isChosen) {
 }
 
 /**
+ * All that goes with a place when it is deleted, and that Undo brings back.
  * @param {Place} place
- * @param {number} index
- * @param {boolean} wasSelected
  */
-function restorePlace(place, index, wasSelected) {
+function belongingsOf({ id }) {
+  const places = knownPlaces() ?? [];
+  const rainSoon = accountResource.known()?.rainSoon;
+  return {
+    index: Math.max(
+      0,
+      places.findIndex((place) => place.id === id),
+    ),
+    wasSelected: selectedAmong(places, usePreferenceStore.getState().selection)?.id === id,
+    plans: /** @type {Plan[]} */ (queryClient.getQueryData(keys.plans) ?? []).filter(
+      ({ placeId }) => placeId === id,
+    ),
+    rainSoon: rainSoon?.placeId === id ? rainSoon : null,
+  };
+}
+
+/**
+ * @param {Place} place
+ * @param {ReturnType<typeof belongingsOf>} belongings
+ */
+function restorePlace(place, belongings) {
+  const { index, wasSelected, plans, rainSoon } = belongings;
+  const isChosen = wasSelected ? beginChoice() : () => false;
   makeChange({
-    ...saving({ ...place, index }, wasSelected ? beginChoice() : () => false),
+    ...saving({ ...place, index, plans }, (restored) => {
+      if (isChosen()) showPlace(restored);
+      if (rainSoon) changeSettings({ rainSoon: { ...rainSoon, placeId: restored.id } });
+      if (plans.length) queryClient.invalidateQueries({ queryKey: keys.plans });
+    }),
     topic: removalOf(place),
     words: { subject: place.name, verb: 'restored' },
-    retry: () => restorePlace(place, index, wasSelected),
+    retry: () => restorePlace(place, belongings),
   });
 }
 
@@ -103,26 +135,24 @@ export async function removePlace(place) {
   const topic = removalOf(place);
   if (isPending(topic)) return false;
   const secondTapHasPassed = sleep(DOUBLE_TAP);
-  let [index, wasSelected] = [0, false];
+  let belongings = belongingsOf(place);
 
   return makeChange({
     resource,
     topic,
     async send() {
-      // Read in its turn, since an earlier deletion changes both.
-      const places = knownPlaces() ?? [];
-      index = Math.max(
-        0,
-        places.findIndex(({ id }) => id === place.id),
-      );
-      wasSelected = selectedAmong(places, usePreferenceStore.getState().selection)?.id === place.id;
+      // Read again in its turn, since an earlier deletion changes them.
+      belongings = belongingsOf(place);
       /** @type {Promise<Place[]>} */
       const removed = request('DELETE', `/places/${place.id}`);
       return removed.finally(() => secondTapHasPassed);
     },
     isMade: (places) => !places.some(({ id }) => id === place.id),
-    onMade: () =>
-      say({ topic, text: `${place.name} deleted`, undo: () => restorePlace(place, index, wasSelected) }),
+    onMade() {
+      const titles = belongings.plans.map(titleOf);
+      const plans = titles.length ? `, with its plan${titles.length > 1 ? 's' : ''} ${listed(titles)}` : '';
+      say({ topic, text: `${place.name} deleted${plans}`, undo: () => restorePlace(place, belongings) });
+    },
     words: { subject: place.name, verb: 'deleted' },
   });
 }
@@ -140,6 +170,23 @@ export const switchAlerts = ({ id, name }, alertsEnabled) =>
       places.every((place) => place.id !== id || hasAlertsOn(place) === alertsEnabled),
     preview: (places) => places.map((place) => (place.id === id ? { ...place, alertsEnabled } : place)),
     words: { subject: `The alert switch for ${name}`, verb: 'changed' },
+  });
+
+/** @param {Place} place */
+export const renamingOf = ({ id }) => `rename ${id}`;
+
+/**
+ * @param {Place} place
+ * @param {string} name Empty to go back to the one on the map.
+ */
+export const renamePlace = (place, name) =>
+  makeChange({
+    resource,
+    topic: renamingOf(place),
+    send: () => request('PATCH', `/places/${place.id}`, { name }),
+    isMade: (/** @type {Place[]} */ places) =>
+      places.some((each) => each.id === place.id && (name ? each.name === name : !each.mapName)),
+    words: { subject: place.name, verb: 'renamed' },
   });
 
 /** @param {string[]} ids */

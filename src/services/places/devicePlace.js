@@ -32,22 +32,26 @@ export async function turnOnLocation() {
 }
 
 /**
- * Asks for permission if need be, then saves and shows where the phone is. A later choice of place calls it off.
+ * Where the phone is, after asking for permission if need be.
+ * @param {(reason: string) => void} onFailure
+ */
+export async function findPhone(onFailure) {
+  const isAllowed = await askToLocate();
+  const point = isAllowed ? await currentPoint() : null;
+  if (!isAllowed) onFailure('Location is off for this app. Search for a place instead.');
+  else if (!point) onFailure('Your location could not be found. Try again, or search for a place.');
+  return point;
+}
+
+/**
+ * Saves and shows where the phone is. A later choice of place calls it off.
  * @returns {Promise<boolean>} Whether it is now the place on Home.
  */
 export async function saveDevicePlace() {
   const isChosen = beginChoice();
-
-  /** @param {string} text */
-  function fail(text) {
-    if (isChosen()) say({ topic: LOCATING, text });
-    return false;
-  }
-
   unsay(LOCATING);
-  if (!(await askToLocate())) return fail('Location is off for this app. Search for a place instead.');
-  const point = await currentPoint();
-  if (!point) return fail('Your location could not be found. Try again, or search for a place.');
+  const point = await findPhone((text) => isChosen() && say({ topic: LOCATING, text }));
+  if (!point) return false;
   const named = await namePoint(point);
   if (!isChosen()) return false;
   usePreferenceStore.setState({ lastFix: point });

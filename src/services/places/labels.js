@@ -53,7 +53,11 @@ export const describeResult = (place, results, preferences) =>
  */
 export function describeSaved(place, places, isHere, preferences) {
   if (!place.isDeviceLocation)
-    return withHeight([countyIfNeeded(place, places), area(place)], place, preferences);
+    return withHeight(
+      place.mapName ? [place.mapName] : [countyIfNeeded(place, places), area(place)],
+      place,
+      preferences,
+    );
   if (place.name === UNNAMED) return '';
   return isHere ? UNNAMED : LAST_KNOWN;
 }

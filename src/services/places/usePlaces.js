@@ -1,10 +1,10 @@
 /** @import { Resource } from '../changes' */
 /** @import { Place } from '../contract/places.js' */
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { markOnboarded } from '../account/useAccount';
 import { request } from '../api';
-import { useChanges } from '../changes';
+import { usePreviewed } from '../changes';
 import { usePreferenceStore } from '../preferences';
 import { queryClient } from '../queryClient';
 import { useSession, watchSession } from '../session';
@@ -84,14 +84,7 @@ export function usePlacesSync(enabled) {
 /** The saved places as last known, with the changes that are on their way. It causes no request. */
 export function usePlaces() {
   const { data: saved, error, refetch } = useQuery({ ...placesQuery, enabled: false });
-  const { pending } = useChanges();
+  const places = usePreviewed(placesResource, saved);
   const selection = usePreferenceStore((state) => state.selection);
-  const places = useMemo(() => {
-    let shown = saved;
-    for (const { resource, preview } of pending) {
-      if (shown && preview && resource === placesResource) shown = /** @type {Place[]} */ (preview(shown));
-    }
-    return shown;
-  }, [saved, pending]);
   return { places, selected: places && selectedAmong(places, selection), error, refetch };
 }

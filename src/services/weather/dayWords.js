@@ -6,7 +6,7 @@ import { labelOf } from './conditions.js';
 import { WEEK } from './outlook/dayDetail.js';
 import { LIMITS } from './outlook/events.js';
 import { LEAST } from './outlook/week.js';
-import { daysBetween, formatHour, localDate, MINUTE, roundAsSpoken, weekday } from './time.js';
+import { daysBetween, formatDate, formatHour, localDate, MINUTE, roundAsSpoken, weekday } from './time.js';
 import { formatPrecip, formatSnow, formatWind } from './units.js';
 
 /** @param {string} text */
@@ -126,3 +126,16 @@ export function formatLength(span) {
  * @param {string} name
  */
 export const shortDayName = (name) => (name === 'Today' ? name : name.slice(0, 3));
+
+/**
+ * A chip for a date: "Today", "Sat", and from a week ahead "Sat 16".
+ * @param {string} date
+ * @param {string} today
+ */
+export function dateChoice(date, today) {
+  if (date === today) return { id: date, name: 'Today' };
+  const ahead = daysBetween(today, date);
+  const [number, month] = formatDate(date, 'short').split(' ');
+  const name = [weekday(date).slice(0, 3), (ahead >= WEEK || ahead < 0) && number, ahead > 2 * WEEK && month];
+  return { id: date, name: name.filter(Boolean).join(' ') };
+}

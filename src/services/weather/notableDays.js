@@ -8,6 +8,7 @@ import { LEAST } from './outlook/week.js';
 import { aqiCategory } from './scales.js';
 import { addDays, weekday } from './time.js';
 import { formatPrecip, formatSnow, formatTemp, formatWind } from './units.js';
+import { formatWarningTime } from './warnings.js';
 
 /** @typedef {{ label: string, tone: 'alarm' | 'sun' | 'water' | 'ice' | 'good', reason: string }} Mark */
 
@@ -26,7 +27,7 @@ const mark = (label, tone, reason) => ({ label, tone, reason });
  * @returns {Mark[]}
  */
 export function marksOf(day, reader) {
-  const { thunder, ice, icyRoads, flood, wind, heat, cold, air } = day.hazards;
+  const { warning, thunder, ice, icyRoads, flood, wind, heat, cold, air } = day.hazards;
   const degrees = (/** @type {number | null} */ value) => formatTemp(value, reader);
 
   /**
@@ -50,6 +51,7 @@ export function marksOf(day, reader) {
 
   const night = day.daysAhead === 0 ? 'Tonight' : `${weekday(day.date)} night`;
   const marks = [
+    warning && mark('Official', 'alarm', `${warning.name} ${formatWarningTime(warning, reader)}`),
     thunder && mark('Storms', 'sun', timed('Thunder', thunder)),
     ice && mark('Ice', 'ice', timed(iceName(day), ice)),
     icyRoads &&

@@ -5,12 +5,12 @@ import { formatHour, localDate, localHour } from './time.js';
 import { formatTemp, formatTempChange } from './units.js';
 
 /**
- * The line under the temperature: "Feels like 7° · High 12° · Tonight −3°".
- * @param {Outlook} outlook
+ * "High 12° · Tonight −3°".
+ * @param {import('./outlook/days.js').Calendar} outlook
  * @param {Preferences} preferences
  */
-export function describeTemperatures(outlook, preferences) {
-  const { now, zone, present } = outlook;
+export function describeHighAndLow(outlook, preferences) {
+  const { now, zone } = outlook;
   const date = localDate(now, zone);
   const degrees = (/** @type {number | null} */ value = null) => formatTemp(value, preferences);
   const today = daysOf(outlook, 1).find((day) => day.date === date);
@@ -25,8 +25,16 @@ export function describeTemperatures(outlook, preferences) {
     localHour(now, zone) >= 12
       ? `Tonight ${degrees(night.hasTemperatures ? night.low : null)}`
       : `Low ${degrees(today?.low)}`;
-  return `Feels like ${degrees(present.feels)} · ${high} · ${low}`;
+  return `${high} · ${low}`;
 }
+
+/**
+ * The line under the temperature.
+ * @param {Outlook} outlook
+ * @param {Preferences} preferences
+ */
+export const describeTemperatures = (outlook, preferences) =>
+  `Feels like ${formatTemp(outlook.present.feels, preferences)} · ${describeHighAndLow(outlook, preferences)}`;
 
 /**
  * @param {Outlook} outlook

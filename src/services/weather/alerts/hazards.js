@@ -101,7 +101,9 @@ export function mayBeHazard(readings) {
 }
 
 /**
- * @param {{ hazard: Pick<Hazard, 'end'>, outcome: string | null }} alert
+ * Whether an inbox entry is about a danger that is not over. A change to a plan is only ever news.
+ * @param {{ hazard: { end: number } | null, warning?: { end: number } | null, outcome: string | null }} alert
  * @param {number} now
  */
-export const isInForce = ({ hazard, outcome }, now) => outcome === null && now < hazard.end;
+export const isInForce = ({ hazard, warning, outcome }, now) =>
+  outcome === null && now < ((hazard ?? warning)?.end ?? 0);

@@ -2,7 +2,7 @@
 /** @import { Reading } from '../../contract/fields.js' */
 /** @import { Snapshot } from '../../contract/forecast.js' */
 /** @import { Condition } from '../conditions.js' */
-/** @import { DaySummary, Hour } from './types.js' */
+/** @import { DaySummary, Hour, Interval } from './types.js' */
 import { isCurrent } from '../age.js';
 import { conditionNamed, conditionOf, TOO_WARM_FOR_SNOW } from '../conditions.js';
 import { addDays, DAY, floorTo, HOUR, MINUTE, SLOT } from '../time.js';
@@ -51,18 +51,18 @@ function readDays({ days }) {
 }
 
 /**
- * Every hour that the snapshot has within reach, and the present ones even if it has none.
+ * Every hour that the snapshot has within the bounds, and the present ones even if it has none.
  * @param {Snapshot} snapshot
  * @param {DaySummary[]} summaries
  * @param {number} now
- * @param {number} reach
+ * @param {Interval} bounds On whole hours.
  * @returns {HourRow[]}
  */
-function readHours({ hours, zone }, summaries, now, reach) {
+function readHours({ hours, zone }, summaries, now, bounds) {
   const thisHour = floorTo(now, HOUR);
-  const first = Math.min(thisHour, Math.max(hours.start, thisHour - Math.min(DAY, reach)));
+  const first = Math.max(bounds.start, Math.min(thisHour, Math.max(hours.start, thisHour - DAY)));
   const dataEnd = hours.start + hours.temp.length * HOUR;
-  const end = Math.max(Math.min(dataEnd, thisHour + reach), thisHour + 3 * HOUR);
+  const end = Math.max(Math.min(dataEnd, bounds.end), thisHour + 3 * HOUR, first + HOUR);
   const rows = [];
   for (let time = first; time < end; time += HOUR) {
     const index = (time - hours.start) / HOUR;
@@ -98,14 +98,14 @@ function readHours({ hours, zone }, summaries, now, reach) {
  * What each of the provider's series says, not yet reconciled.
  * @param {Snapshot} snapshot
  * @param {number} now
- * @param {number} [reach] How far from now the caller looks.
+ * @param {Interval} [bounds] The whole hours that the caller looks at.
  */
-export function readColumns(snapshot, now, reach = Infinity) {
+export function readColumns(snapshot, now, bounds = { start: -Infinity, end: Infinity }) {
   const { slots, current, air, fetchedAt } = snapshot;
   const summaries = readDays(snapshot);
   return {
     summaries,
-    rows: readHours(snapshot, summaries, now, reach),
+    rows: readHours(snapshot, summaries, now, bounds),
     /** The amount of the 15 minutes that begin then. */
     slotFrom: (/** @type {number} */ start) => at(slots.precip, (start + SLOT - slots.start) / SLOT),
     current: current && isCurrent(current.time, now) ? current : null,

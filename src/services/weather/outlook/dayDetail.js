@@ -3,6 +3,7 @@
 import { groupOf } from '../conditions.js';
 import { floods } from '../falls.js';
 import { addDays, daysBetween, localDate } from '../time.js';
+import { warningsDuring } from '../warnings.js';
 import { dayOf, nightAfter } from './days.js';
 import { LIMITS } from './events.js';
 import { episodesOf } from './spells.js';
@@ -35,7 +36,7 @@ export const WEEK = 7;
  * @param {Interval} day
  * @returns {Part & Window}
  */
-const within = (part, day) => ({
+export const within = (part, day) => ({
   ...part,
   start: Math.max(part.start, day.start),
   end: Math.min(part.end, day.end),
@@ -130,6 +131,7 @@ export function detailOf(outlook, day) {
     frost: events.find(({ type, start }) => type === 'frost' && start >= night.start && start <= night.end),
     fog: occurrenceOf(outlook, day, 'fog'),
     hazards: {
+      warning: warningsDuring(outlook.warnings, rest.start, rest.end).at(0) ?? null,
       thunder:
         occurrenceOf(outlook, day, 'thunder') ??
         occurrenceFrom(during(stormProneSpans(outlook), day), day, true),

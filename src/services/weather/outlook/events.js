@@ -16,7 +16,7 @@ const REFREEZES_WITHIN = 6 * HOUR;
 /** On a clear, calm night the ground gets colder than the air. */
 const GROUND_FROST = { low: 2, wind: 15 };
 
-/** @typedef {Omit<Outlook, 'events' | 'spells'>} Base */
+/** @typedef {import('./types.js').BareOutlook} Base */
 
 /**
  * @param {EventType} type
@@ -131,7 +131,7 @@ const furthest =
     temp === null || feels === null ? (temp ?? feels) : pick(temp, feels);
 
 /**
- * Everything on the timeline that is worth a name, and is not over. An official warning would be one more.
+ * Everything on the timeline that is worth a name, and is not over.
  * @param {Base} outlook
  * @returns {WeatherEvent[]}
  */

@@ -49,7 +49,7 @@ function thisHour(outlook) {
  * @param {number} from
  * @param {number} to
  */
-function hoursBetween(outlook, from, to) {
+export function hoursBetween(outlook, from, to) {
   const views = [];
   for (let time = floorTo(from, HOUR); time < to; time += HOUR) {
     views.push(...(time === floorTo(outlook.now, HOUR) ? thisHour(outlook) : [viewOf(outlook, time, time)]));

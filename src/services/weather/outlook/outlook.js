@@ -1,16 +1,21 @@
 /** @import { Snapshot } from '../../contract/forecast.js' */
 /** @import { RadarSeries } from '../../contract/radar.js' */
+/** @import { WarningSummary } from '../../contract/warnings.js' */
 /** @import { Readings } from './columns.js' */
-/** @import { Outlook, Present, Step } from './types.js' */
+/** @import { BareOutlook, Interval, Outlook, Present, Step } from './types.js' */
 import { conditionOf, isWet } from '../conditions.js';
 import { fallOf } from '../falls.js';
-import { HOUR, localDate, SLOT } from '../time.js';
+import { ceilTo, floorTo, HOUR, localDate, SLOT } from '../time.js';
+import { standing } from '../warnings.js';
 import { readColumns } from './columns.js';
 import { eventsOf } from './events.js';
 import { readRadar } from './radar.js';
 import { spellsOf } from './spells.js';
 import { stepsOf } from './steps.js';
 import { bandAt, isDaylight } from './sun.js';
+
+/** What falls in an hour is named by the hours around it, so a part of the timeline is built with this much more. */
+const MARGIN = 12 * HOUR;
 
 /**
  * The provider's current values while they hold, then this hour's forecast. What falls is the timeline's to say.
@@ -49,12 +54,12 @@ function presentOf({ current, summaries }, step, { now, zone }) {
  * @param {Snapshot} snapshot
  * @param {number} now
  * @param {RadarSeries | null} [series]
- * @param {number} [reach] How far from now the caller looks.
- * @returns {Omit<Outlook, 'spells' | 'events'>}
+ * @param {Interval} [bounds] Whole hours that hold now.
+ * @returns {BareOutlook}
  */
-export function timelineOf(snapshot, now, series, reach) {
+export function timelineOf(snapshot, now, series, bounds) {
   const { zone, source, fetchedAt } = snapshot;
-  const readings = readColumns(snapshot, now, reach);
+  const readings = readColumns(snapshot, now, bounds);
   const radar = readRadar(series, source, now);
   const steps = stepsOf(readings, now, radar);
   const step = /** @type {Step} */ (steps.find(({ end }) => end > now));
@@ -76,27 +81,56 @@ export function timelineOf(snapshot, now, series, reach) {
   };
 }
 
+/** @param {number} now */
+const hoursAround = (now) => ({ start: floorTo(now, HOUR) - HOUR, end: floorTo(now, HOUR) + HOUR });
+
+/**
+ * The timeline of one stretch alone, for a caller that reads many places.
+ * @param {Snapshot} snapshot
+ * @param {number} now
+ * @param {RadarSeries | null | undefined} series
+ * @param {Interval} stretch
+ * @returns {BareOutlook}
+ */
+export function timelineOver(snapshot, now, series, { start, end }) {
+  const bounds = { start: floorTo(start, HOUR) - 2 * MARGIN, end: ceilTo(end, HOUR) + MARGIN };
+  if (bounds.start <= now) return timelineOf(snapshot, now, series, bounds);
+  const readings = readColumns(snapshot, now, { ...bounds, start: bounds.start + MARGIN });
+  const hours = readings.rows.map(({ hour }) => hour);
+  return {
+    ...timelineOf(snapshot, now, series, hoursAround(now)),
+    hours,
+    steps: stepsOf(readings, now, null),
+  };
+}
+
 /**
  * Reconciles radar and a provider's current values, slots, hours and days into one account. Every card, sentence and figure is a
  * view of its result, so no two can disagree.
  * @param {Snapshot} snapshot
  * @param {number} now
  * @param {RadarSeries | null} [series]
+ * @param {WarningSummary[]} [warnings] The place's.
  * @returns {Outlook}
  */
-export function outlookOf(snapshot, now, series) {
+export function outlookOf(snapshot, now, series, warnings = []) {
   const timeline = timelineOf(snapshot, now, series);
-  return { ...timeline, spells: spellsOf(timeline.steps, now), events: eventsOf(timeline) };
+  return {
+    ...timeline,
+    spells: spellsOf(timeline.steps, now),
+    events: eventsOf(timeline),
+    warnings: standing(warnings, now),
+  };
 }
 
 /**
- * What one row of the Places list shows.
+ * What one row of the Places list shows in version 0.1 of the app.
  * @param {Snapshot} snapshot
  * @param {number} now
  * @param {RadarSeries | null} [series]
  */
 export function glanceAt(snapshot, now, series) {
-  const { source, fetchedAt, present } = timelineOf(snapshot, now, series, HOUR);
+  const { source, fetchedAt, present } = timelineOf(snapshot, now, series, hoursAround(now));
   const { temp, condition, isDay, band } = present;
   return { source, fetchedAt, temp, condition, isDay, band };
 }

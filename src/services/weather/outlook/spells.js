@@ -1,5 +1,5 @@
 /** @import { Fall, Family } from '../falls.js' */
-/** @import { Outlook, Spell, Step } from './types.js' */
+/** @import { Spell, Step } from './types.js' */
 import { familyOf } from '../falls.js';
 import { HOUR } from '../time.js';
 import { highest, runsOf, totalOf } from './runs.js';
@@ -63,7 +63,7 @@ export const spellsOf = (steps, now) =>
 
 /**
  * The same precipitation as people speak of it: split where it changes family, and joined across short breaks.
- * @param {Outlook} outlook
+ * @param {import('./span.js').Timeline} outlook
  * @param {number} [from] With `to`, only what falls between these whole hours.
  * @param {number} [to]
  */

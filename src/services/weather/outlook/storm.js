@@ -1,5 +1,6 @@
 /** @import { Hour, Outlook, WeatherEvent } from './types.js' */
 import { floorTo, HOUR } from '../time.js';
+import { isAbout, warningsDuring } from '../warnings.js';
 import { highest, runsOf } from './runs.js';
 import { spanOf } from './span.js';
 
@@ -16,6 +17,7 @@ const UNSTABLE_POINTS = 10;
  * @property {boolean} partial Some hour or term of the window is missing.
  * @property {boolean} unstable False when the score comes from wind shear alone.
  * @property {WeatherEvent | undefined} thunder The first in the window; one that is sure goes before one that may form.
+ * @property {Outlook['warnings'][number] | undefined} warning The worst official one about storms in the window.
  * @property {import('./span.js').Span} window
  */
 
@@ -84,6 +86,7 @@ export function stormRisk(outlook) {
         .some((hour) => [hour.cape, hour.lifted, hour.wind, hour.wind80].includes(null)),
     unstable: hours.some(isUnstable),
     thunder: thunders.find(({ isPossible }) => !isPossible) ?? thunders.at(0),
+    warning: warningsDuring(outlook.warnings, now, end).find((each) => isAbout(each, 'thunderstorm')),
     window: spanOf(outlook, now, end),
   };
 }

@@ -1,5 +1,6 @@
 /** @import { Reading, Source, Zone } from '../../contract/fields.js' */
 /** @import { AirQuality, Band, CurrentField } from '../../contract/forecast.js' */
+/** @import { WarningSummary } from '../../contract/warnings.js' */
 /** @import { Condition } from '../conditions.js' */
 /** @import { Fall, Family, Strength } from '../falls.js' */
 
@@ -89,7 +90,10 @@
  * @property {Step[]} steps The same stretch of time.
  * @property {Spell[]} spells Each unbroken.
  * @property {WeatherEvent[]} events Those that are not over, by their start.
+ * @property {WarningSummary[]} warnings The official ones that are not over, the worst first.
  * @property {DaySummary[]} summaries
  */
+
+/** @typedef {Omit<Outlook, 'spells' | 'events' | 'warnings'>} BareOutlook The timeline, with nothing on it named. */
 
 export {};

@@ -24,7 +24,7 @@ const IDEAL_HIGH = 22;
 const GENTLE_GUST = 25;
 
 /** The best day leads the week's usual one by this many points, and has no gust of this many km/h. */
-const BEST = { lead: 2, gust: 50 };
+export const BEST = { lead: 2, gust: 50 };
 
 /**
  * `change` is the difference from the high of the day before, where that is big.
@@ -48,13 +48,14 @@ export const isDryDay = ({ rest, condition, chance, rain, snow, hasAmounts, haza
   (chance ?? 0) < UNSETTLED;
 
 /**
- * How good a day is for being outside; null if too little is known.
- * @param {DayDetail} day
+ * How good a day, or a part of one, is for being outside; null if too little is known.
+ * @param {Pick<DayDetail, 'condition' | 'high' | 'gust'>} day
+ * @param {boolean} isDry
  */
-function comfortOf(day) {
+export function comfortOf(day, isDry) {
   const group = groupOf(day.condition);
   if (!group || day.high === null) return null;
-  const sky = Math.max(SKY_POINTS[group], isDryDay(day) ? 0 : SKY_POINTS.cloudy + 1);
+  const sky = Math.max(SKY_POINTS[group], isDry ? 0 : SKY_POINTS.cloudy + 1);
   return -sky - Math.abs(day.high - IDEAL_HIGH) / 3 - Math.max(0, (day.gust ?? 0) - GENTLE_GUST) / 10;
 }
 
@@ -63,7 +64,8 @@ function comfortOf(day) {
  * @param {Outlook} outlook
  */
 function bestOf(days, { now, zone }) {
-  const usual = middleOf(days.flatMap((day) => comfortOf(day) ?? []));
+  const comfort = (/** @type {DayDetail} */ day) => comfortOf(day, isDryDay(day));
+  const usual = middleOf(days.flatMap((day) => comfort(day) ?? []));
   const fine = days.filter((day) => {
     const at = clockOn(day.date, zone);
     // Its high must be one that can still be enjoyed.
@@ -71,8 +73,8 @@ function bestOf(days, { now, zone }) {
     return isAhead && isDryDay(day) && !hasHazard(day) && (day.gust ?? 0) < BEST.gust;
   });
   // Of equally good days, one at the weekend is of more use.
-  const best = highest([...fine.filter(isWeekend), ...fine], comfortOf);
-  return best && Number(comfortOf(best)) >= usual + BEST.lead ? best : undefined;
+  const best = highest([...fine.filter(isWeekend), ...fine], comfort);
+  return best && Number(comfort(best)) >= usual + BEST.lead ? best : undefined;
 }
 
 /**

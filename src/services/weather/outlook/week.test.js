@@ -30,7 +30,7 @@ const onDay =
     day === number ? variables : {};
 const readerFor = (outlook, preferences = METRIC) => readerOf({ outlook, preferences });
 const weekly = (outlook) => ownText(offerOf('weekly', outlook));
-const note = (outlook, date) => ownText(offerOf('day', outlook, date));
+const note = (outlook, date) => ownText(offerOf('day', outlook, { date }));
 
 /** Each day's marks, as in "Wettest: 6 mm, from 14:00 to 17:00". */
 const marksIn = (outlook, preferences) =>

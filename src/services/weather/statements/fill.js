@@ -1,8 +1,18 @@
 /** @import { Reader } from '../types.js' */
 /** @import { Facts } from './types.js' */
 import { clockOfDay, formatDays, formatWindow } from '../dayWords.js';
-import { dayAhead, daysBetween, localDate, spokenClock, spokenPart, spokenTime, weekday } from '../time.js';
+import {
+  dayAhead,
+  daysBetween,
+  formatHour,
+  localDate,
+  spokenClock,
+  spokenPart,
+  spokenTime,
+  weekday,
+} from '../time.js';
 import { formatPrecip, formatSnow, formatTemp, formatTempChange, formatWind } from '../units.js';
+import { formatWarningTime } from '../warnings.js';
 
 /**
  * "until about 15:00", "from 17:00 to 19:00", or with no known end "from about 17:00".
@@ -37,6 +47,11 @@ const FORMATS = {
     time <= now ? 'now' : `about ${spokenTime(time, now, zone, hour12)}`,
   part: (time, { now, zone }) => spokenPart(time, now, zone),
   span: formatSpan,
+  /** A time that someone has set, which is not rounded. */
+  exact: (time, { zone, hour12 }) => formatHour(time, zone, hour12),
+  warned: formatWarningTime,
+  /** Somebody else's words, in which a brace means nothing. */
+  text: (text) => text,
   /** "of 14° to 16°", or "near 15°". */
   temps(/** @type {number[]} */ values, reader) {
     const [low, high] = [Math.min, Math.max].map((pick) => formatTemp(pick(...values), reader));

@@ -7,6 +7,8 @@ import { AIR } from './catalogue/air.js';
 import { COLD } from './catalogue/cold.js';
 import { DAY_HAZARDS } from './catalogue/dayHazards.js';
 import { DAY_NOTE } from './catalogue/dayNote.js';
+import { OFFICIAL, OFFICIAL_STORM } from './catalogue/official.js';
+import { PLANS } from './catalogue/plans.js';
 import { EVENING_FIGURES, MORNING_FIGURES } from './catalogue/pushed.js';
 import { RAIN } from './catalogue/rain.js';
 import { SKY } from './catalogue/sky.js';
@@ -32,6 +34,8 @@ import { WEEKLY } from './catalogue/weekly.js';
  */
 
 const BRIEFING = {
+  ...OFFICIAL,
+  ...PLANS,
   ...THUNDER_AND_WIND,
   ...SNOW_AND_ICE,
   ...RAIN,
@@ -79,7 +83,7 @@ export const KINDS = {
   storm: {
     purpose:
       'The storm card, whose title already gives the level and its peak. Say how real the risk is, and why.',
-    statements: STORM_CARD,
+    statements: { ...OFFICIAL_STORM, ...STORM_CARD },
     reach: 12 * HOUR,
     maxStatements: 3,
     maxAdvice: 1,
@@ -93,7 +97,7 @@ export const KINDS = {
     purpose:
       'The note on one day. Its screen already shows the high, the low, amounts, wind, UV and every hour. Say what ' +
       'kind of day it is, how it compares, and how to plan around it.',
-    statements: { ...DAY_HAZARDS, ...DAY_NOTE },
+    statements: { ...OFFICIAL, ...DAY_HAZARDS, ...DAY_NOTE },
     reach: DAY,
     maxStatements: 3,
     maxAdvice: 2,
@@ -106,7 +110,7 @@ export const KINDS = {
   weekly: {
     purpose:
       'The summary of seven days, above a list of them. Pick out the days that matter for making plans.',
-    statements: { ...WEEK_HAZARDS, ...WEEKLY },
+    statements: { ...OFFICIAL, ...WEEK_HAZARDS, ...WEEKLY },
     reach: 7 * DAY,
     maxStatements: 6,
     maxAdvice: 2,

@@ -8,13 +8,13 @@ import { sceneOf } from './scene.js';
  * Lists what is true now, and the advice that follows from it.
  * @param {Kind} kind
  * @param {Outlook} outlook
- * @param {string} [date] The day that a note is about.
+ * @param {import('./scene.js').Subject} [subject]
  * @returns {Offer}
  */
-export function offerOf(kind, outlook, date) {
-  const scene = sceneOf(outlook, KINDS[kind].reach, date);
+export function offerOf(kind, outlook, subject) {
+  const scene = sceneOf(outlook, KINDS[kind].reach, subject);
   /** @type {Offered[]} */
-  const statements = [];
+  let statements = [];
   for (const [id, statement] of Object.entries(KINDS[kind].statements)) {
     const facts = statement.find(scene);
     if (!facts) continue;
@@ -26,6 +26,12 @@ export function offerOf(kind, outlook, date) {
     statements.push({ id, statement, facts, isRequired, advice });
   }
   statements.sort((a, b) => b.statement.rank - a.statement.rank);
+
+  // An agency knows what our forecast does not, so nothing calm is said beside it. A week has other days to speak of.
+  if (statements[0]?.statement.topic === 'official' && kind !== 'weekly')
+    statements = statements.filter(
+      ({ statement }) => statement.tone === 'bad' || statement.topic === 'figures',
+    );
 
   if (statements.some(({ statement }) => statement.isHazard)) {
     // A hazard later on must not crowd out what is falling on the reader now.

@@ -1,23 +1,49 @@
 /** @import { Family } from '../falls.js' */
 /** @import { EventType, Outlook } from '../outlook/types.js' */
+/** @import { PlanFields } from '../../contract/plans.js' */
 /** @import { WeekDay } from '../outlook/week.js' */
 import { dayDetail } from '../outlook/dayDetail.js';
 import { daysOf, nightOf } from '../outlook/days.js';
+import { lowest } from '../outlook/runs.js';
 import { spanOf, stepsIn } from '../outlook/span.js';
 import { episodesOf } from '../outlook/spells.js';
 import { stormRisk } from '../outlook/storm.js';
 import { UNSETTLED, weekOf } from '../outlook/week.js';
+import { judge } from '../plans/verdict.js';
+import { nextWindow } from '../plans/windows.js';
 import { clockOn, HOUR, localDate, offsetAt, DAY, MINUTE } from '../time.js';
+import { warningsDuring } from '../warnings.js';
 
 /** @typedef {ReturnType<typeof sceneOf>} Scene */
+
+/**
+ * What a text is about, besides the weather.
+ * @typedef {object} Subject
+ * @property {string} [date] The day, if it is about one.
+ * @property {PlanFields[]} [plans] The reader's, at this place.
+ */
+
+/**
+ * The soonest of the plans that are not paused, if it starts by then.
+ * @param {Outlook} outlook
+ * @param {PlanFields[]} plans
+ * @param {number} until
+ */
+function nextPlan(outlook, plans, until) {
+  const next = lowest(plans, (plan) =>
+    plan.isPaused ? null : (nextWindow(plan, outlook.zone, outlook.now)?.start ?? null),
+  );
+  const judged = next && judge(outlook, next);
+  return judged && judged.window.start < until ? judged : null;
+}
 
 /**
  * The outlook as statements ask about it.
  * @param {Outlook} outlook
  * @param {number} reach How far ahead the text looks.
- * @param {string} [date] The day that it is about, if it is about one.
+ * @param {Subject} [subject]
  */
-export function sceneOf(outlook, reach, date) {
+export function sceneOf(outlook, reach, { date, plans = [] } = {}) {
   const { now, zone, present, air } = outlook;
   const until = now + reach;
   const at = clockOn(localDate(now, zone), zone);
@@ -25,6 +51,7 @@ export function sceneOf(outlook, reach, date) {
   const episodes = episodesOf(outlook);
   /** @type {WeekDay[] | undefined} */
   let week;
+  const day = date === undefined ? undefined : dayDetail(outlook, date);
 
   /**
    * What is left of a stretch of time.
@@ -54,7 +81,10 @@ export function sceneOf(outlook, reach, date) {
     events,
     episodes,
     days: daysOf(outlook, 7),
-    day: date === undefined ? undefined : dayDetail(outlook, date),
+    day,
+    /** The official ones of the time that the text is about. */
+    warnings: warningsDuring(outlook.warnings, day?.rest.start ?? now, day?.rest.end ?? until),
+    plan: nextPlan(outlook, plans, until),
     /** Worked out only for a text that asks. */
     get week() {
       return (week ??= weekOf(outlook));
@@ -93,6 +123,7 @@ export function sceneOf(outlook, reach, date) {
       span(from, to).isDry &&
       (span(from, to).chance ?? 0) < UNSETTLED &&
       !(present.ending && from < now + HOUR / 4) &&
+      warningsDuring(outlook.warnings, from, to).length === 0 &&
       !outlook.events.some(
         ({ type, start, end }) => type === 'air' || (type !== 'frost' && start < to && end > from),
       ),

@@ -34,7 +34,11 @@ function inReadingOrder(lines, offer) {
   const timeOf = (/** @type {Line} */ line) => offeredFor(offer, line).facts.at ?? 0;
   const later = lines.filter((line) => timeOf(line) >= offer.scene.at(22));
   const byTime = [...later].sort((a, b) => timeOf(a) - timeOf(b));
-  const leads = (/** @type {Line} */ line) => Number(offeredFor(offer, line).statement.leads ?? false);
+  /** @param {Line} line */
+  function leads(line) {
+    const { statement } = offeredFor(offer, line);
+    return statement.leads ? statement.rank : 0;
+  }
   return lines.map((line) => byTime[later.indexOf(line)] ?? line).sort((a, b) => leads(b) - leads(a));
 }
 

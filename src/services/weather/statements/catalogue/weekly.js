@@ -17,7 +17,9 @@ const TREND = 6;
  * @param {WeekDay} day
  */
 function wordFor(day) {
-  const { thunder, ice, wind } = day.hazards;
+  const { warning, thunder, ice, wind } = day.hazards;
+  // No word of ours may stand in for an agency's, or make light of it.
+  if (warning) return null;
   if (thunder && !thunder.isPossible) return 'stormy';
   if (ice && !ice.isPossible) return 'icy';
   if (wind) return 'very windy';

@@ -1,7 +1,10 @@
 /** @import { LucideIcon } from 'lucide-react-native' */
-/** @import { FoundPlace } from '../services/contract/places.js' */
+/** @import { FoundPlace } from '../../services/contract/places.js' */
 import { useMutation } from '@tanstack/react-query';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import House from 'lucide-react-native/icons/house';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SearchIcon from 'lucide-react-native/icons/search';
@@ -9,25 +12,30 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
-import { Banner, SourceBanner } from '../components/Banner';
-import { Button, IconButton } from '../components/Button';
-import { Message } from '../components/Message';
-import { Header, Screen, ScreenScroll } from '../components/Screen';
-import { Tap } from '../components/Tap';
-import { Text } from '../components/Text';
-import { colors, space } from '../components/theme';
-import { typeface } from '../components/typeface';
-import { usePreferences } from '../services/account/settings';
-import { messageOf } from '../services/api';
-import { useIsPending } from '../services/changes';
-import { unsay, useMessages } from '../services/messages';
-import { additionOf, ADDITIONS, addPlace } from '../services/places/changes';
-import { saveDevicePlace, useLocationPermission } from '../services/places/devicePlace';
-import { describeResult } from '../services/places/labels';
-import { useSearch } from '../services/places/useSearch';
-import { MAX_TEXT_LENGTH } from '../services/contract/limits.js';
-import { TopicBanners } from './messages';
-import { useGoBack, useNavigator } from './routes';
+import { Banner, SourceBanner } from '../../components/Banner';
+import { Button, IconButton } from '../../components/Button';
+import { Message } from '../../components/Message';
+import { Header, Screen, ScreenScroll } from '../../components/Screen';
+import { Tap } from '../../components/Tap';
+import { Text } from '../../components/Text';
+import { colors, space } from '../../components/theme';
+import { typeface } from '../../components/typeface';
+import { usePreferences } from '../../services/account/settings';
+import { useAccount } from '../../services/account/useAccount';
+import { messageOf } from '../../services/api';
+import { useIsPending } from '../../services/changes';
+import { CAN_FIND_ADDRESSES } from '../../services/device/location';
+import { unsay, useMessages } from '../../services/messages';
+import { additionOf, ADDITIONS, addPlace } from '../../services/places/changes';
+import { saveDevicePlace, useLocationPermission } from '../../services/places/devicePlace';
+import { describeResult } from '../../services/places/labels';
+import { spotAt, spotHere, spotOfAddress } from '../../services/places/spots';
+import { useSearch } from '../../services/places/useSearch';
+import { MAX_TEXT_LENGTH } from '../../services/contract/limits.js';
+import { formatCoordinates, readCoordinates } from '../../services/weather/coordinates.js';
+import { TopicBanners } from '../messages';
+import { useGoBack, useNavigator, useShowHome } from '../routes';
+import { SpotPrompt } from './SpotPrompt';
 
 /** The field stays on screen with the keyboard, and must leave room for results. */
 const FIELD_MAX_SCALE = 1.7;
@@ -73,7 +81,7 @@ function NoResults({ typed, search }) {
       <Message
         icon={SearchIcon}
         title="Find a place"
-        text="Type a town or city, such as “Portland, Maine”."
+        text={`Type a town, such as “Portland, Maine”, ${CAN_FIND_ADDRESSES ? 'an address, ' : ''}or coordinates.`}
       />
     );
   if (search.needsMore) return <Message icon={SearchIcon} title="Keep typing" />;
@@ -86,19 +94,29 @@ export function Search() {
   const navigation = useNavigator();
   const goBack = useGoBack();
   const [typed, setTyped] = useState('');
-  const search = useSearch(typed);
+  const coordinates = readCoordinates(typed);
+  const point = coordinates && 'point' in coordinates ? coordinates.point : null;
+  // Coordinates are nobody's business but the user's, and no geocoder would find them.
+  const search = useSearch(coordinates ? '' : typed);
+  const mayBeAddress = CAN_FIND_ADDRESSES && !coordinates && !search.needsMore;
+  const canDropPin = useAccount()?.hasRadar && navigation.getState().routeNames.includes('Pin');
   const preferences = usePreferences();
   const offersUndo = useMessages(({ messages }) => messages.some(({ undo }) => undo));
   const canLocate = useLocationPermission() !== 'denied';
   const isFirstScreen = navigation.getState().routeNames[0] === 'Search';
 
-  /** @param {boolean} isOnHome */
-  function showHome(isOnHome) {
-    // The first place changes the stage, which opens Home by itself. Someone who has left is not fetched back.
-    if (isOnHome && navigation.isFocused() && navigation.getState().routeNames.includes('Home'))
-      navigation.popTo('Home');
-  }
+  const showHome = useShowHome();
   const locating = useMutation({ mutationFn: saveDevicePlace, onSuccess: showHome });
+
+  const finding = useMutation({
+    mutationFn: (/** @type {() => ReturnType<typeof spotHere>} */ find) => find(),
+  });
+
+  /** What the keyboard's own button does. */
+  function submit() {
+    if (point) finding.mutate(() => spotAt(point));
+    else if (mayBeAddress && search.results.length === 0) finding.mutate(() => spotOfAddress(typed.trim()));
+  }
 
   /** @param {FoundPlace} place */
   function save(place) {
@@ -124,7 +142,8 @@ export function Search() {
           <SearchIcon size={20} color={colors.muted} />
           <TextInput
             aria-label="Search for a place"
-            placeholder="Town or city"
+            placeholder={CAN_FIND_ADDRESSES ? 'Town, address or coordinates' : 'Town or coordinates'}
+            onSubmitEditing={submit}
             placeholderTextColor={colors.muted}
             value={typed}
             onChangeText={type}
@@ -140,7 +159,7 @@ export function Search() {
           />
           {typed !== '' && <IconButton icon={X} label="Clear" onPress={() => type('')} size={18} />}
         </View>
-        <TopicBanners topic={ADDITIONS} />
+        <TopicBanners topic={ADDITIONS} isHidden={Boolean(finding.data)} />
       </View>
       <SourceBanner sources={[search.source]} />
       <ScreenScroll>
@@ -148,12 +167,38 @@ export function Search() {
           <Banner message={`No match in “${search.unmatched}”. These places have that name elsewhere.`} />
         )}
         <View>
-          {canLocate && search.results.length === 0 && (
+          {point && (
+            <Row
+              icon={MapPin}
+              title={formatCoordinates(point)}
+              text="Name and save this point"
+              busy={finding.isPending}
+              onPress={submit}
+            />
+          )}
+          {canLocate && !coordinates && search.results.length === 0 && (
             <Row
               icon={Navigation}
               title="Use my location"
               busy={locating.isPending}
               onPress={() => locating.isPending || locating.mutate()}
+            />
+          )}
+          {canLocate && typed === '' && (
+            <Row
+              icon={LocateFixed}
+              title="Save where I stand"
+              text="A spot that stays put, such as Home or Work"
+              busy={finding.isPending}
+              onPress={() => finding.mutate(spotHere)}
+            />
+          )}
+          {canDropPin && typed === '' && (
+            <Row
+              icon={MapIcon}
+              title="Drop a pin on the map"
+              busy={false}
+              onPress={() => navigation.navigate('Pin')}
             />
           )}
           {search.results.map((place, index) => (
@@ -164,9 +209,26 @@ export function Search() {
               onPress={() => save(place)}
             />
           ))}
+          {mayBeAddress && (
+            <Row
+              icon={House}
+              title="Find this as an address"
+              busy={finding.isPending}
+              onPress={() => finding.mutate(() => spotOfAddress(typed.trim()))}
+            />
+          )}
         </View>
-        {search.results.length === 0 && <NoResults typed={typed} search={search} />}
+        {coordinates && 'problem' in coordinates && (
+          <Message
+            icon={MapPin}
+            title="Those coordinates do not exist"
+            text={coordinates.problem}
+            isFailure
+          />
+        )}
+        {!coordinates && search.results.length === 0 && <NoResults typed={typed} search={search} />}
       </ScreenScroll>
+      {finding.data && <SpotPrompt spot={finding.data} onClose={finding.reset} />}
     </Screen>
   );
 }

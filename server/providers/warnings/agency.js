@@ -1,0 +1,82 @@
+// What every agency's adapter gives. To add an agency, write its adapter and list it in index.js.
+/** @import { Point, Source } from '../../../src/services/contract/fields.js' */
+/** @import { Shape, Warning } from '../../../src/services/contract/warnings.js' */
+import { z } from 'zod';
+
+/**
+ * One entry of a feed. A warning is told in many: for each part of its area, and again with each update.
+ * @typedef {object} Message
+ * @property {string} id
+ * @property {string} event What to call the warning, if this is the first that is seen of it.
+ * @property {string | null} series If this continues a warning, earlier messages of it have the same.
+ * @property {boolean} isFirst It begins a warning, whatever came before in its series.
+ * @property {string[]} replaces The ids of earlier messages.
+ * @property {boolean} isCancel It ends the warning in its zones.
+ * @property {number} sentAt
+ * @property {number} expiresAt When the feed drops it, which can be before the hazard ends.
+ * @property {string[]} zones
+ * @property {Shape | null} shape Where there is one, it alone decides.
+ * @property {Omit<Warning, 'id' | 'agency' | 'source' | 'hasOutline'>} content
+ */
+
+/**
+ * @typedef {object} Agency
+ * @property {string} id
+ * @property {string} name
+ * @property {Source} source
+ * @property {(point: Point) => boolean} mayCover Calls nobody, and errs toward yes at a border.
+ * @property {() => Promise<{ messages: Message[], malformed: number }>} readFeed All of it, or a ProviderError.
+ * @property {(point: Point) => Promise<string[]>} [zonesAt] None if the point is outside its area.
+ */
+
+/** The whole of a national feed is several megabytes on a stormy day. */
+export const FEED_LIMITS = { timeout: 20_000, maxBytes: 30_000_000 };
+
+export const instantSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
+
+/** The database can hold neither a zero byte nor half of a character. */
+export const textSchema = z
+  .string()
+  .max(50_000)
+  .nullish()
+  .transform((text) => (text ?? '').replace(/[\0\p{Cs}]/gu, '\ufffd'));
+
+export const nameSchema = textSchema.pipe(z.string().trim().min(1).max(120));
+
+const ringSchema = z
+  .array(z.tuple([z.number().min(-360).max(360), z.number().min(-90).max(90)]).rest(z.number()))
+  .min(3)
+  .transform((ring) => (String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ring[0]]));
+const polygonSchema = z.array(ringSchema).min(1);
+const areaSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Polygon'), coordinates: polygonSchema.transform((polygon) => [polygon]) }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygonSchema).min(1) }),
+]);
+
+/** Any GeoJSON area, as a list of polygons. */
+export const shapeSchema = z.union([
+  areaSchema.transform(({ coordinates }) => coordinates),
+  z
+    .object({ geometries: z.array(areaSchema).min(1) })
+    .transform(({ geometries }) => geometries.flatMap(({ coordinates }) => coordinates)),
+]);
+
+/** A feed's entries are read one by one, so that a malformed one costs only itself. */
+export const feedSchema = z.object({
+  features: z.array(z.unknown()),
+  links: z.array(z.object({ rel: z.string() })).catch([]),
+});
+
+/**
+ * @template Feature
+ * @param {unknown[]} features
+ * @param {z.ZodType<Feature>} schema
+ * @param {(feature: Feature) => Message | null} toMessage Null for what is not a real warning.
+ */
+export function readFeatures(features, schema, toMessage) {
+  const read = features.flatMap((feature) => schema.safeParse(feature).data ?? []);
+  return {
+    messages: read.flatMap((feature) => toMessage(feature) ?? []),
+    malformed: features.length - read.length,
+  };
+}

@@ -1,0 +1,87 @@
+/** @import { Message } from '../providers/warnings/agency.js' */
+import { HOUR, MINUTE } from '../../src/services/weather/time.js';
+import { indexBy } from '../batches.js';
+
+/** One empty or partial feed must not end a warning, so one that has gone without a word stands this long. */
+export const MISSED_FOR = 10 * MINUTE;
+
+/** A message that is over is still needed to tell which warning a later one continues. */
+const REMEMBERED_FOR = 6 * HOUR;
+
+/**
+ * A message as it is kept. Its `event` is now that of the warning's first message.
+ * @typedef {Message & { cancelledIn: string[], missingSince: number | null, isOver: boolean }} Kept
+ */
+
+/**
+ * Gives each message the event of the one that it continues.
+ * @param {Kept[]} before
+ * @param {Message[]} feed
+ * @returns {Kept[]}
+ */
+function followEvents(before, feed) {
+  const byId = new Map(before.map((message) => [message.id, message]));
+  const bySeries = new Map(
+    before.toSorted((a, b) => a.sentAt - b.sentAt).map((message) => [message.series, message]),
+  );
+  return feed
+    .toSorted((a, b) => a.sentAt - b.sentAt)
+    .map((message) => {
+      const { id, series, isFirst, replaces } = message;
+      // A warning can replace a watch, so with a series only the series says what is continued.
+      const continued = series
+        ? !isFirst && bySeries.get(series)
+        : replaces.map((each) => byId.get(each)).find(Boolean);
+      const event = (byId.get(id) || continued || message).event;
+      const kept = {
+        ...message,
+        event,
+        cancelledIn: byId.get(id)?.cancelledIn ?? [],
+        missingSince: null,
+        isOver: false,
+      };
+      byId.set(id, kept);
+      bySeries.set(series, kept);
+      return kept;
+    });
+}
+
+/**
+ * What an agency has in force after one more whole feed.
+ * @param {Kept[]} before
+ * @param {Message[]} feed
+ * @param {number} now
+ * @returns {Kept[]}
+ */
+export function mergeFeed(before, feed, now) {
+  const listed = followEvents(before, feed);
+  const live = listed.filter(({ isCancel }) => !isCancel);
+  const listedIds = new Set(listed.map(({ id }) => id));
+  const updatesOf = indexBy(live, ({ event }) => event);
+  const cancelsOf = indexBy(listed, ({ event, isCancel }) => isCancel && event);
+
+  /** @param {Kept} message */
+  function whenMissing(message) {
+    const missingSince = message.missingSince ?? now;
+    // A feed drops a message when it expires, and that says nothing of the hazard.
+    const wasWithdrawn = missingSince < message.expiresAt && now - missingSince >= MISSED_FOR;
+    const isUpdated = updatesOf(message.event).some(({ sentAt }) => sentAt > message.sentAt);
+    return { ...message, missingSince, isOver: message.isOver || wasWithdrawn || isUpdated };
+  }
+
+  return [...live, ...before.filter(({ id }) => !listedIds.has(id)).map(whenMissing)]
+    .filter(({ content }) => content.end > now - REMEMBERED_FOR)
+    .map((message) => {
+      const cancels = cancelsOf(message.event).filter(({ sentAt }) => sentAt > message.sentAt);
+      // A cancel that names no zone is for all of them.
+      const zones = cancels.flatMap((cancel) => (cancel.zones.length ? cancel.zones : message.zones));
+      const cancelledIn = [...new Set([...message.cancelledIn, ...zones])];
+      const isCancelled =
+        cancelledIn.length + cancels.length > 0 && message.zones.every((zone) => cancelledIn.includes(zone));
+      const isReplaced = updatesOf(message.event).some(({ replaces }) => replaces.includes(message.id));
+      const isOver = message.isOver || isCancelled || isReplaced;
+      // Nothing but its name and times is read once it is over.
+      const unread = isOver && { shape: null, content: { ...message.content, text: '', instructions: '' } };
+      return { ...message, cancelledIn, isOver, ...unread };
+    });
+}

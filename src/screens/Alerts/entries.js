@@ -1,0 +1,102 @@
+// How each kind of inbox entry reads.
+/** @import { LucideIcon } from 'lucide-react-native' */
+/** @import { Alert } from '../../services/contract/alerts.js' */
+/** @import { AlertReader } from '../../services/weather/alerts/words.js' */
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CloudHail from 'lucide-react-native/icons/cloud-hail';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Wind from 'lucide-react-native/icons/wind';
+import { VERDICT_TONES } from '../../components/PlanHeading';
+import { colors, warningColor } from '../../components/theme';
+import { isInForce } from '../../services/weather/alerts/hazards.js';
+import { describeHazard, headlineOf } from '../../services/weather/alerts/words.js';
+import { capitalised } from '../../services/weather/dayWords.js';
+import { changeText } from '../../services/weather/plans/words.js';
+import { offsetAt } from '../../services/weather/time.js';
+import { creditOf, formatWarningTime } from '../../services/weather/warnings.js';
+
+/** @typedef {{ Icon: LucideIcon, color: string, headline: string, status: string, detail: string }} Look */
+
+const HAZARDS = {
+  thunderstorm: { Icon: CloudLightning, color: colors.sun },
+  hail: { Icon: CloudHail, color: colors.sun },
+  freezing_rain: { Icon: ThermometerSnowflake, color: colors.ice },
+  damaging_wind: { Icon: Wind, color: colors.alarm },
+};
+
+const OUTCOMES = {
+  dropped: 'no longer forecast',
+  renewed: 'see the newer alert',
+  left: 'you have moved away',
+};
+
+/**
+ * @param {Alert} alert
+ * @param {AlertReader} reader
+ * @returns {Look | null}
+ */
+export function lookOf(alert, reader) {
+  const { hazard, warning, planChange, outcome } = alert;
+  const isOver = !isInForce(alert, reader.now);
+  if (hazard) {
+    const status = isOver ? ((outcome && OUTCOMES[outcome]) ?? 'ended') : 'from the forecast';
+    return {
+      ...HAZARDS[hazard.type],
+      headline: headlineOf(hazard),
+      status,
+      detail: describeHazard(hazard, reader, isOver),
+    };
+  }
+  if (warning) {
+    const { zone } = warning;
+    const time =
+      formatWarningTime(warning, { ...reader, zone }) +
+      (offsetAt(reader.now, zone) === reader.ownOffset ? '' : ' local time');
+    const ending = {
+      dropped: 'The agency no longer lists it here.',
+      left: 'You have moved away.',
+      renewed: '',
+    };
+    const detail = isOver
+      ? (outcome && ending[outcome]) || `It held ${time}.`
+      : `${capitalised(time)}. Read the full text ›`;
+    return {
+      Icon: TriangleAlert,
+      color: warningColor(warning.level),
+      headline: capitalised(warning.name),
+      status: creditOf(warning),
+      detail,
+    };
+  }
+  if (!planChange) return null;
+  const { headline, body } = changeText(planChange, reader);
+  return {
+    Icon: CalendarCheck,
+    color: colors[VERDICT_TONES[planChange.verdict.level]],
+    headline,
+    status: 'your plan',
+    detail: body,
+  };
+}
+
+/**
+ * One row for a warning that holds for several places.
+ * @param {Alert[]} alerts
+ */
+export function merged(alerts) {
+  /** @type {Map<string | number, Alert>} */
+  const rows = new Map();
+  for (const alert of alerts) {
+    const key = alert.warning ? `${alert.warning.id} ${alert.warning.end} ${alert.outcome}` : alert.id;
+    const first = rows.get(key);
+    rows.set(
+      key,
+      first
+        ? { ...first, id: Math.max(first.id, alert.id), placeName: `${first.placeName}, ${alert.placeName}` }
+        : alert,
+    );
+  }
+  return [...rows.values()];
+}

@@ -1,0 +1,48 @@
+/** @import { ComingPlan } from '../services/plans/usePlans' */
+/** @import { useVerdict } from '../services/plans/useVerdict' */
+import { PlanHeading } from '../components/PlanHeading';
+import { Text } from '../components/Text';
+import { usePhoneOffset } from '../services/account/settings';
+import { titleOf } from '../services/weather/plans/activities.js';
+import { formatPlanWindow, formatWeekdays, reasonOf } from '../services/weather/plans/words.js';
+import { formatMoment, offsetAt } from '../services/weather/time.js';
+
+/**
+ * A plan with its verdict and the reason, as Home, Plans and the form all show it.
+ * @param {ComingPlan & { verdict: ReturnType<typeof useVerdict> }} props
+ */
+export function PlanSummary({ plan, place, window, verdict: { judged, reader, oldSince, hasFailed } }) {
+  const { now, zone, hour12 } = reader;
+  const isElsewhere = offsetAt(now, zone) !== usePhoneOffset();
+  const isMoved = plan.moves.some(({ instead }) => instead === window.instead);
+  const caption = [
+    place.name,
+    formatPlanWindow(window, reader) + (isElsewhere ? ' local time' : ''),
+    !plan.date && (isMoved ? 'moved this once' : formatWeekdays(plan.weekdays)),
+  ];
+  const level = judged?.verdict.level ?? (hasFailed ? 'unknown' : undefined);
+  const waiting = hasFailed
+    ? 'There is no forecast for this place on the phone yet.'
+    : 'Checking the forecast…';
+  const notes = [
+    judged?.isEarly && level !== 'tooEarly' && 'Early outlook, so this may well change',
+    oldSince && `Forecast from ${formatMoment(oldSince, now, zone, hour12)}`,
+  ].filter(Boolean);
+
+  return (
+    <>
+      <PlanHeading
+        {...plan}
+        title={titleOf(plan)}
+        caption={caption.filter(Boolean).join(' · ')}
+        level={level}
+      />
+      {!plan.isPaused && <Text variant="small">{judged ? reasonOf(judged.verdict, reader) : waiting}</Text>}
+      {notes.length > 0 && (
+        <Text variant="caption" tone="muted">
+          {notes.join(' · ')}
+        </Text>
+      )}
+    </>
+  );
+}

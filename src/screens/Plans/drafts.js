@@ -1,0 +1,46 @@
+/** @import { Zone } from '../../services/contract/fields.js' */
+/** @import { Plan } from '../../services/contract/plans.js' */
+/** @import { Routes } from '../routes' */
+import { newId } from '../../services/device/newId';
+import { slotOf } from '../../services/weather/plans/windows.js';
+import { ceilTo, clockOn, HOUR, MINUTE, offsetAt } from '../../services/weather/time.js';
+
+/**
+ * What the empty screen offers.
+ * @type {Pick<Plan, 'activity' | 'name' | 'weekdays' | 'from' | 'to'>[]}
+ */
+export const STARTERS = [
+  { activity: 'run', name: 'Morning run', weekdays: [1, 3, 5], from: '06:30', to: '07:30' },
+  { activity: 'commute', name: 'Way home', weekdays: [1, 2, 3, 4, 5], from: '17:00', to: '17:45' },
+  { activity: 'walk', name: 'Weekend walk', weekdays: [0, 6], from: '10:00', to: '12:00' },
+];
+
+/** Where only a day is known. */
+const USUAL_HOUR = 10;
+
+/**
+ * A new plan, filled in from where it was begun.
+ * @param {NonNullable<Routes['Plan']>} origin
+ * @param {{ placeId: string, zone: Zone, now: number }} here
+ * @returns {Plan}
+ */
+export function newPlan({ starter = -1, date = '', time = 0 }, { placeId, zone, now }) {
+  const offset = offsetAt(now, zone) * MINUTE;
+  const soon = ceilTo(now + offset + HOUR / 2, HOUR) - offset;
+  const onThatDay = clockOn(date, zone)(USUAL_HOUR);
+  const start = time >= now ? time : onThatDay > soon ? onThatDay : soon;
+  return {
+    id: newId(),
+    placeId,
+    zone,
+    activity: 'run',
+    name: '',
+    weekdays: [],
+    ...slotOf({ start, end: start + HOUR }, zone),
+    ...(STARTERS[starter] && { ...STARTERS[starter], date: null }),
+    moves: [],
+    isPaused: false,
+    notifies: true,
+    change: null,
+  };
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { sourceSchema, zoneSchema } from './fields.js';
+
+/** What names an official warning, and says when it holds. Every text in it is the agency's own. */
+export const warningSummarySchema = z.object({
+  /** The same through all of the agency's updates. */
+  id: z.string(),
+  name: z.string(),
+  agency: z.string(),
+  level: z.enum(['warning', 'watch', 'advisory', 'statement']),
+  /** From 0 to 4, by the agency's own scale. */
+  severity: z.int(),
+  start: z.number(),
+  end: z.number(),
+  /** The agency names no end, so `end` is only how long its message holds. */
+  isOpen: z.boolean(),
+  source: sourceSchema,
+});
+
+const warningSchema = warningSummarySchema.extend({
+  headline: z.string(),
+  text: z.string(),
+  instructions: z.string(),
+  area: z.string(),
+  hasOutline: z.boolean(),
+});
+
+/** `starting`: the agency has not answered yet. `failing`: it has not for some minutes. */
+const coverSchema = z.object({ agency: z.string(), status: z.enum(['ok', 'starting', 'failing']) });
+
+export const warningsSchema = z.object({
+  /** Each is sent once, however many places it holds for. */
+  warnings: z.array(warningSchema),
+  places: z.array(
+    z.object({
+      id: z.string(),
+      revision: z.int(),
+      zone: zoneSchema,
+      /** Positions in `warnings`, the worst first. */
+      warnings: z.array(z.int()),
+      /** Null where no agency covers the place. */
+      cover: coverSchema.nullable(),
+    }),
+  ),
+});
+
+/** @typedef {z.output<typeof warningSummarySchema>} WarningSummary */
+/** @typedef {z.output<typeof warningSchema>} Warning */
+/** @typedef {z.output<typeof coverSchema>} Cover */
+/** @typedef {z.output<typeof warningsSchema>} Warnings */
+
+/**
+ * Polygons as in GeoJSON: each a list of rings of `[lon, lat]`.
+ * @typedef {number[][][][]} Shape
+ */
+
+/** @typedef {{ id: string, level: WarningSummary['level'], end: number, shape: Shape }} Outline */

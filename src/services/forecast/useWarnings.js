@@ -1,0 +1,79 @@
+/** @import { Place } from '../contract/places.js' */
+/** @import { Outline, Warning, Warnings } from '../contract/warnings.js' */
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useCallback, useMemo } from 'react';
+import { useAccount } from '../account/useAccount';
+import { request } from '../api';
+import { keys, pointId, useAskAgainFor } from '../storedQueries';
+import { MINUTE } from '../weather/time.js';
+import { requestAbout } from './useForecast';
+
+/** @type {Warning[]} */
+const NONE = [];
+
+const warningsQuery = queryOptions({
+  queryKey: keys.warnings,
+  queryFn: () => /** @type {Promise<Warnings>} */ (request('GET', '/warnings')),
+});
+
+/**
+ * Keeps the warnings of every place up to date, as often as the server reads them.
+ * @param {Place[] | undefined} places
+ * @param {boolean} hasAccess
+ */
+export function useWarningsSync(places, hasAccess) {
+  const enabled = Boolean(useAccount()?.hasWarnings && hasAccess && places?.length);
+  const { data, refetch } = useQuery({
+    ...warningsQuery,
+    enabled,
+    refetchInterval({ state }) {
+      const covers = state.data?.places.flatMap(({ cover }) => cover ?? []);
+      if (covers?.some(({ status }) => status === 'starting')) return MINUTE / 6;
+      return covers?.length === 0 ? 15 * MINUTE : MINUTE;
+    },
+  });
+  useAskAgainFor(enabled ? places : undefined, data?.places, refetch);
+}
+
+/** What the phone last heard, which holds offline too. It causes no request. */
+export function useWarnings() {
+  const { data, error } = useQuery({ ...warningsQuery, enabled: false });
+  const byPoint = useMemo(
+    () =>
+      new Map(
+        data?.places.map((each) => [
+          pointId(each),
+          { ...each, warnings: each.warnings.map((index) => data.warnings[index]) },
+        ]),
+      ),
+    [data],
+  );
+
+  /** With those that have ended since, which `standing` leaves out. */
+  const warningsAt = useCallback(
+    (/** @type {Place | undefined} */ place) => {
+      const found = place && byPoint.get(pointId(place))?.warnings;
+      return found?.length ? found : NONE;
+    },
+    [byPoint],
+  );
+  return { warningsAt, knownOf: (/** @type {Place} */ place) => byPoint.get(pointId(place)), error };
+}
+
+/**
+ * The areas of a place's warnings, for the map.
+ * @param {Place} place
+ * @param {Warning[]} warnings Those in force.
+ */
+export function useOutlines(place, warnings) {
+  const drawn = warnings.filter(({ hasOutline }) => hasOutline).map(({ id }) => id);
+  const { data } = useQuery({
+    queryKey: ['outlines', pointId(place), drawn],
+    queryFn: () => /** @type {Promise<Outline[]>} */ (requestAbout('GET', place, 'outlines')),
+    enabled: drawn.length > 0,
+    // A storm's area shrinks as it moves on.
+    refetchInterval: MINUTE,
+    gcTime: 0,
+  });
+  return data;
+}
