@@ -17,6 +17,7 @@ import { eachForecast, FORECASTS } from './support/eachForecast.js';
 import { IMPERIAL, METRIC } from './support/home.js';
 import { anyReply } from './support/model.js';
 import { HOUR, MINUTE } from './support/oracle.js';
+import { PLAN_CLAIMS } from './support/planClaims.js';
 import { PUSH_CLAIMS } from './support/pushClaims.js';
 
 const clockOf = (time) => new Date(time).toISOString().slice(11, 16);
@@ -154,7 +155,7 @@ test('every offered statement holds, every hazard is required, and every invitat
     for (const { scene, statements } of offers()) {
       for (const { id, facts, statement, advice } of statements) {
         seen.add(id);
-        if (!(CLAIMS[id] ?? DAY_CLAIMS[id] ?? PUSH_CLAIMS[id])(facts, world))
+        if (!(CLAIMS[id] ?? DAY_CLAIMS[id] ?? PUSH_CLAIMS[id] ?? PLAN_CLAIMS[id])(facts, world))
           assert.fail(`${id} does not hold: ${JSON.stringify({ ...facts, days: undefined })}`);
         for (const [from, to] of advice.flatMap((name) =>
           statement.advice[name].invites ? [statement.advice[name].invites(facts, scene)] : [],

@@ -142,7 +142,9 @@ describe('on Android', needsChromium, () => {
     await phone.see('AI briefing');
     await phone.tap('Places');
     await phone.see(/^Place 3$/);
-    await phone.page.waitForFunction(() => Object.keys(localStorage).some((key) => key.endsWith('glances')));
+    await phone.page.waitForFunction(() =>
+      Object.keys(localStorage).some((key) => key.endsWith('overviews')),
+    );
     const entries = Object.entries(await phone.stored()).map(([key, value]) => [
       key,
       Buffer.byteLength(key + value),

@@ -8,7 +8,9 @@ import { SETTINGS } from './support/accounts.js';
 import { constructedReply } from './support/forecasts.js';
 import { homeOf, METRIC } from './support/home.js';
 import { modelReply } from './support/model.js';
+import { RIDE } from './support/plans.js';
 import { DENVER, startServer } from './support/server.js';
+import { boxAround, nwsFeature, startWarningServer } from './support/warnings.js';
 
 const UNLIMITED = { points: 1e9, duration: 60 };
 const rateLimits = {
@@ -75,8 +77,9 @@ test('no request to any route gives a 500', async (t) => {
   const routes = [];
   const prepare = (app) =>
     app.addHook('onRoute', ({ method, url }) => method !== 'HEAD' && routes.push({ method, url }));
-  const { app, signIn, apple, play } = await startServer(t, {
+  const { app, signIn, apple, play, runJobs, logs } = await startServer(t, {
     android: true,
+    warnings: 'sample',
     rateLimits,
     prepare,
     gemini: true,
@@ -110,10 +113,26 @@ test('no request to any route gives a 500', async (t) => {
         ...(await apple.store.notice(`fuzz${index}`)).payload,
         ...(await play.notice('t')).payload,
       },
+      '/v1/plans/:id': {
+        ...RIDE,
+        placeId: id,
+        name: 'Ride',
+        date: null,
+        weekdays: [1],
+        moves: [{ instead: '2027-01-11', date: '2027-01-12', from: '10:00', to: '11:00' }],
+      },
       '/v1/reports': { kind: 'briefing', reason: 'wrong', text: 'Dry all day.' },
       '/v1/places/order': { ids: [id] },
       '/v1/search': { query: 'Portland, ME' },
-    }[url] ?? { ...DENVER, timezone: 'UTC', isDeviceLocation: false, alertsEnabled: true, index: 0 };
+    }[url] ?? {
+      ...DENVER,
+      timezone: 'UTC',
+      isDeviceLocation: false,
+      alertsEnabled: true,
+      index: 0,
+      mapName: '',
+      plans: [{ ...RIDE, date: '2027-01-09' }],
+    };
     const segment = (good) =>
       fc.oneof(
         { arbitrary: fc.constant(good), weight: 3 },
@@ -156,6 +175,12 @@ test('no request to any route gives a 500', async (t) => {
       if (response.statusCode >= 400) assert.deepEqual(Object.keys(response.json()), ['code', 'message']);
     }
   }
+  // Whatever was accepted must not trip a job either.
+  await runJobs();
+  assert.deepEqual(
+    logs.filter((line) => line.includes('frames')),
+    [],
+  );
 });
 
 test('no reply of any weather provider or the model gives a 500, or a forecast that the phone cannot read', async (t) => {
@@ -200,7 +225,7 @@ test('no reply of any weather provider or the model gives a 500, or a forecast t
       standIn.set(provider, { body: fc.sample(mutationsOf(body), { seed, numRuns: 1 })[0] });
     }
     const replies = [
-      await user.call('GET', '/v1/glances'),
+      await user.call('GET', seed % 2 ? '/v1/glances' : '/v1/overviews'),
       await user.call('GET', `/v1/places/${id}/forecast`),
       await user.call('POST', `/v1/places/${id}/insights/briefing`),
       await user.call('POST', '/v1/search', { query: `Denver ${seed}` }),
@@ -215,6 +240,42 @@ test('no reply of any weather provider or the model gives a 500, or a forecast t
     assert.doesNotMatch([rain, storm, briefing].join(), /NaN|undefined|Infinity|[{}]/);
   }
   assert.ok(accepted > 30, `only ${accepted} replies were accepted`);
+  assert.deepEqual(
+    logs.filter((line) => line.includes('frames')),
+    [],
+  );
+});
+
+test('no feed of an agency fails a job or a request, or costs the warning beside it', async (t) => {
+  const { subscriber, clock, nwsSays, standIn, runJobs, namesFor, logs } = await startWarningServer(t, {
+    rateLimits,
+  });
+  const toronto = { name: 'Toronto', lat: 43.65, lon: -79.38 };
+  const ada = await subscriber({ places: [DENVER, toronto] });
+  for (let seed = 0; seed < 150; seed++) {
+    const now = clock.advance(60_000);
+    const mutated = (valid) => JSON.parse(fc.sample(mutationsOf(valid), { seed, numRuns: 1 })[0]);
+    const tornado = { now, geometry: boxAround(DENVER), zones: ['forecast/XXZ000'] };
+    const [start, end] = [now, now + HOUR].map((time) => new Date(time).toISOString());
+    const properties = {
+      id: `${seed}_a`,
+      alert_code: 'FRW',
+      alert_type: 'warning',
+      alert_name_en: 'freezing rain warning',
+      alert_text_en: 'Ice.',
+      feature_id: 'a',
+      status_en: 'issued',
+      publication_datetime: start,
+      expiration_datetime: end,
+    };
+    nwsSays([
+      nwsFeature({ ...tornado, event: 'Sound Warning' }),
+      mutated(nwsFeature({ ...tornado, vtec: 'NEW.KBOU.SV.W.0002' })),
+    ]);
+    standIn.set('eccc', { body: { features: [mutated({ geometry: boxAround(toronto), properties })] } });
+    await runJobs();
+    assert.match((await namesFor(ada))[0], /Sound Warning/);
+  }
   assert.deepEqual(
     logs.filter((line) => line.includes('frames')),
     [],

@@ -78,9 +78,7 @@ describe('a server that is newer than the app', needsChromium, () => {
         snapshot.days.condition.fill('sandstorm');
         snapshot.current.code = 6;
       });
-      await rewrite(page, '**/glances', ([row]) =>
-        Object.assign(row.glance, { condition: 'sandstorm', band: 'noon' }),
-      );
+      await rewrite(page, '**/overviews', ([{ snapshot }]) => snapshot.days.condition.fill('sandstorm'));
     }
     const home = await openHome(t, { before });
     await home.see('16 days');

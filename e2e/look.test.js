@@ -10,7 +10,8 @@ import { eventually, openPhone } from './support/browser.js';
 import { startSite } from './support/site.js';
 import { constructedReply } from './support/forecasts.js';
 import { needsChromium } from './support/programs.js';
-import { TOKYO } from './support/server.js';
+import { DENVER, TOKYO } from './support/server.js';
+import { boxAround, nwsFeature } from './support/warnings.js';
 
 const LONG_NAME = {
   name: 'Llanfairpwllgwyngyll-gogerychwyrndrobwll',
@@ -62,7 +63,13 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
     [320, 568, 357],
   ]) {
     test(`at ${width}×${height} with ${percent}% text`, async (t) => {
-      const site = await startSite(t, { now: '2027-01-05T14:00Z', gemini: true, push: true, radar: true });
+      const site = await startSite(t, {
+        now: '2027-01-05T14:00Z',
+        gemini: true,
+        push: true,
+        radar: true,
+        warnings: 'replay',
+      });
       site.standIn.set('air-quality', { body: { current: { us_aqi: 220 } } });
       const body = constructedReply({
         slots: (minutes) => Math.max(0, minutes - 30) / 40,
@@ -126,7 +133,7 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await phone.tap(/^London England/);
       await inspect('home-error', 'pull to retry');
 
-      site.standIn.set('forecast', ({ query }) => (query.has('hourly') ? { body } : undefined));
+      site.standIn.set('forecast', { body });
       await phone.tap('Retry');
       await inspect('home', 'Updated');
       await scrollTo(phone.page.getByTestId('hours'));
@@ -174,7 +181,44 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       const user = await site.signIn({ subscribed: false });
       for (const place of [LONG_NAME, TOKYO]) await user.addPlace(place);
       await phone.page.reload();
+      await phone.tap('Plans');
+      await inspect('plans-empty', 'Will your plan work?');
+      await phone.tap(/^Way home/);
+      await inspect('plan-form', 'Save plan');
+      await phone.tap('Once', 'radio');
+      await phone.page.getByLabel('From', { exact: true }).fill('15:00');
+      await scrollTo(phone.page.getByTestId('preview'));
+      await inspect('plan-preview', 'Thunder');
+      await phone.tap('Save plan');
+      await inspect('plans', '1 of 20 plans');
+      await phone.tap('Back');
+
+      const geometry = boxAround(DENVER);
+      const features = [nwsFeature({ now: site.clock(), geometry })];
+      site.standIn.set('nws', ({ path }) => (path.includes('/points/') ? undefined : { body: { features } }));
+      const denver = await user.addPlace({ ...DENVER, alertsEnabled: false });
+      await site.pass(0);
+      await phone.page.goto(`${site.url}/place/${denver.id}`);
+      await inspect('home-warning', 'Tornado Warning until');
+      await scrollTo(phone.page.getByTestId('next plan'));
+      await inspect('home-plan', 'Way home');
+      await phone.tap(/^Tornado Warning until/);
+      await inspect('warning', 'Take cover now!');
+      await phone.tap('Show the area on Radar');
+      await inspect('radar-warning', 'Tornado Warning until');
+      await phone.page.goto(`${site.url}/alerts`);
+      await inspect('alerts-warning', 'Read the full text');
+      await phone.page.goto(`${site.url}/pin`);
+      await inspect('pin', 'Save this spot');
+      await phone.tap('Save this spot');
+      await inspect('name', 'Name this spot');
+      await phone.page.goto(site.url);
+
       await phone.tap('Places');
+      await phone.tap('Sat', 'tab');
+      await phone.tap('Afternoon', 'tab');
+      await inspect('compare', 'gusts');
+      await phone.tap('Now', 'tab');
       await inspect('places', 'Japan');
       await phone.tap('Edit');
       await phone.tap('Delete Tokyo');

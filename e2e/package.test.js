@@ -122,7 +122,7 @@ describe('in production', needsPostgres, () => {
     assert.equal(await worker.stop(), 0);
     assert.match(
       worker.output(),
-      /^.*PLAY_SERVICE_ACCOUNT_FILE is not set.*\n.*FCM_SERVICE_ACCOUNT_FILE is not set.*\n.*RADAR_URL is not set.*\nReady: worker\n$/,
+      /^.*PLAY_SERVICE_ACCOUNT_FILE is not set.*\n.*FCM_SERVICE_ACCOUNT_FILE is not set.*\n.*RADAR_URL is not set.*\n.*WARNINGS_CONTACT is not set.*\nReady: worker\n$/,
     );
   });
 
@@ -140,6 +140,7 @@ describe('in production', needsPostgres, () => {
       FCM_SERVICE_ACCOUNT_FILE: account,
       RADAR_URL: 'https://radar.example/',
       RADAR_PROVIDER: 'LibreWXR',
+      WARNINGS_CONTACT: 'ops@weather.example',
       PUBLIC_URL: 'https://Weather.example/',
       APPLE_SERVICES_ID: 'com.example.web',
       ANDROID_PACKAGE: 'com.example.app',

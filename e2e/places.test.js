@@ -134,8 +134,8 @@ describe('Search', needsChromium, () => {
 describe('Places', needsChromium, () => {
   test('50 places load with one request, scroll by touch, and a tap opens one', async (t) => {
     const home = await openPlaces(t, { places: FIFTY });
-    assert.deepEqual(home.requests.filter((request) => /glances|forecast/.test(request)).slice(1), [
-      'GET /v1/glances',
+    assert.deepEqual(home.requests.filter((request) => /overviews|forecast/.test(request)).slice(1), [
+      'GET /v1/overviews',
     ]);
     const top = async () => (await rowOf(home, 'Place 6').boundingBox()).y;
     const before = await top();

@@ -85,11 +85,12 @@ export async function startProviders({ clock, answer }) {
     radar: { provider: 'librewxr', url: `${url}/radar`, source: 'sample', baseMap: null },
     /**
      * @param {(agency: string) => import('../src/services/contract/fields.js').Source} sourceOf
+     * @param {number} [timeout]
      * @returns {import('../server/providers/warnings/index.js').WarningSettings}
      */
-    warnings: (sourceOf) => ({
-      nws: { url: `${url}/nws`, source: sourceOf('nws'), userAgent: 'stand-in' },
-      eccc: { url: `${url}/eccc`, source: sourceOf('eccc'), userAgent: 'stand-in' },
+    warnings: (sourceOf, timeout) => ({
+      nws: { url: `${url}/nws`, source: sourceOf('nws'), userAgent: 'stand-in', timeout },
+      eccc: { url: `${url}/eccc`, source: sourceOf('eccc'), userAgent: 'stand-in', timeout },
     }),
     geminiUrl: `${url}/gemini`,
     async close() {

@@ -64,6 +64,7 @@ export const location = {
   reverseGeocodeAsync: async ({ latitude }) => [
     { city: latitude > 52 ? 'Cambridge' : 'London', region: 'England', country: 'United Kingdom' },
   ],
+  geocodeAsync: async () => [{ latitude: 25.775, longitude: -80.188 }],
   watchPositionImplAsync: jest.fn(async () => {}),
   removeWatchAsync: async () => {},
 };

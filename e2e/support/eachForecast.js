@@ -3,7 +3,8 @@ import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
 import { snapshotOf } from './forecasts.js';
 import { homeOf } from './home.js';
-import { readReply } from './oracle.js';
+import { HOUR, readReply } from './oracle.js';
+import { randomPlan, warningOf } from './plans.js';
 import { randomForecast } from './randomWeather.js';
 
 export const FORECASTS = Number(process.env.FORECASTS ?? 3000);
@@ -16,7 +17,13 @@ export function eachForecast(count, check) {
     const outlook = outlookOf(snapshot, now);
     const home = homeOf(outlook);
     const { date } = home.days[seed % 7];
+    const plan = randomPlan(random, now, 20);
+    const warning = warningOf(now + random.pick([-1, 3]) * HOUR, now + 5 * HOUR);
+    const warned = { ...outlook, warnings: [warning] };
     const offers = () => [
+      seed % 4
+        ? offerOf('briefing', outlook, { plans: [plan] })
+        : offerOf(seed % 8 ? 'briefing' : 'storm', warned),
       ...Object.values(home.offers),
       offerOf(seed % 2 ? 'morning' : 'evening', outlook),
       offerOf('weekly', outlook),
@@ -27,6 +34,8 @@ export function eachForecast(count, check) {
         home,
         offers,
         date,
+        plan,
+        warning,
         reply,
         snapshot,
         outlook,

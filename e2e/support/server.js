@@ -123,7 +123,7 @@ export async function startServer(t, options = {}) {
       : null,
     push: fcm ? { ...fcm.settings, ...options.push } : null,
     radar: options.radar ? { ...standIn.radar, timeout: 30_000, ...options.radar } : null,
-    warnings: options.warnings ? standIn.warnings(() => options.warnings) : null,
+    warnings: options.warnings ? standIn.warnings(() => options.warnings, options.warningsTimeout) : null,
     rateLimits: { ...RATE_LIMITS, ...rateLimits },
     log: pino({ level: 'trace' }, { write: (line) => logs.push(line) }),
   });

@@ -7,6 +7,7 @@ import { outcome, startAccountServer } from '../../e2e/support/accounts.js';
 import { constructedReply } from '../../e2e/support/forecasts.js';
 import { startWebSignIn } from '../../e2e/support/webSignIn.js';
 import { fcmError } from '../../sandbox/fcm/errors.js';
+import { savePlan } from '../../e2e/support/plans.js';
 import { placeNumber } from '../../e2e/support/server.js';
 import { DAY } from '../../src/services/weather/time.js';
 import { payerOf } from '../allowances.js';
@@ -53,6 +54,7 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
       rainSoon: { placeId: place.id, from: '07:00', to: '22:00' },
     });
     await user.allowPush();
+    await savePlan(user, place, { name: `Ride of ${subject}`, date: '2027-01-09' });
     await user.call('POST', '/v1/reports', { kind: 'briefing', reason: 'wrong', text: `For ${subject}` });
     await startWebSignIn(server).answer({ subject });
     await runJobs();
@@ -68,6 +70,7 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
     'job_runs',
     'watches',
     'radar_files',
+    'warning_feeds',
   ];
   const personal = (tables) => Object.entries(tables).filter(([table]) => !NAMELESS.includes(table));
   const before = await dump(db);

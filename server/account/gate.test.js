@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { outcome, startAccountServer } from '../../e2e/support/accounts.js';
+import { RIDE, savePlan } from '../../e2e/support/plans.js';
 import { placeNumber } from '../../e2e/support/server.js';
 
 const PUBLIC = [
@@ -45,6 +46,8 @@ async function startWithRoutes(t) {
     push: true,
     radar: true,
     android: true,
+    warnings: 'sample',
+    rateLimits: { anonymous: { points: 1000, duration: 60 } },
   });
   await server.app.ready();
   return { ...server, routes };
@@ -91,8 +94,11 @@ test("no route shows or changes another user's data", async (t) => {
   const place = await ada.addPlace({ ...placeNumber(1), name: 'Home of Ada' });
   const second = await ada.addPlace(placeNumber(2));
   await ada.allowPush();
+  await savePlan(ada, place, { date: '2027-01-09' }, place.id);
   const viewOfAda = () =>
-    Promise.all(['/v1/account', '/v1/places'].map(async (url) => (await ada.call('GET', url)).body));
+    Promise.all(
+      ['/v1/account', '/v1/places', '/v1/plans'].map(async (url) => (await ada.call('GET', url)).body),
+    );
   const before = await viewOfAda();
 
   const candidates = [
@@ -104,6 +110,7 @@ test("no route shows or changes another user's data", async (t) => {
       query: 'Denver',
       alertsEnabled: false,
     },
+    { ...RIDE, date: '2027-01-09', placeId: place.id },
     { kind: 'briefing', reason: 'wrong', text: 'Dry all day.', userId: ada.account.id },
     { token: 'stand-in:the-phone-of-eve', permission: 'granted', hour12: true, userId: ada.account.id },
     { units: 'imperial', windUnit: 'ms', hour12: true, id: ada.account.id, userId: ada.account.id },

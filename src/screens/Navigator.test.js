@@ -122,6 +122,31 @@ test('on the phone’s own modules, a newcomer goes through every screen against
   await press(/Tokyo, Japan/);
   await screen.findByRole('tab', { name: 'Tokyo', selected: true });
 
+  await press('Plans');
+  await press(/^Weekend walk/);
+  await press('Save plan');
+  await screen.findByText('1 of 20 plans');
+  await press('Delete Weekend walk');
+  await screen.findByText('Will your plan work?');
+  await steps.goBack();
+
+  await press('Places');
+  await press('Today', 'tab');
+  await screen.findByText('Tap a place to see that day.');
+  await press('Add a place');
+  await press('Drop a pin on the map');
+  await screen.findByText('Save this spot');
+  await steps.goBack();
+  const field = await screen.findByLabelText('Search for a place');
+  fireEvent.changeText(field, '100 Biscayne Boulevard, Miami');
+  fireEvent(field, 'submitEditing');
+  expect((await screen.findByLabelText('Name')).props.value).toBe('100 Biscayne Boulevard');
+  await press('Save');
+  // The worker reads the agency at its next minute.
+  fireEvent.press(await screen.findByText(/^Sample Flood Warning until/, {}, { timeout: 150_000 }));
+  await screen.findByText('There is nothing to do.');
+  await steps.goBack();
+
   await press('Settings');
   await press('Send a test notification');
   await screen.findByText(/^Sent/);
@@ -135,7 +160,7 @@ test('on the phone’s own modules, a newcomer goes through every screen against
   });
   await screen.findByRole('tab', { name: 'Cambridge', selected: true });
   await press(/^Alerts/);
-  await screen.findByText(/^We watch your 2 places/);
+  await screen.findByText(/^We watch your 3 places/);
   await steps.goBack();
 
   await press('Places');

@@ -31,7 +31,7 @@ const Part = ({ title, text }) =>
 
 /**
  * An official warning in its agency's own words.
- * @param {Partial<Routes['Warning']>} props
+ * @param {NonNullable<Routes['Warning']>} props
  */
 export function Warning({ placeId, id }) {
   const navigation = useNavigator();

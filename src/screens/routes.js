@@ -10,7 +10,7 @@ import { useCallback } from 'react';
  *   Day: { date?: string } | undefined,
  *   Plans: { planId?: string } | undefined,
  *   Plan: { id?: string, starter?: number, date?: string, time?: number } | undefined,
- *   Warning: { placeId: string, id: string },
+ *   Warning: { placeId?: string, id?: string } | undefined,
  * }} Routes
  */
 

@@ -27,6 +27,7 @@ const USUAL_HOUR = 10;
 export function newPlan({ starter = -1, date = '', time = 0 }, { placeId, zone, now }) {
   const offset = offsetAt(now, zone) * MINUTE;
   const soon = ceilTo(now + offset + HOUR / 2, HOUR) - offset;
+  const example = STARTERS.find((_, index) => index === starter);
   const onThatDay = clockOn(date, zone)(USUAL_HOUR);
   const start = time >= now ? time : onThatDay > soon ? onThatDay : soon;
   return {
@@ -37,7 +38,7 @@ export function newPlan({ starter = -1, date = '', time = 0 }, { placeId, zone, 
     name: '',
     weekdays: [],
     ...slotOf({ start, end: start + HOUR }, zone),
-    ...(STARTERS[starter] && { ...STARTERS[starter], date: null }),
+    ...(example && { ...example, date: null }),
     moves: [],
     isPaused: false,
     notifies: true,

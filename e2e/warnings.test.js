@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { HOUR, MINUTE } from '../src/services/weather/time.js';
+import { eventually, openHome } from './support/browser.js';
+import { constructedReply } from './support/forecasts.js';
+import { savePlan } from './support/plans.js';
+import { callAt, CLI, launch } from './support/processes.js';
+import { needsChromium, needsRecordings, recordingPath } from './support/programs.js';
+import { DENVER, LISBON } from './support/server.js';
+import { boxAround, nwsFeature } from './support/warnings.js';
+
+const now = Date.parse('2027-01-05T14:00Z');
+const geometry = boxAround(DENVER);
+const FEATURES = [
+  nwsFeature({
+    now,
+    geometry,
+    hours: 7,
+    event: 'Flood Watch',
+    vtec: 'NEW.KBOU.FA.A.0001',
+    severity: 'Severe',
+  }),
+  nwsFeature({ now, geometry, description: '<img src=x onerror=alert(1)> A tornado was seen.' }),
+];
+const nws = ({ path }) => (path.includes('/points/') ? undefined : { body: { features: FEATURES } });
+
+const open = (t, options) =>
+  openHome(t, {
+    warnings: 'replay',
+    places: [{ ...DENVER, timezone: 'UTC' }, LISBON],
+    answers: { nws, forecast: { body: constructedReply() } },
+    async prepare(site, user) {
+      await savePlan(user, (await user.call('GET', '/v1/places')).body[0], { from: '14:30', to: '15:30' });
+      await site.pass(0);
+    },
+    ...options,
+  });
+
+describe('an official warning', needsChromium, () => {
+  test('stands on Home, worst first, and no card beside it is cheerful', async (t) => {
+    const home = await open(t);
+    await home.see(/official Tornado Warning/);
+    const banners = await home.page.getByTestId('warning').allInnerTexts();
+    assert.deepEqual(
+      banners.map((text) => text.split('\n')[0]),
+      ['Tornado Warning until 15:00', 'Flood Watch until 21:00'],
+    );
+    assert.match(banners[0], /National Weather Service/);
+    assert.match(await home.textOf('storm'), /^Tornado Warning · our own estimate is low/);
+    assert.match(await home.textOf('briefing'), /official Tornado Warning/);
+    await home.see('Official Tornado Warning.');
+    assert.match(await home.textOf('next plan'), /Poor/);
+  });
+
+  test('opens its full text as text, marks Places and Radar, and enters the inbox', async (t) => {
+    const home = await open(t, { radar: true });
+    await home.tap(/^Tornado Warning until/);
+    for (const text of ['<img src=x onerror=alert(1)> A tornado was seen.', 'Take cover now!', 'Denver, CO'])
+      await home.see(text);
+    await home.tap('Show the area on Radar');
+    await eventually(async () => assert.equal(await home.page.locator('path.warning-area').count(), 2));
+    await home.page.goto(`${home.site.url}/places`);
+    await home.page.getByRole('button', { name: /^Denver .*Tornado Warning/ }).waitFor();
+    await home.tap('Back');
+    await home.tap(/^Alerts/);
+    await home.see('Denver: National Weather Service.');
+    await home.see('Lisbon: not covered.');
+    await home.see('no substitute');
+    await home.tap(/^Flood Watch.*Read the full text/);
+    await home.see('Until 21:00');
+  });
+
+  test('shows offline until it ends, and a failing source is said', async (t) => {
+    const home = await open(t);
+    await home.see('Tornado Warning until 15:00');
+    home.site.standIn.set('nws', { status: 503 });
+    await home.site.pass(MINUTE);
+    await home.returnAfter(0);
+    await home.tap(/^Alerts/);
+    await home.see('Official warnings for Denver could not be checked');
+    await home.cutOff();
+    await home.page.goto(home.site.url);
+    await home.see('Tornado Warning until 15:00');
+    await home.returnAfter(HOUR);
+    await home.gone(/Tornado/);
+    await home.see('Flood Watch until 21:00');
+  });
+});
+
+describe('a replayed feed', needsRecordings, () => {
+  for (const [agency, file, name] of [
+    ['nws', 'polygon-thunderstorm', 'Severe Thunderstorm Warning'],
+    ['nws', 'zones-only-heat', 'Extreme Heat Warning'],
+    ['eccc', 'freezing-rain', 'freezing rain warning'],
+  ]) {
+    test(`${file} opens on a place under it, and is pushed`, async (t) => {
+      const server = await launch([
+        CLI,
+        'local',
+        '--port',
+        '0',
+        '--replay',
+        `${agency}=${recordingPath(`${agency}/${file}.json`)}`,
+      ]);
+      t.after(() => server.stop());
+      const [, token] = /"token":"([^"]+)"/.exec(await (await fetch(server.url)).text());
+      await eventually(async () => {
+        const { warnings } = (await callAt(server.url, token)('GET', '/v1/warnings')).body;
+        assert.deepEqual(
+          warnings.map((warning) => [warning.name, warning.source]),
+          [[name, 'replay']],
+        );
+        const { body } = await callAt(server.url)('GET', '/sandbox/pushes');
+        assert.equal(body.filter(({ message }) => message.data.kind === 'warning').length, 1);
+      });
+    });
+  }
+});

@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { constructedSnapshot } from '../../../e2e/support/forecasts.js';
+import { ownText } from '../../../e2e/support/home.js';
+import { RIDE, warningOf } from '../../../e2e/support/plans.js';
+import { questionFor } from '../../../server/insights/question.js';
+import { outlookOf } from './outlook/outlook.js';
+import { offerOf } from './statements/offer.js';
+import { rewrapped } from './warnings.js';
+
+const now = Date.parse('2027-01-05T09:00Z');
+const outlookWith = (...warnings) => outlookOf(constructedSnapshot({ now }), now, null, warnings);
+const TORNADO = warningOf(now, '2027-01-05T16:37Z');
+
+test('every text about its time leads with a warning, names its exact end, and says nothing cheerful', () => {
+  for (const kind of ['briefing', 'storm', 'morning', 'evening', 'day']) {
+    const offer = offerOf(kind, outlookWith(TORNADO), { date: '2027-01-05', plans: [RIDE] });
+    assert.match(
+      ownText(offer),
+      /^(An|There is an) official Tornado Warning (is in force )?until 16:37/,
+      kind,
+    );
+    assert.deepEqual(
+      offer.statements.filter(({ statement }) => statement.tone !== 'bad' && statement.topic !== 'figures'),
+      [],
+    );
+    assert.doesNotMatch(questionFor(offer, null).sheet, /Tornado/);
+  }
+  assert.match(ownText(offerOf('weekly', outlookWith(TORNADO))), /official Tornado Warning/);
+  assert.doesNotMatch(ownText(offerOf('day', outlookWith(TORNADO), { date: '2027-01-06' })), /official/);
+});
+
+test('the worst comes first, one that is over is gone, and only one about storms leads the storm card', () => {
+  const heat = warningOf(now, '2027-01-07T00:00Z', { name: 'Heat Advisory', level: 'advisory' });
+  const outlook = outlookWith(heat, warningOf(0, now, { name: 'Over' }), TORNADO);
+  assert.deepEqual(
+    outlook.warnings.map(({ name }) => name),
+    ['Tornado Warning', 'Heat Advisory'],
+  );
+  assert.doesNotMatch(ownText(offerOf('storm', outlookWith(heat))), /official/);
+});
+
+test("an agency's words stay its own", () => {
+  assert.match(
+    ownText(offerOf('briefing', outlookWith({ ...TORNADO, name: '{low:temp} $& Warning' }))),
+    /official \{low:temp\} \$& Warning/,
+  );
+  const text =
+    'At 352 PM EDT, a severe thunderstorm was located over the town\nof Nanticoke.\n\n* WHAT...Hail that is as large as quarters, and gusts to 60\n* WHERE...Here';
+  assert.equal(rewrapped(text), text.replace('town\nof', 'town of'));
+});
