@@ -28,6 +28,7 @@ test("a first sign-in creates the user with the phone's settings, and a later on
     hasModel: false,
     hasPush: false,
     hasRadar: false,
+    hasWarnings: false,
     morningTime: '07:00',
     eveningTime: '20:00',
     rainSoon: null,

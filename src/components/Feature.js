@@ -28,7 +28,7 @@ export const Feature = ({ icon: Icon, title, text, color = colors.text }) => (
 );
 
 const styles = StyleSheet.create({
-  pitch: { flexGrow: 1, gap: 24, paddingHorizontal: 8, paddingTop: 12, paddingBottom: 20 },
+  pitch: { flexGrow: 1, gap: 18, paddingHorizontal: 8, paddingTop: 12, paddingBottom: 20 },
   title: { marginBottom: 8 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   words: { flex: 1, gap: 2 },

@@ -6,6 +6,8 @@ const LINKS = {
   geoNames: 'https://www.geonames.org/',
   cams: 'https://atmosphere.copernicus.eu/',
   airNow: 'https://www.airnow.gov/',
+  nws: 'https://www.weather.gov/',
+  eccc: 'https://weather.gc.ca/',
 };
 
 /** @typedef {keyof typeof LINKS} LinkName */

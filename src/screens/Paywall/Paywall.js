@@ -1,3 +1,4 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
@@ -52,14 +53,24 @@ const Benefits = () => (
       icon={CloudRain}
       color={colors.water}
       title="When rain starts and stops"
-      text="For the next two hours"
+      text="With a radar map, and a push before it starts"
     />
-    <Feature icon={Sparkles} title="A briefing in plain words" text="Every figure comes from the forecast" />
+    <Feature
+      icon={CalendarCheck}
+      color={colors.good}
+      title="Whether your plans will work"
+      text="With a better time, and word of any change"
+    />
+    <Feature
+      icon={Sparkles}
+      title="Briefings in plain words"
+      text="Morning and evening, true to the forecast"
+    />
     <Feature
       icon={CloudLightning}
       color={colors.sun}
       title="Storm risk, explained"
-      text={`For up to ${MAX_PLACES} saved places`}
+      text={`Alerts for ${MAX_PLACES} places, and official warnings in the US and Canada`}
     />
   </Pitch>
 );

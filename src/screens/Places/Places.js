@@ -148,6 +148,7 @@ export function Places() {
         />
         <SourceBanner sources={overviews.map(({ snapshot }) => snapshot?.source)} />
         <DraggableFlatList
+          testID="places"
           data={places}
           keyExtractor={idOf}
           renderItem={renderPlace}

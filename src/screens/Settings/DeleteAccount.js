@@ -31,7 +31,7 @@ export function DeleteAccount() {
         actions={isPending ? [] : actions}
       >
         <Text variant="small" tone="muted">
-          Your places, settings and note are erased for good.
+          Your places, plans, settings and note are erased for good.
         </Text>
         <Text variant="strong">Billing continues until you cancel the subscription with {biller.name}.</Text>
         {isPending && (

@@ -33,6 +33,8 @@ const CREDITS = [
   ['geoNames', 'GeoNames', 'Place names'],
   ['cams', 'Copernicus CAMS', 'Modelled air quality'],
   ['airNow', 'AirNow', 'Preliminary US air quality, from its reporting agencies'],
+  ['nws', 'National Weather Service', 'Official warnings for the US'],
+  ['eccc', 'Environment and Climate Change Canada', 'Official warnings for Canada'],
   ['licence', 'CC BY 4.0', 'The licence of the forecasts and place names'],
 ];
 

@@ -3,8 +3,11 @@
 /** @import { Scene } from '../scene.js' */
 import { statement } from '../types.js';
 
-/** @param {(scene: Scene) => WarningSummary | undefined} pick */
-const official = (pick) =>
+/**
+ * @param {(scene: Scene) => WarningSummary | undefined} pick
+ * @param {Record<string, { says: string[] }>} advice
+ */
+const official = (pick, advice) =>
   statement({
     topic: 'official',
     rank: 101,
@@ -21,10 +24,18 @@ const official = (pick) =>
       'an official {name:text} is in force {warning:warned}{others}',
       'there is an official {name:text} {warning:warned}{others}',
     ],
-    advice: { readWarning: { says: ['read it and follow its advice', 'check what it tells you to do'] } },
+    advice,
   });
 
-export const OFFICIAL = { officialWarning: official(({ warnings }) => warnings[0]) };
+export const OFFICIAL = {
+  officialWarning: official(({ warnings }) => warnings[0], {
+    readWarning: { says: ['read it and follow its advice', 'check what it tells you to do'] },
+  }),
+};
 
 /** The storm card is about storms alone. */
-export const OFFICIAL_STORM = { officialStorm: official(({ storm }) => storm.warning) };
+export const OFFICIAL_STORM = {
+  officialStorm: official(({ storm }) => storm.warning, {
+    trustWarning: { says: ['go by it rather than by our forecast', 'trust it over our own outlook'] },
+  }),
+};
