@@ -179,7 +179,8 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await phone.page.goto(site.url);
 
       const user = await site.signIn({ subscribed: false });
-      for (const place of [LONG_NAME, TOKYO]) await user.addPlace(place);
+      // A push for their storm would stand over the screens that follow.
+      for (const place of [LONG_NAME, TOKYO]) await user.addPlace({ ...place, alertsEnabled: false });
       await phone.page.reload();
       await phone.tap('Plans');
       await inspect('plans-empty', 'Will your plan work?');
@@ -196,7 +197,7 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       const geometry = boxAround(DENVER);
       const features = [nwsFeature({ now: site.clock(), geometry })];
       site.standIn.set('nws', ({ path }) => (path.includes('/points/') ? undefined : { body: { features } }));
-      const denver = await user.addPlace({ ...DENVER, alertsEnabled: false });
+      const denver = await user.addPlace({ ...DENVER, timezone: 'UTC', alertsEnabled: false });
       await site.pass(0);
       await phone.page.goto(`${site.url}/place/${denver.id}`);
       await inspect('home-warning', 'Tornado Warning until');

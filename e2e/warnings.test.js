@@ -64,6 +64,7 @@ describe('an official warning', needsChromium, () => {
     await home.tap('Back');
     await home.tap(/^Alerts/);
     await home.see('Denver: National Weather Service.');
+    assert.match(await home.textOf('In force'), /Tornado Warning.*Flood Watch/s);
     await home.see('Lisbon: not covered.');
     await home.see('no substitute');
     await home.tap(/^Flood Watch.*Read the full text/);

@@ -1,6 +1,6 @@
 // A process on PostgreSQL with the stand-ins, to be killed or measured from outside.
 // Arguments: the database's URL, and a folder for the Apple stand-in.
-// WEATHER, PUSH, RADAR and GEMINI hold providers' settings as JSON. ONLY is `http` or `jobs`.
+// WEATHER, PUSH, RADAR, GEMINI and WARNINGS hold providers' settings as JSON. ONLY is `http` or `jobs`.
 // CLOCK_FILE holds the clock's offset, and is read again on SIGUSR2.
 import { readFileSync } from 'node:fs';
 import { pino } from 'pino';
@@ -14,7 +14,15 @@ import { startWorker } from '../../server/worker.js';
 
 const [databaseUrl, dir] = process.argv.slice(2);
 const { env } = process;
-const { WEATHER = '{}', PUSH = 'null', GEMINI = 'null', RADAR = 'null', ONLY, CLOCK_FILE } = env;
+const {
+  WEATHER = '{}',
+  PUSH = 'null',
+  GEMINI = 'null',
+  RADAR = 'null',
+  WARNINGS = 'null',
+  ONLY,
+  CLOCK_FILE,
+} = env;
 
 const readOffset = () => (CLOCK_FILE ? Number(readFileSync(CLOCK_FILE, 'utf8')) : 0);
 let offset = readOffset();
@@ -35,6 +43,7 @@ const services = createServices({
   gemini: JSON.parse(GEMINI),
   radar: JSON.parse(RADAR),
   push: JSON.parse(PUSH),
+  warnings: JSON.parse(WARNINGS),
   log: pino({ level: 'warn' }),
   rateLimits: {
     pushedBriefings,

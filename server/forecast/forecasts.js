@@ -19,6 +19,7 @@ import { createAir } from './air.js';
 import { createForecastCache } from './cache.js';
 import { cellAt, cellOf } from './cells.js';
 import { unpack } from './packing.js';
+import { followForecastZone } from './placeZones.js';
 import { KEPT_FOR } from './rows.js';
 
 /** Open-Meteo's price of one full forecast with its air quality, in calls, rounded up. */
@@ -66,6 +67,7 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
   const brief = cacheOf('brief', 1, provider.brief);
   const full = cacheOf('full', FORECAST_COST, async (cell, caller) => {
     const [snapshot, air] = await Promise.all([provider.full(cell, caller), airAt(cell, caller)]);
+    await followForecastZone(context, cell, snapshot.zone.name);
     return { ...snapshot, air };
   });
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { during } from '../../e2e/support/forecasts.js';
+import { constructedReply, during } from '../../e2e/support/forecasts.js';
 import { GALE, THUNDER } from '../../e2e/support/pushes.js';
 import { DENVER, LISBON, needsPostgres } from '../../e2e/support/server.js';
 import { boxAround, nwsFeature, startWarningServer } from '../../e2e/support/warnings.js';
@@ -265,3 +265,14 @@ test(
     assert.deepEqual([first.feedReads().length, first.titles().length, body.warnings.length], [3, 1, 1]);
   },
 );
+
+test("a warning keeps the forecast's clock where that differs from the position's", async (t) => {
+  const { ada, standIn, shownTo } = await start(t);
+  const body = { ...constructedReply(), timezone: 'America/Chicago', utc_offset_seconds: -6 * 3600 };
+  standIn.set('forecast', { body });
+  const [before] = await shownTo(ada);
+  const { zone } = (await ada.call('GET', `/v1/places/${before.id}/forecast`)).body;
+  const [after] = await shownTo(ada);
+  assert.deepEqual([before.zone.name, after.zone], ['America/Denver', zone]);
+  assert.equal(zone.name, 'America/Chicago');
+});

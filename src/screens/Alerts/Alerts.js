@@ -20,7 +20,7 @@ import { isInForce } from '../../services/weather/alerts/hazards.js';
 import { PushesOffBanner } from '../notifications';
 import { useGoBack, useNavigator } from '../routes';
 import { AlertRow } from './AlertRow';
-import { merged } from './entries';
+import { merged, officialFirst } from './entries';
 import { OfficialCover, UncheckedBanner } from './OfficialCover';
 
 /** @param {Place[]} places */
@@ -101,7 +101,10 @@ export function Alerts() {
           </Message>
         )}
         {alerts?.length === 0 && <Message icon={Bell} title={`No alerts in the last ${INBOX_DAYS} days`} />}
-        {renderGroup('In force', alerts?.filter((alert) => isInForce(alert, reader.now)) ?? [])}
+        {renderGroup(
+          'In force',
+          alerts?.filter((alert) => isInForce(alert, reader.now)).sort(officialFirst) ?? [],
+        )}
         {renderGroup('Earlier', alerts?.filter((alert) => !isInForce(alert, reader.now)) ?? [])}
         {older?.error && <Banner message={messageOf(older.error)} />}
         {older && <Button label="Show older alerts" onPress={older.load} busy={older.isLoading} quiet />}

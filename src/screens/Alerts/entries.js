@@ -15,7 +15,7 @@ import { describeHazard, headlineOf } from '../../services/weather/alerts/words.
 import { capitalised } from '../../services/weather/dayWords.js';
 import { changeText } from '../../services/weather/plans/words.js';
 import { offsetAt } from '../../services/weather/time.js';
-import { creditOf, formatWarningTime } from '../../services/weather/warnings.js';
+import { byGravity, creditOf, formatWarningTime } from '../../services/weather/warnings.js';
 
 /** @typedef {{ Icon: LucideIcon, color: string, headline: string, status: string, detail: string }} Look */
 
@@ -100,3 +100,11 @@ export function merged(alerts) {
   }
   return [...rows.values()];
 }
+
+/**
+ * Official warnings come first, the worst of them on top. The rest keep their order.
+ * @param {Alert} a
+ * @param {Alert} b
+ */
+export const officialFirst = ({ warning: a }, { warning: b }) =>
+  a && b ? byGravity(a, b) : Number(!a) - Number(!b);

@@ -28,13 +28,15 @@ export const isAbout = ({ name }, type) =>
  * @param {One[]} warnings
  * @param {number} now
  */
-export const standing = (warnings, now) =>
-  warnings
-    .filter(({ end }) => end > now)
-    .sort(
-      (a, b) =>
-        LEVELS.indexOf(b.level) - LEVELS.indexOf(a.level) || b.severity - a.severity || a.start - b.start,
-    );
+export const standing = (warnings, now) => warnings.filter(({ end }) => end > now).sort(byGravity);
+
+/**
+ * Sorts the worst first.
+ * @param {Pick<WarningSummary, 'level' | 'severity' | 'start'>} a
+ * @param {Pick<WarningSummary, 'level' | 'severity' | 'start'>} b
+ */
+export const byGravity = (a, b) =>
+  LEVELS.indexOf(b.level) - LEVELS.indexOf(a.level) || b.severity - a.severity || a.start - b.start;
 
 /**
  * @template {Pick<WarningSummary, 'start' | 'end'>} One
