@@ -79,7 +79,7 @@ test(
     }
 
     const statuses = new Set();
-    async function useApp(step) {
+    async function visit(step) {
       const user = users[step % users.length];
       const call = servers[Math.floor(step / users.length) % 2].callWith(user.token);
       const added = await call('POST', '/v1/places', { ...placeNumber(step), alertsEnabled: false });
@@ -110,7 +110,7 @@ test(
       if (hour === 10.5) first.forecastIs(layers(AFTERNOON_GALE, during(19, 23, wet(3))));
       if (hour === 12) first.nwsSays([nwsFeature({ now: clock(), geometry: boxAround(DENVER), hours: 2 })]);
       if (step % 6 === 0) recover = FAILING[hour] && fail(FAILING[hour]);
-      await Promise.all([work(), useApp(step), RESTART_AT.includes(hour) && restart(step)]);
+      await Promise.all([work(), visit(step), RESTART_AT.includes(hour) && restart(step)]);
       clock.advance(STEP);
     }
 

@@ -67,7 +67,7 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
   const brief = cacheOf('brief', 1, provider.brief);
   const full = cacheOf('full', FORECAST_COST, async (cell, caller) => {
     const [snapshot, air] = await Promise.all([provider.full(cell, caller), airAt(cell, caller)]);
-    await followForecastZone(context, cell, snapshot.zone.name);
+    await followForecastZone(context, cellOf(cell), snapshot.zone.name);
     return { ...snapshot, air };
   });
 
