@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { generateKeyPairSync, randomBytes } from 'node:crypto';
+import { generateKeyPairSync, randomBytes, randomUUID } from 'node:crypto';
 import { cpSync, mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { describe, test } from 'node:test';
+import { TOKEN_PREFIX } from '../sandbox/fcm/index.js';
 import { JOBS } from '../server/jobs.js';
 import { appleRoot } from './support/appleRoot.js';
 import { eventually } from './support/eventually.js';
@@ -47,7 +48,7 @@ test('the package answers --help and --version, and pulls in no React Native', a
   );
 });
 
-test('the package serves the app and a forecast in local mode', async (t) => {
+test('the package serves the app, a forecast, radar and a push in local mode', async (t) => {
   const server = await launch([cli, 'local', '--offline', '--port', '0'], { cwd: scratchFolder() });
   t.after(() => server.stop());
   const [, script] = /<script src="(.+?)"/.exec(await (await fetch(server.url)).text());
@@ -60,6 +61,14 @@ test('the package serves the app and a forecast in local mode', async (t) => {
     (await fetch(`${server.url}${(await call('GET', '/v1/radar')).body.tiles}/names/7/26/48`)).status,
     200,
   );
+  await call('PUT', '/v1/device', {
+    token: TOKEN_PREFIX + randomUUID(),
+    permission: 'granted',
+    hour12: false,
+  });
+  assert.equal((await call('POST', '/v1/device/test')).status, 204);
+  const { body: pushes } = await call('GET', '/sandbox/pushes');
+  assert.ok(pushes.some(({ message }) => message.data.kind === 'test'));
 });
 
 /** Runs a production command with exactly the settings that 0.1 asked for, and any others given. */

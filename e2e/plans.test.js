@@ -166,7 +166,7 @@ describe('Plans', needsChromium, () => {
   test('deleting a place names its plans, and Undo restores both', async (t) => {
     const home = await open(t, {
       places: [HOME, ABROAD],
-      plans: [{ name: 'Ride home' }, { activity: 'walk' }],
+      plans: [{ name: 'Ride home' }, { activity: 'walk', from: '19:00', to: '20:00' }],
     });
     await home.see('Ride home');
     await home.tap('Places');

@@ -14,7 +14,7 @@ const at = ({ lat, lon }) => ({
   permissions: ['geolocation'],
   geolocation: { latitude: lat, longitude: lon },
 });
-const chips = (home) => home.page.locator('[role=tab]').allTextContents();
+const chips = (home) => home.page.locator('[aria-label="Saved places"] [role=tab]').allTextContents();
 const selectedChip = (home) => home.page.getByRole('tab', { selected: true }).innerText();
 
 async function openPlaces(t, options) {

@@ -41,10 +41,12 @@ async function claimDue(db, now) {
   const due = db
     .select({ id: plans.id })
     .from(plans)
+    .innerJoin(places, eq(places.id, plans.placeId))
     .where(lte(plans.dueAt, new Date(now)))
-    .orderBy(plans.dueAt)
+    // The plans of one cell then share one reading of its forecast.
+    .orderBy(plans.dueAt, places.cell)
     .limit(BATCH)
-    .for('no key update', { skipLocked: true });
+    .for('no key update', { of: plans, skipLocked: true });
   const { name, lat, lon, cell, zones, revision, timezone } = places;
   const rows = await db
     .update(plans)
