@@ -40,7 +40,10 @@ const listIs = (made, before) => async (home, isMade) => {
   if (!isMade) await home.see(/was not /);
   await eventually(async () => {
     assert.equal(await home.shows(FAILURE), !isMade);
-    assert.deepEqual(await home.page.locator('[role=tab]').allTextContents(), expected);
+    assert.deepEqual(
+      await home.page.locator('[aria-label="Saved places"] [role=tab]').allTextContents(),
+      expected,
+    );
   });
 };
 

@@ -130,7 +130,7 @@ describe('notifications', needsChromium, () => {
     await home.cutOff();
     await home.page.reload();
     await home.tap('Alerts, 1 unread');
-    await home.see('No connection. There may be newer alerts.');
+    await home.see('No connection. There may be newer alerts and official warnings.');
     assert.match(await home.textOf('In force'), /Denver/);
     assert.match(await home.textOf('Earlier'), /Tokyo · no longer forecast/);
     assert.equal(await home.page.getByRole('img', { name: 'Unread' }).count(), 1);

@@ -50,7 +50,7 @@ describe('two workers on PostgreSQL', needsPostgres, () => {
     for (let n = 0; n < 10; n++)
       ids.push((await subscriber({ subject: `user${n}`, places: [DENVER, here] })).account.id);
     const find = ({ context }, place, userIds) =>
-      recordHazards(context, userIds, new Map([[cellOf(place).key, [hazard]]]));
+      recordHazards(context, userIds, new Map([[cellOf(place).key, [hazard]]]), () => []);
     await Promise.all(
       [DENVER, here].flatMap((place) => [
         find(services, place, ids),

@@ -11,7 +11,7 @@ const MAX_ENTRIES = 20_000;
  * @param {(key: string) => Promise<Allowed | undefined>} load Gives nothing for a refusal.
  */
 export function createAccessCache(clock, load) {
-  /** @type {LRUCache<string, Allowed & { from: number }>} */
+  /** @type {LRUCache<string, { allowed: Allowed | undefined, from: number, until: number }>} */
   const cache = new LRUCache({
     max: MAX_ENTRIES,
     // Forgetting a key while it loads must not fail the requests that wait for it. The result is not kept.
@@ -19,7 +19,8 @@ export function createAccessCache(clock, load) {
     async fetchMethod(key) {
       const from = clock();
       const allowed = await load(key);
-      return allowed && { ...allowed, from, until: Math.min(allowed.until, from + REMEMBER_FOR) };
+      // A refusal is an entry that has run out: the library rejects a forgotten load that gives nothing.
+      return { allowed, from, until: Math.min(allowed?.until ?? -Infinity, from + REMEMBER_FOR) };
     },
   });
 
@@ -29,10 +30,20 @@ export function createAccessCache(clock, load) {
    * @returns {Allowed | undefined}
    */
   function cached(key) {
-    const allowed = cache.get(key);
+    const entry = cache.get(key);
     const now = clock();
-    if (!allowed || (allowed.from <= now && now < allowed.until)) return allowed;
+    if (!entry || (entry.from <= now && now < entry.until)) return entry?.allowed;
     cache.delete(key);
+  }
+
+  /** @param {string} key */
+  async function ask(key) {
+    /** @type {LRUCache.Status<string, { allowed: Allowed | undefined, from: number, until: number }>} */
+    const status = {};
+    const { allowed } = await cache.forceFetch(key, { status });
+    // Reading it drops a refusal, which must not take the room of what is allowed.
+    cached(key);
+    return { allowed, wasShared: status.fetch === 'inflight' };
   }
 
   return {
@@ -43,11 +54,11 @@ export function createAccessCache(clock, load) {
      * @returns {Promise<Allowed | undefined>}
      */
     async load(key) {
-      /** @type {LRUCache.Status<string, Allowed & { from: number }>} */
-      const status = {};
-      const allowed = cached(key) ?? (await cache.fetch(key, { status }));
+      const known = cached(key);
+      if (known) return known;
+      const { allowed, wasShared } = await ask(key);
       // Do not share a refusal between requests: the user may have paid since it was loaded.
-      return !allowed && status.fetch === 'inflight' ? cache.fetch(key) : allowed;
+      return !allowed && wasShared ? (await ask(key)).allowed : allowed;
     },
 
     /** @param {string} key */

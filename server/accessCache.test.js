@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { setImmediate as tick } from 'node:timers/promises';
 import { createAccessCache, REMEMBER_FOR } from './accessCache.js';
 
-const YES = { userId: 'ada', until: 1000 + REMEMBER_FOR, from: 1000 };
+const YES = { userId: 'ada', until: Infinity };
 
 function setUp() {
   const state = { now: 1000, loads: [] };
@@ -68,5 +68,13 @@ for (const [method, argument] of [['forget', 'key'], ['forgetAll']]) {
     assert.equal(cache.cached('key'), undefined);
     loads[1].resolve(undefined);
     assert.equal(await after, undefined);
+  });
+
+  test(`a refusal that was under way during ${method} is still a refusal, and no error`, async () => {
+    const { cache, loads } = setUp();
+    const loading = cache.load('key');
+    cache[method](argument);
+    loads[0].resolve(undefined);
+    assert.equal(await loading, undefined);
   });
 }
