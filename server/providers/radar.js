@@ -1,6 +1,5 @@
 /** @import { Point, Source } from '../../src/services/contract/fields.js' */
 import { z } from 'zod';
-import { ProviderError } from '../errors.js';
 import { countriesAt } from '../zones.js';
 import { createClient } from './http.js';
 
@@ -89,18 +88,15 @@ export function createRadarProvider({ provider, url, timeout = 5000 }, clock) {
    * @param {Address} address
    * @param {string} style
    */
-  async function tile(base, { z: zoom, x, y }, style) {
-    const { status, bytes } = await client.send(`${base}/512/${zoom}/${x}/${y}/${style}.png`);
-    if (status !== 200) throw new ProviderError('radar', `HTTP ${status}`, status);
-    return bytes;
-  }
+  const tile = (base, { z: zoom, x, y }, style) => `${base}/512/${zoom}/${x}/${y}/${style}.png`;
 
-  /** @typedef {(host: string, path: string, address: Address) => Promise<Uint8Array>} FetchTile */
+  /** @typedef {(host: string, path: string, address: Address) => string} TileUrl */
 
   return {
     index: () => client.json(indexSchema, `${url}/public/weather-maps.json`),
-    /** @type {Record<'rain' | 'clouds' | 'cover', FetchTile>} */
-    tiles: {
+    timeout,
+    /** @type {Record<'rain' | 'clouds' | 'cover', TileUrl>} */
+    tileUrls: {
       // Unsmoothed, so that each pixel is one colour of the scheme, and with snow apart.
       rain: (host, path, address) => tile(host + path, address, `${RADAR_PROVIDERS[provider].scheme}/0_1`),
       clouds: (host, path, address) => tile(host + path, address, '0/0_0'),

@@ -4,6 +4,7 @@
 /** @import { createFiles } from './files.js' */
 /** @import { Address } from './geometry.js' */
 /** @import { createWorkers } from './workers.js' */
+import { LRUCache } from 'lru-cache';
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { SERVER, take } from '../allowances.js';
 import { ProviderError, ProviderPaused } from '../errors.js';
@@ -67,20 +68,29 @@ export function createRadarData({ db, clock }, settings, { files, workers, spend
    * @param {'rain' | 'clouds' | 'cover'} kind
    * @param {Layer} layer
    * @param {Address} address
+   */
+  const keyOfSheet = (kind, { path, time }, { z, x, y }) =>
+    keyOf(kind, kind === 'cover' ? floorTo(time, 2 * HOUR) : `${time} ${path}`, z, x, y);
+
+  /**
+   * @param {'rain' | 'clouds' | 'cover'} kind
+   * @param {Layer} layer
+   * @param {Address} address
    * @param {string} [payer]
    */
-  function sheet(kind, { host, path, time }, address, payer) {
-    const version = kind === 'cover' ? floorTo(time, 2 * HOUR) : `${time} ${path}`;
-    return files.shared(keyOf(kind, version, address.z, address.x, address.y), async () => {
+  function sheet(kind, layer, address, payer) {
+    const { host, path } = layer;
+    return files.shared(keyOfSheet(kind, layer, address), async () => {
       if (payer) await spend(payer, 1);
       await countCall();
-      const png = await provider.tiles[kind](host, path, address);
-      const values = await workers.run('readSheet', {
+      const result = await workers.run('downloadSheet', {
+        url: provider.tileUrls[kind](host, path, address),
         format: kind === 'rain' ? settings.provider : kind,
-        png,
+        timeout: provider.timeout,
+        now: clock(),
       });
-      if (!values) throw new ProviderError('radar', 'a tile is corrupt, of the wrong size or not of weather');
-      return values;
+      if ('failure' in result) throw new ProviderError('radar', result.failure, result.status);
+      return result.sheet;
     });
   }
 
@@ -97,30 +107,56 @@ export function createRadarData({ db, clock }, settings, { files, workers, spend
   }
 
   /**
+   * The sheets that the nowcasts' process has been sent, and so most likely still has.
+   * @type {LRUCache<string, true>}
+   */
+  const sentBefore = new LRUCache({ max: 1500 });
+
+  /**
    * @param {Layer[]} history
    * @param {Address} region
    * @param {string} [payer]
    */
-  function nowcast(history, region, payer) {
-    const { time } = history[2];
+  async function makeNowcast(history, region, payer) {
+    /** @type {Map<string, () => Promise<Uint8Array>>} */
+    const needed = new Map();
     /**
      * @param {'rain' | 'cover'} kind
      * @param {Layer} layer
      */
-    const sheets = (kind, layer) =>
-      Promise.all(sheetsOf(region).map((each) => each && sheet(kind, layer, each, payer)));
+    const need = (kind, layer) =>
+      sheetsOf(region).map((address) => {
+        if (!address) return null;
+        const key = keyOfSheet(kind, layer, address);
+        needed.set(key, () => sheet(kind, layer, address, payer));
+        return key;
+      });
+    const cover = hasCoverTiles ? need('cover', history[2]) : null;
+    const frames = history.map((layer) => ({
+      keys: need('rain', layer),
+      age: (history[2].time - layer.time) / STEP,
+    }));
 
-    return files.shared(keyOf('nowcast', time, region.z, region.x, region.y), async () => {
-      const [cover, ...frames] = await Promise.all([
-        hasCoverTiles ? sheets('cover', history[2]) : null,
-        ...history.map(async (layer) => ({
-          sheets: await sheets('rain', layer),
-          age: (time - layer.time) / STEP,
-        })),
-      ]);
-      return workers.run('nowcastRegion', { frames, cover });
-    });
+    /** @param {[string, () => Promise<Uint8Array>][]} sheets */
+    async function runWith(sheets) {
+      const sent = new Map();
+      await Promise.all(sheets.map(async ([key, load]) => sent.set(key, await load())));
+      sent.forEach((_bytes, key) => sentBefore.set(key, true));
+      return workers.run('nowcastOfKept', { frames, cover, sent });
+    }
+    const unsent = [...needed].filter(([key]) => !sentBefore.get(key));
+    return (await runWith(unsent)) ?? /** @type {Uint8Array} */ (await runWith([...needed]));
   }
+
+  /**
+   * @param {Layer[]} history
+   * @param {Address} region
+   * @param {string} [payer]
+   */
+  const nowcast = (history, region, payer) =>
+    files.shared(keyOf('nowcast', history[2].time, region.z, region.x, region.y), () =>
+      makeNowcast(history, region, payer),
+    );
 
   return { index, sheet, historyOf, nowcast };
 }
