@@ -33,6 +33,9 @@ import { useGoBack, useNavigator } from '../routes';
 /** Leaves sideways movement to the swipe. */
 const DRAG_AFTER = 8;
 
+/** Another day changes every row that is drawn, so only those within two screens of the view are. */
+const SCREENS_DRAWN = 5;
+
 /** @param {Place} place */
 const idOf = (place) => place.id;
 
@@ -150,6 +153,7 @@ export function Places() {
         <DraggableFlatList
           testID="places"
           data={places}
+          windowSize={SCREENS_DRAWN}
           keyExtractor={idOf}
           renderItem={renderPlace}
           onDragEnd={({ data, from, to }) => from !== to && reorderPlaces(data.map(idOf))}
