@@ -32,7 +32,12 @@ const IMPORT_RULES = [
     'Components take only the weather rules and the contract from services.',
   ),
   zone('src/services', 'src', ['./services'], 'Services import no UI.'),
-  zone(CONTRACT, '.', [`./${CONTRACT}`, './node_modules/zod'], 'The contract imports only zod.'),
+  zone(
+    CONTRACT,
+    '.',
+    [`./${CONTRACT}`, './node_modules/zod', './node_modules/vlq'],
+    'The contract imports only zod and vlq.',
+  ),
   zone(WEATHER, '.', [`./${WEATHER}`, `./${CONTRACT}`], 'The weather rules import only the contract.'),
   zone(
     'server',
@@ -97,7 +102,9 @@ const IMPURE = [
     'NewExpression[callee.name="Date"][arguments.length=0]',
     'CallExpression[callee.name="Date"]',
   ]),
-  ...forbid('The weather rules import no package.', ['ImportDeclaration[source.value=/^(?!\\.|zod$)/]']),
+  ...forbid('The weather rules import no package.', [
+    'ImportDeclaration[source.value=/^(?!\\.|(zod|vlq)$)/]',
+  ]),
 ];
 
 const restrict = (files, rules) => ({

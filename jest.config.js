@@ -4,7 +4,10 @@ const project = (phone) => ({
   displayName: phone,
   // The server, the pure rules and the browser tests run under Node's own runner.
   testMatch: ['<rootDir>/src/**/*.test.js'],
-  testPathIgnorePatterns: ['/src/services/weather/', phone === 'ios' ? '.android.test.js' : '.ios.test.js'],
+  testPathIgnorePatterns: [
+    '/src/services/(contract|weather)/',
+    phone === 'ios' ? '.android.test.js' : '.ios.test.js',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/e2e/phone/nativeModules.js'],
   moduleNameMapper: {

@@ -31,9 +31,14 @@ try {
   fail(error);
 }
 
-const files = filesIn(['src/services/weather', 'server', 'sandbox', 'bench', 'e2e']).filter((file) =>
-  file.endsWith('.test.js'),
-);
+const files = filesIn([
+  'src/services/contract',
+  'src/services/weather',
+  'server',
+  'sandbox',
+  'bench',
+  'e2e',
+]).filter((file) => file.endsWith('.test.js'));
 const concurrency = Math.max(2, availableParallelism() - 1);
 const results = [
   await runTests(['node_modules/jest/bin/jest.js']),

@@ -38,7 +38,8 @@ export const RATE_LIMITS = {
  * @returns {(key: string) => Promise<unknown>}
  */
 export function createLimiter(rate) {
-  const limiter = new RateLimiterMemory(rate);
+  // A prefix would make a new string to look up on every request.
+  const limiter = new RateLimiterMemory({ ...rate, keyPrefix: '' });
   return (key) =>
     limiter.consume(key).catch((/** @type {{ msBeforeNext: number }} */ { msBeforeNext }) => {
       throw rateLimited('Too many requests. Try again shortly.', msBeforeNext);

@@ -1,9 +1,10 @@
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
 import { createHash, randomBytes } from 'node:crypto';
-import { and, desc, eq, inArray, isNotNull, lte, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, lte, notExists } from 'drizzle-orm';
 import { DAY } from '../../src/services/weather/time.js';
 import { createAccessCache } from '../accessCache.js';
+import { batchReads, isAnyKey } from '../batchedReads.js';
 import { hasAccess } from '../billing/subscriptions.js';
 import { sessions } from '../schema/account.js';
 import { devices } from '../schema/push.js';
@@ -20,17 +21,16 @@ const hash = (token) => createHash('sha256').update(token).digest('hex');
 
 /** @param {Context} context */
 export function createSessions({ db, clock }) {
-  // Prepared, because every active session is read again twice a minute.
-  const byHash = db
-    .select()
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('hash')))
-    .prepare('');
+  // Every active session is read again twice a minute.
+  const withHash = batchReads(
+    db.select().from(sessions).where(isAnyKey(sessions.tokenHash)).prepare(''),
+    (session) => session.tokenHash,
+  );
 
   const valid = createAccessCache(clock, async (token) => {
     if (!TOKEN_SHAPE.test(token)) return undefined;
     const now = clock();
-    const [session] = await byHash.execute({ hash: hash(token) });
+    const [session] = await withHash(hash(token));
     if (!session || session.expiresAt.getTime() <= now) return undefined;
     const { tokenHash: id, userId } = session;
     const renewed = now + SESSION_LIFETIME;

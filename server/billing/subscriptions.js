@@ -1,6 +1,7 @@
 /** @import { Database } from '../database.js' */
 /** @import { StoreAnswer, SubscriptionKey } from '../providers/store.js' */
 import { and, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
+import { batchReads, isAnyKey } from '../batchedReads.js';
 import { subscriptions } from '../schema/billing.js';
 import { nextCheck, OUTAGE_ALLOWANCE, WITH_ACCESS } from './access.js';
 
@@ -42,9 +43,9 @@ export function prepareSubscriptionsOf(db) {
   const query = db
     .select()
     .from(subscriptions)
-    .where(and(eq(subscriptions.userId, sql.placeholder('userId')), ne(subscriptions.status, 'replaced')))
+    .where(and(isAnyKey(subscriptions.userId), ne(subscriptions.status, 'replaced')))
     .prepare('');
-  return (/** @type {string} */ userId) => query.execute({ userId });
+  return batchReads(query, (subscription) => subscription.userId);
 }
 
 /**

@@ -26,7 +26,7 @@ import { KEPT_FOR } from './rows.js';
 const FORECAST_COST = 5;
 
 /** Part of each stored forecast's key. Raise it when the snapshot's shape changes. */
-const FORMAT = 2;
+const FORMAT = 3;
 
 /** How long a fetch may keep someone from an older forecast that would do. A healthy provider needs less. */
 const PATIENCE = 600;

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { constructedReply } from '../../e2e/support/forecasts.js';
 import { DENVER, placeNumber, startServer } from '../../e2e/support/server.js';
+import { expand } from '../../src/services/contract/compact.js';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { liveWeather } from '../providers/settings.js';
 
@@ -56,6 +57,15 @@ test('the forecast is compressed for a client that accepts it, and kept out of H
   });
   assert.equal(response.headers['cache-control'], 'no-store');
   assert.deepEqual(JSON.parse(gunzipSync(response.rawPayload)), (await forecast()).body);
+});
+
+test('only a client that asks for compact hours gets them, and they expand to the same forecast', async (t) => {
+  const { app, user, url, forecast } = await start(t);
+  const headers = { authorization: `Bearer ${user.token}`, accept: 'application/json; hours=compact' };
+  const [sent, plain] = [(await app.inject({ url, headers })).json(), (await forecast()).body];
+  assert.equal(typeof sent.hours.temp, 'string');
+  assert.ok(Array.isArray(plain.hours.temp));
+  assert.deepEqual(expand(sent), plain);
 });
 
 test('a bad reply never replaces a good forecast, and the next good one does', async (t) => {

@@ -2,14 +2,15 @@
 /** @import { Places } from '../places/places.js' */
 /** @import { Forecasts } from './forecasts.js' */
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gunzipSync, gzip } from 'node:zlib';
+import { COMPACT } from '../../src/services/contract/compact.js';
 import { glancesSchema, revisionQuery } from '../../src/services/contract/forecast.js';
 import { placeParams } from '../../src/services/contract/places.js';
 import { glanceAt } from '../../src/services/weather/outlook/outlook.js';
 import { forScreen } from './forecasts.js';
-import { toJson } from './packing.js';
+import { plainGzip } from './packing.js';
 
-const PLAIN = { 'content-type': 'application/json; charset=utf-8', vary: 'accept-encoding' };
+const PLAIN = { 'content-type': 'application/json; charset=utf-8', vary: 'accept, accept-encoding' };
 const GZIPPED = { ...PLAIN, 'content-encoding': 'gzip' };
 
 /**
@@ -35,7 +36,8 @@ export function addForecastRoutes(api, { context, places, forecasts }) {
     async (request, reply) => {
       const place = await places.find(request, request.params.id, request.query.revision);
       const packed = await forecasts.packed(place, forScreen(request.payer));
-      return choosesGzip(request, reply) ? packed.gzip : toJson(packed);
+      const bytes = request.headers.accept?.includes(COMPACT) ? packed.gzip : plainGzip(packed);
+      return choosesGzip(request, reply) ? bytes : gunzipSync(bytes);
     },
   );
 

@@ -1,12 +1,13 @@
 /** @import { NewPlace, Place, PlaceChanges, Position } from '../../src/services/contract/places.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../src/services/contract/limits.js';
 import { findDuplicate, hasMoved } from '../../src/services/weather/geo.js';
 import { reorder } from '../../src/services/weather/order.js';
 import { REMEMBER_FOR } from '../accessCache.js';
+import { batchReads, isAnyKey } from '../batchedReads.js';
 import { ApiError } from '../errors.js';
 import { users } from '../schema/account.js';
 import { places } from '../schema/places.js';
@@ -101,11 +102,10 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
    * @type {LRUCache<string, { sessionId: string, place: Place }>}
    */
   const known = new LRUCache({ max: 20_000, ttl: REMEMBER_FOR, ttlResolution: 1000 });
-  const byId = db
-    .select(shown)
-    .from(places)
-    .where(and(eq(places.userId, sql.placeholder('userId')), eq(places.id, sql.placeholder('id'))))
-    .prepare('');
+  const withId = batchReads(
+    db.select({ owner: places.userId, place: shown }).from(places).where(isAnyKey(places.id)).prepare(''),
+    ({ place }) => place.id,
+  );
 
   /**
    * @template Result
@@ -130,8 +130,9 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
         revision === undefined ? !cached?.place.isDeviceLocation : cached?.place.revision === revision;
       if (cached?.sessionId === sessionId && isRight) return cached.place;
 
-      const [place] = await byId.execute({ userId, id });
-      if (!place) throw placeNotFound();
+      const [row] = await withId(id);
+      if (row?.owner !== userId) throw placeNotFound();
+      const { place } = row;
       known.set(id, { sessionId, place });
       if (revision === undefined || revision === place.revision) return place;
       throw new ApiError(409, 'place_moved', 'That place has moved.');

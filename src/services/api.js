@@ -1,5 +1,6 @@
 /** @import { ErrorCode } from './contract/errors.js' */
 import Constants from 'expo-constants';
+import { COMPACT } from './contract/compact.js';
 import { VERSION_HEADER } from './contract/limits.js';
 import { queryClient } from './queryClient';
 import { closeSession, useSession, watchSession } from './session';
@@ -55,6 +56,7 @@ async function send(method, path, body, token) {
     const response = await fetch(`${serverUrl()}/v1${path}`, {
       method,
       headers: {
+        accept: `application/json; ${COMPACT}`,
         [VERSION_HEADER]: String(Constants.expoConfig?.version),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),

@@ -1,7 +1,7 @@
-/** @import { Snapshot } from '../contract/forecast.js' */
 /** @import { Place } from '../contract/places.js' */
 import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { codeOf, request } from '../api';
+import { expand } from '../contract/compact.js';
 import { FRESH_FOR } from '../contract/limits.js';
 import { now } from '../device/clock';
 import { queryClient } from '../queryClient';
@@ -47,8 +47,7 @@ const oldReplies = new Map();
 
 /** @param {Place} place */
 async function fetchForecast(place) {
-  /** @type {Snapshot} */
-  const snapshot = await requestAbout('GET', place, 'forecast');
+  const snapshot = expand(await requestAbout('GET', place, 'forecast'));
   if (isFresh(snapshot, now())) oldReplies.delete(place.id);
   else oldReplies.set(place.id, (oldReplies.get(place.id) ?? 0) + 1);
   return snapshot;
