@@ -60,7 +60,7 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
         .last()
         .tap(),
     type: (text) => page.getByRole('textbox').and(page.locator(':not([type=time])')).fill(text),
-    textOf: (testId) => page.getByTestId(testId).innerText(),
+    textOf: async (testId) => (await page.getByTestId(testId).innerText()).replaceAll('\u00a0', ' '),
     labelsIn: (testId) =>
       page
         .getByTestId(testId)

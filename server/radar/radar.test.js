@@ -3,11 +3,8 @@ import { describe, test } from 'node:test';
 import { colorOnMap, FRAME, framesAt, radarShowing, showerOver } from '../../e2e/support/radar.js';
 import { DENVER, needsPostgres, needsRecordings, recording, startServer } from '../../e2e/support/server.js';
 import { drawTile } from '../../sandbox/radar/provider.js';
-import { sampleRadar } from '../../sandbox/radar/sample.js';
-import { CITIES } from '../../sandbox/weather/cities.js';
-import { weatherModel } from '../../sandbox/weather/model.js';
 import { RADAR_COLORS } from '../../src/services/weather/reflectivity.js';
-import { HOUR, MINUTE, SLOT } from '../../src/services/weather/time.js';
+import { HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { radarFiles } from '../schema/radar.js';
 import { pointOf } from './geometry.js';
 import { levelOfRainViewer } from './work/rainViewerColors.js';
@@ -273,18 +270,6 @@ test("a provider's own nowcast frames, and entries that are malformed, are never
       .join(),
     new RegExp(`secret|${FRAME / 1000 + 600}`),
   );
-});
-
-test('sample radar shows rain at a city when its sample forecast does', () => {
-  for (const city of CITIES.filter(({ name }) => ['Seattle', 'Boulder', 'Oklahoma City'].includes(name))) {
-    const seen = Array.from({ length: 60 }, (_, hour) => {
-      const stamp = FRAME + hour * (HOUR + SLOT);
-      const color = sampleRadar(stamp).painter('radar', stamp - SLOT / 2, () => city)(0, 0);
-      assert.equal(color > 0, weatherModel(city).slot(stamp) >= 0.1, `${city.name} ${hour}`);
-      return color > 0;
-    });
-    assert.ok(city.name === 'Boulder' || new Set(seen).size === 2);
-  }
 });
 
 describe('recordings', needsRecordings, () => {

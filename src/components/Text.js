@@ -1,5 +1,6 @@
 /** @import { TextProps, TextStyle } from 'react-native' */
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { unbroken } from '../services/weather/units.js';
 import { colors } from './theme';
 import { typeface } from './typeface';
 
@@ -46,11 +47,16 @@ const tones = StyleSheet.create({
   alarm: { color: colors.alarm },
 });
 
+/** @param {import('react').ReactNode} part */
+const keptWhole = (part) => (typeof part === 'string' ? unbroken(part) : part);
+
 /** @param {TextProps & { variant?: keyof typeof VARIANTS, tone?: keyof typeof tones }} props */
-export const Text = ({ variant = 'body', tone = 'text', style, ...props }) => (
+export const Text = ({ variant = 'body', tone = 'text', style, children, ...props }) => (
   <NativeText
     maxFontSizeMultiplier={VARIANTS[variant][2]}
     style={[variants[variant], tones[tone], style]}
     {...props}
-  />
+  >
+    {Array.isArray(children) ? children.map(keptWhole) : keptWhole(children)}
+  </NativeText>
 );

@@ -118,7 +118,7 @@ export function Alerts() {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6, marginBottom: 8 },
+  group: { gap: 6, marginVertical: 4 },
   list: { gap: space.gap },
   inset: { paddingHorizontal: space.gutter },
   centred: { textAlign: 'center' },

@@ -48,7 +48,7 @@ const Unconfirmed = ({ isChecking }) => (
 );
 
 const Benefits = () => (
-  <Pitch title="Know what the weather means for you">
+  <Pitch title={'Know what the weather means for\u00a0you'}>
     <Feature
       icon={CloudRain}
       color={colors.water}

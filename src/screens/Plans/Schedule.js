@@ -7,7 +7,7 @@ import { Options } from '../../components/Options';
 import { Text } from '../../components/Text';
 import { FieldError } from '../../components/TextField';
 import { space } from '../../components/theme';
-import { TimeField } from '../../components/TimeField/TimeField';
+import { TimeRange } from '../../components/TimeField/TimeRange';
 import { dateChoice } from '../../services/weather/dayWords.js';
 import { addMinutes, lengthOf } from '../../services/weather/plans/windows.js';
 import { addDays, localDate, WEEKDAYS } from '../../services/weather/time.js';
@@ -72,20 +72,21 @@ export function Schedule({ plan, reader, problem, onChange }) {
       )}
       <FieldError text={problem?.field === 'days' && problem.message} />
       <View style={styles.times}>
-        <Text variant="small">From</Text>
-        <TimeField
-          label="From"
-          time={from}
+        <TimeRange
+          from={{
+            label: 'From',
+            time: from,
+            onChange: (time) => change({ from: time, to: addMinutes(time, lengthOf(plan)) }),
+          }}
+          to={{ label: 'Until', time: to, onChange: (time) => change({ to: time }) }}
           hour12={reader.hour12}
-          onChange={(time) => change({ from: time, to: addMinutes(time, lengthOf(plan)) })}
-        />
-        <Text variant="small">to</Text>
-        <TimeField label="Until" time={to} hour12={reader.hour12} onChange={(time) => change({ to: time })} />
-        {to < from && to !== '00:00' && (
-          <Text variant="caption" tone="muted">
-            the next day
-          </Text>
-        )}
+        >
+          {to < from && to !== '00:00' && (
+            <Text variant="caption" tone="muted">
+              the next day
+            </Text>
+          )}
+        </TimeRange>
       </View>
       <FieldError text={problem?.field === 'time' && problem.message} />
     </View>
@@ -94,5 +95,5 @@ export function Schedule({ plan, reader, problem, onChange }) {
 
 const styles = StyleSheet.create({
   edgeToEdge: { flexDirection: 'row', marginHorizontal: -space.gutter },
-  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, marginVertical: 6 },
+  times: { marginVertical: 6 },
 });

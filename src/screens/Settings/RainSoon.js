@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { TimeField } from '../../components/TimeField/TimeField';
+import { TimeRange } from '../../components/TimeField/TimeRange';
 import { Toggle } from '../../components/Toggle';
 import { usePreferences } from '../../services/account/settings';
 import { useRainSoon } from '../../services/alerts/rainSoon';
@@ -33,22 +33,11 @@ export function RainSoon() {
               onSelect={(placeId) => change({ placeId })}
             />
           </View>
-          <View style={[styles.row, styles.wrapping]}>
-            <Text variant="small">From</Text>
-            <TimeField
-              label="Rain soon, from"
-              time={watch.from}
-              hour12={hour12}
-              onChange={(from) => change({ from })}
-            />
-            <Text variant="small">to</Text>
-            <TimeField
-              label="Rain soon, until"
-              time={watch.to}
-              hour12={hour12}
-              onChange={(to) => change({ to })}
-            />
-          </View>
+          <TimeRange
+            from={{ label: 'Rain soon, from', time: watch.from, onChange: (from) => change({ from }) }}
+            to={{ label: 'Rain soon, until', time: watch.to, onChange: (to) => change({ to }) }}
+            hour12={hour12}
+          />
         </>
       )}
     </View>
@@ -58,7 +47,6 @@ export function RainSoon() {
 const styles = StyleSheet.create({
   section: { gap: 4, paddingVertical: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  wrapping: { flexWrap: 'wrap' },
   words: { flex: 1 },
   places: { flexDirection: 'row', marginHorizontal: -space.gutter },
 });

@@ -79,3 +79,9 @@ export const windDirection = (degrees) => ({
   // The mark after it asks for the plain arrow, which a phone would otherwise draw as an emoji.
   glyph: `${ARROWS[Math.round(degrees / 45) % 8]}\ufe0e`,
 });
+
+/**
+ * A figure stays on one line with its unit.
+ * @param {string} text
+ */
+export const unbroken = (text) => text.replace(/(\d) (?=mm|cm|in\b|km\/h|mph|min\b|m\/s|[AP]M)/g, '$1\u00a0');

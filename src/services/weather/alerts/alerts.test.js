@@ -82,6 +82,12 @@ test('two storms within the six hours are both covered, since no second push wil
   );
 });
 
+test('an entry that ended with its day says midnight', () => {
+  const [gale] = found(during(15, 24, { wind_gusts_10m: 95 }));
+  const reader = { ...METRIC, hour12: true, now: NOW + 24 * HOUR, ownOffset: 0 };
+  assert.match(describeHazard(gale, reader, true), /^From 3 PM to midnight yesterday,/);
+});
+
 test('an entry reads from now while it is in force, and with its day once it is over', () => {
   const [gale] = found(during(15, 17, { wind_gusts_10m: 95 }));
   const read = (hours, isOver) =>

@@ -3,7 +3,7 @@
 import { capitalised, listed } from '../dayWords.js';
 import { LIMITS } from '../outlook/events.js';
 import { fill } from '../statements/fill.js';
-import { daySuffix, formatHour, offsetAt } from '../time.js';
+import { daySuffix, formatClock, formatHour, offsetAt } from '../time.js';
 
 /** As on the storm card, a weaker gust is not worth naming. */
 const NOTABLE_GUST = 35;
@@ -77,9 +77,11 @@ function timeOf(hazard, reader, isOver) {
   const { start, end, zone, isBroken } = hazard;
   const { now, hour12, ownOffset } = reader;
   const [firstDay, lastDay] = [start, end - 1].map((time) => daySuffix(time, now, zone));
-  const from = formatHour(start, zone, hour12) + (firstDay === lastDay ? '' : firstDay);
+  const from = formatHour(start, zone, hour12) + (firstDay === lastDay ? '' : firstDay || ' today');
+  // "12 AM yesterday" would be the start of that day.
+  const to = formatClock(end, zone, false) === '00:00' ? 'midnight' : formatHour(end, zone, hour12);
   const span = isOver
-    ? `from ${from} to ${formatHour(end, zone, hour12)}${lastDay}`
+    ? `from ${from} to ${to}${lastDay}`
     : fill('{hazard:span}', { hazard }, { ...reader, zone });
   // A start to the minute is an estimate, which radar may since have moved on Home.
   const told = span.replace(/^from (?=\d+:(?!00|15|30|45))/, 'from about ');

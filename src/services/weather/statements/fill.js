@@ -2,16 +2,18 @@
 /** @import { Facts } from './types.js' */
 import { clockOfDay, formatDays, formatWindow } from '../dayWords.js';
 import {
+  DAY,
   dayAhead,
   daysBetween,
   formatHour,
+  HOUR,
   localDate,
   spokenClock,
   spokenPart,
   spokenTime,
   weekday,
 } from '../time.js';
-import { formatPrecip, formatSnow, formatTemp, formatTempChange, formatWind } from '../units.js';
+import { formatPrecip, formatSnow, formatTemp, formatTempChange, formatWind, unbroken } from '../units.js';
 import { formatWarningTime } from '../warnings.js';
 
 /**
@@ -23,15 +25,13 @@ function formatSpan({ start, end, isOpen }, { now, zone, hour12 }) {
   const time = (/** @type {number} */ instant) => spokenTime(instant, now, zone, hour12);
   if (start <= now) return isOpen ? 'for now' : `until about ${time(end)}`;
   if (isOpen) return `from about ${time(start)}`;
-  const isOneDay = dayAhead(start, now, zone) === dayAhead(end, now, zone);
-  return `from ${isOneDay ? spokenClock(start, now, zone, hour12) : time(start)} to ${time(end)}`;
+  const [firstDay, lastDay] = [start, end].map((instant) => dayAhead(instant, now, zone));
+  // "From 18:00 to 19:00 tomorrow" would pass for one hour.
+  const isLong = end - start >= DAY - HOUR;
+  const today = localDate(start, zone) === localDate(now, zone) ? ' today' : ' tonight';
+  const day = firstDay === lastDay ? '' : firstDay || (isLong ? today : '');
+  return `from ${spokenClock(start, now, zone, hour12)}${day} to ${time(end)}`;
 }
-
-/**
- * A figure stays on one line with its unit.
- * @param {string} text
- */
-const unbroken = (text) => text.replace(/(\d) (?=mm|cm|in\b|km\/h|mph|m\/s|[AP]M)/g, '$1\u00a0');
 
 /** @type {Record<string, (value: any, reader: Reader) => string>} */
 const FORMATS = {

@@ -7,6 +7,8 @@ import { AIR } from './catalogue/air.js';
 import { COLD } from './catalogue/cold.js';
 import { DAY_HAZARDS } from './catalogue/dayHazards.js';
 import { DAY_NOTE } from './catalogue/dayNote.js';
+import { DAY_RAIN } from './catalogue/dayRain.js';
+import { DRY } from './catalogue/dry.js';
 import { OFFICIAL, OFFICIAL_STORM } from './catalogue/official.js';
 import { PLANS } from './catalogue/plans.js';
 import { EVENING_FIGURES, MORNING_FIGURES } from './catalogue/pushed.js';
@@ -16,6 +18,7 @@ import { SNOW_AND_ICE } from './catalogue/snowAndIce.js';
 import { STORM_CARD } from './catalogue/stormCard.js';
 import { THUNDER_AND_WIND } from './catalogue/thunderAndWind.js';
 import { WARMTH } from './catalogue/warmth.js';
+import { WEEKEND } from './catalogue/weekend.js';
 import { WEEK_HAZARDS } from './catalogue/weekHazards.js';
 import { WEEKLY } from './catalogue/weekly.js';
 
@@ -39,6 +42,7 @@ const BRIEFING = {
   ...THUNDER_AND_WIND,
   ...SNOW_AND_ICE,
   ...RAIN,
+  ...DRY,
   ...COLD,
   ...WARMTH,
   ...AIR,
@@ -97,7 +101,7 @@ export const KINDS = {
     purpose:
       'The note on one day. Its screen already shows the high, the low, amounts, wind, UV and every hour. Say what ' +
       'kind of day it is, how it compares, and how to plan around it.',
-    statements: { ...OFFICIAL, ...DAY_HAZARDS, ...DAY_NOTE },
+    statements: { ...OFFICIAL, ...DAY_HAZARDS, ...DAY_RAIN, ...DAY_NOTE },
     reach: DAY,
     maxStatements: 3,
     maxAdvice: 2,
@@ -110,7 +114,7 @@ export const KINDS = {
   weekly: {
     purpose:
       'The summary of seven days, above a list of them. Pick out the days that matter for making plans.',
-    statements: { ...OFFICIAL, ...WEEK_HAZARDS, ...WEEKLY },
+    statements: { ...OFFICIAL, ...WEEK_HAZARDS, ...WEEKLY, ...WEEKEND },
     reach: 7 * DAY,
     maxStatements: 6,
     maxAdvice: 2,

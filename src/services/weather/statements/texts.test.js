@@ -63,6 +63,19 @@ test('of a light shower and 8 mm later, the larger is timed', () => {
     assert.match(text, /8 mm.*from 17:00 to 19:00|from 17:00 to 19:00.*8 mm/);
 });
 
+test('a soaking after a wetter spell is not called the main rain', () => {
+  const hourly = layers(during(10, 14, wet(10)), during(19, 21, wet(4)));
+  const texts = allTexts({ now: at('07:00'), hourly }).join('\n');
+  assert.doesNotMatch(texts, /main rain|properly wet/);
+  assert.match(texts, /spell of rain brings 8 mm/);
+  assert.match(texts, /wet again from 19:00/);
+});
+
+test('rain that lasts over a day says on which day it starts', () => {
+  for (const text of allTexts({ now: at('07:00'), hourly: during(18, 43, wet(2)) }))
+    assert.match(text, /from 18:00 today to 19:00 tomorrow/);
+});
+
 test("the morning's cold is said, with what it feels like", () => {
   const options = { now: at('05:45'), hourly: temperatures({ 6: 2, 14: 19 }, 6) };
   for (const text of allTexts(options)) assert.match(text, /2° that feels like −4°/);
