@@ -101,7 +101,7 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
    * Each entry serves only the session that read it, so an account that is deleted and made again sees none.
    * @type {LRUCache<string, { sessionId: string, place: Place }>}
    */
-  const known = new LRUCache({ max: 20_000, ttl: REMEMBER_FOR, ttlResolution: 1000 });
+  const known = new LRUCache({ max: 20_000, ttl: REMEMBER_FOR, ttlResolution: 1000, ttlAutopurge: true });
   const withId = batchReads(
     db.select({ owner: places.userId, place: shown }).from(places).where(isAnyKey(places.id)).prepare(''),
     ({ place }) => place.id,
