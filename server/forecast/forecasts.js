@@ -184,9 +184,9 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
       const now = clock();
       return places.map(({ id, revision, timezone }, index) => {
         const entry = bestForRow(cells[index]);
-        const snapshot = entry && unpack(entry);
+        const snapshot = entry ? unpack(entry, asBrief) : null;
         const zone = snapshot?.zone ?? zoneAround(timezone, now);
-        return { id, revision, zone, snapshot: snapshot ? asBrief(snapshot) : null };
+        return { id, revision, zone, snapshot };
       });
     },
   };

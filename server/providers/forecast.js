@@ -42,8 +42,9 @@ export const BRIEF = {
 
 /**
  * A full snapshot without the hourly columns that a brief one lacks.
- * @param {Snapshot} snapshot
- * @returns {Snapshot}
+ * @template {{ hours: object }} Full
+ * @param {Full} snapshot
+ * @returns {Full}
  */
 export const asBrief = (snapshot) => ({
   ...snapshot,

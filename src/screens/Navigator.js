@@ -3,7 +3,7 @@
 /** @import { Routes } from './routes' */
 import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { createContext, lazy, Suspense, use } from 'react';
+import { createContext, lazy, Suspense, use, useDeferredValue } from 'react';
 import { Screen } from '../components/Screen';
 import { colors } from '../components/theme';
 import { Alerts } from './Alerts/Alerts';
@@ -26,6 +26,16 @@ const Places = lazy(async () => ({ default: (await import('./Places/Places')).Pl
 // The same goes for the map.
 const Radar = lazy(async () => ({ default: (await import('./Radar/screens')).Radar }));
 const Pin = lazy(async () => ({ default: (await import('./Radar/screens')).Pin }));
+
+/**
+ * An empty sky until a screen's code is there. It is not left to Suspense's fallback, which React shows for at least
+ * 300 ms.
+ * @param {{ children: import('react').ReactNode }} props
+ */
+function OnceLoaded({ children }) {
+  const isLoaded = useDeferredValue(true, false);
+  return <Suspense fallback={<Screen />}>{isLoaded ? children : <Screen />}</Suspense>;
+}
 
 const StageContext = createContext(/** @type {Stage} */ ('signedOut'));
 
@@ -54,17 +64,17 @@ const SCREENS = {
   Week: { screen: () => <Week />, linking: 'week' },
   Radar: {
     screen: () => (
-      <Suspense fallback={<Screen />}>
+      <OnceLoaded>
         <Radar />
-      </Suspense>
+      </OnceLoaded>
     ),
     linking: 'radar',
   },
   Pin: {
     screen: () => (
-      <Suspense fallback={<Screen />}>
+      <OnceLoaded>
         <Pin />
-      </Suspense>
+      </OnceLoaded>
     ),
     linking: 'pin',
   },
@@ -85,9 +95,9 @@ const SCREENS = {
   Alerts: { screen: () => <Alerts />, linking: 'alerts' },
   Places: {
     screen: () => (
-      <Suspense fallback={<Screen />}>
+      <OnceLoaded>
         <Places />
-      </Suspense>
+      </OnceLoaded>
     ),
     linking: 'places',
   },

@@ -2,7 +2,7 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { Button, IconButton } from '../../components/Button';
@@ -24,6 +24,9 @@ import { PushesOffBanner } from '../notifications';
 import { useGoBack, useNavigator } from '../routes';
 import { STARTERS } from './drafts';
 import { PlanCard } from './PlanCard';
+
+/** Enough plans to fill a tall phone. */
+const FIRST_DRAWN = 6;
 
 function Starters() {
   const navigation = useNavigator();
@@ -58,6 +61,8 @@ export function Plans({ planId }) {
   const { coming, error, refetch } = usePlans();
   const sources = useSources(coming?.map(({ place }) => place) ?? []);
   const openId = planId ?? coming?.[0]?.plan.id;
+  // Each verdict needs its place's outlook, so the screen does not wait for the plans that are out of sight.
+  const drawn = useDeferredValue(MAX_PLANS, planId ? MAX_PLANS : FIRST_DRAWN);
   const cause = kindOf(error) === 'offline' ? 'No connection' : 'The service is not answering';
   useEffect(() => void refetch({ cancelRefetch: false }), [refetch]);
 
@@ -98,7 +103,7 @@ export function Plans({ planId }) {
           </Message>
         )}
         {coming?.length === 0 && <Starters />}
-        {coming?.map((each) => (
+        {coming?.slice(0, drawn).map((each) => (
           <View
             key={each.plan.id}
             onLayout={({ nativeEvent }) => {
