@@ -32,8 +32,10 @@ export function sampleForecast(point, query, now) {
   const label = (/** @type {number} */ time) => new Date(time + offset).toISOString().slice(0, 16);
   const midnight = floorTo(now + offset, DAY) - offset;
   const days = Number(query.get('forecast_days') ?? 7);
+  // The hours that are asked for may reach past the days.
+  const hoursAhead = Math.max(days * 24, Number(query.get('forecast_hours')));
   // As at the real provider, hourly labels leave out the offset's part hour.
-  const hours = steps((days + 2) * 24, midnight - DAY, HOUR).map((time) => ({
+  const hours = steps(hoursAhead + 2 * 24, midnight - DAY, HOUR).map((time) => ({
     ...model.at(time + (offset % HOUR)),
     time: label(time),
   }));

@@ -178,7 +178,7 @@ async function record({ db, clock }, userIds, warnings) {
  * @param {Warnings} warnings
  * @param {string} agencyId
  */
-export async function tellWarnings(context, warnings, agencyId) {
+async function tellWarnings(context, warnings, agencyId) {
   const { db, clock } = context;
   const now = clock();
   const { at } = await warnings.current();

@@ -4,6 +4,7 @@ import { gunzipSync } from 'node:zlib';
 import { constructedReply } from '../../e2e/support/forecasts.js';
 import { DENVER, placeNumber, startServer } from '../../e2e/support/server.js';
 import { expand } from '../../src/services/contract/compact.js';
+import { comparedSpan } from '../../src/services/weather/compare.js';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { liveWeather } from '../providers/settings.js';
 
@@ -66,6 +67,15 @@ test('only a client that asks for compact hours gets them, and they expand to th
   assert.equal(typeof sent.hours.temp, 'string');
   assert.ok(Array.isArray(plain.hours.temp));
   assert.deepEqual(expand(sent), plain);
+});
+
+test('a place that was never opened can be compared on the 14th day', async (t) => {
+  const { signIn, clock } = await startServer(t);
+  const user = await signIn();
+  await user.addPlace(DENVER);
+  const [overview] = (await user.call('GET', '/v1/overviews')).body;
+  const { high } = comparedSpan(overview, clock(), { date: '2027-01-18', part: 'evening' });
+  assert.equal(typeof high, 'number');
 });
 
 test('a bad reply never replaces a good forecast, and the next good one does', async (t) => {

@@ -4,7 +4,7 @@ import { clockOn, HOUR, localDate } from '../../src/services/weather/time.js';
 import { giveBack, readAllowance, take } from '../allowances.js';
 import { zoneAround } from '../zones.js';
 
-export const DAILY_INSIGHTS = 200;
+const DAILY_INSIGHTS = 200;
 
 /** Failed and refused calls are refunded to the user but still billed to us. */
 export const DAILY_FAILURES = 50;

@@ -14,7 +14,7 @@ const HOURS_AHEAD = 9;
 const HOURS_BEHIND = 2;
 
 /** Up to ten variables cost one call, which is the least that a place can. */
-export const SCREEN = {
+const SCREEN = {
   current: 'weather_code,wind_gusts_10m',
   hourly: 'weather_code,wind_gusts_10m,cape,lifted_index,wind_speed_10m,wind_speed_80m',
   past_hours: HOURS_BEHIND,

@@ -30,7 +30,7 @@ export const FULL = {
 };
 
 /** What Places compares. Ten variables are the most that one billed call holds, and hours cost nothing. */
-export const BRIEF = {
+const BRIEF = {
   current: 'temperature_2m,weather_code,wind_gusts_10m',
   minutely_15: FULL.minutely_15,
   past_minutely_15: FULL.past_minutely_15,

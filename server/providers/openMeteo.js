@@ -8,7 +8,7 @@ import { ProviderError } from '../errors.js';
 import { createClient, parseReply, withQuery } from './http.js';
 
 /** What the smaller plans run at once. They queue the rest, and that wait would count against our timeouts. */
-export const DEFAULT_CONCURRENCY = 2;
+const DEFAULT_CONCURRENCY = 2;
 
 /** While the provider hangs, the queue would otherwise fill with calls that nobody waits for any more. */
 const LONGEST_WAIT = 8000;

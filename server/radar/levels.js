@@ -6,7 +6,6 @@ export const WET = ZERO_DBZ + WET_DBZ;
 
 /** Anything weaker is stored as no echo. */
 export const FAINTEST = ZERO_DBZ + 7;
-export const STRONGEST = 126;
 
 /** Added to the level of snow. The nowcast itself is given levels without it. */
 export const SNOW = 128;

@@ -36,7 +36,7 @@ const SECOND_LOOK_AFTER = 3000;
  */
 
 /** The changes that are waiting or on their way, oldest first. */
-export const useChanges = create(() => ({ pending: /** @type {Change<any>[]} */ ([]) }));
+const useChanges = create(() => ({ pending: /** @type {Change<any>[]} */ ([]) }));
 
 /** @type {Map<Resource<any>, Promise<unknown>>} */
 const lastInLine = new Map();

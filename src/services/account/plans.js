@@ -6,7 +6,7 @@ import { formatDate, localDate } from '../weather/time.js';
 import { billerOf } from './stores';
 
 /** @param {string | null} productId */
-export const planName = (productId) => (productId === PLANS.annual ? 'Annual' : 'Monthly');
+const planName = (productId) => (productId === PLANS.annual ? 'Annual' : 'Monthly');
 
 /** "7 days". @param {Period} period @param {number} [times] */
 const length = ({ unit, count }, times = 1) => `${count * times} ${unit}${count * times === 1 ? '' : 's'}`;

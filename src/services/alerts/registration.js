@@ -12,7 +12,7 @@ import { queryClient } from '../queryClient';
 import { watchSession } from '../session';
 import { MINUTE } from '../weather/time.js';
 
-export const TEST_PUSH = 'test push';
+const TEST_PUSH = 'test push';
 
 /** Null if this server sends no pushes, or until the phone has first been asked. */
 export function usePushPermission() {

@@ -5,7 +5,7 @@ import { say } from '../messages';
 import { titleOf } from '../weather/plans/activities.js';
 import { plansResource as resource } from './usePlans';
 
-export const PLAN_CHANGES = 'plan';
+const PLAN_CHANGES = 'plan';
 
 /** @param {Pick<Plan, 'id'>} plan */
 export const changeOf = ({ id }) => `${PLAN_CHANGES} ${id}`;
@@ -23,8 +23,7 @@ const settingsOf = ({ placeId, activity, name, date, weekdays, from, to, moves, 
  * @param {Plan} a
  * @param {Plan} b
  */
-export const isSamePlan = (a, b) =>
-  a.id === b.id && JSON.stringify(settingsOf(a)) === JSON.stringify(settingsOf(b));
+const isSamePlan = (a, b) => a.id === b.id && JSON.stringify(settingsOf(a)) === JSON.stringify(settingsOf(b));
 
 /**
  * Makes a plan, or changes it.

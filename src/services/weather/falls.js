@@ -45,7 +45,7 @@ export function fallOf(condition, temp, snow) {
 }
 
 /** Millimetres of water an hour from which rain is moderate, and over which it is heavy. */
-export const RAIN_RATES = { moderate: 2.5, heavy: 7.6 };
+const RAIN_RATES = { moderate: 2.5, heavy: 7.6 };
 
 /** The same for snow, whose water makes seven times the depth. */
 const SNOW_RATES = { moderate: 0.8, heavy: 2 };

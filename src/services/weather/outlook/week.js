@@ -7,7 +7,7 @@ import { daysOf } from './days.js';
 import { highest } from './runs.js';
 
 /** Degrees Celsius from one day's high to the next. */
-export const BIG_CHANGE = 8;
+const BIG_CHANGE = 8;
 
 /** From this chance on, a day or an hour is not counted on to stay dry. */
 export const UNSETTLED = 40;

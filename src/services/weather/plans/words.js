@@ -26,7 +26,7 @@ const LEAST_TOLD = 0.05;
  * @param {number} time
  * @param {Pick<Reader, 'now' | 'zone'>} reader
  */
-export function dayOfWindow(time, { now, zone }) {
+function dayOfWindow(time, { now, zone }) {
   const date = localDate(time, zone);
   const ahead = daysBetween(localDate(now, zone), date);
   if (Math.abs(ahead) <= 1) return ['yesterday', 'today', 'tomorrow'][ahead + 1];
