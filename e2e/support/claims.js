@@ -93,6 +93,7 @@ export const CLAIMS = {
   rainSoon: all(rains, isLater),
   showerSoon: all(rains, isLater, ({ water }) => water < 1),
   wetStartTomorrow: all(rains, lies('low', 'temperature_2m', 'at', 14 * HOUR)),
+  rainTomorrowMorning: all(rains, isLater),
   soakingLater: all(rains, isLater, ({ water }) => water >= 5),
   rainLater: all(rains, isLater),
   showersPossible: reaches('precipitation_probability', (chance) => chance >= 40),

@@ -12,7 +12,7 @@ import { DRY } from './catalogue/dry.js';
 import { OFFICIAL, OFFICIAL_STORM } from './catalogue/official.js';
 import { PLANS } from './catalogue/plans.js';
 import { EVENING_FIGURES, MORNING_FIGURES } from './catalogue/pushed.js';
-import { RAIN } from './catalogue/rain.js';
+import { PUSHED_RAIN, RAIN } from './catalogue/rain.js';
 import { SKY } from './catalogue/sky.js';
 import { SNOW_AND_ICE } from './catalogue/snowAndIce.js';
 import { STORM_CARD } from './catalogue/stormCard.js';
@@ -51,9 +51,18 @@ const BRIEFING = {
 };
 
 /** These would repeat a push's opening figures, or point to a screen. */
-const NOT_PUSHED = ['nothingMore', 'sameTomorrow', 'mildStartTomorrow', 'coldStartTomorrow'];
+const NOT_PUSHED = [
+  'nothingMore',
+  'sameTomorrow',
+  'mildStartTomorrow',
+  'coldStartTomorrow',
+  'wetStartTomorrow',
+];
 
-const PUSHED = Object.fromEntries(Object.entries(BRIEFING).filter(([id]) => !NOT_PUSHED.includes(id)));
+const PUSHED = {
+  ...Object.fromEntries(Object.entries(BRIEFING).filter(([id]) => !NOT_PUSHED.includes(id))),
+  ...PUSHED_RAIN,
+};
 
 /** The server pays for these, and a lock screen shows about four lines of one. */
 const PUSH_LIMITS = {

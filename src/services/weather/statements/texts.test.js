@@ -7,6 +7,7 @@ import { compose } from './compose.js';
 import { KINDS } from './kinds.js';
 import { offerOf } from './offer.js';
 import { presentText } from './present.js';
+import { textOf } from './words.js';
 
 const at = (clock) => `2027-01-05T${clock}Z`;
 const home = (options) => homeOf(constructedOutlook(options));
@@ -86,6 +87,24 @@ test('in the evening, tomorrow morning comes before tomorrow afternoon in any co
   const evening = offer({ now: at('20:30'), hourly });
   const written = { composition: compose(evening).toReversed(), writtenAt: evening.scene.now };
   assert.match(presentText(evening, { status: 'ready', written }, METRIC).text, /05:00.*14:00/);
+});
+
+test('the evening push times a wet morning, and gives its temperature once', () => {
+  const outlook = constructedOutlook({ now: at('20:00'), hourly: during(29, 33, wet(1)) });
+  const text = ownText(offerOf('evening', outlook), METRIC);
+  assert.match(text, /rain from 05:00 to 09:00/);
+  assert.doesNotMatch(text, /starts wet|wake to/);
+});
+
+test('an order becomes a statement when it joins one', () => {
+  const wetEvening = offer({ now: at('07:00'), hourly: during(17, 19, wet(4)) });
+  const plain = { wording: 0, joinsPrevious: true, advice: null };
+  const first = wetEvening.statements.find(({ id }) => id !== 'soakingLater').id;
+  const lines = [
+    { ...plain, id: first },
+    { ...plain, id: 'soakingLater', wording: 1 },
+  ];
+  assert.match(textOf(lines, wetEvening, METRIC), /, (and|but) you can expect 8/);
 });
 
 test('nothing is sunny after sunset or in a polar night', () => {

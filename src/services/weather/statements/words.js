@@ -70,7 +70,9 @@ function write(lines, offer, preferences) {
     const joins = line.joinsPrevious && openTone !== null && isPlain && !repeatsItself;
     if (joins) {
       const isContrast = [openTone, statement.tone].sort().join() === 'bad,good';
-      sentences.push(`${sentences.pop()}, ${isContrast ? 'but' : 'and'} ${clause}`);
+      // An order does not read well as the second half of a statement.
+      const second = clause.replace(/^expect /, 'you can expect ');
+      sentences.push(`${sentences.pop()}, ${isContrast ? 'but' : 'and'} ${second}`);
     } else sentences.push(clause);
 
     const chosen = LINKS[line.advice?.link ?? 'apart'];

@@ -246,3 +246,11 @@ export const RAIN = {
     },
   }),
 };
+
+export const PUSHED_RAIN = {
+  // A push has opened with the morning's temperature already.
+  rainTomorrowMorning: statement({
+    ...RAIN.wetStartTomorrow,
+    says: ['there is rain {spell:span}{gusts}', 'expect rain {spell:span}{gusts}'],
+  }),
+};
