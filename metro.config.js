@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getDefaultConfig } from 'expo/metro-config.js';
 
@@ -25,8 +26,9 @@ const STAND_IN_PACKAGES = new Map([
 
 const config = getDefaultConfig(root);
 
-// Metro's cache is shared by all checkouts on a machine, and what it keeps of the map's web view holds an absolute path.
-config.cacheVersion = root;
+// Metro's cache is shared by all checkouts on a machine. What it keeps of the map's web view holds an absolute path, and
+// what it keeps of the app's config holds the version.
+config.cacheVersion = `${root} ${JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')).version}`;
 
 // A module is evaluated when it is first used, so launch pays only for what Home touches.
 config.transformer.getTransformOptions = async () => ({

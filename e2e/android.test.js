@@ -133,7 +133,7 @@ describe('on Android', needsChromium, () => {
     await phone.see('Your report was sent');
     const [{ kind, reason, text }] = await phone.site.db.select().from(reports);
     assert.deepEqual([kind, reason], ['briefing', 'wrong']);
-    assert.ok((await phone.textOf('briefing')).includes(text));
+    assert.ok((await phone.textOf('briefing')).includes(text.replaceAll('\u00a0', ' ')));
   });
 
   test("fifty places take under half of Android's 6 MB, and no entry nears its 2 MB", async (t) => {
