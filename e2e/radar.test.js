@@ -198,7 +198,7 @@ describe('a replayed radar event', needsAll(needsChromium, needsRecordings), () 
 
   test('sets the clock, lies at its bounds, and shows only frames up to the clock', async (t) => {
     const { page, call } = await replay(t, ...STORMS);
-    await page.getByText(/^Rain for the next \d+ min/).waitFor();
+    await page.getByText(/^Rain for the next \d+\smin/).waitFor();
     const newest = async () =>
       (await call('GET', '/v1/radar')).body.frames.findLast(({ isForecast }) => !isForecast).time;
     assert.equal(await newest(), Date.parse('2016-07-11T22:50Z'));

@@ -6,6 +6,10 @@ import { launchChromium, PHONE, signedInState, startSite } from './site.js';
 
 export { eventually } from './eventually.js';
 
+/** The app keeps a figure with its unit by a no-break space, which Playwright allows for only in a string. */
+const anySpace = (text) =>
+  text instanceof RegExp ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text;
+
 let browser;
 after(async () => (await browser)?.close());
 
@@ -26,7 +30,11 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
     const { pathname } = new URL(request.url());
     if (pathname.startsWith('/v1/')) requests.push(`${request.method()} ${pathname}`);
   });
-  site.closers.push(() => context.close());
+  site.closers.push(async () => {
+    // A route's handler that is still at work would fail on the closed context, after its test has ended.
+    for (const each of [...context.pages(), context]) await each.unrouteAll({ behavior: 'ignoreErrors' });
+    await context.close();
+  });
   t.after(() => assert.deepEqual(errors, []));
 
   // The offset lives outside the page's own storage, and the clock keeps running for animations.
@@ -42,7 +50,7 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
   const cdp = await context.newCDPSession(page);
   const touch = (type, point) =>
     cdp.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
-  const visible = (locator) => locator.filter({ visible: true });
+  const withText = (text) => page.getByText(anySpace(text)).filter({ visible: true });
   const foreground = () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
   return {
@@ -51,9 +59,9 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
     requests,
     foreground,
     setPhoneTime,
-    see: (text) => visible(page.getByText(text)).first().waitFor(),
-    gone: (text) => visible(page.getByText(text)).first().waitFor({ state: 'detached' }),
-    shows: async (text) => (await visible(page.getByText(text)).count()) > 0,
+    see: (text) => withText(text).first().waitFor(),
+    gone: (text) => withText(text).first().waitFor({ state: 'detached' }),
+    shows: async (text) => (await withText(text).count()) > 0,
     tap: (name, role = 'button') =>
       page
         .getByRole(role, { name, exact: typeof name === 'string' })
