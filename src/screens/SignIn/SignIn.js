@@ -20,7 +20,7 @@ export function SignIn() {
             Ai Weather Forecast
           </Text>
           <Text tone="muted" style={styles.centred}>
-            Know what the weather means for you
+            Know what the weather means for&nbsp;you
           </Text>
         </View>
         <View style={styles.status}>
