@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 // `npm start` reads the options before it has installed anything, so this file uses no package.
 
-const PROVIDERS = [
+export const PROVIDERS = [
   'forecast',
   'geocoding',
   'air-quality',

@@ -2,18 +2,18 @@
 /** @import { Api } from '../server/context.js' */
 /** @import { Services } from '../server/services.js' */
 import AsyncLock from 'async-lock';
-import { eq, min } from 'drizzle-orm';
+import { eq, isNotNull, min, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { LEAD } from '../server/briefings/briefings.js';
 import { JOBS } from '../server/jobs.js';
 import { watches } from '../server/schema/alerts.js';
 import { subscriptions } from '../server/schema/billing.js';
 import { briefings } from '../server/schema/briefings.js';
+import { devices } from '../server/schema/notices.js';
 import { plans } from '../server/schema/plans.js';
-import { pushes } from '../server/schema/push.js';
 import { rainWatches } from '../server/schema/radar.js';
 import { runJob } from '../server/worker.js';
-import { MINUTE } from '../src/services/weather/time.js';
+import { ceilTo, MINUTE } from '../src/services/weather/time.js';
 
 const advanceSchema = z.object({
   advanceMinutes: z
@@ -23,7 +23,7 @@ const advanceSchema = z.object({
 });
 
 /**
- * When a job next has work to do.
+ * When a job other than the sender next has work to do.
  * @param {Services} services
  */
 async function nextWork({ context: { db } }) {
@@ -32,7 +32,7 @@ async function nextWork({ context: { db } }) {
       .select({ at: min(briefings.dueAt) })
       .from(briefings)
       .where(eq(briefings.stage, 'waiting')),
-    ...[briefings, watches, rainWatches, plans, pushes].map((table) =>
+    ...[briefings, watches, rainWatches, plans].map((table) =>
       db.select({ at: min(table.dueAt) }).from(table),
     ),
     ...[subscriptions.checkAt, subscriptions.acknowledgeAt].map((column) =>
@@ -40,22 +40,42 @@ async function nextWork({ context: { db } }) {
     ),
   ]);
   const times = others.map(([{ at }]) => at?.getTime() ?? Infinity);
-  return Math.min((waiting.at?.getTime() ?? Infinity) - LEAD.least, ...times);
+  return ceilTo(Math.min((waiting.at?.getTime() ?? Infinity) - LEAD.least, ...times), 1000);
 }
 
 /**
- * Moves a clock on, stopping to run the jobs at each minute in which they have work, as a worker would have.
+ * When the sender next has a phone to look at.
+ * @param {Services} services
+ */
+async function nextSend({ context: { db }, sender }) {
+  const at = sql`min(greatest(${devices.dueAt}, ${devices.heldUntil}))`.mapWith(devices.dueAt);
+  const [first] = await db.select({ at }).from(devices).where(isNotNull(devices.dueAt));
+  return (sender && first.at?.getTime()) ?? Infinity;
+}
+
+const SENDING = JOBS.filter(({ name }) => name === 'send-pushes');
+
+/**
+ * Moves a clock on, stopping to run the jobs whenever they have work, as a worker would have.
  * @param {Services} services
  * @param {(span: number) => void} advance
  * @param {number} span
  */
 export async function passTime(services, advance, span) {
-  for (let left = span; ;) {
-    for (const job of JOBS) await runJob(services, job, new AbortController().signal);
-    if (left <= 0) return;
-    const step = Math.min(left, Math.max(MINUTE, (await nextWork(services)) - services.context.clock()));
+  /** @param {typeof JOBS} jobs */
+  async function run(jobs) {
+    for (const job of jobs) await runJob(services, job, new AbortController().signal);
+  }
+  const { clock } = services.context;
+  await run(JOBS);
+  for (let left = span, sinceJobs = 0; left > 0;) {
+    const toJobs = Math.min(left, Math.max(MINUTE - sinceJobs, (await nextWork(services)) - clock()));
+    const step = Math.min(toJobs, Math.max(1000, (await nextSend(services)) - clock()));
     advance(step);
     left -= step;
+    // While a push waits, the feeds are read each minute, so that it leaves only if it is still true.
+    sinceJobs = step === toJobs || sinceJobs + step >= MINUTE ? 0 : sinceJobs + step;
+    await run(sinceJobs ? SENDING : JOBS);
   }
 }
 

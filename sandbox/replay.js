@@ -57,8 +57,11 @@ function readForecast({ file, status, body }) {
   return { place: { name: 'Replayed place', lat, lon, timezone }, time };
 }
 
+/** @typedef {ReturnType<typeof loadReplays>} Replays */
+
 /** @param {ReplayOption[]} options */
 export function loadReplays(options) {
+  /** @type {Map<string, ReplayOption & { body: Buffer }>} */
   const files = new Map(
     options
       .filter(({ provider }) => provider !== 'radar')
@@ -71,21 +74,50 @@ export function loadReplays(options) {
   const feedFile = files.get('nws') ?? files.get('eccc');
   const feed = feedFile && readWarningFeed(parseOrNull(feedFile.body));
   const point = radar?.middle ?? feed?.point;
-  const isReplayed = (/** @type {Point} */ point) =>
-    forecast !== undefined && cellOf(point).key === cellOf(forecast.place).key;
+  const place = forecast?.place ?? (point && { name: 'Replayed place', ...point });
+  const named = new Set(options.map(({ provider }) => provider));
+  const cells = new Set(forecast && [cellOf(forecast.place).key]);
+  const isReplayed = (/** @type {Point} */ point) => cells.has(cellOf(point).key);
+  let zone = feed?.zone;
 
   return {
-    place: forecast?.place ?? (point && { name: 'Replayed place', ...point }),
+    place,
     time: forecast?.time ?? radar?.start ?? feed?.time ?? null,
-    has: (/** @type {string} */ provider) => options.some((option) => option.provider === provider),
+    has: (/** @type {string} */ provider) => (provider === 'radar' ? radar !== null : named.has(provider)),
     sourceAt: (/** @type {Point} */ point) => /** @type {Source} */ (isReplayed(point) ? 'replay' : 'sample'),
+
+    /**
+     * @param {string} provider
+     * @param {{ status: number | null, body: Buffer } | null} reply Null goes back to what the command line gave.
+     * @returns {{ isRelabelled: boolean, hasNewZone: boolean }} Whether some sample data has become replayed, and
+     *   whether the stand-in now puts places into another of NWS's zones.
+     */
+    replace(provider, reply) {
+      const [known, knownZone] = [named.size + cells.size, zone];
+      const given = options.find((option) => option.provider === provider && provider !== 'radar');
+      const file = reply
+        ? { provider, file: '', ...reply }
+        : given && { ...given, body: readFileSync(given.file) };
+      if (file) files.set(provider, file);
+      else files.delete(provider);
+      if (reply) named.add(provider);
+      const json = reply && parseOrNull(reply.body);
+      if (reply && provider === 'forecast') {
+        const { data: own } = placeSchema.safeParse(json);
+        for (const each of [place, own && { lat: own.latitude, lon: own.longitude }])
+          if (each) cells.add(cellOf(each).key);
+      }
+      if (provider === 'nws') zone ??= readWarningFeed(json).zone;
+      return { isRelabelled: named.size + cells.size > known, hasNewZone: zone !== knownZone };
+    },
 
     /** The file's bytes, or nothing where sample data should answer. @param {Call} call @param {number} now @returns {Reply | undefined} */
     answer(call, now) {
       const { provider, query } = call;
-      if (provider === 'radar') return radar ? radarReply(call, radar.at(now)) : undefined;
+      if (provider === 'radar' && !files.has('radar'))
+        return radar ? radarReply(call, radar.at(now)) : undefined;
       const isAboutPoint = provider === 'nws' && call.path.includes('/points/');
-      if (isAboutPoint && !files.has('nws-points')) return pointReply(call, feed?.zone);
+      if (isAboutPoint && !files.has('nws-points')) return pointReply(call, zone);
       const file = files.get(isAboutPoint ? 'nws-points' : provider);
       if (!file) return undefined;
       const reply = { status: file.status ?? 200, body: file.body };

@@ -15,9 +15,9 @@ import { addForecastRoutes } from './forecast/routes.js';
 import { addHealthRoute } from './health.js';
 import { addReportRoute } from './insights/reports.js';
 import { addInsightRoutes } from './insights/routes.js';
+import { addPushRoutes } from './notices/routes.js';
 import { addPlaceRoutes } from './places/routes.js';
 import { addPlanRoutes } from './plans/routes.js';
-import { addPushRoutes } from './push/routes.js';
 import { addRadarRoutes } from './radar/routes.js';
 import { addWarningRoutes } from './warnings/routes.js';
 

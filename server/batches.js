@@ -47,3 +47,18 @@ const ROWS_PER_INSERT = 1000;
 export async function insertAll(rows, insert) {
   for (const batch of batchesOf(rows, ROWS_PER_INSERT)) await insert(batch);
 }
+
+/**
+ * Whether a column holds one of many values. They travel as one parameter, which is far cheaper than one each.
+ * @param {import('drizzle-orm').Column} column
+ * @param {(string | number)[]} values
+ */
+export const isAmong = (column, values) => sql`${column} = any(${sql.param(values)})`;
+
+/**
+ * Rows as a table that a statement can read from.
+ * @param {object[]} rows
+ * @param {string} shape Its name and columns, such as "result (id uuid)".
+ */
+export const rowsOf = (rows, shape) =>
+  sql`jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb) as ${sql.raw(shape)}`;

@@ -79,6 +79,8 @@ export async function openPostgres(connectionString, timeout = DATABASE_TIMEOUT)
     connectionString,
     connectionTimeoutMillis: timeout,
     keepAlive: true,
+    // For a database that has stopped answering. The connection is then closed, and a new one is tried.
+    query_timeout: timeout + 1000,
   };
   const pool = new pg.Pool({
     ...connection,
@@ -87,8 +89,6 @@ export async function openPostgres(connectionString, timeout = DATABASE_TIMEOUT)
     statement_timeout: timeout,
     // It also frees the locks of a server that has stopped answering.
     idle_in_transaction_session_timeout: 2 * timeout,
-    // Our own limit is for a database that has stopped answering.
-    query_timeout: timeout + 1000,
   });
   pool.on('error', ignoreLostConnection);
   pool.on('connect', (client) => client.on('error', ignoreLostConnection));

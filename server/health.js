@@ -2,16 +2,18 @@
 /** @import { Api } from './context.js' */
 /** @import { Services } from './services.js' */
 import { healthSchema } from '../src/services/contract/health.js';
+import { checkTrouble } from './alerts/watches.js';
 import { describeError } from './errors.js';
 import { JOBS } from './jobs.js';
+import { pushTrouble } from './notices/phones.js';
 import { jobRuns } from './schema/jobs.js';
 
 /**
- * A late job leaves the status at 200, since taking this server away from its users would not help.
+ * Being degraded leaves the status at 200, since taking this server away from its users would not help.
  * @param {Api} api
  * @param {Services} services
  */
-export function addHealthRoute(api, { context: { db, clock, log }, database }) {
+export function addHealthRoute(api, { context: { db, clock, log }, database, warnings, sender }) {
   const startedAt = clock();
 
   /** @returns {Promise<Health['worker']>} */
@@ -33,12 +35,23 @@ export function addHealthRoute(api, { context: { db, clock, log }, database }) {
       const pool = database.pool();
       try {
         const worker = await readWorker();
-        const status = worker.status === 'late' ? 'degraded' : 'ok';
-        return reply.send({ status, database: 'ok', pool, worker });
+        const causes = [
+          ...(sender ? await pushTrouble(db, clock()) : []),
+          ...(await warnings.current()).troubles,
+          ...(await checkTrouble(db, clock())),
+          ...worker.jobs.flatMap(({ name, isLate }) => (isLate ? `The job ${name} is late.` : [])),
+        ];
+        return reply.send({
+          status: causes.length ? 'degraded' : 'ok',
+          causes,
+          database: 'ok',
+          pool,
+          worker,
+        });
       } catch (error) {
         log.error({ pool, ...describeError(error) }, 'health check failed');
         const worker = { status: /** @type {const} */ ('unknown'), jobs: [] };
-        return reply.code(503).send({ status: 'down', database: 'unavailable', pool, worker });
+        return reply.code(503).send({ status: 'down', causes: [], database: 'unavailable', pool, worker });
       }
     },
   );

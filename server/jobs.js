@@ -1,29 +1,32 @@
 /** @import { Services } from './services.js' */
 import { MINUTE } from '../src/services/weather/time.js';
 import { sweepWebSignIns } from './account/webSignIn.js';
-import { sweepInbox } from './alerts/inbox.js';
-import { readAndTell } from './alerts/officialEntries.js';
 import { sweepAllowances } from './allowances.js';
 import { acknowledgeDuePurchases, recheckDueSubscriptions } from './billing/dueWork.js';
 import { sweepForecasts } from './forecast/rows.js';
 import { sweepCompositions } from './insights/compositions.js';
 import { sweepReports } from './insights/reports.js';
+import { sweepNotices } from './notices/inbox.js';
+import { sweepDeletedPlaces } from './places/deleted.js';
 import { AGENCY_IDS } from './providers/warnings/index.js';
-import { sweepPushes } from './push/outbox.js';
 import { sweepRadarFiles } from './radar/files.js';
 
 /**
- * Work that one worker does at a time. Each job finds what is due in our own tables, so a run that is missed,
+ * Each job finds what is due in our own tables, so a run that is missed,
  * repeated or killed loses nothing.
  * @typedef {object} Job
  * @property {string} name
- * @property {string} cron
+ * @property {string} [cron] When one worker does it.
+ * @property {number} [every] Or, for what cannot wait: every worker does it, with this long a rest between runs.
+ * @property {number} [lanes] How many such runs a worker has going at once.
  * @property {number} lateAfter How long it may go without a finished run before the health check says so.
- * @property {string} [feeds] The job that takes over its results, and so need not wait for its own next minute.
+ * @property {string} [feeds] The job that takes over its results, and so need not wait for its own next turn. A run that
+ *   gives `false` had none.
  * @property {(services: Services, signal: AbortSignal) => Promise<unknown>} run
  */
 
-const EVERY_MINUTE = { cron: '* * * * *', lateAfter: 10 * MINUTE };
+const LATE_AFTER = 10 * MINUTE;
+const EVERY_MINUTE = { cron: '* * * * *', lateAfter: LATE_AFTER };
 
 /** These may have work for many minutes on end. */
 const LONG = { ...EVERY_MINUTE, lateAfter: 30 * MINUTE };
@@ -49,26 +52,37 @@ export const JOBS = [
   // A job for each, so that a slow agency delays only its own warnings.
   ...AGENCY_IDS.map((id) => ({
     name: `read-${id}`,
-    ...EVERY_MINUTE,
-    feeds: 'send-pushes',
-    run: (/** @type {Services} */ { context, warnings }) => readAndTell(context, warnings, id),
+    every: 3000,
+    lateAfter: LATE_AFTER,
+    feeds: 'match-warnings',
+    run: (/** @type {Services} */ { telling }, /** @type {AbortSignal} */ signal) => telling.read(id, signal),
   })),
+  // For a phone that has moved into a danger, and in case the worker that read the feed has died.
+  {
+    name: 'match-dangers',
+    every: 15_000,
+    lateAfter: LATE_AFTER,
+    run: ({ telling }, signal) => telling.dangers(signal),
+  },
+  {
+    name: 'match-warnings',
+    ...LONG,
+    cron: '*/5 * * * *',
+    run: ({ telling }, signal) => telling.everywhere(signal),
+  },
   {
     name: 'check-alerts',
     ...LONG,
-    feeds: 'send-pushes',
     run: ({ alertChecks }, signal) => alertChecks.checkDue(signal),
   },
   {
     name: 'check-plans',
     ...LONG,
-    feeds: 'send-pushes',
     run: ({ planChecks }, signal) => planChecks.checkDue(signal),
   },
   {
     name: 'check-rain',
     ...EVERY_MINUTE,
-    feeds: 'send-pushes',
     run: async ({ rainWatches }, signal) => rainWatches?.checkDue(signal),
   },
   {
@@ -85,10 +99,16 @@ export const JOBS = [
   {
     name: 'write-briefings',
     ...EVERY_MINUTE,
-    feeds: 'send-pushes',
     run: async ({ briefings }, signal) => briefings?.writeDue(signal),
   },
-  { name: 'send-pushes', ...EVERY_MINUTE, run: async ({ outbox }, signal) => outbox?.sendDue(signal) },
+  {
+    name: 'send-pushes',
+    every: 1000,
+    // With several, one slow reply from FCM holds up only its own batch.
+    lanes: 4,
+    lateAfter: LATE_AFTER,
+    run: async ({ sender }, signal) => sender?.sendDue(signal),
+  },
   {
     name: 'sweep',
     ...EVERY_MINUTE,
@@ -100,8 +120,7 @@ export const JOBS = [
       await sweepAllowances(db, clock());
       await sweepForecasts(db, clock());
       await sweepCompositions(db, clock());
-      await sweepInbox(db, clock());
-      await sweepPushes(db, clock());
+      await sweepNotices(db, await sweepDeletedPlaces(db, clock()), clock());
       await sweepRadarFiles(db, clock());
     },
   },

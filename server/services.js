@@ -4,16 +4,20 @@ import { createIdentity } from './account/identity.js';
 import { createRevocations } from './account/revocations.js';
 import { createSessions } from './account/sessions.js';
 import { createAlertChecks } from './alerts/checks.js';
-import { createAlertWording } from './alerts/pushes.js';
 import { createRainWatches } from './alerts/rainWatches.js';
+import { checkSoon } from './alerts/watches.js';
 import { createSpending } from './allowances.js';
 import { createEntitlements } from './billing/entitlements.js';
 import { createPurchases } from './billing/purchases.js';
 import { createStoreChecks } from './billing/storeChecks.js';
 import { createBriefings } from './briefings/briefings.js';
 import { createSchedule } from './briefings/schedule.js';
+import { createBriefingWording } from './briefings/wording.js';
+import { cellOf } from './forecast/cells.js';
 import { createForecasts } from './forecast/forecasts.js';
 import { createInsights } from './insights/insights.js';
+import { createDevices } from './notices/devices.js';
+import { createSender } from './notices/sender.js';
 import { createPlaces } from './places/places.js';
 import { createSearch } from './places/search.js';
 import { createPlanChecks } from './plans/checks.js';
@@ -24,11 +28,10 @@ import { createFcm } from './providers/fcm.js';
 import { createOpenMeteo } from './providers/openMeteo.js';
 import { createPlay } from './providers/play.js';
 import { createAgencies } from './providers/warnings/index.js';
-import { createDevices } from './push/devices.js';
-import { createOutbox } from './push/outbox.js';
 import { createRadar } from './radar/radar.js';
 import { RATE_LIMITS } from './rateLimits.js';
 import { createUserLock } from './userLock.js';
+import { createTelling } from './warnings/telling.js';
 import { createWarnings } from './warnings/warnings.js';
 
 /**
@@ -121,10 +124,11 @@ export function createServices(options) {
       onChange: schedule.follow,
     }),
     purchases: createPurchases(context, { stores, checks, entitlements }),
-    places: createPlaces(context, plans.restore),
+    places: createPlaces(context, (tx, place) => checkSoon(tx, cellOf(place).key, clock())),
     plans,
     planChecks: createPlanChecks(context, { forecasts, warnings }),
     warnings,
+    telling: createTelling(context, warnings),
     search: createSearch(context, weatherParts),
     forecasts,
     insights,
@@ -132,11 +136,12 @@ export function createServices(options) {
     devices: createDevices(context, { fcm, onSaved: schedule.begin }),
     alertChecks: createAlertChecks(context, {
       forecasts,
-      warnings,
       isCalm: createAlertScreen(weather, weatherParts.openMeteo, clock),
     }),
     // Without FCM the inbox still fills, but there is nothing to send and no push to prepare.
-    outbox: fcm && createOutbox(context, { fcm, wordAlerts: createAlertWording(db) }),
+    sender:
+      fcm &&
+      createSender(context, { fcm, wordBriefings: createBriefingWording({ forecasts, plans, warnings }) }),
     briefings: fcm && createBriefings(context, { forecasts, plans, warnings, insights }),
     rainWatches: fcm && createRainWatches(context, { forecasts, radar }),
 

@@ -36,9 +36,4 @@ export function createUserLock(db) {
  * @param {string[]} userIds
  */
 export const lockUsers = (tx, userIds) =>
-  tx
-    .select({ id: users.id, timezone: users.timezone })
-    .from(users)
-    .where(inArray(users.id, userIds))
-    .orderBy(users.id)
-    .for('no key update');
+  tx.select().from(users).where(inArray(users.id, userIds)).orderBy(users.id).for('no key update');

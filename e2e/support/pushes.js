@@ -13,7 +13,7 @@ export const AFTERNOON_GALE = during(15, 17, GALE);
  * A server that pushes, with a provider whose hours the test sets and whose slots follow them.
  * `hourly` gets `{hour, day, lat}`, with days counted from the start's.
  */
-export async function startPushServer(t, { now = NOON, hourly, timezone, ...options } = {}) {
+export async function startPushServer(t, { now = NOON, hourly, timezone, days = 5, ...options } = {}) {
   const server = await startServer(t, { now, push: true, ...options });
   const { standIn, fcm } = server;
 
@@ -23,7 +23,7 @@ export async function startPushServer(t, { now = NOON, hourly, timezone, ...opti
         const reply = constructedReply({
           now,
           timezone,
-          days: 5,
+          days,
           hourly: (stamp) => hours?.({ ...stamp, lat }),
         });
         const { current: _old, minutely_15: _slots, ...rest } = reply;

@@ -9,6 +9,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { eraseAllowances, payerOf } from '../allowances.js';
 import { describeError, unauthorized } from '../errors.js';
+import { wakePhones } from '../notices/phones.js';
 import { users, webSignIns } from '../schema/account.js';
 import { compositions } from '../schema/insights.js';
 import { readRainWatch, saveRainWatch } from './rainWatch.js';
@@ -107,6 +108,8 @@ export function createAccounts(
             .returning();
           await onChange(tx, before, after);
           if (rainSoon !== undefined) await saveRainWatch(tx, userId, rainSoon, clock());
+          // A switch may now let through what was held back.
+          await wakePhones(tx, [{ userId }], clock());
           // What was chosen by a note goes with it.
           if (changes.note !== undefined)
             await tx.delete(compositions).where(eq(compositions.userId, userId));

@@ -25,9 +25,8 @@ export async function readRainWatch(db, userId) {
  * @param {number} now
  */
 export async function saveRainWatch(tx, userId, watch, now) {
-  const [before] = await tx.delete(rainWatches).where(eq(rainWatches.userId, userId)).returning();
+  await tx.delete(rainWatches).where(eq(rainWatches.userId, userId));
   if (!watch || !(await tx.$count(places, and(eq(places.userId, userId), eq(places.id, watch.placeId)))))
     return;
-  const knownUntil = before?.placeId === watch.placeId ? before.knownUntil : new Date(0);
-  await tx.insert(rainWatches).values({ ...watch, userId, knownUntil, dueAt: new Date(now) });
+  await tx.insert(rainWatches).values({ ...watch, userId, dueAt: new Date(now) });
 }

@@ -1,14 +1,14 @@
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
 /** @import { Identity } from './identity.js' */
-import { eq, lte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
+import { workOnDue } from '../dueRows.js';
 import { describeError } from '../errors.js';
 import { revocations } from '../schema/account.js';
 
 const FIRST_WAIT = MINUTE;
 const LONGEST_WAIT = 6 * HOUR;
-const PER_RUN = 500;
 
 /** @typedef {typeof revocations.$inferSelect} Revocation */
 /** @typedef {ReturnType<typeof createRevocations>} Revocations */
@@ -18,7 +18,9 @@ const PER_RUN = 500;
  * @param {Context} context
  * @param {Identity} identity
  */
-export function createRevocations({ db, clock, log }, identity) {
+export function createRevocations(context, identity) {
+  const { db, clock, log } = context;
+
   /** @param {Revocation} revocation */
   async function attempt({ id, token, tries }) {
     try {
@@ -48,14 +50,9 @@ export function createRevocations({ db, clock, log }, identity) {
     },
 
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
-    async retryDue(signal) {
-      const due = await db
-        .select()
-        .from(revocations)
-        .where(lte(revocations.dueAt, new Date(clock())))
-        .orderBy(revocations.dueAt)
-        .limit(PER_RUN);
-      for (const revocation of due) if (!signal.aborted) await attempt(revocation);
-    },
+    retryDue: (signal) =>
+      workOnDue(context, { table: revocations, batch: 1, retryAfter: FIRST_WAIT }, signal, ([row]) =>
+        attempt(row),
+      ),
   };
 }

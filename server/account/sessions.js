@@ -1,13 +1,13 @@
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
 import { createHash, randomBytes } from 'node:crypto';
-import { and, desc, eq, inArray, isNotNull, lte, notExists } from 'drizzle-orm';
+import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm';
 import { DAY } from '../../src/services/weather/time.js';
 import { createAccessCache } from '../accessCache.js';
 import { batchReads, isAnyKey } from '../batchedReads.js';
 import { hasAccess } from '../billing/subscriptions.js';
+import { hasToken } from '../notices/phones.js';
 import { sessions } from '../schema/account.js';
-import { devices } from '../schema/push.js';
 
 /** Counted from the last use. */
 export const SESSION_LIFETIME = 180 * DAY;
@@ -77,17 +77,10 @@ export function createSessions({ db, clock }) {
 
     /** An expired session opens nothing. Its row stays while a subscriber's phone is still sent pushes through it. */
     async sweep() {
-      const phone = db
-        .select()
-        .from(devices)
-        .where(
-          and(
-            eq(devices.sessionId, sessions.tokenHash),
-            isNotNull(devices.token),
-            hasAccess(devices.userId, clock()),
-          ),
-        );
-      await db.delete(sessions).where(and(lte(sessions.expiresAt, new Date(clock())), notExists(phone)));
+      const isPushedTo = and(hasToken(sessions.tokenHash), hasAccess(sessions.userId, clock()));
+      await db
+        .delete(sessions)
+        .where(and(lte(sessions.expiresAt, new Date(clock())), sql`not ${isPushedTo}`));
     },
   };
 }

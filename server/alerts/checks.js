@@ -3,15 +3,17 @@
 /** @import { Context } from '../context.js' */
 /** @import { Forecasts } from '../forecast/forecasts.js' */
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
-import { hazardsOf } from '../../src/services/weather/alerts/hazards.js';
+import { hazardsOf, LOOK_AHEAD } from '../../src/services/weather/alerts/hazards.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { batchesOf } from '../batches.js';
+import { workOnDue } from '../dueRows.js';
 import { describeError } from '../errors.js';
 import { cellAt } from '../forecast/cells.js';
+import { recordFor } from '../notices/record.js';
 import { SCREENED_PER_CALL } from '../providers/alertScreen.js';
-import { forEachUser, recordHazards } from './inbox.js';
-import { cellsInForce, checkAgainAt, claimWatches, updateWatches, watchersOf } from './watches.js';
+import { watches } from '../schema/alerts.js';
+import { cellsInForce, markChecked, updateWatches, watchersOf } from './watches.js';
 
 const CHECK_EVERY = 30 * MINUTE;
 
@@ -21,15 +23,15 @@ const CALM_FOR = 55 * MINUTE;
 /** As fresh as Home's, so that a tap on the push finds the same forecast. */
 const NEED = { maxAge: FRESH_FOR, fallbackAge: HOUR };
 
-/** Enough that the few cells which need a full forecast fill a call. */
-const CELLS_PER_ROUND = 500;
+/** A batch is large enough that the few cells which need a full forecast fill a call. */
+const CELLS = { table: watches, batch: 500, retryAfter: 2 * MINUTE };
 
 /**
  * Looks for hazards in every watched cell that is due. A cheap request screens them, and the full forecast decides.
  * @param {Context} context
- * @param {{ isCalm: (cell: Point) => Promise<boolean>, forecasts: Forecasts, warnings: import('../warnings/warnings.js').Warnings }} parts
+ * @param {{ isCalm: (cell: Point) => Promise<boolean>, forecasts: Forecasts }} parts
  */
-export function createAlertChecks(context, { isCalm, forecasts, warnings }) {
+export function createAlertChecks(context, { isCalm, forecasts }) {
   const { db, clock, log } = context;
 
   /**
@@ -50,44 +52,54 @@ export function createAlertChecks(context, { isCalm, forecasts, warnings }) {
   }
 
   /**
-   * @param {Map<number, Hazard[]>} found
-   * @returns {Promise<boolean>} Whether every inbox is up to date.
+   * @param {Map<number, Hazard[]>} found By cell.
+   * @returns {Promise<number[]>} The cells whose every subscriber is up to date.
    */
-  async function record(found) {
-    const [userIds, official] = await Promise.all([
-      watchersOf(db, [...found.keys()], clock()),
-      warnings.current(),
-    ]);
-    return forEachUser(context, userIds, (some) => recordHazards(context, some, found, official.at));
+  async function state(found) {
+    const now = clock();
+    const watchers = await watchersOf(db, [...found.keys()], now);
+    const userIds = [...new Set(watchers.map(({ userId }) => userId))];
+    const failed = await recordFor(
+      context,
+      'hazard',
+      userIds,
+      async () =>
+        ({ cell, alertsEnabled }) =>
+          found.get(cell)?.map((facts) => ({
+            ...{
+              source: /** @type {const} */ ('hazard'),
+              subject: facts.type,
+              start: facts.start,
+              end: facts.end,
+              facts,
+            },
+            onlyFollows: !alertsEnabled || facts.start >= now + LOOK_AHEAD,
+          })),
+    );
+    const behind = watchers.filter(({ userId }) => failed.includes(userId)).map(({ cell }) => cell);
+    return [...found.keys()].filter((cell) => !behind.includes(cell));
   }
 
-  /** @param {number[]} cells */
-  async function check(cells) {
-    const minute = floorTo(clock(), MINUTE);
+  /** @param {{ cell: number }[]} batch */
+  async function check(batch) {
+    const cells = batch.map(({ cell }) => cell).sort((a, b) => a - b);
+    const at = floorTo(clock(), MINUTE);
     const open = await cellsInForce(db, cells, clock());
-    const unscreened = cells.filter((cell) => !open.has(cell));
-    const calm = await screen(unscreened);
-    await checkAgainAt(
-      db,
-      unscreened.filter((cell) => calm.get(cell)),
-      minute + CALM_FOR,
-    );
+    const calm = await screen(cells.filter((cell) => !open.has(cell)));
+    const calmCells = cells.filter((cell) => calm.get(cell));
+    await markChecked(db, calmCells, { at, next: at + CALM_FOR });
     const suspects = cells.filter((cell) => open.has(cell) || calm.get(cell) === false);
     const found = await forecasts.forJob(suspects, NEED, (snapshot) =>
       hazardsOf(outlookOf(snapshot, clock())),
     );
-    if (await record(found)) await checkAgainAt(db, [...found.keys()], minute + CHECK_EVERY);
+    await markChecked(db, await state(found), { at, next: at + CHECK_EVERY });
   }
 
   return {
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
     async checkDue(signal) {
       await updateWatches(db, clock());
-      while (!signal.aborted) {
-        const cells = await claimWatches(db, clock(), CELLS_PER_ROUND);
-        if (cells.length === 0) return;
-        await check(cells);
-      }
+      await workOnDue(context, CELLS, signal, check);
     },
   };
 }

@@ -1,174 +1,111 @@
-/** @import { RainWatch } from '../../src/services/contract/account.js' */
+/** @import { Stated } from '../../src/services/weather/notices/types.js' */
 /** @import { Outlook } from '../../src/services/weather/outlook/types.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Database } from '../database.js' */
 /** @import { Forecasts } from '../forecast/forecasts.js' */
 /** @import { Radar } from '../radar/radar.js' */
-import { randomUUID } from 'node:crypto';
-import { and, eq, exists, inArray, lte, sql } from 'drizzle-orm';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { and, eq } from 'drizzle-orm';
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
-import { NOTICE, rainSoon, rainSoonText } from '../../src/services/weather/alerts/rainSoon.js';
+import { isWithinHours, RAIN_NOTICE, rainSoon } from '../../src/services/weather/alerts/rainSoon.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
-import { floorTo, formatClock, HOUR, MINUTE, offsetAt } from '../../src/services/weather/time.js';
+import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
+import { isAmong } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
-import { describeError } from '../errors.js';
-import { IS_REACHABLE, reachableDevices } from '../push/devices.js';
-import { aboutPlace } from '../push/message.js';
+import { workOnDue } from '../dueRows.js';
+import { KEPT_FOR } from '../forecast/rows.js';
+import { hasPhone } from '../notices/phones.js';
+import { recordFor } from '../notices/record.js';
 import { seriesIfAny } from '../radar/radar.js';
 import { users } from '../schema/account.js';
 import { places } from '../schema/places.js';
-import { devices, pushes } from '../schema/push.js';
 import { rainWatches } from '../schema/radar.js';
-import { lockUsers } from '../userLock.js';
 import { zoneAround } from '../zones.js';
 
-const CHECK_EVERY = 5 * MINUTE;
-const BATCH = 100;
+/** With rain near, a new radar frame can bring its start much closer. */
+const CHECK_EVERY = { usual: 5 * MINUTE, near: MINUTE };
 
-/** Rain that comes back within this long is the same spell. */
-const SAME_SPELL = 45 * MINUTE;
+/** Radar must not wait longer for a forecast provider that hangs. */
+const PATIENCE = 5000;
+
+/** @param {Outlook} outlook */
+const isNear = ({ spells, now }) => spells.some(({ start }) => start > now && start <= now + 2 * RAIN_NOTICE);
 
 /**
- * Whether the user's clock is within their hours, which may run past midnight. Equal times mean all day.
- * @param {Pick<RainWatch, 'from' | 'to'> & { timezone: string }} watch
- * @param {number} now
+ * Rain that is coming is news until it starts. Rain that is falling is stated too, so that a short break begins no new spell.
+ * @param {Outlook} outlook
+ * @returns {Stated[]}
  */
-function isWithinHours({ from, to, timezone }, now) {
-  const time = formatClock(now, zoneAround(timezone, now), false);
-  return from < to ? from <= time && time < to : from <= time || time < to;
+function statementsOf(outlook) {
+  const { now, fetchedAt } = outlook;
+  const facts = rainSoon(outlook);
+  if (!facts || (!facts.radarTime && now - fetchedAt > HOUR)) return [];
+  const end = facts.start > now ? facts.start : now + CHECK_EVERY.usual;
+  return [{ source: 'rain', subject: 'rain', start: facts.start, end, facts }];
 }
 
 /**
- * Takes the watches that are due, and sets their next check.
- * @param {Database} db
- * @param {number} now
- */
-function claimDue(db, now) {
-  const { userId, placeId, from, to, dueAt, knownUntil } = rainWatches;
-  const due = db
-    .select({ userId })
-    .from(rainWatches)
-    .where(lte(dueAt, new Date(now)))
-    .limit(BATCH)
-    .for('update', { skipLocked: true });
-  const hasPhone = exists(
-    db
-      .select()
-      .from(devices)
-      .where(and(eq(devices.userId, users.id), IS_REACHABLE)),
-  );
-  const { name, lat, lon, cell } = places;
-  return db
-    .update(rainWatches)
-    .set({ dueAt: new Date(floorTo(now, MINUTE) + CHECK_EVERY) })
-    .from(places)
-    .innerJoin(users, eq(users.id, places.userId))
-    .where(and(inArray(userId, due), eq(places.id, placeId)))
-    .returning({
-      ...{ userId, placeId, from, to, knownUntil, name, lat, lon, cell },
-      timezone: users.timezone,
-      isWanted: sql`${and(hasPhone, hasAccess(users.id, now))}`.mapWith(Boolean),
-    });
-}
-
-/** @typedef {Awaited<ReturnType<typeof claimDue>>[number]} Watch */
-
-/**
- * Pushes once before each spell of rain, by radar where there is any, and else by the slots.
+ * States the rain that is about to start, by radar where there is any, and else by the slots.
  * @param {Context} context
  * @param {{ forecasts: Forecasts, radar: Radar | null }} parts
  */
-export function createRainWatches({ db, clock, log }, { forecasts, radar }) {
+export function createRainWatches(context, { forecasts, radar }) {
+  const { db, clock } = context;
+
   /**
-   * @param {Watch[]} watches
+   * @param {(typeof places.$inferSelect)[]} watched
    * @param {number} maxAge
    */
-  async function outlooksOf(watches, maxAge) {
-    const [snapshots, series] = await Promise.all([
-      forecasts.forJob(
-        [...new Set(watches.map(({ cell }) => cell))],
-        { maxAge, fallbackAge: HOUR },
-        (snapshot) => snapshot,
-      ),
-      Promise.all(watches.map((watch) => seriesIfAny(radar, watch))),
+  async function outlooksOf(watched, maxAge) {
+    const cells = [...new Set(watched.map(({ cell }) => cell))];
+    const [series] = await Promise.all([
+      Promise.all(watched.map((place) => seriesIfAny(radar, place))),
+      Promise.race([forecasts.fetchAhead(cells, { maxAge }), sleep(PATIENCE, undefined, { ref: false })]),
     ]);
+    const snapshots = await forecasts.stored(cells, KEPT_FOR, (snapshot) => snapshot);
     const now = floorTo(clock(), MINUTE);
-    return watches.flatMap((watch, index) => {
-      const snapshot = snapshots.get(watch.cell);
-      return snapshot ? [{ watch, outlook: outlookOf(snapshot, now, series[index]) }] : [];
+    return watched.flatMap((place, index) => {
+      const snapshot = snapshots.get(place.cell);
+      return snapshot ? [{ place, outlook: outlookOf(snapshot, now, series[index]) }] : [];
     });
   }
 
-  /**
-   * @param {Watch} watch
-   * @param {Outlook} outlook
-   */
-  const newSpell = ({ knownUntil }, outlook) => {
-    const spell = rainSoon(outlook);
-    return spell && spell.start >= knownUntil.getTime() ? spell : null;
-  };
-
-  /**
-   * @param {Watch} watch
-   * @param {Outlook} outlook
-   */
-  async function settle(watch, outlook) {
-    const { userId, placeId, knownUntil, name, timezone } = watch;
-    const { now, spells, source } = outlook;
-    const spell = newSpell(watch, outlook);
-    const isRaining = spells.length > 0 && spells[0].start <= now;
-    if (!spell && !isRaining) return;
-    // Not from its forecast end: each check in the rain moves this on, so it ends when the rain really does.
-    const until = new Date(Math.max((spell?.start ?? now) + SAME_SPELL, knownUntil.getTime()));
-
-    await db.transaction(async (tx) => {
-      await lockUsers(tx, [userId]);
-      const isAsRead = and(
-        eq(rainWatches.userId, userId),
-        eq(rainWatches.placeId, placeId),
-        eq(rainWatches.knownUntil, knownUntil),
-      );
-      const changed = await tx.update(rainWatches).set({ knownUntil: until }).where(isAsRead).returning();
-      if (!spell || changed.length === 0) return;
-      const push = {
-        id: randomUUID(),
-        kind: /** @type {const} */ ('rain'),
-        placeId,
-        dueAt: new Date(now),
-        expiresAt: new Date(spell.start),
-      };
-      const ownOffset = offsetAt(now, zoneAround(timezone, now));
-      for (const { sessionId, hour12 } of (await reachableDevices(tx, [userId]))(userId)) {
-        const text = rainSoonText(spell, outlook, { hour12, ownOffset });
-        const label = source === 'live' ? (outlook.radar?.source ?? source) : source;
-        await tx.insert(pushes).values({ ...push, ...aboutPlace(text, name, label), deviceId: sessionId });
-      }
-    });
+  /** @param {(typeof rainWatches.$inferSelect)[]} batch */
+  async function check(batch) {
+    const now = clock();
+    const userIds = batch.map(({ userId }) => userId);
+    const rows = await db
+      .select({ watch: rainWatches, place: places, timezone: users.timezone })
+      .from(rainWatches)
+      .innerJoin(places, eq(places.id, rainWatches.placeId))
+      .innerJoin(users, eq(users.id, rainWatches.userId))
+      .where(and(isAmong(users.id, userIds), hasPhone(users.id), hasAccess(users.id, now)));
+    const watched = rows.flatMap(({ watch, place, timezone }) =>
+      isWithinHours(watch, zoneAround(timezone, now), now) ? place : [],
+    );
+    // An hourly forecast is enough to see rain coming. The push itself is made from one as fresh as Home's.
+    const first = await outlooksOf(watched, HOUR);
+    const near = first.flatMap(({ place, outlook }) => (isNear(outlook) ? place : []));
+    const found = [...first, ...(await outlooksOf(near, FRESH_FOR))];
+    const statedAt = new Map(
+      found.map(({ place, outlook }) => [`${place.id} ${place.revision}`, statementsOf(outlook)]),
+    );
+    const owners = first.map(({ place }) => place.userId);
+    await recordFor(
+      context,
+      'rain',
+      owners,
+      async () => (place) => statedAt.get(`${place.id} ${place.revision}`),
+    );
+    const soon = near.map(({ userId }) => userId);
+    await db
+      .update(rainWatches)
+      .set({ dueAt: new Date(floorTo(now, MINUTE) + CHECK_EVERY.near) })
+      .where(isAmong(rainWatches.userId, soon));
   }
 
   return {
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
-    async checkDue(signal) {
-      while (!signal.aborted) {
-        const claimed = await claimDue(db, clock());
-        if (claimed.length === 0) return;
-        const wanted = claimed.filter((watch) => watch.isWanted && isWithinHours(watch, clock()));
-        // An hourly forecast is enough to see rain coming. The push itself is made from one as fresh as Home's.
-        const first = await outlooksOf(wanted, HOUR);
-        const isNear = (/** @type {(typeof first)[number]} */ { watch, outlook: { spells, now } }) =>
-          spells.some(
-            ({ start }) =>
-              start > now && start >= watch.knownUntil.getTime() && start <= now + 2 * NOTICE.most,
-          );
-        const fresh = await outlooksOf(
-          first.filter(isNear).map(({ watch }) => watch),
-          FRESH_FOR,
-        );
-        for (const { watch, outlook } of [...first.filter((each) => !isNear(each)), ...fresh])
-          await settle(watch, outlook).catch((error) =>
-            log.error(describeError(error), 'rain watch not settled'),
-          );
-      }
-    },
+    checkDue: (signal) =>
+      workOnDue(context, { table: rainWatches, batch: 100, retryAfter: CHECK_EVERY.usual }, signal, check),
   };
 }

@@ -32,7 +32,7 @@ test('it is off until asked for, and then comes by the slots, with strength and 
     pushes().map(({ time, title, body, data }) => [time, title, body, data.placeId, Number(data.expiresAt)]),
     [
       [
-        '01-05T15:35',
+        '01-05T15:32',
         'Rain starts about 16:02 · Denver',
         'Expect moderate rain for about 1 h 28 min. From the forecast.',
         ada.places[1].id,
@@ -50,15 +50,16 @@ test('it comes once for a spell with short breaks, and again for the next', asyn
   ]);
   await watch();
   await pass(6 * HOUR);
-  assert.deepEqual(times(), ['14:20', '17:35']);
+  assert.deepEqual(times(), ['14:17', '17:32']);
 });
 
 test("it comes only in the user's hours, on their own clock, which may run past midnight", async (t) => {
   for (const [hours, timezone, expected] of [
-    [{ to: '15:00' }, 'UTC', ['14:20']],
-    [{ from: '23:00', to: '01:00' }, 'Asia/Tokyo', ['14:20']],
-    [{ from: '14:40' }, 'UTC', ['17:35']],
-    [{ from: '09:00', to: '09:00' }, 'UTC', ['14:20', '17:35']],
+    [{ to: '15:00' }, 'UTC', ['14:17']],
+    [{ from: '23:00', to: '01:00' }, 'Asia/Tokyo', ['14:17']],
+    [{ from: '14:40' }, 'UTC', ['14:40', '17:32']],
+    [{ from: '14:50' }, 'UTC', ['17:32']],
+    [{ from: '09:00', to: '09:00' }, 'UTC', ['14:17', '17:32']],
   ]) {
     const { pass, watch, times } = await start(
       t,
@@ -119,4 +120,32 @@ test('two workers send it once', needsPostgres, async (t) => {
     first.clock.advance(5 * MINUTE);
   }
   assert.deepEqual(first.times(), ['14:00']);
+});
+
+test('switching it off and on, or to another place and back, brings nothing twice', async (t) => {
+  const { ada, watch, pass, times } = await start(t, [[30, 90]]);
+  await watch();
+  await pass(5 * MINUTE);
+  await ada.call('PATCH', '/v1/account', { rainSoon: null });
+  await pass(MINUTE);
+  await watch();
+  await pass(MINUTE);
+  await watch({ placeId: ada.places[0].id });
+  await watch();
+  await pass(30 * MINUTE);
+  assert.equal(times().length, 1);
+});
+
+test('with the forecast provider down for over an hour, radar still brings the push', async (t) => {
+  const { ada, watch, pass, pushes, standIn, clock } = await start(t, [], {
+    now: FRAME - 90 * MINUTE,
+    radar: { source: 'live' },
+  });
+  await ada.call('GET', `/v1/places/${ada.places[1].id}/forecast`);
+  standIn.set('forecast', { status: 500 });
+  clock.set(FRAME);
+  standIn.set('radar', radarShowing(showerOver(DENVER, 24)));
+  await watch();
+  await pass(MINUTE);
+  assert.match(pushes()[0].body, /From radar at 14:00\.$/);
 });

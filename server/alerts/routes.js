@@ -1,6 +1,7 @@
 /** @import { Api, Context } from '../context.js' */
 import { inboxQuery, inboxSchema } from '../../src/services/contract/alerts.js';
-import { readInbox } from './inbox.js';
+import { readInbox } from '../notices/inbox.js';
+import { checksOf } from './watches.js';
 
 /**
  * @param {Api} api
@@ -10,6 +11,9 @@ export function addAlertRoutes(api, { context }) {
   api.get(
     '/alerts',
     { schema: { querystring: inboxQuery, response: { 200: inboxSchema } } },
-    ({ userId, query }) => readInbox(context, userId, query.before),
+    async ({ userId, query }) => ({
+      ...(await readInbox(context, userId, query.before)),
+      checks: await checksOf(context.db, userId, context.clock()),
+    }),
   );
 }

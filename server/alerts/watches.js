@@ -1,29 +1,42 @@
+/** @import { Inbox } from '../../src/services/contract/alerts.js' */
 /** @import { Database } from '../database.js' */
-import { and, eq, inArray, lte, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, lte, notExists, or, sql } from 'drizzle-orm';
+import { MINUTE } from '../../src/services/weather/time.js';
+import { isAmong } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
-import { alerts, watches } from '../schema/alerts.js';
+import { openNotices } from '../notices/record.js';
+import { watches } from '../schema/alerts.js';
 import { places } from '../schema/places.js';
-import { inForceAt } from './inbox.js';
+
+/** A check that has been owed this long has been missed. */
+const LATE_AFTER = 5 * MINUTE;
 
 /**
+ * Whether a place has a hazard that must still be followed.
  * @param {Database} db
  * @param {number} now
  */
-const placesInForce = (db, now) => db.select({ id: alerts.placeId }).from(alerts).where(inForceAt(now));
+function hasHazard(db, now) {
+  const open = openNotices(db, 'hazard', now);
+  return sql`exists (${db.select().from(open).where(eq(open.placeId, places.id))})`;
+}
 
 /**
- * Watches every cell that has a subscriber's place with alerts on, or with an entry that must still be followed.
+ * Watches every cell that has a subscriber's place with alerts on, or with a hazard that must still be followed.
  * @param {Database} db
  * @param {number} now
  */
 export async function updateWatches(db, now) {
-  const isWanted = and(
-    or(places.alertsEnabled, inArray(places.id, placesInForce(db, now))),
-    hasAccess(places.userId, now),
-  );
+  const isWanted = and(or(places.alertsEnabled, hasHazard(db, now)), hasAccess(places.userId, now));
   const inCell = eq(places.cell, watches.cell);
+  const time = sql`${new Date(now)}::timestamptz`;
   const unwatched = db
-    .selectDistinct({ cell: places.cell, dueAt: sql`${new Date(now)}::timestamptz`.as('due_at') })
+    .selectDistinct({
+      cell: places.cell,
+      dueAt: time.as('due_at'),
+      owedAt: time.as('owed_at'),
+      checkedAt: sql`null::timestamptz`.as('checked_at'),
+    })
     .from(places)
     .where(and(notExists(db.select().from(watches).where(inCell)), isWanted))
     .orderBy(places.cell);
@@ -42,42 +55,32 @@ export async function updateWatches(db, now) {
 }
 
 /**
- * Takes the cells that are due, and postpones them a little, so that a failure or a crash leads to another try. The
- * tries fall at different times, so a cell that spoils a whole call to the provider soon has no companions.
- * @param {Database} db
- * @param {number} now
- * @param {number} count
- */
-export async function claimWatches(db, now, count) {
-  const due = db
-    .select({ cell: watches.cell })
-    .from(watches)
-    .where(lte(watches.dueAt, new Date(now)))
-    .orderBy(watches.dueAt, watches.cell)
-    .limit(count)
-    .for('update', { skipLocked: true });
-  const claimed = await db
-    .update(watches)
-    .set({ dueAt: sql`${new Date(now)}::timestamptz + (2 + 3 * random()) * interval '1 minute'` })
-    .where(inArray(watches.cell, due))
-    .returning({ cell: watches.cell });
-  return claimed.map(({ cell }) => cell).sort((a, b) => a - b);
-}
-
-/**
  * @param {Database} db
  * @param {number[]} cells
- * @param {number} time
+ * @param {{ at: number, next: number }} check
  */
-export async function checkAgainAt(db, cells, time) {
+export async function markChecked(db, cells, { at, next }) {
   await db
     .update(watches)
-    .set({ dueAt: new Date(time) })
-    .where(inArray(watches.cell, cells));
+    .set({ checkedAt: new Date(at), dueAt: new Date(next), owedAt: new Date(next) })
+    .where(isAmong(watches.cell, cells));
 }
 
 /**
- * Those of the cells that have an inbox entry in force.
+ * A place that is new to a cell must not wait for that cell's next check.
+ * @param {Database} tx
+ * @param {number} cell
+ * @param {number} now
+ */
+export async function checkSoon(tx, cell, now) {
+  await tx
+    .update(watches)
+    .set({ dueAt: new Date(now) })
+    .where(eq(watches.cell, cell));
+}
+
+/**
+ * Those of the cells that have a hazard which must still be followed.
  * @param {Database} db
  * @param {number[]} cells
  * @param {number} now
@@ -86,7 +89,7 @@ export async function cellsInForce(db, cells, now) {
   const rows = await db
     .selectDistinct({ cell: places.cell })
     .from(places)
-    .where(and(inArray(places.cell, cells), inArray(places.id, placesInForce(db, now))));
+    .where(and(isAmong(places.cell, cells), hasHazard(db, now)));
   return new Set(rows.map(({ cell }) => cell));
 }
 
@@ -96,10 +99,40 @@ export async function cellsInForce(db, cells, now) {
  * @param {number[]} cells
  * @param {number} now
  */
-export async function watchersOf(db, cells, now) {
-  const rows = await db
-    .selectDistinct({ userId: places.userId })
+export const watchersOf = (db, cells, now) =>
+  db
+    .selectDistinct({ userId: places.userId, cell: places.cell })
     .from(places)
-    .where(and(inArray(places.cell, cells), hasAccess(places.userId, now)));
-  return rows.map(({ userId }) => userId);
+    .where(and(isAmong(places.cell, cells), hasAccess(places.userId, now)));
+
+/**
+ * @param {Database} db
+ * @param {string} userId
+ * @param {number} now
+ * @returns {Promise<Inbox['checks']>}
+ */
+export async function checksOf(db, userId, now) {
+  const rows = await db
+    .select({ placeId: places.id, watch: watches })
+    .from(places)
+    .leftJoin(watches, eq(watches.cell, places.cell))
+    .where(and(eq(places.userId, userId), places.alertsEnabled))
+    .orderBy(places.position);
+  return rows.map(({ placeId, watch }) => ({
+    placeId,
+    checkedAt: watch?.checkedAt?.getTime() ?? null,
+    isLate: watch !== null && now - watch.owedAt.getTime() > LATE_AFTER,
+  }));
+}
+
+/**
+ * @param {Database} db
+ * @param {number} now
+ * @returns {Promise<string[]>} A sentence, if checks are being missed.
+ */
+export async function checkTrouble(db, now) {
+  const cells = await db.$count(watches, lt(watches.owedAt, new Date(now - LATE_AFTER)));
+  return cells
+    ? [`Places have gone unchecked for forecast alerts (cells over 5 minutes late: ${cells}).`]
+    : [];
 }

@@ -6,13 +6,14 @@
 /** @import { Sources } from './offers.js' */
 /** @import { Insights } from '../insights/insights.js' */
 /** @import { Briefing } from './rows.js' */
+import { setImmediate as afterThisTurn } from 'node:timers/promises';
 import { and, eq, gt } from 'drizzle-orm';
 import PQueue from 'p-queue';
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
 import { MINUTE } from '../../src/services/weather/time.js';
 import { describeError } from '../errors.js';
 import { briefings } from '../schema/briefings.js';
-import { cellsOf, offersFor } from './offers.js';
+import { readNeeds, readOffers } from './offers.js';
 import { changeBriefings, isDueBy, keyOf, readBriefings } from './rows.js';
 import { writeDueBriefings } from './writing.js';
 
@@ -20,6 +21,9 @@ import { writeDueBriefings } from './writing.js';
 export const LEAD = { least: 5 * MINUTE, most: 45 * MINUTE, perBriefing: 60 };
 
 const MODEL_CALLS_AT_ONCE = 16;
+
+/** @param {Briefing[]} batch */
+const placesOf = (batch) => batch.flatMap(({ place }) => place ?? []);
 
 /**
  * @param {Context} context
@@ -35,40 +39,39 @@ export function createBriefings(context, { insights, ...sources }) {
   async function composeBatch(batch) {
     const composed = new Map();
     if (!insights.hasModel) return composed;
-    const offerFor = await offersFor(sources, batch, clock());
+    const { offerAt } = await readOffers(sources, placesOf(batch), clock());
     const queue = new PQueue({ concurrency: MODEL_CALLS_AT_ONCE });
-
-    /**
-     * @param {Offer} offer
-     * @param {Briefing} briefing
-     */
-    const ask = (offer, { row, user }) =>
-      queue
-        .add(() => insights.forPush({ offer, userId: row.userId, note: user.note }))
-        .catch((error) => {
-          log.warn(describeError(error), 'briefing not composed');
-          return null;
-        });
-
     /** @type {Map<Offer, Promise<Composition | null>>} */
     const withoutNote = new Map();
-    await Promise.all(
-      batch.map(async (briefing) => {
-        const [offer, { note }] = [offerFor(briefing), briefing.user];
-        if (!offer) return;
-        if (!note && !withoutNote.has(offer)) withoutNote.set(offer, ask(offer, briefing));
-        composed.set(keyOf(briefing), {
-          note,
-          composition: await (note ? ask(offer, briefing) : withoutNote.get(offer)),
-        });
-      }),
-    );
+
+    /** @param {Briefing} briefing */
+    async function composeOne(briefing) {
+      const { row, user, place } = briefing;
+      const offer = place && offerAt(row.kind, place, Number(row.chosenAt));
+      if (!offer) return;
+      const ask = () => queue.add(() => insights.forPush({ offer, userId: row.userId, note: user.note }));
+      if (!user.note && !withoutNote.has(offer)) withoutNote.set(offer, ask());
+      composed.set(keyOf(briefing), {
+        note: user.note,
+        composition: await (user.note ? ask() : withoutNote.get(offer)),
+      });
+    }
+
+    const asked = [];
+    for (const briefing of batch) {
+      asked.push(
+        composeOne(briefing).catch((error) => log.warn(describeError(error), 'briefing not composed')),
+      );
+      // The same process may be serving requests.
+      await afterThisTurn();
+    }
+    await Promise.all(asked);
     return composed;
   }
 
   return {
     /** @param {AbortSignal} signal */
-    writeDue: (signal) => writeDueBriefings(context, sources, signal),
+    writeDue: (signal) => writeDueBriefings(context, sources.forecasts, signal),
 
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
     async fetchAhead(signal) {
@@ -79,7 +82,8 @@ export function createBriefings(context, { insights, ...sources }) {
         const where = and(eq(briefings.stage, 'waiting'), isDueBy(now + lead));
         const batch = await readBriefings(db, where, now);
         if (batch.length === 0) return;
-        await sources.forecasts.fetchAhead(cellsOf(batch), { maxAge: FRESH_FOR });
+        const { cells } = await readNeeds(sources, placesOf(batch), now + lead);
+        await sources.forecasts.fetchAhead(cells, { maxAge: FRESH_FOR });
         await changeBriefings(db, { batch, where, now }, (current) =>
           current.map(({ row, place }) => ({ ...row, stage: 'fetched', cell: place?.cell ?? row.cell })),
         );

@@ -61,7 +61,7 @@ test('both come by default, each day, on the clock of the user and for the place
   assert.deepEqual(
     server.pushes().map(({ time, title }) => `${time} ${title}`),
     [
-      '01-05T14:27 Evening briefing · Tokyo',
+      '01-05T14:29 Evening briefing · Tokyo',
       '01-06T01:27 Morning briefing · Tokyo',
       '01-06T14:27 Evening briefing · Tokyo',
     ],
@@ -89,7 +89,7 @@ for (const [name, now, morningTime, expected] of [
   });
 }
 
-test('a later time today comes again, but never the same date and time twice', async (t) => {
+test('a later time today comes again, but never within 3 hours', async (t) => {
   const { pass, times, change } = await start(t, { morningTime: '07:00' });
   await pass(118 * MINUTE);
   // It has come three minutes early, and 07:00 is still ahead.
@@ -98,9 +98,11 @@ test('a later time today comes again, but never the same date and time twice', a
   await pass(HOUR);
   await change({ morningTime: '09:10' });
   await pass(2 * HOUR);
+  await change({ morningTime: '10:10' });
+  await pass(HOUR);
   await change({ morningTime: '06:10' });
   await pass(DAY);
-  assert.deepEqual(times(), ['01-05T06:57', '01-05T09:10', '01-06T06:10']);
+  assert.deepEqual(times(), ['01-05T06:57', '01-05T10:10', '01-06T06:10']);
 });
 
 test('after a flight west or east it comes at the new local time, and not twice for one date', async (t) => {

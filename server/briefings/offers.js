@@ -1,56 +1,77 @@
+/** @import { BriefingKind } from '../../src/services/contract/insights.js' */
+/** @import { Outlook } from '../../src/services/weather/outlook/types.js' */
 /** @import { Offer } from '../../src/services/weather/statements/types.js' */
 /** @import { Forecasts } from '../forecast/forecasts.js' */
-/** @import { Briefing } from './rows.js' */
+/** @import { Located } from '../warnings/matcher.js' */
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
-import { HOUR, MINUTE } from '../../src/services/weather/time.js';
-import { indexBy } from '../batches.js';
+import { otherPlansOf } from '../../src/services/weather/statements/otherPlans.js';
+import { HOUR } from '../../src/services/weather/time.js';
 
-/** What was fetched ahead is not fetched again. With no forecast under three hours old, there is no briefing. */
-const NEED = { maxAge: 75 * MINUTE, fallbackAge: 3 * HOUR };
+/** With no forecast under this old, there is no briefing. */
+export const OLDEST_FORECAST = 3 * HOUR;
 
 /**
  * What a briefing is made from.
  * @typedef {{ forecasts: Forecasts, plans: import('../plans/plans.js').Plans, warnings: import('../warnings/warnings.js').Warnings }} Sources
  */
 
-/** @param {Briefing[]} batch */
-export const cellsOf = (batch) => [...new Set(batch.flatMap(({ place }) => place?.cell ?? []))];
+/** @typedef {Located & { id: string, userId: string, cell: number }} Place */
 
 /**
- * What each briefing may say at its chosen minute, or now if that is past. Neighbours share the work.
+ * The cells that briefings about these places need: their own, and those of their readers' other plans.
  * @param {Sources} sources
- * @param {Briefing[]} batch
+ * @param {Place[]} places
  * @param {number} now
- * @returns {Promise<(briefing: Briefing) => Offer | undefined>}
  */
-export async function offersFor({ forecasts, plans, warnings }, batch, now) {
-  const [plansAt, official] = await Promise.all([
-    plans.activeAt(batch.flatMap(({ place }) => place?.id ?? [])),
-    warnings.current(),
-  ]);
-  const asks = batch.flatMap(({ row, place }) => {
-    if (!place) return [];
-    const ask = {
-      kind: row.kind,
-      time: Math.max(now, Number(row.chosenAt)),
-      plans: plansAt(place.id),
-      warnings: official.at(place),
-    };
-    const shared = [ask.kind, ask.time, ...[...ask.plans, ...ask.warnings].map(({ id }) => id)].join();
-    return { ...ask, shared, cell: place.cell, own: `${row.kind} ${place.id} ${place.cell}` };
-  });
-  const inCell = indexBy(asks, ({ cell }) => cell);
+export async function readNeeds({ plans }, places, now) {
+  const plansOf = await plans.activeOf(places.map(({ userId }) => userId));
+  const others = places.flatMap(({ id, userId }) => otherPlansOf(plansOf(userId), id, now));
+  const cells = [...new Set([...places, ...others.map(({ place }) => place)].map(({ cell }) => cell))];
+  return { plansOf, cells };
+}
 
-  const byCell = await forecasts.forJob(cellsOf(batch), NEED, (snapshot, cell) => {
-    /** @type {Record<string, Offer>} */
-    const offers = {};
-    return inCell(cell).map((ask) => {
-      offers[ask.shared] ??= offerOf(ask.kind, outlookOf(snapshot, ask.time, null, ask.warnings), ask);
-      return /** @type {const} */ ([ask.own, offers[ask.shared]]);
-    });
-  });
-  const byOwner = new Map([...byCell.values()].flat());
-  // By the place, so that a user whose first place has changed since is not sent the weather of the old one.
-  return ({ row, place }) => byOwner.get(`${row.kind} ${place?.id} ${place?.cell}`);
+/**
+ * Reads what briefings about these places may say. It never waits for a provider, and neighbours share the work.
+ * @param {Sources} sources
+ * @param {Place[]} places
+ * @param {number} now
+ */
+export async function readOffers(sources, places, now) {
+  const { plansOf, cells } = await readNeeds(sources, places, now);
+  const official = await sources.warnings.current();
+  const snapshots = await sources.forecasts.stored(cells, OLDEST_FORECAST, (snapshot) => snapshot);
+  /** @type {Record<string, Outlook | undefined>} */
+  const outlooks = {};
+  /** @type {Record<string, Offer>} */
+  const offers = {};
+
+  /**
+   * @param {Place} place
+   * @param {number} time
+   */
+  function outlookAt(place, time) {
+    const [snapshot, warnings] = [snapshots.get(place.cell), official.at(place)];
+    const key = [place.cell, time, ...warnings.map(({ id }) => id)].join();
+    return { key, outlook: (outlooks[key] ??= snapshot && outlookOf(snapshot, time, null, warnings)) };
+  }
+
+  return {
+    plansOf,
+    outlookAt,
+
+    /**
+     * @param {BriefingKind} kind
+     * @param {Place} place
+     * @param {number} time
+     */
+    offerAt(kind, place, time) {
+      const { key, outlook } = outlookAt(place, time);
+      const plans = plansOf(place.userId).filter(({ placeId }) => placeId === place.id);
+      return (
+        outlook &&
+        (offers[[kind, key, ...plans.map(({ id }) => id)].join()] ??= offerOf(kind, outlook, { plans }))
+      );
+    },
+  };
 }

@@ -1,13 +1,12 @@
 /** @import { SQL } from 'drizzle-orm' */
 /** @import { Database } from '../database.js' */
-import { and, eq, exists, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
 import { replacing } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
-import { IS_REACHABLE } from '../push/devices.js';
+import { hasPhone } from '../notices/phones.js';
 import { users } from '../schema/account.js';
 import { briefings } from '../schema/briefings.js';
 import { places } from '../schema/places.js';
-import { devices } from '../schema/push.js';
 import { lockUsers } from '../userLock.js';
 
 const BATCH = 200;
@@ -29,39 +28,20 @@ export const isDueBy = (time) => lte(briefings.dueAt, new Date(time));
  * @param {number} now
  */
 export function readBriefings(db, where, now) {
-  const hasPhone = exists(
-    db
-      .select()
-      .from(devices)
-      .where(and(eq(devices.userId, users.id), IS_REACHABLE)),
-  );
   const first = db
-    .select({
-      id: places.id,
-      name: places.name,
-      cell: places.cell,
-      lat: places.lat,
-      lon: places.lon,
-      zones: places.zones,
-    })
+    .select()
     .from(places)
-    .where(and(eq(places.userId, users.id), hasPhone, hasAccess(users.id, now)))
+    .where(and(eq(places.userId, users.id), hasPhone(users.id), hasAccess(users.id, now)))
     .orderBy(places.position)
     .limit(1)
     .as('first');
+  const { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, zones } = first;
   const { units, windUnit, timezone, morningTime, eveningTime, note } = users;
   return db
     .select({
       row: getTableColumns(briefings),
       user: { units, windUnit, timezone, morningTime, eveningTime, note },
-      place: {
-        id: first.id,
-        name: first.name,
-        cell: first.cell,
-        lat: first.lat,
-        lon: first.lon,
-        zones: first.zones,
-      },
+      place: { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, zones },
     })
     .from(briefings)
     .innerJoin(users, eq(users.id, briefings.userId))
@@ -79,17 +59,18 @@ export const keyOf = ({ row }) => `${row.userId} ${row.kind} ${row.occasion}`;
  * settings, or another worker, that came since the batch was read is never overwritten.
  * @param {Database} db
  * @param {{ batch: Briefing[], where: SQL | undefined, now: number }} read
- * @param {(current: Briefing[], tx: Database) => Row[] | Promise<Row[]>} change
+ * @param {(current: Briefing[], tx: Database, owners: import('../userLock.js').User[]) => Row[] | Promise<Row[]>} change
  */
 export const changeBriefings = (db, { batch, where, now }, change) =>
   db.transaction(async (tx) => {
     const userIds = batch.map(({ row }) => row.userId);
-    await lockUsers(tx, userIds);
+    const owners = await lockUsers(tx, userIds);
     const keys = new Set(batch.map(keyOf));
     const current = await readBriefings(tx, and(where, inArray(briefings.userId, userIds)), now);
     const rows = await change(
       current.filter((briefing) => keys.has(keyOf(briefing))),
       tx,
+      owners,
     );
     if (rows.length === 0) return;
     const { userId, kind, ...rest } = getTableColumns(briefings);

@@ -28,13 +28,12 @@ function dueFor(chosenAt) {
 }
 
 /**
- * The first briefing after an instant that has not been sent.
+ * The first briefing after an instant.
  * @param {BriefingKind} kind
  * @param {Pick<User, 'morningTime' | 'eveningTime' | 'timezone'>} user
- * @param {string[]} sent
  * @param {number} after
  */
-export function nextBriefing(kind, user, sent, after) {
+export function nextBriefing(kind, user, after) {
   const time = user[`${kind}Time`];
   const fresh = { stage: /** @type {const} */ ('waiting'), composition: null };
   if (time === null) return { ...fresh, occasion: null, chosenAt: null, dueAt: null };
@@ -48,9 +47,13 @@ export function nextBriefing(kind, user, sent, after) {
     const chosenAt = exists
       ? instant
       : Math.max(...zone.offsets.map(([from]) => (from <= instant ? from : 0)));
-    const occasion = `${date} ${time}`;
-    if (chosenAt > after && !sent.includes(occasion))
-      return { ...fresh, occasion, chosenAt: new Date(chosenAt), dueAt: new Date(dueFor(chosenAt)) };
+    if (chosenAt > after)
+      return {
+        ...fresh,
+        occasion: `${date} ${time}`,
+        chosenAt: new Date(chosenAt),
+        dueAt: new Date(dueFor(chosenAt)),
+      };
   }
 }
 
@@ -68,9 +71,7 @@ export const createSchedule = (clock) => ({
     const cell = sql`coalesce((select cell from ${places} where user_id = ${user.id} order by position limit 1), 0)`;
     await tx
       .insert(briefings)
-      .values(
-        KINDS.map((kind) => ({ userId: user.id, kind, cell, ...nextBriefing(kind, user, [], clock()) })),
-      )
+      .values(KINDS.map((kind) => ({ userId: user.id, kind, cell, ...nextBriefing(kind, user, clock()) })))
       .onConflictDoNothing();
   },
 
@@ -83,10 +84,9 @@ export const createSchedule = (clock) => ({
     for (const kind of KINDS) {
       const row = and(eq(briefings.userId, user.id), eq(briefings.kind, kind));
       if (before.timezone !== user.timezone || before[`${kind}Time`] !== user[`${kind}Time`]) {
-        const [{ sent } = { sent: [] }] = await tx.select().from(briefings).where(row);
         await tx
           .update(briefings)
-          .set(nextBriefing(kind, user, sent, clock()))
+          .set(nextBriefing(kind, user, clock()))
           .where(row);
       } else if (before.note !== user.note) {
         // What was chosen by a note goes with it.

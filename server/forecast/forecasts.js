@@ -135,32 +135,61 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
       await Promise.allSettled(full.renew(cells, need));
   }
 
+  /**
+   * When each of many cells was fetched. One that has no forecast this new is left out.
+   * @param {number[]} keys
+   * @param {number} maxAge
+   */
+  async function storedTimes(keys, maxAge) {
+    // Another process may have fetched a newer one than memory holds.
+    await full.readShared(keys.map(cellAt), FRESH_FOR);
+    return new Map(
+      keys.flatMap((key) => {
+        const held = full.held(cellAt(key), maxAge);
+        return held ? [[key, held.fetchedAt]] : [];
+      }),
+    );
+  }
+
+  /**
+   * Reads many cells without asking the provider. One that has no forecast this new, or cannot be read, is left out.
+   * @template Result
+   * @param {number[]} keys
+   * @param {number} maxAge
+   * @param {(snapshot: Snapshot, key: number) => Result} read
+   * @returns {Promise<Map<number, Result>>}
+   */
+  async function stored(keys, maxAge, read) {
+    const results = new Map();
+    for (const key of (await storedTimes(keys, maxAge)).keys()) {
+      const held = full.held(cellAt(key), maxAge);
+      try {
+        if (held) results.set(key, read(unpack(held), key));
+      } catch (error) {
+        log.error(describeError(error), 'forecast not read');
+      }
+      // The same process may be serving requests.
+      await afterThisTurn();
+    }
+    return results;
+  }
+
   return {
     packed,
     fetchAhead,
+    storedTimes,
+    stored,
 
     /**
-     * Reads many cells. One whose forecast cannot be had, or read, is left out.
+     * Fetches what is too old for a job, and then reads what there is.
      * @template Result
      * @param {number[]} keys
      * @param {Need} need
      * @param {(snapshot: Snapshot, key: number) => Result} read
-     * @returns {Promise<Map<number, Result>>}
      */
     async forJob(keys, need, read) {
       await fetchAhead(keys, need);
-      const results = new Map();
-      for (const key of keys) {
-        const held = full.held(cellAt(key), need.fallbackAge ?? need.maxAge);
-        try {
-          if (held) results.set(key, read(unpack(held), key));
-        } catch (error) {
-          log.error(describeError(error), 'forecast not read');
-        }
-        // The same process may be serving requests.
-        await afterThisTurn();
-      }
-      return results;
+      return stored(keys, need.fallbackAge ?? need.maxAge, read);
     },
 
     /**

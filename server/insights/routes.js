@@ -23,16 +23,16 @@ export function addInsightRoutes(api, { context, places, forecasts, insights, ra
       const { userId, payer, params, query } = request;
       const place = await places.find(request, params.id, query.revision);
       const snapshot = await forecasts.snapshot(place, forScreen(payer));
-      const [series, official, plansAt] = await Promise.all([
+      const [series, official, plansOf] = await Promise.all([
         query.radar ? seriesIfAny(radar, place, payer) : null,
         warnings.atPlace(place.id),
-        plans.activeAt([place.id]),
+        plans.activeOf([userId]),
       ]);
       const now = context.clock();
       const date = query.date ?? localDate(now, snapshot.zone);
       const offer = offerOf(params.kind, outlookOf(snapshot, now, series, official), {
         date,
-        plans: plansAt(place.id),
+        plans: plansOf(userId).filter(({ placeId }) => placeId === place.id),
       });
       return insights.forScreen({ userId, payer, offer, regenerate: query.regenerate });
     },

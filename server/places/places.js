@@ -5,13 +5,16 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../src/services/contract/limits.js';
 import { findDuplicate, hasMoved } from '../../src/services/weather/geo.js';
+import { isSameRegion } from '../../src/services/weather/notices/kinds.js';
 import { reorder } from '../../src/services/weather/order.js';
 import { REMEMBER_FOR } from '../accessCache.js';
 import { batchReads, isAnyKey } from '../batchedReads.js';
 import { ApiError } from '../errors.js';
+import { wakePhones } from '../notices/phones.js';
 import { users } from '../schema/account.js';
-import { places } from '../schema/places.js';
+import { places, UNSURVEYED } from '../schema/places.js';
 import { zoneNameAt } from '../zones.js';
+import { restoreDependents, setAside, takeBack } from './deleted.js';
 
 const {
   userId: _owner,
@@ -62,17 +65,19 @@ const columnsOf = ({ name, county, region, country, lat, lon, elevation, timezon
 });
 
 /**
- * The place stays the same one, with a new revision.
  * @param {Database} tx
  * @param {Place[]} list
  * @param {Place} device
  * @param {Position} position
  */
 async function moveDevice(tx, list, device, position) {
-  if (!hasMoved(device, position)) return { place: device, places: list };
   // A name that the user has given stays.
   const names = device.mapName ? { name: device.name, mapName: position.name } : {};
-  const unsurveyed = { agencies: null, zones: null, surveyAt: null };
+  // The old zones hold until the new ones are known, so that a short move cannot make a warning vanish.
+  const unsurveyed = {
+    surveyAt: UNSURVEYED,
+    ...(!isSameRegion(device, position) && { agencies: null, zones: null }),
+  };
   const [place] = await tx
     .update(places)
     .set({ ...columnsOf(position), ...names, ...unsurveyed, revision: device.revision + 1 })
@@ -94,9 +99,9 @@ function renamed(place, name) {
 
 /**
  * @param {Context} context
- * @param {(tx: Database, userId: string, place: Place, plans: NewPlace['plans']) => Promise<void>} restorePlans
+ * @param {(tx: Database, point: Place) => Promise<void>} checkSoon Has a place's forecast checked for alerts.
  */
-export function createPlaces({ db, withUser, clock }, restorePlans) {
+export function createPlaces({ db, withUser, clock }, checkSoon) {
   /**
    * Each entry serves only the session that read it, so an account that is deleted and made again sees none.
    * @type {LRUCache<string, { sessionId: string, place: Place }>}
@@ -113,6 +118,32 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
    * @param {(tx: Database, list: Place[]) => Promise<Result>} change
    */
   const withList = (userId, change) => withUser(userId, async (tx) => change(tx, await listOf(tx, userId)));
+
+  /**
+   * Has what is true at a place told without delay, once it is new, has moved or has its bell on again.
+   * @template {{ place: Place }} Saved
+   * @param {Database} tx
+   * @param {string} userId
+   * @param {Saved} saved
+   */
+  async function watched(tx, userId, saved) {
+    await checkSoon(tx, saved.place);
+    await wakePhones(tx, [{ userId }], clock());
+    return saved;
+  }
+
+  /**
+   * The place stays the same one, with a new revision.
+   * @param {Database} tx
+   * @param {string} userId
+   * @param {Place[]} list
+   * @param {Place} device
+   * @param {Position} position
+   */
+  const moved = async (tx, userId, list, device, position) =>
+    hasMoved(device, position)
+      ? watched(tx, userId, await moveDevice(tx, list, device, position))
+      : { place: device, places: list };
 
   return {
     /** @param {string} userId */
@@ -146,15 +177,18 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
       withList(userId, async (tx, list) => {
         const { isDeviceLocation, alertsEnabled, mapName, index = list.length } = fields;
         const device = isDeviceLocation && list.find((place) => place.isDeviceLocation);
-        if (device) return moveDevice(tx, list, device, fields);
+        if (device) return moved(tx, userId, list, device, fields);
         if (list.length >= MAX_PLACES) throw new ApiError(409, 'place_limit', PLACE_LIMIT_MESSAGE);
         const twin = !isDeviceLocation && findDuplicate(list, fields);
         if (twin) throw new ApiError(409, 'duplicate_place', `Already saved as ${twin.name}`);
 
         if (list.length === 0) await tx.update(users).set({ onboarded: true }).where(eq(users.id, userId));
+        const deleted = fields.id ? await takeBack(tx, userId, fields.id) : undefined;
         const [place] = await tx
           .insert(places)
           .values({
+            id: deleted?.id,
+            revision: deleted?.revision,
             ...columnsOf(fields),
             isDeviceLocation,
             alertsEnabled,
@@ -164,8 +198,11 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
             createdAt: new Date(clock()),
           })
           .returning(shown);
-        await restorePlans(tx, userId, place, fields.plans);
-        return { place, places: await saveOrder(tx, userId, list.toSpliced(index, 0, place)) };
+        if (deleted) await restoreDependents(tx, deleted);
+        return watched(tx, userId, {
+          place,
+          places: await saveOrder(tx, userId, list.toSpliced(index, 0, place)),
+        });
       }),
 
     /**
@@ -177,7 +214,7 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
       withList(userId, async (tx, list) => {
         const device = list.find((place) => place.isDeviceLocation);
         if (!device) throw placeNotFound();
-        return moveDevice(tx, list, device, position);
+        return moved(tx, userId, list, device, position);
       }),
 
     /**
@@ -191,6 +228,7 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
         if (!saved) throw placeNotFound();
         const changes = { ...rest, ...(name !== undefined && renamed(saved, name)) };
         await tx.update(places).set(changes).where(eq(places.id, id));
+        if (changes.alertsEnabled) await watched(tx, userId, { place: saved });
         return list.map((place) => (place.id === id ? { ...place, ...changes } : place));
       }),
 
@@ -206,7 +244,9 @@ export function createPlaces({ db, withUser, clock }, restorePlans) {
      */
     async remove(userId, id) {
       const rest = await withList(userId, async (tx, list) => {
-        if (!list.some((place) => place.id === id)) throw placeNotFound();
+        const saved = list.find((place) => place.id === id);
+        if (!saved) throw placeNotFound();
+        await setAside(tx, { ...saved, userId }, clock());
         await tx.delete(places).where(eq(places.id, id));
         return list.filter((place) => place.id !== id);
       });

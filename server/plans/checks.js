@@ -1,135 +1,147 @@
-/** @import { Alert } from '../../src/services/contract/alerts.js' */
+/** @import { Stated } from '../../src/services/weather/notices/types.js' */
+/** @import { Outlook } from '../../src/services/weather/outlook/types.js' */
+/** @import { PlanWindow } from '../../src/services/weather/plans/windows.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Database } from '../database.js' */
 /** @import { Forecasts } from '../forecast/forecasts.js' */
 /** @import { Warnings } from '../warnings/warnings.js' */
-/** @import { Watch } from './decide.js' */
 /** @import { PlanRow } from './plans.js' */
-import { randomUUID } from 'node:crypto';
-import { and, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
+/** @import { Watch } from './watch.js' */
+import { and, eq, sql } from 'drizzle-orm';
+import { planPushTime } from '../../src/services/weather/notices/decide.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { verdictOf, WATCHED_FOR } from '../../src/services/weather/plans/verdict.js';
-import { nextWindow } from '../../src/services/weather/plans/windows.js';
-import { changeText } from '../../src/services/weather/plans/words.js';
-import { ceilTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
-import { indexBy } from '../batches.js';
+import { comingWindows } from '../../src/services/weather/plans/windows.js';
+import { ceilTo, DAY, HOUR, MINUTE } from '../../src/services/weather/time.js';
+import { indexBy, isAmong, rowsOf } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
-import { reachableDevices } from '../push/devices.js';
-import { aboutPlace } from '../push/message.js';
+import { workOnDue } from '../dueRows.js';
+import { record } from '../notices/record.js';
 import { users } from '../schema/account.js';
-import { alerts } from '../schema/alerts.js';
 import { places } from '../schema/places.js';
 import { plans } from '../schema/plans.js';
-import { pushes } from '../schema/push.js';
 import { lockUsers } from '../userLock.js';
 import { zoneAround } from '../zones.js';
-import { acceptedAge, afterCheck, mayTell } from './decide.js';
+import { acceptedAge, afterCheck } from './watch.js';
 
 const CHECK_EVERY = 30 * MINUTE;
-const RETRY_AFTER = 5 * MINUTE;
-const BATCH = 500;
 
-/** A push that could not be delivered sooner may no longer be true. */
-const PUSH_LASTS = HOUR;
+/** Beside a plan's next window, all that start this soon are watched. */
+const ALL_WITHIN = 2 * DAY;
+
+/** No forecast reaches further. */
+const FORECAST_REACH = 16 * DAY;
 
 /**
- * Takes the plans that are due, and postpones them a little, so that a failure or a crash leads to another try.
- * @param {Database} db
+ * @typedef {object} Due
+ * @property {PlanRow} plan
+ * @property {typeof places.$inferSelect} place
+ * @property {string} timezone Its user's.
+ * @property {boolean} isPaying
+ * @property {PlanWindow[]} coming
+ */
+
+/** @typedef {{ due: Due, watch: Watch, dueAt: number, statements: Stated[] }} Result */
+
+/**
+ * The windows that are checked now. One that has begun is not, since its user can see the weather.
+ * @param {Due} due
  * @param {number} now
  */
-async function claimDue(db, now) {
-  const due = db
-    .select({ id: plans.id })
-    .from(plans)
-    .innerJoin(places, eq(places.id, plans.placeId))
-    .where(lte(plans.dueAt, new Date(now)))
-    // The plans of one cell then share one reading of its forecast.
-    .orderBy(plans.dueAt, places.cell)
-    .limit(BATCH)
-    .for('no key update', { of: plans, skipLocked: true });
-  const { name, lat, lon, cell, zones, revision, timezone } = places;
-  const rows = await db
-    .update(plans)
-    .set({ dueAt: new Date(now + RETRY_AFTER) })
-    .from(places)
-    .innerJoin(users, eq(users.id, places.userId))
-    .where(and(inArray(plans.id, due), eq(places.id, plans.placeId)))
-    .returning({
-      plan: getTableColumns(plans),
-      place: { name, lat, lon, cell, zones, revision, timezone },
-      user: { units: users.units, windUnit: users.windUnit, timezone: users.timezone },
-      isPaying: sql`${hasAccess(users.id, now)}`.mapWith(Boolean),
+function watchedOf({ plan, coming, isPaying }, now) {
+  if (plan.isPaused || !plan.notifies || !isPaying) return [];
+  return coming
+    .filter(({ start }) => start > now)
+    .filter(({ start }, index) => {
+      if (index > 0) return start - now <= ALL_WITHIN;
+      // Further off, it is checked only once, for the verdict that its user saw on saving it.
+      return start - now <= (start in plan.watch ? WATCHED_FOR : FORECAST_REACH);
     });
-  return rows.map((row) => {
-    const plan = /** @type {PlanRow} */ (row.plan);
-    return { ...row, plan, window: nextWindow(plan, zoneAround(row.place.timezone, now), now) };
-  });
 }
 
-/** @typedef {Awaited<ReturnType<typeof claimDue>>[number]} Claimed */
-/** @typedef {Claimed & { window: NonNullable<Claimed['window']> }} Coming */
-/** @typedef {{ claimed: Claimed, watch: Watch, dueAt: number, change?: NonNullable<Alert['planChange']> }} Result */
-
 /**
- * When to look again at a plan that is not checked now; null for one that is.
- * @param {Coming} claimed
+ * When to look again at a plan that has no window to check.
+ * @param {Due} due
  * @param {number} now
  */
-function restsUntil({ plan, window, isPaying }, now) {
-  // Once it has begun, its user can see the weather.
-  if (plan.isPaused || !plan.notifies || window.start <= now) return window.end;
-  if (window.start - now > WATCHED_FOR) return window.start - WATCHED_FOR;
-  return isPaying ? null : Math.min(window.end, now + 3 * HOUR);
+function restsUntil({ coming: [window], isPaying }, now) {
+  const watchedFrom = window.start - WATCHED_FOR;
+  return Math.min(watchedFrom > now ? watchedFrom : window.end, now + (isPaying ? FORECAST_REACH : 3 * HOUR));
 }
 
 /**
- * Watches the plans of the next seven days, and tells of each verdict that changes and stays changed.
+ * @param {Due} due
+ * @param {number} now
+ */
+function maxAgeOf(due, now) {
+  const zone = zoneAround(due.timezone, now);
+  const ages = watchedOf(due, now).map(({ start }) => {
+    const { next, changed } = due.plan.watch[start] ?? {};
+    // A change that was found in the night is pushed in the morning.
+    const leavesIn = changed ? planPushTime(start, zone, changed.at) - now : Infinity;
+    return acceptedAge(start - now, Boolean(next) || (leavesIn > 0 && leavesIn <= CHECK_EVERY));
+  });
+  return Math.min(...ages);
+}
+
+/**
+ * Checks a plan's windows, and states each verdict that has changed and stayed changed.
+ * @param {Due} due
+ * @param {Outlook} outlook
+ * @returns {Result}
+ */
+function judged(due, outlook) {
+  const { now, zone, source, fetchedAt } = outlook;
+  const { id: planId, activity, name, version } = due.plan;
+  const found = watchedOf(due, now).map((window) => {
+    const verdict = verdictOf(outlook, activity, window);
+    const followed = afterCheck(due.plan.watch[window.start] ?? {}, { level: verdict.level, fetchedAt }, now);
+    return { start: window.start, verdict, followed };
+  });
+  const statements = found.flatMap(({ start, verdict, followed: { seen, level, changed } }) => {
+    // While the newest forecast says otherwise, a push that is waiting would contradict the app.
+    if (!seen || !changed || level !== verdict.level) return [];
+    const facts = { planId, activity, name, seen, was: changed.was, verdict, zone, source };
+    const about = { subject: planId, spell: `${version} ${start}`, start, end: start };
+    return /** @satisfies {Stated} */ ({ source: 'planChange', ...about, facts });
+  });
+  // On the half hour, and in the order of their cells, so that neighbours share one reading of the forecast.
+  const dueAt = ceilTo(now + CHECK_EVERY / 2, CHECK_EVERY) - (Math.abs(due.place.cell) % 1000);
+  return {
+    due,
+    statements,
+    dueAt,
+    watch: Object.fromEntries(found.map(({ start, followed }) => [start, followed])),
+  };
+}
+
+/**
+ * Watches the plans of the next seven days.
  * @param {Context} context
  * @param {{ forecasts: Forecasts, warnings: Warnings }} parts
  */
-export function createPlanChecks({ db, clock }, { forecasts, warnings }) {
+export function createPlanChecks(context, { forecasts, warnings }) {
+  const { db, clock } = context;
+
   /**
-   * @param {Coming[]} batch
+   * @param {Due[]} batch
    * @param {number} now
    * @returns {Promise<Result[]>} One whose forecast cannot be had is left out.
    */
   async function check(batch, now) {
     const official = await warnings.current();
-    const checks = batch.map((claimed) => {
-      const { plan, window, user } = claimed;
-      const isAllowed = mayTell(plan.watch, { start: window.start, timezone: user.timezone }, now);
-      return {
-        claimed,
-        isAllowed,
-        maxAge: acceptedAge(window.start - now, isAllowed && Boolean(plan.watch.seen)),
-      };
-    });
-    const inCell = indexBy(checks, ({ claimed }) => claimed.place.cell);
-    const cells = [...new Set(batch.map(({ place }) => place.cell))];
-    const withAge = indexBy(cells, (cell) => Math.min(...inCell(cell).map(({ maxAge }) => maxAge)));
-
+    const inCell = indexBy(batch, ({ place }) => place.cell);
+    const ages = [...new Set(batch.map(({ place }) => place.cell))].map((cell) => ({
+      cell,
+      maxAge: Math.min(...inCell(cell).map((due) => maxAgeOf(due, now))),
+    }));
     const results = [];
-    for (const maxAge of new Set(checks.map((each) => each.maxAge))) {
-      const byCell = await forecasts.forJob(withAge(maxAge), { maxAge }, (snapshot, cell) => {
-        const outlook = outlookOf(snapshot, now);
-        const { zone, source, fetchedAt } = outlook;
-        return inCell(cell).map(({ claimed, isAllowed }) => {
-          const { plan, place, window } = claimed;
-          const { id: planId, activity, name } = plan;
-          const verdict = verdictOf({ ...outlook, warnings: official.at(place) }, activity, window);
-          // A place that has moved has other weather, which is no change in the forecast.
-          const about = `${window.start} ${place.revision}`;
-          const { watch, was } = afterCheck(
-            plan.watch,
-            { window: about, verdict, fetchedAt, isAllowed },
-            now,
-          );
-          const change = was && { planId, activity, name, was, verdict, zone, source };
-          // On the half hour, so that plans in one cell are checked together.
-          return { claimed, watch, change, dueAt: ceilTo(now + CHECK_EVERY / 2, CHECK_EVERY) };
-        });
-      });
-      results.push(...[...byCell.values()].flat());
+    for (const maxAge of new Set(ages.map((each) => each.maxAge))) {
+      const cells = ages.flatMap((each) => (each.maxAge === maxAge ? each.cell : []));
+      const outlooks = await forecasts.forJob(cells, { maxAge }, (snapshot) => outlookOf(snapshot, now));
+      for (const [cell, outlook] of outlooks)
+        results.push(
+          ...inCell(cell).map((due) => judged(due, { ...outlook, warnings: official.at(due.place) })),
+        );
     }
     return results;
   }
@@ -140,90 +152,60 @@ export function createPlanChecks({ db, clock }, { forecasts, warnings }) {
    */
   const save = (results, now) =>
     db.transaction(async (tx) => {
-      const userIds = [...new Set(results.map(({ claimed }) => claimed.plan.userId))];
-      await lockUsers(tx, userIds);
-      const rows = results.map(({ claimed: { plan }, watch, dueAt }) => ({
-        id: plan.id,
-        version: plan.version,
-        watch,
-        due: new Date(dueAt),
+      const owners = await lockUsers(tx, [...new Set(results.map(({ due }) => due.plan.userId))]);
+      const rows = results.map(({ due: { plan }, watch, dueAt }) => ({
+        ...{ id: plan.id, version: plan.version },
+        ...{ watch, due: new Date(dueAt) },
       }));
       const saved = await tx
         .update(plans)
-        .set({ watch: sql`result.watch`, dueAt: sql`result.due`, version: sql`result.version + 1` })
-        .from(
-          sql`jsonb_to_recordset(${JSON.stringify(rows)}::text::jsonb) as result (id uuid, version int, watch jsonb, due timestamptz)`,
-        )
+        .set({ watch: sql`result.watch`, dueAt: sql`result.due` })
+        .from(rowsOf(rows, 'result (id uuid, version int, watch jsonb, due timestamptz)'))
         .where(sql`${plans.id} = result.id and ${plans.version} = result.version`)
         .returning({ id: plans.id });
-
       const savedIds = new Set(saved.map(({ id }) => id));
-      const news = results.flatMap(({ claimed, change }) =>
-        change && savedIds.has(claimed.plan.id) ? { ...claimed, change, id: randomUUID() } : [],
+      const reports = results.flatMap(({ due: { plan, place }, statements }) =>
+        savedIds.has(plan.id) ? { place, subject: plan.id, statements } : [],
       );
-      if (news.length === 0) return;
-      await tx.insert(alerts).values(
-        news.map(({ id, plan, place, change }) => ({
-          userId: plan.userId,
-          placeId: plan.placeId,
-          placeName: place.name,
-          revision: place.revision,
-          planChange: change,
-          endsAt: new Date(now),
-          pushId: id,
-          createdAt: new Date(now),
-        })),
-      );
-      const devicesOf = await reachableDevices(
-        tx,
-        news.map(({ plan }) => plan.userId),
-      );
-      const outgoing = news.flatMap(({ id, plan, place, user, change }) =>
-        devicesOf(plan.userId).map(({ sessionId, hour12 }) => ({
-          id,
-          deviceId: sessionId,
-          placeId: plan.placeId,
-          planId: plan.id,
-          kind: /** @type {const} */ ('plan'),
-          ...aboutPlace(changeText(change, { ...user, hour12, now }), place.name, change.source),
-          canWait: true,
-          dueAt: new Date(now),
-          expiresAt: new Date(Math.min(change.verdict.end, now + PUSH_LASTS)),
-        })),
-      );
-      if (outgoing.length) await tx.insert(pushes).values(outgoing);
+      await record(tx, { source: 'planChange', owners, reports }, now);
     });
 
-  /**
-   * @param {Claimed[]} batch
-   * @param {number} now
-   */
-  async function settle(batch, now) {
-    // Unless it has been given a new date since it was claimed.
-    for (const { plan } of batch.filter(({ window }) => !window))
-      await db.delete(plans).where(and(eq(plans.id, plan.id), eq(plans.version, plan.version)));
-
-    const coming = /** @type {Coming[]} */ (batch.filter(({ window }) => window));
-    const resting = coming.flatMap((claimed) => {
-      const dueAt = restsUntil(claimed, now);
-      return dueAt === null ? [] : { claimed, watch: claimed.plan.watch, dueAt };
+  /** @param {{ id: string }[]} batch */
+  async function settle(batch) {
+    const now = clock();
+    const ids = batch.map(({ id }) => id);
+    const rows = await db
+      .select({
+        plan: plans,
+        place: places,
+        timezone: users.timezone,
+        isPaying: sql`${hasAccess(users.id, now)}`.mapWith(Boolean),
+      })
+      .from(plans)
+      .innerJoin(places, eq(places.id, plans.placeId))
+      .innerJoin(users, eq(users.id, plans.userId))
+      .where(isAmong(plans.id, ids));
+    const all = rows.map((row) => {
+      const plan = /** @type {PlanRow} */ (row.plan);
+      return { ...row, plan, coming: comingWindows(plan, zoneAround(row.place.timezone, now), now) };
     });
-    const checked = await check(
-      coming.filter((claimed) => restsUntil(claimed, now) === null),
-      now,
+    const withState = indexBy(all, (due) =>
+      due.coming.length ? (watchedOf(due, now).length ? 'watched' : 'resting') : 'over',
     );
-    if (resting.length + checked.length > 0) await save([...resting, ...checked], now);
+
+    // Unless it has been given a new date since it was read.
+    for (const { plan } of withState('over'))
+      await db.delete(plans).where(and(eq(plans.id, plan.id), eq(plans.version, plan.version)));
+    const resting = withState('resting').map((due) => ({
+      ...{ due, watch: due.plan.watch },
+      ...{ dueAt: restsUntil(due, now), statements: [] },
+    }));
+    await save([...resting, ...(await check(withState('watched'), now))], now);
   }
 
   return {
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
-    async checkDue(signal) {
-      while (!signal.aborted) {
-        const now = clock();
-        const batch = await claimDue(db, now);
-        if (batch.length === 0) return;
-        await settle(batch, now);
-      }
-    },
+    checkDue: (signal) =>
+      workOnDue(context, { table: plans, batch: 200, retryAfter: 5 * MINUTE }, signal, settle),
   };
 }

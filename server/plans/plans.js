@@ -1,43 +1,50 @@
-/** @import { Plan, PlanFields, PlanToSave } from '../../src/services/contract/plans.js' */
+/** @import { Plan, PlanToSave } from '../../src/services/contract/plans.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
-/** @import { Watch } from './decide.js' */
-import { randomUUID } from 'node:crypto';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+/** @import { Watch } from './watch.js' */
+import { and, eq, sql } from 'drizzle-orm';
 import { MAX_PLANS, PLAN_LIMIT_MESSAGE } from '../../src/services/contract/limits.js';
 import { nextWindow, planProblem } from '../../src/services/weather/plans/windows.js';
-import { indexBy } from '../batches.js';
+import { indexBy, isAmong } from '../batches.js';
 import { ApiError } from '../errors.js';
+import { withdraw } from '../notices/record.js';
 import { placeNotFound } from '../places/places.js';
 import { places } from '../schema/places.js';
 import { plans } from '../schema/plans.js';
 import { zoneAround } from '../zones.js';
+import { changeOf } from './watch.js';
 
 /** @typedef {Omit<typeof plans.$inferSelect, 'moves' | 'watch'> & { moves: Plan['moves'], watch: Watch }} PlanRow */
 
 const notFound = () => new ApiError(404, 'plan_not_found', 'That plan is no longer saved.');
-const tooMany = () => new ApiError(409, 'plan_limit', PLAN_LIMIT_MESSAGE);
 
 /**
- * A user's plans that are not over, oldest first.
+ * The plans that are not over, oldest first.
+ * @param {Database} db
+ * @param {import('drizzle-orm').SQL | undefined} where
+ * @param {number} now
+ */
+async function readPlans(db, where, now) {
+  const rows = await db
+    .select({ plan: plans, place: places })
+    .from(plans)
+    .innerJoin(places, eq(places.id, plans.placeId))
+    .where(where)
+    .orderBy(plans.createdAt, plans.id);
+  return rows.flatMap(({ place, ...row }) => {
+    const plan = /** @type {PlanRow} */ (row.plan);
+    const zone = zoneAround(place.timezone, now);
+    return nextWindow(plan, zone, now) ? { ...plan, place, zone, change: changeOf(plan.watch) } : [];
+  });
+}
+
+/**
  * @param {Database} db
  * @param {string} userId
  * @param {number} now
  * @returns {Promise<Plan[]>}
  */
-async function listOf(db, userId, now) {
-  const rows = await db
-    .select({ plan: plans, timezone: places.timezone })
-    .from(plans)
-    .innerJoin(places, eq(places.id, plans.placeId))
-    .where(eq(plans.userId, userId))
-    .orderBy(plans.createdAt, plans.id);
-  return rows.flatMap((row) => {
-    const plan = /** @type {PlanRow} */ (row.plan);
-    const zone = zoneAround(row.timezone, now);
-    return nextWindow(plan, zone, now) ? { ...plan, zone, change: plan.watch.change ?? null } : [];
-  });
-}
+const listOf = (db, userId, now) => readPlans(db, eq(plans.userId, userId), now);
 
 /** @typedef {ReturnType<typeof createPlans>} Plans */
 
@@ -47,16 +54,14 @@ export const createPlans = ({ db, withUser, clock }) => ({
   list: (userId) => listOf(db, userId, clock()),
 
   /**
-   * The plans that are not paused, by their place.
-   * @param {string[]} placeIds
+   * The plans that are not paused, each with its place, by their user.
+   * @param {string[]} userIds
    */
-  async activeAt(placeIds) {
-    const rows = await db
-      .select()
-      .from(plans)
-      .where(and(inArray(plans.placeId, placeIds), eq(plans.isPaused, false)))
-      .orderBy(plans.createdAt, plans.id);
-    return indexBy(/** @type {PlanRow[]} */ (rows), ({ placeId }) => placeId);
+  async activeOf(userIds) {
+    const rows = userIds.length
+      ? await readPlans(db, and(isAmong(plans.userId, userIds), eq(plans.isPaused, false)), clock())
+      : [];
+    return indexBy(rows, ({ userId }) => userId);
   },
 
   /**
@@ -76,39 +81,23 @@ export const createPlans = ({ db, withUser, clock }) => ({
       const problem = planProblem(fields, zoneAround(place.timezone, now), now);
       if (problem) throw new ApiError(400, 'invalid_plan', problem.message);
       if ((await listOf(tx, userId, now)).filter((plan) => plan.id !== id).length >= MAX_PLANS)
-        throw tooMany();
+        throw new ApiError(409, 'plan_limit', PLAN_LIMIT_MESSAGE);
 
       const dueAt = new Date(now);
-      // Its user has just seen its verdict, so the next check starts from that.
-      const watch = sql`${plans.watch} - 'window' - 'seen'`;
       const saved = await tx
         .insert(plans)
         .values({ ...fields, id, userId, dueAt, createdAt: dueAt })
         .onConflictDoUpdate({
           target: plans.id,
-          set: { ...fields, dueAt, watch, version: sql`${plans.version} + 1` },
+          // Its user has just seen its verdict, so the next check starts from that.
+          set: { ...fields, dueAt, watch: {}, version: sql`${plans.version} + 1` },
           setWhere: eq(plans.userId, userId),
         })
         .returning({ id: plans.id });
       if (saved.length === 0) throw notFound();
+      await withdraw(tx, { userId, source: 'planChange', subject: id }, now);
       return listOf(tx, userId, now);
     }),
-
-  /**
-   * Gives a place that is being restored its plans back. Those that have passed meanwhile are left out.
-   * @param {Database} tx Holds the user's row.
-   * @param {string} userId
-   * @param {{ id: string, timezone: string }} place
-   * @param {PlanFields[]} restored
-   */
-  async restore(tx, userId, place, restored) {
-    const now = clock();
-    const valid = restored.filter((fields) => !planProblem(fields, zoneAround(place.timezone, now), now));
-    if (valid.length === 0) return;
-    if ((await listOf(tx, userId, now)).length + valid.length > MAX_PLANS) throw tooMany();
-    const shared = { userId, placeId: place.id, dueAt: new Date(now), createdAt: new Date(now) };
-    await tx.insert(plans).values(valid.map((fields) => ({ ...fields, ...shared, id: randomUUID() })));
-  },
 
   /**
    * @param {string} userId
@@ -121,6 +110,7 @@ export const createPlans = ({ db, withUser, clock }) => ({
         .where(and(eq(plans.id, id), eq(plans.userId, userId)))
         .returning();
       if (removed.length === 0) throw notFound();
+      await withdraw(tx, { userId, source: 'planChange', subject: id }, clock());
       return listOf(tx, userId, clock());
     }),
 });

@@ -2,7 +2,7 @@
 /** @import { ForecastReply, Variable } from './forecastReply.js' */
 /** @import { OpenMeteo } from './openMeteo.js' */
 /** @import { WeatherSettings } from './settings.js' */
-import { mayBeHazard } from '../../src/services/weather/alerts/hazards.js';
+import { mayBeHazard, mayBeHeavy } from '../../src/services/weather/alerts/screening.js';
 import { HOUR } from '../../src/services/weather/time.js';
 import { forecastReplySchema, hourlyInstantOf, plausible } from './forecastReply.js';
 
@@ -13,12 +13,16 @@ import { forecastReplySchema, hourlyInstantOf, plausible } from './forecastReply
 const HOURS_AHEAD = 9;
 const HOURS_BEHIND = 2;
 
+/** A heavy fall is a sum over 6 hours, which may begin in the last of those or end in the first. */
+const MORE_FOR_SUMS = 5;
+
 /** Up to ten variables cost one call, which is the least that a place can. */
 const SCREEN = {
   current: 'weather_code,wind_gusts_10m',
-  hourly: 'weather_code,wind_gusts_10m,cape,lifted_index,wind_speed_10m,wind_speed_80m',
-  past_hours: HOURS_BEHIND,
-  forecast_hours: HOURS_AHEAD + 1,
+  hourly:
+    'weather_code,wind_gusts_10m,cape,lifted_index,wind_speed_10m,wind_speed_80m,precipitation,apparent_temperature',
+  past_hours: HOURS_BEHIND + MORE_FOR_SUMS,
+  forecast_hours: HOURS_AHEAD + MORE_FOR_SUMS + 1,
 };
 
 export const SCREENED_PER_CALL = 100;
@@ -33,6 +37,8 @@ function readingsOf(valueOf) {
     lifted: read('lifted_index'),
     wind: read('wind_speed_10m'),
     wind80: read('wind_speed_80m'),
+    feels: read('apparent_temperature'),
+    water: read('precipitation'),
   };
 }
 
@@ -42,13 +48,20 @@ function readingsOf(valueOf) {
  */
 export function isCalm(reply, now) {
   const { hourly, current } = reply;
-  const hours = (hourly?.time ?? []).flatMap((wall, index) => {
-    const ahead = (hourlyInstantOf(reply, wall) - now) / HOUR;
-    return ahead > -HOURS_BEHIND && ahead <= HOURS_AHEAD ? readingsOf((name) => hourly?.[name]?.[index]) : [];
-  });
+  const hoursWithin = (/** @type {number} */ more) =>
+    (hourly?.time ?? []).flatMap((wall, index) => {
+      const ahead = (hourlyInstantOf(reply, wall) - now) / HOUR;
+      const isWithin = ahead > -HOURS_BEHIND - more && ahead <= HOURS_AHEAD + more;
+      return isWithin ? readingsOf((name) => hourly?.[name]?.[index]) : [];
+    });
+  const hours = hoursWithin(0);
   // A reply with nothing in it does not show that all is well.
   const isKnown = hours.some(({ code, gust }) => code !== null || gust !== null);
-  return isKnown && ![...hours, readingsOf((name) => current?.[name])].some(mayBeHazard);
+  return (
+    isKnown &&
+    ![...hours, readingsOf((name) => current?.[name])].some(mayBeHazard) &&
+    !mayBeHeavy(hoursWithin(MORE_FOR_SUMS))
+  );
 }
 
 /**

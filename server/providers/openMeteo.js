@@ -88,18 +88,32 @@ export function createOpenMeteo(settings, clock) {
        * @returns {(point: Point, caller: Caller) => Promise<Reply>}
        */
       batched(schema, parameters, maxPoints) {
-        /** @typedef {{ point: Point, queuedAt: number, resolve: (reply: Promise<unknown>) => void }} Waiting */
+        /** @typedef {{ point: Point, queuedAt: number, resolve: (reply: unknown) => void }} Waiting */
         /** @type {Record<Caller, Waiting[]>} */
         const waiting = { user: [], job: [] };
 
-        /** @param {Waiting[]} batch */
+        /**
+         * @param {Waiting[]} batch
+         * @returns {Promise<unknown[]>} For each point its reply, or the error that refused it alone.
+         */
         async function sendBatch(batch) {
           const latitude = batch.map(({ point }) => point.lat).join();
           const longitude = batch.map(({ point }) => point.lon).join();
-          const { queuedAt } = batch[batch.length - 1];
-          const replies = await send(repliesSchema, { latitude, longitude, ...parameters }, queuedAt);
-          if (replies.length === batch.length) return replies;
-          throw new ProviderError(provider, 'reply has the wrong number of places');
+          try {
+            const replies = await send(
+              repliesSchema,
+              { latitude, longitude, ...parameters },
+              batch[batch.length - 1].queuedAt,
+            );
+            if (replies.length === batch.length) return replies;
+            throw new ProviderError(provider, 'reply has the wrong number of places');
+          } catch (error) {
+            if (batch.length === 1 || !(error instanceof ProviderError) || error.status !== 400)
+              return batch.map(() => error);
+            // Halve a batch that is refused, so that one bad point cannot block the rest.
+            const middle = Math.ceil(batch.length / 2);
+            return [...(await sendBatch(batch.slice(0, middle))), ...(await sendBatch(batch.slice(middle)))];
+          }
         }
 
         /**
@@ -111,9 +125,8 @@ export function createOpenMeteo(settings, clock) {
           if (line.length) await afterThisTurn();
           const batch = line.splice(0, maxPoints);
           if (batch.length === 0) return;
-          const replies = sendBatch(batch);
-          batch.forEach(({ resolve }, index) => resolve(replies.then((all) => all[index])));
-          await Promise.allSettled([replies]);
+          const replies = await sendBatch(batch);
+          batch.forEach(({ resolve }, index) => resolve(replies[index]));
         }
 
         return async (point, caller) => {
@@ -121,6 +134,7 @@ export function createOpenMeteo(settings, clock) {
             waiting[caller].push({ point, queuedAt: performance.now(), resolve });
             enqueue[caller](() => takeTurn(waiting[caller]));
           });
+          if (reply instanceof Error) throw reply;
           return parseReply(provider, schema, reply);
         };
       },

@@ -1,5 +1,5 @@
 import { bigint, boolean, index, integer, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { DEFAULT_TIMES } from '../../src/services/contract/limits.js';
+import { DEFAULT_SWITCHES, DEFAULT_TIMES } from '../../src/services/contract/limits.js';
 
 /** @param {string} name */
 export const instant = (name) => timestamp(name, { withTimezone: true });
@@ -16,6 +16,13 @@ export const users = pgTable('users', {
   note: text('note'),
   morningTime: text('morning_time').default(DEFAULT_TIMES.morningTime),
   eveningTime: text('evening_time').default(DEFAULT_TIMES.eveningTime),
+  pushWarnings: boolean('push_warnings').notNull().default(DEFAULT_SWITCHES.pushWarnings),
+  pushAdvisories: boolean('push_advisories').notNull().default(DEFAULT_SWITCHES.pushAdvisories),
+  pushThunder: boolean('push_thunder').notNull().default(DEFAULT_SWITCHES.pushThunder),
+  pushIce: boolean('push_ice').notNull().default(DEFAULT_SWITCHES.pushIce),
+  pushWind: boolean('push_wind').notNull().default(DEFAULT_SWITCHES.pushWind),
+  pushHeavy: boolean('push_heavy').notNull().default(DEFAULT_SWITCHES.pushHeavy),
+  pushExtremes: boolean('push_extremes').notNull().default(DEFAULT_SWITCHES.pushExtremes),
   alertsReadThrough: bigint('alerts_read_through', { mode: 'number' }).notNull().default(0),
   /** Encrypted. Kept only to be revoked when the account is deleted. */
   appleRefreshToken: text('apple_refresh_token'),

@@ -16,8 +16,6 @@ export const briefings = pgTable(
     composition: jsonb('composition'),
     /** Where the first place last was. It only brings neighbours into one batch, so it may be out of date. */
     cell: integer('cell').notNull().default(0),
-    /** The latest occasions that were sent, which a change of time or zone must not bring back. */
-    sent: text('sent').array().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.kind] }),

@@ -4,12 +4,15 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instant, owner } from './account.js';
+
+export const UNSURVEYED = sql`'epoch'::timestamptz`;
 
 export const places = pgTable(
   'places',
@@ -36,19 +39,30 @@ export const places = pgTable(
     /** The agencies that may warn it, and its zones in theirs. Each is null until it is known. */
     agencies: text('agencies').array(),
     zones: text('zones').array(),
-    /** When to try again for its zones. Null until the first try. */
-    surveyAt: instant('survey_at'),
+    /** When to ask for its zones again. It starts in 1970, and goes back to that when the place moves. */
+    surveyAt: instant('survey_at').notNull().default(UNSURVEYED),
     position: integer('position').notNull(),
     createdAt: instant('created_at').notNull(),
   },
   (table) => [
     index('places_user').on(table.userId),
     index('places_cell').on(table.cell),
-    index('places_unsurveyed')
-      .on(table.surveyAt)
-      .where(sql`${table.zones} is null`),
+    index('places_survey').on(table.surveyAt),
+    index('places_zones').using('gin', table.zones),
+    index('places_agencies').using('gin', table.agencies),
     uniqueIndex('places_one_device')
       .on(table.userId)
       .where(sql`${table.isDeviceLocation}`),
   ],
 );
+
+/** What Undo needs to bring a deleted place back. The phone holds the place itself. */
+export const deletedPlaces = pgTable('deleted_places', {
+  id: uuid('id').primaryKey(),
+  userId: owner(),
+  revision: integer('revision').notNull(),
+  /** The rows of those tables, as they were. */
+  plans: jsonb('plans'),
+  rainWatches: jsonb('rain_watches'),
+  keepUntil: instant('keep_until').notNull(),
+});

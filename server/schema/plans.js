@@ -22,9 +22,9 @@ export const plans = pgTable(
     moves: jsonb('moves').notNull(),
     isPaused: boolean('is_paused').notNull(),
     notifies: boolean('notifies').notNull(),
-    /** What the checks remember from one to the next; see plans/decide.js. */
+    /** What the checks remember from one to the next; see plans/watch.js. */
     watch: jsonb('watch').notNull().default({}),
-    /** Raised by every write, so that a check which began before an edit cannot undo it. */
+    /** Raised by every edit, so that a check which began before it cannot undo it. */
     version: integer('version').notNull().default(0),
     dueAt: instant('due_at').notNull(),
     createdAt: instant('created_at').notNull(),

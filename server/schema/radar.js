@@ -28,8 +28,6 @@ export const rainWatches = pgTable(
     from: text('from_time').notNull(),
     to: text('to_time').notNull(),
     dueAt: instant('due_at').notNull(),
-    /** Rain that starts before this belongs to a spell that the user already knows of. */
-    knownUntil: instant('known_until').notNull(),
   },
   (table) => [index('rain_watches_due').on(table.dueAt), index('rain_watches_place').on(table.placeId)],
 );

@@ -1,4 +1,4 @@
-import { boolean, customType, pgTable, text } from 'drizzle-orm/pg-core';
+import { customType, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from './account.js';
 import { BYTES } from './forecasts.js';
 
@@ -8,7 +8,9 @@ export const warningFeeds = pgTable('warning_feeds', {
   dueAt: instant('due_at').notNull(),
   /** Of the last good feed. */
   readAt: instant('read_at'),
-  isFailing: boolean('is_failing').notNull().default(false),
+  /** These two are set while its reads fail. */
+  failingSince: instant('failing_since'),
+  failure: text('failure'),
   /** Changes with the messages, so that a server reads them again only then. */
   version: text('version'),
   gzip: customType(BYTES)('gzip'),

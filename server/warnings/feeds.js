@@ -5,7 +5,7 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
-import { and, arrayContains, eq, lte } from 'drizzle-orm';
+import { and, arrayContains, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { floorTo, MINUTE } from '../../src/services/weather/time.js';
 import { hasAccess } from '../billing/subscriptions.js';
@@ -17,6 +17,8 @@ import { mergeFeed } from './merge.js';
 
 /** After this long with no read, what is kept may lack new warnings. */
 const LATE_AFTER = 5 * MINUTE;
+
+const HEALTHY = { failingSince: null, failure: null };
 
 /** @typedef {ReturnType<typeof createFeed>} Feed */
 
@@ -43,11 +45,26 @@ export function createFeed({ db, clock, log }, agency) {
     fetchMethod: async () => createMatcher(agency, await readKept()),
   });
 
+  async function readState() {
+    const { gzip: _messages, ...columns } = getTableColumns(warningFeeds);
+    return (await db.select(columns).from(warningFeeds).where(isOwn)).at(0);
+  }
+
   /** Takes this minute's read, if a subscriber has a place that needs it and no other process has taken it. */
   async function claim() {
     const now = clock();
+    const state = await readState();
+    if (state && state.dueAt.getTime() > now) return false;
     const isWanted = and(arrayContains(places.agencies, [agency.id]), hasAccess(places.userId, now));
-    if ((await db.select({ id: places.id }).from(places).where(isWanted).limit(1)).length === 0) return false;
+    if ((await db.select({ id: places.id }).from(places).where(isWanted).limit(1)).length === 0) {
+      // A feed that nobody needs is not late.
+      if (state?.readAt || state?.failure)
+        await db
+          .update(warningFeeds)
+          .set({ readAt: null, ...HEALTHY })
+          .where(isOwn);
+      return false;
+    }
     const dueAt = new Date(floorTo(now, MINUTE) + MINUTE);
     const claimed = await db
       .insert(warningFeeds)
@@ -71,7 +88,7 @@ export function createFeed({ db, clock, log }, agency) {
     const kept = !matchers.has(version) && { version, gzip: await promisify(gzip)(text) };
     await db
       .update(warningFeeds)
-      .set({ readAt: new Date(clock()), isFailing: false, ...kept })
+      .set({ readAt: new Date(clock()), ...HEALTHY, ...kept })
       .where(isOwn);
   }
 
@@ -83,19 +100,25 @@ export function createFeed({ db, clock, log }, agency) {
       if (!(await claim())) return false;
       await read().catch(async (error) => {
         log.warn(describeError(error), 'warnings not read');
-        await db.update(warningFeeds).set({ isFailing: true }).where(isOwn);
+        const failingSince = sql`coalesce(${warningFeeds.failingSince}, ${new Date(clock())})`;
+        await db
+          .update(warningFeeds)
+          .set({ failingSince, failure: describeError(error).cause })
+          .where(isOwn);
       });
       return true;
     },
 
     /** What is known now, from the last good feed. */
     async current() {
-      const { version, readAt, isFailing } = warningFeeds;
-      const [row] = await db.select({ version, readAt, isFailing }).from(warningFeeds).where(isOwn);
-      const isRecent = clock() - Number(row?.readAt) < LATE_AFTER;
+      const { version, readAt, failingSince, failure } = (await readState()) ?? {};
+      const isLate = clock() - Number(readAt ?? failingSince ?? clock()) >= LATE_AFTER;
       /** @type {Cover['status']} */
-      const status = row?.isFailing ? 'failing' : isRecent ? 'ok' : 'starting';
-      return { agency, status, match: await matchers.forceFetch(row?.version ?? 'none') };
+      const status = failure || isLate ? 'failing' : readAt ? 'ok' : 'starting';
+      const trouble = isLate
+        ? `${agency.name} has not been read for 5 minutes (${failure ?? 'not tried'}).`
+        : null;
+      return { agency, status, trouble, matcher: await matchers.forceFetch(version ?? 'none') };
     },
   };
 }

@@ -1,26 +1,37 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
-/** @import { Shape, Warning } from '../../src/services/contract/warnings.js' */
+/** @import { Warning } from '../../src/services/contract/warnings.js' */
 /** @import { Agency } from '../providers/warnings/agency.js' */
 /** @import { Kept } from './merge.js' */
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
+import { highest } from '../../src/services/weather/outlook/runs.js';
 import { indexBy } from '../batches.js';
 
 /** @typedef {Point & { zones: string[] | null }} Located */
-/** @typedef {{ warning: Warning, shape: Shape | null, sentAt: number, cancelledIn: string[] }} Match */
+/** @typedef {ReturnType<typeof createMatcher>['all'][number]} Match */
 
 /**
- * Finds the messages of one agency that hold for a place.
+ * @param {number[][]} corners
+ * @returns {[west: number, south: number, east: number, north: number]}
+ */
+function boxOf(corners) {
+  const [lons, lats] = [0, 1].map((axis) => corners.map((corner) => corner[axis]).sort((a, b) => a - b));
+  return [lons[0], lats[0], lons[lons.length - 1], lats[lats.length - 1]];
+}
+
+/**
+ * The messages of one agency that are in force, and which of them hold for a place.
  * @param {Pick<Agency, 'name' | 'source'>} agency
  * @param {Kept[]} messages
- * @returns {(place: Located) => Match[]}
  */
 export function createMatcher({ name, source }, messages) {
   const all = messages
     .filter(({ isOver }) => !isOver)
-    .map(({ event, content, shape, zones, sentAt, cancelledIn }) => ({
+    .map(({ event, series, content, shape, zones, sentAt, cancelledIn }) => ({
+      /** @type {Warning} */
       warning: { ...content, id: event, agency: name, source, hasOutline: shape !== null },
-      ...{ shape, zones, sentAt, cancelledIn },
+      box: shape && boxOf(shape.flatMap(([outer]) => outer)),
+      ...{ series, shape, zones, sentAt, cancelledIn },
     }));
   const inZone = indexBy(
     all.flatMap((match) => (match.shape ? [] : match.zones.map((zone) => ({ zone, match })))),
@@ -29,30 +40,27 @@ export function createMatcher({ name, source }, messages) {
 
   const polygons = all.flatMap((match) => match.shape?.map((coordinates) => ({ match, coordinates })) ?? []);
   const boxes = polygons.length ? new Flatbush(polygons.length) : null;
-  for (const { coordinates } of polygons) {
-    let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
-    for (const [lon, lat] of coordinates[0])
-      [west, south, east, north] = [
-        Math.min(west, lon),
-        Math.min(south, lat),
-        Math.max(east, lon),
-        Math.max(north, lat),
-      ];
-    boxes?.add(west, south, east, north);
-  }
+  for (const { coordinates } of polygons) boxes?.add(...boxOf(coordinates[0]));
   boxes?.finish();
 
-  return ({ lat, lon, zones }) => {
+  /** @param {Located} place */
+  function at({ lat, lon, zones }) {
     const drawn = (boxes?.search(lon, lat, lon, lat) ?? [])
       .map((index) => polygons[index])
       .filter(({ coordinates }) => booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates }));
+    // Of several messages of one warning, the newest speaks for it. A mere repeat cannot shorten it.
     const found = [...drawn, ...(zones ?? []).flatMap(inZone)]
       .map(({ match }) => match)
       .filter(({ cancelledIn }) => !zones?.some((zone) => cancelledIn.includes(zone)))
       .sort((a, b) => b.sentAt - a.sentAt);
-    // Of several messages of one warning, the newest speaks for it.
     return found.filter(
-      ({ warning }, index) => found.findIndex((each) => each.warning.id === warning.id) === index,
+      (match) =>
+        match ===
+        highest(
+          found.filter(({ warning }) => warning.id === match.warning.id),
+          ({ series, warning }) => (series ? 0 : warning.end),
+        ),
     );
-  };
+  }
+  return { all, at };
 }

@@ -14,6 +14,20 @@ const REMEMBERED_FOR = 6 * HOUR;
  */
 
 /**
+ * Whether a message that names no earlier one only says again what that did. A warning in other words is a new one.
+ * @param {Message} message
+ * @param {Kept} earlier
+ */
+const repeats = ({ content, zones }, earlier) =>
+  !earlier.series &&
+  !earlier.isOver &&
+  earlier.content.name === content.name &&
+  earlier.content.start < content.end &&
+  content.start < earlier.content.end &&
+  (content.level !== 'warning' || earlier.content.text === content.text) &&
+  earlier.zones.some((zone) => zones.includes(zone));
+
+/**
  * Gives each message the event of the one that it continues.
  * @param {Kept[]} before
  * @param {Message[]} feed
@@ -31,7 +45,8 @@ function followEvents(before, feed) {
       // A warning can replace a watch, so with a series only the series says what is continued.
       const continued = series
         ? !isFirst && bySeries.get(series)
-        : replaces.map((each) => byId.get(each)).find(Boolean);
+        : (replaces.map((each) => byId.get(each)).find(Boolean) ??
+          (!byId.has(id) && [...byId.values()].find((earlier) => repeats(message, earlier))));
       const event = (byId.get(id) || continued || message).event;
       const kept = {
         ...message,

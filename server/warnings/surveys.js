@@ -1,85 +1,84 @@
-/** @import { SQL } from 'drizzle-orm' */
 /** @import { Context } from '../context.js' */
 /** @import { Agency } from '../providers/warnings/agency.js' */
-import { and, eq, inArray, isNotNull, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import PQueue from 'p-queue';
-import { MINUTE } from '../../src/services/weather/time.js';
+import { DAY, MINUTE } from '../../src/services/weather/time.js';
 import { hasAccess } from '../billing/subscriptions.js';
+import { workOnDue } from '../dueRows.js';
 import { describeError } from '../errors.js';
 import { places } from '../schema/places.js';
 
-const BATCH = 50;
 const LOOKUPS_AT_ONCE = 4;
-const RETRY_AFTER = 2 * MINUTE;
+
+/** NWS renumbers some of its zones twice a year. */
+const HOLDS_FOR = 30 * DAY;
+
+const PLACES = { table: places, due: /** @type {const} */ ('surveyAt'), batch: 50, retryAfter: 2 * MINUTE };
+
+/** @typedef {typeof places.$inferSelect} Place */
 
 /**
- * Finds out, once for each position of a place, which agencies cover it and which of their zones it lies in.
+ * Finds out which agencies cover each place, and which of their zones it lies in.
  * @param {Context} context
  * @param {Agency[]} agencies
  */
-export function createSurveys({ db, clock, log }, agencies) {
+export function createSurveys(context, agencies) {
+  const { db, clock, log } = context;
   const lookups = new PQueue({ concurrency: LOOKUPS_AT_ONCE });
 
   /**
-   * @param {typeof places.$inferSelect} place
+   * @param {Place} place
    * @param {Agency[]} covering
    */
   async function zonesOf(place, covering) {
-    if (!covering.some(({ zonesAt }) => zonesAt)) return [];
     // Everyone who saves a town from Search has the very same point.
     const isTwin = and(eq(places.cell, place.cell), eq(places.lat, place.lat), eq(places.lon, place.lon));
     const [twin] = await db
-      .select({ zones: places.zones })
+      .select({ zones: places.zones, surveyAt: places.surveyAt })
       .from(places)
-      .where(and(isTwin, isNotNull(places.zones)))
+      .where(and(isTwin, gt(places.surveyAt, new Date(clock() + DAY))))
       .limit(1);
-    return twin?.zones ?? (await Promise.all(covering.map(({ zonesAt }) => zonesAt?.(place) ?? []))).flat();
+    if (twin) return twin;
+    const zones = (await Promise.all(covering.map(({ zonesAt }) => zonesAt?.(place) ?? []))).flat();
+    return { zones, surveyAt: new Date(clock() + HOLDS_FOR) };
   }
 
-  /** @param {typeof places.$inferSelect} place */
+  /** @param {Place} place */
   async function survey(place) {
     const covering = agencies.filter(({ mayCover }) => mayCover(place));
-    const zones = await zonesOf(place, covering).catch((error) => {
+    const found = await zonesOf(place, covering).catch((error) => {
       log.warn(describeError(error), 'zones not found');
       return null;
     });
     await db
       .update(places)
-      .set({ agencies: covering.map(({ id }) => id), zones })
+      .set({ agencies: covering.map(({ id }) => id), ...found })
       .where(and(eq(places.id, place.id), eq(places.revision, place.revision)));
   }
 
-  /**
-   * @param {SQL} where
-   * @param {number} priority
-   * @returns {Promise<number>} How many it took.
-   */
-  async function surveyBatch(where, priority) {
-    const now = clock();
-    const isDue = and(isNull(places.zones), or(isNull(places.surveyAt), lte(places.surveyAt, new Date(now))));
-    const due = db
-      .select({ id: places.id })
-      .from(places)
-      .where(and(isDue, where))
-      .limit(BATCH)
-      .for('no key update', { skipLocked: true });
-    // Postponed first, so that a failure or a crash leads to another try.
-    const batch = await db
-      .update(places)
-      .set({ surveyAt: new Date(now + RETRY_AFTER) })
-      .where(inArray(places.id, due))
-      .returning();
-    await Promise.all(batch.map((place) => lookups.add(() => survey(place), { priority })));
-    return batch.length;
-  }
+  /** @type {(batch: Place[], priority: number) => Promise<unknown[]>} */
+  const surveyAll = (batch, priority) =>
+    Promise.all(batch.map((place) => lookups.add(() => survey(place), { priority })));
 
   return {
-    /** @param {string} userId */
-    ofUser: (userId) => surveyBatch(eq(places.userId, userId), 1),
+    /**
+     * @param {string} userId
+     * @returns {Promise<number>} How many it took.
+     */
+    async ofUser(userId) {
+      let taken = 0;
+      const own = { ...PLACES, where: () => eq(places.userId, userId) };
+      await workOnDue(context, own, new AbortController().signal, (batch) => {
+        taken += batch.length;
+        return surveyAll(batch, 1);
+      });
+      return taken;
+    },
 
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
-    async allDue(signal) {
-      while (!signal.aborted && (await surveyBatch(hasAccess(places.userId, clock()), 0)) > 0);
-    },
+    allDue: (signal) =>
+      workOnDue(context, { ...PLACES, where: (now) => hasAccess(places.userId, now) }, signal, (batch) =>
+        surveyAll(batch, 0),
+      ),
   };
 }

@@ -37,12 +37,15 @@ export function createWarnings(context, agencies, sourceAt) {
 
     /** @param {Located} place */
     const matchesAt = (place) =>
-      states.flatMap(({ agency, match }) =>
-        agency.source === 'sample' && sourceAt(place) !== 'sample' ? [] : match(place),
+      states.flatMap(({ agency, matcher }) =>
+        agency.source === 'sample' && sourceAt(place) !== 'sample' ? [] : matcher.at(place),
       );
 
     return {
       matchesAt,
+      /** A sentence for each agency that has gone unread. */
+      troubles: states.flatMap(({ trouble }) => trouble ?? []),
+      all: () => states.flatMap(({ matcher }) => matcher.all.filter(({ warning }) => warning.end > clock())),
 
       /** @param {Located} place */
       at: (place) =>
@@ -76,7 +79,7 @@ export function createWarnings(context, agencies, sourceAt) {
    */
   async function surveyNow({ userId, payer }, count) {
     const refund = await spend(payer, count);
-    await refund(count - (await surveys.ofUser(userId)));
+    await refund(Math.max(0, count - (await surveys.ofUser(userId))));
   }
 
   /** @param {string} userId */
@@ -105,7 +108,7 @@ export function createWarnings(context, agencies, sourceAt) {
      */
     async ofUser(caller) {
       let own = await placesOf(caller.userId);
-      const unseen = own.filter(({ surveyAt }) => surveyAt === null).length;
+      const unseen = own.filter(({ surveyAt }) => surveyAt.getTime() === 0).length;
       if (unseen > 0 && feeds.length > 0) {
         // What is not done here is left to the worker.
         const surveyed = surveyNow(caller, unseen).catch((error) =>

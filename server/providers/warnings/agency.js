@@ -2,6 +2,7 @@
 /** @import { Point, Source } from '../../../src/services/contract/fields.js' */
 /** @import { Shape, Warning } from '../../../src/services/contract/warnings.js' */
 import { z } from 'zod';
+import { DAY } from '../../../src/services/weather/time.js';
 
 /**
  * One entry of a feed. A warning is told in many: for each part of its area, and again with each update.
@@ -67,6 +68,33 @@ export const feedSchema = z.object({
   links: z.array(z.object({ rel: z.string() })).catch([]),
 });
 
+/** A lock screen shows no more, and FCM takes at most 4 kB. */
+const LONGEST_QUOTE = 300;
+
+/** An end that is further off only means that none is known. */
+const LONGEST_WARNING = 366 * DAY;
+
+/**
+ * A message with its quote, and with no time that a calendar cannot hold.
+ * @param {Message} message
+ * @returns {Message}
+ */
+function finished({ content, ...message }) {
+  const { instructions, text, headline, start, end, isOpen } = content;
+  const [paragraph] = (instructions.trim() || text.trim() || headline).split(/\n\s*\n/);
+  // A sentence ends at a mark after a whole word, so that "St. Louis" and NWS's "WHAT...Snow" end none.
+  const [sentence] = paragraph.replace(/\s+/g, ' ').split(/(?<=[!?]|[\p{L}\d]{3}\.|\b\p{Ll}{2}\.) /u);
+  const letters = [...sentence.trim()];
+  const quote = letters.slice(0, LONGEST_QUOTE).join('') + (letters.length > LONGEST_QUOTE ? '…' : '');
+  const latest = message.sentAt + LONGEST_WARNING;
+  const times = {
+    start: Math.min(start, latest),
+    end: Math.min(end, latest),
+    isOpen: isOpen || end > latest,
+  };
+  return { ...message, content: { ...content, ...times, quote } };
+}
+
 /**
  * @template Feature
  * @param {unknown[]} features
@@ -76,7 +104,7 @@ export const feedSchema = z.object({
 export function readFeatures(features, schema, toMessage) {
   const read = features.flatMap((feature) => schema.safeParse(feature).data ?? []);
   return {
-    messages: read.flatMap((feature) => toMessage(feature) ?? []),
+    messages: read.flatMap((feature) => toMessage(feature) ?? []).map(finished),
     malformed: features.length - read.length,
   };
 }

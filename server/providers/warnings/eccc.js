@@ -21,7 +21,6 @@ const MAX_PAGES = 20;
 /** Canada shares time zones with Arizona and the Caribbean, which lie south of this latitude. */
 const SOUTHERNMOST = 41.6;
 
-/** @type {Record<string, number>} */
 const SEVERITIES = { yellow: 2, orange: 3, red: 4 };
 
 const featureSchema = z.object({
@@ -35,7 +34,12 @@ const featureSchema = z.object({
     feature_id: z.string(),
     feature_name_en: textSchema,
     status_en: z.string().nullish(),
-    risk_colour_en: z.string().nullish(),
+    risk_colour_en: z
+      .string()
+      .toLowerCase()
+      .pipe(z.enum(['yellow', 'orange', 'red']))
+      .optional()
+      .catch(undefined),
     publication_datetime: instantSchema,
     expiration_datetime: instantSchema,
     validity_datetime: instantSchema.nullish(),
@@ -50,6 +54,7 @@ const featureSchema = z.object({
  */
 function toMessage({ geometry, properties: alert }) {
   if (/^test\b/i.test(alert.alert_name_en)) return null;
+  const colour = alert.risk_colour_en;
   return {
     id: alert.id,
     event: `${alert.alert_code}.${alert.id.split('_')[0]}`,
@@ -62,9 +67,13 @@ function toMessage({ geometry, properties: alert }) {
     zones: [alert.feature_id],
     shape: geometry,
     content: {
-      name: alert.alert_name_en,
+      name:
+        colour && !alert.alert_name_en.toLowerCase().includes(colour)
+          ? `${colour} ${alert.alert_name_en}`
+          : alert.alert_name_en,
+      ...(colour && { colour }),
       level: alert.alert_type,
-      severity: SEVERITIES[alert.risk_colour_en ?? ''] ?? 1,
+      severity: colour ? SEVERITIES[colour] : 1,
       start: alert.validity_datetime ?? alert.publication_datetime,
       end: alert.event_end_datetime ?? alert.expiration_datetime,
       isOpen: !alert.event_end_datetime,

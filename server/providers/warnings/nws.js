@@ -1,6 +1,7 @@
 /** @import { Agency, Message } from './agency.js' */
 /** @import { AgencySettings } from './index.js' */
 import { z } from 'zod';
+import { PROTECTIVE_ORDER, THREATS } from '../../../src/services/weather/warnings.js';
 import { countriesNear } from '../../zones.js';
 import { createClient, parseJson } from '../http.js';
 import {
@@ -27,6 +28,8 @@ const ENDING_ACTIONS = ['CAN', 'UPG', 'EXP'];
 /** A county and a forecast zone can have the same code, so a zone is named by its type too. */
 const zoneSchema = z.string().transform((url) => url.split('/').slice(-2).join('/'));
 
+const parameterSchema = z.array(z.string()).catch([]);
+
 const featureSchema = z.object({
   geometry: shapeSchema.nullish(),
   properties: z.object({
@@ -47,7 +50,7 @@ const featureSchema = z.object({
     ends: instantSchema.nullish(),
     affectedZones: z.array(zoneSchema).catch([]),
     references: z.array(z.object({ identifier: z.string() })).catch([]),
-    parameters: z.object({ VTEC: z.array(z.string()) }).catch({ VTEC: [] }),
+    parameters: z.record(z.string(), parameterSchema).catch({}),
   }),
 });
 
@@ -71,8 +74,33 @@ function levelOf(name, severity) {
   // Such as "Evacuation Immediate" and "Local Area Emergency".
   return (
     named ??
-    (severity === SEVERITIES.length - 1 || /emergency|immediate/i.test(name) ? 'warning' : 'statement')
+    (severity === SEVERITIES.length - 1 || /emergency|immediate/i.test(name) || PROTECTIVE_ORDER.test(name)
+      ? 'warning'
+      : 'statement')
   );
+}
+
+/**
+ * NWS keeps the event's name for its worst warnings, and says what they are in tags and in their text.
+ * @param {z.output<typeof featureSchema>['properties']} alert
+ * @returns {{ name: string, threat?: number }}
+ */
+function rankOf({ event, parameters, description }) {
+  const tag = ['tornado', 'flashFlood', 'thunderstorm']
+    .flatMap((kind) => parameters[`${kind}DamageThreat`] ?? [])
+    .join();
+  const words = [...(parameters.NWSheadline ?? []), description].join(' ').replace(/\s+/g, ' ');
+  const [, hazard] = /^(Tornado|Flash Flood) Warning$/.exec(event) ?? [];
+  if (hazard && (/catastrophic/i.test(tag) || words.includes(`${hazard.toUpperCase()} EMERGENCY FOR`)))
+    return { name: `${hazard} Emergency`, threat: THREATS.emergency };
+  if (/destructive/i.test(tag))
+    return { name: `Destructive ${event}`, threat: THREATS.particularlyDangerous };
+  const isConsiderable = /considerable/i.test(tag);
+  if (/this is a particularly dangerous situation/i.test(words) || (isConsiderable && hazard === 'Tornado'))
+    return { name: `${event} (Particularly Dangerous Situation)`, threat: THREATS.particularlyDangerous };
+  return isConsiderable
+    ? { name: `${event} (considerable damage threat)`, threat: THREATS.considerable }
+    : { name: event };
 }
 
 /**
@@ -80,14 +108,14 @@ function levelOf(name, severity) {
  * @returns {Message | null}
  */
 function toMessage({ geometry, properties: alert }) {
-  const codes = alert.parameters.VTEC.flatMap((text) => {
+  const codes = (alert.parameters.VTEC ?? []).flatMap((text) => {
     const [, productClass, action, series, year, month] = VTEC.exec(text) ?? [];
     return series ? { productClass, action, series, year: month === '00' ? null : `20${year}` } : [];
   });
   // An upgrade carries two codes: one ends the old warning, and one begins the new.
   const code = codes.find(({ action }) => !ENDING_ACTIONS.includes(action)) ?? codes.at(0);
-  if (alert.status !== 'Actual' || code?.productClass === 'T' || NOT_HAZARDS.includes(alert.category ?? ''))
-    return null;
+  const isHazard = !NOT_HAZARDS.includes(alert.category ?? '') || PROTECTIVE_ORDER.test(alert.event);
+  if (alert.status !== 'Actual' || code?.productClass === 'T' || !isHazard) return null;
 
   const severity = Math.max(0, SEVERITIES.indexOf(alert.severity ?? ''));
   const replaces = alert.references.map(({ identifier }) => identifier);
@@ -106,7 +134,7 @@ function toMessage({ geometry, properties: alert }) {
     zones: alert.affectedZones,
     shape: geometry ?? null,
     content: {
-      name: alert.event,
+      ...rankOf(alert),
       level: levelOf(alert.event, severity),
       severity,
       start: alert.onset ?? alert.sent,

@@ -21,8 +21,20 @@ const noteSchema = z
 /** The place whose rain is pushed, and the hours in which it may be. They can run past midnight. */
 const rainWatchSchema = z.object({ placeId: z.uuid().toLowerCase(), from: timeSchema, to: timeSchema });
 
+/** Which kinds of warning and alert are pushed. Danger to life has no switch. */
+const switchesSchema = z.object({
+  pushWarnings: z.boolean(),
+  pushAdvisories: z.boolean(),
+  pushThunder: z.boolean(),
+  pushIce: z.boolean(),
+  pushWind: z.boolean(),
+  pushHeavy: z.boolean(),
+  pushExtremes: z.boolean(),
+});
+
 export const accountChangesSchema = settingsSchema
   .extend({
+    ...switchesSchema.shape,
     note: noteSchema,
     // Null turns each of these off.
     morningTime: timeSchema.nullable(),
@@ -56,6 +68,7 @@ const entitlementSchema = z.object({
 });
 
 export const accountSchema = settingsSchema.extend({
+  ...switchesSchema.shape,
   /** Apple's subject. It is the same for an account that is deleted and made again. */
   id: z.string(),
   /** Random, and new for each account. Purchases carry it. */
@@ -131,3 +144,4 @@ export const existenceSchema = z.object({ exists: z.boolean() });
 /** @typedef {z.output<typeof purchaseSchema>} Purchase */
 /** @typedef {z.output<typeof existenceSchema>} Existence */
 /** @typedef {z.output<typeof rainWatchSchema>} RainWatch */
+/** @typedef {keyof z.output<typeof switchesSchema>} Switch */

@@ -3,7 +3,16 @@ import { sourceSchema, zoneSchema } from './fields.js';
 import { planChangeSchema } from './plans.js';
 import { warningSummarySchema } from './warnings.js';
 
-export const alertTypeSchema = z.enum(['thunderstorm', 'hail', 'freezing_rain', 'damaging_wind']);
+export const alertTypeSchema = z.enum([
+  'thunderstorm',
+  'hail',
+  'freezing_rain',
+  'damaging_wind',
+  'heavy_rain',
+  'heavy_snow',
+  'dangerous_heat',
+  'dangerous_cold',
+]);
 
 /** What the forecast holds of one danger. It has no words, so that it reads in the user's units at any later time. */
 const hazardSchema = z.object({
@@ -20,6 +29,10 @@ const hazardSchema = z.object({
   isDryRisk: z.boolean(),
   gust: z.number().nullable(),
   rain: z.number(),
+  /** Centimetres, for heavy snow. */
+  snow: z.number().optional(),
+  /** What it feels like at its worst, for heat and cold. */
+  feels: z.number().optional(),
   zone: zoneSchema,
   source: sourceSchema,
 });
@@ -31,7 +44,7 @@ const alertSchema = z.object({
   /** A later entry has a higher one. */
   id: z.int(),
   placeId: z.string(),
-  /** As it was when the hazard was last found, since the device's place moves. */
+  /** For the device's place, what it was called where the hazard was last found. */
   placeName: z.string(),
   createdAt: z.number(),
   /** An entry has exactly one of these three. */
@@ -48,6 +61,8 @@ export const inboxSchema = z.object({
   alerts: z.array(alertSchema),
   /** The `before` of the next page. */
   next: z.int().nullable(),
+  /** When the forecast of each place with alerts on was last checked. A check that is late has been missed. */
+  checks: z.array(z.object({ placeId: z.string(), checkedAt: z.number().nullable(), isLate: z.boolean() })),
 });
 
 /** @typedef {z.output<typeof alertTypeSchema>} AlertType */

@@ -33,6 +33,16 @@ export const VERSION_HEADER = 'app-version';
 
 export const DEFAULT_TIMES = /** @type {const} */ ({ morningTime: '07:00', eveningTime: '20:00' });
 
+export const DEFAULT_SWITCHES = {
+  pushWarnings: true,
+  pushAdvisories: false,
+  pushThunder: true,
+  pushIce: true,
+  pushWind: true,
+  pushHeavy: true,
+  pushExtremes: false,
+};
+
 /** How many days an inbox entry is kept. */
 export const INBOX_DAYS = 30;
 
@@ -43,7 +53,7 @@ export const INBOX_DAYS = 30;
 export const CHANNELS = /** @type {const} */ ({
   warning: { name: 'Official warnings', importance: 'MAX' },
   alert: { name: 'Severe weather', importance: 'HIGH' },
-  quiet: { name: 'Storms that could form', importance: 'LOW' },
+  quiet: { name: 'Alerts without sound', importance: 'LOW' },
   rain: { name: 'Rain soon', importance: 'HIGH' },
   plan: { name: 'Changes to plans', importance: 'DEFAULT' },
   morning: { name: 'Morning briefing', importance: 'DEFAULT' },

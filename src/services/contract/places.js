@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { lineSchema, sourceSchema, zoneNameSchema } from './fields.js';
-import { MAX_PLACES, MAX_PLANS, MAX_TEXT_LENGTH, MIN_SEARCH_LENGTH } from './limits.js';
-import { planFieldsSchema } from './plans.js';
+import { MAX_PLACES, MAX_TEXT_LENGTH, MIN_SEARCH_LENGTH } from './limits.js';
 
 const text = lineSchema(MAX_TEXT_LENGTH);
 
@@ -22,9 +21,9 @@ export const newPlaceSchema = positionSchema.extend({
   isDeviceLocation: z.boolean().default(false),
   alertsEnabled: z.boolean().default(true),
   mapName: text.default(''),
-  /** These two bring a deleted place back as it was. */
+  /** That of a place which has just been deleted brings it back, with its plans and inbox. */
+  id: z.uuid().toLowerCase().optional(),
   index: z.int().min(0).max(MAX_PLACES).optional(),
-  plans: z.array(planFieldsSchema).max(MAX_PLANS).default([]),
 });
 
 /** An empty name goes back to the one on the map. */

@@ -23,4 +23,6 @@ export const deviceSchema = z.object({
  * @property {string} expiresAt
  * @property {string} [placeId]
  * @property {string} [planId]
+ * @property {string} [urgency] From 0, which is danger to life.
+ * @property {string} [entries] The ids of the inbox entries that it tells, with commas between.
  */

@@ -10,6 +10,12 @@ export const warningSummarySchema = z.object({
   level: z.enum(['warning', 'watch', 'advisory', 'statement']),
   /** From 0 to 4, by the agency's own scale. */
   severity: z.int(),
+  /** 1: a considerable threat. 2: particularly dangerous, or destructive. 3: an emergency. */
+  threat: z.int().optional(),
+  /** Where the agency gives its warnings one. */
+  colour: z.enum(['yellow', 'orange', 'red']).optional(),
+  /** The first sentence of its instruction, or else of its text. */
+  quote: z.string().optional(),
   start: z.number(),
   end: z.number(),
   /** The agency names no end, so `end` is only how long its message holds. */

@@ -36,6 +36,38 @@ function untimedHeadline(next) {
   return `${FALLS[mayFall][strength === 'light' || mayFall === 'coldRain' ? 'lightName' : 'name']} possible`;
 }
 
+/** @typedef {ReturnType<typeof sequelOf>} Sequel */
+
+/**
+ * What comes with a spell that is timed, and after it.
+ * @param {Spell} spell
+ * @param {Outlook} outlook
+ */
+export function sequelOf({ end, turns }, { events, spells, now }) {
+  const thunder = events.find((event) => event.type === 'thunder' && !event.isPossible && event.start < end);
+  const again = spells.at(1);
+  return {
+    thunderAt: thunder?.start ?? null,
+    turns,
+    again: again && again.start <= now + RAIN_WINDOW ? { fall: again.fall, time: again.start } : null,
+  };
+}
+
+/**
+ * The same in words, for the card and the push alike.
+ * @param {Sequel & { start: number }} sequel
+ * @param {Pick<import('./types.js').Reader, 'now' | 'zone' | 'hour12'>} reader
+ */
+export function describeSequel({ start, thunderAt, turns, again }, { now, zone, hour12 }) {
+  const about = (/** @type {number} */ time) => `about ${spokenTime(time, now, zone, hour12)}`;
+  return {
+    thunder:
+      thunderAt === null ? null : thunderAt > start ? `Thunder from ${about(thunderAt)}` : 'With thunder',
+    turns: turns && `Turns to ${lowerName(turns)} ${about(turns.time)}`,
+    again: again && `More ${lowerName(again)} ${about(again.time)}`,
+  };
+}
+
 /**
  * The rain card's words.
  * @param {Outlook} outlook
@@ -52,21 +84,16 @@ export function rainLine(outlook, hour12) {
     parts.filter((part) => !!part).map(String);
 
   if (state === 'now' || state === 'soon') {
-    const { start, end, turns, isOpen, fall } = spell;
-    const thunder = outlook.events.find(
-      (event) => event.type === 'thunder' && !event.isPossible && event.start < end,
+    const { start, end, isOpen, fall } = spell;
+    const { thunder, turns, again } = describeSequel(
+      { start, ...sequelOf(spell, outlook) },
+      { now, zone, hour12 },
     );
-    const again = outlook.spells.at(1);
     return {
       state,
       radarTime: spell.source === 'radar' ? outlook.radar?.time : undefined,
       headline: `${FALLS[fall].name} ${state === 'now' ? `for ${duration(spell, now)}` : `starts in ${minutes(start - now)} min`}`,
-      details: said([
-        thunder && (thunder.start > start ? `Thunder from ${about(thunder.start)}` : 'With thunder'),
-        turns && `Turns to ${lowerName(turns)} ${about(turns.time)}`,
-        !isOpen && `Ends ${about(end)}`,
-        again && again.start <= now + RAIN_WINDOW && `More ${lowerName(again)} ${about(again.start)}`,
-      ]),
+      details: said([thunder, turns, !isOpen && `Ends ${about(end)}`, again]),
     };
   }
 

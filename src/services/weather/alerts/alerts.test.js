@@ -9,6 +9,8 @@ import { alertText, describeHazard } from './words.js';
 const NOW = Date.parse('2027-01-05T12:00Z');
 const UNSTABLE = { cape: 2350, lifted_index: -1.7, wind_speed_10m: 10, wind_speed_80m: 15.2 };
 
+const snowing = (snowfall) => ({ ...wet(snowfall / 0.7, 75), snowfall, temperature_2m: -4 });
+
 const found = (hourly, more) =>
   hazardsOf(constructedOutlook({ now: NOW, slots: () => null, hourly, ...more }));
 const typesOf = (hourly) => found(hourly).map(({ type }) => type);
@@ -25,10 +27,14 @@ for (const [name, variables, types] of [
   ['code 99', wet(4, 99), ['thunderstorm', 'hail']],
   ...[56, 57, 66, 67].map((code) => [`code ${code}`, wet(0.5, code), ['freezing_rain']]),
   ['a gust of 90', { wind_gusts_10m: 90 }, ['damaging_wind']],
+  ['30 mm', wet(30, 65), ['heavy_rain']],
+  ['10 cm of snow', snowing(10), ['heavy_snow']],
+  ['a felt 40°', { apparent_temperature: 40 }, ['dangerous_heat']],
+  ['a felt −30°', { apparent_temperature: -30 }, ['dangerous_cold']],
 ]) {
-  test(`${name} alerts within 6 hours, and not beyond`, () => {
+  test(`${name} is a hazard, until it is over`, () => {
     assert.deepEqual(typesOf(during(17, 18, variables)), types);
-    assert.deepEqual(typesOf(during(18, 19, variables)), []);
+    assert.deepEqual(typesOf(during(37, 38, variables)), []);
     assert.deepEqual(typesOf(during(10, 11, variables)), []);
   });
 }
@@ -37,7 +43,10 @@ test('just under each threshold there is no alert', () => {
   assert.deepEqual(typesOf(during(13, 16, { wind_gusts_10m: 89.9 })), []);
   assert.deepEqual(typesOf(stamps(13, 16, { ...UNSTABLE, cape: 2340 })), []);
   assert.deepEqual(typesOf(during(13, 16, { ...wet(9, 65), temperature_2m: -1 })), []);
-  assert.deepEqual(typesOf(stamps(18, 19, UNSTABLE)), []);
+  assert.deepEqual(typesOf(during(13, 19, wet(9.9, 65))), []);
+  assert.deepEqual(typesOf(during(13, 23, snowing(1.6))), []);
+  assert.deepEqual(typesOf(stamps(13, 16, { apparent_temperature: 39.9 })), []);
+  assert.deepEqual(typesOf(stamps(13, 16, { apparent_temperature: -29.9 })), []);
 });
 
 test('a score of 50 with no rain says that storms could form, and with rain it is no longer dry', () => {
@@ -72,14 +81,33 @@ test('several hazards share one text, and hail is only ever possible', () => {
   );
 });
 
-test('two storms within the six hours are both covered, since no second push will come', () => {
-  const storms = found(
-    layers(during(13, 14, wet(2, 95)), during(16, 17, { ...wet(3, 95), wind_gusts_10m: 58 })),
-  );
+test('two storms are one spell across a short calm, and two after 2 calm hours', () => {
+  const storms = (second) =>
+    found(layers(during(13, 14, wet(2, 95)), during(second, second + 1, wet(3, 95))));
+  assert.match(textOf(storms(15)), /: Thunderstorms at times from 13:00 to 16:00, with 5 mm of rain\.$/);
   assert.match(
-    textOf(storms),
-    /Thunderstorms at times from 13:00 to 17:00, with gusts to 58 km\/h and 5 mm of rain\.$/,
+    textOf(storms(16)),
+    /: Thunderstorms from 13:00 to 14:00, .*\. Thunderstorms from 16:00 to 17:00, /,
   );
+});
+
+test('heavy falls are timed by their bulk, and heat and cold give what it feels like', () => {
+  for (const [hourly, text] of [
+    [
+      layers(during(12, 20, wet(0.4)), during(14, 17, wet(10, 65))),
+      'Heavy rain forecast: Heavy rain from 14:00 to 17:00, with about 30 mm.',
+    ],
+    [during(14, 20, snowing(2)), 'Heavy snow forecast: Heavy snow from 14:00 to 20:00, with about 12 cm.'],
+    [
+      stamps(14, 16, { apparent_temperature: 42 }),
+      'Dangerous heat forecast: Dangerous heat from 14:00 to 17:00, feeling as hot as 42°.',
+    ],
+    [
+      stamps(14, 16, { apparent_temperature: -34 }),
+      'Dangerous cold forecast: Dangerous cold from 14:00 to 17:00, feeling as cold as −34°.',
+    ],
+  ])
+    assert.equal(textOf(found(hourly)), text);
 });
 
 test('an entry that ended with its day says midnight', () => {

@@ -1,40 +1,73 @@
+/** @import { RainWatch } from '../../contract/account.js' */
+/** @import { Source, Zone } from '../../contract/fields.js' */
 /** @import { Outlook, Spell } from '../outlook/types.js' */
-/** @import { Preferences } from '../types.js' */
+/** @import { Sequel } from '../rainLine.js' */
+/** @import { AlertReader } from './words.js' */
 import { formatLength } from '../dayWords.js';
 import { FALLS } from '../falls.js';
 import { nextTwoHours } from '../outlook/nextTwoHours.js';
-import { formatClock, MINUTE, offsetAt } from '../time.js';
+import { describeSequel, sequelOf } from '../rainLine.js';
+import { formatClock, MINUTE } from '../time.js';
+import { localTimeMark } from './words.js';
 
-/** A push comes no sooner and no later than this before the rain. */
-export const NOTICE = { least: 10 * MINUTE, most: 30 * MINUTE };
+/** A push comes no sooner than this before the rain. */
+export const RAIN_NOTICE = 30 * MINUTE;
+
+/** Light rain that is shorter than this does not use up the push for the rain behind it. */
+const BRIEF = 15 * MINUTE;
 
 /**
- * The rain that Home is counting down to, if a push about it is due.
+ * @typedef {Pick<Spell, 'start' | 'end' | 'isOpen' | 'fall' | 'strength'> & Sequel &
+ *   { isBrief: boolean, radarTime: number | null, zone: Zone, source: Source }} RainFacts
+ */
+
+/**
+ * The rain that Home says is falling, or is counting down to from half an hour.
  * @param {Outlook} outlook
+ * @returns {RainFacts | null}
  */
 export function rainSoon(outlook) {
+  const { now, zone, radar } = outlook;
   const { state, spell } = nextTwoHours(outlook);
-  if (state !== 'soon') return null;
-  const wait = spell.start - outlook.now;
-  return wait >= NOTICE.least && wait <= NOTICE.most ? spell : null;
+  if ((state !== 'soon' && state !== 'now') || spell.start > now + RAIN_NOTICE) return null;
+  const { start, end, isOpen, fall, strength } = spell;
+  const seenBy = spell.source === 'radar' ? radar : null;
+  return {
+    ...{ start, end, isOpen, fall, strength, zone },
+    ...sequelOf(spell, outlook),
+    isBrief: strength === 'light' && !isOpen && end - start < BRIEF,
+    radarTime: seenBy?.time ?? null,
+    source: outlook.source === 'live' ? (radar?.source ?? 'live') : outlook.source,
+  };
+}
+
+/**
+ * Whether the user's clock is within their hours, which may run past midnight. Equal times mean all day.
+ * @param {Pick<RainWatch, 'from' | 'to'>} watch
+ * @param {Zone} zone
+ * @param {number} now
+ */
+export function isWithinHours({ from, to }, zone, now) {
+  const time = formatClock(now, zone, false);
+  return from < to ? from <= time && time < to : from <= time || time < to;
 }
 
 /**
  * It names a time, and not a countdown, which would be wrong a minute later.
- * @param {Spell} spell
- * @param {Outlook} outlook
- * @param {Pick<Preferences, 'hour12'> & { ownOffset: number }} reader
+ * @param {RainFacts} rain
+ * @param {AlertReader} reader
  */
-export function rainSoonText(
-  { start, end, isOpen, fall, strength, source },
-  { now, zone, radar },
-  { hour12, ownOffset },
-) {
-  const clock = (/** @type {number} */ time) => formatClock(time, zone, hour12);
+export function rainSoonText(rain, reader) {
+  const { start, end, isOpen, fall, strength, radarTime, zone } = rain;
+  const clock = (/** @type {number} */ time) => formatClock(time, zone, reader.hour12);
   const { name } = FALLS[fall];
-  const basis = source === 'radar' && radar ? `From radar at ${clock(radar.time)}.` : 'From the forecast.';
+  const sentences = [
+    `Expect ${strength} ${name.toLowerCase()} for ${isOpen ? 'at least' : 'about'} ${formatLength(end - start)}`,
+    ...Object.values(describeSequel(rain, { ...reader, zone })).filter(Boolean),
+    radarTime ? `From radar at ${clock(radarTime)}` : 'From the forecast',
+  ];
   return {
-    headline: `${name} starts about ${clock(start)}${offsetAt(now, zone) === ownOffset ? '' : ' local time'}`,
-    body: `Expect ${strength} ${name.toLowerCase()} for ${isOpen ? 'at least' : 'about'} ${formatLength(end - start)}. ${basis}`,
+    headline: `${name} starts about ${clock(start)}${localTimeMark(zone, reader)}`,
+    body: `${sentences.join('. ')}.`,
   };
 }

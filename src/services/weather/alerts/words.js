@@ -1,9 +1,12 @@
 /** @import { AlertType, Hazard } from '../../contract/alerts.js' */
+/** @import { Zone } from '../../contract/fields.js' */
+/** @import { WarningSummary } from '../../contract/warnings.js' */
 /** @import { Preferences } from '../types.js' */
 import { capitalised, listed } from '../dayWords.js';
 import { LIMITS } from '../outlook/events.js';
 import { fill } from '../statements/fill.js';
 import { daySuffix, formatClock, formatHour, offsetAt } from '../time.js';
+import { creditOf, formatWarningTime } from '../warnings.js';
 
 /** As on the storm card, a weaker gust is not worth naming. */
 const NOTABLE_GUST = 35;
@@ -16,6 +19,10 @@ const NAMES = {
   hail: { name: 'hail', possible: 'hail possible' },
   freezing_rain: { name: 'freezing rain', possible: 'freezing rain possible' },
   damaging_wind: { name: 'damaging wind', possible: 'damaging wind possible' },
+  heavy_rain: { name: 'heavy rain', possible: 'heavy rain possible' },
+  heavy_snow: { name: 'heavy snow', possible: 'heavy snow possible' },
+  dangerous_heat: { name: 'dangerous heat', possible: 'dangerous heat possible' },
+  dangerous_cold: { name: 'dangerous cold', possible: 'dangerous cold possible' },
 };
 
 /**
@@ -46,6 +53,10 @@ export const headlineOf = (hazard) => capitalised(nameOf(hazard)) + (isDoubtful(
 function strengthWording({ type, gust, rain, level, isPossible }) {
   if (type === 'damaging_wind') return ', with gusts to {gust:wind}';
   if (type === 'hail') return '';
+  if (type === 'heavy_rain') return ', with about {rain:rain}';
+  if (type === 'heavy_snow') return ', with about {snow:snow}';
+  if (type === 'dangerous_heat') return ', feeling as hot as {feels:temp}';
+  if (type === 'dangerous_cold') return ', feeling as cold as {feels:temp}';
   if (type === 'freezing_rain')
     return rain >= 0.1 ? ', with {rain:rain} that could glaze roads' : ', enough for a thin glaze';
   const figures = [
@@ -68,6 +79,14 @@ const strengthOf = (hazard, reader) =>
  */
 
 /**
+ * What must follow a time that is not on the reader's own clock.
+ * @param {Zone} zone
+ * @param {Pick<AlertReader, 'now' | 'ownOffset'>} reader
+ */
+export const localTimeMark = (zone, { now, ownOffset }) =>
+  offsetAt(now, zone) === ownOffset ? '' : ' local time';
+
+/**
  * "from 16:00 to 18:00", on the place's clock.
  * @param {Hazard} hazard
  * @param {AlertReader} reader
@@ -75,7 +94,7 @@ const strengthOf = (hazard, reader) =>
  */
 function timeOf(hazard, reader, isOver) {
   const { start, end, zone, isBroken } = hazard;
-  const { now, hour12, ownOffset } = reader;
+  const { now, hour12 } = reader;
   const [firstDay, lastDay] = [start, end - 1].map((time) => daySuffix(time, now, zone));
   const from = formatHour(start, zone, hour12) + (firstDay === lastDay ? '' : firstDay || ' today');
   // "12 AM yesterday" would be the start of that day.
@@ -85,7 +104,7 @@ function timeOf(hazard, reader, isOver) {
     : fill('{hazard:span}', { hazard }, { ...reader, zone });
   // A start to the minute is an estimate, which radar may since have moved on Home.
   const told = span.replace(/^from (?=\d+:(?!00|15|30|45))/, 'from about ');
-  return `${isBroken ? 'at times ' : ''}${told}${offsetAt(now, zone) === ownOffset ? '' : ' local time'}`;
+  return `${isBroken ? 'at times ' : ''}${told}${localTimeMark(zone, reader)}`;
 }
 
 /**
@@ -106,9 +125,33 @@ export function alertText(hazards, reader) {
     const time = times[index] === times[index - 1] ? 'at the same time' : times[index];
     return `${capitalised(nameOf(each))} ${time}${strengthOf(each, reader)}.`;
   });
-  const names = hazards.map((each) => (isDoubtful(each) ? 'possible ' : '') + NAMES[each.type].name);
+  const names = [
+    ...new Set(hazards.map((each) => (isDoubtful(each) ? 'possible ' : '') + NAMES[each.type].name)),
+  ];
   return {
-    headline: hazards.length === 1 ? headlineOf(hazards[0]) : capitalised(listed(names)),
+    headline: names.length === 1 ? headlineOf(hazards[0]) : capitalised(listed(names)),
     body: [...sentences, ONLY_A_FORECAST].join(' '),
+  };
+}
+
+/**
+ * "until 18:45", on the place's clock.
+ * @param {WarningSummary & { zone: Zone }} warning
+ * @param {Pick<AlertReader, 'now' | 'hour12' | 'ownOffset'>} reader
+ */
+export const warningTime = (warning, reader) =>
+  formatWarningTime(warning, { ...reader, zone: warning.zone }) + localTimeMark(warning.zone, reader);
+
+/**
+ * The push for an official warning: its name, when it holds, and the agency's own first words.
+ * @param {WarningSummary & { zone: Zone }} warning
+ * @param {AlertReader} reader
+ */
+export function warningText(warning, reader) {
+  const { name, agency, quote, source } = warning;
+  const who = source === 'sample' ? creditOf(warning) : agency;
+  return {
+    headline: capitalised(name),
+    body: `${capitalised(warningTime(warning, reader))}. ${who}${quote ? `: ${quote}` : '.'}`,
   };
 }

@@ -7,7 +7,16 @@ import { highest, lowest, runsOf } from './runs.js';
 import { samplesIn, spanOf, stepsIn, usualSky } from './span.js';
 
 /** In km/h and °C. Heat and cold go by what it feels like, or by the temperature where that is further out. */
-export const LIMITS = { strongGust: 60, damagingGust: 90, heat: 35, cold: -20, poorAir: 100, badAir: 150 };
+export const LIMITS = {
+  strongGust: 60,
+  damagingGust: 90,
+  heat: 35,
+  dangerousHeat: 40,
+  cold: -20,
+  dangerousCold: -30,
+  poorAir: 100,
+  badAir: 150,
+};
 
 /** A night runs between these hours of the place's clock. */
 export const NIGHT = { from: 18, to: 24 + 8 };

@@ -66,7 +66,8 @@ function hazardsIn(outlook, span, rules) {
     return [{ type, level, value: found[0].value, isPossible, ...extentOf(found, span) }];
   }
 
-  const [warning] = warningsDuring(outlook.warnings, span.start, span.end);
+  const official = warningsDuring(outlook.warnings, span.start, span.end);
+  const warning = official.find(({ level }) => level === 'warning') ?? official.at(0);
   const thunder = event('thunder', 'poor');
   const prone = thunder.length ? [] : stormProneSpans(outlook).filter(overlaps);
   return /** @type {Concern[]} */ ([

@@ -57,13 +57,13 @@ export const slotOf = ({ start, end }, zone) => ({
 });
 
 /**
- * The first window that is not over. Null once a plan that happens once is past.
+ * The windows of the next two weeks that are not over, and every one that has a date of its own, in order.
  * @param {Schedule} schedule
  * @param {Zone} zone
  * @param {number} now
- * @returns {PlanWindow | null}
+ * @returns {PlanWindow[]}
  */
-export function nextWindow({ date, weekdays, from, to, moves }, zone, now) {
+export function comingWindows({ date, weekdays, from, to, moves }, zone, now) {
   const today = localDate(now, zone);
   // From yesterday, whose window may run past midnight, to past a whole week of moved ones.
   const usualDates = date
@@ -75,8 +75,16 @@ export function nextWindow({ date, weekdays, from, to, moves }, zone, now) {
     .filter((each) => !moves.some(({ instead }) => instead === each))
     .map((each) => ({ instead: each, date: each, from, to }));
   const windows = [...usual, ...moves].map((slot) => ({ ...slot, ...instantsOf(slot, zone) }));
-  return windows.filter(({ end }) => end > now).sort((a, b) => a.start - b.start)[0] ?? null;
+  return windows.filter(({ end }) => end > now).sort((a, b) => a.start - b.start);
 }
+
+/**
+ * The first window that is not over. Null once a plan that happens once is past.
+ * @param {Schedule} schedule
+ * @param {Zone} zone
+ * @param {number} now
+ */
+export const nextWindow = (schedule, zone, now) => comingWindows(schedule, zone, now).at(0) ?? null;
 
 /**
  * The plan with one window at another time. A weekly plan keeps its usual time on all other days.
@@ -106,7 +114,9 @@ export function planProblem(plan, zone, now) {
     return { field: 'days', message: 'Choose a date, or at least one weekday' };
   if (date && weekdays.length + moves.length > 0)
     return { field: 'days', message: 'A plan has either a date or weekdays, not both' };
-  if (date && daysBetween(localDate(now, zone), date) > FURTHEST_DAYS)
+  if (
+    [plan, ...moves].some((each) => each.date && daysBetween(localDate(now, zone), each.date) > FURTHEST_DAYS)
+  )
     return { field: 'days', message: 'That is more than a year away' };
   if ([plan, ...moves].some((slot) => lengthOf(slot) === 0))
     return { field: 'time', message: 'It starts and ends at the same time' };

@@ -4,32 +4,16 @@
 /** @import { Fcm } from '../providers/fcm.js' */
 /** @import { User } from '../userLock.js' */
 import { randomUUID } from 'node:crypto';
-import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import { MINUTE } from '../../src/services/weather/time.js';
 import { createSpending, payerOf } from '../allowances.js';
-import { indexBy } from '../batches.js';
 import { ApiError, ProviderError, unauthorized } from '../errors.js';
 import { sessions } from '../schema/account.js';
-import { devices } from '../schema/push.js';
+import { devices } from '../schema/notices.js';
 import { toMessage } from './message.js';
-
-export const IS_REACHABLE = and(isNotNull(devices.token), eq(devices.permission, 'granted'));
+import { IS_REACHABLE, wakePhones } from './phones.js';
 
 /** @typedef {{ userId: string, sessionId: string }} Caller */
-
-/**
- * The phones of these users that can be sent a push. None can sign out until the transaction ends.
- * @param {Database} tx
- * @param {string[]} userIds
- */
-export async function reachableDevices(tx, userIds) {
-  const rows = await tx
-    .select()
-    .from(devices)
-    .where(and(inArray(devices.userId, userIds), IS_REACHABLE))
-    .for('key share');
-  return indexBy(rows, ({ userId }) => userId);
-}
 
 /**
  * @param {Database} db
@@ -75,10 +59,12 @@ export function createDevices(context, { fcm, onSaved }) {
           .where(eq(sessions.tokenHash, sessionId))
           .for('key share');
         if (open.length === 0) throw unauthorized();
+        const refused = sql`case when ${devices.token} = excluded.token then ${devices.refused} else '[]' end`;
         await tx
           .insert(devices)
-          .values({ ...device, sessionId, userId })
-          .onConflictDoUpdate({ target: devices.sessionId, set: device });
+          .values({ ...device, sessionId, userId, since: clock() })
+          .onConflictDoUpdate({ target: devices.sessionId, set: { ...device, refused } });
+        await wakePhones(tx, [{ userId }], clock());
         await onSaved(tx, user);
       }),
 
@@ -96,12 +82,12 @@ export function createDevices(context, { fcm, onSaved }) {
       const now = clock();
       const { result, cause } = await fcm.send(
         toMessage(
-          { id: randomUUID(), kind: 'test', token: device.token },
+          device.token,
           {
             title: 'Test notification',
             body: 'Alerts and briefings can reach this phone.',
             tone: 'plain',
-            expiresAt: now + 5 * MINUTE,
+            data: { id: randomUUID(), kind: 'test', expiresAt: String(now + 5 * MINUTE) },
           },
           now,
         ),

@@ -1,0 +1,45 @@
+/** @import { WordBriefings } from '../notices/wording.js' */
+/** @import { Sources } from './offers.js' */
+import { judge } from '../../src/services/weather/plans/verdict.js';
+import { compose } from '../../src/services/weather/statements/compose.js';
+import { isTrue } from '../../src/services/weather/statements/offer.js';
+import { otherPlansOf, planSentence } from '../../src/services/weather/statements/otherPlans.js';
+import { textOf } from '../../src/services/weather/statements/words.js';
+import { readOffers } from './offers.js';
+
+const HEADLINES = { morning: 'Morning briefing', evening: 'Evening briefing' };
+
+/**
+ * Words the model's composition if it is still true, and else code's, and then the day's other plans.
+ * @param {Sources} sources
+ * @returns {WordBriefings}
+ */
+export const createBriefingWording = (sources) => async (briefed, now) => {
+  const { offerAt, outlookAt, plansOf } = await readOffers(sources, briefed, now);
+  /**
+   * Neighbours with the same settings share a text.
+   * @type {Map<object, Record<string, string>>}
+   */
+  const written = new Map();
+
+  return ({ subject, facts: { composition, chosenAt } }, place, { units, windUnit, hour12 }) => {
+    const kind = subject === 'morning' ? 'morning' : 'evening';
+    const [time, preferences] = [Math.max(now, chosenAt), { units, windUnit, hour12 }];
+    const offer = offerAt(kind, place, time);
+    if (!offer) throw new Error('The briefing has no forecast');
+    const texts = written.get(offer) ?? {};
+    written.set(offer, texts);
+    const text = (texts[JSON.stringify([composition, preferences])] ??= textOf(
+      composition && isTrue(composition, offer) ? composition : compose(offer),
+      offer,
+      preferences,
+    ));
+    const plans = otherPlansOf(plansOf(place.userId), place.id, time).map((plan) => {
+      const { outlook } = outlookAt(plan.place, time);
+      const name = plan.placeId === place.id ? null : plan.place.name;
+      return outlook && planSentence(judge(outlook, plan), { outlook, preferences }, name);
+    });
+    const body = [text, ...plans].filter(Boolean).join(' ');
+    return { headline: HEADLINES[kind], body, source: offer.scene.outlook.source };
+  };
+};
