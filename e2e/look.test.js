@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import axe from 'axe-core';
 import { isNotNull } from 'drizzle-orm';
-import { devices } from '../server/schema/push.js';
+import { devices } from '../server/schema/notices.js';
 import { DAY } from '../src/services/weather/time.js';
 import { eventually, openPhone } from './support/browser.js';
 import { startSite } from './support/site.js';
@@ -195,7 +195,9 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await phone.tap('Back');
 
       const geometry = boxAround(DENVER);
-      const features = [nwsFeature({ now: site.clock(), geometry })];
+      const features = [{}, { event: 'Flood Watch', vtec: 'NEW.KBOU.FA.A.0001', hours: 7 }].map((fields) =>
+        nwsFeature({ now: site.clock(), geometry, ...fields }),
+      );
       site.standIn.set('nws', ({ path }) => (path.includes('/points/') ? undefined : { body: { features } }));
       const denver = await user.addPlace({ ...DENVER, timezone: 'UTC', alertsEnabled: false });
       await site.pass(0);
@@ -209,6 +211,8 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await inspect('radar-warning', 'Tornado Warning until');
       await phone.page.goto(`${site.url}/alerts`);
       await inspect('alerts-warning', 'Read the full text');
+      await scrollTo(phone.page.getByTestId('Official warnings'));
+      await inspect('alerts-cover', 'last checked');
       await phone.page.goto(`${site.url}/pin`);
       await inspect('pin', 'Save this spot');
       await phone.tap('Save this spot');
@@ -227,9 +231,12 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await phone.tap('Back');
       await phone.tap('Settings');
       await inspect('settings', 'Free trial');
+      await phone.tap(/^Notifications/);
+      await inspect('notifications', 'Danger to life');
       await phone.tap('Rain soon', 'switch');
-      await scrollTo(phone.page.getByRole('heading', { name: 'Notifications' }));
-      await inspect('settings-notifications', 'Send a test');
+      await scrollTo(phone.page.getByRole('heading', { name: 'Every day' }));
+      await inspect('notifications-daily', 'Send a test');
+      await phone.tap('Back');
       await phone.type('I cycle to work, and my daughter has asthma');
       await scrollTo(phone.page.locator('textarea'));
       await inspect('note', 'Save note');

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { PAGE } from '../server/alerts/inbox.js';
-import { devices } from '../server/schema/push.js';
+import { PAGE } from '../server/notices/inbox.js';
+import { devices } from '../server/schema/notices.js';
+import { fcmError } from '../sandbox/fcm/errors.js';
 import { DAY, HOUR, MINUTE } from '../src/services/weather/time.js';
 import { eventually, openHome, openPhone } from './support/browser.js';
 import { constructedReply, during } from './support/forecasts.js';
@@ -178,7 +179,7 @@ describe('notifications', needsChromium, () => {
     assert.deepEqual([await isOn('Denver'), await isOn('Tokyo')], [true, false]);
   });
 
-  test('Settings has a banner while permission is denied, the times, and a test', async (t) => {
+  test('Settings has a banner while permission is denied, and Notifications the times and a test', async (t) => {
     const home = await open(t);
     await home.tap('Allow notifications');
     await home.tap('Don’t allow');
@@ -187,6 +188,7 @@ describe('notifications', needsChromium, () => {
     await home.tap('Open settings');
     await home.tap('Turn notifications on');
     await home.gone('Notifications are off');
+    await home.tap(/^Notifications/);
     await home.tap('Send a test notification');
     await home.see('Alerts and briefings can reach this phone.');
     await home.tap('Dismiss');
@@ -197,6 +199,59 @@ describe('notifications', needsChromium, () => {
     await eventually(async () => assert.equal(await evening(), null));
     await home.tap('Evening briefing', 'switch');
     await eventually(async () => assert.equal(await evening(), '21:15'));
+  });
+
+  test('each kind has a switch that is saved, and Rain soon comes back on as it was', async (t) => {
+    const home = await openAllowed(t, { warnings: 'replay', answers: { forecast: galeAt(() => false) } });
+    const account = async () => (await home.user.call('GET', '/v1/account')).body;
+    await home.site.pass(0);
+    await home.tap('Alerts');
+    await home.see('Denver and Tokyo: last checked at 12:00.');
+    await home.tap('Notifications');
+    await home.see('Both places were checked in the last hour.');
+    const names = {
+      pushWarnings: 'Other warnings',
+      pushAdvisories: 'Watches and advisories',
+      pushThunder: 'Thunderstorms and hail',
+      pushIce: 'Freezing rain',
+      pushWind: 'Damaging wind',
+      pushHeavy: 'Heavy rain or snow',
+      pushExtremes: 'Dangerous heat or cold',
+    };
+    for (const [name, label] of Object.entries(names)) {
+      const wasOn = await home.page.getByRole('switch', { name: label }).isChecked();
+      assert.equal(wasOn, name !== 'pushAdvisories' && name !== 'pushExtremes');
+      await home.tap(label, 'switch');
+      await eventually(async () => assert.equal((await account())[name], !wasOn));
+    }
+
+    await home.tap('Rain soon', 'switch');
+    await home.tap('Tokyo', 'tab');
+    await home.page.getByLabel('Rain soon, from').fill('09:30');
+    await home.tap('Rain soon', 'switch');
+    await eventually(async () => assert.equal((await account()).rainSoon, null));
+    await home.tap('Rain soon', 'switch');
+    const [, { id: placeId }] = (await home.user.call('GET', '/v1/places')).body;
+    await eventually(async () =>
+      assert.deepEqual((await account()).rainSoon, { placeId, from: '09:30', to: '22:00' }),
+    );
+  });
+
+  test('Alerts and Notifications say what is not being watched, and nothing under them is marked as read', async (t) => {
+    const home = await openAllowed(t);
+    home.site.fcm.answer = () => fcmError('UNAVAILABLE');
+    await home.tap('Alerts');
+    await home.tap('Notifications');
+    await home.site.pass(0);
+    home.site.standIn.set('forecast', { status: 500 });
+    await home.site.pass(70 * MINUTE);
+    await home.returnAfter(0);
+    await home.see('The forecast for Denver and Tokyo cannot be checked for alerts just now.');
+    await home.see('Notifications are not reaching this phone');
+    assert.equal(await home.shows('checked in the last hour'), false);
+    assert.equal((await home.user.call('GET', '/v1/account')).body.alertsReadThrough, 0);
+    await home.tap('Back');
+    await home.see('Denver: last checked at 12:00.');
   });
 
   test('a phone that signs out where the server cannot hear it is sent nothing more', async (t) => {

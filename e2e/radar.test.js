@@ -171,6 +171,7 @@ describe('Radar', needsChromium, () => {
     const saved = async () => (await home.user.call('GET', '/v1/account')).body.rainSoon;
     const [, tokyo] = (await home.user.call('GET', '/v1/places')).body;
     await home.tap('Settings');
+    await home.tap(/^Notifications/);
     await home.tap('Rain soon', 'switch');
     await home.tap('Tokyo', 'tab');
     await home.page.getByLabel('Rain soon, until').fill('18:30');

@@ -3,13 +3,13 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { alerts } from '../server/schema/alerts.js';
-import { devices, pushes as outbox } from '../server/schema/push.js';
-import { recordHazards } from '../server/alerts/inbox.js';
-import { cellOf } from '../server/forecast/cells.js';
-import { HOUR, MINUTE } from '../src/services/weather/time.js';
+import { eq } from 'drizzle-orm';
+import { recordFor } from '../server/notices/record.js';
+import { devices, notices } from '../server/schema/notices.js';
+import { hazardsOf } from '../src/services/weather/alerts/hazards.js';
+import { MINUTE } from '../src/services/weather/time.js';
 import { eventually } from './support/eventually.js';
-import { during } from './support/forecasts.js';
+import { constructedOutlook, during } from './support/forecasts.js';
 import { launch, scratchFolder } from './support/processes.js';
 import { root } from './support/programs.js';
 import { AFTERNOON_GALE, GALE, startPushServer } from './support/pushes.js';
@@ -38,26 +38,39 @@ describe('two workers on PostgreSQL', needsPostgres, () => {
       await runBoth();
     }
     const sent = pushes().map(({ token, title }) => token + title);
-    assert.deepEqual([await db.$count(alerts), sent.length, new Set(sent).size], [24, 36, 36]);
+    assert.deepEqual(
+      [await db.$count(notices, eq(notices.source, 'hazard')), sent.length, new Set(sent).size],
+      [24, 36, 36],
+    );
     assert.deepEqual([...logs, ...second.logs], []);
   });
 
   test('finding the same storm at once, in one cell or in two close by, they tell it once', async (t) => {
-    const { subscriber, services, second, db, clock } = await twoWorkers(t);
+    const { subscriber, services, second, db, clock, pushes } = await twoWorkers(t);
     const here = { ...DENVER, lat: DENVER.lat + 0.02, isDeviceLocation: true };
-    const hazard = { type: 'hail', start: clock() + HOUR, end: clock() + 2 * HOUR };
+    const [facts] = hazardsOf(constructedOutlook({ now: clock(), hourly: AFTERNOON_GALE }));
+    const gale = { source: 'hazard', subject: facts.type, start: facts.start, end: facts.end, facts };
     const ids = [];
     for (let n = 0; n < 10; n++)
       ids.push((await subscriber({ subject: `user${n}`, places: [DENVER, here] })).account.id);
     const find = ({ context }, place, userIds) =>
-      recordHazards(context, userIds, new Map([[cellOf(place).key, [hazard]]]), () => []);
+      recordFor(
+        context,
+        'hazard',
+        userIds,
+        async () =>
+          ({ lat }) =>
+            lat === place.lat ? [gale] : undefined,
+      );
     await Promise.all(
       [DENVER, here].flatMap((place) => [
         find(services, place, ids),
         find(second.services, place, ids.toReversed()),
       ]),
     );
-    assert.deepEqual([await db.$count(alerts), await db.$count(outbox)], [20, 10]);
+    const { signal } = new AbortController();
+    await Promise.all([services, second.services].map(({ sender }) => sender.sendDue(signal)));
+    assert.deepEqual([await db.$count(notices), pushes().length], [20, 10]);
   });
 
   test('users who sign out, delete a place or leave during a run cost the others nothing', async (t) => {
@@ -141,13 +154,16 @@ describe('two workers on PostgreSQL', needsPostgres, () => {
     const worker = await startWorker();
     t.after(() => worker.stop('SIGKILL'));
     await eventually(async () =>
-      assert.deepEqual([await db.$count(alerts), await db.$count(outbox)], [3 * KILLS, 0]),
+      assert.equal((await db.select().from(devices)).flatMap(({ told }) => told).length, 3 * KILLS),
     );
-    const entries = await db.select().from(alerts);
-    assert.equal(new Set(entries.map(({ placeId }) => placeId)).size, 3 * KILLS);
+    const entries = await db.select().from(notices);
+    assert.deepEqual(
+      [entries.length, new Set(entries.map(({ placeId }) => placeId)).size],
+      [3 * KILLS, 3 * KILLS],
+    );
     // A push that was sent again has the id of the first, so a phone shows one.
     const shown = new Set(pushes().map(({ android, data }) => `${data.placeId} ${android.notification.tag}`));
-    assert.deepEqual([...shown].sort(), entries.map(({ placeId, pushId }) => `${placeId} ${pushId}`).sort());
+    assert.deepEqual([...shown].sort(), entries.map(({ placeId, id }) => `${placeId} ${id}.0`).sort());
     assert.ok(pushes().length > shown.size, 'no kill fell between a send and its record');
   });
 });

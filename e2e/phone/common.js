@@ -96,6 +96,8 @@ export const messaging = {
   setAutoInitEnabled: jest.fn(async () => {}),
   getToken: jest.fn(async () => PUSH_TOKEN),
   deleteToken: jest.fn(async () => {}),
+  registerForRemoteNotifications: jest.fn(async () => true),
+  unregisterForRemoteNotifications: jest.fn(async () => {}),
   getInitialNotification: jest.fn(async () => null),
 };
 

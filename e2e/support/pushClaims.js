@@ -30,8 +30,8 @@ export const PUSH_CLAIMS = {
     const between = (from, to) =>
       oracle.values('temperature_2m', Math.max(now, midnight + from * HOUR), midnight + to * HOUR);
     return (
-      now % DAY < 8 * HOUR === (day === 'today') &&
-      (low === null || low === home.night.low) &&
+      now % DAY < 5 * HOUR === (day === 'today') &&
+      (low === null || low === home.night.low || (now % DAY < 8 * HOUR && day === 'tomorrow')) &&
       isAmong(low, between(-6, 8)) &&
       isAmong(early, between(7, 9)) &&
       high === home.days[ahead].high &&

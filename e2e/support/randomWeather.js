@@ -45,7 +45,8 @@ export function randomForecast(seed) {
 
   const hours = Array.from({ length: 8 * 24 }, (_, index) => {
     if (code === null ? random() < wetness : random() < 0.25) {
-      [code, amount] = code === null ? [random.pick(WET_CODES), random.pick([0.1, 0.3, 1, 3, 9])] : [null, 0];
+      [code, amount] =
+        code === null ? [random.pick(WET_CODES), random.pick([0.1, 0.3, 1, 3, 12])] : [null, 0];
     }
     if (random() < 0.06) sky = random.pick(SKIES);
     if (random() < 0.03) gust = random.pick([10, 10, 25, 45, 70, 100]);

@@ -1,6 +1,7 @@
 /** @import { Api, Context } from '../context.js' */
 import { inboxQuery, inboxSchema } from '../../src/services/contract/alerts.js';
 import { readInbox } from '../notices/inbox.js';
+import { isFailing } from '../notices/phones.js';
 import { checksOf } from './watches.js';
 
 /**
@@ -11,9 +12,10 @@ export function addAlertRoutes(api, { context }) {
   api.get(
     '/alerts',
     { schema: { querystring: inboxQuery, response: { 200: inboxSchema } } },
-    async ({ userId, query }) => ({
+    async ({ userId, sessionId, query }) => ({
       ...(await readInbox(context, userId, query.before)),
       checks: await checksOf(context.db, userId, context.clock()),
+      arePushesLate: await isFailing(context.db, sessionId, context.clock()),
     }),
   );
 }

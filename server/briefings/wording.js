@@ -1,5 +1,5 @@
-/** @import { WordBriefings } from '../notices/wording.js' */
-/** @import { Sources } from './offers.js' */
+/** @import { WordBriefing } from '../../src/services/weather/notices/words.js' */
+/** @import { Place, Sources } from './offers.js' */
 import { judge } from '../../src/services/weather/plans/verdict.js';
 import { compose } from '../../src/services/weather/statements/compose.js';
 import { isTrue } from '../../src/services/weather/statements/offer.js';
@@ -12,7 +12,7 @@ const HEADLINES = { morning: 'Morning briefing', evening: 'Evening briefing' };
 /**
  * Words the model's composition if it is still true, and else code's, and then the day's other plans.
  * @param {Sources} sources
- * @returns {WordBriefings}
+ * @returns {(briefed: Place[], now: number) => Promise<WordBriefing>}
  */
 export const createBriefingWording = (sources) => async (briefed, now) => {
   const { offerAt, outlookAt, plansOf } = await readOffers(sources, briefed, now);
@@ -22,7 +22,8 @@ export const createBriefingWording = (sources) => async (briefed, now) => {
    */
   const written = new Map();
 
-  return ({ subject, facts: { composition, chosenAt } }, place, { units, windUnit, hour12 }) => {
+  return ({ subject, placeId, facts: { composition, chosenAt } }, { units, windUnit, hour12 }) => {
+    const place = /** @type {Place} */ (briefed.find(({ id }) => id === placeId));
     const kind = subject === 'morning' ? 'morning' : 'evening';
     const [time, preferences] = [Math.max(now, chosenAt), { units, windUnit, hour12 }];
     const offer = offerAt(kind, place, time);

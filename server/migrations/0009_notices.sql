@@ -88,7 +88,7 @@ FROM "alerts" a JOIN "places" p ON p.id = a.place_id, LATERAL (
 		jsonb_build_object('verdict', array_position('{good,mixed,poor}', plan_change #>> '{verdict,level}') - 1)
 	WHERE plan_change IS NOT NULL
 ) n;--> statement-breakpoint
-SELECT setval('notices_id_seq', last_value) FROM alerts_id_seq;--> statement-breakpoint
+SELECT setval('notices_id_seq', last_value, is_called) FROM alerts_id_seq;--> statement-breakpoint
 -- Only a plan's latest change is followed on, and only if the plan has not been edited since.
 UPDATE "notices" SET outcome = 'dropped' WHERE source = 'planChange';--> statement-breakpoint
 UPDATE "notices" n SET outcome = NULL, spell = p.version || ' ' || n.starts_at FROM "plans" p

@@ -38,7 +38,7 @@ function toEntry({ notice, place }) {
  * @param {Context} context
  * @param {string} userId
  * @param {number} [before] An entry's id.
- * @returns {Promise<Omit<Inbox, 'checks'>>}
+ * @returns {Promise<Pick<Inbox, 'alerts' | 'next'>>}
  */
 export async function readInbox({ db, clock }, userId, before) {
   /** @param {import('drizzle-orm').SQL | undefined} where */

@@ -76,3 +76,10 @@ export async function pushTrouble(db, now) {
     ? [`Pushes have waited over 2 minutes (phones: ${phones}; ${cause ?? 'not yet tried'}).`]
     : [];
 }
+
+/** @type {(db: Database, sessionId: string, now: number) => Promise<boolean>} */
+export const isFailing = async (db, sessionId, now) =>
+  (await db.$count(
+    devices,
+    and(eq(devices.sessionId, sessionId), lt(devices.failingSince, new Date(now - LATE_AFTER))),
+  )) > 0;

@@ -1,12 +1,13 @@
 /** @import { Decision } from '../../src/services/weather/notices/decide.js' */
+/** @import { WordBriefing } from '../../src/services/weather/notices/words.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Delivery, Fcm } from '../providers/fcm.js' */
 /** @import { Device, Phone } from './recipients.js' */
-/** @import { WordBriefings } from './wording.js' */
 import { setImmediate as afterThisTurn } from 'node:timers/promises';
 import { and, isNull, lte, or, sql } from 'drizzle-orm';
 import { asTold, decide } from '../../src/services/weather/notices/decide.js';
 import { URGENCY } from '../../src/services/weather/notices/kinds.js';
+import { wordPush } from '../../src/services/weather/notices/words.js';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { indexBy, isAmong, rowsOf } from '../batches.js';
 import { workOnDue } from '../dueRows.js';
@@ -16,7 +17,6 @@ import { forgetTokens } from './devices.js';
 import { toMessage } from './message.js';
 import { HAS_URGENCY, isLockedBy } from './phones.js';
 import { readRecipients } from './recipients.js';
-import { placeOf, wordPush } from './wording.js';
 
 /** @type {import('../dueRows.js').Queue<typeof devices>} */
 const PHONES = {
@@ -50,7 +50,7 @@ function retryWait(urgency, tries) {
  * Sends each phone that is due the most urgent push that it is owed. A notice counts as told only once FCM has accepted
  * it, so a crash leads to a resend, which replaces the first on the phone.
  * @param {Context} context
- * @param {{ fcm: Fcm, wordBriefings: WordBriefings }} parts
+ * @param {{ fcm: Fcm, wordBriefings: (places: Phone['recipient']['places'], now: number) => Promise<WordBriefing> }} parts
  */
 export function createSender(context, { fcm, wordBriefings }) {
   const { db, clock, log } = context;
@@ -136,7 +136,7 @@ export function createSender(context, { fcm, wordBriefings }) {
   /**
    * @param {Phone} phone
    * @param {Decision} decision
-   * @param {Awaited<ReturnType<WordBriefings>>} wordBriefing
+   * @param {WordBriefing} wordBriefing
    * @returns {Promise<Delivery | undefined>}
    */
   async function deliver(phone, { push }, wordBriefing) {
@@ -164,7 +164,9 @@ export function createSender(context, { fcm, wordBriefings }) {
       decision: decide(phone.notices, phone.recipient, now),
     }));
     const briefed = looks.flatMap(({ phone, decision: { push } }) =>
-      push?.notices[0].source === 'briefing' ? placeOf(push.notices[0], phone) : [],
+      push?.notices[0].source === 'briefing'
+        ? phone.recipient.places.filter(({ id }) => id === push.notices[0].placeId)
+        : [],
     );
     const wordBriefing = await wordBriefings(briefed, now);
     const sends = [];

@@ -5,7 +5,7 @@
 /** @import { Forecasts } from '../forecast/forecasts.js' */
 /** @import { Warnings } from '../warnings/warnings.js' */
 /** @import { PlanRow } from './plans.js' */
-/** @import { Watch } from './watch.js' */
+/** @import { Watch } from '../../src/services/weather/plans/watch.js' */
 import { and, eq, sql } from 'drizzle-orm';
 import { planPushTime } from '../../src/services/weather/notices/decide.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
@@ -21,7 +21,7 @@ import { places } from '../schema/places.js';
 import { plans } from '../schema/plans.js';
 import { lockUsers } from '../userLock.js';
 import { zoneAround } from '../zones.js';
-import { acceptedAge, afterCheck } from './watch.js';
+import { acceptedAge, afterCheck } from '../../src/services/weather/plans/watch.js';
 
 const CHECK_EVERY = 30 * MINUTE;
 

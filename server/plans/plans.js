@@ -1,7 +1,7 @@
 /** @import { Plan, PlanToSave } from '../../src/services/contract/plans.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
-/** @import { Watch } from './watch.js' */
+/** @import { Watch } from '../../src/services/weather/plans/watch.js' */
 import { and, eq, sql } from 'drizzle-orm';
 import { MAX_PLANS, PLAN_LIMIT_MESSAGE } from '../../src/services/contract/limits.js';
 import { nextWindow, planProblem } from '../../src/services/weather/plans/windows.js';
@@ -12,7 +12,7 @@ import { placeNotFound } from '../places/places.js';
 import { places } from '../schema/places.js';
 import { plans } from '../schema/plans.js';
 import { zoneAround } from '../zones.js';
-import { changeOf } from './watch.js';
+import { changeOf } from '../../src/services/weather/plans/watch.js';
 
 /** @typedef {Omit<typeof plans.$inferSelect, 'moves' | 'watch'> & { moves: Plan['moves'], watch: Watch }} PlanRow */
 

@@ -192,7 +192,7 @@ describe('watching', () => {
     const bob = await subscriber({ subject: 'bob', places: [HOME] });
     await savePlan(bob, bob.places[0]);
     await pass(0);
-    await db.update(plans).set({ from: 'never' }).where(eq(plans.id, saved.id));
+    await db.update(plans).set({ moves: 7 }).where(eq(plans.id, saved.id));
     forecastIs(WET_EVENINGS);
     await pass(4 * HOUR);
     assert.equal(told().length, 1);

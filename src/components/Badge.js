@@ -1,18 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { colors } from './theme';
+import { colors, TINTS } from './theme';
 
 /**
  * One or two words on a colour.
- * @param {{ label: string, tone: 'alarm' | 'sun' | 'water' | 'ice' | 'good' | 'muted' }} props
+ * @param {{ label: string, tone: 'alarm' | 'sun' | 'water' | 'ice' | 'good' | 'muted' | ReturnType<typeof import('./theme').warningTint> }} props
  */
-export const Badge = ({ label, tone }) => (
-  <View style={[styles.badge, { backgroundColor: colors[tone] }]}>
-    <Text variant="label" tone="ink">
-      {label}
-    </Text>
-  </View>
-);
+export function Badge({ label, tone }) {
+  const tint = typeof tone === 'string' ? { ...TINTS.plain, fill: colors[tone] } : tone;
+  return (
+    <View style={[styles.badge, { backgroundColor: tint.fill }]}>
+      <Text variant="label" tone={tint.tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   badge: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 2, borderRadius: 11 },

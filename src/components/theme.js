@@ -1,5 +1,6 @@
 /** @import { Group } from '../services/weather/conditions.js' */
 /** @import { Band } from '../services/contract/forecast.js' */
+import { isDangerToLife } from '../services/weather/warnings.js';
 
 export const colors = {
   ground: '#0E1422',
@@ -24,8 +25,23 @@ export const colors = {
 export const RISK_COLORS = /** @type {const} */ (['#8FE3A8', '#F3DC6B', '#FF9F55', '#FF6B57', '#C98BFF']);
 export const WATER_COLORS = /** @type {const} */ (['#F3DC6B', '#8FE3A8', '#7FD6EE', '#8FB8FF']);
 
-/** @param {import('../services/contract/warnings.js').WarningSummary['level']} level */
-export const warningColor = (level) => (level === 'warning' ? colors.alarm : colors.sun);
+/** A `fill` with the `tone` of the text on it, and a `mark` for an icon or outline on a dark ground. */
+export const TINTS = /** @type {const} */ ({
+  red: { fill: '#C62828', tone: 'text', mark: '#FF6B57' },
+  orange: { fill: '#FF9F55', tone: 'ink', mark: '#FF9F55' },
+  yellow: { fill: colors.sun, tone: 'ink', mark: colors.sun },
+  alarm: { fill: colors.alarm, tone: 'ink', mark: colors.alarm },
+  plain: { fill: colors.text, tone: 'ink', mark: colors.text },
+});
+
+/**
+ * An agency's own colour comes first.
+ * @param {import('../services/contract/warnings.js').WarningSummary} warning
+ */
+export const warningTint = (warning) =>
+  TINTS[
+    warning.colour ?? (isDangerToLife(warning) ? 'red' : warning.level === 'warning' ? 'alarm' : 'yellow')
+  ] ?? TINTS.alarm;
 
 export const space = { gutter: 16, gap: 10, radius: 22, target: 44, bar: 56, maxWidth: 560 };
 

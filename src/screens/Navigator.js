@@ -10,6 +10,7 @@ import { Alerts } from './Alerts/Alerts';
 import { Day } from './Day/Day';
 import { Home } from './Home/Home';
 import { Hourly } from './Hourly/Hourly';
+import { Notifications } from './Notifications/Notifications';
 import { Onboarding } from './Onboarding';
 import { Paywall } from './Paywall/Paywall';
 import { PlanForm } from './Plans/PlanForm';
@@ -103,6 +104,7 @@ const SCREENS = {
   },
   Search: { screen: () => <Search />, linking: 'search' },
   Settings: { screen: () => <Settings />, linking: 'settings' },
+  Notifications: { screen: () => <Notifications />, linking: 'notifications' },
 };
 
 /**
@@ -126,9 +128,9 @@ const Stack = createStackNavigator({
   // The access gate: a screen exists only in the stages that may see it. The first of each opens the stage.
   groups: {
     signedOut: screensOf('signedOut', ['SignIn']),
-    paywall: screensOf('paywall', ['Paywall', 'Settings']),
-    onboarding: screensOf('onboarding', ['Onboarding', 'Search', 'Settings']),
-    noPlaces: screensOf('noPlaces', ['Search', 'Settings']),
+    paywall: screensOf('paywall', ['Paywall', 'Settings', 'Notifications']),
+    onboarding: screensOf('onboarding', ['Onboarding', 'Search', 'Settings', 'Notifications']),
+    noPlaces: screensOf('noPlaces', ['Search', 'Settings', 'Notifications']),
     weather: screensOf('weather', [
       'Home',
       'Hourly',
@@ -143,6 +145,7 @@ const Stack = createStackNavigator({
       'Places',
       'Search',
       'Settings',
+      'Notifications',
     ]),
   },
 });

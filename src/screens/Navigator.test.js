@@ -148,6 +148,7 @@ test('on the phone’s own modules, a newcomer goes through every screen against
   await steps.goBack();
 
   await press('Settings');
+  await press(/^Notifications/);
   await press('Send a test notification');
   await screen.findByText(/^Sent/);
   const [{ message }] = (await standIn('/pushes')).filter((push) => push.message.data.kind === 'test');
@@ -160,7 +161,7 @@ test('on the phone’s own modules, a newcomer goes through every screen against
   });
   await screen.findByRole('tab', { name: 'Cambridge', selected: true });
   await press(/^Alerts/);
-  await screen.findByText(/^We watch your 3 places/);
+  await screen.findByText(/^We look 6 hours ahead/);
   await steps.goBack();
 
   await press('Places');

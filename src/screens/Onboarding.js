@@ -14,7 +14,7 @@ import { turnOnPushes, usePushPermission } from '../services/alerts/registration
 import { ADDITIONS } from '../services/places/changes';
 import { saveDevicePlace, useLocationPermission } from '../services/places/devicePlace';
 import { TopicBanners } from './messages';
-import { BriefingTimes, WHY_PUSHES } from './notifications';
+import { BriefingRow, WHY_PUSHES } from './pushParts';
 import { useNavigator } from './routes';
 
 /** On a shorter phone the card would push the buttons off the screen, so it comes after them. */
@@ -28,7 +28,8 @@ function NotificationChoice() {
     <Card style={styles.card}>
       <CardTitle icon={BellRing} title="Alerts and briefings" />
       <Text variant="small">{WHY_PUSHES}</Text>
-      <BriefingTimes />
+      <BriefingRow kind="morning" />
+      <BriefingRow kind="evening" />
       {permission === 'undetermined' ? (
         <Button label="Allow notifications" onPress={turnOnPushes} quiet />
       ) : (

@@ -1,63 +1,74 @@
-/** @import { Push } from '../services/device/push' */
 import X from 'lucide-react-native/icons/x';
+import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../components/announce';
 import { IconButton } from '../components/Button';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
-import { colors, space } from '../components/theme';
-import { dismissPush, openPush, usePushes } from '../services/alerts/pushes';
-import { useNow } from '../services/useNow';
+import { colors, space, TINTS, warningTint } from '../components/theme';
+import { dismissPush, openPush, useArrivedPushes } from '../services/alerts/pushes';
 
-/** @param {{ push: Push }} props */
-function PushBanner({ push }) {
+/** @param {{ push: ReturnType<typeof useArrivedPushes>[number], waiting: number }} props */
+function PushBanner({ push, waiting }) {
   useAnnouncement(`${push.title}. ${push.body}`);
+  const { fill, tone } = push.warning
+    ? warningTint(push.warning)
+    : TINTS[push.kind === 'alert' || push.kind === 'warning' ? 'alarm' : 'plain'];
   return (
-    <View
-      role="alert"
-      style={[styles.banner, ['alert', 'warning'].includes(push.kind) && styles.alarm]}
-      testID="push"
-    >
+    <View role="alert" style={[styles.banner, { backgroundColor: fill }]} testID="push">
       <Tap onPress={() => openPush(push)} style={styles.words}>
-        <Text variant="pinned" tone="ink" style={styles.title}>
+        <Text variant="pinned" tone={tone} style={styles.title}>
           {push.title}
         </Text>
-        <Text variant="pinned" tone="ink">
+        <Text variant="pinned" tone={tone}>
           {push.body}
         </Text>
+        {waiting > 0 && (
+          <Text variant="ribbon" tone={tone}>
+            {waiting} more behind this one
+          </Text>
+        )}
       </Tap>
-      <IconButton icon={X} label="Dismiss" color={colors.ink} size={20} onPress={() => dismissPush(push)} />
+      <IconButton icon={X} label="Dismiss" color={colors[tone]} size={20} onPress={() => dismissPush(push)} />
     </View>
   );
 }
 
-/** The pushes that came while the app was open, over any screen, for as long as they hold. */
-export function PushBanners() {
-  const now = useNow();
-  const { top } = useSafeAreaInsets();
-  const pushes = usePushes((state) => state.arrived).filter(({ expiresAt }) => now < Number(expiresAt));
-  if (pushes.length === 0) return null;
+/**
+ * Shows the most urgent push that came while the app was open. The screen makes room for it, so it covers nothing.
+ * @param {{ children: import('react').ReactNode }} props
+ */
+export function PushBanners({ children }) {
+  const insets = useSafeAreaInsets();
+  const [push, ...others] = useArrivedPushes();
+  const isShown = push !== undefined;
+  const insetsBelow = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [isShown, insets]);
   return (
-    <ScrollView style={[styles.stack, { top: Math.max(top, 8) }]} contentContainerStyle={styles.content}>
-      {pushes.map((push) => (
-        <PushBanner key={push.id} push={push} />
-      ))}
-    </ScrollView>
+    <View style={styles.ground}>
+      {push && (
+        <ScrollView style={[styles.room, { marginTop: Math.max(insets.top, 8) }]}>
+          <PushBanner push={push} waiting={others.length} />
+        </ScrollView>
+      )}
+      <SafeAreaInsetsContext value={insetsBelow}>{children}</SafeAreaInsetsContext>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: {
-    position: 'absolute',
+  ground: { flex: 1, backgroundColor: colors.ground },
+  room: {
+    flexGrow: 0,
+    flexShrink: 0,
     alignSelf: 'center',
     width: '100%',
     maxWidth: space.maxWidth,
-    maxHeight: '45%',
+    maxHeight: '28%',
+    marginBottom: 8,
+    paddingHorizontal: 8,
   },
-  content: { gap: 6, paddingHorizontal: 8 },
-  banner: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: 18, backgroundColor: colors.text },
-  alarm: { backgroundColor: colors.alarm },
+  banner: { flexDirection: 'row', alignItems: 'flex-start', borderRadius: 18 },
   words: { flex: 1, gap: 2, paddingVertical: 12, paddingLeft: space.gutter },
   title: { fontWeight: '700' },
 });

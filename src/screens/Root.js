@@ -27,9 +27,10 @@ function Screens() {
   const stage = useStage();
   return (
     <>
-      <Navigator stage={stage} onReady={hideSplash} />
+      <PushBanners>
+        <Navigator stage={stage} onReady={hideSplash} />
+      </PushBanners>
       {stage === 'signedOut' ? <SignedOutBackground /> : <Background hasAccess={stage !== 'paywall'} />}
-      <PushBanners />
       <Notices />
     </>
   );

@@ -6,16 +6,16 @@ import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { Message } from '../components/Message';
 import { Header, Screen, ScreenScroll } from '../components/Screen';
+import { Item, Section } from '../components/Section';
 import { Text } from '../components/Text';
-import { colors, space, warningColor } from '../components/theme';
-import { usePhoneOffset, usePreferences } from '../services/account/settings';
+import { colors, space, TINTS, warningTint } from '../components/theme';
+import { useReader } from '../services/account/settings';
 import { useAccount } from '../services/account/useAccount';
 import { useWarnings } from '../services/forecast/useWarnings';
 import { selectPlace, usePlaces } from '../services/places/usePlaces';
-import { useNow } from '../services/useNow';
+import { warningTime } from '../services/weather/alerts/words.js';
 import { capitalised } from '../services/weather/dayWords.js';
-import { offsetAt } from '../services/weather/time.js';
-import { creditOf, formatWarningTime, rewrapped, standing } from '../services/weather/warnings.js';
+import { creditOf, rewrapped, standing } from '../services/weather/warnings.js';
 import { useGoBack, useNavigator } from './routes';
 
 /** @param {{ title: string, text: string }} props */
@@ -38,40 +38,54 @@ export function Warning({ placeId, id }) {
   const place = usePlaces().places?.find((each) => each.id === placeId);
   const { knownOf, error } = useWarnings();
   const known = place && knownOf(place);
-  const now = useNow();
-  const { hour12 } = usePreferences();
-  const phoneOffset = usePhoneOffset();
+  const reader = useReader();
   const hasRadar = useAccount()?.hasRadar;
-  const warning = known && standing(known.warnings, now).find((each) => each.id === id);
+  const all = known
+    ? standing(known.warnings, reader.now).map((each) => ({ ...each, zone: known.zone }))
+    : [];
+  const warning = all.find((each) => each.id === id);
+  const others = all.filter((each) => each !== warning);
+  const { fill, tone } = warning ? warningTint(warning) : TINTS.alarm;
 
   function showOnMap() {
     if (place) selectPlace(place);
     navigation.navigate('Radar');
   }
 
+  const alsoHere = others.length > 0 && (
+    <Section title="Also here" divided>
+      {others.map((other) => (
+        <Item
+          key={other.id}
+          label={capitalised(other.name)}
+          text={capitalised(warningTime(other, reader))}
+          onPress={() => navigation.setParams({ id: other.id })}
+        />
+      ))}
+    </Section>
+  );
+
   return (
     <Screen>
       <Header title="Official warning" subtitle={place?.name} onBack={useGoBack()} />
       <SourceBanner sources={[warning?.source]} />
-      <ScreenScroll>
+      <ScreenScroll key={id}>
         {known && warning ? (
           <>
             {(error || known.cover?.status === 'failing') && (
               <Banner message="This could not be checked just now, so the agency may have changed it." />
             )}
-            <View style={[styles.top, { backgroundColor: warningColor(warning.level) }]}>
-              <Text role="heading" aria-level={2} variant="heading" tone="ink">
+            <View style={[styles.top, { backgroundColor: fill }]}>
+              <Text role="heading" aria-level={2} variant="heading" tone={tone}>
                 {capitalised(warning.name)}
               </Text>
-              <Text tone="ink">
-                {capitalised(formatWarningTime(warning, { now, hour12, zone: known.zone }))}
-                {offsetAt(now, known.zone) !== phoneOffset && ' local time'}
-              </Text>
-              <Text variant="caption" tone="ink">
+              <Text tone={tone}>{capitalised(warningTime(warning, reader))}</Text>
+              <Text variant="caption" tone={tone}>
                 {creditOf(warning)}
               </Text>
             </View>
             <Part title="What to do" text={warning.instructions} />
+            {alsoHere}
             <Part title="In full" text={[warning.headline, warning.text].filter(Boolean).join('\n\n')} />
             <Part title="Area" text={warning.area} />
             {hasRadar && warning.hasOutline && (
@@ -79,11 +93,14 @@ export function Warning({ placeId, id }) {
             )}
           </>
         ) : (
-          <Message
-            icon={TriangleAlert}
-            title={error ? 'This warning could not be loaded' : 'This warning is no longer listed here'}
-            text="That is not an all-clear. Follow your local authorities."
-          />
+          <>
+            <Message
+              icon={TriangleAlert}
+              title={error ? 'This warning could not be loaded' : 'This warning is no longer listed here'}
+              text="That is not an all-clear. Follow your local authorities."
+            />
+            {alsoHere}
+          </>
         )}
       </ScreenScroll>
     </Screen>

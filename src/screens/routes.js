@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 
 /**
  * Each screen's parameters.
- * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Pin' | 'Settings' | 'Week' | 'Alerts' | 'Radar', undefined> & {
+ * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Pin' | 'Settings' | 'Notifications' | 'Week' | 'Alerts' | 'Radar', undefined> & {
  *   Home: { placeId?: string } | undefined,
  *   Hourly: { time?: number } | undefined,
  *   Day: { date?: string } | undefined,

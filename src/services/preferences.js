@@ -22,6 +22,8 @@ const DEFAULTS = {
   wasOfferedPush: false,
   /** The times that briefings had when they were turned off. */
   lastTimes: /** @type {{ morningTime?: string, eveningTime?: string }} */ ({}),
+  /** The same for the rain-soon push. */
+  lastRainWatch: /** @type {AccountChanges['rainSoon']} */ (null),
   /** Where this phone last was, while it may use its location. */
   lastFix: /** @type {Point | null} */ (null),
 };

@@ -1,5 +1,4 @@
 /** @import { Alert } from '../../services/contract/alerts.js' */
-/** @import { Place } from '../../services/contract/places.js' */
 import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SettingsIcon from 'lucide-react-native/icons/settings';
@@ -10,36 +9,27 @@ import { Message } from '../../components/Message';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { space } from '../../components/theme';
-import { usePhoneOffset, usePreferences } from '../../services/account/settings';
+import { useReader } from '../../services/account/settings';
 import { useInbox } from '../../services/alerts/inbox';
+import { usePushPermission } from '../../services/alerts/registration';
 import { kindOf, messageOf } from '../../services/api';
 import { INBOX_DAYS } from '../../services/contract/limits.js';
-import { hasAlertsOn, usePlaces } from '../../services/places/usePlaces';
-import { useNow } from '../../services/useNow';
+import { usePlaces } from '../../services/places/usePlaces';
 import { isInForce } from '../../services/weather/alerts/hazards.js';
-import { PushesOffBanner } from '../notifications';
+import { Outages } from '../Outages';
+import { PushesOffBanner } from '../pushParts';
 import { useGoBack, useNavigator } from '../routes';
 import { AlertRow } from './AlertRow';
+import { ForecastCover, OfficialCover } from './Cover';
 import { merged, officialFirst } from './entries';
-import { OfficialCover, UncheckedBanner } from './OfficialCover';
-
-/** @param {Place[]} places */
-function describeWatch(places) {
-  const count = places.filter(hasAlertsOn).length;
-  if (count === 0) return 'Alerts are off for every place. Turn one on with its bell in Places.';
-  const which =
-    count === places.length
-      ? `your ${count > 1 ? `${count} places` : 'place'}`
-      : `${count} of your ${places.length} places`;
-  return `We watch ${which} for thunderstorms, hail, freezing rain and damaging wind, 6 hours ahead. Those alerts come from the forecast, and are not official warnings.`;
-}
 
 export function Alerts() {
   const navigation = useNavigator();
+  const hasPushes = usePushPermission() !== null;
   const goBack = useGoBack();
   const { alerts, isUnread, error, refetch, older } = useInbox();
   const { places = [] } = usePlaces();
-  const reader = { ...usePreferences(), now: useNow(), ownOffset: usePhoneOffset() };
+  const reader = useReader();
   const cause = kindOf(error) === 'offline' ? 'No connection' : 'The service is not answering';
 
   /** @param {Alert} alert */
@@ -78,7 +68,13 @@ export function Alerts() {
   return (
     <Screen>
       <Header title="Alerts" onBack={goBack}>
-        <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
+        {hasPushes && (
+          <IconButton
+            icon={SettingsIcon}
+            label="Notifications"
+            onPress={() => navigation.navigate('Notifications')}
+          />
+        )}
       </Header>
       <SourceBanner
         sources={
@@ -87,7 +83,7 @@ export function Alerts() {
       />
       <ScreenScroll>
         <PushesOffBanner />
-        {!error && <UncheckedBanner places={places} />}
+        {!error && <Outages />}
         {alerts && error && (
           <Banner
             message={`${cause}. There may be newer alerts and official warnings.`}
@@ -103,15 +99,13 @@ export function Alerts() {
         {alerts?.length === 0 && <Message icon={Bell} title={`No alerts in the last ${INBOX_DAYS} days`} />}
         {renderGroup(
           'In force',
-          alerts?.filter((alert) => isInForce(alert, reader.now)).sort(officialFirst) ?? [],
+          alerts?.filter((alert) => isInForce(alert, reader.now)).sort(officialFirst(reader.now)) ?? [],
         )}
         {renderGroup('Earlier', alerts?.filter((alert) => !isInForce(alert, reader.now)) ?? [])}
         {older?.error && <Banner message={messageOf(older.error)} />}
         {older && <Button label="Show older alerts" onPress={older.load} busy={older.isLoading} quiet />}
         <OfficialCover places={places} />
-        <Text variant="caption" tone="muted" style={[styles.inset, styles.centred]}>
-          {describeWatch(places)}
-        </Text>
+        <ForecastCover places={places} reader={reader} />
       </ScreenScroll>
     </Screen>
   );
@@ -121,5 +115,4 @@ const styles = StyleSheet.create({
   group: { gap: 6, marginVertical: 4 },
   list: { gap: space.gap },
   inset: { paddingHorizontal: space.gutter },
-  centred: { textAlign: 'center' },
 });

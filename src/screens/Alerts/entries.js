@@ -5,17 +5,19 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudHail from 'lucide-react-native/icons/cloud-hail';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import Snowflake from 'lucide-react-native/icons/snowflake';
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
 import { VERDICT_TONES } from '../../components/PlanHeading';
-import { colors, warningColor } from '../../components/theme';
+import { colors, warningTint } from '../../components/theme';
 import { isInForce } from '../../services/weather/alerts/hazards.js';
-import { describeHazard, headlineOf } from '../../services/weather/alerts/words.js';
+import { describeHazard, headlineOf, warningTime } from '../../services/weather/alerts/words.js';
 import { capitalised } from '../../services/weather/dayWords.js';
 import { changeText } from '../../services/weather/plans/words.js';
-import { offsetAt } from '../../services/weather/time.js';
-import { byGravity, creditOf, formatWarningTime } from '../../services/weather/warnings.js';
+import { byGravity, creditOf } from '../../services/weather/warnings.js';
 
 /** @typedef {{ Icon: LucideIcon, color: string, headline: string, status: string, detail: string }} Look */
 
@@ -24,6 +26,10 @@ const HAZARDS = {
   hail: { Icon: CloudHail, color: colors.sun },
   freezing_rain: { Icon: ThermometerSnowflake, color: colors.ice },
   damaging_wind: { Icon: Wind, color: colors.alarm },
+  heavy_rain: { Icon: CloudRain, color: colors.water },
+  heavy_snow: { Icon: Snowflake, color: colors.text },
+  dangerous_heat: { Icon: ThermometerSun, color: colors.alarm },
+  dangerous_cold: { Icon: ThermometerSnowflake, color: colors.water },
 };
 
 const OUTCOMES = {
@@ -50,21 +56,18 @@ export function lookOf(alert, reader) {
     };
   }
   if (warning) {
-    const { zone } = warning;
-    const time =
-      formatWarningTime(warning, { ...reader, zone }) +
-      (offsetAt(reader.now, zone) === reader.ownOffset ? '' : ' local time');
+    const time = warningTime(warning, reader);
     const ending = {
       dropped: 'The agency no longer lists it here.',
       left: 'You have moved away.',
-      renewed: '',
+      renewed: 'The agency has raised it. See the newer alert.',
     };
     const detail = isOver
       ? (outcome && ending[outcome]) || `It held ${time}.`
       : `${capitalised(time)}. Read the full text ›`;
     return {
       Icon: TriangleAlert,
-      color: warningColor(warning.level),
+      color: warningTint(warning).mark,
       headline: capitalised(warning.name),
       status: creditOf(warning),
       detail,
@@ -103,8 +106,10 @@ export function merged(alerts) {
 
 /**
  * Official warnings come first, the worst of them on top. The rest keep their order.
- * @param {Alert} a
- * @param {Alert} b
+ * @param {number} now
+ * @returns {(a: Alert, b: Alert) => number}
  */
-export const officialFirst = ({ warning: a }, { warning: b }) =>
-  a && b ? byGravity(a, b) : Number(!a) - Number(!b);
+export const officialFirst =
+  (now) =>
+  ({ warning: a }, { warning: b }) =>
+    a && b ? byGravity(now)(a, b) : Number(!a) - Number(!b);

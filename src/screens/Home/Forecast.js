@@ -7,14 +7,12 @@ import { IconButton, TextButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { openLink } from '../../components/links';
 import { Text } from '../../components/Text';
-import { TextCard } from '../../components/TextCard';
 import { colors, space } from '../../components/theme';
-import { useText } from '../../services/forecast/useText';
-import { usePlans } from '../../services/plans/usePlans';
 import { stormRisk } from '../../services/weather/outlook/storm.js';
 import { rainLine } from '../../services/weather/rainLine.js';
 import { formatMoment } from '../../services/weather/time.js';
 import { AirBanner } from './AirBanner';
+import { Briefing } from './Briefing';
 import { Days } from './Days';
 import { Details } from './Details';
 import { Hero } from './Hero';
@@ -35,16 +33,6 @@ const BelowTheFold = memo(
     );
   },
 );
-
-/** @param {{ view: PlaceView }} props */
-function Briefing({ view }) {
-  const { coming } = usePlans();
-  const plans = useMemo(
-    () => coming?.flatMap(({ plan }) => (plan.placeId === view.place.id ? plan : [])),
-    [coming, view.place.id],
-  );
-  return <TextCard name="briefing" text={useText('briefing', view, { plans })} view={view} minLines={3} />;
-}
 
 /** @param {{ view: PlaceView, notes: string[], onRefresh: () => void }} props */
 export function Forecast({ view, notes, onRefresh }) {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../services/account/useAccount';
@@ -11,7 +11,7 @@ import { Forecast } from './Forecast';
 import { PlaceBar } from './PlaceBar';
 import { PullToRefresh } from './PullToRefresh';
 import { useLinkedPlace } from './useLinkedPlace';
-import { WarningBanners } from './WarningBanners';
+import { UnreadWarnings, WarningBanner } from './WarningBanner';
 
 /** @param {{ linkedPlaceId?: string }} props */
 export function Home({ linkedPlaceId }) {
@@ -24,6 +24,12 @@ export function Home({ linkedPlaceId }) {
   const [isRefreshing, setRefreshing] = useState(false);
   const openSettings = () => navigation.navigate('Settings');
 
+  // What a push or a link is about stands at the top.
+  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
+  useEffect(() => {
+    if (linkedPlaceId) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [linkedPlaceId]);
+
   function refresh() {
     setRefreshing(true);
     weather.refetch().finally(() => setRefreshing(false));
@@ -33,8 +39,9 @@ export function Home({ linkedPlaceId }) {
     <Screen sky={weather.sky} footer={<BottomBar />}>
       <PlaceBar places={weather.places} selected={place} onSettings={openSettings} />
       <SourceBanner sources={[weather.source]} />
-      <PullToRefresh refreshing={isRefreshing} onRefresh={refresh}>
-        {place && <WarningBanners place={place} />}
+      <PullToRefresh ref={scroller} refreshing={isRefreshing} onRefresh={refresh}>
+        {place && <WarningBanner place={place} />}
+        {place && <UnreadWarnings place={place} />}
         {isInGrace && (
           <Banner
             message="Your payment did not go through. Update it to keep your forecast."

@@ -7,8 +7,7 @@ import { colors } from '../../components/theme';
 const PULL_TO_REFRESH = 70;
 
 /** A browser has no RefreshControl. @type {typeof import('./PullToRefresh').PullToRefresh} */
-export function PullToRefresh({ refreshing, onRefresh, children }) {
-  const scroller = useRef(/** @type {ScrollView | null} */ (null));
+export function PullToRefresh({ ref: scroller, refreshing, onRefresh, children }) {
   const startY = useRef(Infinity);
   const [isPulled, setPulled] = useState(false);
   const fingerY = (/** @type {GestureResponderEvent} */ event) => event.nativeEvent.changedTouches[0].pageY;

@@ -5,7 +5,7 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { endPushOffer, turnOnPushes, usePushPermission } from '../../services/alerts/registration';
 import { usePreferenceStore } from '../../services/preferences';
-import { WHY_PUSHES } from '../notifications';
+import { WHY_PUSHES } from '../pushParts';
 
 /** Asks once, of someone who has not answered in Onboarding or who came from version 0.1. */
 export function PushOffer() {

@@ -14,6 +14,7 @@ import { useText } from '../../services/forecast/useText';
 import { capitalised } from '../../services/weather/dayWords.js';
 import { STORM_HOURS } from '../../services/weather/outlook/storm.js';
 import { formatHour, spokenTime } from '../../services/weather/time.js';
+import { isDangerToLife } from '../../services/weather/warnings.js';
 
 const LEVEL_COLORS = { low: colors.muted, elevated: colors.sun, high: colors.alarm, severe: colors.alarm };
 
@@ -48,13 +49,18 @@ export function StormLine({ risk: { peak, partial, thunder, warning }, startsOpe
   const thunderTime =
     thunder && (thunder.start <= now ? 'now' : spokenTime(thunder.start, now, zone, hour12));
   const ownLevel = peak?.level ?? 'unavailable';
-  const tags = [
-    warning && `our own estimate is ${ownLevel}`,
-    // A closed card must not read as calm while thunder is forecast.
-    thunder && `thunder ${thunder.isPossible ? 'possible ' : ''}${thunderTime}`,
-    peak && peak.level !== 'low' && `peak ${formatHour(peak.time, zone, hour12)}`,
-    peak && partial && 'partial data',
-  ].filter(Boolean);
+  // Beside a danger to life, any estimate of ours could only play it down.
+  const tags = (
+    warning && isDangerToLife(warning)
+      ? []
+      : [
+          warning && `our own estimate is ${ownLevel}`,
+          // A closed card must not read as calm while thunder is forecast.
+          thunder && `thunder ${thunder.isPossible ? 'possible ' : ''}${thunderTime}`,
+          peak && peak.level !== 'low' && `peak ${formatHour(peak.time, zone, hour12)}`,
+          peak && partial && 'partial data',
+        ]
+  ).filter(Boolean);
   const level = warning ? 'severe' : (peak?.level ?? 'low');
   const Chevron = isOpen ? ChevronUp : ChevronDown;
 

@@ -18,7 +18,7 @@ import { Badge } from '../../components/Badge';
 import { IconButton } from '../../components/Button';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { colors, space } from '../../components/theme';
+import { colors, space, warningTint } from '../../components/theme';
 import { useFontScale } from '../../components/typeface';
 import { WeatherIcon } from '../../components/WeatherIcon';
 import { useIsPending } from '../../services/changes';
@@ -153,12 +153,7 @@ export function PlaceRow({
             <Text variant="caption">{line}</Text>
             {(warning || hasBriefings) && (
               <View style={styles.named}>
-                {warning && (
-                  <Badge
-                    label={capitalised(warning.name)}
-                    tone={warning.level === 'warning' ? 'alarm' : 'sun'}
-                  />
-                )}
+                {warning && <Badge label={capitalised(warning.name)} tone={warningTint(warning)} />}
                 {hasBriefings && <Text variant="label">Your briefings</Text>}
               </View>
             )}

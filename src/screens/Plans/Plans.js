@@ -20,7 +20,7 @@ import { usePlans } from '../../services/plans/usePlans';
 import { capitalised } from '../../services/weather/dayWords.js';
 import { formatWeekdays } from '../../services/weather/plans/words.js';
 import { formatHour, zoneOfOffset } from '../../services/weather/time.js';
-import { PushesOffBanner } from '../notifications';
+import { PushesOffBanner } from '../pushParts';
 import { useGoBack, useNavigator } from '../routes';
 import { STARTERS } from './drafts';
 import { PlanCard } from './PlanCard';

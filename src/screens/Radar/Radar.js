@@ -13,7 +13,7 @@ import { IconButton } from '../../components/Button';
 import { Header, Screen } from '../../components/Screen';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { colors, space, warningColor } from '../../components/theme';
+import { colors, space, warningTint } from '../../components/theme';
 import { usePhoneOffset, usePreferences } from '../../services/account/settings';
 import { serverUrl } from '../../services/api';
 import { RADAR_FRESH_FOR } from '../../services/contract/limits.js';
@@ -73,11 +73,17 @@ function RadarView({ weather: { view, name }, place }) {
     /** @type {Record<'rain' | 'clouds', Record<string, string>>} */ ({ rain: {}, clouds: {} }),
   );
 
-  const warnings = standing(useWarnings().warningsAt(place), reader.now);
+  const known = useWarnings().warningsAt(place);
+  const warnings = standing(known, reader.now);
   const areas = useOutlines(place, warnings);
   const outlines = useMemo(
-    () => areas?.map(({ shape, level }) => ({ shape, color: warningColor(level) })),
-    [areas],
+    () =>
+      known.flatMap((warning) =>
+        (areas ?? []).flatMap(({ id, shape }) =>
+          id === warning.id ? { shape, color: warningTint(warning).mark } : [],
+        ),
+      ),
+    [areas, known],
   );
 
   const frames = useMemo(() => data?.frames ?? [], [data]);

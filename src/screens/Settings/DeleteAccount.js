@@ -7,7 +7,7 @@ import { colors } from '../../components/theme';
 import { deleteAccount } from '../../services/account/deleteAccount';
 import { billerOf } from '../../services/account/stores';
 import { useAccount } from '../../services/account/useAccount';
-import { Item } from './parts';
+import { Item } from '../../components/Section';
 
 export function DeleteAccount() {
   const [isAsking, setAsking] = useState(false);

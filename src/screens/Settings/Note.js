@@ -5,7 +5,7 @@ import { colors } from '../../components/theme';
 import { typeface } from '../../components/typeface';
 import { useNote } from '../../services/account/note';
 import { MAX_NOTE_LENGTH } from '../../services/contract/limits.js';
-import { Section } from './parts';
+import { Section } from '../../components/Section';
 
 const TITLE = 'What matters to you';
 

@@ -7,15 +7,15 @@ import { DELETION } from '../../services/account/deleteAccount';
 import { signOut } from '../../services/account/signIn';
 import { changeSettings, usePreferences } from '../../services/account/settings';
 import { useAccount } from '../../services/account/useAccount';
+import { usePushPermission } from '../../services/alerts/registration';
 import { WIND_UNITS } from '../../services/weather/units.js';
 import { TopicBanners } from '../messages';
-import { PushesOffBanner } from '../notifications';
+import { PushesOffBanner } from '../pushParts';
 import { DeleteAccount } from './DeleteAccount';
 import { Note } from './Note';
-import { Notifications } from './Notifications';
-import { Choice, Item, Section } from './parts';
+import { Choice, Item, Section } from '../../components/Section';
 import { Subscription } from './Subscription';
-import { useGoBack } from '../routes';
+import { useGoBack, useNavigator } from '../routes';
 
 /** @type {[Preferences['units'], string][]} */
 const TEMPERATURES = [
@@ -39,6 +39,8 @@ const CREDITS = [
 ];
 
 export function Settings() {
+  const navigation = useNavigator();
+  const hasPushes = usePushPermission() !== null;
   const goBack = useGoBack();
   const preferences = usePreferences();
   const hasModel = useAccount()?.hasModel;
@@ -61,7 +63,15 @@ export function Settings() {
             onChange={(windUnit) => changeSettings({ windUnit })}
           />
         </Section>
-        <Notifications />
+        {hasPushes && (
+          <Section title="Alerts and briefings">
+            <Item
+              label="Notifications"
+              text="Which warnings and alerts come, and when briefings do"
+              onPress={() => navigation.navigate('Notifications')}
+            />
+          </Section>
+        )}
         {hasModel && <Note />}
         <Subscription />
         <Section title="Account">

@@ -17,7 +17,7 @@ import { billerOf, canChangePlanHere } from '../../services/account/stores';
 import { useAccount } from '../../services/account/useAccount';
 import { phoneOffset } from '../../services/device/locale';
 import { PurchaseStatus } from '../PurchaseStatus';
-import { Item, Section } from './parts';
+import { Item, Section } from '../../components/Section';
 
 /** @param {{ account: Account, onClose: () => void }} props */
 function ChangePlan({ account: { entitlement, appAccountToken }, onClose }) {

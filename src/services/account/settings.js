@@ -43,17 +43,30 @@ export function changeSettings(change) {
   sendSettings();
 }
 
+/**
+ * A setting as it was last chosen, whether or not the server has it yet. Undefined while it is unknown.
+ * @template {keyof AccountChanges} Name
+ * @param {Name} name
+ */
+export function useSetting(name) {
+  const stored = useAccount()?.[name];
+  const chosen = usePreferenceStore((state) => state.unsentSettings[name]);
+  return /** @type {Account[Name] | undefined} */ (chosen === undefined ? stored : chosen);
+}
+
 /** @returns {Preferences} */
 export function usePreferences() {
-  const account = useAccount();
-  const units = usePreferenceStore((state) => state.unsentSettings.units) ?? account?.units ?? 'metric';
-  const windUnit = usePreferenceStore((state) => state.unsentSettings.windUnit) ?? account?.windUnit ?? 'kmh';
+  const units = useSetting('units') ?? 'metric';
+  const windUnit = useSetting('windUnit') ?? 'kmh';
   const hour12 = usePreferenceStore((state) => state.hour12) ?? phoneUsesHour12();
   return useMemo(() => ({ units, windUnit, hour12 }), [units, windUnit, hour12]);
 }
 
 /** Minutes that the phone's clock is ahead of UTC. */
 export const usePhoneOffset = () => usePreferenceStore((state) => state.phoneOffset) ?? phoneOffset(now());
+
+/** What it takes to word an alert or a warning for this phone. */
+export const useReader = () => ({ ...usePreferences(), now: useNow(), ownOffset: usePhoneOffset() });
 
 const readPhoneSettings = () =>
   usePreferenceStore.setState({ hour12: phoneUsesHour12(), phoneOffset: phoneOffset(now()) });

@@ -1,6 +1,5 @@
 /** @import { BriefingKind } from '../contract/insights.js' */
-import { changeSettings } from '../account/settings';
-import { useAccount } from '../account/useAccount';
+import { changeSettings, useSetting } from '../account/settings';
 import { DEFAULT_TIMES } from '../contract/limits.js';
 import { usePreferenceStore } from '../preferences';
 
@@ -10,9 +9,7 @@ import { usePreferenceStore } from '../preferences';
  */
 export function useBriefingTime(kind) {
   const name = /** @type {const} */ (`${kind}Time`);
-  const stored = useAccount()?.[name] ?? null;
-  const unsent = usePreferenceStore((state) => state.unsentSettings[name]);
-  const time = unsent === undefined ? stored : unsent;
+  const time = useSetting(name) ?? null;
 
   /** @param {string | null} chosen */
   const setTime = (chosen) => changeSettings({ [name]: chosen });

@@ -1,4 +1,5 @@
 /** @import { Alert, Inbox } from '../contract/alerts.js' */
+import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { changeSettings } from '../account/settings';
@@ -19,7 +20,7 @@ import { DAY, MINUTE } from '../weather/time.js';
 const readInbox = (before) => request('GET', before ? `/alerts?before=${before}` : '/alerts');
 
 /** The first page. It is the one that the phone stores. */
-const inboxQuery = queryOptions({ queryKey: keys.inbox, queryFn: () => readInbox() });
+export const inboxQuery = queryOptions({ queryKey: keys.inbox, queryFn: () => readInbox() });
 
 /**
  * An entry can come or change with no push, so the inbox is also asked for now and then.
@@ -74,9 +75,11 @@ export function useInbox() {
   const readThrough = useReadThrough();
   const [readAtOpening] = useState(readThrough);
   const newest = first?.alerts[0]?.id ?? 0;
+  // The inbox stays mounted under a screen that was opened from it.
+  const isInView = useIsFocused();
   useEffect(() => {
-    if (newest > readThrough) changeSettings({ alertsReadThrough: newest });
-  }, [newest, readThrough]);
+    if (isInView && newest > readThrough) changeSettings({ alertsReadThrough: newest });
+  }, [isInView, newest, readThrough]);
 
   return {
     /** Undefined until some page is known. */

@@ -1,11 +1,19 @@
+import { onBackgroundPush } from '../device/backgroundPushes';
 import { readSession } from '../device/keychain';
+import { forgetPushToken } from '../device/push';
 import { knownPlaces, selectedAmong } from '../places/usePlaces';
 import { restorePreferences, usePreferenceStore } from '../preferences';
 import { openSession, useSession, watchSession } from '../session';
 import { ACCOUNT_KEYS, keys, keysOfPlace, restoreQueries } from '../storedQueries';
 
+/** A phone that signed out offline is still known to the server. A push shows that there is a connection again. */
+async function refusePushIfSignedOut() {
+  if (!useSession.getState().session && !(await readSession())) await forgetPushToken();
+}
+
 /** Reads what the first screen needs from the phone, and opens the session. */
 export async function launch() {
+  onBackgroundPush(refusePushIfSignedOut);
   const session = await readSession().catch(() => null);
   if (!session) return useSession.setState({ session: null });
 

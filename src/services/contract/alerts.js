@@ -63,6 +63,8 @@ export const inboxSchema = z.object({
   next: z.int().nullable(),
   /** When the forecast of each place with alerts on was last checked. A check that is late has been missed. */
   checks: z.array(z.object({ placeId: z.string(), checkedAt: z.number().nullable(), isLate: z.boolean() })),
+  /** A push to this phone has been failing for over 2 minutes. */
+  arePushesLate: z.boolean(),
 });
 
 /** @typedef {z.output<typeof alertTypeSchema>} AlertType */

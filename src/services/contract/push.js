@@ -24,5 +24,5 @@ export const deviceSchema = z.object({
  * @property {string} [placeId]
  * @property {string} [planId]
  * @property {string} [urgency] From 0, which is danger to life.
- * @property {string} [entries] The ids of the inbox entries that it tells, with commas between.
+ * @property {string} [entries] The ids of the warnings and alerts in the inbox that it tells, with commas between.
  */

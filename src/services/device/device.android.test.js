@@ -1,9 +1,12 @@
 import { expect, jest, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AppRegistry, Linking } from 'react-native';
 import { comeToFront, openLink, phase, playBilling, product, toPurchase } from '../../../e2e/phone/android';
+import { messaging } from '../../../e2e/phone/common';
+import { launch } from '../app/launch';
 import { appleSignIn } from './appleSignIn';
-import { keepSignInSecret } from './keychain';
+import { eraseSession, keepSignInSecret, writeSession } from './keychain';
+import { fetchPushToken } from './push';
 import { store } from './store';
 
 const LINK = 'https://weather.example/signed-in';
@@ -83,4 +86,19 @@ test('a purchase that was paid while the app was away is found, and a refused on
   await transaction.discard();
   expect(playBilling.acknowledgePurchaseAndroid).not.toHaveBeenCalled();
   stop();
+});
+
+test('a push that reaches a closed app ends the token only if nobody is signed in', async () => {
+  const registered = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+  await launch();
+  const [, taskOf] = registered.mock.calls.find(
+    ([name]) => name === 'ReactNativeFirebaseMessagingHeadlessTask',
+  );
+  await fetchPushToken();
+  await writeSession({ token: 'token', userId: 'ada' });
+  await taskOf()({ data: {} });
+  expect(messaging.deleteToken).not.toHaveBeenCalled();
+  await eraseSession();
+  await taskOf()({ data: {} });
+  expect(messaging.deleteToken).toHaveBeenCalledTimes(1);
 });

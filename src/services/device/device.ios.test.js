@@ -1,8 +1,10 @@
 import { expect, jest, test } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { messaging } from '../../../e2e/phone/common';
 import { appleAuthentication, connectRestricted, storeKit, toPurchase } from '../../../e2e/phone/iphone';
 import { appleSignIn } from './appleSignIn';
+import { fetchPushToken, forgetPushToken } from './push';
 import { store } from './store';
 
 const { buy, listen, loadPlans, manage, restore } = store;
@@ -64,4 +66,15 @@ test.each([
 ])('a Restore that ends with "%s" is %s', async (message, code) => {
   storeKit.syncIOS.mockRejectedValueOnce(Object.assign(new Error(message), { code: 'ERR_UNEXPECTED' }));
   await expect(restore()).rejects.toMatchObject({ code });
+});
+
+test('an iPhone that signs out offline takes no push from then on, and does again after a sign-in', async () => {
+  await fetchPushToken();
+  messaging.deleteToken.mockRejectedValueOnce(new Error('offline'));
+  await expect(forgetPushToken()).rejects.toThrow('offline');
+  expect(messaging.unregisterForRemoteNotifications).toHaveBeenCalledTimes(1);
+  // Firebase remarks that an app seldom needs to register by itself.
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  await fetchPushToken();
+  expect(messaging.registerForRemoteNotifications).toHaveBeenCalledTimes(1);
 });

@@ -53,12 +53,14 @@ test('a fix that never comes is given up', async () => {
   jest.useRealTimers();
 });
 
-test('the push that started the app is opened', async () => {
-  messaging.getInitialNotification.mockResolvedValueOnce({ data: { id: '1', placeId: 'tokyo' } });
+test('the push that started the app is opened, but not again after a new sign-in', async () => {
+  messaging.getInitialNotification.mockResolvedValue({ data: { id: '1', placeId: 'tokyo' } });
   const onOpen = jest.fn();
   const stop = listenToPushes({ onOpen, onArrive: jest.fn(), onNewToken: jest.fn() });
   await waitFor(() => expect(onOpen).toHaveBeenCalledWith(expect.objectContaining({ placeId: 'tokyo' })));
   stop();
+  listenToPushes({ onOpen, onArrive: jest.fn(), onNewToken: jest.fn() })();
+  expect(messaging.getInitialNotification).toHaveBeenCalledTimes(1);
 });
 
 test('a push token that could not be ended offline is ended at the next try, and then left alone', async () => {

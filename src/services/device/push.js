@@ -7,10 +7,13 @@ import {
   getMessaging,
   getToken,
   isAutoInitEnabled,
+  isDeviceRegisteredForRemoteMessages,
   onMessage,
   onNotificationOpenedApp,
   onTokenRefresh,
+  registerDeviceForRemoteMessages,
   setAutoInitEnabled,
+  unregisterDeviceForRemoteMessages,
 } from '@react-native-firebase/messaging';
 import * as Notifications from 'expo-notifications';
 import { makeChannels } from './pushChannels';
@@ -42,6 +45,8 @@ export async function askPushPermission() {
 export async function fetchPushToken() {
   await makeChannels();
   await setAutoInitEnabled(getMessaging(), true);
+  if (!isDeviceRegisteredForRemoteMessages(getMessaging()))
+    await registerDeviceForRemoteMessages(getMessaging());
   return getToken(getMessaging());
 }
 
@@ -51,6 +56,8 @@ export async function fetchPushToken() {
  */
 export async function forgetPushToken() {
   if (!isAutoInitEnabled(getMessaging())) return;
+  // This needs no connection, and an iPhone shows no push from then on.
+  await unregisterDeviceForRemoteMessages(getMessaging());
   await Notifications.dismissAllNotificationsAsync();
   await deleteToken(getMessaging());
   await setAutoInitEnabled(getMessaging(), false);
@@ -66,6 +73,9 @@ const toPush = ({ data, notification }) => ({
   body: notification?.body ?? '',
 });
 
+/** Firebase gives the tap that started the app for as long as the app runs, also to the next account. */
+let hasAskedForFirstTap = false;
+
 /**
  * Listens until the returned function is called.
  * @param {object} listeners
@@ -75,7 +85,9 @@ const toPush = ({ data, notification }) => ({
  */
 export function listenToPushes({ onNewToken, onArrive, onOpen }) {
   const messaging = getMessaging();
-  getInitialNotification(messaging).then((message) => message && onOpen(toPush(message)));
+  if (!hasAskedForFirstTap)
+    getInitialNotification(messaging).then((message) => message && onOpen(toPush(message)));
+  hasAskedForFirstTap = true;
   const stops = [
     onTokenRefresh(messaging, onNewToken),
     onMessage(messaging, (message) => onArrive(toPush(message))),

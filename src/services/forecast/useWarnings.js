@@ -60,6 +60,23 @@ export function useWarnings() {
   return { warningsAt, knownOf: (/** @type {Place} */ place) => byPoint.get(pointId(place)), error };
 }
 
+/** One request that fails is no outage, when the one before it is this recent. */
+const GOOD_FOR = 5 * MINUTE;
+
+/**
+ * Those of the places where a lack of warnings may only be a lack of word.
+ * @param {Place[]} places
+ */
+export function useUnchecked(places) {
+  const { knownOf } = useWarnings();
+  const { error, errorUpdatedAt, dataUpdatedAt } = useQuery({ ...warningsQuery, enabled: false });
+  const isOutOfTouch = error !== null && errorUpdatedAt - dataUpdatedAt > GOOD_FOR;
+  return places.filter((place) => {
+    const cover = knownOf(place)?.cover;
+    return cover !== null && (isOutOfTouch || cover?.status === 'failing');
+  });
+}
+
 /**
  * The areas of a place's warnings, for the map.
  * @param {Place} place

@@ -1,8 +1,7 @@
 /** @import { Point } from '../contract/fields.js' */
 /** @import { Place, PlaceToSave, Saved } from '../contract/places.js' */
 /** @import { Plan } from '../contract/plans.js' */
-import { changeSettings } from '../account/settings';
-import { accountResource } from '../account/useAccount';
+import { refreshAccount } from '../account/useAccount';
 import { codeOf, messageOf, request } from '../api';
 import { isPending, makeChange } from '../changes';
 import { prefetchForecast } from '../forecast/useForecast';
@@ -89,12 +88,11 @@ export async function addPlace(fields, isChosen) {
 }
 
 /**
- * All that goes with a place when it is deleted, and that Undo brings back.
+ * Where a place stands before it is deleted, and the plans that go with it.
  * @param {Place} place
  */
 function belongingsOf({ id }) {
   const places = knownPlaces() ?? [];
-  const rainSoon = accountResource.known()?.rainSoon;
   return {
     index: Math.max(
       0,
@@ -104,7 +102,6 @@ function belongingsOf({ id }) {
     plans: /** @type {Plan[]} */ (queryClient.getQueryData(keys.plans) ?? []).filter(
       ({ placeId }) => placeId === id,
     ),
-    rainSoon: rainSoon?.placeId === id ? rainSoon : null,
   };
 }
 
@@ -113,13 +110,14 @@ function belongingsOf({ id }) {
  * @param {ReturnType<typeof belongingsOf>} belongings
  */
 function restorePlace(place, belongings) {
-  const { index, wasSelected, plans, rainSoon } = belongings;
+  const { index, wasSelected } = belongings;
   const isChosen = wasSelected ? beginChoice() : () => false;
   makeChange({
-    ...saving({ ...place, index, plans }, (restored) => {
+    ...saving({ ...place, index }, (restored) => {
       if (isChosen()) showPlace(restored);
-      if (rainSoon) changeSettings({ rainSoon: { ...rainSoon, placeId: restored.id } });
-      if (plans.length) queryClient.invalidateQueries({ queryKey: keys.plans });
+      // The server has brought back all that hung on it.
+      refreshAccount();
+      for (const queryKey of [keys.plans, keys.inbox]) queryClient.invalidateQueries({ queryKey });
     }),
     topic: removalOf(place),
     words: { subject: place.name, verb: 'restored' },

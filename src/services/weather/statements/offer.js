@@ -17,7 +17,7 @@ export function offerOf(kind, outlook, subject) {
   let statements = [];
   for (const [id, statement] of Object.entries(KINDS[kind].statements)) {
     const facts = statement.find(scene);
-    if (!facts) continue;
+    if (!facts || (statement.doubtsStorms && scene.storm.warning?.level === 'warning')) continue;
     const advice = Object.entries(statement.advice ?? {})
       .filter(([, { when }]) => !when || when(facts, scene))
       .filter(([, { invites }]) => !invites || scene.isInviting(...invites(facts, scene)))

@@ -30,6 +30,7 @@
  * @property {Record<string, Advice<Found>>} [advice] The first that applies is the default. A text uses each name once.
  * @property {boolean} [isHazard] It must be said, with advice.
  * @property {(facts: Found, scene: Scene) => unknown} [isRequired] It must be said.
+ * @property {boolean} [doubtsStorms] It is never said beside an official warning of one.
  * @property {boolean} [leads] It comes first.
  * @property {string} [audience]
  */

@@ -4,13 +4,15 @@
 /** @import { Scene } from '../scene.js' */
 import { groupOf, isWet, labelOf } from '../../conditions.js';
 import { capitalised } from '../../dayWords.js';
-import { dayOf, isHighMisleading } from '../../outlook/days.js';
-import { NIGHT } from '../../outlook/events.js';
+import { dayOf, isHighMisleading, nightAfter } from '../../outlook/days.js';
 import { addDays, clockOn, localDate } from '../../time.js';
 import { statement } from '../types.js';
 
 /** Under this, a chance would seem to deny the rain that finer data has found. */
 const CREDIBLE_CHANCE = 20;
+
+/** From this hour, so little of the night is left that "tonight" means the next one. */
+const NIGHT_IS_OVER = 5;
 
 /** The hours of the morning in which most people first go out. */
 const MORNING = { from: 7, to: 9 };
@@ -68,16 +70,18 @@ function morningOf(morning) {
 }
 
 /**
- * The day after the coming night. Before 08:00 on the place's clock, that is today.
+ * The coming night and the day after it. In the small hours of the place's clock, that day is today.
  * @param {Scene} scene
  */
 function nextDay({ outlook, hour, span }) {
-  const isToday = hour < NIGHT.to - 24;
+  const isToday = hour < NIGHT_IS_OVER;
   const date = addDays(localDate(outlook.now, outlook.zone), isToday ? 0 : 1);
   const at = clockOn(date, outlook.zone);
   const morning = span(at(MORNING.from), at(MORNING.to));
   const day = dayOf(outlook, date);
+  const night = nightAfter(outlook, addDays(date, -1));
   return {
+    low: night.hasTemperatures ? night.low : null,
     day: isToday ? 'today' : 'tomorrow',
     early: morning.low,
     high: day?.high,
@@ -93,10 +97,9 @@ export const EVENING_FIGURES = {
     tone: 'plain',
     leads: true,
     find(scene) {
-      const low = scene.night.hasTemperatures ? scene.night.low : null;
       const facts = nextDay(scene);
-      const night = low === null ? 'unknown' : '{low:temp}';
-      return { ...facts, low, night, next: capitalised(facts.day) };
+      const night = facts.low === null ? 'unknown' : '{low:temp}';
+      return { ...facts, night, next: capitalised(facts.day) };
     },
     says: [
       'tonight’s low is {night}. {next} {start}has {later}',

@@ -51,6 +51,7 @@ export const STORM_CARD = {
     topic: 'verdict',
     rank: 100,
     tone: 'bad',
+    doubtsStorms: true,
     leads: true,
     isHazard: true,
     find({ storm: { thunder }, span }) {
@@ -66,6 +67,7 @@ export const STORM_CARD = {
     topic: 'verdict',
     rank: 90,
     tone: 'bad',
+    doubtsStorms: true,
     leads: true,
     find(scene) {
       const risk = withoutThunder(scene);

@@ -93,6 +93,7 @@ export const THUNDER_AND_WIND = {
     topic: 'thunder',
     rank: 85,
     tone: 'bad',
+    doubtsStorms: true,
     isHazard: true,
     find(scene) {
       const facts = possibleStorm(scene);
@@ -111,6 +112,7 @@ export const THUNDER_AND_WIND = {
     topic: 'thunder',
     rank: 85,
     tone: 'bad',
+    doubtsStorms: true,
     isHazard: true,
     find(scene) {
       const facts = possibleStorm(scene);
@@ -126,6 +128,7 @@ export const THUNDER_AND_WIND = {
     topic: 'thunder',
     rank: 80,
     tone: 'bad',
+    doubtsStorms: true,
     isHazard: true,
     find: ({ storm: { peak, unstable }, events, now }) =>
       peak &&

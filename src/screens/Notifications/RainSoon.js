@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chips';
-import { Text } from '../../components/Text';
+import { Row } from '../../components/Section';
 import { space } from '../../components/theme';
 import { TimeRange } from '../../components/TimeField/TimeRange';
 import { Toggle } from '../../components/Toggle';
@@ -11,18 +11,11 @@ import { distinctName } from '../../services/places/labels';
 export function RainSoon() {
   const { watch, places, turn, change } = useRainSoon();
   const { hour12 } = usePreferences();
-  if (places.length === 0) return null;
   return (
     <View style={styles.section}>
-      <View style={styles.row}>
-        <View style={styles.words}>
-          <Text variant="small">Rain soon</Text>
-          <Text variant="caption" tone="muted">
-            A push 10 to 30 minutes before it starts
-          </Text>
-        </View>
+      <Row label="Rain soon" text="Up to 30 minutes before it starts">
         <Toggle label="Rain soon" isOn={watch !== null} onChange={turn} />
-      </View>
+      </Row>
       {watch && (
         <>
           <View style={styles.places}>
@@ -45,8 +38,6 @@ export function RainSoon() {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: 4, paddingVertical: 6 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  words: { flex: 1 },
+  section: { gap: 4, paddingBottom: 4 },
   places: { flexDirection: 'row', marginHorizontal: -space.gutter },
 });

@@ -1,7 +1,7 @@
 // When a plan's verdict counts as changed.
-/** @import { Level, Plan, Verdict } from '../../src/services/contract/plans.js' */
-import { FRESH_FOR } from '../../src/services/contract/limits.js';
-import { DAY, HOUR } from '../../src/services/weather/time.js';
+/** @import { Level, Plan, Verdict } from '../../contract/plans.js' */
+import { FRESH_FOR } from '../../contract/limits.js';
+import { DAY, HOUR } from '../time.js';
 
 /**
  * What the checks have found for one window of a plan.

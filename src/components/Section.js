@@ -1,18 +1,45 @@
 /** @import { ReactNode } from 'react' */
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '../../components/Card';
-import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
-import { colors } from '../../components/theme';
+import { Card } from './Card';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { colors } from './theme';
 
-/** @param {{ title: string, padded?: boolean, children: ReactNode }} props */
-export const Section = ({ title, padded = false, children }) => (
+/** @param {{ title: string, padded?: boolean, divided?: boolean, children: ReactNode }} props */
+export const Section = ({ title, padded = false, divided = false, children }) => (
   <View style={styles.section}>
     <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.title}>
       {title}
     </Text>
-    <Card style={[styles.card, padded ? styles.padded : styles.rows]}>{children}</Card>
+    <Card style={[styles.card, padded ? styles.padded : styles.rows]}>
+      {divided
+        ? Children.toArray(children).map((child, index) => (
+            <View key={index} style={index > 0 && styles.divided}>
+              {child}
+            </View>
+          ))
+        : children}
+    </Card>
+  </View>
+);
+
+/**
+ * A setting, with its controls at the far end.
+ * @param {{ label: string, text?: string, children: ReactNode }} props
+ */
+export const Row = ({ label, text, children }) => (
+  <View style={[styles.item, styles.wrapping, styles.row]}>
+    <View style={styles.rowWords}>
+      <Text>{label}</Text>
+      {text && (
+        <Text variant="caption" tone="muted">
+          {text}
+        </Text>
+      )}
+    </View>
+    {children}
   </View>
 );
 
@@ -69,6 +96,8 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: 16 },
   card: { backgroundColor: colors.surface },
   rows: { paddingVertical: 6 },
+  divided: { borderTopWidth: 1, borderColor: colors.line },
+  rowWords: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
   padded: { gap: 10 },
   item: {
     flexDirection: 'row',
@@ -78,6 +107,7 @@ const styles = StyleSheet.create({
     minHeight: 48,
     paddingVertical: 6,
   },
+  row: { paddingVertical: 3 },
   wrapping: { flexWrap: 'wrap' },
   words: { flex: 1 },
   segments: {
