@@ -8,6 +8,7 @@ import { modelReply } from './support/model.js';
 import { callAt, CLI, launch, scratchFolder, subscribeAt } from './support/processes.js';
 import { needsAll, needsChromium, needsRecordings, recordingPath } from './support/programs.js';
 import { DENVER } from './support/server.js';
+import { boxAround, nwsFeature } from './support/warnings.js';
 
 function fileOf(content) {
   const path = join(scratchFolder(), 'reply@home.json');
@@ -144,13 +145,43 @@ describe('a constructed replay', needsChromium, () => {
     assert.ok(Math.abs(pushes[1].at - Date.parse('2027-01-05T06:30Z')) <= 300_000);
     assert.equal((await call('GET', '/v1/alerts')).body.alerts.length, 1);
     await page.getByText(/^Updated 06:/).waitFor();
+    await page.getByRole('button', { name: 'Dismiss' }).tap();
     await page.getByRole('button', { name: /^Morning briefing.*high of 15°/ }).tap();
+  });
+
+  test("PUT replaces a provider's reply, also of one that the command line did not name", async (t) => {
+    const now = '2027-01-05T14:00Z';
+    const { page, server } = await replayed(t, '--replay', `forecast=${fileOf(constructedReply({ now }))}`);
+    const call = callAt(server.url, JSON.parse(await page.locator('#replay').textContent()).session.token);
+    async function after(method, path, body, advanceMinutes) {
+      assert.equal((await call(method, `/sandbox/replay/${path}`, body)).status, 204);
+      await call('POST', '/sandbox/clock', { advanceMinutes });
+      return (await call('GET', '/sandbox/pushes')).body.map(
+        ({ message }) => message.notification.title.split(' ·')[0],
+      );
+    }
+    const features = [nwsFeature({ now: Date.parse(now), geometry: boxAround(DENVER), hours: 0.5 })];
+    assert.deepEqual(await after('PUT', 'nws', { features }, 1), ['Tornado Warning']);
+    const gale = constructedReply({ now, hourly: during(17, 19, { wind_gusts_10m: 95 }) });
+    assert.deepEqual(await after('PUT', 'forecast', gale, 60), ['Tornado Warning', 'Damaging wind forecast']);
+
+    const causes = async () => (await call('GET', '/v1/health')).body.causes.join();
+    await after('PUT', 'nws?status=503', {}, 6);
+    assert.match(await causes(), /National Weather Service has not been read.*503/);
+    await after('DELETE', 'nws', undefined, 1);
+    assert.equal(await causes(), '');
+    for (const [path, message] of [
+      ['pollen', /^provider: must be one of/],
+      ['nws?status=99', /^status: /],
+    ])
+      assert.match((await call('PUT', `/sandbox/replay/${path}`, {})).body.message, message);
   });
 
   test('is the only place where the clock can be moved', async (t) => {
     const server = await local(t, '--offline', '--data', scratchFolder());
     const call = callAt(server.url);
     assert.equal((await call('POST', '/sandbox/clock', { advanceMinutes: 1 })).status, 404);
+    assert.equal((await call('PUT', '/sandbox/replay/nws', {})).status, 404);
     assert.deepEqual((await call('GET', '/sandbox/pushes')).body, []);
   });
 

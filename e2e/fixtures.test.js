@@ -6,13 +6,17 @@ import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { openPglite } from '../sandbox/database.js';
 import { places } from '../server/schema/places.js';
+import { HOUR } from '../src/services/weather/time.js';
 import { openPhone } from './support/browser.js';
+import { during } from './support/forecasts.js';
 import { quotaOf } from './support/insights.js';
-import { createDatabase } from './support/postgres.js';
+import { createDatabase, queryAt } from './support/postgres.js';
 import { scratchFolder } from './support/processes.js';
 import { needsChromium, needsPostgres } from './support/programs.js';
-import { startServer } from './support/server.js';
+import { GALE } from './support/pushes.js';
+import { DENVER, startServer } from './support/server.js';
 import { startSite } from './support/site.js';
+import { boxAround, nwsFeature, startWarningServer } from './support/warnings.js';
 
 const FIXTURES = join(import.meta.dirname, 'fixtures');
 const now = '2027-01-05T10:30Z';
@@ -103,3 +107,40 @@ for (const version of readdirSync(FIXTURES)) {
     });
   });
 }
+
+test(
+  'after an upgrade from 0.2.0, a phone is sent what was waiting for it, and nothing that it had',
+  needsPostgres,
+  async (t) => {
+    const database = await createDatabase();
+    await queryAt(database, readFileSync(join(FIXTURES, '0.2.0/database.sql'), 'utf8'));
+    // The fixture's entries were all pushed. Here the gale at Tokyo, and a briefing, have yet to reach the second phone.
+    await queryAt(
+      database,
+      `update devices set token = 'stand-in:told-of-everything', permission = 'granted';
+     insert into sessions select 'second', user_id, expires_at from sessions limit 1;
+     insert into devices values ('second', 'fixture', 'stand-in:still-waiting', 'granted', false);
+     insert into pushes (id, device_id, place_id, kind, due_at, expires_at)
+       select push_id, 'second', place_id, 'alert', created_at, ends_at from alerts where place_name = 'Tokyo'
+       union all select gen_random_uuid(), 'second', id, 'morning', '2027-01-05 10:00Z', '2027-01-05 11:00Z' from places where name = 'Denver'`,
+    );
+    const start = '2027-01-05T10:00Z';
+    const server = await startWarningServer(t, { database, now: start, hourly: during(14, 16, GALE) });
+    server.nwsSays([nwsFeature({ now: Date.parse(start), geometry: boxAround(DENVER), hours: 3 })]);
+    await server.pass(7 * HOUR);
+    assert.deepEqual(
+      server.pushes().map(({ token, title }) => `${token} ${title}`),
+      [
+        'stand-in:still-waiting Damaging wind forecast · Tokyo',
+        'stand-in:still-waiting Morning briefing · Denver',
+      ],
+    );
+    assert.deepEqual(
+      await queryAt(
+        database,
+        "select id::int from notices where source in ('hazard', 'warning') order by id",
+      ),
+      [{ id: 1 }, { id: 2 }, { id: 3 }],
+    );
+  },
+);

@@ -4,12 +4,15 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
+import { JOBS } from '../server/jobs.js';
 import { recordFor } from '../server/notices/record.js';
 import { devices, notices } from '../server/schema/notices.js';
+import { startWorker } from '../server/worker.js';
 import { hazardsOf } from '../src/services/weather/alerts/hazards.js';
 import { MINUTE } from '../src/services/weather/time.js';
 import { eventually } from './support/eventually.js';
 import { constructedOutlook, during } from './support/forecasts.js';
+import { createDatabase, startRelay } from './support/postgres.js';
 import { launch, scratchFolder } from './support/processes.js';
 import { root } from './support/programs.js';
 import { AFTERNOON_GALE, GALE, startPushServer } from './support/pushes.js';
@@ -106,6 +109,28 @@ describe('two workers on PostgreSQL', needsPostgres, () => {
     );
   });
 
+  test('when all open connections hang and new ones work, a worker goes on with its jobs and its pushes', async (t) => {
+    const relay = await startRelay(t, await createDatabase());
+    const server = await startPushServer(t, {
+      database: relay.url,
+      databaseTimeout: 1000,
+      clock: Date.now,
+      now: Date.now(),
+      hourly: () => GALE,
+    });
+    const { services, closers, subscriber, pushes } = server;
+    const checks = JOBS.filter(({ name }) => name === 'check-alerts');
+    // The first has the second run at once, through pg-boss.
+    const feeder = { name: 'feeder', every: 500, feeds: 'check-alerts', run: async () => {} };
+    closers.push(
+      await startWorker(services, [feeder, ...checks, ...JOBS.filter(({ name }) => name === 'send-pushes')]),
+    );
+    const ada = await subscriber({ places: [] });
+    relay.hang();
+    await eventually(async () => assert.ok(await ada.addPlace()));
+    await eventually(() => assert.equal(pushes().length, 1));
+  });
+
   test('killing a worker 20 times during a run loses no alert and makes no second entry', async (t) => {
     const server = await startPushServer(t, { database: 'postgres', hourly: during(16, 18, GALE) });
     const { subscriber, standIn, fcm, clock, db, pushes } = server;
@@ -117,7 +142,7 @@ describe('two workers on PostgreSQL', needsPostgres, () => {
       PUSH: JSON.stringify(fcm.settings),
     };
     const folder = scratchFolder();
-    async function startWorker() {
+    async function launchWorker() {
       // These stand for the time that passes until the dead worker's claims and its place in the queue have run out.
       clock.advance(6 * MINUTE);
       writeFileSync(clockFile, String(clock() - Date.now()));
@@ -145,13 +170,13 @@ describe('two workers on PostgreSQL', needsPostgres, () => {
         ['push', 5],
       ][kill % 3];
       const reached = new Promise((resolve) => (onCall = (name) => void (name === step && resolve())));
-      const worker = await startWorker();
+      const worker = await launchWorker();
       await reached;
       await sleep(random() * longest);
       await worker.stop('SIGKILL');
     }
 
-    const worker = await startWorker();
+    const worker = await launchWorker();
     t.after(() => worker.stop('SIGKILL'));
     await eventually(async () =>
       assert.equal((await db.select().from(devices)).flatMap(({ told }) => told).length, 3 * KILLS),

@@ -2,7 +2,7 @@ import { execFile, execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, mkdtempSync, readFileSync, realpathSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
@@ -86,4 +86,22 @@ export async function lockTable(url, table) {
   await client.connect();
   await client.query(`begin; lock table ${table}`);
   return () => client.end();
+}
+
+/** A way to a database whose open connections can be made to hang, while new ones work. */
+export async function startRelay(t, url) {
+  const target = new URL(url);
+  const sockets = [];
+  const relay = createServer((client) => {
+    const server = connect(Number(target.port), target.hostname);
+    for (const socket of [client, server]) sockets.push(socket.on('error', () => {}));
+    client.pipe(server).pipe(client);
+  }).listen(0, '127.0.0.1');
+  await once(relay, 'listening');
+  relay.unref();
+  t.after(() => sockets.forEach((socket) => socket.unref()));
+  return {
+    url: url.replace(`:${target.port}/`, `:${relay.address().port}/`),
+    hang: () => sockets.forEach((socket) => socket.unpipe().resume()),
+  };
 }

@@ -208,3 +208,9 @@ test('when the model fails, answers in prose or is still thinking, code composes
     assert.match(pushes()[0].body, /high of 12°, a low of 3° and a 40% chance/);
   }
 });
+
+test("at 07:30 on the place's clock, tonight is the night to come", async (t) => {
+  const { pass, pushes } = await start(t, { eveningTime: '20:40', timezone: 'Etc/GMT-13' });
+  await pass(3 * HOUR);
+  assert.match(pushes()[0].body, /^(Tonight’s low|The low tonight) is −3°\. Tomorrow starts/);
+});

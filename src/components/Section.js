@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors } from './theme';
+import { useFontScale } from './typeface';
 
 /** @param {{ title: string, padded?: boolean, divided?: boolean, children: ReactNode }} props */
 export const Section = ({ title, padded = false, divided = false, children }) => (
@@ -31,7 +32,7 @@ export const Section = ({ title, padded = false, divided = false, children }) =>
  */
 export const Row = ({ label, text, children }) => (
   <View style={[styles.item, styles.wrapping, styles.row]}>
-    <View style={styles.rowWords}>
+    <View style={[styles.rowWords, { flexBasis: 90 * useFontScale() }]}>
       <Text>{label}</Text>
       {text && (
         <Text variant="caption" tone="muted">
@@ -39,7 +40,7 @@ export const Row = ({ label, text, children }) => (
         </Text>
       )}
     </View>
-    {children}
+    <View style={styles.controls}>{children}</View>
   </View>
 );
 
@@ -97,7 +98,8 @@ const styles = StyleSheet.create({
   card: { backgroundColor: colors.surface },
   rows: { paddingVertical: 6 },
   divided: { borderTopWidth: 1, borderColor: colors.line },
-  rowWords: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  rowWords: { flexGrow: 1, flexShrink: 1 },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, alignItems: 'center', columnGap: 10 },
   padded: { gap: 10 },
   item: {
     flexDirection: 'row',

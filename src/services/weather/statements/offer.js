@@ -1,6 +1,7 @@
 /** @import { Composition, Kind } from '../../contract/insights.js' */
 /** @import { Outlook } from '../outlook/types.js' */
 /** @import { Offer, Offered } from './types.js' */
+import { isDangerToLife } from '../warnings.js';
 import { KINDS } from './kinds.js';
 import { sceneOf } from './scene.js';
 
@@ -28,10 +29,14 @@ export function offerOf(kind, outlook, subject) {
   statements.sort((a, b) => b.statement.rank - a.statement.rank);
 
   // An agency knows what our forecast does not, so nothing calm is said beside it. A week has other days to speak of.
-  if (statements[0]?.statement.topic === 'official' && kind !== 'weekly')
+  if (statements[0]?.statement.topic === 'official' && kind !== 'weekly') {
+    // Beside a danger to life, even a mere nuisance would make light of it.
+    const isDanger = scene.warnings.some(isDangerToLife);
     statements = statements.filter(
-      ({ statement }) => statement.tone === 'bad' || statement.topic === 'figures',
+      ({ statement, isRequired }) =>
+        (statement.tone === 'bad' && (isRequired || !isDanger)) || statement.topic === 'figures',
     );
+  }
 
   if (statements.some(({ statement }) => statement.isHazard)) {
     // A hazard later on must not crowd out what is falling on the reader now.
