@@ -62,7 +62,10 @@ describe('constructed warnings', needsAll(needsRecordings, needsChromium), () =>
       `${pushes.length} ${pushes[0].title} ${pushes[0].body}`,
       /^1 Tornado Emergency .*Go to a basement now/,
     );
-    assert.doesNotMatch(await page.innerText('#root'), /could (form|build|catch)|storms are unlikely|own estimate is/);
+    assert.doesNotMatch(
+      await page.innerText('#root'),
+      /could (form|build|catch)|storms are unlikely|own estimate is/,
+    );
   });
 
   test('evacuation-listed-last: first, and in the briefing', async (t) => {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { constructedReply } from '../../e2e/support/forecasts.js';
 import { LIVE, startPushServer } from '../../e2e/support/pushes.js';
-import { FRAME, radarShowing, showerOver } from '../../e2e/support/radar.js';
+import { FRAME, radarShowing, seriesOf, showerOver } from '../../e2e/support/radar.js';
 import { DENVER, needsPostgres, TOKYO } from '../../e2e/support/server.js';
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
 
@@ -148,4 +148,37 @@ test('with the forecast provider down for over an hour, radar still brings the p
   await watch();
   await pass(MINUTE);
   assert.match(pushes()[0].body, /From radar at 14:00\.$/);
+});
+
+for (const [name, startsAt, expected] of [
+  ['a start that jumps from 31 to 8 minutes is pushed', (minute) => (minute < 10 ? 40 : 18), ['14:10']],
+  [
+    'a start that keeps slipping is told again, 45 minutes after the one that was told',
+    (minute) => minute + 20,
+    ['14:00', '14:50'],
+  ],
+]) {
+  test(name, async (t) => {
+    const { watch, pass, times, services, clock } = await start(t, [], { radar: { source: 'live' } });
+    services.radar.at = async () => {
+      const time = floorTo(clock(), 10 * MINUTE);
+      const minute = (time - FRAME) / MINUTE;
+      return { isCovered: true, series: seriesOf(startsAt(minute) - minute, 61, { time, source: 'live' }) };
+    };
+    await watch();
+    await pass(expected.length > 1 ? HOUR : 17 * MINUTE);
+    assert.deepEqual(times(), expected);
+  });
+}
+
+test('a few minutes of light rain name the rain behind them, and do not use up its push', async (t) => {
+  const { watch, pass, pushes, services } = await start(t, [], { radar: { source: 'live' } });
+  const series = seriesOf(30, 61, { source: 'live' });
+  series.dbz.fill(20, 5, 9);
+  services.radar.at = async () => ({ isCovered: true, series });
+  await watch();
+  await pass(19 * MINUTE);
+  const [first, second, ...more] = pushes().map(({ title, body }) => `${title} ${body}`);
+  assert.match(first, /about 14:05 .* for about 4 min\. More rain .*14:30/);
+  assert.deepEqual([/about (\S+) ·/.exec(second)[1], more], ['14:30', []]);
 });

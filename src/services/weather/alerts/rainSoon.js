@@ -18,7 +18,7 @@ const BRIEF = 15 * MINUTE;
 
 /**
  * @typedef {Pick<Spell, 'start' | 'end' | 'isOpen' | 'fall' | 'strength'> & Sequel &
- *   { isBrief: boolean, radarTime: number | null, zone: Zone, source: Source }} RainFacts
+ *   { isBrief: boolean, hasBegun: boolean, radarTime: number | null, zone: Zone, source: Source }} RainFacts
  */
 
 /**
@@ -36,6 +36,7 @@ export function rainSoon(outlook) {
     ...{ start, end, isOpen, fall, strength, zone },
     ...sequelOf(spell, outlook),
     isBrief: strength === 'light' && !isOpen && end - start < BRIEF,
+    hasBegun: start <= now && (seenBy?.isWet ?? true),
     radarTime: seenBy?.time ?? null,
     source: outlook.source === 'live' ? (radar?.source ?? 'live') : outlook.source,
   };

@@ -120,6 +120,11 @@ function timing(notice, place, { told, places, zone }, now) {
 
   const here = ofSubject.filter((each) => reaches(each, place, places));
   const asBad = here.filter((each) => !isClearlyWorse(grade, each.grade));
+  // A start that keeps slipping is not one spell for ever: the time that was told has long passed, with no rain.
+  if (source === 'rain') {
+    const saidBy = asBad.findLast((each) => isOneSpell(notice, each));
+    return { at: saidBy ? NEVER : now, saidBy };
+  }
   const isOfSpell = (/** @type {Told} */ each) => each.spell === spell || isOneSpell(notice, each);
   const saidBy = asBad.findLast((each) => each.spell === spell) ?? asBad.findLast(isOfSpell);
   if (saidBy) return { at: NEVER, saidBy };
@@ -205,9 +210,11 @@ export function decide(notices, recipient, now) {
     const keepUntil = Math.max(saidBy.keepUntil, end + REMEMBERED_FOR);
     const isOwn = saidBy.placeId === placeId && saidBy.spell === spell;
     const isBorrowed = saidBy.isBorrowed || saidBy.placeId !== placeId;
+    // Only rain that really falls carries its spell on.
+    const kept = { keepUntil, end: notice.source === 'rain' && notice.facts.hasBegun ? end : saidBy.end };
     told = isOwn
-      ? told.map((each) => (each === saidBy ? { ...each, keepUntil } : each))
-      : [...told, { ...saidBy, placeId, spell, keepUntil, isBorrowed }];
+      ? told.map((each) => (each === saidBy ? { ...each, ...kept } : each))
+      : [...told, { ...saidBy, ...kept, placeId, spell, isBorrowed }];
   }
 
   const toldWarnings = judged.flatMap(({ notice, saidBy }) => (saidBy ? notice : []));

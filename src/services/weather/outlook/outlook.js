@@ -5,7 +5,7 @@
 /** @import { BareOutlook, Interval, Outlook, Present, Step } from './types.js' */
 import { conditionOf, isWet } from '../conditions.js';
 import { fallOf } from '../falls.js';
-import { ceilTo, floorTo, HOUR, localDate, SLOT } from '../time.js';
+import { ceilTo, floorTo, HOUR, localDate, MINUTE, SLOT } from '../time.js';
 import { standing } from '../warnings.js';
 import { readColumns } from './columns.js';
 import { eventsOf } from './events.js';
@@ -72,7 +72,11 @@ export function timelineOf(snapshot, now, series, bounds) {
     zone,
     source,
     fetchedAt,
-    radar: radar && { time: radar.time, source: radar.source },
+    radar: radar && {
+      time: radar.time,
+      source: radar.source,
+      isWet: radar.dbzAt(floorTo(radar.time, MINUTE)) > 0,
+    },
     present,
     air: readings.air,
     hours,

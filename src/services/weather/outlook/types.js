@@ -83,7 +83,8 @@
  * @property {Zone} zone
  * @property {Source} source
  * @property {number} fetchedAt
- * @property {{ time: number, source: Source } | null} radar The frame that has had a say in the timeline.
+ * @property {{ time: number, source: Source, isWet: boolean } | null} radar The frame that has had a say in the timeline,
+ *   and whether that frame itself shows rain at the place.
  * @property {Present} present
  * @property {AirQuality | null} air
  * @property {Hour[]} hours From up to a day ago, and at least through the next two hours.
