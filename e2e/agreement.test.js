@@ -6,7 +6,7 @@ import { groupOf, isWet } from '../src/services/weather/conditions.js';
 import { rainBars } from '../src/services/weather/outlook/nextTwoHours.js';
 import { dayDetail } from '../src/services/weather/outlook/dayDetail.js';
 import { hoursOfDate } from '../src/services/weather/outlook/hours.js';
-import { glanceAt } from '../src/services/weather/outlook/outlook.js';
+import { presentRow } from '../src/services/weather/compare.js';
 import { weekOf } from '../src/services/weather/outlook/week.js';
 import { KINDS } from '../src/services/weather/statements/kinds.js';
 import { isTrue } from '../src/services/weather/statements/offer.js';
@@ -39,7 +39,11 @@ test('no two things on Home disagree about whether, when or what falls', () => {
     assert.equal(isFalling, oracle.slotsAreWet(now) ?? isFalling, 'the top against the slots');
     assert.equal(isWet(hours[0]?.condition ?? present.condition), isFalling, 'the first hour');
     assert.equal(/ for (at least )?the next| now$/.test(rain), isFalling, 'the rain line');
-    assert.equal(glanceAt(snapshot, now).condition, present.condition, 'the row in Places');
+    assert.equal(
+      presentRow({ snapshot }, now, { units: 'metric' }).condition,
+      present.condition,
+      'the row in Places',
+    );
     assert.equal(rainBars(outlook, 24)[0].fall !== null, isFalling, 'the first bar');
     if (!isFalling)
       assert.ok(

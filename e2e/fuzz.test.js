@@ -225,7 +225,7 @@ test('no reply of any weather provider or the model gives a 500, or a forecast t
       standIn.set(provider, { body: fc.sample(mutationsOf(body), { seed, numRuns: 1 })[0] });
     }
     const replies = [
-      await user.call('GET', seed % 2 ? '/v1/glances' : '/v1/overviews'),
+      await user.call('GET', '/v1/overviews'),
       await user.call('GET', `/v1/places/${id}/forecast`),
       await user.call('POST', `/v1/places/${id}/insights/briefing`),
       await user.call('POST', '/v1/search', { query: `Denver ${seed}` }),

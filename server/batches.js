@@ -12,22 +12,6 @@ export const batchesOf = (items, size) =>
   );
 
 /**
- * @template Item, Key
- * @param {Item[]} items
- * @param {(item: Item) => Key} keyOf
- * @returns {(key: Key) => Item[]} The items with that key.
- */
-export function indexBy(items, keyOf) {
-  /** @type {Map<Key, Item[]>} */
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
-  return (key) => groups.get(key) ?? [];
-}
-
-/**
  * The `set` of an upsert that gives these columns their new values, so that one statement can update many rows.
  * @param {Record<string, { name: string }>} columns
  */
@@ -35,18 +19,6 @@ export const replacing = (columns) =>
   Object.fromEntries(
     Object.entries(columns).map(([key, { name }]) => [key, sql`excluded.${sql.identifier(name)}`]),
   );
-
-/** A statement may have 65,535 parameters. */
-const ROWS_PER_INSERT = 1000;
-
-/**
- * @template Row
- * @param {Row[]} rows
- * @param {(rows: Row[]) => PromiseLike<unknown>} insert
- */
-export async function insertAll(rows, insert) {
-  for (const batch of batchesOf(rows, ROWS_PER_INSERT)) await insert(batch);
-}
 
 /**
  * Whether a column holds one of many values. They travel as one parameter, which is far cheaper than one each.

@@ -70,16 +70,8 @@ export const JOBS = [
     cron: '*/5 * * * *',
     run: ({ telling }, signal) => telling.everywhere(signal),
   },
-  {
-    name: 'check-alerts',
-    ...LONG,
-    run: ({ alertChecks }, signal) => alertChecks.checkDue(signal),
-  },
-  {
-    name: 'check-plans',
-    ...LONG,
-    run: ({ planChecks }, signal) => planChecks.checkDue(signal),
-  },
+  { name: 'check-alerts', ...LONG, run: ({ alertChecks }, signal) => alertChecks.checkDue(signal) },
+  { name: 'check-plans', ...LONG, run: ({ planChecks }, signal) => planChecks.checkDue(signal) },
   {
     name: 'check-rain',
     ...EVERY_MINUTE,

@@ -2,15 +2,7 @@
 /** @import { Database } from '../database.js' */
 /** @import { User } from '../userLock.js' */
 import { and, eq, sql } from 'drizzle-orm';
-import {
-  addDays,
-  clockOn,
-  floorTo,
-  formatClock,
-  localDate,
-  MINUTE,
-  SLOT,
-} from '../../src/services/weather/time.js';
+import { floorTo, MINUTE, nextOnClock, SLOT } from '../../src/services/weather/time.js';
 import { briefings } from '../schema/briefings.js';
 import { places } from '../schema/places.js';
 import { zoneAround } from '../zones.js';
@@ -38,23 +30,13 @@ export function nextBriefing(kind, user, after) {
   const fresh = { stage: /** @type {const} */ ('waiting'), composition: null };
   if (time === null) return { ...fresh, occasion: null, chosenAt: null, dueAt: null };
   const zone = zoneAround(user.timezone, after);
-  const [hour, minute] = time.split(':').map(Number);
-
-  for (let date = localDate(after, zone); ; date = addDays(date, 1)) {
-    const instant = clockOn(date, zone)(hour + minute / 60);
-    const exists = formatClock(instant, zone, false) === time;
-    // A time that the clocks skip falls at the moment that they do.
-    const chosenAt = exists
-      ? instant
-      : Math.max(...zone.offsets.map(([from]) => (from <= instant ? from : 0)));
-    if (chosenAt > after)
-      return {
-        ...fresh,
-        occasion: `${date} ${time}`,
-        chosenAt: new Date(chosenAt),
-        dueAt: new Date(dueFor(chosenAt)),
-      };
-  }
+  const { date, instant } = nextOnClock(time, zone, after);
+  return {
+    ...fresh,
+    occasion: `${date} ${time}`,
+    chosenAt: new Date(instant),
+    dueAt: new Date(dueFor(instant)),
+  };
 }
 
 /**

@@ -184,9 +184,12 @@ test('the Places list asks once, for what it shows, of the cells that are not ca
   const { user, forecast, standIn } = await start(t);
   for (let n = 1; n < 50; n++) await user.addPlace(placeNumber(n));
   const home = (await forecast()).body;
-  const [{ body }] = await Promise.all([user.call('GET', '/v1/glances'), user.call('GET', '/v1/glances')]);
-  assert.equal(body.filter(({ glance }) => glance.temp !== null).length, 50);
-  assert.equal(body[0].glance.temp, home.current.temp);
+  const [{ body }] = await Promise.all([
+    user.call('GET', '/v1/overviews'),
+    user.call('GET', '/v1/overviews'),
+  ]);
+  assert.equal(body.filter(({ snapshot }) => snapshot.current.temp !== null).length, 50);
+  assert.equal(body[0].snapshot.current.temp, home.current.temp);
   const [, { query }, ...more] = standIn.calls('forecast');
   assert.deepEqual([query.get('latitude').split(',').length, query.has('daily'), more], [49, false, []]);
 });
@@ -194,8 +197,8 @@ test('the Places list asks once, for what it shows, of the cells that are not ca
 test('without weather, a row keeps its clock', async (t) => {
   const { user, standIn } = await start(t);
   standIn.set('forecast', { status: 500 });
-  const [{ zone, glance }] = (await user.call('GET', '/v1/glances')).body;
-  assert.deepEqual([zone.name, glance], ['America/Denver', null]);
+  const [{ zone, snapshot }] = (await user.call('GET', '/v1/overviews')).body;
+  assert.deepEqual([zone.name, snapshot], ['America/Denver', null]);
 });
 
 test('one account cannot drain the weather plan, and keeps what is cached', async (t) => {

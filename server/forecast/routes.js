@@ -1,12 +1,11 @@
-/** @import { Api, Context } from '../context.js' */
+/** @import { Api } from '../context.js' */
 /** @import { Places } from '../places/places.js' */
 /** @import { Forecasts } from './forecasts.js' */
 import { promisify } from 'node:util';
 import { gunzipSync, gzip } from 'node:zlib';
 import { COMPACT } from '../../src/services/contract/compact.js';
-import { glancesSchema, revisionQuery } from '../../src/services/contract/forecast.js';
+import { revisionQuery } from '../../src/services/contract/forecast.js';
 import { placeParams } from '../../src/services/contract/places.js';
-import { glanceAt } from '../../src/services/weather/outlook/outlook.js';
 import { forScreen } from './forecasts.js';
 import { plainGzip } from './packing.js';
 
@@ -26,9 +25,9 @@ function choosesGzip({ headers }, reply) {
 
 /**
  * @param {Api} api
- * @param {{ context: Context, places: Places, forecasts: Forecasts }} services
+ * @param {{ places: Places, forecasts: Forecasts }} services
  */
-export function addForecastRoutes(api, { context, places, forecasts }) {
+export function addForecastRoutes(api, { places, forecasts }) {
   // The reply was validated and compressed when it was fetched; here it is only copied out.
   api.get(
     '/places/:id/forecast',
@@ -41,19 +40,8 @@ export function addForecastRoutes(api, { context, places, forecasts }) {
     },
   );
 
-  /** @param {{ userId: string, payer: string }} caller */
-  const overviewsOf = async ({ userId, payer }) => forecasts.overviews(await places.list(userId), payer);
-
   api.get('/overviews', { schema: {} }, async (request, reply) => {
-    const json = JSON.stringify(await overviewsOf(request));
+    const json = JSON.stringify(await forecasts.overviews(await places.list(request.userId), request.payer));
     return choosesGzip(request, reply) ? promisify(gzip)(json) : json;
   });
-
-  // Version 0.1 of the app draws Places from this.
-  api.get('/glances', { schema: { response: { 200: glancesSchema } } }, async (request) =>
-    (await overviewsOf(request)).map(({ snapshot, ...place }) => ({
-      ...place,
-      glance: snapshot && glanceAt(snapshot, context.clock()),
-    })),
-  );
 }

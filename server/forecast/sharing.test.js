@@ -24,12 +24,12 @@ test('calls that were never made use none of the allowance', async (t) => {
   const places = [];
   for (let n = 0; n < 50; n++) places.push(await user.addPlace(placeNumber(n)));
   standIn.set('forecast', { status: 429 });
-  for (let visit = 0; visit < 21; visit++) await user.call('GET', '/v1/glances');
+  for (let visit = 0; visit < 21; visit++) await user.call('GET', '/v1/overviews');
   assert.equal(standIn.calls('forecast').length, 1);
 
   standIn.set('forecast', undefined);
   clock.advance(MINUTE);
-  assert.ok((await user.call('GET', '/v1/glances')).body.every(({ glance }) => glance));
+  assert.ok((await user.call('GET', '/v1/overviews')).body.every(({ snapshot }) => snapshot));
   assert.equal((await open(user.call, places[0])).status, 200);
 });
 

@@ -2,8 +2,9 @@
 /** @import { Database } from '../database.js' */
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { MOST_UNCOVERED } from '../../src/services/weather/notices/decide.js';
+import { indexBy } from '../../src/services/weather/outlook/runs.js';
 import { offsetAt } from '../../src/services/weather/time.js';
-import { indexBy, isAmong } from '../batches.js';
+import { isAmong } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
 import { users } from '../schema/account.js';
 import { notices } from '../schema/notices.js';

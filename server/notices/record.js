@@ -8,7 +8,8 @@ import { and, eq, getTableColumns, gt, isNull } from 'drizzle-orm';
 import { SPELL_GAPS } from '../../src/services/weather/alerts/hazards.js';
 import { follow } from '../../src/services/weather/notices/follow.js';
 import { isSwitchedOn, urgencyOf } from '../../src/services/weather/notices/kinds.js';
-import { batchesOf, indexBy, insertAll, isAmong, replacing } from '../batches.js';
+import { indexBy } from '../../src/services/weather/outlook/runs.js';
+import { batchesOf, isAmong, replacing } from '../batches.js';
 import { workApart } from '../dueRows.js';
 import { notices } from '../schema/notices.js';
 import { places } from '../schema/places.js';
@@ -71,12 +72,10 @@ export async function record(tx, { source, owners, reports }, now) {
   });
 
   const { id, ...columns } = getTableColumns(notices);
-  await insertAll(changed, (rows) =>
-    tx
-      .insert(notices)
-      .values(rows)
-      .onConflictDoUpdate({ target: id, set: replacing(columns) }),
-  );
+  const upsert = { target: id, set: replacing(columns) };
+  // A statement may have 65,535 parameters.
+  for (const rows of batchesOf(changed, 1000))
+    await tx.insert(notices).values(rows).onConflictDoUpdate(upsert);
   const changedFor = indexBy(changed, ({ userId }) => userId);
   const news = owners.flatMap((user) => {
     const wanted = changedFor(user.id).filter((notice) => isSwitchedOn(notice, user));

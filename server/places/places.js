@@ -65,28 +65,6 @@ const columnsOf = ({ name, county, region, country, lat, lon, elevation, timezon
 });
 
 /**
- * @param {Database} tx
- * @param {Place[]} list
- * @param {Place} device
- * @param {Position} position
- */
-async function moveDevice(tx, list, device, position) {
-  // A name that the user has given stays.
-  const names = device.mapName ? { name: device.name, mapName: position.name } : {};
-  // The old zones hold until the new ones are known, so that a short move cannot make a warning vanish.
-  const unsurveyed = {
-    surveyAt: UNSURVEYED,
-    ...(!isSameRegion(device, position) && { agencies: null, zones: null }),
-  };
-  const [place] = await tx
-    .update(places)
-    .set({ ...columnsOf(position), ...names, ...unsurveyed, revision: device.revision + 1 })
-    .where(eq(places.id, device.id))
-    .returning(shown);
-  return { place, places: list.with(list.indexOf(device), place) };
-}
-
-/**
  * @param {Place} place
  * @param {string} name Empty to go back to the one on the map.
  */
@@ -140,10 +118,25 @@ export function createPlaces({ db, withUser, clock }, checkSoon) {
    * @param {Place} device
    * @param {Position} position
    */
-  const moved = async (tx, userId, list, device, position) =>
-    hasMoved(device, position)
-      ? watched(tx, userId, await moveDevice(tx, list, device, position))
-      : { place: device, places: list };
+  async function moved(tx, userId, list, device, position) {
+    if (!hasMoved(device, position)) return { place: device, places: list };
+    // A name that the user has given stays.
+    const names = device.mapName ? { name: device.name, mapName: position.name } : {};
+    // The old zones hold until the new ones are known, so that a short move cannot make a warning vanish.
+    const zones = isSameRegion(device, position) ? {} : { agencies: null, zones: null };
+    const [place] = await tx
+      .update(places)
+      .set({
+        ...columnsOf(position),
+        ...names,
+        ...zones,
+        surveyAt: UNSURVEYED,
+        revision: device.revision + 1,
+      })
+      .where(eq(places.id, device.id))
+      .returning(shown);
+    return watched(tx, userId, { place, places: list.with(list.indexOf(device), place) });
+  }
 
   return {
     /** @param {string} userId */

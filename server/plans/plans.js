@@ -4,15 +4,16 @@
 /** @import { Watch } from '../../src/services/weather/plans/watch.js' */
 import { and, eq, sql } from 'drizzle-orm';
 import { MAX_PLANS, PLAN_LIMIT_MESSAGE } from '../../src/services/contract/limits.js';
+import { indexBy } from '../../src/services/weather/outlook/runs.js';
+import { changeOf } from '../../src/services/weather/plans/watch.js';
 import { nextWindow, planProblem } from '../../src/services/weather/plans/windows.js';
-import { indexBy, isAmong } from '../batches.js';
+import { isAmong } from '../batches.js';
 import { ApiError } from '../errors.js';
 import { withdraw } from '../notices/record.js';
 import { placeNotFound } from '../places/places.js';
 import { places } from '../schema/places.js';
 import { plans } from '../schema/plans.js';
 import { zoneAround } from '../zones.js';
-import { changeOf } from '../../src/services/weather/plans/watch.js';
 
 /** @typedef {Omit<typeof plans.$inferSelect, 'moves' | 'watch'> & { moves: Plan['moves'], watch: Watch }} PlanRow */
 

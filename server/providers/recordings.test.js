@@ -99,9 +99,12 @@ describe('forecast recordings', needsRecordings, () => {
     const { user } = await replay(t, { forecast: ['two-places-current'] }, '2026-10-01T01:30Z');
     await user.addPlace({ name: 'Tokyo', lat: 35.69, lon: 139.69 });
     await user.addPlace({ name: 'Reykjavík', lat: 64.14, lon: -21.9 });
-    const { body } = await user.call('GET', '/v1/glances');
+    const { body } = await user.call('GET', '/v1/overviews');
     assert.deepEqual(
-      body.map(({ zone, glance }) => [zone.name, glance.temp, glance.condition]),
+      body.map(({ zone, snapshot }) => {
+        const { temp, condition } = outlookOf(snapshot, snapshot.fetchedAt).present;
+        return [zone.name, temp, condition];
+      }),
       [
         ['Asia/Tokyo', 24, 'mostlyClear'],
         ['Atlantic/Reykjavik', 10.7, 'overcast'],

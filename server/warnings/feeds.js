@@ -1,7 +1,7 @@
 /** @import { Cover } from '../../src/services/contract/warnings.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Agency } from '../providers/warnings/agency.js' */
-/** @import { Kept } from './merge.js' */
+/** @import { Kept } from '../../src/services/weather/warningFeed.js' */
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
@@ -13,7 +13,7 @@ import { describeError, ProviderError } from '../errors.js';
 import { places } from '../schema/places.js';
 import { warningFeeds } from '../schema/warnings.js';
 import { createMatcher } from './matcher.js';
-import { mergeFeed } from './merge.js';
+import { mergeFeed } from '../../src/services/weather/warningFeed.js';
 
 /** After this long with no read, what is kept may lack new warnings. */
 const LATE_AFTER = 5 * MINUTE;

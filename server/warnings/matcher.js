@@ -1,11 +1,10 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
 /** @import { Warning } from '../../src/services/contract/warnings.js' */
 /** @import { Agency } from '../providers/warnings/agency.js' */
-/** @import { Kept } from './merge.js' */
+/** @import { Kept } from '../../src/services/weather/warningFeed.js' */
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
-import { highest } from '../../src/services/weather/outlook/runs.js';
-import { indexBy } from '../batches.js';
+import { highest, indexBy } from '../../src/services/weather/outlook/runs.js';
 
 /** @typedef {Point & { zones: string[] | null }} Located */
 /** @typedef {ReturnType<typeof createMatcher>['all'][number]} Match */

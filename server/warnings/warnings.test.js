@@ -7,7 +7,7 @@ import { boxAround, nwsFeature, startWarningServer } from '../../e2e/support/war
 import { fcmError } from '../../sandbox/fcm/errors.js';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { FEED_LIMITS } from '../providers/warnings/agency.js';
-import { MISSED_FOR } from './merge.js';
+import { MISSED_FOR } from '../../src/services/weather/warningFeed.js';
 
 const WORK = { name: 'Work', lat: 39.7, lon: -104.9 };
 const MIAMI = { name: 'Miami', lat: 25.77, lon: -80.19 };

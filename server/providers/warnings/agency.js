@@ -1,24 +1,8 @@
 // What every agency's adapter gives. To add an agency, write its adapter and list it in index.js.
 /** @import { Point, Source } from '../../../src/services/contract/fields.js' */
-/** @import { Shape, Warning } from '../../../src/services/contract/warnings.js' */
+/** @import { Message } from '../../../src/services/weather/warningFeed.js' */
 import { z } from 'zod';
 import { DAY } from '../../../src/services/weather/time.js';
-
-/**
- * One entry of a feed. A warning is told in many: for each part of its area, and again with each update.
- * @typedef {object} Message
- * @property {string} id
- * @property {string} event What to call the warning, if this is the first that is seen of it.
- * @property {string | null} series If this continues a warning, earlier messages of it have the same.
- * @property {boolean} isFirst It begins a warning, whatever came before in its series.
- * @property {string[]} replaces The ids of earlier messages.
- * @property {boolean} isCancel It ends the warning in its zones.
- * @property {number} sentAt
- * @property {number} expiresAt When the feed drops it, which can be before the hazard ends.
- * @property {string[]} zones
- * @property {Shape | null} shape Where there is one, it alone decides.
- * @property {Omit<Warning, 'id' | 'agency' | 'source' | 'hasOutline'>} content
- */
 
 /**
  * @typedef {object} Agency

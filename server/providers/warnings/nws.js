@@ -1,4 +1,5 @@
-/** @import { Agency, Message } from './agency.js' */
+/** @import { Message } from '../../../src/services/weather/warningFeed.js' */
+/** @import { Agency } from './agency.js' */
 /** @import { AgencySettings } from './index.js' */
 import { z } from 'zod';
 import { PROTECTIVE_ORDER, THREATS } from '../../../src/services/weather/warnings.js';

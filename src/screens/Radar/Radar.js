@@ -73,17 +73,11 @@ function RadarView({ weather: { view, name }, place }) {
     /** @type {Record<'rain' | 'clouds', Record<string, string>>} */ ({ rain: {}, clouds: {} }),
   );
 
-  const known = useWarnings().warningsAt(place);
-  const warnings = standing(known, reader.now);
+  const warnings = standing(useWarnings().warningsAt(place), reader.now);
   const areas = useOutlines(place, warnings);
   const outlines = useMemo(
-    () =>
-      known.flatMap((warning) =>
-        (areas ?? []).flatMap(({ id, shape }) =>
-          id === warning.id ? { shape, color: warningTint(warning).mark } : [],
-        ),
-      ),
-    [areas, known],
+    () => areas?.map(({ shape, warning }) => ({ shape, color: warningTint(warning).mark })),
+    [areas],
   );
 
   const frames = useMemo(() => data?.frames ?? [], [data]);

@@ -1,6 +1,5 @@
 /** @import { Reading, Source, Zone } from './fields.js' */
 import { z } from 'zod';
-import { sourceSchema, zoneSchema } from './fields.js';
 
 /**
  * @typedef {'temp' | 'feels' | 'humidity' | 'dewPoint' | 'cloud' | 'wind' | 'windDir' | 'gust' | 'uv'} CurrentField
@@ -40,21 +39,4 @@ export const revisionQuery = z.object({ revision: z.coerce.number().int().min(0)
  * @typedef {{ id: string, revision: number, zone: Zone, snapshot: Snapshot | null }} PlaceOverview
  */
 
-/** What one row of the Places list shows in version 0.1 of the app. */
-const glanceSchema = z.object({
-  source: sourceSchema,
-  fetchedAt: z.number(),
-  temp: z.number().nullable(),
-  /** Any name may come: a later server can know conditions that this app does not. */
-  condition: z.string().nullable(),
-  isDay: z.boolean(),
-  band: z.enum(['dawn', 'day', 'dusk', 'night']),
-});
-
-export const glancesSchema = z.array(
-  z.object({ id: z.string(), revision: z.int(), zone: zoneSchema, glance: glanceSchema.nullable() }),
-);
-
-/** @typedef {z.output<typeof glanceSchema>} Glance */
-/** @typedef {Glance['band']} Band */
-/** @typedef {z.output<typeof glancesSchema>[number]} PlaceGlance */
+/** @typedef {'dawn' | 'day' | 'dusk' | 'night'} Band */

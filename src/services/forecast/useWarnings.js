@@ -86,7 +86,13 @@ export function useOutlines(place, warnings) {
   const drawn = warnings.filter(({ hasOutline }) => hasOutline).map(({ id }) => id);
   const { data } = useQuery({
     queryKey: ['outlines', pointId(place), drawn],
-    queryFn: () => /** @type {Promise<Outline[]>} */ (requestAbout('GET', place, 'outlines')),
+    async queryFn() {
+      /** @type {Outline[]} */
+      const outlines = await requestAbout('GET', place, 'outlines');
+      return outlines.flatMap(({ id, shape }) =>
+        warnings.flatMap((warning) => (warning.id === id ? { shape, warning } : [])),
+      );
+    },
     enabled: drawn.length > 0,
     // A storm's area shrinks as it moves on.
     refetchInterval: MINUTE,

@@ -174,3 +174,22 @@ export function spokenPart(time, now, zone) {
   if (days === 0) return part === 'night' ? 'tonight' : `this ${part}`;
   return days === 1 ? `tomorrow ${part}` : `on ${weekday(date)} ${part}`;
 }
+
+/**
+ * When a clock next shows a time of day, which it does once on each date.
+ * @param {string} time As "07:00".
+ * @param {Zone} zone
+ * @param {number} after
+ */
+export function nextOnClock(time, zone, after) {
+  const [hour, minute] = time.split(':').map(Number);
+  for (let date = localDate(after, zone); ; date = addDays(date, 1)) {
+    const wanted = clockOn(date, zone)(hour + minute / 60);
+    // A time that the clocks skip falls at the moment that they do.
+    const instant =
+      formatClock(wanted, zone, false) === time
+        ? wanted
+        : Math.max(...zone.offsets.map(([from]) => (from <= wanted ? from : 0)));
+    if (instant > after) return { date, instant };
+  }
+}

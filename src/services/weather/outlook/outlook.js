@@ -128,18 +128,6 @@ export function outlookOf(snapshot, now, series, warnings = []) {
 }
 
 /**
- * What one row of the Places list shows in version 0.1 of the app.
- * @param {Snapshot} snapshot
- * @param {number} now
- * @param {RadarSeries | null} [series]
- */
-export function glanceAt(snapshot, now, series) {
-  const { source, fetchedAt, present } = timelineOf(snapshot, now, series, hoursAround(now));
-  const { temp, condition, isDay, band } = present;
-  return { source, fetchedAt, temp, condition, isDay, band };
-}
-
-/**
  * Whether any temperature is known for now or later.
  * @param {Snapshot} snapshot
  * @param {number} now

@@ -8,7 +8,8 @@ import { isWet } from '../conditions.js';
 import { rainLine } from '../rainLine.js';
 import { HOUR, MINUTE } from '../time.js';
 import { rainBars } from './nextTwoHours.js';
-import { glanceAt, outlookOf } from './outlook.js';
+import { presentRow } from '../compare.js';
+import { outlookOf } from './outlook.js';
 
 function read(series, { minutes = 0, source = 'sample', ...forecast } = {}) {
   const outlook = outlookOf({ ...constructedSnapshot(forecast), source }, FRAME + minutes * MINUTE, series);
@@ -107,7 +108,7 @@ test('with any radar on any forecast, the timeline is whole and the parts of Hom
       ),
     );
     assert.doesNotMatch(rain + briefing, /undefined|NaN|null/);
-    assert.equal(glanceAt(snapshot, now, series).condition, present.condition);
+    assert.equal(presentRow({ snapshot, series }, now, { units: 'metric' }).condition, present.condition);
 
     const onset = series.dbz.slice(age, 60).findIndex(Boolean);
     if (onset < 0) {

@@ -82,3 +82,19 @@ export function partOf(items, hasBegun, hasEnded) {
   }
   return items.slice(firstThat(hasBegun), firstThat(hasEnded));
 }
+
+/**
+ * @template Item, Key
+ * @param {Item[]} items
+ * @param {(item: Item) => Key} keyOf
+ * @returns {(key: Key) => Item[]} The items with that key.
+ */
+export function indexBy(items, keyOf) {
+  /** @type {Map<Key, Item[]>} */
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return (key) => groups.get(key) ?? [];
+}

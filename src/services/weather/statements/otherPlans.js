@@ -1,11 +1,11 @@
 // The plans that a briefing's own statements leave out: those at the reader's other places, and all but the next.
 /** @import { PlanFields } from '../../contract/plans.js' */
 /** @import { Outlook } from '../outlook/types.js' */
+/** @import { judge } from '../plans/verdict.js' */
 /** @import { Preferences } from '../types.js' */
 /** @import { Zone } from '../../contract/fields.js' */
 /** @import { Statement } from './types.js' */
 import { capitalised } from '../dayWords.js';
-import { judge } from '../plans/verdict.js';
 import { nextWindow } from '../plans/windows.js';
 import { readerOf } from '../reader.js';
 import { PLANS } from './catalogue/plans.js';

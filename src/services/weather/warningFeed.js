@@ -1,6 +1,23 @@
-/** @import { Message } from '../providers/warnings/agency.js' */
-import { HOUR, MINUTE } from '../../src/services/weather/time.js';
-import { indexBy } from '../batches.js';
+// Which of an agency's messages are in force, and which warning each belongs to.
+/** @import { Shape, Warning } from '../contract/warnings.js' */
+import { indexBy } from './outlook/runs.js';
+import { HOUR, MINUTE } from './time.js';
+
+/**
+ * One entry of a feed. A warning is told in many: for each part of its area, and again with each update.
+ * @typedef {object} Message
+ * @property {string} id
+ * @property {string} event What to call the warning, if this is the first that is seen of it.
+ * @property {string | null} series If this continues a warning, earlier messages of it have the same.
+ * @property {boolean} isFirst It begins a warning, whatever came before in its series.
+ * @property {string[]} replaces The ids of earlier messages.
+ * @property {boolean} isCancel It ends the warning in its zones.
+ * @property {number} sentAt
+ * @property {number} expiresAt When the feed drops it, which can be before the hazard ends.
+ * @property {string[]} zones
+ * @property {Shape | null} shape Where there is one, it alone decides.
+ * @property {Omit<Warning, 'id' | 'agency' | 'source' | 'hasOutline'>} content
+ */
 
 /** One empty or partial feed must not end a warning, so one that has gone without a word stands this long. */
 export const MISSED_FOR = 10 * MINUTE;
@@ -36,10 +53,10 @@ const repeats = ({ content, zones }, earlier) =>
 function followEvents(before, feed) {
   const byId = new Map(before.map((message) => [message.id, message]));
   const bySeries = new Map(
-    before.toSorted((a, b) => a.sentAt - b.sentAt).map((message) => [message.series, message]),
+    [...before].sort((a, b) => a.sentAt - b.sentAt).map((message) => [message.series, message]),
   );
-  return feed
-    .toSorted((a, b) => a.sentAt - b.sentAt)
+  return [...feed]
+    .sort((a, b) => a.sentAt - b.sentAt)
     .map((message) => {
       const { id, series, isFirst, replaces } = message;
       // A warning can replace a watch, so with a series only the series says what is continued.
