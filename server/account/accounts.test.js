@@ -53,6 +53,7 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
       note: `I am ${subject}`,
       rainSoon: { placeId: place.id, from: '07:00', to: '22:00' },
     });
+    await user.call('DELETE', `/v1/places/${(await user.addPlace(placeNumber(n + 10))).id}`);
     await user.allowPush();
     await savePlan(user, place, { name: `Ride of ${subject}`, date: '2027-01-09' });
     await user.call('POST', '/v1/reports', { kind: 'briefing', reason: 'wrong', text: `For ${subject}` });

@@ -32,6 +32,13 @@ test("a first sign-in creates the user with the phone's settings, and a later on
     morningTime: '07:00',
     eveningTime: '20:00',
     rainSoon: null,
+    pushWarnings: true,
+    pushAdvisories: false,
+    pushThunder: true,
+    pushIce: true,
+    pushWind: true,
+    pushHeavy: true,
+    pushExtremes: false,
     alertsReadThrough: 0,
     ...settings,
   });
