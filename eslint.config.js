@@ -108,6 +108,13 @@ const COLUMNS = forbid("Only the outlook reads a snapshot's columns.", [
   'MemberExpression[object.property.name=/^(hours|days)$/][property.name=/^(start|temp|precip|code|max|min|condition)$/]',
 ]);
 
+const READING =
+  '/^(temp|feels|high|low|dewPoint|gust|wind|rain|snow|water|precip|rate|chance|aqi|uv|cape|lifted|score)$/';
+const FIGURE = ':matches(Literal[value!=0], UnaryExpression[operator="-"], Identifier[name=/^[A-Z_]+$/])';
+const THRESHOLDS = forbid('A threshold belongs in src/services/weather/limits.js.', [
+  `BinaryExpression[operator=/^[<>]=?$/]:has(Identifier[name=${READING}]) > ${FIGURE}`,
+]);
+
 const IMPURE = [
   ...forbid('The weather rules take `now` as an argument.', [
     'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
@@ -150,9 +157,9 @@ export default defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },
-  restrict(['src/**', 'server/**'], COLUMNS),
-  restrict([`${WEATHER}/**`, `${CONTRACT}/**`], [...COLUMNS, ...IMPURE]),
-  restrict([`${WEATHER}/outlook/columns.js`], IMPURE),
+  restrict(['src/**', 'server/**'], [...COLUMNS, ...THRESHOLDS]),
+  restrict([`${WEATHER}/**`, `${CONTRACT}/**`], [...COLUMNS, ...THRESHOLDS, ...IMPURE]),
+  restrict([`${WEATHER}/outlook/columns.js`], [...THRESHOLDS, ...IMPURE]),
   // The adapter writes the columns.
-  { files: ['server/providers/**'], rules: { 'no-restricted-syntax': 'off' } },
+  restrict(['server/providers/**'], THRESHOLDS),
 ]);

@@ -14,7 +14,7 @@ const TOPICS = {
   thunderstorm: /thunder/,
   hail: /thunder/,
   freezing_rain: /ice/,
-  damaging_wind: /wind/,
+  damaging_wind: /wind|thunder/,
   heavy_rain: /heavy rain|thunder|ice|falling now/,
   heavy_snow: /snow|falling now/,
   dangerous_heat: /heat/,

@@ -189,6 +189,13 @@ test('src holds screens, services and components, and the linter keeps them apar
     ],
     ['server/jobs.js', 'export const read = (data) => data.hours.precip;', 'no-restricted-syntax'],
     ['src/services/weather/rainLine.js', 'export const read = ({ slots }) => slots;', 'no-restricted-syntax'],
+    [
+      'src/services/weather/compare.js',
+      'export const isGale = ({ gust }) => gust >= 90;',
+      'no-restricted-syntax',
+    ],
+    ['src/screens/Week.js', 'export const isCold = (day) => Number(day.low) < -20;', 'no-restricted-syntax'],
+    ['server/jobs.js', 'const BAD = 150;\nexport const isBad = (aqi) => aqi > BAD;', 'no-restricted-syntax'],
     ['src/services/contract/limits.js', "import '../weather/time.js';"],
     ['server/billing/access.js', "import '../account/nonces.js';"],
     ['server/places/ranking.js', "import '../jobs.js';"],

@@ -109,9 +109,9 @@ describe('a replay opens on Home', needsAll(needsChromium, needsRecordings), () 
       / 18° .*Storm risk unavailable .*Hourly forecast unavailable Sunset .* 3 days/,
     ],
     ['enschede-null-lifted-index', ['--now', '2026-10-02T22:00Z'], /Storm risk low · partial data/],
-    ['enschede-null-last-day', [], /No connection, pull to retry/],
+    ['enschede-null-last-day', [], /No forecast, pull to retry/],
     ['enschede-null-last-day', ['--now', '2026-10-17T12:00Z'], /Today 17 Oct — 18° Sun 18 Oct — —/],
-    ['toronto-us-units', [], /No connection, pull to retry/],
+    ['toronto-us-units', [], /No forecast, pull to retry/],
   ]) {
     test([name, ...more.slice(0, 1)].join(' '), async (t) => {
       const { text } = await replayed(t, ...forecast(name), ...more);
@@ -189,9 +189,7 @@ describe('a constructed replay', needsChromium, () => {
     const choice = {
       position: 1,
       wording: 'sunnyDay.1',
-      joinsPrevious: false,
       advice: 'none',
-      adviceLink: 'so',
     };
     const gemini = fileOf(modelReply(JSON.stringify({ sunnyDay: choice })));
     const { page } = await replayed(
@@ -202,7 +200,7 @@ describe('a constructed replay', needsChromium, () => {
       `gemini=${gemini}`,
     );
     await page.getByText('AI briefing').waitFor();
-    await page.getByText('It is sunny for the rest of the day.', { exact: true }).waitFor();
+    await page.getByText('It is sunny for the rest of the day.', { exact: true }).last().waitFor();
   });
 
   test('serves a status, or a reply that was cut short', async (t) => {

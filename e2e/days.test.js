@@ -165,19 +165,19 @@ describe('the week', needsChromium, () => {
     await home.see('AI briefing');
     await home.tap('Week');
     await home.see('AI summary');
-    assert.doesNotMatch(await home.textOf('summary'), /frost|freezes/);
-    home.site.standIn.set('gemini', modelChoosing('frostNights'));
+    assert.doesNotMatch(await home.textOf('summary'), /Frost/);
+    home.site.standIn.set('gemini', modelChoosing('frostInWeek'));
     await home.tap('Regenerate');
-    await home.see(/[Ii]t freezes tonight/);
+    await home.see(/Frost tonight/);
     assert.deepEqual([calls(home), (await quotaOf(home.site.db)).used], [3, 3]);
 
     home.site.standIn.set('gemini', { status: 500 });
     await home.tap('Regenerate');
-    await home.see('The AI gave no new text, try again');
+    await home.see('The AI gave no new text, so this one stays.');
     await home.cutOff();
     await home.tap('Regenerate');
     await home.see('No connection, try again');
-    assert.match(await home.textOf('summary'), /^AI summary[^]*freezes tonight/);
+    assert.match(await home.textOf('summary'), /^AI summary[^]*Frost tonight/);
     assert.equal((await quotaOf(home.site.db)).used, 3);
   });
 

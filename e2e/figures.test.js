@@ -81,9 +81,9 @@ async function checkWeek(home, { days }) {
       row,
     );
   }
-  // Sums over several days are checked by the property test.
+  // Sums and changes over several days are checked by the property test.
   const summary = flat(await home.textOf('summary'));
-  const temperatures = figuresIn(summary).filter((figure) => figure.endsWith('°'));
+  const temperatures = figuresIn(summary.replace(/turns \S+/g, '')).filter((figure) => figure.endsWith('°'));
   assert.ok(temperatures.length > 0);
   assert.deepEqual(
     temperatures.filter((figure) => !week.flatMap(own).includes(figure)),

@@ -94,8 +94,8 @@ for (const version of readdirSync(FIXTURES)) {
       });
       await phone.see('Updated 10:00');
       assert.equal(await phone.textOf('temperature'), '59°');
-      // The prose that a model wrote for 0.1.0 is not shown any more.
-      assert.match(await phone.textOf('briefing'), isFirst ? /^Briefing/ : /^AI briefing/);
+      // What a model chose from an earlier catalogue gives way to code's own text.
+      assert.match(await phone.textOf('briefing'), isFirst ? /^Briefing/ : /^Briefing\sDamaging gusts/);
       await phone.see('16 days');
       assert.deepEqual(await phone.page.getByRole('tab').allInnerTexts(), ['Denver', 'Tokyo']);
       assert.equal(await phone.page.getByRole('tab', { selected: true }).innerText(), 'Tokyo');

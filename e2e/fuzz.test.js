@@ -207,9 +207,7 @@ test('no reply of any weather provider or the model gives a 500, or a forecast t
         sunnyDay: {
           position: 1,
           wording: 'sunnyDay.1',
-          joinsPrevious: false,
           advice: 'none',
-          adviceLink: 'so',
         },
       }),
     ),

@@ -60,9 +60,9 @@ describe('Home', needsChromium, () => {
 
   test('with nothing stored it says so, and a pull tries again', async (t) => {
     const home = await openHome(t, { answers: { forecast: { status: 503 } } });
-    await home.see('No connection, pull to retry');
+    await home.see('No forecast, pull to retry');
     home.site.standIn.set('forecast', undefined);
-    await home.drag(home.page.getByText('No connection, pull to retry'), 0, 160);
+    await home.drag(home.page.getByText('No forecast, pull to retry'), 0, 160);
     await home.see('Updated');
   });
 
@@ -123,8 +123,8 @@ describe('Home', needsChromium, () => {
         'UV index —',
         'Gusts 20 km/h Breezy · From W Small branches move',
         'Humidity 55% Moderate Wet things dry readily',
-        'Cloud cover 10% Little Most of the sky is open',
-        'Dew point 0° Crisp The air holds little moisture',
+        'Cloud cover 10% Mostly clear Most of the sky is open',
+        'Dew point 0° Crisp Far from sticky',
       ],
     );
   });

@@ -19,8 +19,7 @@ describe('the briefing', needsChromium, () => {
     let answer;
     const home = await open(
       t,
-      (call) =>
-        new Promise((resolve) => (answer = () => resolve(modelChoosing('rainOnRideHome', 'greyDay')(call)))),
+      (call) => new Promise((resolve) => (answer = () => resolve(modelChoosing('skyOnly')(call)))),
     );
     await home.see(/8\smm/);
     assert.equal(await home.shows('AI briefing'), false);
@@ -28,7 +27,7 @@ describe('the briefing', needsChromium, () => {
     const before = await top();
     await eventually(() => answer());
     await home.see('AI briefing');
-    await home.see('Rain falls during the evening rush');
+    await home.see('Allow for longer braking');
     assert.equal(await top(), before);
 
     await home.tap('Settings');
@@ -85,7 +84,7 @@ describe('the briefing', needsChromium, () => {
 
 describe('the note', needsChromium, () => {
   test('is sent only once it is saved, changes the choice, and is withdrawn by clearing it', async (t) => {
-    const model = (call) => modelChoosing(questionIn(call).sheet.readerNote ? 'rainOnRideHome' : '')(call);
+    const model = (call) => modelChoosing(questionIn(call).sheet.readerNote ? 'skyOnly' : '')(call);
     const home = await open(t, model);
     const savedNote = async () => (await home.user.call('GET', '/v1/account')).body.note;
     await home.see('AI briefing');
@@ -104,13 +103,13 @@ describe('the note', needsChromium, () => {
     await home.tap('Save note');
     await home.see(/^Saved$/);
     await home.tap('Back');
-    await home.see('Rain falls during the evening rush');
+    await home.see('Sunny for the next few hours');
 
     await home.tap('Settings');
     await home.tap('Clear note');
     await eventually(async () => assert.equal(await savedNote(), null));
     await home.tap('Back');
-    await home.gone('Rain falls during the evening rush');
+    await home.gone('Sunny for the next few hours');
     await eventually(async () => assert.doesNotMatch(JSON.stringify(await home.stored()), /I cycle/));
   });
 });
@@ -128,7 +127,7 @@ describe('the storm card', needsChromium, () => {
       const home = await open(t, gemini, { answers: { forecast, gemini } });
       await eventually(() => assert.equal(calls(home), 2));
       await eventually(async () => assert.equal(await home.shows('Composed by AI'), isAi));
-      assert.match(await home.textOf('storm'), /storms could form[^]*not an official warning/i);
+      assert.match(await home.textOf('storm'), /could form[^]*not an official warning/i);
     });
   }
 });

@@ -71,7 +71,7 @@ describe('Plans', needsChromium, () => {
 
   test('Home and the briefing speak of the next plan, and one tap adopts a better time', async (t) => {
     const home = await open(t, { forecast: RAIN, plans: [{ name: '<b>Ride</b> home' }] });
-    await home.see(/your 17:00 ride is wet/i);
+    await home.see(/Rain will catch your 17:00 ride/);
     assert.match(
       await home.textOf('next plan'),
       /<b>Ride<\/b> home\s+Denver · today 17:00–17:45\s+Poor\s+Rain, 2.3 mm/,

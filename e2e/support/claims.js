@@ -1,226 +1,219 @@
-// What each statement claims, as a test on the oracle's own reading of the reply.
+// What each statement on Home claims, as a test on the oracle's own reading of the reply.
+import {
+  all,
+  aqiIn,
+  atBothEnds,
+  cloudsOver,
+  feels,
+  freezes,
+  gustsOf,
+  hasSky,
+  isAmong,
+  isDryOver,
+  isFoggy,
+  isLater,
+  isNow,
+  isSafeOutside,
+  isWet,
+  mightBeWet,
+  reaches,
+  snows,
+  staysDry,
+  stormScoreAt,
+  thunders,
+} from './claimParts.js';
 import { HOUR, MINUTE } from './oracle.js';
 
 const DAY = 24 * HOUR;
-const midnight = (now) => (Math.floor(now / DAY) + 1) * DAY;
 
-/** Each takes the statement's facts and `{ oracle, now, aqi, current }`. */
-const wetAtBothEnds = ({ spell }, { oracle }) =>
-  oracle.mayBeWet(spell.start) && oracle.mayBeWet(spell.end - MINUTE);
-const holdsItsWater = ({ spell }, { oracle }) =>
-  spell.water <= oracle.mostWater(spell.start, spell.end) + 1e-3;
-const rains = (facts, world) => wetAtBothEnds(facts, world) && holdsItsWater(facts, world);
-const snows = (facts, world) =>
-  rains(facts, world) &&
-  world.oracle.maySnow(facts.spell.start) &&
-  Math.abs(facts.snow - 0.7 * facts.spell.water) < 1e-3;
-const isNow = ({ spell }, { now }) => spell.start === now;
-const isLater = ({ spell }, { now }) => spell.start > now;
-const all =
-  (...claims) =>
-  (facts, world) =>
-    claims.every((claim) => claim(facts, world));
+/** The test holds at the statement's time. */
+const then = (holds) => (facts, world) => holds(facts.at ?? world.now, world);
 
-const staysDry = (from, to, { oracle }) => !oracle.minutes(from, to).some(oracle.isSurelyWet);
-const thunders =
-  (name) =>
-  (facts, { oracle }) =>
-    oracle.hasThunderCode(facts[name].start) && oracle.hasThunderCode(facts[name].end - MINUTE);
-const thundersWet = (name) => (facts, world) =>
-  thunders(name)(facts, world) && world.oracle.mayBeWet(facts[name].start);
-const thundersDry = (name) => (facts, world) =>
-  thunders(name)(facts, world) && staysDry(facts[name].start, facts[name].end, world);
+const water =
+  (least, under) =>
+  (facts, { oracle }) => {
+    const { start, end, water: mm } = facts.spell;
+    return mm >= least && mm < under && mm <= oracle.mostWater(start, end) + 1e-3;
+  };
+const depth = (least, under) =>
+  all(
+    isWet,
+    snows,
+    ({ total, snow, spell }) => total >= least && snow < under && snow <= 0.7 * spell.water + 1e-3,
+  );
+const peaksAt = (least, under) => (facts, world) =>
+  gustsOf(least)(facts, world) &&
+  facts.gust >= least &&
+  facts.gust < under &&
+  world.oracle.values('wind_gusts_10m', facts.at, facts.spells.at(-1).end).includes(facts.gust);
+const gustThen = (least) => (facts, world) =>
+  facts.gust >= least && then(reaches('wind_gusts_10m', (gust) => gust === facts.gust))(facts, world);
+
+const storms = all(thunders, ({ spell, storm }, { oracle }) => {
+  const codes = oracle.values('weather_code', spell.start, spell.end);
+  return (
+    storm.water <= oracle.mostWater(spell.start, spell.end) + 1e-3 && (!storm.hasHail || codes.includes(96))
+  );
+});
+const isRainless = ({ spells }, { oracle }) =>
+  !(oracle.closing('precipitation_probability', spells[0].start) >= 20) ||
+  oracle.slotsAreWet(spells[0].start) !== null;
 const noThunder = (_, { oracle, now }) =>
   !oracle
     .minutes(now, now + 11 * HOUR)
     .some((time) => oracle.isSurelyWet(time) && oracle.closing('weather_code', time) >= 95);
-
-/** The fact is a value that the reply has for that variable around that time. */
-const reads =
-  (fact, variable, time = 'at', reach = HOUR) =>
-  (facts, { oracle, now }) =>
-    oracle.values(variable, facts[time] ?? now, (facts[time] ?? now) + reach).includes(facts[fact]);
-const reaches =
-  (variable, passes, time = 'at', reach = HOUR) =>
-  (facts, { oracle, now }) =>
-    oracle.values(variable, facts[time] ?? now, (facts[time] ?? now) + reach).some(passes);
-const eitherTemperature = (passes, time) => (facts, world) =>
-  ['temperature_2m', 'apparent_temperature'].some((variable) =>
-    reaches(variable, passes, time)(facts, world),
-  );
-const lies =
-  (fact, variable, time, reach) =>
-  (facts, { oracle }) => {
-    const values = oracle.values(variable, facts[time], facts[time] + reach);
-    return Math.min(...values) - 1e-9 <= facts[fact] && facts[fact] <= Math.max(...values) + 1e-9;
-  };
-const aqiIn =
-  (low, high) =>
-  (_, { aqi }) =>
-    aqi > low && aqi <= high;
-const gustIn = (low, high, time = 'at') =>
-  all(reads('gust', 'wind_gusts_10m', time), ({ gust }) => gust >= low && gust < high);
-const sunIsUp = (_, { oracle, now }) => oracle.isSunUp(now);
-const dryUntil = (hoursAfterMidnight) => (_, world) =>
-  staysDry(world.now, midnight(world.now) + hoursAfterMidnight * HOUR, world);
-
-/** Some daylight hour of today's has one of these codes, and none is surely wet. */
-const skyHas = (codes) => (_, world) => {
-  const light = world.oracle.minutes(world.now, midnight(world.now)).filter(world.oracle.isSunUp);
-  const first = light.slice(0, -60);
-  return (
-    light.some((time) =>
-      [time, time + HOUR].some((each) => codes.includes(world.oracle.closing('weather_code', each - HOUR))),
-    ) && !first.some(world.oracle.isSurelyWet)
-  );
+const peakScore = (least, under) => (_, world) => {
+  const scores = world.oracle
+    .hoursIn(world.now, world.now + 11 * HOUR + 1)
+    .map((hour) => stormScoreAt(hour, world));
+  return Math.max(...scores) >= least && Math.max(...scores) < under;
 };
-const tomorrowsHigh = ({ high }, { oracle, now }) =>
-  high ===
-    Math.max(
-      ...oracle
-        .hoursIn(midnight(now), midnight(now) + DAY)
-        .map((stamp) => oracle.stamped('temperature_2m', stamp) ?? -99),
-    ) ||
-  oracle
-    .hoursIn(midnight(now), midnight(now) + DAY)
-    .some((stamp) => oracle.stamped('temperature_2m', stamp) === null);
-const isUnstable = (_, { current }) => current.cape > 0;
+
+const isIcy = then(reaches('temperature_2m', (temp) => temp < 0));
+const hasRained = ({ at }, { oracle, now }) =>
+  oracle.mostWater((at ?? now) - 25 * HOUR, (at ?? now) + HOUR) > 0 || oracle.mayBeWet(now);
+const isFrosty = then(reaches('temperature_2m', (temp) => temp <= 0));
+const isBitter = atBothEnds(feels((temp) => temp <= -20));
+const isHot = all(atBothEnds(feels((temp) => temp >= 35)), ({ highest }) => highest >= 35);
+const wakesTo = all(isWet, ({ low }, world) =>
+  isAmong(low, 'temperature_2m', world.oracle.at(30), world.oracle.at(33), world),
+);
+const hasFallen =
+  (least, share) =>
+  ({ amount }, { oracle, now }) =>
+    amount >= least && amount <= share * oracle.mostWater(now - DAY, now) + 1e-3;
+
+const cloudOver = (from, to, world) => cloudsOver(world.oracle.at(from), world.oracle.at(to), world);
+const isBright = (from, to) => (_, world) => Math.min(...cloudOver(from, to, world)) <= 1;
+const isGrey = (from, to) => (_, world) => Math.max(...cloudOver(from, to, world)) === 3;
+const skyToday = ({ sky }, world) => hasSky(sky, world.now, world.oracle.at(21), world);
+const tomorrowsHigh = ({ high }, world) =>
+  isAmong(high, 'temperature_2m', world.oracle.at(24), world.oracle.at(48), world) &&
+  world.oracle
+    .hoursIn(world.oracle.at(24), world.oracle.at(48))
+    .every((hour) => (world.oracle.stamped('temperature_2m', hour) ?? high) <= high);
+const changesBy = (sign) =>
+  all(
+    tomorrowsHigh,
+    ({ high, change }, world) =>
+      sign * change >= 6 &&
+      isAmong(high - change, 'temperature_2m', world.oracle.at(0), world.oracle.at(24), world),
+  );
+const isDue =
+  (least) =>
+  ({ at, amount }, { oracle, now }) =>
+    at >= now + DAY && amount >= least && oracle.mayBeWet(at);
 
 export const CLAIMS = {
-  floodingRain: all(rains, ({ water }) => water >= 10),
-  rainNow: all(rains, isNow),
-  lightRainNow: all(rains, isNow),
-  rainSoon: all(rains, isLater),
-  showerSoon: all(rains, isLater, ({ water }) => water < 1),
-  wetStartTomorrow: all(rains, lies('low', 'temperature_2m', 'at', 14 * HOUR)),
-  rainTomorrowMorning: all(rains, isLater),
-  soakingLater: all(rains, isLater, ({ water }) => water >= 5),
-  rainLater: all(rains, isLater),
-  showersPossible: reaches('precipitation_probability', (chance) => chance >= 40),
-  rainOnRideHome: ({ at }, { oracle }) => oracle.minutes(at, at + 3 * HOUR).some(oracle.mayBeWet),
-  dryCommute: (_, world) =>
-    [
-      [7, 9],
-      [16, 19],
-    ].every(([from, to]) =>
-      staysDry(
-        Math.max(world.now, midnight(world.now) - DAY + from * HOUR),
-        midnight(world.now) - DAY + to * HOUR,
-        world,
-      ),
-    ),
-  dryAfterwards: ({ at }, world) => world.oracle.mayBeWet(at - MINUTE) && staysDry(at, midnight(at), world),
-  dryDay: dryUntil(0),
-  dryNight: dryUntil(8),
-
-  freezingRain: all(wetAtBothEnds, ({ at }, { oracle }) => oracle.mayFreeze(at)),
-  freezingDrizzlePossible: ({ at }, { oracle }) => oracle.mayFreeze(at),
-  icyRoads: reaches('temperature_2m', (temp) => temp < 0),
-  deepSnowNow: all(snows, isNow, ({ total }) => total >= 8),
-  deepSnow: all(snows, ({ total }) => total >= 8),
-  snowNow: all(snows, isNow),
-  flurriesNow: all(snows, isNow),
-  snowComing: all(snows, isLater),
-  flurries: all(snows, isLater, ({ snow }) => snow < 1),
-  blowingSnow: all(reads('gust', 'wind_gusts_10m', 'at', 7 * DAY), ({ at }, { oracle }) =>
-    oracle.maySnow(at),
+  thunder: all(
+    storms,
+    then((time, { oracle }) => oracle.mayBeWet(time)),
   ),
+  thunderNearby: all(storms, isNow, (_, { current }) => current.weather_code >= 95),
+  laterStorm: all(storms, isLater),
+  worseStorm: all(storms, isLater, ({ storm }) => storm.hasHail || storm.water >= 5 || storm.gust >= 60),
+  earlierStorm: thunders,
+  dryThunder: all(thunders, isRainless),
+  thunderPossible: thunders,
+  unstableAir: all(noThunder, ({ at }, world) => stormScoreAt(at, world) >= 50),
+  damagingWind: peaksAt(90, Infinity),
+  strongWind: peaksAt(60, Infinity),
+  blustery: gustThen(40),
 
-  thunderNow: all(thundersWet('storm'), ({ at }, { now }) => at === now),
-  thunderComing: all(thundersWet('storm'), ({ at }, { now }) => at > now),
-  dryThunder: thundersDry('storm'),
-  thunderPossible: thundersDry('storm'),
-  unstableAir: all(isUnstable, noThunder),
-  damagingWind: gustIn(90, Infinity, 'peakAt'),
-  strongWind: gustIn(60, 90, 'peakAt'),
-  breezy: gustIn(40, Infinity),
-  calm: ({ at }, { oracle }) => (oracle.closing('wind_gusts_10m', at) ?? 0) < 20,
+  freezingRain: all(isWet, freezes),
+  rainMayFreeze: all(isWet, freezes),
+  icePossible: freezes,
+  icyRoads: all(isLater, isIcy, hasRained),
+  icyRoadsNow: all(isIcy, hasRained),
+  deepSnowNow: all(isNow, depth(8, Infinity)),
+  deepSnow: depth(8, Infinity),
+  snow: depth(1, 8),
+  flurries: depth(0, 1),
+  bitterColdNow: all(isNow, isBitter, ({ felt }) => felt <= -20),
+  bitterCold: all(isLater, isBitter, ({ lowest }) => lowest <= -20),
+  frost: all(isLater, isFrosty),
+  frostNow: all(isNow, isFrosty),
+  groundFrost: then(reaches('temperature_2m', (temp) => temp > 0 && temp <= 2)),
+  coldMorning: then(feels((temp) => temp <= 0)),
+  coldStartTomorrow: ({ start }, world) =>
+    (start.feels ?? start.temp) <= 3 &&
+    isAmong(start.temp, 'temperature_2m', world.oracle.at(30), world.oracle.at(33), world),
+  turningColder: ({ temp, low, by }, world) =>
+    temp - low >= 6 &&
+    isAmong(temp, 'temperature_2m', world.now, world.now + 1, world) &&
+    isAmong(low, 'temperature_2m', by, by + 1, world),
 
-  bitterCold: eitherTemperature((temp) => temp <= -20, 'peakAt'),
-  frost: reaches('temperature_2m', (temp) => temp <= 0),
-  frostNow: reaches('temperature_2m', (temp) => temp <= 0),
-  groundFrost: reaches('temperature_2m', (temp) => temp > 0 && temp <= 2),
-  coldMorning: reads('temp', 'temperature_2m'),
-  coldStartTomorrow: all(reads('temp', 'temperature_2m', 'at', 3 * HOUR), ({ feels }) => feels <= 4),
-  mildStartTomorrow: all(reads('temp', 'temperature_2m', 'at', 3 * HOUR), ({ at }, world) =>
-    staysDry(at, at + 3 * HOUR, world),
+  floodingRain: all(isWet, water(10, Infinity)),
+  rainNow: all(isNow, isWet, water(1, Infinity)),
+  rainGoesOn: all(
+    isNow,
+    isWet,
+    ({ spell }, { oracle, now }) =>
+      spell.end < now + HOUR || spell.end >= now + DAY || oracle.closing('precipitation', spell.end) === null,
   ),
-  turningColder: all(reads('temp', 'temperature_2m'), reads('low', 'temperature_2m', 'by')),
-  windChill: reads('feels', 'apparent_temperature'),
-  staysFrozen: ({ at }, { oracle }) =>
-    oracle
-      .hoursIn(at + HOUR, midnight(at) - 3 * HOUR)
-      .every((stamp) => (oracle.stamped('temperature_2m', stamp) ?? -1) < 0),
-  coolEvening: lies('low', 'temperature_2m', 'at', 0),
-
-  dangerousHeat: eitherTemperature((temp) => temp >= 35),
-  hotDay: reaches('temperature_2m', (temp) => temp >= 29),
-  warmNight: ({ at }, { oracle }) =>
-    oracle
-      .hoursIn(at + HOUR, midnight(at) + 8 * HOUR)
-      .every((stamp) => (oracle.stamped('temperature_2m', stamp) ?? 99) >= 21),
-  coolNightAfterHeat: reaches('temperature_2m', (temp) => temp <= 17),
-  muggy: (_, { current }) => current.dew_point_2m >= 19,
-  veryDryAir: (_, { current }) => current.relative_humidity_2m < 20,
-  warmsQuickly: reads('noon', 'temperature_2m'),
-  bestHours: ({ best }, world) =>
-    staysDry(best.start, best.end, world) && world.oracle.isSunUp(best.start) && world.aqi <= 100,
-  pleasantNow: (_, world) =>
-    staysDry(world.now, world.now + 2 * HOUR, world) && sunIsUp(_, world) && world.aqi <= 100,
-  goodForRunning: all(
-    reads('feels', 'apparent_temperature'),
-    ({ at }, world) => staysDry(at, at + HOUR, world) && world.aqi <= 100,
+  drizzleNow: all(
+    isNow,
+    isWet,
+    water(1, Infinity),
+    ({ spell }) => spell.water < (0.4 * (spell.end - spell.start)) / HOUR,
   ),
-  warmerTomorrow: tomorrowsHigh,
-  colderTomorrow: tomorrowsHigh,
-  sameTomorrow: all(tomorrowsHigh, (_, world) =>
-    staysDry(midnight(world.now), midnight(world.now) + DAY, world),
+  lightRainNow: all(isNow, isWet, water(0, 1)),
+  rainSoon: all(isLater, isWet, water(1, Infinity)),
+  showerSoon: all(isLater, isWet, water(0, 1)),
+  dryAfterwards: ({ at }, world) =>
+    world.oracle.mayBeWet(at - MINUTE) && staysDry(at, world.oracle.at(24), world),
+  wetStartTomorrow: wakesTo,
+  wildStartTomorrow: all(wakesTo, ({ gust }) => gust >= 40),
+  soakingLater: all(isLater, isWet, water(5, Infinity)),
+  brightThenWet: all(isWet, isDryOver(0, 12), isBright(0, 12)),
+  rainLater: all(isLater, isWet, water(0, 5)),
+  rainPossible: all(mightBeWet, ({ spell, chance }, { oracle }) =>
+    oracle.values('precipitation_probability', spell.start, spell.end).includes(chance),
   ),
+  rainMayCome: mightBeWet,
+  snowFell: hasFallen(2, 0.7),
+  rainFell: hasFallen(25, 1),
 
+  heatNow: all(isNow, isHot),
+  heat: all(isLater, isHot),
+  warmNight: ({ low }, world) =>
+    low >= 20 && isAmong(low, 'temperature_2m', world.now, world.oracle.at(32), world),
+  muggy: (_, { current }) => current.dew_point_2m >= 21,
   dangerousAir: aqiIn(200, Infinity),
   unhealthyAir: aqiIn(150, 200),
   sensitiveAir: aqiIn(100, 150),
   moderateAir: aqiIn(50, 100),
-  cleanAir: aqiIn(-1, 50),
-  strongSun: all(
-    reaches('uv_index', (uv) => uv >= 6),
-    ({ at }, { oracle }) => oracle.isSunUp(at),
+  fog: isFoggy,
+  strongSun: atBothEnds(reaches('uv_index', (uv) => uv >= 5.5)),
+
+  brightening: all(isDryOver(0, 24), isGrey(0, 12), isBright(13, 17)),
+  cloudingOver: all(isDryOver(0, 24), isBright(0, 12), isGrey(13, 17)),
+  sunnyDay: all(isDryOver(0, 24), skyToday, isBright(0, 21)),
+  dryDay: all(isDryOver(0, 24), skyToday),
+  dryUntilTomorrow: all(isDryOver(0, 45), tomorrowsHigh, ({ sky }, world) =>
+    hasSky(sky, world.oracle.at(30), world.oracle.at(45), world),
   ),
+  dryNight: isDryOver(0, 32),
+  skyOnly: ({ sky }, world) =>
+    hasSky(sky, world.now, world.now + 3 * HOUR, world) || sky.condition === 'overcast',
+  tooLittleData: (_, { oracle, now }) => oracle.closing('weather_code', now + HOUR) === null,
+  goodForExercise: ({ spell }, world) => isSafeOutside(spell.start, spell.end, world),
+  dryCommute: all(isDryOver(7, 9), isDryOver(16, 19)),
+  muchWarmer: changesBy(1),
+  muchColder: changesBy(-1),
+  snowAhead: all(isDue(8), ({ at }, { oracle }) => oracle.maySnow(at)),
+  galeAhead: then(reaches('wind_gusts_10m', (gust) => gust >= 90)),
+  floodAhead: isDue(25),
 
-  fogNow: reaches('weather_code', (code) => code === 45),
-  fogComing: reaches('weather_code', (code) => code === 45),
-  sunnyDay: all(sunIsUp, skyHas([0, 1])),
-  clearDayAhead: skyHas([0, 1]),
-  greyDay: (_, world) => staysDry(world.now, world.now + HOUR, world) || !sunIsUp(_, world),
-  mixedSky: all(sunIsUp, skyHas([2])),
-  clearing: reaches('weather_code', (code) => code <= 2),
-  cloudingOver: reaches('weather_code', (code) => code >= 3),
-  darkSoon: ({ at }, { oracle, now }) => oracle.isSunUp(now) && !oracle.isSunUp(at) && at - now <= 3 * HOUR,
-  starryNight: (_, world) =>
-    staysDry(Math.max(world.now, midnight(world.now) - 3 * HOUR), midnight(world.now), world),
-  polarNight: (_, { oracle, now }) => !oracle.isSunUp(midnight(now) - 12 * HOUR),
-  midnightSun: (_, { oracle, now }) => oracle.isSunUp(midnight(now) - MINUTE),
-
-  snowAhead: ({ at }, { oracle }) => oracle.mayBeWet(at) && oracle.maySnow(at),
-  galeAhead: gustIn(90, Infinity),
-  rainAhead: ({ at }, { oracle }) => oracle.mayBeWet(at),
-  stormsAhead: ({ at }, { oracle }) => oracle.hasThunderCode(at),
-  heatAhead: eitherTemperature((temp) => temp >= 35),
-  dryRun: dryUntil(72),
-  // It claims nothing about the weather.
-  nothingMore: (facts) => Object.keys(facts).length === 0,
-
-  stormOverhead: all(thundersWet('thunder'), ({ thunder }, { now }) => thunder.start === now),
-  stormForecast: all(thundersWet('thunder'), ({ thunder }, { now }) => thunder.start > now),
-  stormMayForm: thundersDry('thunder'),
-  primed: all(isUnstable, noThunder),
-  somewhatUnstable: all(isUnstable, noThunder),
-  windOnly: all(noThunder, (_, { current }) => !current.cape),
-  quiet: noThunder,
-  unmeasured: (_, { current }) => current.cape === null,
-  hail: reaches('weather_code', (code) => code === 96),
-  stormGusts: gustIn(35, Infinity),
-  downpour: ({ rain, at }, { oracle }) => rain <= oracle.mostWater(at, at + 7 * DAY),
-  muchEnergy: isUnstable,
-  littleEnergy: (_, { current }) => current.cape < 1500,
+  stormOverhead: all(thunders, ({ spells }, { now }) => spells[0].start === now),
+  stormForecast: all(thunders, isWet, ({ spells }, { now }) => spells[0].start > now),
+  stormMayForm: thunders,
+  dryStormMayForm: all(thunders, isRainless),
+  primed: all(noThunder, peakScore(50, Infinity)),
+  somewhatUnstable: all(noThunder, peakScore(25, 50), (_, { current }) => current.cape > 0),
+  windOnly: all(noThunder, peakScore(25, 50), (_, { current }) => !current.cape),
+  quiet: all(noThunder, peakScore(0, 25)),
+  hail: then(reaches('weather_code', (code) => code === 96)),
+  stormGusts: gustThen(35),
+  muchEnergy: peakScore(50, Infinity),
 };

@@ -1,219 +1,217 @@
 // What each statement about a day or the week claims, as a test on the oracle's own reading of the reply.
+import {
+  all,
+  aqiIn,
+  atBothEnds,
+  feels,
+  freezes,
+  gustsOf,
+  hasSky,
+  isAmong,
+  isFoggy,
+  isSafeOutside,
+  isWet,
+  mightBeWet,
+  reaches,
+  staysDry,
+  stormScoreAt,
+  thunders,
+} from './claimParts.js';
 import { HOUR, MINUTE } from './oracle.js';
 
 const DAY = 24 * HOUR;
 
-/** The oracle's account of what is left of a date. */
-function read(date, { oracle, now }) {
-  const midnight = Date.parse(date);
-  const [from, to] = [Math.max(now, midnight), midnight + DAY];
-  const quarters = [
-    from,
-    ...oracle.hoursIn(from, to).flatMap((hour) => [14, 29, 44, 59].map((minute) => hour + minute * MINUTE)),
-  ].filter((time) => time >= from);
-  /** The provider's summary of the day counts only where its hours have gaps. */
-  const inGaps = (hourly, daily) =>
-    oracle.hoursIn(from, to).some((hour) => oracle.closing(hourly, hour) === null)
-      ? oracle.summary(daily, date)
-      : 0;
-  const own = (name) => [
-    ...oracle.hoursIn(midnight, to).map((stamp) => oracle.stamped(name, stamp)),
-    ...(midnight <= now ? oracle.values(name, now, now) : []),
-  ];
-  const temps = own('temperature_2m');
-  return {
-    from,
-    to,
-    some: (test) => quarters.some((time) => test(time)),
-    values: (name) => oracle.values(name, from, to),
-    mostWater: Math.max(oracle.mostWater(from, to), inGaps('precipitation', 'precipitation_sum')) + 1e-9,
-    summaryCode: inGaps('weather_code', 'weather_code'),
-    temps: temps.filter((temp) => temp !== null),
-    isComplete: !temps.includes(null),
-  };
+/** What is left of a date, and the instant of an hour on its clock. */
+function dayOn(date, { oracle, now }) {
+  const at = (hour) => oracle.instantOf(`${date}T00:00`) + hour * HOUR;
+  return { at, from: Math.max(now, at(0)), to: at(24) };
 }
 
-/** Each takes the oracle's day, the statement's facts and `{ oracle, now, aqi, current }`. */
-const thunders = (day, _, { oracle, current, now }) =>
-  day.some(oracle.hasThunderCode) ||
-  day.summaryCode >= 95 ||
-  (current.cape > 0 && day.from < now + 12 * HOUR);
-const mayIce = (day, _, { oracle }) => day.some(oracle.mayFreeze);
-const freezes = (day) => day.values('temperature_2m').some((temp) => temp < 0);
-const gusts =
-  (least) =>
-  (day, { gust }) =>
-    gust >= least && day.values('wind_gusts_10m').some((each) => each >= least && each <= gust);
-const either = (passes) => (day) =>
-  ['temperature_2m', 'apparent_temperature'].some((name) => day.values(name).some(passes));
-const isHot = either((temp) => temp >= 35);
-const isBitter = either((temp) => temp <= -20);
-const isDry = (day, _, { oracle }) => !day.some(oracle.isSurelyWet);
-const mayRain = (day) => day.mostWater > 0.01;
-const snows = (day, _, { oracle }) => day.some(oracle.maySnow);
-const hasBadAir = (_day, _, { aqi }) => aqi > 100;
-const hasHigh = (high) => (day) => !day.isComplete || day.temps.includes(high);
-const topsOutAt =
-  (high) =>
-  (day, _, { now }) =>
-    hasHigh(high)(day) && (day.from === now || day.temps.every((temp) => temp <= high));
-
-const WORDS = {
-  stormy: thunders,
-  icy: mayIce,
-  'very windy': (day) => day.values('wind_gusts_10m').some((gust) => gust >= 90),
-  snowy: snows,
-  wet: (day) => day.mostWater >= 1,
-  unsettled: (day, _, world) =>
-    mayRain(day) ||
-    thunders(day, _, world) ||
-    mayIce(day, _, world) ||
-    day.values('precipitation_probability').some((chance) => chance >= 40) ||
-    day.values('weather_code').some((code) => code > 50),
-  sunny: (day, _, world) => isDry(day, _, world) && day.values('weather_code').some((code) => code <= 1),
-  dry: isDry,
-  overcast: isDry,
-  'partly cloudy': isDry,
-  foggy: isDry,
-  clear: isDry,
-  'mostly clear': isDry,
-};
-
-/** Every test holds on every date that the statement names. */
+/** Each test takes the day, the facts and the world, and holds on every date that the statement is about. */
 const onEachDate =
   (...tests) =>
   (facts, world) =>
-    (facts.dates ?? [facts.date]).every((date) =>
-      tests.every((test) => test(read(date, world), facts, world)),
+    (facts.dates ?? [facts.date ?? world.date]).every((date) =>
+      tests.every((test) => test(dayOn(date, world), facts, world)),
     );
-const isCalled = (day, facts, world) => WORDS[facts.word](day, facts, world);
-const reachesHigh = (day, facts, world) => topsOutAt(facts.high)(day, facts, world);
-const weekFrom = (now) =>
-  Array.from({ length: 7 }, (_, day) => new Date(now + day * DAY).toISOString().slice(0, 10));
+
+const sometime =
+  (holds) =>
+  ({ from, to }, _, world) =>
+    [
+      from,
+      ...world.oracle
+        .hoursIn(from, to)
+        .flatMap((hour) => [14, 29, 44, 59].map((minute) => hour + minute * MINUTE)),
+    ].some((time) => time >= from && holds(time, world));
+const mostWater = ({ from, to }, { oracle }) =>
+  Math.max(
+    oracle.mostWater(from, to),
+    hasGaps({ from, to }, 'precipitation', oracle)
+      ? oracle.summary('precipitation_sum', oracle.dateOf(from))
+      : 0,
+  ) + 1e-3;
+const hasGaps = ({ from, to }, name, oracle) =>
+  oracle.hoursIn(from, to + 1).some((hour) => oracle.stamped(name, hour) === null);
+
+const hasThunder = (time, { oracle }) => oracle.hasThunderCode(time);
+const isUnstable = (time, world) => stormScoreAt(time, world) >= 50;
+const mayFreeze = (time, { oracle }) => oracle.mayFreeze(time);
+const isBelowZero = reaches('temperature_2m', (temp) => temp < 0);
+const [isHot, isBitter] = [feels((temp) => temp >= 35), feels((temp) => temp <= -20)];
+const floods = (day, _, world) => mostWater(day, world) >= 10;
+const isDry = ({ from, to }, _, world) => staysDry(from, to, world);
+const isDryAwake = ({ at }, _, world) => staysDry(at(6), at(23), world);
+const hasItsSky = ({ from, to }, { sky }, world) => hasSky(sky, from, to, world);
+const frostAfter = ({ at }, _, { oracle }) =>
+  oracle.values('temperature_2m', at(18), at(32)).some((temp) => temp <= 0);
+const isOnWeekend = ({ from }, _, { oracle }) => [0, 6].includes(new Date(oracle.dateOf(from)).getUTCDay());
+
+/** Null where a gap could hide it. */
+function highOn({ at }, { oracle, now }) {
+  const temps = oracle.hoursIn(at(0), at(24)).map((hour) => oracle.stamped('temperature_2m', hour));
+  return temps.includes(null) || at(0) <= now ? null : Math.max(...temps);
+}
+const changes =
+  (sign, least) =>
+  (day, { change }, world) => {
+    const [high, before] = [highOn(day, world), highOn({ at: (hour) => day.at(hour - 24) }, world)];
+    return (
+      sign * change >= least - 1e-6 &&
+      (high === null || before === null || Math.abs(high - before - change) < 1e-5)
+    );
+  };
+
+const wetFor = (least, under) =>
+  all(
+    isWet,
+    ({ length, spells }) =>
+      length >= least * HOUR && length < under * HOUR && length <= spells.at(-1).end - spells[0].start,
+  );
+
+const NOTE_CLAIMS = {
+  thunderOnDay: thunders,
+  thunderPossibleOnDay: thunders,
+  unstablePossibleOnDay: atBothEnds(isUnstable),
+  iceOnDay: all(isWet, freezes),
+  icePossibleOnDay: freezes,
+  icyRoadsOnDay: ({ at }, world) => isBelowZero(at, world),
+  galeOnDay: gustsOf(90),
+  downpourOnDay: all(isWet, onEachDate(floods)),
+  downpourPossibleOnDay: all(mightBeWet, onEachDate(floods)),
+  heatOnDay: all(atBothEnds(isHot), ({ value }) => value >= 35),
+  coldOnDay: all(atBothEnds(isBitter), ({ value }) => value <= -20),
+  airOnDay: all(aqiIn(100, Infinity), ({ at }, { now }) => at < now + DAY / 2),
+  airPossibleOnDay: all(aqiIn(100, Infinity), ({ at }, { now }) => at < now + 3 * DAY),
+  deepSnowOnDay: onEachDate((day, { snow }, world) => snow >= 8 && snow <= 0.7 * mostWater(day, world)),
+  dryThenWet: all(
+    wetFor(0, 13),
+    onEachDate(({ at }, facts, world) => staysDry(at(6), facts.at, world)),
+  ),
+  wetThenDry: all(
+    isWet,
+    onEachDate(({ at }, { end }, world) => staysDry(end, at(23), world)),
+  ),
+  wetDay: wetFor(11, 25),
+  partlyWet: wetFor(0, 11),
+  mayBeWet: mightBeWet,
+  wetAtNight: onEachDate(
+    isDryAwake,
+    sometime((time, { oracle }) => oracle.mayBeWet(time)),
+  ),
+  dryAllDay: onEachDate(isDry, hasItsSky),
+  fogOnDay: isFoggy,
+  fogOnFineDay: all(isFoggy, onEachDate(isDry, hasItsSky)),
+  windyDay: gustsOf(60),
+  snowFellToday: onEachDate(
+    ({ at }, { snow }, { oracle, now }) => snow >= 1 && snow <= 0.7 * oracle.mostWater(at(0), now) + 1e-3,
+  ),
+  warmerDay: onEachDate(changes(1, 6)),
+  colderDay: onEachDate(changes(-1, 6)),
+  frostAfter: onEachDate(frostAfter),
+  mostlySky: onEachDate(
+    (day, facts, world) => facts.sky.condition === 'overcast' || hasItsSky(day, facts, world),
+  ),
+  // It claims nothing about the weather.
+  littleKnown: (facts) => Object.keys(facts).length === 0,
+};
+
+const weekFrom = ({ oracle, now }) => Array.from({ length: 7 }, (_, day) => oracle.dateOf(now + day * DAY));
 const allWeek =
   (...tests) =>
   (facts, world) =>
-    onEachDate(...tests)({ ...facts, dates: weekFrom(world.now) }, world);
-const totalWater = (world) => weekFrom(world.now).reduce((sum, date) => sum + read(date, world).mostWater, 0);
-const changesBy = (least) => (day, facts, world) =>
-  reachesHigh(day, facts, world) &&
-  Math.abs(facts.high - facts.highBefore) >= least - 1e-6 &&
-  hasHigh(facts.highBefore)(read(new Date(day.from - DAY).toISOString().slice(0, 10), world));
-const isOnWeekend = (day) => [0, 6].includes(new Date(day.from).getUTCDay());
-
-const WEEK_CLAIMS = {
-  weekThunder: onEachDate(thunders),
-  weekIce: onEachDate(mayIce),
-  weekIcyRoads: onEachDate(freezes),
-  weekGale: onEachDate(gusts(90)),
-  weekHeat: onEachDate(isHot),
-  weekCold: onEachDate(isBitter),
-  weekFlood: (facts, world) =>
-    onEachDate((day) => day.mostWater >= 10)(facts, world) && facts.rain <= totalWater(world),
-  weekAir: allWeek(hasBadAir),
-  evenWeek: allWeek(
-    (day, _, { now }) => day.from === now || day.temps.every((temp) => temp < 35 && temp > -20),
-    (day, _, { oracle }) =>
-      !day.some((time) => oracle.isSurelyWet(time) && oracle.closing('weather_code', time) >= 95),
-  ),
-  weekSnow: (facts, world) => onEachDate(snows)(facts, world) && facts.snow <= 0.7 * totalWater(world) + 1e-3,
-  wettestDay: onEachDate((day, { rain }) => rain >= 1 && rain <= day.mostWater + 1e-3),
-  bestDay: onEachDate(isDry, isCalled, reachesHigh),
-  turnsColder: (facts, world) => facts.high < facts.highBefore && onEachDate(changesBy(8))(facts, world),
-  turnsWarmer: (facts, world) => facts.high > facts.highBefore && onEachDate(changesBy(8))(facts, world),
-  frostNights: onEachDate((day, { low }, { oracle }) =>
-    oracle
-      .values('temperature_2m', day.to - 6 * HOUR, day.to + 8 * HOUR)
-      .some((temp) => temp <= 0 && temp >= low),
-  ),
-  windyDays: onEachDate(gusts(60)),
-  weekendAlike: onEachDate(isOnWeekend, isCalled),
-  weekendApart: (facts, world) =>
-    [facts, { date: facts.nextDate, word: facts.nextWord, high: facts.nextHigh }].every((each) =>
-      onEachDate(isOnWeekend, isCalled, reachesHigh)(each, world),
+    onEachDate(...tests)({ ...facts, dates: weekFrom(world) }, world);
+const hasDryWeekend = ({ at: start }, world) => {
+  const saturday = weekFrom(world).find((date) => new Date(date).getUTCDay() === 6);
+  const { at } = dayOn(saturday, world);
+  return start < at(24) && staysDry(at(6), at(23), world) && staysDry(at(30), at(47), world);
+};
+const isEven = allWeek(
+  (day, facts, world) =>
+    !sometime((time, { oracle }) => oracle.isSurelyWet(time) && oracle.closing('weather_code', time) >= 95)(
+      day,
+      facts,
+      world,
     ),
-  weekendDay: onEachDate(isOnWeekend, isCalled, reachesHigh),
-  weekendUnknown: allWeek((day) => !isOnWeekend(day) || !day.isComplete),
-  dryWeek: allWeek(isDry),
-  wetWeek: ({ rain }, world) =>
-    rain <= totalWater(world) + 1e-3 &&
-    weekFrom(world.now).filter((date) => read(date, world).mostWater >= 1).length >= 4,
-  weekTrend: ({ first, last }, world) =>
-    hasHigh(first)(read(weekFrom(world.now)[0], world)) && hasHigh(last)(read(weekFrom(world.now)[6], world)),
+  (day, { highs }, world) =>
+    highOn(day, world) === null || (highs.includes(highOn(day, world)) && highOn(day, world) < 35),
+);
+
+const WEEKEND_DAY = {
+  dry: onEachDate(
+    isOnWeekend,
+    isDryAwake,
+    ({ at }, { high }, world) => high === null || isAmong(high, 'temperature_2m', at(0), at(24), world),
+  ),
+  wet: all(onEachDate(isOnWeekend), isWet),
+  unsettled: onEachDate(
+    isOnWeekend,
+    ({ from, to }, _, world) =>
+      world.oracle
+        .hoursIn(from, to)
+        .some(
+          (hour) =>
+            isUnstable(hour, world) ||
+            hasThunder(hour, world) ||
+            mayFreeze(hour, world) ||
+            world.oracle.closing('precipitation_probability', hour) >= 40,
+        ) || mostWater({ from, to }, world) > 0.01,
+  ),
+  unknown: onEachDate(isOnWeekend, (day, _, { oracle }) => hasGaps(day, 'precipitation', oracle)),
 };
 
-/** A day's note is about `world.date`. */
-const onTheDay =
-  (...tests) =>
-  (facts, world) =>
-    onEachDate(...tests)({ ...facts, date: world.date }, world);
-const isDryBetween = (from, to, { oracle }) => !oracle.minutes(from, to).some(oracle.isSurelyWet);
-const wetAtBothEnds = (day, { spell }, { oracle }) =>
-  !spell ||
-  (day.from <= spell.start &&
-    spell.end <= day.to &&
-    oracle.mayBeWet(spell.start) &&
-    oracle.mayBeWet(spell.end - MINUTE));
-
-const NOTE_CLAIMS = {
-  dayThunder: onTheDay(
-    thunders,
-    (day, { when, likelihood }, { oracle }) =>
-      likelihood === 'possible' || !when || oracle.hasThunderCode(when.start),
+const WEEK_CLAIMS = {
+  thunderInWeek: onEachDate(sometime(hasThunder)),
+  thunderPossibleInWeek: onEachDate(sometime(hasThunder)),
+  unstablePossibleInWeek: onEachDate(sometime(isUnstable)),
+  iceInWeek: onEachDate(sometime(mayFreeze)),
+  icePossibleInWeek: onEachDate(sometime(mayFreeze)),
+  icyRoadsInWeek: onEachDate(sometime(isBelowZero)),
+  galeInWeek: onEachDate(sometime(reaches('wind_gusts_10m', (gust) => gust >= 90))),
+  downpourInWeek: onEachDate(floods),
+  downpourPossibleInWeek: onEachDate(floods),
+  heatInWeek: onEachDate(sometime(isHot)),
+  coldInWeek: onEachDate(sometime(isBitter)),
+  airInWeek: aqiIn(100, Infinity),
+  ...Object.fromEntries(
+    Object.entries(WEEKEND_DAY).flatMap(([state, claim]) =>
+      ['First', 'Second'].map((day) => [`${state}Weekend${day}`, claim]),
+    ),
   ),
-  dayIce: onTheDay(mayIce),
-  dayIcyRoads: onTheDay(freezes),
-  dayGale: onTheDay(gusts(90)),
-  dayFlood: onTheDay(wetAtBothEnds, (day) => day.mostWater >= 10),
-  dayHeat: onTheDay(isHot),
-  dayCold: onTheDay(isBitter),
-  dayAir: onTheDay(hasBadAir, (day, _, { now }) => day.from === now),
-  daySnow: onTheDay(snows, wetAtBothEnds),
-  dryUntil: onTheDay(
-    (day, { end }, world) => isDryBetween(day.from, end, world) && world.oracle.mayBeWet(end),
+  dryWeekend: hasDryWeekend,
+  weekendUnknown: allWeek(
+    (day, facts, world) => !isOnWeekend(day, facts, world) || hasGaps(day, 'precipitation', world.oracle),
   ),
-  dryFrom: onTheDay(
-    (day, { at }, world) => isDryBetween(at, day.to, world) && world.oracle.mayBeWet(at - MINUTE),
+  snowInWeek: onEachDate(sometime((time, { oracle }) => oracle.maySnow(time))),
+  wettest: onEachDate((day, { rain }, world) => rain >= 1 && rain <= mostWater(day, world)),
+  warmerInWeek: onEachDate(changes(1, 8)),
+  colderInWeek: onEachDate(changes(-1, 8)),
+  frostInWeek: onEachDate(frostAfter),
+  bestDay: onEachDate(({ from, to }, _, world) =>
+    isSafeOutside(from, to, { ...world, aqi: from < world.now + 3 * DAY ? world.aqi : 0 }),
   ),
-  dayRain: onTheDay(wetAtBothEnds),
-  untimedRain: onTheDay(mayRain),
-  dayShowers: onTheDay(
-    (day) => day.values('precipitation_probability').some((chance) => chance >= 40) || day.from % DAY > 0,
-  ),
-  bestOfWeek: onTheDay(isDry),
-  staysDry: onTheDay(isDry),
-  dayChange: onTheDay((day, facts, world) =>
-    changesBy(5)(day, { ...facts, highBefore: facts.before }, world),
-  ),
-  warmestOfWeek: onTheDay((day, { most }, world) => {
-    const sign = most === 'warmest' || most === 'mildest' ? 1 : -1;
-    const others = weekFrom(world.now)
-      .filter((date) => date !== world.date)
-      .slice(1)
-      .map((date) => read(date, world));
-    const lead = (other) => sign * (Math.max(...day.temps) - Math.max(...other.temps));
-    return (
-      day.from === world.now ||
-      !day.isComplete ||
-      others.every((other) => !other.isComplete || lead(other) > 0)
-    );
-  }),
-  wideRange: onTheDay(
-    (day, { morning }) => day.temps.includes(morning) && Math.max(...day.temps) >= morning + 12 - 1e-6,
-  ),
-  feelsColder: onTheDay(
-    (day, { feels }) => Math.min(...day.values('apparent_temperature')) <= feels && feels <= 3,
-  ),
-  blusteryDay: onTheDay(gusts(50)),
-  dayFog: onTheDay((day) => day.values('weather_code').includes(45)),
-  burningSun: onTheDay(
-    (day, { when }, { oracle }) => oracle.stamped('uv_index', when.start) >= 6 && oracle.isSunUp(when.start),
-  ),
-  frostAfter: onTheDay((day, _, { oracle }) =>
-    oracle.values('temperature_2m', day.to - 6 * HOUR, day.to + 8 * HOUR).some((temp) => temp <= 2),
-  ),
-  // It claims nothing about the weather.
-  nothingToAdd: (facts) => Object.keys(facts).length === 0,
+  evenToDryWeekend: all(isEven, hasDryWeekend),
+  evenWeek: isEven,
 };
 
 export const DAY_CLAIMS = { ...WEEK_CLAIMS, ...NOTE_CLAIMS };

@@ -16,14 +16,20 @@ export function eachForecast(count, check) {
     const snapshot = { ...snapshotOf(reply, now), air: { aqi } };
     const outlook = outlookOf(snapshot, now);
     const home = homeOf(outlook);
-    const { date } = home.days[seed % 7];
-    const plan = randomPlan(random, now, 20);
-    const warning = warningOf(now + random.pick([-1, 3]) * HOUR, now + 5 * HOUR);
+    const { date } = random.pick(home.days.slice(0, 7));
+    const plan = randomPlan(random, outlook, 20);
+    const name = random.pick(['Tornado Warning', 'Wind Advisory']);
+    const level = name === 'Wind Advisory' ? 'advisory' : 'warning';
+    const warning = warningOf(now + random.pick([-1, 3]) * HOUR, now + 5 * HOUR, {
+      name,
+      level,
+      severity: level === 'warning' ? 4 : 2,
+    });
     const warned = { ...outlook, warnings: [warning] };
     const offers = () => [
       seed % 4
         ? offerOf('briefing', outlook, { plans: [plan] })
-        : offerOf(seed % 8 ? 'briefing' : 'storm', warned),
+        : offerOf(random.pick(['briefing', 'storm', 'morning']), warned, { plans: [plan] }),
       ...Object.values(home.offers),
       offerOf(seed % 2 ? 'morning' : 'evening', outlook),
       offerOf('weekly', outlook),

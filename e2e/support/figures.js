@@ -84,11 +84,19 @@ export function expectedFigures(reply, now, isMetric) {
       ];
     });
 
-  /** Wet hours less than two hours apart are one window. */
+  /** Wet hours with breaks of under three hours are one window. Those that are only possible have their own. */
   function windowsOf(hours, kind) {
+    const isSure = (hour) => hour[kind] > 0 && (hour.chance ?? 50) >= 50;
+    const isPossible = (hour) => hour && !isSure(hour) && (hour[kind] || hour.chance >= 40);
+    /** A chance alone lengthens a window that it touches. */
+    const leadsToAmount = (index, step) =>
+      isPossible(hours[index]) && (hours[index][kind] || leadsToAmount(index + step, step));
     const runs = [];
-    for (const hour of hours.filter((each) => each[kind])) {
-      if (hour.time - (runs.at(-1)?.at(-1).time ?? -Infinity) < 3 * HOUR) runs.at(-1).push(hour);
+    for (const hour of hours.filter(
+      (each, index) => each[kind] || leadsToAmount(index, 1) || leadsToAmount(index, -1),
+    )) {
+      const last = runs.findLast(([first]) => isSure(first) === isSure(hour));
+      if (last && hour.time - last.at(-1).time < 4 * HOUR) last.push(hour);
       else runs.push([hour]);
     }
     return runs.map((run) => {
@@ -141,8 +149,16 @@ export function expectedFigures(reply, now, isMetric) {
       ]
         .filter(Boolean)
         .join(' '),
-      rain: (rain || !snow) && [units.rain(rain), whole(chance, '%'), ...windowsOf(hours, 'rain').flat()],
-      snow: snow && [units.snow(snow), whole(chance, '%'), ...windowsOf(hours, 'snow').flat()],
+      rain: (rain || (!snow && most(temps) >= 0)) && [
+        units.rain(rain),
+        whole(chance, '%'),
+        ...windowsOf(hours, 'rain').flat(),
+      ],
+      snow: (snow || (!rain && most(temps) < 0)) && [
+        units.snow(snow),
+        whole(chance, '%'),
+        ...windowsOf(hours, 'snow').flat(),
+      ],
       wind: [
         units.wind(windiest.wind),
         units.wind(gust),

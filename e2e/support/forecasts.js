@@ -47,10 +47,11 @@ export function constructedReply(options = {}) {
   const yesterday = options.hasYesterday ? Array.from({ length: 24 }, (_, hour) => hourAt(hour - 24)) : [];
   const daily = Array.from({ length: days }, (_, day) => {
     const values = (name) => hours.slice(day * 24, day * 24 + 24).map((hour) => hour[name]);
+    const temps = values('temperature_2m').filter((temp) => temp !== null);
     return {
       time: label(midnight + day * DAY).slice(0, 10),
-      temperature_2m_max: Math.max(...values('temperature_2m')),
-      temperature_2m_min: Math.min(...values('temperature_2m')),
+      temperature_2m_max: temps.length ? Math.max(...temps) : null,
+      temperature_2m_min: temps.length ? Math.min(...temps) : null,
       precipitation_sum: values('precipitation').reduce((sum, mm) => sum + mm, 0),
       precipitation_probability_max: Math.max(...values('precipitation_probability')),
       uv_index_max: Math.max(...values('uv_index')),

@@ -1,7 +1,6 @@
 /** A reply that the schema allows, with every choice left to `random`. It knows nothing but the schema. */
 export function anyReply(schema, random) {
   if (schema.enum) return random.pick(schema.enum);
-  if (schema.type === 'boolean') return random() < 0.5;
   if (schema.type === 'integer') return Math.floor(random.between(schema.minimum, schema.maximum + 1));
   const share = random.pick([0, 0.2, 1]);
   const chosen = Object.entries(schema.properties).filter(
@@ -34,16 +33,7 @@ export const modelChoosing =
       .map((id, index) => {
         const { wording, advice } = properties[id].properties;
         const firstAdvice = advice.enum.find((each) => each !== 'none') ?? 'none';
-        return [
-          id,
-          {
-            position: index + 1,
-            wording: wording.enum.at(-1),
-            joinsPrevious: false,
-            advice: firstAdvice,
-            adviceLink: 'so',
-          },
-        ];
+        return [id, { position: index + 1, wording: wording.enum.at(-1), advice: firstAdvice }];
       });
     return { body: modelReply(JSON.stringify(Object.fromEntries(choices))) };
   };

@@ -1,4 +1,4 @@
-// Reads a provider's reply in UTC for itself, from the rulings alone. It shares no code with the outlook.
+// Reads a provider's reply for itself, from the rulings alone. It shares no code with the outlook.
 export const [MINUTE, QUARTER, HOUR] = [60_000, 900_000, 3_600_000];
 
 const THUNDER = [95, 96, 97, 99];
@@ -6,8 +6,10 @@ const FREEZING = [56, 57, 66, 67];
 const SNOW = [71, 73, 75, 77, 85, 86];
 
 export function readReply(reply, now) {
+  const offset = reply.utc_offset_seconds * 1000;
+  const instantOf = (label) => Date.parse(`${label}Z`) - offset;
   const lookUp = (block) => {
-    const positions = new Map(reply[block].time.map((label, index) => [Date.parse(`${label}Z`), index]));
+    const positions = new Map(reply[block].time.map((label, index) => [instantOf(label), index]));
     return (name, stamp) => reply[block][name][positions.get(stamp)] ?? null;
   };
   const [stamped, slot] = [lookUp('hourly'), lookUp('minutely_15')];
@@ -23,8 +25,17 @@ export function readReply(reply, now) {
   }
   const isThisHour = (time) => Math.floor(time / HOUR) === Math.floor(now / HOUR);
 
+  /** Whether a light hour has four dry quarters, so that the hour decides. */
+  function isFine(time) {
+    const quarters = [0, 1, 2, 3].map((n) => slotAround(Math.floor(time / HOUR) * HOUR + n * QUARTER));
+    const amount = closing('precipitation', time);
+    return amount >= 0.1 && amount < 0.4 && quarters.every((mm) => mm !== null && mm < 0.1);
+  }
+  const isLikely = (time) => (closing('precipitation_probability', time) ?? 50) >= 50;
+
   /** Whether the slots have rain at that minute; null where they do not say. */
   function slotsAreWet(time) {
+    if (isFine(time)) return isLikely(time);
     const [mm, before] = [slotAround(time), slotAround(time - QUARTER) ?? 0];
     if (mm === null || mm < 0.1) return mm === null ? null : false;
     const delay = before >= 0.1 ? 0 : Math.min(7.5, (15 * (0.1 - before)) / (mm - before));
@@ -46,6 +57,10 @@ export function readReply(reply, now) {
     ].filter((each) => each !== null);
 
   return {
+    instantOf,
+    dateOf: (time) => new Date(time + offset).toISOString().slice(0, 10),
+    /** An hour on today's clock; 30 is 06:00 tomorrow. */
+    at: (hour) => Math.floor((now + offset) / (24 * HOUR)) * 24 * HOUR - offset + hour * HOUR,
     minutes,
     hoursIn,
     stamped,
@@ -56,7 +71,8 @@ export function readReply(reply, now) {
     /** Whether any source has something falling at that minute, and no finer one denies it. */
     mayBeWet(time) {
       const bySlots = slotsAreWet(time);
-      if (bySlots || (bySlots === false && time < now + 2 * HOUR)) return bySlots;
+      if (bySlots || isFine(time)) return true;
+      if (bySlots === false && time < now + 2 * HOUR) return false;
       const amount = closing('precipitation', time);
       return (
         amount >= 0.1 ||
@@ -65,9 +81,18 @@ export function readReply(reply, now) {
       );
     },
 
-    /** Whether the finest source for that minute has something falling. */
+    /** Whether the finest source for that minute has something falling, and it is near or likely. */
     isSurelyWet: (time) =>
-      slotsAreWet(time) ?? (time >= now + QUARTER && closing('precipitation', time) >= 0.1),
+      (time < now + 2 * HOUR && slotsAreWet(time)) ||
+      (isLikely(time) &&
+        (slotsAreWet(time) ?? (time >= now + QUARTER && closing('precipitation', time) >= 0.1))),
+
+    /** Whether a later hour without finer data has an amount, or a chance of 40% or more. */
+    isOpenToRain: (time) =>
+      time >= now + HOUR &&
+      slotsAreWet(time) === null &&
+      slotsAreWet(time - HOUR) === null &&
+      (closing('precipitation', time) >= 0.1 || closing('precipitation_probability', time) >= 40),
 
     hasThunderCode: (time) => codesNear(time).some((code) => THUNDER.includes(code)),
     mayFreeze: (time) =>
@@ -96,7 +121,7 @@ export function readReply(reply, now) {
 
     isSunUp: (time) =>
       reply.daily.sunrise.some(
-        (rise, day) => Date.parse(`${rise}Z`) <= time && time < Date.parse(`${reply.daily.sunset[day]}Z`),
+        (rise, day) => instantOf(rise) <= time && time < instantOf(reply.daily.sunset[day]),
       ),
   };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ACTIVITIES } from '../../src/services/weather/plans/activities.js';
 import { slotOf } from '../../src/services/weather/plans/windows.js';
-import { ceilTo, HOUR, SLOT, zoneOfOffset } from '../../src/services/weather/time.js';
+import { ceilTo, HOUR, SLOT } from '../../src/services/weather/time.js';
 
 export const RIDE = {
   activity: 'ride',
@@ -17,14 +17,14 @@ export const RIDE = {
 export const savePlan = (user, place, fields, id = randomUUID()) =>
   user.call('PUT', `/v1/plans/${id}`, { ...RIDE, placeId: place.id, ...fields });
 
-/** A plan in UTC that starts within so many hours. */
-export function randomPlan(random, now, hours) {
+/** A plan that starts within so many hours. */
+export function randomPlan(random, { now, zone }, hours) {
   const start = ceilTo(now + random.between(0, hours) * HOUR, SLOT);
   const end = start + random.pick([2, 3, 4, 8, 16]) * SLOT;
   return {
     ...RIDE,
     activity: random.pick(Object.keys(ACTIVITIES)),
-    ...slotOf({ start, end }, zoneOfOffset(0)),
+    ...slotOf({ start, end }, zone),
   };
 }
 

@@ -18,13 +18,26 @@ const tenths = (value) => Math.round(value * 10) / 10;
 const WET_CODES = [51, 56, 61, 61, 63, 65, 66, 71, 71, 75, 80, 95, 96];
 const SKIES = [0, 0, 0, 1, 2, 3, 3, 45];
 
+/** With their January offsets in hours. Seven, so that each meets every hour of the day. */
+const ZONES = Object.entries({
+  UTC: 0,
+  'America/Denver': -7,
+  'Asia/Tokyo': 9,
+  'Europe/Berlin': 1,
+  'Pacific/Auckland': 13,
+  'Pacific/Honolulu': -10,
+  'America/Sao_Paulo': -3,
+});
+
 /**
- * A provider's reply in UTC, at any hour and minute. Its codes, slots and current values are often at odds with each
+ * A provider's reply in one of several zones, at any hour and minute. Its codes, slots and current values are often at odds with each
  * other, and some of it may be missing.
  */
 export function randomForecast(seed) {
   const random = seeded(seed);
-  const now = Date.parse('2027-01-05T00:00Z') + (seed % 24) * 3_600_000 + Math.floor(random() * 60) * 60_000;
+  const [timezone, offset] = ZONES[seed % ZONES.length];
+  const midnight = Date.parse('2027-01-05T00:00Z') - offset * 3_600_000;
+  const now = midnight + (seed % 24) * 3_600_000 + Math.floor(random() * 60) * 60_000;
   const [mean, swing, drift] = [
     random.pick([-22, -6, -1, 2, 6, 14, 14, 20, 26, 32]),
     random.between(0, 8),
@@ -41,12 +54,13 @@ export function randomForecast(seed) {
     random.pick([0, 0, 0, 900, 2600]),
   ];
   const maybe = (value) => (random() < gaps ? null : value);
-  let [code, amount, sky, gust] = [null, 0, random.pick(SKIES), random.pick([10, 10, 25, 45])];
+  let [code, amount, chance, sky, gust] = [null, 0, 0, random.pick(SKIES), random.pick([10, 10, 25, 45])];
 
   const hours = Array.from({ length: 8 * 24 }, (_, index) => {
     if (code === null ? random() < wetness : random() < 0.25) {
       [code, amount] =
         code === null ? [random.pick(WET_CODES), random.pick([0.1, 0.3, 1, 3, 12])] : [null, 0];
+      chance = random.pick([90, 90, 90, 50, 30]);
     }
     if (random() < 0.06) sky = random.pick(SKIES);
     if (random() < 0.03) gust = random.pick([10, 10, 25, 45, 70, 100]);
@@ -55,7 +69,7 @@ export function randomForecast(seed) {
       temperature_2m: maybe(temp),
       apparent_temperature: maybe(temp - chill),
       precipitation: maybe(random() < oddness ? random.pick([0, 0.2, 2]) : amount),
-      precipitation_probability: maybe(code ? 90 : random.pick([0, 0, 0, 0, 10, wetness ? 60 : 0])),
+      precipitation_probability: maybe(code ? chance : random.pick([0, 0, 0, 0, 10, wetness ? 60 : 0])),
       weather_code: maybe(random() < oddness ? random.pick([...WET_CODES, ...SKIES]) : (code ?? sky)),
       wind_gusts_10m: maybe(gust),
       wind_speed_80m: gust,
@@ -68,9 +82,7 @@ export function randomForecast(seed) {
   const quarter = Math.floor(now / 900_000) * 900_000;
   const shift = random.pick([0, 0, 2, -3]);
   function slots(minutes) {
-    const closing = Math.ceil(
-      (quarter + (minutes + 15 * shift) * 60_000 - Date.parse('2027-01-05T00:00Z')) / 3_600_000,
-    );
+    const closing = Math.ceil((quarter + (minutes + 15 * shift) * 60_000 - midnight) / 3_600_000);
     return maybe(
       random() < oddness ? random.pick([0, 0.1, 1.5]) : tenths((hours[closing]?.precipitation ?? 0) / 4),
     );
@@ -79,9 +91,11 @@ export function randomForecast(seed) {
   const dateOf = (day) => `2027-01-${String(5 + day).padStart(2, '0')}T00:00`;
   const reply = constructedReply({
     now,
+    timezone,
+    hasYesterday: true,
     days: 8,
     slotCount: random.pick([32, 32, 32, 32, 5, 0]),
-    hourly: ({ hour, day }) => hours[day * 24 + hour],
+    hourly: ({ hour, day }) => hours[(day * 24 + hour + hours.length) % hours.length],
     slots,
     daily: (day) => (polar === false ? {} : { sunrise: dateOf(day), sunset: dateOf(day + polar) }),
     current: {

@@ -7,6 +7,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
 import { isWithinHours, RAIN_NOTICE, rainSoon } from '../../src/services/weather/alerts/rainSoon.js';
+import { findingsAhead } from '../../src/services/weather/outlook/findings.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { isAmong } from '../batches.js';
@@ -28,7 +29,10 @@ const CHECK_EVERY = { usual: 5 * MINUTE, near: MINUTE };
 const PATIENCE = 5000;
 
 /** @param {Outlook} outlook */
-const isNear = ({ spells, now }) => spells.some(({ start }) => start > now && start <= now + 2 * RAIN_NOTICE);
+const isNear = (outlook) =>
+  findingsAhead(outlook)('wet').spells.some(
+    ({ start, isPossible }) => !isPossible && start > outlook.now && start <= outlook.now + 2 * RAIN_NOTICE,
+  );
 
 /**
  * Rain that is coming is news until it starts. Rain that is falling is stated too, so that a short break begins no new spell.

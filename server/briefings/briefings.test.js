@@ -46,7 +46,7 @@ test("the evening has tonight's low, then tomorrow morning, then the day, in the
   assert.deepEqual(times(), ['01-05T20:10']);
   assert.match(
     pushes()[0].body,
-    /^(Tonight’s low|The low tonight) is 27°\. Tomorrow starts clear at 28°, and (has|brings) a high of 48° and a 30% chance of rain\./,
+    /^Tonight has a low of 27°\. Tomorrow starts clear at 28°, and has a high of 48° and a 30% chance of rain\./,
   );
 });
 
@@ -159,7 +159,7 @@ test('nothing is fetched or composed for a user who cannot be sent it', async (t
 test("the model composes ahead by the user's note, at the server's cost, until its budget is spent", async (t) => {
   const options = { gemini: true, rateLimits: { pushedBriefings: { points: 1, duration: 86_400 } } };
   const server = await start(t, { morningTime: '07:10', eveningTime: '20:10', note: 'I run' }, options);
-  server.standIn.set('gemini', modelChoosing('showersPossible'));
+  server.standIn.set('gemini', modelChoosing('rainPossible'));
   await server.pass(127 * MINUTE);
   const [call] = server.standIn.calls('gemini');
   assert.equal(questionIn(call).sheet.readerNote, 'I run');
@@ -169,7 +169,7 @@ test("the model composes ahead by the user's note, at the server's cost, until i
     [server.times(), server.standIn.calls('gemini').length],
     [['01-05T07:10', '01-05T20:10'], 1],
   );
-  assert.match(server.pushes()[0].body, /^Today brings a high of 12°.* shower/i);
+  assert.match(server.pushes()[0].body, /^Today has a high of 12°.* shower/);
   const counts = await server.db.select().from(allowances);
   assert.deepEqual(
     counts.filter(({ name }) => /insight|briefing/.test(name)).map(({ payer }) => payer),
@@ -212,5 +212,5 @@ test('when the model fails, answers in prose or is still thinking, code composes
 test("at 07:30 on the place's clock, tonight is the night to come", async (t) => {
   const { pass, pushes } = await start(t, { eveningTime: '20:40', timezone: 'Etc/GMT-13' });
   await pass(3 * HOUR);
-  assert.match(pushes()[0].body, /^(Tonight’s low|The low tonight) is −3°\. Tomorrow starts/);
+  assert.match(pushes()[0].body, /^Tonight has a low of −3°\. Tomorrow starts/);
 });

@@ -1,6 +1,6 @@
 /** @import { WordBriefing } from '../../src/services/weather/notices/words.js' */
 /** @import { Place, Sources } from './offers.js' */
-import { judge } from '../../src/services/weather/plans/verdict.js';
+import { judge } from '../../src/services/weather/plans/judge.js';
 import { compose } from '../../src/services/weather/statements/compose.js';
 import { isTrue } from '../../src/services/weather/statements/offer.js';
 import { otherPlansOf, planSentence } from '../../src/services/weather/statements/otherPlans.js';

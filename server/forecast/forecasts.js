@@ -13,7 +13,7 @@ import { setImmediate as afterThisTurn, setTimeout as sleep } from 'node:timers/
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
 import { batchesOf } from '../batches.js';
 import { describeError } from '../errors.js';
-import { asBrief, createForecastProvider } from '../providers/forecast.js';
+import { createForecastProvider } from '../providers/forecast.js';
 import { zoneAround } from '../zones.js';
 import { createAir } from './air.js';
 import { createForecastCache } from './cache.js';
@@ -213,7 +213,7 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
       const now = clock();
       return places.map(({ id, revision, timezone }, index) => {
         const entry = bestForRow(cells[index]);
-        const snapshot = entry ? unpack(entry, asBrief) : null;
+        const snapshot = entry ? unpack(entry) : null;
         const zone = snapshot?.zone ?? zoneAround(timezone, now);
         return { id, revision, zone, snapshot };
       });

@@ -1,4 +1,3 @@
-/** @import { CompactSnapshot } from '../../src/services/contract/compact.js' */
 /** @import { Snapshot } from '../../src/services/contract/forecast.js' */
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { compact, expand } from '../../src/services/contract/compact.js';
@@ -20,12 +19,8 @@ const gzipJson = (value) => Buffer.from(new Uint8Array(gzipSync(JSON.stringify(v
  */
 export const pack = (snapshot) => ({ fetchedAt: snapshot.fetchedAt, gzip: gzipJson(compact(snapshot)) });
 
-/**
- * @param {Packed} packed
- * @param {(sent: CompactSnapshot) => CompactSnapshot} [trim] Drops the columns that need not be expanded.
- */
-export const unpack = ({ gzip }, trim = (sent) => sent) =>
-  expand(trim(JSON.parse(gunzipSync(gzip).toString())));
+/** @param {Packed} packed */
+export const unpack = ({ gzip }) => expand(JSON.parse(gunzipSync(gzip).toString()));
 
 /** @type {WeakMap<Packed, Buffer>} */
 const plain = new WeakMap();

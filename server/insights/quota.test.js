@@ -25,8 +25,8 @@ async function placesWithOwnOffers({ user, standIn, clock }, count) {
       weather_code: has(2) ? 45 : 0,
     });
     const current = {
-      relative_humidity_2m: has(3) ? 10 : 55,
-      ...(has(4) && { dew_point_2m: 22, temperature_2m: 24 }),
+      dew_point_2m: has(3) ? 22 : 6,
+      ...(has(4) && { temperature_2m: 36 }),
     };
     return constructedReply({ now: clock(), hourly, current, days: 3 });
   }

@@ -39,12 +39,12 @@ test('the same offer costs one call and one count in 3 hours, for any user or pl
 
 test('a forecast that turns wet gets a new composition', async (t) => {
   const { ask, clock, setWeather, standIn } = await startWithPlace(t);
-  standIn.set('gemini', modelChoosing('dryDay', 'rainLater'));
-  assert.ok(idsOf(await ask()).includes('dryDay'));
+  standIn.set('gemini', modelChoosing('sunnyDay', 'rainLater'));
+  assert.ok(idsOf(await ask()).includes('sunnyDay'));
   setWeather(RAIN_AT_THREE);
   clock.advance(15 * MINUTE);
   const ids = idsOf(await ask());
-  assert.deepEqual([ids.includes('rainLater'), ids.includes('dryDay')], [true, false]);
+  assert.deepEqual([ids.includes('rainLater'), ids.includes('sunnyDay')], [true, false]);
 });
 
 test('prose, an id that was not offered and a missing hazard are refused and refunded', async (t) => {
@@ -58,11 +58,11 @@ test('prose, an id that was not offered and a missing hazard are refused and ref
   for (const reply of [
     modelSays('Thunderstorms arrive at 16:00. Wait until then to go out.'),
     modelSays('{}'),
-    changed((choices) => (choices.sunnyDay = choices.thunderComing)),
-    changed((choices) => delete choices.thunderComing),
-    changed((choices) => (choices.thunderComing.advice = 'none')),
-    changed((choices) => (choices.thunderComing.wording = 'Lovely weather')),
-    changed((choices) => (choices.thunderComing.text = 'Lovely weather')),
+    changed((choices) => (choices.sunnyDay = choices.thunder)),
+    changed((choices) => delete choices.thunder),
+    changed((choices) => (choices.thunder.advice = 'laundry')),
+    changed((choices) => (choices.thunder.wording = 'Lovely weather')),
+    changed((choices) => (choices.thunder.text = 'Lovely weather')),
   ]) {
     standIn.set('gemini', reply);
     await db.delete(compositions);
@@ -74,7 +74,7 @@ test('prose, an id that was not offered and a missing hazard are refused and ref
     changed(() => {}),
   );
   clock.advance(RETRY_PAUSE);
-  assert.ok(idsOf(await ask()).includes('thunderComing'));
+  assert.ok(idsOf(await ask()).includes('thunder'));
 });
 
 test('nothing is asked for low storm risk, or without a model', async (t) => {
@@ -189,9 +189,9 @@ test("an unknown kind and another user's place are refused", async (t) => {
 test("the weekly summary and a day's note are composed from their own statements", async (t) => {
   const { ask, user, place, standIn, setWeather, db } = await startWithPlace(t);
   setWeather({ hourly: during(62, 64, wet(3, 95)) });
-  assert.ok(idsOf(await ask('weekly')).includes('weekThunder'));
-  assert.ok(idsOf(await ask('day?date=2027-05-14')).includes('dayThunder'));
-  assert.ok(!idsOf(await ask('day')).includes('dayThunder'));
+  assert.ok(idsOf(await ask('weekly')).includes('thunderInWeek'));
+  assert.ok(idsOf(await ask('day?date=2027-05-14')).includes('thunderOnDay'));
+  assert.ok(!idsOf(await ask('day')).includes('thunderOnDay'));
   assert.doesNotMatch(JSON.stringify(standIn.calls('gemini').map(questionIn)), /2027|Friday/);
 
   for (const date of ['2027-05-11', '2027-06-30'])

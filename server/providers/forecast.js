@@ -40,19 +40,8 @@ const BRIEF = {
   forecast_hours: FULL.forecast_hours,
 };
 
-/**
- * A full snapshot without the hourly columns that a brief one lacks.
- * @template {{ hours: object }} Full
- * @param {Full} snapshot
- * @returns {Full}
- */
-export const asBrief = (snapshot) => ({
-  ...snapshot,
-  hours: { ...snapshot.hours, feels: [], wind: [], windDir: [], wind80: [], uv: [], cape: [], lifted: [] },
-});
-
 /** The default models of the UK, Benelux and the Nordics have no lifted index; this one has. */
-const LIFTED_INDEX = { hourly: 'lifted_index', models: 'gfs_seamless', forecast_days: 4 };
+const LIFTED_INDEX = { hourly: 'lifted_index', models: 'gfs_seamless', forecast_days: FORECAST_DAYS };
 
 /** A whole forecast is about 35 kB, and a reply may have 2 MB. */
 const FULL_PER_CALL = 25;

@@ -3,7 +3,7 @@
 /** @import { ForecastReply, Variable } from './forecastReply.js' */
 import { conditionOf, isWet } from '../../src/services/weather/conditions.js';
 import { daysOf } from '../../src/services/weather/outlook/days.js';
-import { timelineOf } from '../../src/services/weather/outlook/outlook.js';
+import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import {
   addDays,
   clockOn,
@@ -23,9 +23,6 @@ export const FORECAST_DAYS = 16;
 
 /** From the hour before last, so that the start of rain that is already falling is known. */
 const SENT_SLOTS = 40;
-
-/** The storm card looks 12 hours ahead, so this serves it through two days offline. */
-const STORM_INPUTS_FOR = 60 * HOUR;
 
 /** @param {number} start @param {number} step @param {number} count */
 const steps = (start, step, count) => Array.from({ length: count }, (_, index) => start + index * step);
@@ -82,7 +79,7 @@ function readSlots(reply, start) {
  * @param {{ from: number, to: number, now: number }} span
  * @returns {Snapshot['hours']}
  */
-function readHours(reply, { from, to, now }) {
+function readHours(reply, { from, to }) {
   const stamps = reply.hourly?.time.map((wall) => hourlyInstantOf(reply, wall)) ?? [];
   const read = reader(reply.hourly, stamps);
 
@@ -98,8 +95,6 @@ function readHours(reply, { from, to, now }) {
   const times = steps(start, HOUR, Math.ceil((end - start) / HOUR));
   const column = (/** @type {Variable} */ variable, shift = 0) =>
     times.map((time) => read(variable, time + shift));
-  const stormColumn = (/** @type {Variable} */ variable) =>
-    trimmed(column(variable).filter((_, index) => times[index] < now + STORM_INPUTS_FOR));
   return {
     start,
     temp: column('temperature_2m'),
@@ -107,9 +102,9 @@ function readHours(reply, { from, to, now }) {
     wind: trimmed(column('wind_speed_10m')),
     windDir: trimmed(column('wind_direction_10m')),
     uv: trimmed(column('uv_index')),
-    wind80: stormColumn('wind_speed_80m'),
-    cape: stormColumn('cape'),
-    lifted: stormColumn('lifted_index'),
+    wind80: trimmed(column('wind_speed_80m')),
+    cape: trimmed(column('cape')),
+    lifted: trimmed(column('lifted_index')),
     chance: trimmed(column('precipitation_probability', HOUR)),
     precip: trimmed(column('precipitation', HOUR)),
     snow: trimmed(column('snowfall', HOUR)),
@@ -194,7 +189,7 @@ export function toSnapshot(reply, { now, source, timezone }) {
     air: null,
   };
   // A 0.1 app shows these names as they are, and does not know "wintry".
-  snapshot.days.condition = daysOf(timelineOf(snapshot, now)).map(({ condition }) =>
+  snapshot.days.condition = daysOf(outlookOf(snapshot, now)).map(({ condition }) =>
     condition === 'wintry' ? 'snow' : condition,
   );
   return snapshot;

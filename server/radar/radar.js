@@ -4,6 +4,7 @@
 /** @import { RadarSettings } from '../providers/radar.js' */
 /** @import { Address } from './geometry.js' */
 import { RADAR_FRESH_FOR, ZOOMS } from '../../src/services/contract/limits.js';
+import { LIMITS } from '../../src/services/weather/limits.js';
 import { createSpending } from '../allowances.js';
 import { ApiError, describeError, ProviderError } from '../errors.js';
 import { isInLibreWxrCover, RADAR_PROVIDERS } from '../providers/radar.js';
@@ -51,9 +52,9 @@ export function createRadar(context, settings, secret) {
    * The frames for a nowcast, unless the newest is too old for one.
    * @param {Awaited<ReturnType<typeof data.index>>['past']} past
    */
-  function freshHistory(past) {
+  function freshHistory(past, maxAge = RADAR_FRESH_FOR) {
     const time = past.at(-1)?.time ?? 0;
-    return clock() - time <= RADAR_FRESH_FOR ? data.historyOf(past, time) : null;
+    return clock() - time <= maxAge ? data.historyOf(past, time) : null;
   }
 
   /**
@@ -147,7 +148,8 @@ export function createRadar(context, settings, secret) {
       const { past } = await data.index();
       const latest = past.at(-1);
       if (!latest) throw new ProviderError('radar', 'no recent frame');
-      const history = freshHistory(past);
+      // An older series times nothing, but still says that there was rain.
+      const history = freshHistory(past, RADAR_FRESH_FOR + LIMITS.goesOn.radar);
 
       /** @returns {Promise<PlaceRadar>} */
       const read = async () => {

@@ -99,13 +99,14 @@ test('with the newest frame over 20 minutes old, or too few frames, there is no 
   clock.set(FRAME + 20 * MINUTE);
   assert.ok((await ask()).body.series);
   clock.advance(MINUTE);
-  assert.deepEqual(
-    [(await ask()).body, (await map()).frames.some(({ isForecast }) => isForecast)],
-    [{ isCovered: true, series: null }, false],
-  );
+  assert.ok(!(await map()).frames.some(({ isForecast }) => isForecast));
+  // For another hour, the phone can still say that rain was last seen.
+  assert.equal((await ask()).body.series.time, FRAME);
+  clock.set(FRAME + 81 * MINUTE);
+  assert.deepEqual((await ask()).body, { isCovered: true, series: null });
   standIn.set(
     'radar',
-    radarShowing(() => 0, { frames: framesAt(-10, -20) }),
+    radarShowing(() => 0, { frames: framesAt(-70, -80) }),
   );
   clock.advance(MINUTE);
   assert.equal((await ask()).body.series, null);

@@ -23,17 +23,18 @@ export const noteOf = ({ writtenAt, limitReached }, { outlook: { now, zone }, pr
     .join(' · ');
 
 /**
- * Code's own text sets the height, so nothing moves when the model's takes its place. A longer one unfolds when asked.
+ * Code's own text sets the height, so nothing moves when the model's takes its place. A longer one unfolds when asked,
+ * unless it tells of a hazard.
  * @param {{ text: Shown, minLines: number }} props
  */
-export function ComposedText({ text: { text, ownText, isAi }, minLines }) {
+export function ComposedText({ text: { text, ownText, isAi, hasHazard }, minLines }) {
   const line = BODY_LINE * useFontScale();
   const [room, setRoom] = useState(0);
   const [needed, setNeeded] = useState(0);
   const [isOpen, setOpen] = useState(false);
   const isCut = isAi && !isOpen && room > 0 && needed > room + line / 2;
 
-  if (!isAi || isOpen) return <Text style={{ minHeight: minLines * line }}>{text}</Text>;
+  if (!isAi || isOpen || hasHazard) return <Text style={{ minHeight: minLines * line }}>{text}</Text>;
   return (
     <View>
       <Text

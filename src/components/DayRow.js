@@ -4,7 +4,7 @@
 /** @import { WeatherView } from '../services/weather/types.js' */
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { dayFigures, dayName, shortDayName } from '../services/weather/dayWords.js';
+import { dayFigures, dayName, hiddenDangers, shortDayName } from '../services/weather/dayWords.js';
 import { chanceText, sentence, spokenTemp } from '../services/weather/periodWords.js';
 import { formatDate } from '../services/weather/time.js';
 import { formatTemp } from '../services/weather/units.js';
@@ -57,11 +57,13 @@ export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpok
   const name = dayName(day.date, outlook);
   const isToday = name === 'Today';
   const figures = dayFigures(day, preferences);
+  // A list that marks its days names them itself.
+  const dangers = children ? [] : hiddenDangers(day);
   const temperatures = [
     `low ${spokenTemp(day.low, preferences)}`,
     `high ${spokenTemp(day.high, preferences)}`,
   ];
-  const label = sentence(`${name}, ${formatDate(day.date)}`, day, [...temperatures, ...figures]);
+  const label = sentence(`${name}, ${formatDate(day.date)}`, day, [...temperatures, ...figures, ...dangers]);
 
   return (
     <View role="listitem" style={hasLineAbove && styles.ruled}>
@@ -89,6 +91,11 @@ export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpok
                   {formatTemp(day.high, preferences)}
                 </Text>
               </View>
+              {dangers.length > 0 && (
+                <Text variant="label" tone="alarm">
+                  {dangers.join(' · ')}
+                </Text>
+              )}
               {figures.length > 0 && (
                 <Text variant="caption" tone="muted">
                   {figures.join(' · ')}

@@ -4,7 +4,7 @@
 import TextIcon from 'lucide-react-native/icons/message-square-text';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { StyleSheet, View } from 'react-native';
-import { capitalised } from '../services/weather/dayWords.js';
+import { capitalised } from '../services/weather/findingWords.js';
 import { Card, CardTitle } from './Card';
 import { ComposedText, noteOf } from './ComposedText';
 import { ReportButton } from './ReportButton';

@@ -3,7 +3,7 @@ import { Banner } from '../components/Banner';
 import { useChecks } from '../services/alerts/checks';
 import { useUnchecked } from '../services/forecast/useWarnings';
 import { usePlaces } from '../services/places/usePlaces';
-import { listed } from '../services/weather/dayWords.js';
+import { listed } from '../services/weather/findingWords.js';
 
 /** @param {Place[]} places */
 export const namesOf = (places) => listed(places.map(({ name }) => name));

@@ -5,7 +5,8 @@ import { Text } from '../components/Text';
 import { usePhoneOffset } from '../services/account/settings';
 import { titleOf } from '../services/weather/plans/activities.js';
 import { formatPlanWindow, formatWeekdays, reasonOf } from '../services/weather/plans/words.js';
-import { formatMoment, offsetAt } from '../services/weather/time.js';
+import { localTimeMark } from '../services/weather/spanWords.js';
+import { formatMoment } from '../services/weather/time.js';
 
 /**
  * A plan with its verdict and the reason, as Home, Plans and the form all show it.
@@ -13,11 +14,11 @@ import { formatMoment, offsetAt } from '../services/weather/time.js';
  */
 export function PlanSummary({ plan, place, window, verdict: { judged, reader, oldSince, hasFailed } }) {
   const { now, zone, hour12 } = reader;
-  const isElsewhere = offsetAt(now, zone) !== usePhoneOffset();
+  const mark = localTimeMark(zone, { now, ownOffset: usePhoneOffset() });
   const isMoved = plan.moves.some(({ instead }) => instead === window.instead);
   const caption = [
     place.name,
-    formatPlanWindow(window, reader) + (isElsewhere ? ' local time' : ''),
+    formatPlanWindow(window, reader) + mark,
     !plan.date && (isMoved ? 'moved this once' : formatWeekdays(plan.weekdays)),
   ];
   const level = judged?.verdict.level ?? (hasFailed ? 'unknown' : undefined);

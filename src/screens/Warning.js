@@ -14,7 +14,7 @@ import { useAccount } from '../services/account/useAccount';
 import { useWarnings } from '../services/forecast/useWarnings';
 import { selectPlace, usePlaces } from '../services/places/usePlaces';
 import { warningTime } from '../services/weather/alerts/words.js';
-import { capitalised } from '../services/weather/dayWords.js';
+import { capitalised } from '../services/weather/findingWords.js';
 import { creditOf, rewrapped, standing } from '../services/weather/warnings.js';
 import { useGoBack, useNavigator } from './routes';
 

@@ -13,8 +13,9 @@ import { distinctName, LAST_KNOWN } from '../services/places/labels';
 import { usePlaces } from '../services/places/usePlaces';
 import { isFresh } from '../services/weather/age.js';
 import { groupOf, isWet } from '../services/weather/conditions.js';
-import { LIMITS } from '../services/weather/outlook/events.js';
-import { formatMoment, formatPlaceClock, offsetAt } from '../services/weather/time.js';
+import { LIMITS } from '../services/weather/limits.js';
+import { localTimeMark } from '../services/weather/spanWords.js';
+import { formatMoment, formatPlaceClock } from '../services/weather/time.js';
 
 /** @typedef {WeatherView & { place: Place }} PlaceView */
 /** @typedef {ReturnType<typeof useWeather>} Weather */
@@ -26,7 +27,7 @@ const WAITING_SKY = skyGradient(null, false, 'night');
  * @param {WeatherView['outlook']} outlook
  */
 function skyOf({ present: { condition, isDay, band }, air }) {
-  const isHazy = air !== null && air.aqi > LIMITS.badAir && !isWet(condition);
+  const isHazy = air !== null && air.aqi > LIMITS.aqi.bad && !isWet(condition);
   return skyGradient(isHazy ? 'fog' : groupOf(condition), isDay, band);
 }
 
@@ -64,7 +65,7 @@ export function useWeather() {
   const notes = outlook
     ? [
         place?.isDeviceLocation && !isHere && LAST_KNOWN,
-        offsetAt(outlook.now, outlook.zone) !== phoneOffset &&
+        localTimeMark(outlook.zone, { now: outlook.now, ownOffset: phoneOffset }) &&
           `Local time ${formatPlaceClock(outlook.now, outlook.zone, phoneOffset, preferences.hour12)}`,
         describeAge({ outlook, preferences }, forecast),
       ]

@@ -15,7 +15,7 @@ import { VERDICT_TONES } from '../../components/PlanHeading';
 import { colors, warningTint } from '../../components/theme';
 import { isInForce } from '../../services/weather/alerts/hazards.js';
 import { describeHazard, headlineOf, warningTime } from '../../services/weather/alerts/words.js';
-import { capitalised } from '../../services/weather/dayWords.js';
+import { capitalised } from '../../services/weather/findingWords.js';
 import { changeText } from '../../services/weather/plans/words.js';
 import { byGravity, creditOf } from '../../services/weather/warnings.js';
 

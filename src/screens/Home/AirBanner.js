@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
-import { LIMITS } from '../../services/weather/outlook/events.js';
+import { LIMITS } from '../../services/weather/limits.js';
 import { aqiCategory } from '../../services/weather/scales.js';
 
 /**
@@ -12,7 +12,7 @@ import { aqiCategory } from '../../services/weather/scales.js';
  */
 export const AirBanner = ({ air }) =>
   air &&
-  air.aqi > LIMITS.badAir && (
+  air.aqi > LIMITS.aqi.bad && (
     <View role="alert" accessible style={styles.banner} testID="air">
       <TriangleAlert size={24} color={colors.ink} />
       <View style={styles.words}>

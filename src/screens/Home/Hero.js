@@ -26,9 +26,11 @@ export function Hero({ outlook, preferences, notes }) {
         <WeatherIcon condition={present.condition} isDay={present.isDay} size={84} />
       </View>
       <Text role="heading" variant="heading">
-        {present.ending
-          ? `${FALLS[present.ending].name} ending`
-          : (labelOf(present) ?? 'Conditions unavailable')}
+        {present.isThunderNear
+          ? 'Thunder nearby'
+          : present.ending
+            ? `${FALLS[present.ending].name} ending`
+            : (labelOf(present) ?? 'Conditions unavailable')}
       </Text>
       <Text variant="small" tone="muted">
         {describeTemperatures(outlook, preferences)}

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { useAccount } from '../../services/account/useAccount';
+import { kindOf } from '../../services/api';
 import { turnOnLocation, useLocationPermission } from '../../services/places/devicePlace';
 import { NoWeather } from '../NoWeather';
 import { useNavigator } from '../routes';
@@ -57,7 +58,11 @@ export function Home({ linkedPlaceId }) {
         {view ? (
           <Forecast view={view} notes={weather.notes} onRefresh={refresh} />
         ) : (
-          <NoWeather weather={weather} failure="No connection, pull to retry" onRetry={refresh} />
+          <NoWeather
+            weather={weather}
+            failure={`${kindOf(weather.error) === 'offline' ? 'No connection' : 'No forecast'}, pull to retry`}
+            onRetry={refresh}
+          />
         )}
       </PullToRefresh>
     </Screen>

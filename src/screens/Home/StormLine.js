@@ -11,7 +11,7 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { useText } from '../../services/forecast/useText';
-import { capitalised } from '../../services/weather/dayWords.js';
+import { capitalised } from '../../services/weather/findingWords.js';
 import { STORM_HOURS } from '../../services/weather/outlook/storm.js';
 import { formatHour, spokenTime } from '../../services/weather/time.js';
 import { isDangerToLife } from '../../services/weather/warnings.js';
@@ -62,6 +62,8 @@ export function StormLine({ risk: { peak, partial, thunder, warning }, startsOpe
         ]
   ).filter(Boolean);
   const level = warning ? 'severe' : (peak?.level ?? 'low');
+  // Under a Winter Storm Warning, "Storm risk low" would seem to deny it.
+  const subject = view.outlook.warnings.length > 0 ? 'Thunderstorm' : 'Storm';
   const Chevron = isOpen ? ChevronUp : ChevronDown;
 
   return (
@@ -70,7 +72,7 @@ export function StormLine({ risk: { peak, partial, thunder, warning }, startsOpe
         <Zap size={18} color={thunder && level === 'low' ? colors.sun : LEVEL_COLORS[level]} />
         <Text variant="small" style={styles.title}>
           <Text variant="small" style={styles.level}>
-            {warning ? capitalised(warning.name) : `Storm risk ${ownLevel}`}
+            {warning ? capitalised(warning.name) : `${subject} risk ${ownLevel}`}
           </Text>
           {tags.map((tag) => ` · ${tag}`).join('')}
         </Text>

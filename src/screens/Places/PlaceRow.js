@@ -27,7 +27,7 @@ import { useIsHere } from '../../services/places/devicePlace';
 import { describeSaved, nameOf } from '../../services/places/labels';
 import { hasAlertsOn } from '../../services/places/usePlaces';
 import { CONDITIONS } from '../../services/weather/conditions.js';
-import { capitalised } from '../../services/weather/dayWords.js';
+import { capitalised } from '../../services/weather/findingWords.js';
 
 const SWIPE_TO_DELETE = 110;
 const ACROSS = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };

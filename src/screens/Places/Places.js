@@ -16,6 +16,7 @@ import { usePhoneOffset, usePreferences } from '../../services/account/settings'
 import { useBriefingTime } from '../../services/alerts/briefingTimes';
 import { usePushPermission } from '../../services/alerts/registration';
 import { kindOf } from '../../services/api';
+import { useWholeForecasts } from '../../services/forecast/useForecast';
 import { useOverviews } from '../../services/forecast/useOverviews';
 import { useMessageAbout } from '../../services/messages';
 import { removePlace, renamePlace, renamingOf, reorderPlaces } from '../../services/places/changes';
@@ -73,7 +74,8 @@ export function Places() {
         : [],
     [overviews, now, date, part],
   );
-  const best = bestAmong([...compared.entries()]);
+  const { best, unsettled, why } = useMemo(() => bestAmong([...compared.entries()]), [compared]);
+  useWholeForecasts(unsettled.map((index) => places[index]));
   const [isEditing, setEditing] = useState(false);
   const times = [useBriefingTime('morning').time, useBriefingTime('evening').time];
   const hasBriefings = usePushPermission() !== null && times.some(Boolean);
@@ -112,7 +114,7 @@ export function Places() {
             : weatherNow(overviews[index], viewer)
         }
         isComparing={date !== null}
-        isBest={index === best}
+        isBest={best.includes(index)}
         preferences={viewer.preferences}
         isEditing={isEditing}
         hasBriefings={hasBriefings && index === 0 && !date}
@@ -150,6 +152,11 @@ export function Places() {
           onPart={setPart}
         />
         <SourceBanner sources={overviews.map(({ snapshot }) => snapshot?.source)} />
+        {why && (
+          <Text variant="caption" tone="muted" style={styles.why}>
+            {why}
+          </Text>
+        )}
         <DraggableFlatList
           testID="places"
           data={places}
@@ -191,6 +198,7 @@ export function Places() {
 }
 
 const styles = StyleSheet.create({
+  why: { paddingHorizontal: space.gutter * 2, paddingBottom: 6 },
   fill: { flex: 1 },
   list: { height: '100%' },
   edit: { paddingHorizontal: 10 },

@@ -5,9 +5,10 @@
 /** @import { Condition, Preferences } from '../../services/weather/types.js' */
 import { colors, skyGradient } from '../../components/theme';
 import { isCurrent } from '../../services/weather/age.js';
-import { describeCompared, describeHours, presentRow } from '../../services/weather/compare.js';
+import { describeCompared, presentRow } from '../../services/weather/compare.js';
 import { groupOf } from '../../services/weather/conditions.js';
-import { formatMoment, formatPlaceClock, offsetAt } from '../../services/weather/time.js';
+import { formatRange, localTimeMark } from '../../services/weather/spanWords.js';
+import { formatMoment, formatPlaceClock } from '../../services/weather/time.js';
 import { formatTemp, UNKNOWN } from '../../services/weather/units.js';
 
 /**
@@ -71,12 +72,12 @@ export function weatherThen({ snapshot }, compared, part, viewer) {
   if (!compared || compared === 'over')
     return { ...NOTHING, line: compared ? 'That time has passed here' : 'No forecast for that time' };
   const { now, phoneOffset, preferences } = viewer;
-  const { condition, isDay, high, low, zone, from, warning } = compared;
+  const { condition, isDay, high, low, zone, warning } = compared;
   const hours =
     part === 'all'
       ? ''
-      : describeHours(compared, preferences.hour12) +
-        (offsetAt(from, zone) === phoneOffset ? '' : ' local time');
+      : formatRange(compared.hours, { ...preferences, zone }) +
+        localTimeMark(zone, { now, ownOffset: phoneOffset });
   const [figure, lowest] = [high, low].map((temp) => formatTemp(temp, preferences));
   return {
     sky: skyGradient(groupOf(condition), isDay, isDay ? 'day' : 'night'),

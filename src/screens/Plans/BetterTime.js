@@ -1,5 +1,5 @@
 /** @import { Slot } from '../../services/contract/plans.js' */
-/** @import { Judged } from '../../services/weather/plans/verdict.js' */
+/** @import { Judged } from '../../services/weather/plans/judge.js' */
 /** @import { Reader } from '../../services/weather/types.js' */
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ export function BetterTime({ judged: { needsBetter, better }, reader, onAdopt })
       <Lightbulb size={18} color={colors.good} />
       <View style={styles.words}>
         <Text variant="strong" tone="good">
-          Move to {when}
+          {better.level === 'good' ? 'Move to' : 'Least bad:'} {when}
         </Text>
         <Text variant="caption" tone="muted">
           {reasonOf(better, reader)}

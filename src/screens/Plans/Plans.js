@@ -17,7 +17,7 @@ import { kindOf } from '../../services/api';
 import { MAX_PLANS } from '../../services/contract/limits.js';
 import { useSources } from '../../services/forecast/useForecast';
 import { usePlans } from '../../services/plans/usePlans';
-import { capitalised } from '../../services/weather/dayWords.js';
+import { capitalised } from '../../services/weather/findingWords.js';
 import { formatWeekdays } from '../../services/weather/plans/words.js';
 import { formatHour, zoneOfOffset } from '../../services/weather/time.js';
 import { PushesOffBanner } from '../pushParts';

@@ -1,7 +1,7 @@
 /** @import { Entitlement } from '../contract/account.js' */
 /** @import { Offer, Period, Plan } from '../device/billing' */
 import { PLANS } from '../contract/limits.js';
-import { capitalised } from '../weather/dayWords.js';
+import { capitalised } from '../weather/findingWords.js';
 import { formatDate, localDate } from '../weather/time.js';
 import { billerOf } from './stores';
 

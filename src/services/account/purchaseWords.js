@@ -1,6 +1,6 @@
 /** @import { Entitlement } from '../contract/account.js' */
 import { codeOf, kindOf, messageOf } from '../api';
-import { capitalised } from '../weather/dayWords.js';
+import { capitalised } from '../weather/findingWords.js';
 import { billerOf, phoneStore } from './stores';
 
 /** @typedef {'buying' | 'restoring' | 'confirming'} Phase */

@@ -16,16 +16,11 @@ export const insightQuery = revisionQuery.extend({
   date: z.iso.date().optional(),
 });
 
-/** How advice follows its statement: after ", so", after a colon, or as a sentence of its own. */
-export const linkSchema = z.enum(['so', 'colon', 'apart']);
-
 /** One statement of a text. A wording is its position in the catalogue's list. */
 const lineSchema = z.object({
   id: z.string(),
   wording: z.int(),
-  /** Whether it shares a sentence with the line before, where grammar allows. */
-  joinsPrevious: z.boolean(),
-  advice: z.object({ id: z.string(), wording: z.int(), link: linkSchema }).nullable(),
+  advice: z.object({ id: z.string() }).nullable(),
 });
 
 const writtenSchema = z.object({ composition: z.array(lineSchema), writtenAt: z.number() });

@@ -67,6 +67,10 @@ const concernSchema = z.object({
   start: z.number().optional(),
   end: z.number().optional(),
   isPossible: z.boolean().optional(),
+  /** It goes on only because its data has ended. */
+  isAssumed: z.boolean().optional(),
+  fall: z.string().optional(),
+  isShowery: z.boolean().optional(),
 });
 
 /** It has no words, so that it reads in the user's units at any later time. */
@@ -77,6 +81,7 @@ export const verdictSchema = z.object({
   /** The worst first. */
   concerns: z.array(concernSchema),
   isDry: z.boolean(),
+  chance: z.number().nullable().optional(),
   snow: z.number(),
   feels: z.array(z.number()),
   gust: z.number().nullable(),

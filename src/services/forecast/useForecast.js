@@ -81,11 +81,28 @@ export function useForecast(place) {
   return { snapshot: data, error, isFetching, hasAsked: isFetchedAfterMount, refetch };
 }
 
+/** @param {{ data?: import('../contract/forecast.js').Snapshot }[]} results */
+const dataOf = (results) => results.map(({ data }) => data);
+
 /**
- * What these places' forecasts are labelled as. It causes no request.
+ * Has these places' whole forecasts fetched.
+ * @param {Place[]} places
+ */
+export const useWholeForecasts = (places) => void useQueries({ queries: places.map(forecastQuery) });
+
+/**
+ * The forecast that this phone holds of each place, as it changes. It causes no request.
+ * @param {Place[]} places
+ */
+export const useStoredForecasts = (places) =>
+  useQueries({
+    queries: places.map((place) => ({ ...forecastQuery(place), enabled: false })),
+    combine: dataOf,
+  });
+
+/**
+ * What these places' forecasts are labelled as.
  * @param {Place[]} places
  */
 export const useSources = (places) =>
-  useQueries({
-    queries: [...new Set(places)].map((place) => ({ ...forecastQuery(place), enabled: false })),
-  }).map(({ data }) => data?.source);
+  useStoredForecasts([...new Set(places)]).map((snapshot) => snapshot?.source);

@@ -1,4 +1,4 @@
-/** @import { PlaceOverview, Snapshot } from '../contract/forecast.js' */
+/** @import { PlaceOverview } from '../contract/forecast.js' */
 /** @import { Place } from '../contract/places.js' */
 /** @import { PlaceRadar } from '../contract/radar.js' */
 import { useQuery } from '@tanstack/react-query';
@@ -9,6 +9,7 @@ import { keys, pointId, useAskAgainFor } from '../storedQueries';
 import { isFresh } from '../weather/age.js';
 import { MINUTE } from '../weather/time.js';
 import { standing } from '../weather/warnings.js';
+import { useStoredForecasts } from './useForecast';
 import { useWarnings } from './useWarnings';
 
 /** @typedef {ReturnType<typeof useOverviews>['overviews'][number]} Overview */
@@ -29,13 +30,14 @@ export function useOverviews(places, now) {
     structuralSharing: false,
   });
   useAskAgainFor(places, data, refetch);
+  const stored = useStoredForecasts(places);
   const { warningsAt } = useWarnings();
 
   const overviews = useMemo(
     () =>
-      places.map((place) => {
+      places.map((place, index) => {
         const sent = data?.find((each) => pointId(each) === pointId(place));
-        const own = /** @type {Snapshot | undefined} */ (queryClient.getQueryData(keys.forecast(place)));
+        const own = stored[index];
         // The forecast that Home and Day detail would show goes first, so that a row agrees with them.
         const isOwnBest = own && (isFresh(own, now) || own.fetchedAt >= (sent?.snapshot?.fetchedAt ?? 0));
         const snapshot = isOwnBest ? own : sent?.snapshot;
@@ -49,7 +51,7 @@ export function useOverviews(places, now) {
           warnings: standing(warningsAt(place), now),
         };
       }),
-    [places, data, now, warningsAt],
+    [places, data, stored, now, warningsAt],
   );
 
   const isIncomplete = !isFetching && (error !== null || overviews.some(({ snapshot }) => !snapshot));

@@ -82,7 +82,7 @@ export function useText(kind, { place, outlook, preferences }, { date, plans } =
       const answer = await ask({ regenerate: true });
       replaceData(queryKey, answer);
       if (answer.reply.status === 'failed')
-        say({ topic: REGENERATE, text: 'The AI gave no new text, try again' });
+        say({ topic: REGENERATE, text: 'The AI gave no new text, so this one stays.' });
     } catch (error) {
       if (kindOf(error) !== 'signedOut') say({ topic: REGENERATE, text: messageOf(error) });
     } finally {

@@ -9,7 +9,7 @@ import { say } from '../messages';
 import { usePreferenceStore } from '../preferences';
 import { queryClient } from '../queryClient';
 import { keys } from '../storedQueries';
-import { listed } from '../weather/dayWords.js';
+import { listed } from '../weather/findingWords.js';
 import { hasMoved } from '../weather/geo.js';
 import { reorder } from '../weather/order.js';
 import { titleOf } from '../weather/plans/activities.js';

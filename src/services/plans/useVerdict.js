@@ -8,7 +8,7 @@ import { usePlaceRadar } from '../forecast/useRadar';
 import { useWarnings } from '../forecast/useWarnings';
 import { useNow } from '../useNow';
 import { isFresh } from '../weather/age.js';
-import { judge } from '../weather/plans/verdict.js';
+import { judge } from '../weather/plans/judge.js';
 import { nextWindow } from '../weather/plans/windows.js';
 import { HOUR } from '../weather/time.js';
 

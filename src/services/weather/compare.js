@@ -1,27 +1,23 @@
-// The rows of Places. They are views of the same timeline as Home and Day detail, built only for the span on show.
+// The rows of Places. They are findings on the same timeline as Home and Day detail, built only for the span on show.
 /** @import { Snapshot } from '../contract/forecast.js' */
 /** @import { RadarSeries } from '../contract/radar.js' */
 /** @import { WarningSummary } from '../contract/warnings.js' */
-/** @import { Span } from './outlook/span.js' */
-/** @import { BareOutlook } from './outlook/types.js' */
+/** @import { Findings } from './outlook/findings.js' */
+/** @import { Outlook } from './outlook/types.js' */
 /** @import { Preferences, Reader } from './types.js' */
-import { isDangerous, isWet, labelOf } from './conditions.js';
-import { dayFigures, formatWindow } from './dayWords.js';
-import { FALLS } from './falls.js';
-import { within } from './outlook/dayDetail.js';
+import { dayFigures } from './dayWords.js';
+import { capitalised, describeFinding, nameOf } from './findingWords.js';
+import { LIMITS } from './limits.js';
 import { boundsOf, dayOf } from './outlook/days.js';
-import { LIMITS } from './outlook/events.js';
-import { timelineOver } from './outlook/outlook.js';
-import { highest } from './outlook/runs.js';
+import { findingsOf, hazardsIn, isDry, isInviting } from './outlook/findings.js';
+import { outlookOver } from './outlook/outlook.js';
 import { spanOf } from './outlook/span.js';
-import { episodesOf } from './outlook/spells.js';
 import { isDaylight } from './outlook/sun.js';
-import { BEST, comfortOf, UNSETTLED } from './outlook/week.js';
+import { CLEAR_LEAD, comfortOf } from './outlook/week.js';
 import { amountText } from './periodWords.js';
 import { describeHighAndLow } from './temperatureLine.js';
-import { ceilTo, clockOn, DAY, formatHour, HOUR, spokenTime } from './time.js';
+import { ceilTo, clockOn, DAY, HOUR, spokenTime } from './time.js';
 import { formatPercent, formatWind } from './units.js';
-import { warningsDuring } from './warnings.js';
 
 /** The hours of each part, on the place's own clock. */
 export const PARTS = {
@@ -30,6 +26,9 @@ export const PARTS = {
   afternoon: { name: 'Afternoon', hours: [12, 18] },
   evening: { name: 'Evening', hours: [18, 24] },
 };
+
+/** With more badges than this, none would stand out. */
+const MOST_BEST = 3;
 
 /** @typedef {keyof typeof PARTS} Part */
 /** @typedef {{ snapshot: Snapshot, series?: RadarSeries | null, warnings?: WarningSummary[] }} PlaceData */
@@ -41,114 +40,100 @@ export const PARTS = {
  * @param {number} now
  * @param {{ date: string, part: Part }} choice
  */
-export function comparedSpan({ snapshot, series, warnings = [] }, now, { date, part }) {
-  const { zone } = snapshot;
-  const whole = boundsOf(date, { now, zone });
+export function comparedSpan(data, now, { date, part }) {
+  const { zone } = data.snapshot;
   const [from, to] = PARTS[part].hours.map((hour) => ceilTo(clockOn(date, zone)(hour), HOUR));
   if (to <= now) return 'over';
-  const timeline = timelineOver(snapshot, now, series, whole);
-  const day = dayOf(timeline, date);
+  const outlook = outlookOver(data, now, boundsOf(date, { now, zone }));
+  const day = dayOf(outlook, date);
   if (!day) return null;
 
-  const span = part === 'all' ? day.rest : spanOf(timeline, Math.max(from, now), to);
+  const span = part === 'all' ? day.rest : spanOf(outlook, Math.max(from, now), to);
   if (!span.hasTemperatures && part !== 'all') return null;
-  const bounds = { start: span.start, end: to };
-  const { high, low, condition, isPossible, rain, snow, gust, chance } = part === 'all' ? day : span;
+  const { high, low, condition, rain, snow, gust, chance } = part === 'all' ? day : span;
+  const found = part === 'all' ? day.found : findingsOf(outlook, span);
+  const isLight = [from + HOUR, to - 3 * HOUR].some((time) => isDaylight(outlook.summaries, time, zone));
   return {
-    ...{ high, low, condition, isPossible, rain, snow, gust, chance, from, to, zone },
-    isDay:
-      part === 'all'
-        ? day.isDay
-        : isDaylight(timeline.summaries, from + HOUR, zone) ||
-          isDaylight(timeline.summaries, to - 3 * HOUR, zone),
-    isDry: span.isDry && Number(span.chance) < UNSETTLED,
-    wet: episodesOf(timeline, bounds.start, to).map((spell) => within(spell, bounds)),
-    warning: warningsDuring(warnings, bounds.start, to).at(0),
-    hasBadAir: Number(timeline.air?.aqi) > LIMITS.poorAir && from < now + DAY,
+    high,
+    low,
+    condition,
+    rain,
+    snow,
+    gust,
+    chance,
+    zone,
+    span,
+    found,
+    isBrief: outlook.isBrief,
+    hours: { start: from, end: to },
+    isDay: part === 'all' ? day.isDay : isLight,
+    warning: found('warning').spells.at(0)?.warning,
   };
 }
 
 /**
- * The one place that is clearly the best for being outside, if there is one.
+ * The places that are clearly the best for being outside, or why none is. A leader whose forecast is brief may hide heat
+ * or unstable air, so it is only `unsettled` until its whole forecast is there.
  * @template Key
  * @param {[Key, Compared | 'over' | null][]} rows
- * @returns {Key | undefined}
+ * @returns {{ best: Key[], unsettled: Key[], why: string | null }}
  */
 export function bestAmong(rows) {
-  const scored = rows.flatMap(([key, row]) => {
-    if (!row || row === 'over') return [];
-    const comfort = comfortOf(row, row.isDry);
-    return comfort !== null ? { key, row, comfort } : [];
-  });
-  const [first, second] = scored.sort((a, b) => b.comfort - a.comfort);
-  if (!second || first.comfort < second.comfort + BEST.lead) return undefined;
-  const { isDry, warning, hasBadAir, gust, high, low } = first.row;
-  const isBearable = Number(high) < LIMITS.heat && Number(low) > LIMITS.cold && Number(gust) < BEST.gust;
-  return isDry && isBearable && !warning && !hasBadAir ? first.key : undefined;
+  const known = rows.flatMap(([key, row]) => (row && row !== 'over' ? { key, row } : []));
+  const fine = known
+    .filter(({ row }) => isInviting(row.found) && Number(row.gust) < LIMITS.gust.spoiling)
+    .flatMap(({ key, row }) => (comfortOf(row) === null ? [] : { key, row, comfort: Number(comfortOf(row)) }))
+    .sort((a, b) => b.comfort - a.comfort);
+  const leaders = fine.filter(({ comfort }) => comfort > fine[0].comfort - CLEAR_LEAD);
+  if (known.length < 2) return { best: [], unsettled: [], why: null };
+  if (leaders.length === 0) return { best: [], unsettled: [], why: 'No place is both dry and safe then.' };
+
+  const first = leaders.slice(0, MOST_BEST);
+  const unsettled = first.flatMap(({ key, row }) => (row.isBrief ? [key] : []));
+  if (unsettled.length) return { best: [], unsettled, why: 'The best place is not known yet.' };
+  if (leaders.length === known.length) return { best: [], unsettled, why: 'No place stands out.' };
+  return { best: first.map(({ key }) => key), unsettled, why: null };
 }
 
-/**
- * "Dry", or why that cannot be said of a span in which nothing is timed.
- * @param {Pick<Span, 'condition' | 'isPossible' | 'chance' | 'isDry'>} span
- */
-function describeUntimed(span) {
-  if (isWet(span.condition)) return String(labelOf(span));
-  if (Number(span.chance) >= UNSETTLED) return `Showers possible, ${formatPercent(span.chance)}`;
-  return span.isDry ? 'Dry' : 'Rain unknown';
-}
+/** @param {Findings} found */
+const describeDry = (found) => (isDry(found) ? 'Dry' : !found('thunder').worst && 'Rain unknown');
 
 /**
- * "Showers from 16:00 to 18:00 · 1.4 mm · gusts 41 km/h".
+ * "Rain from 16:00 to 18:00 · 1.4 mm · gusts 41 km/h", after its hazards.
  * @param {Compared} row
  * @param {Reader} reader
  */
 export function describeCompared(row, reader) {
-  const { wet, condition, gust } = row;
-  const parts = [];
-  if (wet.length) {
-    const [first, last] = [wet[0], wet[wet.length - 1]];
-    const window = {
-      ...last,
-      start: first.start,
-      hasBegun: first.hasBegun,
-      isBroken: last.isBroken || wet.length > 1,
-    };
-    const { name } = FALLS[(highest(wet, ({ water }) => water) ?? first).fall];
-    const when =
-      window.hasBegun && window.goesOn
-        ? window.isBroken
-          ? 'on and off'
-          : 'throughout'
-        : formatWindow(window, reader);
-    // The times are those of all that falls, of which thunder or ice may be a short part.
-    parts.push(isDangerous(condition) && labelOf(row) !== name && labelOf(row), `${name} ${when}`);
-  } else parts.push(describeUntimed(row));
+  const { found, span, gust } = row;
+  const describe = (/** @type {Parameters<typeof describeFinding>[0]} */ kind) =>
+    describeFinding(kind, found, reader, { within: span, whole: 'throughout' });
+  // A warning has a badge, and what falls is told next.
+  const hazards = hazardsIn(found).filter((kind) => kind !== 'warning' && kind !== 'downpour');
+  const falls = /** @type {const} */ (['rain', 'snow']).map(describe).filter(Boolean);
   const amounts = row.rain > 0 && row.snow > 0 ? dayFigures({ ...row, gust: null }, reader) : [];
-  parts.push(...(amounts.length ? amounts : [amountText(row, reader)]));
-  return [...parts, gust !== null && `gusts ${formatWind(gust, reader)}`].filter(Boolean).join(' · ');
+  return [
+    ...hazards.map(describe),
+    ...(found('wet').worst ? falls : [describeDry(found)]),
+    ...(amounts.length ? amounts : [amountText(row, reader)]),
+    gust !== null && !hazards.includes('gale') && `gusts ${formatWind(gust, reader)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 /**
- * "12:00–18:00".
- * @param {Compared} row
+ * @param {Outlook} outlook
  * @param {boolean} hour12
  */
-export const describeHours = ({ from, to, zone }, hour12) =>
-  [from, to].map((time) => formatHour(time, zone, hour12)).join('–');
-
-/**
- * @param {BareOutlook} timeline
- * @param {boolean} hour12
- */
-function describeNextRain(timeline, hour12) {
-  const { now, zone } = timeline;
-  const next = episodesOf(timeline).find(({ start }) => start < now + DAY);
-  if (!next) {
-    const words = describeUntimed(spanOf(timeline, now, now + DAY));
-    return words === 'Dry' ? 'Dry for 24 hours' : words;
-  }
-  const { name } = FALLS[next.fall];
-  return next.start > now ? `${name} from ${spokenTime(next.start, now, zone, hour12)}` : `${name} now`;
+function describeNextRain(outlook, hour12) {
+  const { now, zone } = outlook;
+  const found = findingsOf(outlook, { start: now, end: now + DAY });
+  const { spells } = found('wet');
+  const next = spells.find(({ isPossible }) => !isPossible) ?? spells.at(0);
+  if (!next) return isDry(found) ? 'Dry for 24 hours' : describeDry(found) || 'Storms could form';
+  const when = next.start > now ? `from ${spokenTime(next.start, now, zone, hour12)}` : 'now';
+  const chance = next.isPossible && next.chance ? `, ${formatPercent(next.chance)}` : '';
+  return `${capitalised(nameOf('wet', next))} ${when}${chance}`;
 }
 
 /**
@@ -157,9 +142,9 @@ function describeNextRain(timeline, hour12) {
  * @param {number} now
  * @param {Preferences} preferences
  */
-export function presentRow({ snapshot, series }, now, preferences) {
-  const timeline = timelineOver(snapshot, now, series, { start: now, end: now + DAY });
-  const { temp, condition, isDay, band } = timeline.present;
-  const line = `${describeHighAndLow(timeline, preferences)} · ${describeNextRain(timeline, preferences.hour12)}`;
+export function presentRow(data, now, preferences) {
+  const outlook = outlookOver(data, now, { start: now, end: now + DAY });
+  const { temp, condition, isDay, band } = outlook.present;
+  const line = `${describeHighAndLow(outlook, preferences)} · ${describeNextRain(outlook, preferences.hour12)}`;
   return { temp, condition, isDay, band, line };
 }

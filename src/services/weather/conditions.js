@@ -1,4 +1,5 @@
 /** @import { Reading } from '../contract/fields.js' */
+import { LIMITS } from './limits.js';
 
 /** @typedef {'clear' | 'partly' | 'cloudy' | 'fog' | 'rain' | 'snow' | 'ice' | 'thunder'} Group */
 /** @typedef {keyof typeof CONDITIONS} Condition */
@@ -56,9 +57,6 @@ export const isWet = (condition) => condition !== null && severity(condition) >=
 export const isDangerous = (condition) =>
   condition !== null && severity(condition) >= severity('coldDrizzle');
 
-/** In °C. */
-export const TOO_WARM_FOR_SNOW = 6;
-
 /**
  * Models report plain rain far below freezing, and snow far above it, so the temperature has a say.
  * @param {Reading} code
@@ -68,7 +66,7 @@ export const TOO_WARM_FOR_SNOW = 6;
 export function conditionOf(code, temp) {
   const condition = BY_CODE.get(code) ?? null;
   if (temp === null) return condition;
-  if (groupOf(condition) === 'snow' && temp > TOO_WARM_FOR_SNOW) return 'rain';
+  if (groupOf(condition) === 'snow' && temp > LIMITS.tooWarmForSnow) return 'rain';
   if (groupOf(condition) === 'rain' && temp < 0) return condition === 'drizzle' ? 'coldDrizzle' : 'coldRain';
   return condition;
 }

@@ -1,9 +1,13 @@
 /** @import { DayDetail } from './outlook/dayDetail.js' */
 /** @import { Reader } from './types.js' */
 import { labelOf } from './conditions.js';
-import { clockOfDay, describeWetWindow, formatLength } from './dayWords.js';
+import { clockOfDay, formatLength } from './dayWords.js';
+import { capitalised } from './findingWords.js';
+import { LIMITS } from './limits.js';
+import { joined } from './outlook/spells.js';
 import { amountText } from './periodWords.js';
 import { bandOf, SCALES } from './scales.js';
+import { formatSpan } from './spanWords.js';
 import { formatClock } from './time.js';
 import {
   formatPercent,
@@ -21,33 +25,64 @@ import {
 
 /** @type {Describe} */
 function precipitation(day, reader) {
+  const { found, fallen, rest } = day;
   const chance = day.chance !== null && `${formatPercent(day.chance)} chance`;
-  const untimed = !day.rest.hasAmounts && day.rain + day.snow > 0 && 'Not all of it is timed yet';
+  const untimed = !rest.hasAmounts && day.rain + day.snow > 0 && 'Not all of it is timed yet';
 
   /**
    * @param {'rain' | 'snow'} topic
-   * @param {string} amount
-   * @returns {DayTile}
+   * @returns {DayTile[]} None if there is nothing of it.
    */
-  const tile = (topic, amount) => ({
-    topic,
-    title: topic === 'snow' ? 'Snow' : 'Rain',
-    figure: day.hasAmounts ? amount : day[topic] > 0 ? `≥ ${amount}` : UNKNOWN,
-    lines: [
-      chance,
-      ...day.wet
-        .filter(({ family }) => (family === 'snow') === (topic === 'snow'))
-        .map((spell) => describeWetWindow(spell, reader)),
-      untimed,
-    ],
-  });
-
-  const hasSnow = day.snow > 0 || day.wet.some(({ family }) => family === 'snow');
-  const hasRain = day.rain > 0 || day.wet.some(({ family }) => family !== 'snow');
-  return [
-    ...(hasRain || !hasSnow ? [tile('rain', formatPrecip(day.rain, reader))] : []),
-    ...(hasSnow ? [tile('snow', formatSnow(day.snow, reader))] : []),
-  ];
+  function tile(topic) {
+    const amountOf = (/** @type {number} */ amount) =>
+      (topic === 'snow' ? formatSnow : formatPrecip)(amount, reader);
+    const kinds = /** @type {const} */ (['rain', 'ice', 'snow']).filter(
+      (kind) => (kind === 'snow') === (topic === 'snow'),
+    );
+    const spells = kinds.flatMap((kind) => joined(found(kind).spells.filter(({ isShowery }) => !isShowery)));
+    const hasFallen = fallen[topic] >= LIMITS.shown.amount;
+    const lines = spells
+      .sort((a, b) => a.start - b.start)
+      .map((spell) => {
+        const amount = topic === 'snow' ? spell.snow : spell.water;
+        const danger = spell.fall === 'freezingRain' ? 'freezing' : spell.fall === 'coldRain' && 'may freeze';
+        const parts = [
+          formatSpan(spell, reader, { within: rest }),
+          amount > 0 && amountOf(amount),
+          danger,
+          spell.isPossible && 'if it comes',
+        ];
+        return capitalised(parts.filter(Boolean).join(', '));
+      });
+    const figure = day.hasAmounts
+      ? amountOf(day[topic])
+      : day[topic] > 0
+        ? `≥ ${amountOf(day[topic])}`
+        : UNKNOWN;
+    const soFar = hasFallen && `${amountOf(fallen[topic])} fell earlier today`;
+    const isThere = day[topic] > 0 || spells.length > 0 || hasFallen;
+    const isUsual = topic === (Number(day.high) < 0 ? 'snow' : 'rain');
+    const isOnly = isUsual && day.rain + day.snow + fallen.rain + fallen.snow < LIMITS.shown.amount;
+    if (!isThere && !isOnly) return [];
+    if (hasFallen && day.hasAmounts && day[topic] === 0)
+      return [
+        {
+          topic,
+          title: capitalised(topic),
+          figure: amountOf(fallen[topic]),
+          lines: ['Fell earlier today', Number(day.chance) > 0 && `${chance} of more`],
+        },
+      ];
+    return [
+      {
+        topic,
+        title: capitalised(topic),
+        figure: hasFallen ? `${figure} more` : figure,
+        lines: [soFar, chance, ...lines, untimed],
+      },
+    ];
+  }
+  return [...tile('rain'), ...tile('snow')];
 }
 
 /** @type {Describe} */

@@ -1,16 +1,12 @@
-/** @import { DayDetail, Window } from './outlook/dayDetail.js' */
 /** @import { Day } from './outlook/days.js' */
-/** @import { Spell } from './outlook/types.js' */
 /** @import { Preferences, Reader } from './types.js' */
-import { labelOf } from './conditions.js';
+import { groupOf, labelOf } from './conditions.js';
+import { capitalised, listed, NAMES } from './findingWords.js';
+import { LIMITS } from './limits.js';
 import { WEEK } from './outlook/dayDetail.js';
-import { LIMITS } from './outlook/events.js';
-import { LEAST } from './outlook/week.js';
+import { formatSpells } from './spanWords.js';
 import { daysBetween, formatDate, formatHour, localDate, MINUTE, roundAsSpoken, weekday } from './time.js';
-import { formatPrecip, formatSnow, formatWind } from './units.js';
-
-/** @param {string} text */
-export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+import { formatPercent, formatPrecip, formatSnow, formatWind } from './units.js';
 
 /**
  * "Today" or "Friday".
@@ -18,9 +14,6 @@ export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
  * @param {Pick<Reader, 'now' | 'zone'>} reader
  */
 export const dayName = (date, { now, zone }) => (date === localDate(now, zone) ? 'Today' : weekday(date));
-
-/** @param {string[]} words */
-export const listed = (words) => [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 
 /**
  * "today and on Friday", "from Tuesday to Friday" or "every day"; or the same for the nights after those dates.
@@ -42,26 +35,26 @@ export function formatDays(dates, { now, zone }, part = 'day') {
 }
 
 /**
- * A rain code below 0 °C is never called freezing rain for certain.
- * @param {DayDetail} day
- */
-export const iceName = ({ wet, condition }) =>
-  wet.some(({ fall }) => fall === 'freezingRain') || condition?.startsWith('freezing')
-    ? 'Freezing rain'
-    : 'Rain that may freeze';
-
-/**
  * "22 mm rain", "13 cm snow" and "Gusts 105 km/h", for a day that has them.
  * @param {Pick<Day, 'rain' | 'snow' | 'gust'>} day
  * @param {Preferences} preferences
  */
 export function dayFigures({ rain, snow, gust }, preferences) {
   const figures = [];
-  if (rain >= LEAST.rain) figures.push(`${formatPrecip(rain, preferences)} rain`);
-  if (snow >= LEAST.snow) figures.push(`${formatSnow(snow, preferences)} snow`);
-  if (gust !== null && gust >= LIMITS.strongGust) figures.push(`Gusts ${formatWind(gust, preferences)}`);
+  if (rain >= LIMITS.rain.some) figures.push(`${formatPrecip(rain, preferences)} rain`);
+  if (snow >= LIMITS.snow.some) figures.push(`${formatSnow(snow, preferences)} snow`);
+  if (gust !== null && gust >= LIMITS.gust.strong) figures.push(`Gusts ${formatWind(gust, preferences)}`);
   return figures;
 }
+
+/**
+ * "Bitter cold", and the other dangers that neither a day's icon nor its figures show.
+ * @param {Day} day
+ */
+export const hiddenDangers = ({ found }) =>
+  /** @type {const} */ (['icyRoads', 'heat', 'cold']).flatMap((kind) =>
+    found(kind).worst ? capitalised(NAMES[kind].name) : [],
+  );
 
 /**
  * A time on a day that is named elsewhere, rounded as on Home.
@@ -71,44 +64,24 @@ export function dayFigures({ rain, snow, gust }, preferences) {
 export const clockOfDay = (time, { now, zone, hour12 }) => formatHour(roundAsSpoken(time, now), zone, hour12);
 
 /**
- * "from 14:00 to 17:00", "until 03:00", "from 20:00 on" or "all day", on a day that is named elsewhere.
- * @param {Window} window
- * @param {Reader} reader
- */
-export function formatWindow({ start, end, hasBegun, goesOn, isOpen, isBroken }, reader) {
-  const isNow = start <= reader.now;
-  let words;
-  if (!hasBegun) {
-    const from = `from ${clockOfDay(start, reader)}`;
-    words = goesOn ? `${from} on` : isOpen ? from : `${from} to ${clockOfDay(end, reader)}`;
-  } else if (goesOn) words = isNow ? 'for the rest of the day' : 'all day';
-  else if (isOpen) words = isNow ? 'for now' : 'at first';
-  else words = `until ${clockOfDay(end, reader)}`;
-  return isBroken ? `on and off ${words}` : words;
-}
-
-/**
  * A day's weather with its time, so that three wet hours do not read as a wet day: "Rain from 16:00 to 19:00".
- * @param {DayDetail} day
+ * @param {Day} day
  * @param {Reader} reader
  */
 export function describeDay(day, reader) {
   const label = labelOf(day) ?? 'Conditions unavailable';
-  return day.when ? `${label} ${formatWindow(day.when, reader)}` : label;
-}
-
-/**
- * "14:00 to 17:00, 6 mm". A spell whose amount is unknown has only its times.
- * @param {Spell & Window} spell
- * @param {Reader} reader
- */
-export function describeWetWindow(spell, reader) {
-  const when = capitalised(formatWindow(spell, reader).replace(/^from (?=.* to )/, ''));
-  if (spell.family === 'snow') return spell.snow ? `${when}, ${formatSnow(spell.snow, reader)}` : when;
-  const amount = spell.water ? `${when}, ${formatPrecip(spell.water, reader)}` : when;
-  return spell.family === 'ice'
-    ? `${amount}, ${spell.fall === 'coldRain' ? 'may freeze' : 'freezing'}`
-    : amount;
+  const kind = /** @type {const} */ (['thunder', 'ice', 'snow', 'rain']).find(
+    (each) => each === groupOf(day.condition),
+  );
+  const spells = kind && day.rest.hasAmounts ? day.found(kind).spells : [];
+  const told = spells.filter(({ isPossible, isShowery }) => isPossible === day.isPossible && !isShowery);
+  if (told.length === 0) return label;
+  const chance = day.isPossible && day.chance ? `, ${formatPercent(day.chance)}` : '';
+  const times = formatSpells(told, reader, { within: day.rest });
+  // Not every one of the day's storms need bring the hail.
+  return day.condition === 'hail'
+    ? `${labelOf({ ...day, condition: 'thunder' })} ${times}${chance}, with a risk of hail`
+    : `${label} ${times}${chance}`;
 }
 
 /**

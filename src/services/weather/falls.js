@@ -1,9 +1,7 @@
 /** @import { Reading } from '../contract/fields.js' */
 /** @import { Condition } from './conditions.js' */
 import { groupOf } from './conditions.js';
-
-/** The least amount, in mm, that makes a slot or an hour wet. */
-export const WET_MM = 0.1;
+import { LIMITS } from './limits.js';
 
 /** Where the provider gives no depth. */
 export const SNOW_CM_PER_MM = 0.7;
@@ -44,11 +42,8 @@ export function fallOf(condition, temp, snow) {
   return temp !== null && temp < 0 ? 'wintry' : 'rain';
 }
 
-/** Millimetres of water an hour from which rain is moderate, and over which it is heavy. */
-const RAIN_RATES = { moderate: 2.5, heavy: 7.6 };
-
-/** The same for snow, whose water makes seven times the depth. */
-const SNOW_RATES = { moderate: 0.8, heavy: 2 };
+/** @param {Fall} fall */
+const ratesOf = (fall) => LIMITS.rates[familyOf(fall) === 'snow' ? 'snow' : 'rain'];
 
 /**
  * @param {number} rate Millimetres of water an hour.
@@ -56,16 +51,10 @@ const SNOW_RATES = { moderate: 0.8, heavy: 2 };
  * @returns {Strength}
  */
 export function strengthOf(rate, fall) {
-  const { moderate, heavy } = familyOf(fall) === 'snow' ? SNOW_RATES : RAIN_RATES;
+  const { moderate, heavy } = ratesOf(fall);
   if (rate < moderate) return 'light';
   return rate > heavy ? 'heavy' : 'moderate';
 }
-
-/**
- * Whether a spell of rain is enough to flood low roads.
- * @param {{ strength: Strength, water: number }} spell
- */
-export const floods = ({ strength, water }) => water >= 25 || (strength === 'heavy' && water >= 10);
 
 /**
  * A bar's height from 0 to 1: light, moderate and heavy take a third each.
@@ -73,7 +62,7 @@ export const floods = ({ strength, water }) => water >= 25 || (strength === 'hea
  * @param {Fall} fall
  */
 export function barHeight(rate, fall) {
-  const { moderate, heavy } = familyOf(fall) === 'snow' ? SNOW_RATES : RAIN_RATES;
+  const { moderate, heavy } = ratesOf(fall);
   if (rate < moderate) return rate / moderate / 3;
   if (rate <= heavy) return (1 + (rate - moderate) / (heavy - moderate)) / 3;
   return Math.min(1, (1 + rate / heavy) / 3);

@@ -5,18 +5,13 @@
 /** @import { Preferences, Reader } from './types.js' */
 import { labelOf } from './conditions.js';
 import { SNOW_CM_PER_MM } from './falls.js';
+import { LIMITS } from './limits.js';
 import { floorTo, formatClock, formatHour, HOUR } from './time.js';
 import { formatPercent, formatPrecip, formatSnow, formatTemp, formatWind, windDirection } from './units.js';
 
-/** A smaller chance is left out where room is short. */
-const WORTH_SHOWING = 10;
-
-/** What rounds to a tenth of a millimetre. */
-const LEAST_SHOWN = 0.05;
-
 /** @param {Reading} chance */
 export const chanceText = (chance) =>
-  chance !== null && chance >= WORTH_SHOWING ? formatPercent(chance) : '';
+  chance !== null && chance >= LIMITS.shown.chance ? formatPercent(chance) : '';
 
 /**
  * The larger of an hour's rain and its snow; empty if it has neither.
@@ -25,7 +20,7 @@ export const chanceText = (chance) =>
  */
 export function amountText({ rain, snow }, preferences) {
   if (snow / SNOW_CM_PER_MM > rain) return `${formatSnow(snow, preferences)} snow`;
-  return rain >= LEAST_SHOWN ? formatPrecip(rain, preferences) : '';
+  return rain >= LIMITS.shown.amount ? formatPrecip(rain, preferences) : '';
 }
 
 /**

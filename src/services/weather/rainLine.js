@@ -1,13 +1,28 @@
 /** @import { NextTwoHours } from './outlook/nextTwoHours.js' */
-/** @import { Outlook, Spell } from './outlook/types.js' */
+/** @import { Spell } from './outlook/spells.js' */
+/** @import { Outlook } from './outlook/types.js' */
+/** @import { Listener } from './spanWords.js' */
 import { FALLS } from './falls.js';
+import { capitalised, nameOf, nameOfFall } from './findingWords.js';
+import { findingsAhead } from './outlook/findings.js';
 import { nextTwoHours } from './outlook/nextTwoHours.js';
 import { RAIN_WINDOW } from './outlook/pieces.js';
+import { LONGEST_BREAK } from './outlook/spells.js';
+import { formatSpan } from './spanWords.js';
 import { DAY, floorTo, HOUR, MINUTE, spokenTime } from './time.js';
 import { formatPercent } from './units.js';
+import { isAbout, warningsDuring } from './warnings.js';
+
+const FALLING = /** @type {const} */ (['thunderstorm', 'freezing_rain', 'heavy_rain', 'heavy_snow']);
 
 /** @param {number} span */
 const minutes = (span) => Math.max(1, Math.round(span / MINUTE));
+
+/** @type {(time: number, listener: Listener) => string} */
+const about = (time, { now, zone, hour12 }) => `about ${spokenTime(time, now, zone, hour12)}`;
+
+/** @param {(string | false | null | undefined)[]} parts */
+const said = (parts) => parts.flatMap((part) => part || []);
 
 /**
  * @param {Spell} spell
@@ -19,23 +34,6 @@ function duration({ end, isOpen }, now) {
   return span >= RAIN_WINDOW ? 'at least the next 2 hours' : `at least the next ${minutes(span)} min`;
 }
 
-/** @param {{ fall: keyof typeof FALLS }} what */
-const lowerName = ({ fall }) => FALLS[fall].name.toLowerCase();
-
-/**
- * The headline for two hours in which the slots time nothing.
- * @param {NextTwoHours} next
- */
-function untimedHeadline(next) {
-  if (next.state === 'unknown') return 'Rain timing unavailable';
-  if (next.state === 'showers')
-    return `${(next.step.hour.temp ?? 0) < 0 ? 'Snow showers' : 'Showers'} possible`;
-  if (next.state !== 'possible') return 'No rain in the next 2 hours';
-  const { mayFall, strength } = next.step;
-  if (!mayFall) return 'Thunderstorms possible';
-  return `${FALLS[mayFall][strength === 'light' || mayFall === 'coldRain' ? 'lightName' : 'name']} possible`;
-}
-
 /** @typedef {ReturnType<typeof sequelOf>} Sequel */
 
 /**
@@ -43,29 +41,61 @@ function untimedHeadline(next) {
  * @param {Spell} spell
  * @param {Outlook} outlook
  */
-export function sequelOf({ end, turns }, { events, spells, now }) {
-  const thunder = events.find((event) => event.type === 'thunder' && !event.isPossible && event.start < end);
-  const again = spells.at(1);
+export function sequelOf({ start, end, turns }, outlook) {
+  const [thunders, wet] = /** @type {const} */ (['thunder', 'wet']).map((kind) =>
+    findingsAhead(outlook)(kind).spells.filter(({ isPossible }) => !isPossible),
+  );
+  const thunder = thunders.find((each) => each.start < end && each.end > start);
+  const again = wet.find((each) => each.start > start && each.start < end + LONGEST_BREAK);
   return {
     thunderAt: thunder?.start ?? null,
-    turns,
-    again: again && again.start <= now + RAIN_WINDOW ? { fall: again.fall, time: again.start } : null,
+    turns: turns ?? null,
+    again: again ? { fall: again.fall, isFine: again.isFine, time: again.start } : null,
   };
 }
 
 /**
  * The same in words, for the card and the push alike.
  * @param {Sequel & { start: number }} sequel
- * @param {Pick<import('./types.js').Reader, 'now' | 'zone' | 'hour12'>} reader
+ * @param {Listener} listener
  */
-export function describeSequel({ start, thunderAt, turns, again }, { now, zone, hour12 }) {
-  const about = (/** @type {number} */ time) => `about ${spokenTime(time, now, zone, hour12)}`;
-  return {
-    thunder:
-      thunderAt === null ? null : thunderAt > start ? `Thunder from ${about(thunderAt)}` : 'With thunder',
-    turns: turns && `Turns to ${lowerName(turns)} ${about(turns.time)}`,
-    again: again && `More ${lowerName(again)} ${about(again.time)}`,
-  };
+export const describeSequel = ({ start, thunderAt, turns, again }, listener) => ({
+  thunder:
+    thunderAt !== null && (thunderAt > start ? `Thunder from ${about(thunderAt, listener)}` : 'With thunder'),
+  turns:
+    turns && `${turns.isFine ? 'Eases' : 'Turns'} to ${nameOfFall(turns)} ${about(turns.time, listener)}`,
+  again: again && `More ${nameOfFall(again)} ${about(again.time, listener)}`,
+});
+
+/**
+ * @param {Spell} spell
+ * @param {Listener} listener
+ */
+function describeLater(spell, listener) {
+  const { now } = listener;
+  const name = nameOfFall(spell);
+  if (spell.start <= now) return `${capitalised(name)} now`;
+  if (spell.start < floorTo(now, HOUR) + HOUR) return `${capitalised(name)} is forecast this hour`;
+  const isPlain = !spell.isFine && (spell.fall === 'rain' || spell.fall === 'snow');
+  return `${isPlain ? `Next ${name}` : `${capitalised(name)} from`} ${about(spell.start, listener)}`;
+}
+
+/**
+ * The headline and first detail for two hours in which nothing is sure.
+ * @param {NextTwoHours} next
+ * @param {Listener} listener
+ */
+function describeUnsure(next, listener) {
+  if (next.state !== 'possible')
+    return [next.state === 'dry' ? 'No rain in the next 2 hours' : 'Rain timing unavailable'];
+  const { step, maybe } = next;
+  const headline = step.mayFall ? capitalised(nameOf('wet', maybe)) : 'Thunderstorms possible';
+  const from = step.start > listener.now && `from ${about(step.start, listener)}`;
+  if (step.isDoubted)
+    return [`${headline} ${from || 'now'}`, 'It is forecast, but radar does not show it yet'];
+  if (step.isLingering) return [`${headline} ${from || 'now'}`, 'Radar last saw rain, and is late'];
+  const chance = maybe.chance ? `${formatPercent(maybe.chance)} chance` : null;
+  return [headline, capitalised(said([chance, formatSpan(maybe, listener)]).join(' '))];
 }
 
 /**
@@ -77,53 +107,43 @@ export function describeSequel({ start, thunderAt, turns, again }, { now, zone, 
  */
 export function rainLine(outlook, hour12) {
   const { now, zone, present } = outlook;
+  const listener = { now, zone, hour12 };
   const next = nextTwoHours(outlook);
   const { state, spell } = next;
-  const about = (/** @type {number} */ time) => `about ${spokenTime(time, now, zone, hour12)}`;
-  const said = (/** @type {(string | false | null | undefined)[]} */ parts) =>
-    parts.filter((part) => !!part).map(String);
 
   if (state === 'now' || state === 'soon') {
-    const { start, end, isOpen, fall } = spell;
-    const { thunder, turns, again } = describeSequel(
-      { start, ...sequelOf(spell, outlook) },
-      { now, zone, hour12 },
-    );
+    const { start, end, isOpen } = spell;
+    const { thunder, turns, again } = describeSequel({ start, ...sequelOf(spell, outlook) }, listener);
+    const when = state === 'now' ? `for ${duration(spell, now)}` : `starts in ${minutes(start - now)} min`;
     return {
       state,
       radarTime: spell.source === 'radar' ? outlook.radar?.time : undefined,
-      headline: `${FALLS[fall].name} ${state === 'now' ? `for ${duration(spell, now)}` : `starts in ${minutes(start - now)} min`}`,
-      details: said([thunder, turns, !isOpen && `Ends ${about(end)}`, again]),
+      headline: `${capitalised(nameOfFall(spell))} ${when}`,
+      details: said([
+        present.isThunderNear ? 'Thunder nearby now' : thunder,
+        turns,
+        !isOpen && `Ends ${about(end, listener)}`,
+        again,
+      ]),
     };
   }
 
-  if (next.state === 'possible' && next.step.isDoubted) {
-    const { mayFall, start } = next.step;
-    const name = FALLS[mayFall === 'coldRain' ? 'freezingRain' : (mayFall ?? 'rain')].name;
-    const headline = `${name} possible ${start > now ? `from ${about(start)}` : 'now'}`;
-    return { state, headline, details: ['It is forecast, but radar does not show it yet'] };
-  }
-
-  let later = null;
-  if (spell && spell.start < now + DAY) {
-    const { name } = FALLS[spell.fall];
-    if (spell.start <= now) later = `${name} now`;
-    else if (spell.start < floorTo(now, HOUR) + HOUR) later = `${name} is forecast this hour`;
-    else if (spell.fall === 'rain' || spell.fall === 'snow')
-      later = `Next ${lowerName(spell)} ${about(spell.start)}`;
-    else later = `${name} from ${about(spell.start)}`;
-  }
-  const headline = untimedHeadline(next);
-  if (present.ending && state !== 'unknown') {
-    const then = state === 'dry' ? 'Then dry for at least 2 hours' : headline;
-    return {
-      state: 'ending',
-      headline: `${FALLS[present.ending].name} is ending`,
-      details: said([then, later]),
-    };
-  }
-  const chance = next.state === 'showers' && `${formatPercent(next.step.chance)} chance`;
-  const from =
-    'step' in next && next.step.start > now && `${chance ? 'from' : 'From'} ${about(next.step.start)}`;
-  return { state, headline, details: said([said([chance, from]).join(' '), later]) };
+  // An agency that warns of rain, snow or ice knows what our forecast does not.
+  const isDoubtful =
+    state === 'dry' &&
+    warningsDuring(outlook.warnings, now, now + RAIN_WINDOW).some((warning) =>
+      FALLING.some((type) => isAbout(warning, type)),
+    );
+  const [headline, detail] = isDoubtful
+    ? ['Dry for now, by our own forecast']
+    : describeUnsure(next, listener);
+  const isTold = next.state === 'possible' && next.step.isDoubted;
+  const later = spell && !isTold && spell.start < now + DAY && describeLater(spell, listener);
+  if (!present.ending || state === 'unknown') return { state, headline, details: said([detail, later]) };
+  const then = state === 'dry' && !isDoubtful ? 'Then dry for at least 2 hours' : headline;
+  return {
+    state: 'ending',
+    headline: `${FALLS[present.ending].name} is ending`,
+    details: said([then, later]),
+  };
 }

@@ -39,7 +39,7 @@ export const SCALES = {
   humidity: {
     min: 0,
     bands: [
-      [29, 'Low', 'Skin and lips dry out'],
+      [29, 'Low', 'Wet things dry fast'],
       [59, 'Moderate', 'Wet things dry readily'],
       [84, 'High', 'Wet things dry slowly'],
       [100, 'Very high', 'Wet things hardly dry'],
@@ -48,25 +48,22 @@ export const SCALES = {
   cloud: {
     min: 0,
     bands: [
-      [19, 'Little', 'Most of the sky is open'],
-      [49, 'Some', 'More open sky than cloud'],
-      [79, 'Much', 'At least half the sky is covered'],
-      [100, 'Nearly full', 'Few gaps, if any'],
+      [19, 'Mostly clear', 'Most of the sky is open'],
+      [49, 'Partly cloudy', 'More open sky than cloud'],
+      [79, 'Mostly cloudy', 'At least half the sky is covered'],
+      [100, 'Overcast', 'Few gaps, if any'],
     ],
   },
   dewPoint: {
     min: -10,
     bands: [
-      [4, 'Crisp', 'The air holds little moisture'],
+      [4, 'Crisp', 'Far from sticky'],
       [15, 'Comfortable', 'The air does not feel sticky'],
       [20, 'Muggy', 'Sweat dries slowly'],
       [27, 'Oppressive', 'Sweat hardly cools you'],
     ],
   },
 };
-
-/** The UV index that rounds to the first of "High". */
-export const HIGH_UV = 5.5;
 
 /**
  * Bands are defined on whole numbers, which is how values are shown. The last has no upper end.

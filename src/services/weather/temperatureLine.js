@@ -6,7 +6,7 @@ import { formatTemp, formatTempChange } from './units.js';
 
 /**
  * "High 12° · Tonight −3°".
- * @param {import('./outlook/days.js').Calendar} outlook
+ * @param {Outlook} outlook
  * @param {Preferences} preferences
  */
 export function describeHighAndLow(outlook, preferences) {

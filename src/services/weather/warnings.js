@@ -1,7 +1,7 @@
 /** @import { AlertType } from '../contract/alerts.js' */
 /** @import { WarningSummary } from '../contract/warnings.js' */
 /** @import { Reader } from './types.js' */
-import { daySuffix, formatHour } from './time.js';
+import { formatSpan } from './spanWords.js';
 
 export const LEVELS = ['statement', 'advisory', 'watch', 'warning'];
 
@@ -83,22 +83,12 @@ export const warningsDuring = (warnings, from, to) =>
   warnings.filter(({ start, end }) => start < to && end > from);
 
 /**
- * "until 21:00" or "from 06:00 tomorrow until 18:00 on 9 Jan". An agency's times are never rounded.
- * @param {Pick<WarningSummary, 'start' | 'end' | 'isOpen'>} warning
- * @param {Pick<Reader, 'now' | 'zone' | 'hour12'>} reader
- */
-export function formatWarningTime({ start, end, isOpen }, { now, zone, hour12 }) {
-  const moment = (/** @type {number} */ time) => formatHour(time, zone, hour12) + daySuffix(time, now, zone);
-  return `${start > now ? `from ${moment(start)} ` : ''}until ${isOpen ? 'at least ' : ''}${moment(end)}`;
-}
-
-/**
  * "Flood Watch until 21:00".
  * @param {WarningSummary} warning
  * @param {Pick<Reader, 'now' | 'zone' | 'hour12'>} reader
  */
 export const describeWarning = (warning, reader) =>
-  `${warning.name[0].toUpperCase()}${warning.name.slice(1)} ${formatWarningTime(warning, reader)}`;
+  `${warning.name[0].toUpperCase()}${warning.name.slice(1)} ${formatSpan(warning, reader, { isExact: true })}`;
 
 /**
  * Who issued it. A made-up one is never put down to an agency.

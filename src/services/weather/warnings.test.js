@@ -5,6 +5,7 @@ import { ownText } from '../../../e2e/support/home.js';
 import { RIDE, warningOf } from '../../../e2e/support/plans.js';
 import { questionFor } from '../../../server/insights/question.js';
 import { outlookOf } from './outlook/outlook.js';
+import { rainLine } from './rainLine.js';
 import { offerOf } from './statements/offer.js';
 import { rewrapped } from './warnings.js';
 
@@ -12,13 +13,14 @@ const now = Date.parse('2027-01-05T09:00Z');
 const outlookWith = (...warnings) => outlookOf(constructedSnapshot({ now }), now, null, warnings);
 const TORNADO = warningOf(now, '2027-01-05T16:37Z');
 
-test('every text about its time leads with a warning, names its exact end, and says nothing cheerful', () => {
+test('every text about its time leads with a warning, and says nothing cheerful', () => {
   for (const kind of ['briefing', 'storm', 'morning', 'evening', 'day']) {
     const offer = offerOf(kind, outlookWith(TORNADO), { date: '2027-01-05', plans: [RIDE] });
+    // Home's banner gives the time.
+    const isOnHome = kind === 'briefing' || kind === 'storm';
     assert.match(
       ownText(offer),
-      /^(An|There is an) official Tornado Warning (is in force )?until 16:37/,
-      kind,
+      isOnHome ? /^[^.]* official Tornado Warning/ : /^[^.]* Tornado Warning until 16:37/,
     );
     assert.deepEqual(
       offer.statements.filter(({ statement }) => statement.tone !== 'bad' && statement.topic !== 'figures'),
@@ -48,4 +50,12 @@ test("an agency's words stay its own", () => {
   const text =
     'At 352 PM EDT, a severe thunderstorm was located over the town\nof Nanticoke.\n\n* WHAT...Hail that is as large as quarters, and gusts to 60\n* WHERE...Here';
   assert.equal(rewrapped(text), text.replace('town\nof', 'town of'));
+});
+
+test('the rain line promises no dry hours under a warning of rain or snow', () => {
+  const under = (name) => rainLine(outlookWith({ ...TORNADO, name }), false).headline;
+  assert.deepEqual(['Winter Storm Warning', 'Extreme Heat Warning'].map(under), [
+    'Dry for now, by our own forecast',
+    'No rain in the next 2 hours',
+  ]);
 });

@@ -84,7 +84,7 @@ test('several hazards share one text, and hail is only ever possible', () => {
 test('two storms are one spell across a short calm, and two after 2 calm hours', () => {
   const storms = (second) =>
     found(layers(during(13, 14, wet(2, 95)), during(second, second + 1, wet(3, 95))));
-  assert.match(textOf(storms(15)), /: Thunderstorms at times from 13:00 to 16:00, with 5 mm of rain\.$/);
+  assert.match(textOf(storms(15)), /: Thunderstorms on and off from 13:00 to 16:00, with 5 mm of rain\.$/);
   assert.match(
     textOf(storms(16)),
     /: Thunderstorms from 13:00 to 14:00, .*\. Thunderstorms from 16:00 to 17:00, /,
@@ -131,7 +131,7 @@ test('an entry reads from now while it is in force, and with its day once it is 
   );
 });
 
-test('a start to the minute is told as an estimate', () => {
+test("a start that is near is the rain line's, to the minute", () => {
   const ice = found(during(12, 13, wet(1, 66)), { slots: (minutes) => (minutes === 45 ? 0.4 : 0) });
-  assert.match(textOf(ice), / from about 12:34 to 12:45,/);
+  assert.match(textOf(ice), / from 12:34 to 12:45,/);
 });

@@ -1,14 +1,15 @@
 /** @import { RainWatch } from '../../contract/account.js' */
 /** @import { Source, Zone } from '../../contract/fields.js' */
-/** @import { Outlook, Spell } from '../outlook/types.js' */
+/** @import { Spell } from '../outlook/spells.js' */
+/** @import { Outlook } from '../outlook/types.js' */
 /** @import { Sequel } from '../rainLine.js' */
 /** @import { AlertReader } from './words.js' */
 import { formatLength } from '../dayWords.js';
-import { FALLS } from '../falls.js';
+import { capitalised, nameOfFall } from '../findingWords.js';
 import { nextTwoHours } from '../outlook/nextTwoHours.js';
 import { describeSequel, sequelOf } from '../rainLine.js';
+import { localTimeMark } from '../spanWords.js';
 import { formatClock, MINUTE } from '../time.js';
-import { localTimeMark } from './words.js';
 
 /** A push comes no sooner than this before the rain. */
 export const RAIN_NOTICE = 30 * MINUTE;
@@ -17,7 +18,7 @@ export const RAIN_NOTICE = 30 * MINUTE;
 const BRIEF = 15 * MINUTE;
 
 /**
- * @typedef {Pick<Spell, 'start' | 'end' | 'isOpen' | 'fall' | 'strength'> & Sequel &
+ * @typedef {Pick<Spell, 'start' | 'end' | 'isOpen' | 'fall' | 'isFine' | 'strength'> & Sequel &
  *   { isBrief: boolean, hasBegun: boolean, radarTime: number | null, zone: Zone, source: Source }} RainFacts
  */
 
@@ -30,10 +31,16 @@ export function rainSoon(outlook) {
   const { now, zone, radar } = outlook;
   const { state, spell } = nextTwoHours(outlook);
   if ((state !== 'soon' && state !== 'now') || spell.start > now + RAIN_NOTICE) return null;
-  const { start, end, isOpen, fall, strength } = spell;
+  const { start, end, isOpen, fall, isFine, strength } = spell;
   const seenBy = spell.source === 'radar' ? radar : null;
   return {
-    ...{ start, end, isOpen, fall, strength, zone },
+    start,
+    end,
+    isOpen,
+    fall,
+    isFine,
+    strength,
+    zone,
     ...sequelOf(spell, outlook),
     isBrief: strength === 'light' && !isOpen && end - start < BRIEF,
     hasBegun: start <= now && (seenBy?.isWet ?? true),
@@ -59,16 +66,16 @@ export function isWithinHours({ from, to }, zone, now) {
  * @param {AlertReader} reader
  */
 export function rainSoonText(rain, reader) {
-  const { start, end, isOpen, fall, strength, radarTime, zone } = rain;
+  const { start, end, isOpen, isFine, strength, radarTime, zone } = rain;
   const clock = (/** @type {number} */ time) => formatClock(time, zone, reader.hour12);
-  const { name } = FALLS[fall];
+  const name = nameOfFall(rain);
   const sentences = [
-    `Expect ${strength} ${name.toLowerCase()} for ${isOpen ? 'at least' : 'about'} ${formatLength(end - start)}`,
-    ...Object.values(describeSequel(rain, { ...reader, zone })).filter(Boolean),
+    `Expect ${isFine ? name : `${strength} ${name}`} for ${isOpen ? 'at least' : 'about'} ${formatLength(end - start)}`,
+    ...Object.values(describeSequel(rain, { ...reader, zone })).flatMap((words) => words || []),
     radarTime ? `From radar at ${clock(radarTime)}` : 'From the forecast',
   ];
   return {
-    headline: `${name} starts about ${clock(start)}${localTimeMark(zone, reader)}`,
+    headline: `${capitalised(name)} starts about ${clock(start)}${localTimeMark(zone, reader)}`,
     body: `${sentences.join('. ')}.`,
   };
 }

@@ -1,35 +1,21 @@
-/** @import { AlertType, Hazard } from '../../contract/alerts.js' */
+/** @import { Hazard } from '../../contract/alerts.js' */
 /** @import { Zone } from '../../contract/fields.js' */
 /** @import { WarningSummary } from '../../contract/warnings.js' */
 /** @import { Preferences } from '../types.js' */
-import { capitalised, listed } from '../dayWords.js';
-import { LIMITS } from '../outlook/events.js';
+import { capitalised, listed, nameOf, NAMES } from '../findingWords.js';
+import { LIMITS } from '../limits.js';
+import { formatSpan, localTimeMark } from '../spanWords.js';
 import { fill } from '../statements/fill.js';
-import { daySuffix, formatClock, formatHour, offsetAt } from '../time.js';
-import { creditOf, formatWarningTime } from '../warnings.js';
-
-/** As on the storm card, a weaker gust is not worth naming. */
-const NOTABLE_GUST = 35;
+import { creditOf } from '../warnings.js';
+import { ALERT_KINDS } from './hazards.js';
 
 const ONLY_A_FORECAST = 'This is a forecast, not an official warning.';
-
-/** @type {Record<AlertType, { name: string, possible: string }>} */
-const NAMES = {
-  thunderstorm: { name: 'thunderstorms', possible: 'storms could form' },
-  hail: { name: 'hail', possible: 'hail possible' },
-  freezing_rain: { name: 'freezing rain', possible: 'freezing rain possible' },
-  damaging_wind: { name: 'damaging wind', possible: 'damaging wind possible' },
-  heavy_rain: { name: 'heavy rain', possible: 'heavy rain possible' },
-  heavy_snow: { name: 'heavy snow', possible: 'heavy snow possible' },
-  dangerous_heat: { name: 'dangerous heat', possible: 'dangerous heat possible' },
-  dangerous_cold: { name: 'dangerous cold', possible: 'dangerous cold possible' },
-};
 
 /**
  * A later server can send a type that this app has no words for.
  * @param {Pick<Hazard, 'type'>} hazard
  */
-export const isKnownHazard = ({ type }) => type in NAMES;
+export const isKnownHazard = ({ type }) => type in ALERT_KINDS;
 
 /**
  * Few models forecast hail, so it is never stated as certain.
@@ -38,13 +24,14 @@ export const isKnownHazard = ({ type }) => type in NAMES;
 const isDoubtful = ({ type, isPossible }) => isPossible || type === 'hail';
 
 /** @param {Hazard} hazard */
-const nameOf = (hazard) => NAMES[hazard.type][isDoubtful(hazard) ? 'possible' : 'name'];
+const nameOfHazard = (hazard) => nameOf(ALERT_KINDS[hazard.type], { isPossible: isDoubtful(hazard) });
 
 /**
  * "Thunderstorms forecast" or "Storms could form".
  * @param {Hazard} hazard
  */
-export const headlineOf = (hazard) => capitalised(nameOf(hazard)) + (isDoubtful(hazard) ? '' : ' forecast');
+export const headlineOf = (hazard) =>
+  capitalised(nameOfHazard(hazard)) + (isDoubtful(hazard) ? '' : ' forecast');
 
 /**
  * A wording for how strong it is, to follow its time.
@@ -58,11 +45,11 @@ function strengthWording({ type, gust, rain, level, isPossible }) {
   if (type === 'dangerous_heat') return ', feeling as hot as {feels:temp}';
   if (type === 'dangerous_cold') return ', feeling as cold as {feels:temp}';
   if (type === 'freezing_rain')
-    return rain >= 0.1 ? ', with {rain:rain} that could glaze roads' : ', enough for a thin glaze';
+    return rain >= LIMITS.wet ? ', with {rain:rain} that could glaze roads' : ', enough for a thin glaze';
   const figures = [
     // A damaging gust has an alert of its own.
-    gust !== null && gust >= NOTABLE_GUST && gust < LIMITS.damagingGust && 'gusts to {gust:wind}',
-    rain >= 0.1 ? '{rain:rain} of rain' : isPossible && 'little or no rain',
+    gust !== null && gust >= LIMITS.gust.notable && gust < LIMITS.gust.damaging && 'gusts to {gust:wind}',
+    rain >= LIMITS.wet ? '{rain:rain} of rain' : isPossible && 'little or no rain',
   ].flatMap((figure) => figure || []);
   return (figures.length ? `, with ${listed(figures)}` : '') + (level ? `. Storm risk is ${level}` : '');
 }
@@ -79,33 +66,13 @@ const strengthOf = (hazard, reader) =>
  */
 
 /**
- * What must follow a time that is not on the reader's own clock.
- * @param {Zone} zone
- * @param {Pick<AlertReader, 'now' | 'ownOffset'>} reader
- */
-export const localTimeMark = (zone, { now, ownOffset }) =>
-  offsetAt(now, zone) === ownOffset ? '' : ' local time';
-
-/**
  * "from 16:00 to 18:00", on the place's clock.
  * @param {Hazard} hazard
  * @param {AlertReader} reader
  * @param {boolean} isOver Times that are past, or no longer forecast, are not told from now.
  */
-function timeOf(hazard, reader, isOver) {
-  const { start, end, zone, isBroken } = hazard;
-  const { now, hour12 } = reader;
-  const [firstDay, lastDay] = [start, end - 1].map((time) => daySuffix(time, now, zone));
-  const from = formatHour(start, zone, hour12) + (firstDay === lastDay ? '' : firstDay || ' today');
-  // "12 AM yesterday" would be the start of that day.
-  const to = formatClock(end, zone, false) === '00:00' ? 'midnight' : formatHour(end, zone, hour12);
-  const span = isOver
-    ? `from ${from} to ${to}${lastDay}`
-    : fill('{hazard:span}', { hazard }, { ...reader, zone });
-  // A start to the minute is an estimate, which radar may since have moved on Home.
-  const told = span.replace(/^from (?=\d+:(?!00|15|30|45))/, 'from about ');
-  return `${isBroken ? 'at times ' : ''}${told}${localTimeMark(zone, reader)}`;
-}
+const timeOf = (hazard, reader, isOver) =>
+  formatSpan(hazard, { ...reader, zone: hazard.zone }, { isOver }) + localTimeMark(hazard.zone, reader);
 
 /**
  * What stands under an inbox entry's headline.
@@ -123,10 +90,12 @@ export function alertText(hazards, reader) {
   const times = hazards.map((each) => timeOf(each, reader, false));
   const sentences = hazards.map((each, index) => {
     const time = times[index] === times[index - 1] ? 'at the same time' : times[index];
-    return `${capitalised(nameOf(each))} ${time}${strengthOf(each, reader)}.`;
+    return `${capitalised(nameOfHazard(each))} ${time}${strengthOf(each, reader)}.`;
   });
   const names = [
-    ...new Set(hazards.map((each) => (isDoubtful(each) ? 'possible ' : '') + NAMES[each.type].name)),
+    ...new Set(
+      hazards.map((each) => (isDoubtful(each) ? 'possible ' : '') + NAMES[ALERT_KINDS[each.type]].name),
+    ),
   ];
   return {
     headline: names.length === 1 ? headlineOf(hazards[0]) : capitalised(listed(names)),
@@ -140,7 +109,8 @@ export function alertText(hazards, reader) {
  * @param {Pick<AlertReader, 'now' | 'hour12' | 'ownOffset'>} reader
  */
 export const warningTime = (warning, reader) =>
-  formatWarningTime(warning, { ...reader, zone: warning.zone }) + localTimeMark(warning.zone, reader);
+  formatSpan(warning, { ...reader, zone: warning.zone }, { isExact: true }) +
+  localTimeMark(warning.zone, reader);
 
 /**
  * The push for an official warning: its name, when it holds, and the agency's own first words.

@@ -6,7 +6,7 @@
 /** @import { Notice, Recipient } from './types.js' */
 import { rainSoonText } from '../alerts/rainSoon.js';
 import { alertText, warningText } from '../alerts/words.js';
-import { listed } from '../dayWords.js';
+import { listed } from '../findingWords.js';
 import { changeText } from '../plans/words.js';
 import { SOURCE_WARNINGS } from '../sources.js';
 import { urgencyOf, VERDICTS } from './kinds.js';

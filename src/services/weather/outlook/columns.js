@@ -4,8 +4,10 @@
 /** @import { Condition } from '../conditions.js' */
 /** @import { DaySummary, Hour, Interval } from './types.js' */
 import { isCurrent } from '../age.js';
-import { conditionNamed, conditionOf, TOO_WARM_FOR_SNOW } from '../conditions.js';
+import { conditionNamed, conditionOf } from '../conditions.js';
+import { LIMITS } from '../limits.js';
 import { addDays, DAY, floorTo, HOUR, MINUTE, SLOT } from '../time.js';
+import { stormScore } from './stormScore.js';
 import { isDaylight } from './sun.js';
 
 const AIR_HOLDS_FOR = 3 * HOUR;
@@ -85,11 +87,24 @@ function readHours({ hours, zone }, summaries, now, bounds) {
       named: conditionOf(at(hours.code, index), coldest),
       coldest,
       precip: at(hours.precip, index),
-      snow: coldest !== null && coldest > TOO_WARM_FOR_SNOW ? null : at(hours.snow, index),
+      snow: coldest !== null && coldest > LIMITS.tooWarmForSnow ? null : at(hours.snow, index),
       chance: at(hours.chance, index),
     });
   }
   return rows;
+}
+
+/**
+ * The storm score where its data ends.
+ * @param {Snapshot} snapshot
+ */
+function lastInstabilityOf({ hours }) {
+  const length = Math.min(...[hours.cape, hours.lifted].map((column) => column.length || Infinity));
+  if (length === Infinity) return null;
+  const [cape, lifted, wind, wind80] = [hours.cape, hours.lifted, hours.wind, hours.wind80].map((column) =>
+    at(column, length - 1),
+  );
+  return { time: hours.start + length * HOUR, score: stormScore({ cape, lifted, wind, wind80 }) };
 }
 
 /** @typedef {ReturnType<typeof readColumns>} Readings */
@@ -110,5 +125,8 @@ export function readColumns(snapshot, now, bounds = { start: -Infinity, end: Inf
     slotFrom: (/** @type {number} */ start) => at(slots.precip, (start + SLOT - slots.start) / SLOT),
     current: current && isCurrent(current.time, now) ? current : null,
     air: now - fetchedAt < AIR_HOLDS_FOR ? air : null,
+    lastAir: air && { aqi: air.aqi, time: fetchedAt },
+    lastInstability: lastInstabilityOf(snapshot),
+    isBrief: snapshot.hours.feels.length + snapshot.hours.wind.length === 0,
   };
 }

@@ -1,52 +1,41 @@
 /** @import { Reading } from '../../contract/fields.js' */
 /** @import { Condition } from '../conditions.js' */
+/** @import { Findings } from './findings.js' */
 /** @import { Span, Timeline } from './span.js' */
 /** @import { DaySummary, Outlook, SunDay } from './types.js' */
 import { groupOf, isDangerous, worstOf } from '../conditions.js';
 import { SNOW_CM_PER_MM } from '../falls.js';
+import { LIMITS } from '../limits.js';
 import { ceilTo, clockOn, DAY, HOUR, localDate, localHour } from '../time.js';
-import { NIGHT } from './events.js';
+import { findingsOf } from './findings.js';
+import { NIGHT } from './frost.js';
 import { mostTelling, sampleAt, spanOf, stepsIn, usualSky } from './span.js';
-
-/** This much names the day at any hour: millimetres of rain, centimetres of snow. */
-const NAMES_THE_DAY = { rain: 5, snow: 2 };
-
-/** In daylight a smaller amount does, but not a trace. */
-const NAMES_THE_DAYLIGHT = 0.5;
-
-/** A high that came before people were up, and this far above the rest of the day, would mislead as "High". */
-const MISLEADS_FROM = 3;
-
-/** A smaller difference from yesterday is not felt. */
-const FELT_CHANGE = 3;
 
 /**
  * The high, the low and the UV index are the calendar day's. All else is of `rest`, which for today is the hours that
  * remain. Without `hasAmounts`, more may fall than `rain` and `snow` say.
  * @typedef {SunDay & Pick<Span, 'high' | 'highAt' | 'low' | 'chance' | 'rain' | 'snow' | 'gust' | 'uv' | 'condition' | 'isPossible'>
- *   & { isDay: boolean, hasAmounts: boolean, rest: Span }} Day
+ *   & { isDay: boolean, hasAmounts: boolean, rest: Span, found: Findings }} Day
  */
-
-/** @typedef {Timeline & Pick<Outlook, 'zone' | 'summaries'>} Calendar */
 
 /**
  * The provider names a day after its worst hour, so a dawn mist becomes a foggy day. This follows the daylight hours,
  * but never hides a hazard or a large amount.
- * @param {Calendar} outlook
+ * @param {Outlook} outlook
  * @param {Span} span
  * @returns {Condition | null}
  */
 function conditionOfDay(outlook, span) {
   const steps = stepsIn(outlook, span.start, span.end);
-  const isLarge = span.rain >= NAMES_THE_DAY.rain || span.snow >= NAMES_THE_DAY.snow;
+  const isLarge = span.rain >= LIMITS.rain.soaking || span.snow >= LIMITS.snow.names;
   // Today's row stands under the rain line and the hours, and must show whatever they do.
   const isToday = span.start === outlook.now;
   if (isDangerous(span.condition) || isLarge || (isToday && mostTelling(steps))) return span.condition;
 
   const daylight = steps.some(({ hour }) => hour.isDay) ? steps.filter(({ hour }) => hour.isDay) : steps;
-  const wet = daylight.filter(({ fall }) => fall);
-  const water = wet.reduce((sum, step) => sum + (step.water ?? NAMES_THE_DAYLIGHT), 0);
-  return water >= NAMES_THE_DAYLIGHT ? span.condition : usualSky(daylight);
+  const wet = daylight.filter(({ fall, mayFall }) => fall ?? mayFall);
+  const water = wet.reduce((sum, step) => sum + (step.water ?? (step.fall ? LIMITS.rain.trace : 0)), 0);
+  return water >= LIMITS.rain.trace ? span.condition : usualSky(daylight);
 }
 
 /**
@@ -62,7 +51,7 @@ export function boundsOf(date, { now, zone }) {
 }
 
 /**
- * @param {Calendar} outlook
+ * @param {Outlook} outlook
  * @param {DaySummary} summary
  * @returns {Day}
  */
@@ -105,21 +94,22 @@ function toDay(outlook, summary) {
     gust: rest.gust,
     uv: whole.hasTemperatures ? (whole.uv ?? summary.uv) : summary.uv,
     rest,
+    found: findingsOf(outlook, rest),
   };
 }
 
-/** @param {Calendar} outlook */
+/** @param {Outlook} outlook */
 function summariesAhead({ summaries, now, zone }) {
   const today = localDate(now, zone);
   return summaries.filter(({ date }) => date >= today);
 }
 
-/** @param {Calendar} outlook */
+/** @param {Outlook} outlook */
 export const datesOf = (outlook) => summariesAhead(outlook).map(({ date }) => date);
 
 /**
  * Today at the place, and the days after it.
- * @param {Calendar} outlook
+ * @param {Outlook} outlook
  * @param {number} [count]
  */
 export const daysOf = (outlook, count = Infinity) =>
@@ -128,7 +118,7 @@ export const daysOf = (outlook, count = Infinity) =>
     .map((summary) => toDay(outlook, summary));
 
 /**
- * @param {Calendar} outlook
+ * @param {Outlook} outlook
  * @param {string} date
  * @returns {Day | undefined} Unless it is over, or the forecast ends before it.
  */
@@ -139,7 +129,7 @@ export function dayOf(outlook, date) {
 
 /**
  * What is left of the night that follows a date.
- * @param {Calendar} outlook
+ * @param {Outlook} outlook
  * @param {string} date
  */
 export function nightAfter(outlook, date) {
@@ -149,7 +139,7 @@ export function nightAfter(outlook, date) {
 
 /**
  * The coming night, or what is left of the present one.
- * @param {Calendar} outlook
+ * @param {Outlook} outlook
  */
 export function nightOf(outlook) {
   const { now, zone } = outlook;
@@ -164,12 +154,12 @@ export function changeSinceYesterday(outlook) {
   const [today, yesterday] = [outlook.present.temp, sampleAt(outlook, outlook.now - DAY).temp];
   if (today === null || yesterday === null) return null;
   const change = Math.round((today - yesterday) * 1e6) / 1e6;
-  return Math.abs(change) >= FELT_CHANGE ? change : null;
+  return Math.abs(change) >= LIMITS.change.felt ? change : null;
 }
 
 /**
  * Whether today's high is long past, and far above anything that people will feel.
- * @param {Calendar} outlook
+ * @param {Outlook} outlook
  * @param {Day} today
  */
 export function isHighMisleading(outlook, { date, high, highAt }) {
@@ -177,5 +167,5 @@ export function isHighMisleading(outlook, { date, high, highAt }) {
   if (high === null || highAt >= Math.min(outlook.now, at(6))) return false;
   const waking = spanOf(outlook, at(6), at(24) - 1);
   const isKnown = spanOf(outlook, highAt, highAt + 1).high !== null && waking.hasTemperatures;
-  return isKnown && high - Number(waking.high) >= MISLEADS_FROM;
+  return isKnown && high - Number(waking.high) >= LIMITS.change.felt;
 }

@@ -3,6 +3,7 @@
 /** @import { Outlook } from './types.js' */
 import { floorTo, HOUR } from '../time.js';
 import { boundsOf } from './days.js';
+import { findingsAhead } from './findings.js';
 import { spanOf } from './span.js';
 import { isDaylight } from './sun.js';
 
@@ -31,11 +32,11 @@ function viewOf(outlook, time, start) {
  * @returns {HourView[]}
  */
 function thisHour(outlook) {
-  const { now, present, spells } = outlook;
+  const { now, present } = outlook;
   const rest = viewOf(outlook, floorTo(now, HOUR), now);
   const { temp, feels, wind, windDir, isDay, condition } = present;
   const first = { ...rest, temp, feels, wind, windDir, isDay, condition, isPossible: false };
-  const onset = spells[0]?.start;
+  const onset = findingsAhead(outlook)('wet').spells.find(({ isPossible }) => !isPossible)?.start ?? now;
   if (!(onset > now && onset < first.end)) return [first];
   return [
     { ...first, end: onset, chance: null, rain: 0, snow: 0 },

@@ -1,22 +1,19 @@
 /** @import { Reading } from '../../contract/fields.js' */
 /** @import { Fall } from '../falls.js' */
-/** @import { Outlook, Spell, Step } from './types.js' */
-import { HOUR } from '../time.js';
+/** @import { Spell } from './spells.js' */
+/** @import { Outlook, Step } from './types.js' */
+import { findingsAhead } from './findings.js';
 import { RAIN_WINDOW } from './pieces.js';
-import { highest } from './runs.js';
 import { stepsIn } from './span.js';
 
-/** From this chance on, dry slots are not enough to say that it stays dry. */
-const LIKELY = 50;
-
 /**
- * `now` and `soon` are timed by radar or the slots. `possible` has a step in which something may fall or thunder, and `showers`
- * one with a high chance. `spell` is the present or next one.
- * @typedef {{ state: 'now' | 'soon', spell: Spell } | { state: 'possible' | 'showers', step: Step, spell?: Spell }
+ * `now` and `soon` are timed by radar or the slots, and `spell` is theirs. Otherwise it is the next that is sure, and
+ * `maybe` is what the `step` in the window may bring.
+ * @typedef {{ state: 'now' | 'soon', spell: Spell } | { state: 'possible', step: Step, maybe: Spell, spell?: Spell }
  *   | { state: 'dry' | 'unknown', spell?: Spell }} NextTwoHours
  */
 
-/** @param {Pick<Step, 'source'>} what */
+/** @param {{ source?: Step['source'] }} what */
 const isTimed = ({ source }) => source === 'radar' || source === 'slot';
 
 /**
@@ -25,23 +22,31 @@ const isTimed = ({ source }) => source === 'radar' || source === 'slot';
  */
 export function nextTwoHours(outlook) {
   const { now } = outlook;
-  const spell = outlook.spells.at(0);
+  const found = findingsAhead(outlook);
+  const spell = found('wet').spells.find(({ isPossible }) => !isPossible);
   const window = stepsIn(outlook, now, now + RAIN_WINDOW);
-  const doubted = window.find(({ isDoubted }) => isDoubted);
-  if (doubted) return { state: 'possible', step: doubted, spell };
-  const untimedFrom = window.find((step) => !isTimed(step))?.start ?? Infinity;
-  if (spell && isTimed(spell) && spell.start <= now + RAIN_WINDOW && spell.start < untimedFrom) {
-    return { state: spell.start > now ? 'soon' : 'now', spell };
-  }
-  if (untimedFrom < Infinity) return { state: 'unknown', spell };
 
-  const possible = window.find((step) => step.mayFall || step.hasThunder);
-  if (possible) return { state: 'possible', step: possible, spell };
-  // An hour's chance may be for rain that the slots put after the window.
-  const dryHours = window.filter(({ hour }) => !spell || spell.start >= hour.time + HOUR);
-  const likeliest = highest(dryHours, ({ chance }) => chance);
-  if (likeliest && Number(likeliest.chance) >= LIKELY) return { state: 'showers', step: likeliest, spell };
-  return { state: 'dry', spell };
+  /**
+   * @param {Step} step
+   * @returns {NextTwoHours}
+   */
+  function possible(step) {
+    const maybe = found(step.mayFall ? 'wet' : 'thunder').spells.find(
+      ({ end }) => end > Math.max(step.start, now),
+    );
+    return { state: 'possible', step, spell, maybe: /** @type {Spell} */ (maybe) };
+  }
+
+  const doubted = window.find(({ isDoubted }) => isDoubted);
+  if (doubted) return possible(doubted);
+  const untimedFrom = window.find((step) => !isTimed(step))?.start ?? Infinity;
+  if (spell && isTimed(spell) && spell.start <= now + RAIN_WINDOW && spell.start < untimedFrom)
+    return { state: spell.start > now ? 'soon' : 'now', spell };
+  const lingering = window.find(({ isLingering }) => isLingering);
+  if (lingering) return possible(lingering);
+  if (untimedFrom < Infinity) return { state: 'unknown', spell };
+  const step = window.find(({ mayFall, hasThunder }) => mayFall || hasThunder);
+  return step ? possible(step) : { state: 'dry', spell };
 }
 
 /**

@@ -2,36 +2,43 @@
 /** @import { RadarSeries } from '../../contract/radar.js' */
 /** @import { WarningSummary } from '../../contract/warnings.js' */
 /** @import { Readings } from './columns.js' */
-/** @import { BareOutlook, Interval, Outlook, Present, Step } from './types.js' */
+/** @import { Interval, Outlook, Present, Step } from './types.js' */
 import { conditionOf, isWet } from '../conditions.js';
 import { fallOf } from '../falls.js';
 import { ceilTo, floorTo, HOUR, localDate, MINUTE, SLOT } from '../time.js';
 import { standing } from '../warnings.js';
 import { readColumns } from './columns.js';
-import { eventsOf } from './events.js';
+import { RAIN_WINDOW } from './pieces.js';
 import { readRadar } from './radar.js';
-import { spellsOf } from './spells.js';
+import { stepsIn } from './span.js';
 import { stepsOf } from './steps.js';
 import { bandAt, isDaylight } from './sun.js';
 
-/** What falls in an hour is named by the hours around it, so a part of the timeline is built with this much more. */
-const MARGIN = 12 * HOUR;
+/** Thunder, ice and frost depend on the hours around them, so a part of the timeline is built with this much more. */
+const MARGIN = 26 * HOUR;
 
 /**
  * The provider's current values while they hold, then this hour's forecast. What falls is the timeline's to say.
  * @param {Readings} readings
- * @param {Step} step The one that holds now.
+ * @param {Step[]} steps Those of the next two hours.
  * @param {Pick<Outlook, 'now' | 'zone'>} when
  * @returns {Present}
  */
-function presentOf({ current, summaries }, step, { now, zone }) {
+function presentOf({ current, summaries }, steps, { now, zone }) {
+  const [step] = steps;
   const { hour } = step;
   const temp = current?.temp ?? hour.temp;
   const seen = current && conditionOf(current.code, temp);
   const sunIsUp = isDaylight(summaries, now, zone);
   const sunHasCrossed = !current || sunIsUp !== isDaylight(summaries, current.time, zone);
   const isDay = sunHasCrossed || current.isDay === null ? sunIsUp : current.isDay === 1;
-  const isEnding = current && isWet(seen) && !step.fall && !step.isDoubted && now - current.time < SLOT;
+  const isEnding =
+    current &&
+    isWet(seen) &&
+    now - current.time < SLOT &&
+    !steps.some(({ fall, isDoubted }) => fall || isDoubted) &&
+    !step.mayFall;
+  const sky = isWet(seen) ? 'overcast' : (seen ?? step.sky);
   return {
     temp,
     feels: current?.feels ?? hour.feels,
@@ -42,69 +49,12 @@ function presentOf({ current, summaries }, step, { now, zone }) {
     humidity: current?.humidity ?? null,
     dewPoint: current?.dewPoint ?? null,
     cloud: current?.cloud ?? null,
-    condition: step.fall ? step.condition : isWet(seen) ? 'overcast' : (seen ?? step.sky),
+    condition: step.fall ? step.condition : sky,
+    sky,
+    isThunderNear: Boolean(step.isThunderNear),
     ending: isEnding ? fallOf(seen, temp, null) : null,
     isDay,
     band: bandAt(summaries, now, isDay),
-  };
-}
-
-/**
- * The timeline without its events, for a caller that needs none of them.
- * @param {Snapshot} snapshot
- * @param {number} now
- * @param {RadarSeries | null} [series]
- * @param {Interval} [bounds] Whole hours that hold now.
- * @returns {BareOutlook}
- */
-export function timelineOf(snapshot, now, series, bounds) {
-  const { zone, source, fetchedAt } = snapshot;
-  const readings = readColumns(snapshot, now, bounds);
-  const radar = readRadar(series, source, now);
-  const steps = stepsOf(readings, now, radar);
-  const step = /** @type {Step} */ (steps.find(({ end }) => end > now));
-  const present = presentOf(readings, step, { now, zone });
-  // The present is part of this hour, so no figure for the hour may be lower than what is measured now.
-  if (present.gust !== null) step.hour.gust = Math.max(step.hour.gust ?? 0, present.gust);
-  const hours = readings.rows.map(({ hour }) => hour);
-  return {
-    now,
-    zone,
-    source,
-    fetchedAt,
-    radar: radar && {
-      time: radar.time,
-      source: radar.source,
-      isWet: radar.dbzAt(floorTo(radar.time, MINUTE)) > 0,
-    },
-    present,
-    air: readings.air,
-    hours,
-    steps,
-    summaries: readings.summaries,
-  };
-}
-
-/** @param {number} now */
-const hoursAround = (now) => ({ start: floorTo(now, HOUR) - HOUR, end: floorTo(now, HOUR) + HOUR });
-
-/**
- * The timeline of one stretch alone, for a caller that reads many places.
- * @param {Snapshot} snapshot
- * @param {number} now
- * @param {RadarSeries | null | undefined} series
- * @param {Interval} stretch
- * @returns {BareOutlook}
- */
-export function timelineOver(snapshot, now, series, { start, end }) {
-  const bounds = { start: floorTo(start, HOUR) - 2 * MARGIN, end: ceilTo(end, HOUR) + MARGIN };
-  if (bounds.start <= now) return timelineOf(snapshot, now, series, bounds);
-  const readings = readColumns(snapshot, now, { ...bounds, start: bounds.start + MARGIN });
-  const hours = readings.rows.map(({ hour }) => hour);
-  return {
-    ...timelineOf(snapshot, now, series, hoursAround(now)),
-    hours,
-    steps: stepsOf(readings, now, null),
   };
 }
 
@@ -115,15 +65,59 @@ export function timelineOver(snapshot, now, series, { start, end }) {
  * @param {number} now
  * @param {RadarSeries | null} [series]
  * @param {WarningSummary[]} [warnings] The place's.
+ * @param {Interval} [bounds] Whole hours that hold now, if not all are needed.
  * @returns {Outlook}
  */
-export function outlookOf(snapshot, now, series, warnings = []) {
-  const timeline = timelineOf(snapshot, now, series);
+export function outlookOf(snapshot, now, series, warnings = [], bounds = undefined) {
+  const { zone, source, fetchedAt } = snapshot;
+  const readings = readColumns(snapshot, now, bounds);
+  const { air, lastAir, lastInstability, isBrief, summaries } = readings;
+  const radar = readRadar(series, source, readings, now);
+  const steps = stepsOf(readings, now, radar);
+  const near = stepsIn({ steps }, now, now + RAIN_WINDOW + 1);
+  const present = presentOf(readings, near, { now, zone });
+  // The present is part of this hour, so no figure for the hour may be lower than what is measured now.
+  if (present.gust !== null) near[0].hour.gust = Math.max(near[0].hour.gust ?? 0, present.gust);
+  // The hour's highest gust comes with its rain, if that has yet to begin.
+  const onset = near.findIndex(({ fall, hour }) => fall && hour === near[0].hour);
+  for (const step of near.slice(0, Math.max(0, onset)))
+    step.hour = { ...step.hour, gust: present.gust ?? step.hour.gust };
   return {
-    ...timeline,
-    spells: spellsOf(timeline.steps, now),
-    events: eventsOf(timeline),
+    now,
+    zone,
+    source,
+    fetchedAt,
+    present,
+    air,
+    lastAir,
+    lastInstability,
+    isBrief,
+    steps,
+    summaries,
+    radar: radar?.isFresh
+      ? { time: radar.time, source: radar.source, isWet: radar.dbzAt(floorTo(radar.time, MINUTE)) > 0 }
+      : null,
+    hours: readings.rows.map(({ hour }) => hour),
     warnings: standing(warnings, now),
+  };
+}
+
+/**
+ * The outlook of one stretch alone, for a caller that reads many places.
+ * @param {{ snapshot: Snapshot, series?: RadarSeries | null, warnings?: WarningSummary[] }} data
+ * @param {number} now
+ * @param {Interval} stretch
+ * @returns {Outlook}
+ */
+export function outlookOver({ snapshot, series, warnings }, now, { start, end }) {
+  const bounds = { start: floorTo(start, HOUR) - MARGIN, end: ceilTo(end, HOUR) + MARGIN / 2 };
+  if (bounds.start <= now + MARGIN / 2)
+    return outlookOf(snapshot, now, series, warnings, { ...bounds, start: -Infinity });
+  const readings = readColumns(snapshot, now, bounds);
+  return {
+    ...outlookOf(snapshot, now, series, warnings, { start: floorTo(now, HOUR) - HOUR, end: now }),
+    hours: readings.rows.map(({ hour }) => hour),
+    steps: stepsOf(readings, now, null),
   };
 }
 

@@ -20,7 +20,7 @@ const tomorrow = (...hourly) => home({ hourly: layers(...hourly) }).days[1];
 
 test('a code for this hour is not falling while the slots are dry, and every card has one start', () => {
   const slots = (minutes) => (minutes > 45 && minutes <= 120 ? 0.4 : 0);
-  const snow = home({ slots, hourly: layers(COLD, during(13, 16, wet(2, 73))) });
+  const snow = home({ slots, hourly: layers(COLD, during(13, 16, wet(0.4, 73))) });
   assert.deepEqual([snow.present.condition, snow.hours[0].condition], ['overcast', 'overcast']);
   assert.match(snow.rain, /^Snow starts in 49 min/);
   assert.match(snow.briefing, /from 14:49/);

@@ -3,10 +3,10 @@
 /** @import { HourRow, Readings } from './columns.js' */
 /** @import { Step } from './types.js' */
 import { conditionOf, isWet } from '../conditions.js';
-import { WET_MM } from '../falls.js';
+import { LIMITS } from '../limits.js';
 import { HOUR, MINUTE, SLOT } from '../time.js';
 
-/** The rain line's reach. Within it the slots alone say whether it is wet. */
+/** The rain line's reach. */
 export const RAIN_WINDOW = 2 * HOUR;
 
 /** How long the provider's current code stands for the present: its own quarter hour, and a forecast's fresh life. */
@@ -15,15 +15,15 @@ export const CODE_HOLDS_FOR = 2 * SLOT;
 const QUARTERS = [0, SLOT, 2 * SLOT, 3 * SLOT];
 
 /**
- * `isSnow` is what radar makes of it.
- * @typedef {Pick<Step, 'start' | 'end' | 'water' | 'rate' | 'source' | 'isDoubted' | 'isCutOff'> & { isWet: boolean, isSnow?: boolean }} Piece
+ * `isSnow` is what radar makes of it. `isHidden` is rain that the hour has and its quarters round away.
+ * @typedef {Pick<Step, 'start' | 'end' | 'water' | 'rate' | 'source' | 'isDoubted' | 'isLingering'> & { isWet: boolean, isSnow?: boolean, isHidden?: boolean }} Piece
  */
 
 /**
  * @param {Reading} mm
  * @returns {mm is number}
  */
-const isWetAmount = (mm) => mm !== null && mm >= WET_MM;
+const isWetAmount = (mm) => mm !== null && mm >= LIMITS.wet;
 
 /** @param {HourRow} row */
 export const isWetRow = ({ precip, snow, named }) =>
@@ -54,19 +54,26 @@ function fromHour(row, start, length) {
  * @param {number} start
  * @param {number} water
  * @param {Reading} before
+ * @param {number} scale What the amount is multiplied by, once it is timed.
  * @returns {Piece[]}
  */
-function fromSlot(start, water, before) {
+function fromSlot(start, water, before, scale) {
   const end = start + SLOT;
   /** @type {Piece} */
   const dry = { start, end, water: 0, rate: 0, isWet: false, source: 'slot' };
-  if (water < WET_MM) return [dry];
+  if (water < LIMITS.wet) return [dry];
   const previous = before ?? 0;
-  const share = isWetAmount(previous) ? 0 : Math.min((WET_MM - previous) / (water - previous), 0.5);
+  const share = isWetAmount(previous) ? 0 : Math.min((LIMITS.wet - previous) / (water - previous), 0.5);
   // To the minute, so that a countdown and a clock time always agree.
   const onset = start + Math.round((share * SLOT) / MINUTE + 1e-9) * MINUTE;
   // The amount is that of the whole quarter hour, however late in it the rain begins.
-  const wet = { ...dry, start: onset, water, rate: (water * HOUR) / SLOT, isWet: true };
+  const wet = {
+    ...dry,
+    start: onset,
+    water: water * scale,
+    rate: (water * scale * HOUR) / SLOT,
+    isWet: true,
+  };
   return onset > start ? [{ ...dry, end: onset }, wet] : [wet];
 }
 
@@ -79,21 +86,26 @@ function fromSlot(start, water, before) {
  */
 export function piecesOf(row, { slotFrom, current }, now) {
   const { time } = row.hour;
-  if (!isInWindow(row, now)) {
-    const own = QUARTERS.map((offset) => slotFrom(time + offset));
-    const neighbours = [slotFrom(time - SLOT), slotFrom(time + HOUR)];
-    // Further off, slots time an hour's rain but do not cancel it: a quarter of a light hour rounds to nothing.
-    if (own.every((mm) => mm === null) || ![...own, ...neighbours].some(isWetAmount)) {
+  const own = QUARTERS.map((offset) => slotFrom(time + offset));
+  const isNear = isInWindow(row, now);
+  if (!own.some(isWetAmount)) {
+    const isHidden = !own.includes(null) && isWetRow(row) && Number(row.precip ?? Infinity) < LIMITS.drizzle;
+    // The quarters of a light hour round to nothing, so the hour decides.
+    if (isHidden) return [{ ...fromHour(row, time, HOUR), source: 'slot', isHidden }];
+    // Further off, dry slots do not cancel an hour's rain, unless they only put it a little later.
+    if (!isNear && (own.includes(null) || !isWetAmount(slotFrom(time + HOUR))))
       return [fromHour(row, time, HOUR)];
-    }
   }
+  // The slots time it, and the hour gives the amount.
+  const sum = own.reduce((/** @type {number} */ total, mm) => total + (isWetAmount(mm) ? mm : 0), 0);
+  const scale = !own.includes(null) && sum > 0 && isWetAmount(row.precip) ? row.precip / sum : 1;
 
   const seen =
     current && now - current.time < CODE_HOLDS_FOR ? conditionOf(current.code, current.temp) : null;
   return QUARTERS.flatMap((offset) => {
     const start = time + offset;
     const water = slotFrom(start);
-    if (water !== null) return fromSlot(start, water, slotFrom(start - SLOT));
+    if (water !== null) return fromSlot(start, water, slotFrom(start - SLOT), scale);
     const piece = fromHour(row, start, SLOT);
     const isPresent = start <= now && now < piece.end;
     if (!isPresent || !seen || isWet(seen) === piece.isWet) return piece;

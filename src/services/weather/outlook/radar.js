@@ -3,8 +3,9 @@
 /** @import { RadarSeries } from '../../contract/radar.js' */
 /** @import { Piece } from './pieces.js' */
 import { RADAR_FRESH_FOR } from '../../contract/limits.js';
+import { LIMITS } from '../limits.js';
 import { rateOf } from '../reflectivity.js';
-import { floorTo, HOUR, MINUTE } from '../time.js';
+import { floorTo, HOUR, MINUTE, SLOT } from '../time.js';
 
 /** No piece of radar is longer, so that the rain line's bars follow its strength. */
 const LONGEST_PIECE = 5 * MINUTE;
@@ -12,23 +13,32 @@ const LONGEST_PIECE = 5 * MINUTE;
 /** @typedef {NonNullable<ReturnType<typeof readRadar>>} Radar */
 
 /**
- * The part of a series that is still to come; null if it is too old, or made up where the forecast is not.
+ * The part of a series that is still to come; null if it is made up where the forecast is not.
  * @param {RadarSeries | null | undefined} series
  * @param {Source} source The forecast's.
+ * @param {import('./columns.js').Readings} readings
  * @param {number} now
  */
-export function readRadar(series, source, now) {
-  if (!series || (series.source === 'sample' && source !== 'sample')) return null;
-  const { time, dbz, isSnow } = series;
+export function readRadar(series, source, { slotFrom }, now) {
   // A phone's clock may be a little behind.
-  if (now - time > RADAR_FRESH_FOR || time - now > 2 * MINUTE) return null;
+  if (!series || (series.source === 'sample' && source !== 'sample') || series.time - now > 2 * MINUTE)
+    return null;
+  const { time, dbz, isSnow } = series;
   const first = floorTo(time, MINUTE);
   // The last value is that of the last frame, where the hour ends.
   const [start, end] = [floorTo(now, MINUTE), first + (dbz.length - 1) * MINUTE];
   const indexOf = (/** @type {number} */ minute) => Math.max(0, (minute - first) / MINUTE);
   const dbzAt = (/** @type {number} */ minute) => dbz[indexOf(minute)];
+  const isFresh = now - time <= RADAR_FRESH_FOR;
   const seesRain = dbz.slice(indexOf(start), -1).some(Boolean);
-  return { time, source: series.source, start, end, isSnow, dbzAt, seesRain };
+
+  // Rain does not stop because radar's hour ends, or because its next frame is late. Wet slots know when it does.
+  const lastHeard = isFresh ? end - MINUTE : first + RADAR_FRESH_FOR;
+  const wetAfter = dbz.slice(indexOf(lastHeard), -1).findIndex(Boolean);
+  const from = isFresh ? end : lastHeard + wetAfter * MINUTE;
+  const isTakenOver = Number(slotFrom(floorTo(Math.max(from, now), SLOT))) >= LIMITS.wet;
+  const lingers = wetAfter < 0 || isTakenOver ? null : { start: from, end: lastHeard + LIMITS.goesOn.radar };
+  return { time, source: series.source, start, end, isSnow, dbzAt, seesRain, isFresh, lingers };
 }
 
 /**
@@ -49,7 +59,7 @@ function partOf(piece, start, end) {
  * @param {number} from
  * @param {number} to
  */
-function radarPieces({ dbzAt, isSnow, end: horizon }, from, to) {
+function radarPieces({ dbzAt, isSnow }, from, to) {
   /** @type {Piece[]} */
   const pieces = [];
   for (let start = from, end = from; start < to; start = end) {
@@ -60,7 +70,7 @@ function radarPieces({ dbzAt, isSnow, end: horizon }, from, to) {
       end += MINUTE;
     } while (end < to && end % LONGEST_PIECE !== 0 && dbzAt(end) > 0 === isWet);
     const rate = (water * HOUR) / (end - start);
-    pieces.push({ start, end, water, rate, isWet, source: 'radar', isSnow, isCutOff: end === horizon });
+    pieces.push({ start, end, water, rate, isWet, source: 'radar', isSnow });
   }
   return pieces;
 }
@@ -68,12 +78,12 @@ function radarPieces({ dbzAt, isSnow, end: horizon }, from, to) {
 /**
  * Radar that sees rain decides when it falls. Radar that sees none only casts doubt on the slots, since a gap in its
  * cover looks dry too.
+ * @param {Radar} radar
  * @param {Piece} piece
- * @param {Radar | null} radar
  * @returns {Piece[]}
  */
-export function withRadar(piece, radar) {
-  if (!radar || piece.end <= radar.start) return [piece];
+function timedBy(radar, piece) {
+  if (!radar.isFresh) return [piece];
   if (!radar.seesRain) {
     const isDoubted = piece.isWet && piece.source === 'slot' && piece.start < radar.start + HOUR;
     return [isDoubted ? { ...piece, isWet: false, isDoubted, water: 0 } : piece];
@@ -85,4 +95,20 @@ export function withRadar(piece, radar) {
     ...radarPieces(radar, from, to),
     ...partOf(piece, to, piece.end),
   ];
+}
+
+/**
+ * @param {Piece} piece
+ * @param {Radar | null} radar
+ * @returns {Piece[]}
+ */
+export function withRadar(piece, radar) {
+  if (!radar || piece.end <= radar.start) return [piece];
+  const { lingers, isSnow } = radar;
+  return timedBy(radar, piece).flatMap((each) => {
+    if (!lingers || each.isWet || each.end <= lingers.start || each.start >= lingers.end) return each;
+    const [from, to] = [Math.max(each.start, lingers.start), Math.min(each.end, lingers.end)];
+    const lingering = partOf({ ...each, isLingering: true, isSnow }, from, to);
+    return [...partOf(each, each.start, from), ...lingering, ...partOf(each, to, each.end)];
+  });
 }

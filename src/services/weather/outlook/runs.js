@@ -1,17 +1,20 @@
 /**
- * The unbroken runs of items that pass a test.
+ * The unbroken runs of items that pass a test. A test that gives another name begins another run.
  * @template Item
  * @param {Item[]} items
  * @param {(item: Item) => unknown} passes
  * @returns {Item[][]}
  */
 export function runsOf(items, passes) {
+  /** @type {Item[][]} */
   const runs = [];
-  let run = null;
+  let before;
   for (const item of items) {
-    if (!passes(item)) run = null;
-    else if (run) run.push(item);
-    else runs.push((run = [item]));
+    const result = passes(item);
+    const name = typeof result === 'string' ? result : Boolean(result);
+    if (name && name === before) runs[runs.length - 1].push(item);
+    else if (name) runs.push([item]);
+    before = name;
   }
   return runs;
 }
@@ -24,10 +27,13 @@ export function runsOf(items, passes) {
  * @returns {Item | undefined}
  */
 export function highest(items, valueOf) {
-  let [best, most] = [/** @type {Item | undefined} */ (undefined), -Infinity];
+  let best;
+  let most = -Infinity;
   for (const item of items) {
     const value = valueOf(item);
-    if (value !== null && value > most) [best, most] = [item, value];
+    if (value === null || !(value > most)) continue;
+    best = item;
+    most = value;
   }
   return best;
 }

@@ -15,7 +15,7 @@ import { highest, lowest, partOf, totalOf } from './runs.js';
  */
 
 /**
- * @param {Timeline} timeline
+ * @param {Pick<Outlook, 'steps'>} timeline
  * @param {number} from
  * @param {number} to
  */
@@ -68,12 +68,12 @@ export function samplesIn(timeline, from, to) {
  * @returns {Condition | null}
  */
 export function usualSky(steps) {
-  const known = steps.flatMap(({ sky, start, end }) => (sky ? [{ sky, length: end - start }] : []));
-  let left = known.reduce((sum, { length }) => sum + length, 0) / 2;
-  return (
-    known.sort((a, b) => severity(a.sky) - severity(b.sky)).find(({ length }) => (left -= length) < 0)?.sky ??
-    null
-  );
+  /** @type {Map<Condition, number>} */
+  const lengths = new Map();
+  for (const { sky, start, end } of steps) if (sky) lengths.set(sky, (lengths.get(sky) ?? 0) + end - start);
+  let left = [...lengths.values()].reduce((sum, length) => sum + length, 0) / 2;
+  const clearestFirst = [...lengths].sort(([a], [b]) => severity(a) - severity(b));
+  return clearestFirst.find(([, length]) => (left -= length) < 0)?.[0] ?? null;
 }
 
 /**
@@ -90,7 +90,10 @@ export function mostTelling(steps) {
   const families = ['rain', 'snow'].map((family) => steps.filter((step) => familyOf(step.fall) === family));
   /** @param {Step[]} wet */
   const amountOf = (wet) => (wet.length ? wet.reduce((sum, { water }) => sum + (water ?? 0), 0) : null);
-  return highest(highest(families, amountOf) ?? steps.filter(({ mayFall }) => mayFall), weight);
+  return highest(
+    highest(families, amountOf) ?? steps.filter(({ mayFall, isShowery }) => mayFall && !isShowery),
+    weight,
+  );
 }
 
 /**
@@ -128,16 +131,17 @@ export function spanOf(timeline, from, to) {
     uv: sunniest?.hour.uv ?? null,
     chance: highest(steps, ({ chance }) => chance)?.chance ?? null,
     /** Millimetres of what falls as a liquid. */
-    rain: totalOf(steps, (step) => (familyOf(step.fall) === 'snow' ? 0 : step.water), from, to),
+    rain: totalOf(
+      steps,
+      (step) => (familyOf(step.fall ?? step.mayFall) === 'snow' ? 0 : step.water),
+      from,
+      to,
+    ),
     /** Centimetres. */
     snow: totalOf(steps, (step) => step.snow, from, to),
     condition: telling?.condition ?? usualSky(steps),
     /** The condition is one that may not come about. */
     isPossible: telling !== undefined && !telling.fall,
-    /** Nothing falls, may fall or thunders, and that is known throughout. */
-    isDry:
-      !telling &&
-      totalOf(steps, (step) => (step.water === null ? 0 : step.end - step.start), from, to) >= to - from - 1,
     hasTemperatures: covers(({ hour }) => hour.temp !== null),
     hasAmounts: covers(({ water, source }) => water !== null || source === 'current'),
     hasConditions: covers(({ condition }) => condition !== null),

@@ -1,82 +1,101 @@
-/** @import { Fall, Family } from '../falls.js' */
-/** @import { Spell, Step } from './types.js' */
+// A spell is a stretch of one kind of weather.
+/** @import { Reading } from '../../contract/fields.js' */
+/** @import { WarningSummary } from '../../contract/warnings.js' */
+/** @import { Fall, Strength } from '../falls.js' */
+/** @import { Interval, Step } from './types.js' */
 import { familyOf } from '../falls.js';
 import { HOUR } from '../time.js';
-import { highest, runsOf, totalOf } from './runs.js';
-import { stepsIn } from './span.js';
+import { highest, totalOf } from './runs.js';
 
-/** People speak of rain with shorter breaks than this as one event. */
-const LONGEST_BREAK = 2 * HOUR;
+/**
+ * It holds only what lies within the span that was asked about.
+ * @typedef {object} Spell
+ * @property {number} start
+ * @property {number} end
+ * @property {boolean} isPossible The forecast does not commit to it.
+ * @property {number} value At its worst: a gust, a temperature, a score, an AQI, or what falls in an hour.
+ * @property {number} peakAt
+ * @property {boolean} [isOpen] The data or the span ends first, so no end may be named.
+ * @property {boolean} [isBroken] It has breaks.
+ * @property {boolean} [isAssumed] It goes on only because nothing says that it stops.
+ * @property {WarningSummary} [warning]
+ * @property {Fall} [fall] At its start. This and the rest are for what falls.
+ * @property {Strength} [strength] At its strongest.
+ * @property {number} water
+ * @property {number} snow
+ * @property {Reading} [chance]
+ * @property {boolean} [isShowery] Only its chance speaks for it.
+ * @property {boolean} [isFine] As light as drizzle throughout.
+ * @property {{ fall: Fall, time: number, isFine: boolean } | null} [turns] Its first change of family, or into fine rain.
+ * @property {Step['source']} [source] At its start.
+ */
+
+/** People speak of weather with shorter breaks than this as one spell. */
+export const LONGEST_BREAK = 3 * HOUR;
 
 const STRENGTHS = ['light', 'moderate', 'heavy'];
 
+/** @param {{ strength?: Strength | null }} each */
+const strengthRank = ({ strength }) => STRENGTHS.indexOf(strength ?? 'light');
+
+/** @param {Step} step */
+export const fallIn = ({ fall, mayFall }) => fall ?? mayFall;
+
 /**
- * @param {Step[]} wet With those that are over.
- * @param {Step[]} steps All of them.
- * @param {number} now
- * @returns {Spell}
+ * What falls in a run of steps.
+ * @param {Step[]} run
+ * @param {Interval} span
  */
-function toSpell(wet, steps, now) {
-  const ahead = wet.filter((step) => step.end > now);
-  const [first, last] = [ahead[0], ahead[ahead.length - 1]];
-  const fall = /** @type {Fall} */ (first.fall);
-  const turn = ahead.find((step) => familyOf(step.fall) !== familyOf(fall));
-  const peak = highest(ahead, (step) => STRENGTHS.indexOf(step.strength ?? '')) ?? first;
-  const after = steps[steps.indexOf(last) + 1];
+export function describeFall(run, { start, end }) {
+  const [first] = run;
+  const fall = /** @type {Fall} */ (fallIn(first));
+  const turn = run.find(
+    (step, index) =>
+      familyOf(fallIn(step)) !== familyOf(fall) ||
+      (step.isFine && !first.isFine && run.slice(index).every(({ isFine }) => isFine)),
+  );
   return {
-    start: Math.max(first.start, now),
-    end: last.end,
-    isOpen:
-      !after ||
-      last.source === 'current' ||
-      (Boolean(last.isCutOff) && !after.fall) ||
-      (after.water === null && !after.condition),
-    isBroken: ahead.some((step, index) => index > 0 && step.start > ahead[index - 1].end),
     fall,
-    family: /** @type {Family} */ (familyOf(fall)),
-    turns: turn?.fall ? { fall: turn.fall, time: turn.start } : null,
-    strength: peak.strength ?? 'light',
-    peakAt: Math.max(peak.start, now),
-    water: totalOf(wet, (step) => step.water, now, Infinity),
-    snow: totalOf(wet, (step) => step.snow, now, Infinity),
-    snowSoFar: totalOf(wet, (step) => step.snow, -Infinity, now),
+    strength: highest(run, strengthRank)?.strength ?? 'light',
+    water: totalOf(run, ({ water }) => water, start, end),
+    snow: totalOf(run, ({ snow }) => snow, start, end),
+    chance: highest(run, ({ chance }) => chance)?.chance ?? null,
+    isShowery: run.every(({ isShowery }) => isShowery),
+    isFine: run.every(({ isFine }) => isFine),
+    turns: turn
+      ? { fall: /** @type {Fall} */ (fallIn(turn)), time: turn.start, isFine: Boolean(turn.isFine) }
+      : null,
     source: first.source,
   };
 }
 
 /**
- * @param {Step[][]} runs
- * @param {number} now
+ * Spells of one kind as people speak of them: joined across short breaks. What is only possible stays apart from what is sure.
+ * @param {Spell[]} spells By their start.
+ * @param {number} [gap]
  */
-const notOver = (runs, now) => runs.filter((run) => run[run.length - 1].end > now);
-
-/**
- * The unbroken wet stretches that are not over.
- * @param {Step[]} steps
- * @param {number} now
- */
-export const spellsOf = (steps, now) =>
-  notOver(
-    runsOf(steps, (step) => step.fall),
-    now,
-  ).map((run) => toSpell(run, steps, now));
-
-/**
- * The same precipitation as people speak of it: split where it changes family, and joined across short breaks.
- * @param {import('./span.js').Timeline} outlook
- * @param {number} [from] With `to`, only what falls between these whole hours.
- * @param {number} [to]
- */
-export function episodesOf(outlook, from = -Infinity, to = Infinity) {
-  const { steps, now } = outlook;
-  /** @type {Step[][]} */
-  const episodes = [];
-  for (const step of stepsIn(outlook, from, to).filter(({ fall }) => fall)) {
-    const last = episodes.at(-1)?.at(-1);
-    const goesOn =
-      last && familyOf(last.fall) === familyOf(step.fall) && step.start - last.end < LONGEST_BREAK;
-    if (goesOn) episodes[episodes.length - 1].push(step);
-    else episodes.push([step]);
+export function joined(spells, gap = LONGEST_BREAK) {
+  /** @type {Spell[]} */
+  const all = [];
+  for (const next of spells) {
+    const last = all.findLast(({ isPossible }) => isPossible === next.isPossible);
+    if (!last || next.start - last.end >= gap) all.push({ ...next });
+    else {
+      const { value, peakAt } = Math.abs(next.value) > Math.abs(last.value) ? next : last;
+      Object.assign(last, {
+        value,
+        peakAt,
+        end: next.end,
+        isOpen: next.isOpen,
+        isBroken: last.isBroken || next.start > last.end,
+        water: last.water + next.water,
+        snow: last.snow + next.snow,
+        strength: highest([last, next], strengthRank)?.strength,
+        chance: highest([last, next], ({ chance }) => chance ?? null)?.chance ?? null,
+        isShowery: last.isShowery && next.isShowery,
+        isFine: last.isFine && next.isFine,
+      });
+    }
   }
-  return notOver(episodes, now).map((run) => toSpell(run, steps, now));
+  return all;
 }

@@ -1,20 +1,18 @@
-// Decides what falls in each wet piece, and what becomes of a code that the amounts do not bear out.
+// Decides what falls in each wet piece, how sure that is, and what becomes of a code that the amounts do not bear out.
 /** @import { Condition, Group } from '../conditions.js' */
 /** @import { HourRow, Readings } from './columns.js' */
 /** @import { Piece } from './pieces.js' */
 /** @import { Radar } from './radar.js' */
 /** @import { Step } from './types.js' */
-import { conditionOf, groupOf, isDangerous, isWet, TOO_WARM_FOR_SNOW } from '../conditions.js';
+import { conditionOf, groupOf, isDangerous, isWet } from '../conditions.js';
 import { conditionOfFall, fallOf, familyOf, SNOW_CM_PER_MM, strengthOf } from '../falls.js';
+import { LIMITS } from '../limits.js';
 import { floorTo, HOUR, SLOT } from '../time.js';
 import { CODE_HOLDS_FOR, isInWindow, isWetRow, piecesOf, RAIN_WINDOW } from './pieces.js';
 import { withRadar } from './radar.js';
 import { runsOf } from './runs.js';
 
-/** Four slots that each round to nothing can hold this much. */
-const HIDDEN_IN_SLOTS = 0.4;
-
-/** @typedef {HourRow & { pieces: Piece[], isWetAhead: boolean }} CutRow */
+/** @typedef {HourRow & { pieces: Piece[] }} CutRow */
 
 /**
  * The current code names this hour's weather where the hour's own code is milder.
@@ -69,7 +67,18 @@ function describeWet({ start, end, water, rate }, row, named) {
  * @param {HourRow} row
  */
 const namedByRadar = ({ isSnow }, { coldest }) =>
-  isSnow && (coldest ?? 0) <= TOO_WARM_FOR_SNOW ? 'snow' : null;
+  isSnow && (coldest ?? 0) <= LIMITS.tooWarmForSnow ? 'snow' : null;
+
+/**
+ * Whether the provider has just seen a thunderstorm whose rain the slots bear out.
+ * @param {Readings} readings
+ * @param {number} now
+ */
+const hasJustThundered = ({ current, slotFrom }, now) =>
+  current !== null &&
+  now - current.time < SLOT &&
+  groupOf(conditionOf(current.code, null)) === 'thunder' &&
+  Number(slotFrom(current.time - SLOT)) >= LIMITS.wet;
 
 /**
  * The timeline.
@@ -81,67 +90,76 @@ const namedByRadar = ({ isSnow }, { coldest }) =>
 export function stepsOf(readings, now, radar) {
   /** @type {CutRow[]} */
   const rows = readings.rows.map((row) => {
-    const pieces = piecesOf(row, readings, now).flatMap((piece) => withRadar(piece, radar));
-    const isWetAhead = pieces.some((piece) => (piece.isWet || piece.isDoubted) && piece.end > now);
-    return { ...row, named: namedNow(row, readings, now), pieces, isWetAhead };
+    const pieces = piecesOf(row, readings, now);
+    const { hour, coldest, precip, snow, chance } = row;
+    return {
+      hour,
+      coldest,
+      precip,
+      snow,
+      chance,
+      named: namedNow(row, readings, now),
+      pieces: radar ? pieces.flatMap((piece) => withRadar(piece, radar)) : pieces,
+    };
   });
   const dryHazards = new Set([...dryHoursOf(rows, 'thunder', now), ...dryHoursOf(rows, 'ice', now)]);
-  const isWindowWet = rows.some(({ pieces }) =>
-    pieces.some(
-      ({ isWet: wet, isDoubted, start, end }) =>
-        (wet || isDoubted) && end > now && start <= now + RAIN_WINDOW,
-    ),
-  );
+  const isThunderNear = hasJustThundered(readings, now);
+  let followsTimedRain = false;
+
+  /**
+   * Radar and the slots of the next two hours are believed. The end of those two hours ends no spell.
+   * @param {Piece} piece
+   * @param {CutRow} row
+   */
+  function isSure({ start, end, source, isWet: wet, isHidden }, { chance }) {
+    followsTimedRain =
+      wet && source !== 'hour' && !isHidden && (start <= now + RAIN_WINDOW || followsTimedRain);
+    return followsTimedRain || end <= now || (chance ?? LIMITS.sureChance) >= LIMITS.sureChance;
+  }
 
   return rows.flatMap((row, index) => {
     const { hour, pieces } = row;
-    const hasWetPiece = pieces.some((piece) => piece.isWet || piece.isDoubted);
-    const sky = isWet(row.named) || (hasWetPiece && !row.named) ? 'overcast' : row.named;
+    const wetPieces = pieces.filter((piece) => piece.isWet || piece.isDoubted);
+    const sky = isWet(row.named) || (wetPieces.length > 0 && !row.named) ? 'overcast' : row.named;
     // A slot can be wet in an hour whose code is dry. The hours beside it then say what falls.
     const named =
       [row, rows[index + 1], rows[index - 1]].find((each) => each && isWet(each.named))?.named ?? null;
-    const isDryHazard = dryHazards.has(row);
-    const isDoubtful = isWetRow(readings.rows[index]) && !hasWetPiece && !isWindowWet && isInWindow(row, now);
-    // The hour's chance is no longer about what is left once its rain is over, or about rain that it did not expect.
-    const chance =
-      hasWetPiece && (!isWetRow(row) || (!row.isWetAhead && isInWindow(row, now))) ? null : row.chance;
+    const hasAmount = isWetRow(readings.rows[index]);
+    // Finer data has taken the hour's rain to another time, or has found rain that the hour did not expect.
+    const isOverruled = wetPieces.length
+      ? !hasAmount || (isInWindow(row, now) && wetPieces.every(({ end }) => end <= now))
+      : hasAmount &&
+        (pieces.some(({ source }) => source === 'radar') ||
+          Boolean(rows[index + 1]?.pieces[0].isWet && rows[index + 1].pieces[0].source !== 'hour'));
+    const chance = isOverruled ? null : row.chance;
+    const isOpenToRain = wetPieces.length === 0 && !isOverruled;
 
     return pieces.map((piece) => {
-      const { start, end, water, rate, source, isDoubted, isCutOff } = piece;
+      const { start, end, water, rate, source, isDoubted, isLingering } = piece;
+      const isFine = source !== 'radar' && Boolean(rate) && Number(rate) < LIMITS.drizzle;
       /** @type {Step} */
+      // prettier-ignore
       const step = {
-        start,
-        end,
-        hour,
-        source,
-        sky,
-        chance,
-        water,
-        rate,
-        isDoubted,
-        isCutOff,
-        snow: 0,
-        condition: sky,
-        fall: null,
-        mayFall: null,
-        strength: null,
-        hasThunder: false,
+        start, end, hour, source, sky, chance, water, rate, isDoubted, isLingering, isFine,
+        snow: 0, condition: sky, fall: null, mayFall: null, strength: null, hasThunder: false,
       };
-      if (piece.isWet) return Object.assign(step, describeWet(piece, row, named ?? namedByRadar(piece, row)));
-      if (isDoubted) {
-        const { fall, strength, condition, hasThunder } = describeWet(piece, row, named);
-        return Object.assign(step, { mayFall: fall, strength, condition, hasThunder });
+      const isCertain = isSure(piece, row);
+      if (piece.isWet || isDoubted || isLingering) {
+        const { fall, ...wet } = describeWet(piece, row, named ?? namedByRadar(piece, row));
+        return Object.assign(step, wet, piece.isWet && isCertain ? { fall } : { mayFall: fall });
       }
-      if (isDryHazard && groupOf(row.named) === 'thunder') {
-        return Object.assign(step, { hasThunder: true, condition: row.named });
-      }
-      if (!isDryHazard && !isDoubtful) return step;
-      step.mayFall = fallOf(named, row.coldest, row.snow);
-      step.strength = (row.precip ?? 0) < 1 ? 'light' : 'moderate';
-      step.condition = conditionOfFall(step.mayFall, 'light', step.strength === 'light' ? 'drizzle' : named);
-      if (row.precip !== null && row.precip < HIDDEN_IN_SLOTS && step.mayFall === 'rain') {
-        step.water = (row.precip * (end - start)) / HOUR;
-      }
+      if (end <= now) return step;
+      // Lightning stays a danger for half an hour after the last thunder.
+      if (isThunderNear && start < Number(readings.current?.time) + CODE_HOLDS_FOR)
+        return Object.assign(step, { hasThunder: true, isThunderNear });
+      if (dryHazards.has(row) && groupOf(row.named) === 'thunder')
+        Object.assign(step, { hasThunder: true, condition: row.named });
+      else if (dryHazards.has(row) || (isOpenToRain && hasAmount)) {
+        step.mayFall = fallOf(named, row.coldest, row.snow);
+        step.strength = (row.precip ?? 0) < LIMITS.rain.some ? 'light' : 'moderate';
+        step.condition = conditionOfFall(step.mayFall, 'light', named);
+      } else if (isOpenToRain && Number(chance) >= LIMITS.possibleChance)
+        Object.assign(step, { mayFall: Number(row.coldest) < 0 ? 'snow' : 'rain', isShowery: true });
       return step;
     });
   });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { constructedOutlook, during, layers, stamps, wet } from '../../../../e2e/support/forecasts.js';
 import { homeOf } from '../../../../e2e/support/home.js';
-import { stormLevel, stormScore } from './storm.js';
+import { stormLevel, stormScore } from './stormScore.js';
 
 /** The forecast is read at 14:00. */
 const home = (...hourly) => homeOf(constructedOutlook({ slotCount: 9, hourly: layers(...hourly) }));
@@ -51,7 +51,7 @@ test('shear alone is elevated, and the words say windy with thunderstorms unlike
 });
 
 test('a high score with no rain says that storms could form', () => {
-  assert.match(home(stamps(16, 16, SEVERE)).storm, /storms could form/i);
+  assert.match(home(stamps(16, 16, SEVERE)).storm, /No storm is forecast yet, but strong ones could form/);
 });
 
 test('thunder leaves the level alone, and leads the words', () => {
@@ -68,7 +68,7 @@ test('thunder in the current code counts, though no hour has it', () => {
 test('a thunder code with no rain and a low chance could form, with little rain', () => {
   const { storm, briefing } = home(during(18, 20, { weather_code: 95, precipitation_probability: 19 }));
   for (const text of [storm, briefing])
-    assert.match(text, /could form from 18:00 to 20:00, (though )?with little rain/);
+    assert.match(text, /could form from 18:00 to 20:00, with little rain/);
 });
 
 test('a missing term adds 0 and makes the data partial', () => {

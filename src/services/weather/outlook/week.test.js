@@ -10,7 +10,7 @@ import {
 } from '../../../../e2e/support/forecasts.js';
 import { IMPERIAL, METRIC, ownText } from '../../../../e2e/support/home.js';
 import { tilesOf } from '../dayTiles.js';
-import { describeDay } from '../dayWords.js';
+import { describeDay, hiddenDangers } from '../dayWords.js';
 import { marksOf } from '../notableDays.js';
 import { readerOf } from '../reader.js';
 import { offerOf } from '../statements/offer.js';
@@ -77,11 +77,11 @@ test("a day's hours, totals, row on Home and mention in the week all agree", () 
     [2, 2, 2],
   );
   assert.equal(daysOf(outlook)[4].rain, 6);
-  assert.equal(tilesOn(outlook, SATURDAY).rain, '6 mm | 90% chance | 14:00 to 17:00, 6 mm');
+  assert.equal(tilesOn(outlook, SATURDAY).rain, '6 mm | 90% chance | From 14:00 to 17:00, 6 mm');
   assert.equal(describeDay(dayDetail(outlook, SATURDAY), readerFor(outlook)), 'Rain from 14:00 to 17:00');
   assert.equal(marksIn(outlook)[4], 'Wettest: 6 mm, from 14:00 to 17:00');
-  assert.match(weekly(outlook), /on Saturday, with 6 mm|6 mm, falls on Saturday/);
-  assert.match(note(outlook, SATURDAY), /until 14:00/);
+  assert.match(weekly(outlook), /[Ll]ight rain on Saturday from 14:00 to 17:00/);
+  assert.equal(note(outlook, SATURDAY), 'Dry at first, then light rain for about 3 hours.');
 });
 
 test('where hours fall on the half hour, rain over midnight counts for the day whose row shows it', () => {
@@ -103,7 +103,7 @@ test('rain that began the day before, goes on past midnight or has breaks says s
   );
   assert.equal(
     tilesOn(outlook, WEDNESDAY).rain,
-    '9 mm | 90% chance | Until 03:00, 3 mm | On and off from 10:00 to 13:00, 2 mm | From 20:00 on, 4 mm',
+    '9 mm | 90% chance | Until 03:00, 3 mm | On and off from 10:00 to 13:00, 2 mm | From 20:00, 4 mm',
   );
 });
 
@@ -158,7 +158,7 @@ test('an even week says so, and marks no day', () => {
   const dailyRain = ({ hour, day }) => (hour === 23 ? wet(3 + (day % 2)) : {});
   for (const outlook of [constructedOutlook(), grey(uneven), grey(dailyRain)]) {
     assert.deepEqual(marksIn(outlook), Array(7).fill(''));
-    assert.match(weekly(outlook), /^(No day stands out this week|It is an even week)/);
+    assert.match(weekly(outlook), /^(No day stands out|An even week)/);
   }
 });
 
@@ -166,21 +166,26 @@ for (const [what, hourly, expected, said] of [
   [
     'thunder',
     during(62, 64, wet(0.2, 95)),
-    'Storms: Thunder from 14:00 to 16:00',
+    'Storms: Thunderstorms from 14:00 to 16:00',
     /[Tt]hunder.* on Thursday/,
   ],
   [
     'freezing rain',
     during(54, 56, wet(0.2, 66)),
-    'Ice: Freezing rain from 06:00 to 08:00',
-    /[Ff]reezing rain.* on Thursday/,
+    'Ice: Freezing drizzle from 06:00 to 08:00',
+    /freeze on the roads on Thursday/,
   ],
-  ['a gale', during(60, 62, { wind_gusts_10m: 95 }), 'Gale: Gusts to 95 km/h', /95 km\/h.* on Thursday/],
+  [
+    'a gale',
+    during(60, 62, { wind_gusts_10m: 95 }),
+    'Gale: Damaging wind from 12:00 to 14:00, gusts to 95 km/h',
+    /on Thursday, up to 95 km\/h/,
+  ],
   [
     'heat',
     stamps(60, 62, { apparent_temperature: 38 }),
-    'Heat: Feels like 38°',
-    /on Thursday, feeling like 38°/,
+    'Heat: Intense heat from 12:00 to 15:00, feels like 38°',
+    /on Thursday, feeling as hot as 38°/,
   ],
   [
     'snow',
@@ -192,9 +197,14 @@ for (const [what, hourly, expected, said] of [
     'a frost night',
     stamps(75, 76, { temperature_2m: -2 }),
     'Frost: Thursday night falls to −2°',
-    /on Thursday night.* −2°/,
+    /Frost on Thursday night/,
   ],
-  ['the best day', onDay(2, { weather_code: 0 }), 'Best day: Clear and dry, 15°', /Thursday.* sunny at 15°/],
+  [
+    'the best day',
+    onDay(2, { weather_code: 0 }),
+    'Best day: Clear and dry, 15°',
+    /best day is Thursday|Thursday is the pick/,
+  ],
 ]) {
   test(`${what} makes a day notable, in figures and in the text`, () => {
     const highAtThree = ({ hour }) => ({ temperature_2m: hour === 15 ? 15 : 14 });
@@ -214,8 +224,8 @@ test('a change is notable from 8 °C, whatever the units', () => {
 
 test('a high storm risk on Home is never an even week or a dry day', () => {
   const outlook = constructedOutlook({ hourly: stamps(16, 17, { cape: 2500, lifted_index: -4 }) });
-  assert.equal(marksIn(outlook)[0], 'Storms: Thunder possible from 16:00 to 18:00');
-  assert.match(note(outlook, '2027-01-05'), /possible from 16:00 to 18:00/);
+  assert.equal(marksIn(outlook)[0], 'Storms: Storms could form from 16:00 to 18:00');
+  assert.match(note(outlook, '2027-01-05'), /could form from 16:00 to 18:00/);
   assert.doesNotMatch(weekly(outlook), /dry all week|No rain|stands out/);
 });
 
@@ -226,10 +236,23 @@ test('the weekend is always covered, on any day and at any hour, even beside haz
     const now = Date.parse('2027-01-04T00:00Z') + hour * HOUR;
     for (const hourly of [GREY, stormy]) {
       const { statements } = offerOf('weekly', constructedOutlook({ now, hourly }));
-      const [weekend, ...more] = statements.filter(({ statement }) => statement.topic === 'weekend');
-      assert.deepEqual([weekend.isRequired, more, weekend.id === 'weekendUnknown'], [true, [], false]);
-      assert.match(weekly(constructedOutlook({ now, hourly })), /weekend|Saturday|Sunday/);
+      const weekend = statements.filter(({ statement }) => statement.topic.startsWith('weekend'));
+      assert.ok(
+        weekend.length > 0 && weekend.every(({ id, isRequired }) => isRequired && !/unknown/i.test(id)),
+      );
+      const isSunday = hour >= 6 * 24;
+      assert.match(
+        weekly(constructedOutlook({ now, hourly })),
+        isSunday ? /Today (looks|should)|eavy rain today from/ : /weekend|Sunday/,
+      );
     }
   }
-  assert.match(weekly(constructedOutlook({ days: 3 })), /not .*the weekend|weekend is not/);
+  assert.match(weekly(constructedOutlook({ days: 3 })), /little (is known )?about the weekend/);
+});
+
+test('a day that is dangerous under a clear sky says so in its row', () => {
+  const outlook = constructedOutlook({
+    hourly: onDay(2, { temperature_2m: -25, apparent_temperature: -38 }),
+  });
+  assert.deepEqual(daysOf(outlook, 4).map(hiddenDangers), [[], [], ['Bitter cold'], []]);
 });

@@ -1,9 +1,11 @@
 /** @import { Concern, PlanChange, Verdict } from '../../contract/plans.js' */
 /** @import { Interval } from '../outlook/types.js' */
 /** @import { Reader } from '../types.js' */
-import { capitalised, clockOfDay, listed } from '../dayWords.js';
+import { capitalised, listed, nameOf, NAMES } from '../findingWords.js';
+import { LIMITS } from '../limits.js';
 import { aqiCategory } from '../scales.js';
-import { daysBetween, formatDate, formatHour, localDate, spokenPart, weekday, WEEKDAYS } from '../time.js';
+import { formatRange, formatSpan } from '../spanWords.js';
+import { daysBetween, formatDate, localDate, spokenPart, weekday, WEEKDAYS } from '../time.js';
 import { formatPercent, formatPrecip, formatSnow, formatTemp, formatWind } from '../units.js';
 import { titleOf } from './activities.js';
 
@@ -17,9 +19,6 @@ export const VERDICT_NAMES = {
 
 /** More would bury the worst. */
 const CONCERNS_TOLD = 2;
-
-/** What rounds to a tenth of a millimetre, or of a centimetre. */
-const LEAST_TOLD = 0.05;
 
 /**
  * "today", "tomorrow", "Saturday" or "Sat 16 Jan".
@@ -39,7 +38,7 @@ function dayOfWindow(time, { now, zone }) {
  * @param {Pick<Reader, 'now' | 'zone' | 'hour12'>} reader
  */
 export const formatPlanWindow = ({ start, end }, reader) =>
-  `${dayOfWindow(start, reader)} ${[start, end].map((time) => formatHour(time, reader.zone, reader.hour12)).join('–')}`;
+  `${dayOfWindow(start, reader)} ${formatRange({ start, end }, reader)}`;
 
 /**
  * "weekdays" or "Mon, Wed and Fri".
@@ -52,43 +51,34 @@ export function formatWeekdays(weekdays) {
 }
 
 /**
- * When in the window something comes: " from 17:10", " until 17:30", or nothing if it lasts throughout.
- * @param {Concern} concern
- * @param {Verdict} verdict
- * @param {Reader} reader
- */
-function timeIn({ start = 0, end = Infinity }, verdict, reader) {
-  const from = start > Math.max(verdict.start, reader.now) ? ` from ${clockOfDay(start, reader)}` : '';
-  return end < verdict.end ? `${from} until ${clockOfDay(end, reader)}` : from;
-}
-
-/**
  * Empty for a concern of a later server, which this app has no words for.
  * @param {Concern} concern
  * @param {Verdict} verdict
  * @param {Reader} reader
  */
 function describeConcern(concern, verdict, reader) {
-  const { type, value = 0, isPossible, name, start = 0 } = concern;
-  const when = (isPossible ? ' possible' : '') + timeIn(concern, verdict, reader);
-  const amount = type === 'snow' ? formatSnow(value, reader) : formatPrecip(value, reader);
-  const figure = value < LEAST_TOLD ? '' : `, ${isPossible ? formatPercent(value) : amount}`;
+  const { type, value = 0, isPossible, name, start = 0, end = 0 } = concern;
+  const degrees = formatTemp(value, reader);
   /** @type {Record<string, string>} */
-  const words = {
+  const untimed = {
     warning: `Official ${name}`,
-    thunder: `Thunder${when}`,
-    ice: `Freezing rain${when}`,
-    icyRoads: `Icy roads${when}`,
-    fog: `Fog${when}`,
-    air: `The air is ${aqiCategory(value).toLowerCase()}, US AQI ${value}`,
-    rain: `Rain${when}${figure}`,
-    snow: `Snow${when}${figure}`,
-    frost: `Frost${isPossible ? ' possible' : ''} ${spokenPart(start, reader.now, reader.zone)}, down to ${formatTemp(value, reader)}`,
+    air: `The air ${isPossible ? 'may still be' : 'is'} ${aqiCategory(value).toLowerCase()}, US AQI ${value}`,
+    frost: `Frost${isPossible ? ' possible' : ''} ${spokenPart(start, reader.now, reader.zone)}, down to ${degrees}`,
     gust: `Gusts to ${formatWind(value, reader)}`,
-    heat: `${value < 20 ? 'Mild' : 'Hot'}: feels like ${formatTemp(value, reader)}`,
-    cold: `Cold: feels like ${formatTemp(value, reader)}`,
+    heat: `${value < LIMITS.idealHigh ? 'Mild' : 'Hot'}: feels like ${degrees}`,
+    cold: `Cold: feels like ${degrees}`,
   };
-  return words[type] ?? '';
+  if (type in untimed || !(type in NAMES)) return untimed[type] ?? '';
+  const when = formatSpan({ start, end }, reader, { within: verdict, whole: '' });
+  const amount = isPossible
+    ? formatPercent(value)
+    : (type === 'snow' ? formatSnow : formatPrecip)(value, reader);
+  const hasFigure = ['rain', 'snow', 'ice'].includes(type) && value >= LIMITS.shown.amount;
+  const fall = /** @type {import('../falls.js').Fall | undefined} */ (concern.fall);
+  return (
+    `${nameOf(/** @type {keyof typeof NAMES} */ (type), { ...concern, fall })} ${when}`.trim() +
+    (hasFigure ? `, ${amount}` : '')
+  );
 }
 
 /**
@@ -97,7 +87,7 @@ function describeConcern(concern, verdict, reader) {
  * @param {Reader} reader
  */
 export function reasonOf(verdict, reader) {
-  const { level, concerns, isDry, snow, feels, gust } = verdict;
+  const { level, concerns, isDry, chance, snow, feels, gust } = verdict;
   if (level === 'tooEarly') return 'The forecast does not reach that far yet.';
   if (level === 'unknown') return 'Part of the forecast for that time is missing.';
   const told = concerns.slice(0, CONCERNS_TOLD);
@@ -109,8 +99,12 @@ export function reasonOf(verdict, reader) {
   ];
   const sentences = [
     ...told.map((concern) => describeConcern(concern, verdict, reader)),
-    isDry && !hasTold('warning', 'thunder', 'icyRoads') && 'dry',
-    snow >= LEAST_TOLD &&
+    isDry &&
+      !hasTold('warning', 'thunder', 'unstable', 'icyRoads') &&
+      (Number(chance) >= LIMITS.littleChance
+        ? `probably dry, with a ${formatPercent(Number(chance))} chance of rain`
+        : 'dry'),
+    snow >= LIMITS.shown.amount &&
       !concerns.some(({ type }) => type === 'snow') &&
       `fresh snow, ${formatSnow(snow, reader)}`,
     figures.filter(Boolean).join(', '),

@@ -15,37 +15,38 @@ import { sceneOf } from './scene.js';
 export function offerOf(kind, outlook, subject) {
   const scene = sceneOf(outlook, KINDS[kind].reach, subject);
   /** @type {Offered[]} */
-  let statements = [];
+  const statements = [];
   for (const [id, statement] of Object.entries(KINDS[kind].statements)) {
     const facts = statement.find(scene);
     if (!facts || (statement.doubtsStorms && scene.storm.warning?.level === 'warning')) continue;
     const advice = Object.entries(statement.advice ?? {})
       .filter(([, { when }]) => !when || when(facts, scene))
-      .filter(([, { invites }]) => !invites || scene.isInviting(...invites(facts, scene)))
       .map(([name]) => name);
     const isRequired = Boolean(statement.isHazard || statement.leads || statement.isRequired?.(facts, scene));
     statements.push({ id, statement, facts, isRequired, advice });
   }
   statements.sort((a, b) => b.statement.rank - a.statement.rank);
 
-  // An agency knows what our forecast does not, so nothing calm is said beside it. A week has other days to speak of.
-  if (statements[0]?.statement.topic === 'official' && kind !== 'weekly') {
-    // Beside a danger to life, even a mere nuisance would make light of it.
-    const isDanger = scene.warnings.some(isDangerToLife);
-    statements = statements.filter(
-      ({ statement, isRequired }) =>
-        (statement.tone === 'bad' && (isRequired || !isDanger)) || statement.topic === 'figures',
-    );
-  }
+  const hasHazard = statements.some(({ statement }) => statement.isHazard);
+  // A hazard later on must not crowd out what is falling on the reader now.
+  for (const each of statements)
+    if (hasHazard && each.statement.topic === 'falling now') each.isRequired = true;
+  const warnings = kind === 'storm' ? [scene.storm.warning].flatMap((each) => each ?? []) : scene.warnings;
+  const isDanger = warnings.some(isDangerToLife);
 
-  if (statements.some(({ statement }) => statement.isHazard)) {
-    // A hazard later on must not crowd out what is falling on the reader now.
-    for (const each of statements) if (each.statement.topic === 'falling now') each.isRequired = true;
-  } else if (!statements.some(({ isRequired }) => isRequired)) {
-    // So that no composition is empty.
-    statements[0].isRequired = true;
+  /** @param {Offered} offered */
+  function isUndercut({ statement: { tone, topic }, isRequired }) {
+    if (topic === 'figures') return false;
+    // An agency knows what our forecast does not. Beside a danger to life, even a mere nuisance would make light of it.
+    if (warnings.length > 0) return tone !== 'bad' || (isDanger && !isRequired);
+    return hasHazard && !isRequired && (tone === 'good' || topic === 'sky');
   }
-  return { kind, scene, statements };
+  // A week has other days to speak of.
+  const offered = kind === 'weekly' ? statements : statements.filter((each) => !isUndercut(each));
+  // So that no composition is empty.
+  const first = offered.find(({ statement }) => !statement.audience);
+  if (first && !offered.some(({ isRequired }) => isRequired)) first.isRequired = true;
+  return { kind, scene, statements: offered };
 }
 
 /**
@@ -67,8 +68,7 @@ export function isTrue(composition, { statements }) {
   const isOffered = composition.every(({ id, wording, advice }) => {
     const offered = statements.find((each) => each.id === id);
     if (!offered?.statement.says[wording]) return false;
-    if (!advice) return !(offered.statement.isHazard && offered.advice.length);
-    return offered.advice.includes(advice.id) && offered.statement.advice?.[advice.id].says[advice.wording];
+    return !advice || offered.advice.includes(advice.id);
   });
   return (
     isOffered &&

@@ -1,11 +1,9 @@
 // The plans that a briefing's own statements leave out: those at the reader's other places, and all but the next.
 /** @import { PlanFields } from '../../contract/plans.js' */
 /** @import { Outlook } from '../outlook/types.js' */
-/** @import { judge } from '../plans/verdict.js' */
+/** @import { judge } from '../plans/judge.js' */
 /** @import { Preferences } from '../types.js' */
 /** @import { Zone } from '../../contract/fields.js' */
-/** @import { Statement } from './types.js' */
-import { capitalised } from '../dayWords.js';
 import { nextWindow } from '../plans/windows.js';
 import { readerOf } from '../reader.js';
 import { PLANS } from './catalogue/plans.js';
@@ -39,12 +37,10 @@ export function otherPlansOf(plans, placeId, now) {
  * @param {string | null} placeName Null where the briefing is about that place.
  */
 export function planSentence(judged, view, placeName) {
-  const scene = /** @type {import('./scene.js').Scene} */ ({ plan: judged, outlook: view.outlook });
-  for (const { find, says } of /** @type {Statement<any>[]} */ (Object.values(PLANS))) {
+  const scene = /** @type {import('./scene.js').Scene} */ ({ plan: judged });
+  for (const { find, says } of Object.values(PLANS)) {
     const facts = find(scene);
-    if (!facts) continue;
-    const plan = placeName ? `${facts.plan} at {placeName:text}` : facts.plan;
-    return `${capitalised(fill(says[0], { ...facts, plan, placeName }, readerOf(view)))}.`;
+    if (facts) return fill(says[0], { ...facts, plan: { ...facts.plan, placeName } }, readerOf(view));
   }
   return '';
 }

@@ -28,9 +28,17 @@ export function presentText(offer, reply, preferences, rewording) {
   const limitReached = reply?.status === 'limit' && offer.scene.now < (reply.resetsAt ?? 0);
   const standsIn = KINDS[offer.kind].keepsLast && (limitReached || reply?.status === 'failed');
   const written = reply?.written;
+  const hasHazard = offer.statements.some(({ statement }) => statement.isHazard);
   if (!written || !(standsIn ? isTrue(written.composition, offer) : isCurrentText(written, offer))) {
-    return { text: ownText, ownText, isAi: false, writtenAt: null, limitReached };
+    return { text: ownText, ownText, hasHazard, isAi: false, writtenAt: null, limitReached };
   }
   const text = textOf(written.composition, offer, preferences);
-  return { text, ownText, isAi: true, writtenAt: standsIn ? written.writtenAt : null, limitReached };
+  return {
+    text,
+    ownText,
+    hasHazard,
+    isAi: true,
+    writtenAt: standsIn ? written.writtenAt : null,
+    limitReached,
+  };
 }

@@ -1,17 +1,20 @@
-/** @import { Family } from '../falls.js' */
-/** @import { EventType, Outlook } from '../outlook/types.js' */
 /** @import { PlanFields } from '../../contract/plans.js' */
+/** @import { Kind } from '../outlook/findings.js' */
+/** @import { Spell } from '../outlook/spells.js' */
+/** @import { Outlook } from '../outlook/types.js' */
 /** @import { WeekDay } from '../outlook/week.js' */
 import { dayDetail } from '../outlook/dayDetail.js';
-import { daysOf, nightOf } from '../outlook/days.js';
+import { nightOf } from '../outlook/days.js';
+import { findingsAhead, findingsOf } from '../outlook/findings.js';
+import { RAIN_WINDOW } from '../outlook/pieces.js';
 import { lowest } from '../outlook/runs.js';
-import { spanOf, stepsIn } from '../outlook/span.js';
-import { episodesOf } from '../outlook/spells.js';
+import { spanOf } from '../outlook/span.js';
+import { joined } from '../outlook/spells.js';
 import { stormRisk } from '../outlook/storm.js';
-import { UNSETTLED, weekOf } from '../outlook/week.js';
-import { judge } from '../plans/verdict.js';
+import { weekOf } from '../outlook/week.js';
+import { judge } from '../plans/judge.js';
 import { nextWindow } from '../plans/windows.js';
-import { clockOn, HOUR, localDate, offsetAt, DAY, MINUTE } from '../time.js';
+import { clockOn, DAY, HOUR, localDate, MINUTE, offsetAt } from '../time.js';
 import { warningsDuring } from '../warnings.js';
 
 /** @typedef {ReturnType<typeof sceneOf>} Scene */
@@ -30,58 +33,69 @@ import { warningsDuring } from '../warnings.js';
  * @param {number} until
  */
 function nextPlan(outlook, plans, until) {
-  const next = lowest(plans, (plan) =>
-    plan.isPaused ? null : (nextWindow(plan, outlook.zone, outlook.now)?.start ?? null),
-  );
-  const judged = next && judge(outlook, next);
-  return judged && judged.window.start < until ? judged : null;
+  const startOf = (/** @type {PlanFields} */ plan) =>
+    plan.isPaused ? null : (nextWindow(plan, outlook.zone, outlook.now)?.start ?? null);
+  const next = lowest(plans, startOf);
+  return next && Number(startOf(next)) < until ? judge(outlook, next) : null;
 }
 
 /**
- * The outlook as statements ask about it.
+ * The findings as statements ask about them.
  * @param {Outlook} outlook
  * @param {number} reach How far ahead the text looks.
  * @param {Subject} [subject]
  */
 export function sceneOf(outlook, reach, { date, plans = [] } = {}) {
-  const { now, zone, present, air } = outlook;
+  const { now, zone, present } = outlook;
   const until = now + reach;
   const at = clockOn(localDate(now, zone), zone);
-  const hour = ((now + offsetAt(now, zone) * MINUTE) % DAY) / HOUR;
-  const episodes = episodesOf(outlook);
+  const day = date === undefined ? undefined : dayDetail(outlook, date);
+  const rest = (/** @type {number} */ from, /** @type {number} */ to) => ({
+    start: Math.max(from, now),
+    end: Math.max(to, now + 1),
+  });
+  /** @type {Partial<Record<Kind, Spell[]>>} */
+  const known = {};
   /** @type {WeekDay[] | undefined} */
   let week;
-  const day = date === undefined ? undefined : dayDetail(outlook, date);
+
+  /** @param {Kind} kind */
+  function joinedAhead(kind) {
+    const { spells } = findingsAhead(outlook)(kind);
+    // The rain card has timed this one, so it keeps that start and that end.
+    const timed = spells.find(
+      ({ fall, isPossible, start }) => fall && !isPossible && start <= now + RAIN_WINDOW,
+    );
+    const all = [...(timed ? [timed] : []), ...joined(spells.filter((spell) => spell !== timed))];
+    return all.filter(({ start }) => start < until).sort((a, b) => a.start - b.start);
+  }
 
   /**
-   * What is left of a stretch of time.
-   * @param {number} from
-   * @param {number} to
+   * The spells of a kind that begin within reach, as people speak of them.
+   * @param {Kind} kind
    */
-  const span = (from, to) => spanOf(outlook, Math.max(from, now), Math.max(to, now + 1));
-
-  /**
-   * @param {EventType} type
-   * @param {number} [before]
-   */
-  const events = (type, before = until) =>
-    outlook.events.filter((each) => each.type === type && each.start < before);
+  const spells = (kind) => (known[kind] ??= joinedAhead(kind));
 
   return {
     outlook,
     now,
     until,
     present,
-    air,
+    day,
+    spells,
     /** The place's clock, as in 14.5 for 14:30. */
-    hour,
+    hour: ((now + offsetAt(now, zone) * MINUTE) % DAY) / HOUR,
     /** The instant of an hour on today's clock; 30 is 06:00 tomorrow. */
     at,
-    span,
-    events,
-    episodes,
-    days: daysOf(outlook, 7),
-    day,
+    /** @param {Kind} kind */
+    sure: (kind) => spells(kind).filter(({ isPossible }) => !isPossible),
+    /** The possible ones that come before any that is sure. @param {Kind} kind */
+    beforeSure: (kind) =>
+      spells(kind).filter((_, index, all) => all.slice(0, index + 1).every((each) => each.isPossible)),
+    /** The figures of what is left of a stretch of time. @type {(from: number, to: number) => import('../outlook/span.js').Span} */
+    span: (from, to) => spanOf(outlook, rest(from, to).start, rest(from, to).end),
+    /** Its findings. @type {(from: number, to: number) => import('../outlook/findings.js').Findings} */
+    found: (from, to) => findingsOf(outlook, rest(from, to)),
     /** The official ones of the time that the text is about. */
     warnings: warningsDuring(outlook.warnings, day?.rest.start ?? now, day?.rest.end ?? until),
     plan: nextPlan(outlook, plans, until),
@@ -91,41 +105,5 @@ export function sceneOf(outlook, reach, { date, plans = [] } = {}) {
     },
     night: nightOf(outlook),
     storm: stormRisk(outlook),
-    /** The next stretch in which people are up and about: the rest of today, or from the evening on, tomorrow. */
-    daytime: hour < 18 ? span(at(6), at(21)) : span(at(30), at(45)),
-
-    /**
-     * The precipitation within reach.
-     * @param {Family} family
-     */
-    falling: (family) => episodes.filter((each) => each.family === family && each.start < until),
-
-    /**
-     * Whether the sun is up throughout.
-     * @param {number} from
-     * @param {number} to
-     */
-    isLight: (from, to) =>
-      outlook.summaries.some(({ sunrise, sunset, polar, ...day }) =>
-        polar
-          ? polar === 'day' && day.date === localDate(from, zone)
-          : sunrise !== null && sunset !== null && sunrise <= from && to <= sunset,
-      ),
-
-    /**
-     * Whether a reader may be sent outside: it is known to stay dry, with no hazard and no bad air.
-     * @param {number} from
-     * @param {number} to
-     */
-    isInviting: (from, to) =>
-      from < to &&
-      stepsIn(outlook, from, to).length > 0 &&
-      span(from, to).isDry &&
-      (span(from, to).chance ?? 0) < UNSETTLED &&
-      !(present.ending && from < now + HOUR / 4) &&
-      warningsDuring(outlook.warnings, from, to).length === 0 &&
-      !outlook.events.some(
-        ({ type, start, end }) => type === 'air' || (type !== 'frost' && start < to && end > from),
-      ),
   };
 }

@@ -1,65 +1,110 @@
-import { LIMITS } from '../../outlook/events.js';
+// Heat, air, fog and strong sun.
+/** @import { Scene } from '../scene.js' */
+import { LIMITS } from '../../limits.js';
+import { highest } from '../../outlook/runs.js';
 import { stepsIn } from '../../outlook/span.js';
-import { aqiCategory, HIGH_UV } from '../../scales.js';
-import { statement } from '../types.js';
+import { hazard, statement } from '../types.js';
 
-/** From this AQI on, the air is "very unhealthy". */
-const DANGEROUS_AIR = 200;
+/** @param {Scene} scene */
+function heatOf({ spells, now }) {
+  const worst = highest(spells('heat'), ({ value }) => value);
+  return (
+    worst && {
+      at: spells('heat')[0].start,
+      spell: spells('heat')[0],
+      highest: worst.value,
+      isNow: spells('heat')[0].start <= now,
+    }
+  );
+}
 
-/** @param {number} aqi */
-const factsOf = (aqi) => ({ aqi, category: aqiCategory(aqi).toLowerCase() });
+/**
+ * The air that was measured within the last hours, if it lies in a band.
+ * @param {Scene} scene
+ * @param {number} over
+ * @param {number} upTo
+ */
+const airBetween = ({ outlook: { air } }, over, upTo) =>
+  air && air.aqi > over && air.aqi <= upTo && { aqi: air.aqi };
 
-const INHALER = {
-  audience: 'people with asthma',
-  says: ['keep your inhaler within reach', 'follow your asthma plan and keep your inhaler close'],
+const FOR_THE_HEAT = {
+  shade: { says: 'Keep to the shade, and drink plenty.' },
+  hotCars: { audience: 'parents', says: 'Never leave a child in a parked car.' },
+  pavement: { audience: 'pet owners', says: 'Walk the dog only in the cool hours.' },
 };
+const INHALER = { audience: 'people with asthma', says: 'Keep your inhaler close.' };
 
 export const AIR = {
-  dangerousAir: statement({
-    topic: 'air',
-    rank: 99,
-    tone: 'bad',
-    isHazard: true,
-    find: ({ air }) => air && air.aqi > DANGEROUS_AIR && factsOf(air.aqi),
-    says: ['the air is {category} for everyone', 'the air outside is {category} to breathe'],
-    advice: {
-      stayIndoors: {
-        says: ['stay indoors with the windows shut', 'stay indoors and run an air filter if you have one'],
-      },
+  heatNow: hazard({
+    topic: 'heat',
+    rank: 87,
+    find(scene) {
+      const facts = heatOf(scene);
+      return facts?.isNow && facts;
     },
+    says: ['The heat is dangerous now, and will feel as hot as {highest:temp}.'],
+    advice: FOR_THE_HEAT,
   }),
 
-  unhealthyAir: statement({
+  heat: hazard({
+    topic: 'heat',
+    rank: 87,
+    find(scene) {
+      const facts = heatOf(scene);
+      return facts && !facts.isNow && facts;
+    },
+    says: ['The heat is dangerous {spell:span}, feeling as hot as {highest:temp}.'],
+    advice: FOR_THE_HEAT,
+  }),
+
+  warmNight: statement({
+    topic: 'heat',
+    rank: 50,
+    tone: 'plain',
+    find: ({ hour, night }) =>
+      hour >= 18 && night.hasTemperatures && Number(night.low) >= LIMITS.heat.warmNight && { low: night.low },
+    says: ['A warm night, no cooler than {low:temp}.'],
+  }),
+
+  muggy: statement({
+    topic: 'heat',
+    rank: 35,
+    tone: 'plain',
+    find: ({ present: { dewPoint } }) => Number(dewPoint) >= LIMITS.heat.muggyDewPoint && {},
+    says: ['It is very humid.'],
+    advice: { easyPace: { audience: 'runners', says: 'Ease your pace.' } },
+  }),
+
+  dangerousAir: hazard({
+    topic: 'air',
+    rank: 96,
+    find: (scene) => airBetween(scene, LIMITS.aqi.dangerous, Infinity),
+    says: ['The air is {aqi:air}.'],
+    advice: { stayIndoors: { says: 'Stay indoors, with the windows shut.' } },
+  }),
+
+  unhealthyAir: hazard({
     topic: 'air',
     rank: 86,
-    tone: 'bad',
-    isHazard: true,
-    find: ({ air }) => air && air.aqi > LIMITS.badAir && air.aqi <= DANGEROUS_AIR && factsOf(air.aqi),
-    says: ['the air is {category} for everyone', 'the air outside is {category} to breathe'],
-    advice: {
-      exerciseIndoors: {
-        says: ['keep exercise indoors and the windows shut', 'cut your time outside short'],
-      },
-      inhaler: INHALER,
-    },
+    find: (scene) => airBetween(scene, LIMITS.aqi.bad, LIMITS.aqi.dangerous),
+    says: ['The air is {aqi:air} for everyone.'],
+    advice: { exerciseIndoors: { says: 'Keep exercise indoors.' }, inhaler: INHALER },
   }),
 
-  sensitiveAir: statement({
+  sensitiveAir: hazard({
     topic: 'air',
     rank: 73,
-    tone: 'bad',
-    find: ({ air }) => air && air.aqi > LIMITS.poorAir && air.aqi <= LIMITS.badAir && factsOf(air.aqi),
-    isRequired: () => true,
-    says: ['the air is {category}', 'air quality is {category}'],
-    advice: {
-      takeItEasy: {
-        says: [
-          'limit hard effort outdoors if you have heart or lung trouble',
-          'keep children and anyone with asthma from long effort outside',
-        ],
-      },
-      inhaler: INHALER,
-    },
+    find: (scene) => airBetween(scene, LIMITS.aqi.poor, LIMITS.aqi.bad),
+    says: ['The air is {aqi:air}.'],
+    advice: { takeItEasy: { says: 'With heart or lung trouble, go easy outdoors.' }, inhaler: INHALER },
+  }),
+
+  airMayLast: hazard({
+    topic: 'air',
+    rank: 73,
+    find: ({ outlook: { air }, spells }) =>
+      !air && spells('air').length > 0 && { aqi: spells('air')[0].value },
+    says: ['The air was {aqi:air} when last measured, and may still be.'],
   }),
 
   moderateAir: statement({
@@ -67,48 +112,32 @@ export const AIR = {
     rank: 12,
     tone: 'plain',
     audience: 'people with asthma',
-    find: ({ air }) => air && air.aqi > 50 && air.aqi <= LIMITS.poorAir && factsOf(air.aqi),
-    says: ['air quality is only {category}', 'the air is rated {category}'],
-    advice: {
-      watchSymptoms: { says: ['ease off if your chest feels tight', 'keep an eye on any symptoms'] },
-    },
+    find: (scene) => airBetween(scene, LIMITS.aqi.moderate, LIMITS.aqi.poor),
+    says: ['Air quality is only {aqi:air}.'],
   }),
 
-  cleanAir: statement({
-    topic: 'air',
-    rank: 10,
-    tone: 'good',
-    audience: 'people with asthma',
-    find: ({ air }) => air && air.aqi <= 50 && factsOf(air.aqi),
-    says: ['air quality is {category}', 'the air is rated {category}'],
+  fog: statement({
+    topic: 'fog',
+    rank: 65,
+    tone: 'bad',
+    find: ({ spells }) => spells('fog').length > 0 && { at: spells('fog')[0].start, spell: spells('fog')[0] },
+    isRequired: (facts, { now }) => facts.at <= now,
+    says: ['Fog {spell:span}.', 'Foggy {spell:span}.'],
+    advice: { lights: { audience: 'drivers', says: 'Allow longer for the drive.' } },
   }),
 
   strongSun: statement({
-    topic: 'uv',
+    topic: 'sun',
     rank: 43,
-    tone: 'bad',
-    find({ outlook, daytime }) {
-      const strong = stepsIn(outlook, daytime.start, daytime.end).filter(
-        ({ hour }) => hour.isDay && (hour.uv ?? 0) >= HIGH_UV,
+    tone: 'plain',
+    find({ outlook, now, at }) {
+      const strong = stepsIn(outlook, now, at(21)).filter(
+        ({ hour: { isDay, uv } }) => isDay && Number(uv) >= LIMITS.highUv,
       );
-      return (
-        strong.length > 0 && {
-          at: Math.max(strong[0].start, outlook.now),
-          uv: { start: strong[0].start, end: strong[strong.length - 1].end },
-        }
-      );
+      const spell = strong.length > 0 && { start: strong[0].start, end: strong[strong.length - 1].end };
+      return spell && { at: Math.max(spell.start, now), spell };
     },
-    says: ['UV is strong enough to burn {uv:span}', 'bare skin can burn quickly {uv:span}'],
-    advice: {
-      sunscreen: { says: ['use sunscreen', 'wear a hat and sunscreen'] },
-      shade: {
-        audience: 'parents',
-        says: ['keep small children in the shade', 'put sun hats on the children'],
-      },
-      goggles: {
-        audience: 'skiers',
-        says: ['wear goggles and sunscreen on the snow', 'protect your eyes and face on the slopes'],
-      },
-    },
+    says: ['The sun is strong enough to burn {spell:span}.'],
+    advice: { sunHats: { audience: 'parents', says: 'Put sun hats on the children.' } },
   }),
 };

@@ -1,41 +1,49 @@
 // An agency's warning is only ever named, with its own times. Its text is on its own screen, unchanged.
 /** @import { WarningSummary } from '../../../contract/warnings.js' */
 /** @import { Scene } from '../scene.js' */
-import { statement } from '../types.js';
+import { isDangerToLife } from '../../warnings.js';
+import { hazard, statement } from '../types.js';
 
 /**
- * @param {(scene: Scene) => WarningSummary | undefined} pick
- * @param {Record<string, { says: string[] }>} advice
+ * @param {WarningSummary | undefined} warning
+ * @param {Scene} scene
  */
-const official = (pick, advice) =>
-  statement({
+const factsOf = (warning, { day }) => warning && { name: warning.name, when: { warning, within: day?.rest } };
+
+/** For a text that has no banner above it. */
+export const OFFICIAL = {
+  officialWarning: hazard({
     topic: 'official',
     rank: 101,
-    tone: 'bad',
-    isHazard: true,
-    leads: true,
-    find(scene) {
-      const warning = pick(scene);
-      return (
-        warning && { warning, name: warning.name, others: scene.warnings.length > 1 ? ', among others' : '' }
-      );
-    },
-    says: [
-      'an official {name:text} is in force {warning:warned}{others}',
-      'there is an official {name:text} {warning:warned}{others}',
-    ],
-    advice,
-  });
+    find: (scene) => factsOf(scene.warnings[0], scene),
+    says: ['There is an official {name:text} {when:warned}.'],
+  }),
+};
 
-export const OFFICIAL = {
-  officialWarning: official(({ warnings }) => warnings[0], {
-    readWarning: { says: ['read it and follow its advice', 'check what it tells you to do'] },
+/** Home's banner already names the warning and its time. */
+export const OFFICIAL_ON_HOME = {
+  officialDanger: hazard({
+    topic: 'official',
+    rank: 101,
+    find: (scene) => factsOf(scene.warnings.find(isDangerToLife), scene),
+    says: ['Act on the official {name:text} first.'],
+  }),
+
+  officialOnly: statement({
+    topic: 'official',
+    rank: 5,
+    tone: 'bad',
+    find: (scene) => factsOf(scene.warnings[0], scene),
+    says: ['Read the official {name:text} before you go out.'],
   }),
 };
 
 /** The storm card is about storms alone. */
 export const OFFICIAL_STORM = {
-  officialStorm: official(({ storm }) => storm.warning, {
-    trustWarning: { says: ['go by it rather than by our forecast', 'trust it over our own outlook'] },
+  officialStorm: hazard({
+    topic: 'official',
+    rank: 101,
+    find: (scene) => factsOf(scene.storm.warning, scene),
+    says: ['Trust the official {name:text} over our own forecast.'],
   }),
 };

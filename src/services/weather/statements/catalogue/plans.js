@@ -1,78 +1,100 @@
 // The reader's next plan at this place. Only its activity is named, since its own name is the reader's private text.
 /** @import { Scene } from '../scene.js' */
-import { ACTIVITIES } from '../../plans/activities.js';
-import { dayAhead } from '../../time.js';
-import { statement } from '../types.js';
+/** @import { Statement } from '../types.js' */
+import { always, statement } from '../types.js';
 
-/** By what counts most against the plan: what it is, and what it is if that is not sure. */
+/** By what counts most against the plan: what is said if that is sure, and if it is only possible. */
 const TROUBLES = {
-  warning: ['falls under an official alert'],
-  thunder: ['runs into thunder', 'could run into thunder'],
-  ice: ['meets freezing rain', 'could meet freezing rain'],
-  icyRoads: ['is on icy roads'],
-  air: ['is in unhealthy air'],
-  fog: ['is foggy', 'is foggy'],
-  rain: ['is wet', 'may be wet'],
-  snow: ['is snowy', 'may see snow'],
-  frost: ['comes before a frost', 'may come before a frost'],
-  gust: ['has gusts to {value:wind}'],
-  heat: ['feels as warm as {value:temp}'],
-  cold: ['feels as cold as {value:temp}'],
+  warning: ['{plan:plan} falls under an official alert.'],
+  thunder: ['{plan:plan} runs into thunderstorms.', '{plan:plan} could run into thunder.'],
+  unstable: [null, 'Storms could form during {plan:plan}.'],
+  ice: ['{plan:plan} meets freezing rain.', '{plan:plan} could meet freezing rain.'],
+  icyRoads: ['The roads may be icy for {plan:plan}.'],
+  air: ['The air is {value:air} for {plan:plan}.', 'The air may still be {value:air} for {plan:plan}.'],
+  fog: ['It will be foggy for {plan:plan}.'],
+  rain: ['Rain will catch {plan:plan}.', 'Rain may catch {plan:plan}.'],
+  snow: ['Snow will catch {plan:plan}.', 'Snow may catch {plan:plan}.'],
+  frost: ['Frost is a risk to {plan:plan}.', 'Frost may be a risk to {plan:plan}.'],
+  gust: ['Gusts reach {value:wind} during {plan:plan}.'],
+  heat: ['It will feel as warm as {value:temp} for {plan:plan}.'],
+  cold: ['It will feel as cold as {value:temp} for {plan:plan}.'],
 };
 
-/** @param {Scene} scene */
-function factsOf({ plan, outlook: { now, zone } }) {
+const ABOUT_A_PLAN = { topic: 'plan', rank: 84, isRequired: always };
+
+/** @param {Pick<Scene, 'plan'>} scene */
+function factsOf({ plan }) {
   if (!plan) return null;
-  const { start } = plan.window;
-  const { noun } = ACTIVITIES[plan.activity];
+  const { activity, window, verdict, better, needsBetter } = plan;
+  const worst = needsBetter ? verdict.concerns[0] : undefined;
+  const hasChance = worst?.isPossible && Boolean(worst.fall) && Boolean(worst.value) && worst.type !== 'ice';
+  const move = better && { from: window.start, to: better.start };
   return {
-    at: start,
-    plan: start <= now ? `the rest of your ${noun}` : `your {at:exact} ${noun}${dayAhead(start, now, zone)}`,
+    at: window.start,
+    plan: { activity, start: window.start },
+    worst,
+    hasChance,
+    value: worst?.value,
+    move,
+    isGoodThen: better?.level === 'good',
   };
 }
 
-/** @param {Scene} scene */
-function troubleOf(scene) {
-  const facts = factsOf(scene);
-  const worst = scene.plan?.needsBetter && scene.plan.verdict.concerns[0];
-  if (!facts || !worst) return null;
-  const trouble =
-    TROUBLES[/** @type {keyof typeof TROUBLES} */ (worst.type)][Number(Boolean(worst.isPossible))];
-  return { ...facts, trouble, type: worst.type, value: worst.value };
-}
+/**
+ * @param {string} says
+ * @param {(facts: NonNullable<ReturnType<typeof factsOf>>) => unknown} holds
+ */
+const trouble = (says, holds) =>
+  statement({
+    ...ABOUT_A_PLAN,
+    tone: 'bad',
+    find(scene) {
+      const facts = factsOf(scene);
+      return facts && holds(facts) ? facts : null;
+    },
+    says: [says],
+    advice: {
+      move: { when: ({ isGoodThen }) => isGoodThen, says: 'A start at {move:move} looks good.' },
+      leastBad: {
+        when: ({ move, isGoodThen }) => move && !isGoodThen,
+        says: 'A start at {move:move} is less bad.',
+      },
+    },
+  });
 
-const ABOUT_A_PLAN = { topic: 'plan', rank: 84, isRequired: () => true };
-
+/** @type {Record<string, Statement<any>>} */
 export const PLANS = {
   planIsGood: statement({
     ...ABOUT_A_PLAN,
     tone: 'good',
     find: (scene) => scene.plan?.verdict.level === 'good' && factsOf(scene),
-    says: ['{plan} looks good', 'the weather suits {plan}'],
+    says: ['{plan:plan} looks good.'],
   }),
-
-  planCanMove: statement({
-    ...ABOUT_A_PLAN,
-    tone: 'bad',
-    find(scene) {
-      const [facts, better] = [troubleOf(scene), scene.plan?.better];
-      if (!facts || !better) return null;
-      const { now, zone } = scene.outlook;
-      const isSameDay = dayAhead(better.start, now, zone) === dayAhead(facts.at, now, zone);
-      const day = isSameDay ? '' : dayAhead(better.start, now, zone) || ' today';
-      const gain = facts.type === 'rain' && better.isDry ? 'dry' : 'better';
-      return { ...facts, better: better.start, gain, when: `{better:exact}${day}` };
-    },
-    says: [
-      '{plan} {trouble}, but it is {gain} if you start at {when}',
-      '{plan} {trouble}, though a start at {when} is {gain}',
-    ],
-  }),
-
-  planIsStuck: statement({
-    ...ABOUT_A_PLAN,
-    tone: 'bad',
-    find: (scene) => !scene.plan?.better && troubleOf(scene),
-    says: ['{plan} {trouble}', '{plan} {trouble}, with no better time near it'],
-  }),
+  rainChanceOnPlan: trouble(
+    'There is {value:chance} of rain for {plan:plan}.',
+    ({ worst, hasChance }) => hasChance && worst?.type === 'rain',
+  ),
+  snowChanceOnPlan: trouble(
+    'There is {value:chance} of snow for {plan:plan}.',
+    ({ worst, hasChance }) => hasChance && worst?.type === 'snow',
+  ),
+  ...Object.fromEntries(
+    Object.entries(TROUBLES).flatMap(([type, wordings]) =>
+      wordings.flatMap((says, doubt) => {
+        const id = `${type}${doubt ? 'Possible' : ''}OnPlan`;
+        return says
+          ? [
+              [
+                id,
+                trouble(
+                  says,
+                  ({ worst, hasChance }) =>
+                    worst?.type === type && Number(Boolean(worst.isPossible)) === doubt && !hasChance,
+                ),
+              ],
+            ]
+          : [];
+      }),
+    ),
+  ),
 };

@@ -1,89 +1,139 @@
-/** @import { Spell } from '../../outlook/types.js' */
+// The rain card times the next two hours, so these say what it does not: how much, and what follows.
+/** @import { Spell } from '../../outlook/spells.js' */
 /** @import { Scene } from '../scene.js' */
-import { floods } from '../../falls.js';
+/** @import { Advice } from '../types.js' */
+import { groupOf } from '../../conditions.js';
+import { LIMITS } from '../../limits.js';
+import { isDry } from '../../outlook/findings.js';
 import { RAIN_WINDOW } from '../../outlook/pieces.js';
 import { highest } from '../../outlook/runs.js';
-import { stepsIn } from '../../outlook/span.js';
-import { UNSETTLED } from '../../outlook/week.js';
-import { HOUR } from '../../time.js';
-import { statement } from '../types.js';
-import { AMOUNTS, BEFORE, DRESS } from './rainAdvice.js';
+import { spanOf } from '../../outlook/span.js';
+import { DAY } from '../../time.js';
+import { always, hazard, statement } from '../types.js';
+import { isPartOfStorm } from './storms.js';
+
+/** @param {Spell | false | undefined} spell */
+const factsOf = (spell) => spell && { at: spell.start, spell, water: spell.water };
+
+/** @typedef {NonNullable<Exclude<ReturnType<typeof factsOf>, false>>} RainFacts */
 
 /**
- * @param {Spell} spell
+ * The rain that is sure, and that no hazard's sentence tells.
  * @param {Scene} scene
  */
-function factsOf(spell, { span, episodes }) {
-  const { gust, low, feelsLow } = span(spell.start, spell.end);
-  const kind = spell.isBroken ? 'on-and-off rain' : spell.strength === 'light' ? 'light rain' : 'rain';
-  // The rain card names the next rain, so a later one must not pass for that.
-  const noun = episodes.some((each) => each.family === 'rain' && each.start < spell.start)
-    ? 'more rain'
-    : kind;
-  return { ...spell, at: spell.start, spell, gust, low, feelsLow, noun };
+const plainRain = (scene) =>
+  scene
+    .sure('rain')
+    .filter((spell) => !isPartOfStorm(spell, scene))
+    .filter(
+      ({ start, end }) => !scene.sure('downpour').some((each) => each.start <= start && end <= each.end),
+    );
+
+/**
+ * The rain that is falling, if it is of a sort.
+ * @param {(spell: Spell) => unknown} holds
+ * @returns {(scene: Scene) => ReturnType<typeof factsOf>}
+ */
+const nowThat = (holds) => (scene) =>
+  factsOf(plainRain(scene).find((spell) => spell.start <= scene.now && holds(spell)));
+
+/** @param {Scene} scene */
+const comingSoon = (scene) =>
+  plainRain(scene).find(({ start }) => start > scene.now && start <= scene.now + RAIN_WINDOW);
+
+/**
+ * Once it is evening, the rain of the hours in which most people leave home.
+ * @param {Scene} scene
+ */
+function atTomorrowsStart(scene) {
+  const { hour, at, now, span } = scene;
+  const spell =
+    hour >= 18 &&
+    plainRain(scene).find(({ start, end }) => start > now + RAIN_WINDOW && start < at(33) && end > at(30));
+  if (!spell) return null;
+  const { low, gust } = span(Math.max(spell.start, at(30)), Math.min(spell.end, at(33)));
+  return low === null
+    ? null
+    : { at: spell.start, spell, low, gust, isWindy: Number(gust) >= LIMITS.gust.blustery };
 }
 
 /**
- * Whether the statement about thunder already gives this episode's times.
- * @param {Spell} spell
- * @param {Scene} scene
- */
-function comesWithThunder({ start, end }, { events }) {
-  const storm = events('thunder').find(({ isPossible }) => !isPossible);
-  return storm !== undefined && storm.start <= start && storm.end >= end;
-}
-
-/**
- * The episode in the hours in which most people leave home tomorrow, once it is evening.
- * @param {Scene} scene
- */
-const atTomorrowsStart = ({ hour, at, falling, now }) =>
-  hour >= 18
-    ? falling('rain').find(
-        (each) => each.start > now + RAIN_WINDOW && each.start < at(33) && each.end > at(30) && !floods(each),
-      )
-    : undefined;
-
-/**
- * The wettest of the episodes that no other statement tells of: one that is far off, or a later one.
+ * The wettest of the spells beyond the rain card that nothing else tells.
  * @param {Scene} scene
  */
 function wettestLater(scene) {
-  const { now, falling } = scene;
-  const later = falling('rain').filter(
-    (each) => each.start > now + RAIN_WINDOW && !floods(each) && each !== atTomorrowsStart(scene),
-  );
+  const told = atTomorrowsStart(scene)?.spell;
   return highest(
-    later.filter((each) => !comesWithThunder(each, scene) || each.water >= AMOUNTS.soaking),
+    plainRain(scene).filter((each) => each.start > scene.now + RAIN_WINDOW && each !== told),
     ({ water }) => water,
   );
 }
 
+/**
+ * Whether this spell is the first of today's weather, after a morning of sun.
+ * @param {Spell | undefined} spell
+ * @param {Scene} scene
+ */
+const followsBrightMorning = (spell, { hour, now, at, span, found, present }) =>
+  spell !== undefined &&
+  present.isDay &&
+  hour < 11 &&
+  spell.start >= at(12) &&
+  spell.start < at(22) &&
+  isDry(found(now, at(12))) &&
+  groupOf(span(now, at(12)).condition) === 'clear';
+
+/**
+ * The likeliest rain or snow that is only possible, where none is sure before it.
+ * @param {Scene} scene
+ */
+function likeliest({ spells, sure, now }) {
+  const possible = [...spells('rain'), ...spells('snow')].filter(({ isPossible }) => isPossible);
+  // The rain card has the chance of the next two hours.
+  const spell = highest(possible, ({ chance, end }) => Number(chance) + (end > now + RAIN_WINDOW ? 100 : 0));
+  const isTold =
+    spell && [...sure('wet'), ...spells('thunder')].some(({ start }) => start < spell.end + RAIN_WINDOW);
+  return spell && !isTold && { at: spell.start, spell, chance: spell.chance };
+}
+
+/**
+ * @param {Scene} scene
+ * @param {'rain' | 'snow'} kind
+ * @param {number} least
+ */
+function fallen({ outlook, now, spells }, kind, least) {
+  const amount = spanOf(outlook, now - DAY, now)[kind];
+  return amount >= least && !spells(kind).some(({ start }) => start <= now) && { at: now - 1, amount };
+}
+
+/** @type {Record<string, Advice<RainFacts>>} */
+const FOR_THE_WET = {
+  braking: { audience: 'cyclists', says: 'Allow for longer braking on the bike.' },
+  raincoats: { audience: 'parents', says: 'Send the children out in raincoats.' },
+  skipWatering: {
+    audience: 'gardeners',
+    when: ({ water }) => water >= LIMITS.rain.soaking,
+    says: 'The garden will not need watering.',
+  },
+};
+
+const isSoaking = (/** @type {RainFacts} */ { water }) => water >= LIMITS.rain.soaking;
+
 export const RAIN = {
-  floodingRain: statement({
+  floodingRain: hazard({
     topic: 'heavy rain',
     rank: 90,
-    tone: 'bad',
-    isHazard: true,
-    find(scene) {
-      const spell = highest(scene.falling('rain').filter(floods), ({ water }) => water);
-      return (
-        spell && {
-          ...factsOf(spell, scene),
-          when: comesWithThunder(spell, scene) ? 'in the storms' : '{spell:span}',
-        }
-      );
-    },
-    says: [
-      'about {water:rain} of rain will come down {when}',
-      'expect a drenching {when}, with some {water:rain} of rain',
-    ],
+    find: (scene) =>
+      factsOf(
+        highest(
+          scene.sure('downpour').filter((spell) => !isPartOfStorm(spell, scene)),
+          ({ water }) => water,
+        ),
+      ),
+    says: ['About {water:rain} of rain {spell:span}, enough to flood low roads.'],
     advice: {
-      floodedRoads: { says: ['never drive into standing water', 'stay away from underpasses and low roads'] },
-      drains: {
-        audience: 'homeowners',
-        says: ['make sure that drains and gutters are clear', 'check the drains around the house'],
-      },
+      floodedRoads: { says: 'Never drive into standing water.' },
+      drains: { audience: 'homeowners', says: 'Check that the drains are clear.' },
     },
   }),
 
@@ -91,35 +141,34 @@ export const RAIN = {
     topic: 'falling now',
     rank: 72,
     tone: 'bad',
-    find(scene) {
-      const spell = scene.falling('rain').find(({ start }) => start <= scene.now);
-      return spell && !floods(spell) && spell.water >= AMOUNTS.some && factsOf(spell, scene);
-    },
-    says: [
-      'it is raining, with about {water:rain} still to come',
-      'this rain has another {water:rain} or so in it',
-    ],
-    advice: {
-      waitItOut: {
-        when: ({ end, isOpen }, { now, isLight }) =>
-          !isOpen && end - now <= RAIN_WINDOW && isLight(end, end + HOUR),
-        invites: ({ end }) => [end, end + HOUR],
-        says: ['wait until {end:time} if you can', 'hold off going out until {end:time}'],
-      },
-      ...DRESS,
-    },
+    find: nowThat(({ isOpen, isFine, water }) => !isOpen && !isFine && water >= LIMITS.rain.some),
+    says: ['About {water:rain} of this rain is still to fall.'],
+    advice: FOR_THE_WET,
+  }),
+
+  rainGoesOn: statement({
+    topic: 'falling now',
+    rank: 72,
+    tone: 'bad',
+    find: nowThat(({ isOpen }) => isOpen),
+    says: ['It is not yet clear when this rain will stop.'],
+    advice: FOR_THE_WET,
+  }),
+
+  drizzleNow: statement({
+    topic: 'falling now',
+    rank: 51,
+    tone: 'bad',
+    find: nowThat(({ isOpen, isFine, water }) => !isOpen && isFine && water >= LIMITS.rain.some),
+    says: ['The drizzle is slow to clear, but adds up to only {water:rain}.'],
   }),
 
   lightRainNow: statement({
     topic: 'falling now',
-    rank: 70,
-    tone: 'plain',
-    find(scene) {
-      const spell = scene.falling('rain').find(({ start }) => start <= scene.now);
-      return spell && spell.water < AMOUNTS.some && factsOf(spell, scene);
-    },
-    says: ['some rain is falling now', 'it is wet out at the moment'],
-    advice: DRESS,
+    rank: 51,
+    tone: 'bad',
+    find: nowThat(({ isOpen, water }) => !isOpen && water < LIMITS.rain.some),
+    says: ['It is damp out, but this rain will not add up to much.'],
   }),
 
   rainSoon: statement({
@@ -127,33 +176,35 @@ export const RAIN = {
     rank: 68,
     tone: 'bad',
     find(scene) {
-      const { now } = scene;
-      const spell = scene.falling('rain').find(({ start }) => start > now && start <= now + RAIN_WINDOW);
-      return spell && !floods(spell) && spell.water >= AMOUNTS.some && factsOf(spell, scene);
+      const spell = comingSoon(scene);
+      return spell && spell.water >= LIMITS.rain.some && factsOf(spell);
     },
-    isRequired: ({ water }) => water >= AMOUNTS.soaking,
-    says: ['the coming rain should add up to about {water:rain}', 'about {water:rain} of rain is on its way'],
-    advice: {
-      beBack: {
-        when: ({ start, source }, { now, isLight }) =>
-          source === 'slot' && start - now >= HOUR / 2 && isLight(now, start),
-        invites: ({ start }, { now }) => [now, start],
-        says: ['be back by {start:time} to stay dry', 'run any quick errand before {start:time}'],
-      },
-      ...DRESS,
-    },
+    isRequired: isSoaking,
+    says: ['About {water:rain} of rain is on the way.'],
+    advice: FOR_THE_WET,
   }),
 
   showerSoon: statement({
     topic: 'rain soon',
-    rank: 60,
-    tone: 'plain',
+    rank: 52,
+    tone: 'bad',
     find(scene) {
-      const { now } = scene;
-      const spell = scene.falling('rain').find(({ start }) => start > now && start <= now + RAIN_WINDOW);
-      return spell && spell.water > 0 && spell.water < AMOUNTS.some && !spell.isOpen && factsOf(spell, scene);
+      const spell = comingSoon(scene);
+      return spell && spell.water < LIMITS.rain.some && factsOf(spell);
     },
-    says: ['the rain that is nearly here will barely wet the ground', 'the next rain is only a sprinkle'],
+    says: ['A little rain is on the way.'],
+  }),
+
+  dryAfterwards: statement({
+    topic: 'after',
+    rank: 50,
+    tone: 'good',
+    find({ sure, now, at, hour, found }) {
+      const [first] = sure('wet');
+      const isSoonOver = first && !first.isOpen && first.start <= now + RAIN_WINDOW && first.end < at(20);
+      return isSoonOver && hour >= 5 && isDry(found(first.end, at(24))) && { at: first.end };
+    },
+    says: ['After {at:time} it stays dry for the rest of the day.'],
   }),
 
   wetStartTomorrow: statement({
@@ -161,24 +212,23 @@ export const RAIN = {
     rank: 66,
     tone: 'bad',
     find(scene) {
-      const spell = atTomorrowsStart(scene);
-      if (!spell) return null;
-      const { low, gust } = scene.span(
-        Math.max(spell.start, scene.at(30)),
-        Math.min(spell.end, scene.at(33)),
-      );
-      const gusts = (gust ?? 0) >= 40 ? ' and gusts of {gust:wind}' : '';
-      return low !== null && { ...factsOf(spell, scene), low, gust, gusts };
+      const facts = atTomorrowsStart(scene);
+      return facts && !facts.isWindy && facts;
     },
-    isRequired: () => true,
-    says: [
-      'the morning starts wet at {low:temp}, with rain {spell:span}{gusts}',
-      'you wake to {low:temp}, with rain {spell:span}{gusts}',
-    ],
-    advice: {
-      layOut: { says: ['put your rain gear out tonight', 'leave a little extra time for the morning trip'] },
-      ...DRESS,
+    isRequired: always,
+    says: ['You wake to {low:temp}, with {spell:fall} {spell:span}.'],
+  }),
+
+  wildStartTomorrow: statement({
+    topic: 'tomorrow morning',
+    rank: 66,
+    tone: 'bad',
+    find(scene) {
+      const facts = atTomorrowsStart(scene);
+      return facts?.isWindy && facts;
     },
+    isRequired: always,
+    says: ['You wake to {low:temp}, with {spell:fall} {spell:span} and gusts of {gust:wind}.'],
   }),
 
   soakingLater: statement({
@@ -186,23 +236,30 @@ export const RAIN = {
     rank: 74,
     tone: 'bad',
     find(scene) {
-      const spell = wettestLater(scene);
-      if (!spell || spell.water < AMOUNTS.soaking) return null;
-      // Another statement may tell of a wetter one, beside which this is not the main event.
-      const wetter = scene.falling('rain').find(({ water }) => water > spell.water);
-      return {
-        ...factsOf(spell, scene),
-        name: wetter ? 'a spell of rain' : 'the main rain',
-        wet: wetter && wetter.start < spell.start ? 'wet again' : 'properly wet',
-      };
+      const facts = factsOf(wettestLater(scene));
+      return facts && isSoaking(facts) && facts;
     },
-    isRequired: () => true,
+    isRequired: always,
     says: [
-      '{name} brings {water:rain} {spell:span}',
-      'expect {water:rain} of rain {spell:span}',
-      'it turns {wet} {spell:span}, with {water:rain} of rain',
+      'Expect {water:rain} of rain {spell:span}.',
+      'Properly wet {spell:span}, with {water:rain} of rain.',
     ],
-    advice: { waterproofs: DRESS.waterproofs, ...BEFORE },
+    advice: FOR_THE_WET,
+  }),
+
+  brightThenWet: statement({
+    topic: 'rain later',
+    rank: 63,
+    tone: 'plain',
+    find(scene) {
+      const facts = factsOf(wettestLater(scene));
+      // Beside a hazard, even half a sentence of sun would make light of it.
+      const isAlone =
+        scene.spells('wet').length === 1 && !scene.spells('gale').length && !scene.spells('air').length;
+      return facts && !isSoaking(facts) && isAlone && followsBrightMorning(facts.spell, scene) && facts;
+    },
+    says: ['A bright morning, then {spell:fall} {spell:span}.'],
+    advice: FOR_THE_WET,
   }),
 
   rainLater: statement({
@@ -210,47 +267,64 @@ export const RAIN = {
     rank: 62,
     tone: 'bad',
     find(scene) {
-      const spell = wettestLater(scene);
-      return spell && spell.water < AMOUNTS.soaking && factsOf(spell, scene);
+      const facts = factsOf(wettestLater(scene));
+      return facts && !isSoaking(facts) && facts;
     },
-    says: ['{noun} falls {spell:span}', 'expect {noun} {spell:span}', 'there is {noun} {spell:span}'],
-    advice: BEFORE,
+    says: ['{spell:fall} {spell:span}.', 'Expect {spell:fall} {spell:span}.'],
+    advice: FOR_THE_WET,
   }),
 
-  showersPossible: statement({
+  rainPossible: statement({
     topic: 'rain later',
-    rank: 52,
+    rank: 54,
     tone: 'bad',
-    find({ outlook, now, daytime, episodes, events }) {
-      const step = highest(stepsIn(outlook, now, daytime.end), ({ chance }) => chance);
-      const isTold = [...episodes, ...events('thunder'), ...events('ice')].some(
-        ({ start }) => start < daytime.end + HOUR,
-      );
-      if (!step || isTold || Number(step.chance) < UNSETTLED) return null;
-      const noun = (step.hour.temp ?? 0) < 0 ? 'a snow shower' : 'a shower';
-      return { at: Math.max(step.start, now), chance: step.chance, noun };
+    find(scene) {
+      const facts = likeliest(scene);
+      return facts && Boolean(facts.chance) && facts;
     },
-    says: ['{noun} could catch you out {at:part}', 'there is a real chance of {noun} {at:part}'],
-    advice: { justInCase: { says: ['take a jacket in case', 'keep a wet-weather plan in reserve'] } },
+    says: ['There is {chance:chance} of {spell:fall} {at:part}.'],
   }),
 
-  rainOnRideHome: statement({
-    topic: 'commute',
-    rank: 45,
+  // Finer data has found what the hour did not expect, so the hour's chance says nothing.
+  rainMayCome: statement({
+    topic: 'rain later',
+    rank: 54,
     tone: 'bad',
-    audience: 'commuters',
-    find: ({ hour, at, span }) => hour < 15 && span(at(16), at(19)).rain >= 0.5 && { at: at(16) },
-    says: ['the trip home will meet some rain', 'rain falls during the evening rush'],
-    advice: {
-      packForLater: { says: ['pack rain gear before you leave', 'take your waterproofs with you now'] },
+    find(scene) {
+      const facts = likeliest(scene);
+      return facts && !facts.chance && facts;
     },
+    says: ['There may be {spell:fall} {spell:span}.'],
+  }),
+
+  snowFell: statement({
+    topic: 'fallen',
+    rank: 60,
+    tone: 'plain',
+    find: (scene) => fallen(scene, 'snow', LIMITS.snow.names),
+    isRequired: ({ amount }) => amount >= LIMITS.snow.deep,
+    says: ['About {amount:snow} of snow has fallen since this time yesterday.'],
+  }),
+
+  rainFell: statement({
+    topic: 'fallen',
+    rank: 50,
+    tone: 'plain',
+    find: (scene) => fallen(scene, 'rain', LIMITS.rain.flood),
+    says: ['About {amount:rain} of rain has fallen since this time yesterday.'],
   }),
 };
 
+/** A push has no rain card beside it, and has already given the morning's temperature. */
 export const PUSHED_RAIN = {
-  // A push has opened with the morning's temperature already.
-  rainTomorrowMorning: statement({
-    ...RAIN.wetStartTomorrow,
-    says: ['there is rain {spell:span}{gusts}', 'expect rain {spell:span}{gusts}'],
-  }),
+  rainNow: { ...RAIN.rainNow, says: ['{spell:fall} {spell:span}, with about {water:rain} to come.'] },
+  drizzleNow: { ...RAIN.drizzleNow, says: ['Drizzle {spell:span}.'] },
+  lightRainNow: { ...RAIN.lightRainNow, says: ['{spell:fall} {spell:span}.'] },
+  rainSoon: { ...RAIN.rainSoon, says: ['About {water:rain} of rain {spell:span}.'] },
+  showerSoon: { ...RAIN.showerSoon, says: ['A little rain {spell:span}.'] },
+  wetStartTomorrow: { ...RAIN.wetStartTomorrow, says: ['Expect {spell:fall} {spell:span}.'] },
+  wildStartTomorrow: {
+    ...RAIN.wildStartTomorrow,
+    says: ['Expect {spell:fall} {spell:span}, with gusts of {gust:wind}.'],
+  },
 };
