@@ -72,7 +72,7 @@ describe('a newcomer', needsChromium, () => {
       standIn.set(provider, ({ query }) => ({ body: { current: String(query) } }));
     await phone.tap('Retry');
     await phone.tap(/^Lisbon/);
-    await phone.see('No connection, pull to retry');
+    await phone.see('No forecast, pull to retry');
 
     const { token } = JSON.parse((await phone.stored())['sandbox.session']);
     const [{ signedTransaction }] = await apple.store.purchases();
