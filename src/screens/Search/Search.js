@@ -95,9 +95,13 @@ export function Search() {
   const goBack = useGoBack();
   const [typed, setTyped] = useState('');
   const coordinates = readCoordinates(typed);
-  const point = coordinates && 'point' in coordinates ? coordinates.point : null;
+  const points =
+    coordinates && 'point' in coordinates
+      ? [coordinates.point, coordinates.otherPoint].flatMap((each) => each ?? [])
+      : [];
+  const isTooLong = !coordinates && typed.trim().length > MAX_TEXT_LENGTH;
   // Coordinates are nobody's business but the user's, and no geocoder would find them.
-  const search = useSearch(coordinates ? '' : typed);
+  const search = useSearch(coordinates || isTooLong ? '' : typed);
   const mayBeAddress = CAN_FIND_ADDRESSES && !coordinates && !search.needsMore;
   const canDropPin = useAccount()?.hasRadar && navigation.getState().routeNames.includes('Pin');
   const preferences = usePreferences();
@@ -114,7 +118,7 @@ export function Search() {
 
   /** What the keyboard's own button does. */
   function submit() {
-    if (point) finding.mutate(() => spotAt(point));
+    if (points.length === 1) finding.mutate(() => spotAt(points[0]));
     else if (mayBeAddress && search.results.length === 0) finding.mutate(() => spotOfAddress(typed.trim()));
   }
 
@@ -147,7 +151,6 @@ export function Search() {
             placeholderTextColor={colors.muted}
             value={typed}
             onChangeText={type}
-            maxLength={MAX_TEXT_LENGTH}
             // The keyboard would cover Undo.
             autoFocus={!offersUndo}
             maxFontSizeMultiplier={FIELD_MAX_SCALE}
@@ -167,15 +170,16 @@ export function Search() {
           <Banner message={`No match in “${search.unmatched}”. These places have that name elsewhere.`} />
         )}
         <View>
-          {point && (
+          {points.map((point) => (
             <Row
+              key={formatCoordinates(point)}
               icon={MapPin}
               title={formatCoordinates(point)}
               text="Name and save this point"
               busy={finding.isPending}
-              onPress={submit}
+              onPress={() => finding.mutate(() => spotAt(point))}
             />
-          )}
+          ))}
           {canLocate && !coordinates && search.results.length === 0 && (
             <Row
               icon={Navigation}
@@ -221,12 +225,22 @@ export function Search() {
         {coordinates && 'problem' in coordinates && (
           <Message
             icon={MapPin}
-            title="Those coordinates do not exist"
+            title={coordinates.title ?? 'Those coordinates do not exist'}
             text={coordinates.problem}
             isFailure
           />
         )}
-        {!coordinates && search.results.length === 0 && <NoResults typed={typed} search={search} />}
+        {isTooLong && (
+          <Message
+            icon={SearchIcon}
+            title="That is too long"
+            text={`A search has at most ${MAX_TEXT_LENGTH} characters.`}
+            isFailure
+          />
+        )}
+        {!coordinates && !isTooLong && search.results.length === 0 && (
+          <NoResults typed={typed} search={search} />
+        )}
       </ScreenScroll>
       {finding.data && <SpotPrompt spot={finding.data} onClose={finding.reset} />}
     </Screen>

@@ -1,4 +1,14 @@
 /** @import { Point } from '../contract/fields.js' */
+import { pointsIn } from './mapLinks.js';
+
+/**
+ * `otherPoint` is a second way to read it, of which the user must choose.
+ * @typedef {{ point: Point, otherPoint?: Point } | { title?: string, problem: string } | null} Read
+ */
+
+const PASTE_INSTEAD =
+  'In the map app, hold your finger on the spot, then copy its coordinates and paste them here.';
+const PLUS_CODE = /^\s*[2-9CFGHJMPQRVWX]{4,8}\+[2-9CFGHJMPQRVWX]{2,3}\b/i;
 
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
 
@@ -9,9 +19,6 @@ const ANGLE = String.raw`(${NUMBER})(?:(?: ?° ?| |:)(${NUMBER})(?:(?: ?' ?| |:)
 const FORMS = [`([+-]?) ?${ANGLE}()`, `([NSEW]) ?${ANGLE}()`, `()${ANGLE} ?([NSEW])`].map(
   (part) => new RegExp(`^${part}(?: ?[,;/] ?| ${part.includes('NSEW') ? '?' : ''})${part}$`),
 );
-
-/** Where map apps put a point in their links. */
-const IN_LINK = /(?:^GEO:|[@=/])(-?\d{1,3}\.\d+)(?:,|%2C|\/|&MLON=)\+?(-?\d{1,3}\.\d+)/;
 
 /**
  * One spelling for each mark, whatever keyboard or app it came from.
@@ -45,13 +52,31 @@ function angleOf([before, degrees, minutes = '0', seconds = '0', after]) {
 }
 
 /**
- * Reads coordinates as people type and paste them. Null if the text is something else, such as a town or a postcode.
+ * Reads coordinates and map links as people type and paste them. Null if the text is something else, such as a town or a postcode.
  * @param {string} typed
- * @returns {{ point: Point } | { problem: string } | null}
+ * @returns {Read}
  */
 export function readCoordinates(typed) {
-  const linked = IN_LINK.exec(typed.toUpperCase());
-  const text = linked && /^\s*(?:geo|https?):/i.test(typed) ? `${linked[1]},${linked[2]}` : tidy(typed);
+  const link = /\b(?:https?:\/\/|geo:)\S+/i.exec(typed)?.[0];
+  if (link) {
+    const points = pointsIn(link).flatMap((text) => readFigures(text) ?? []);
+    return points.at(0) ?? { title: 'That link holds no point', problem: PASTE_INSTEAD };
+  }
+  if (PLUS_CODE.test(typed)) return { title: 'Plus codes cannot be read', problem: PASTE_INSTEAD };
+  return readFigures(typed);
+}
+
+/**
+ * @param {string} typed
+ * @returns {Read}
+ */
+function readFigures(typed) {
+  const text = tidy(typed);
+  // German and Dutch write O for east, and French, Spanish and Italian for west.
+  if (/^[^O]*O[^O]*$/.test(text)) {
+    const [east, west] = ['E', 'W'].map((side) => readFigures(text.replace('O', side)));
+    return east && west && 'point' in east && 'point' in west ? { ...east, otherPoint: west.point } : east;
+  }
   const groups = FORMS.map((form) => form.exec(text)).find(Boolean);
   // Two bare whole numbers are more likely a postcode.
   if (!groups || !/[.,°NSEW]/.test(text)) return null;

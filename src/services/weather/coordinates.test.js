@@ -75,3 +75,35 @@ test('coordinates that cannot be name their fault', () => {
   ])
     assert.match(readCoordinates(typed).problem, fault);
 });
+
+test("a link gives its pin, and never the view's middle in its place", () => {
+  const VIEW = 'https://maps.example/maps/place/Hut/@10.5,20.5,9z';
+  for (const typed of [
+    `${VIEW}/data=!4m6!3m5!1s0x0:0x1!8m2!3d39.75!4d-104.5`,
+    `${VIEW}/data=!1m5!8m2!3d11.1!4d21.1!3m5!8m2!3d39.75!4d-104.5!16s${'%2Fm'.repeat(60)}`,
+    'The hut https://maps.example/?ll=39.75,-104.5&q=The%20hut',
+    'https://maps.example/place?coordinate=39.75,-104.5&name=Hut',
+    'https://maps.example/?sll=10.5,20.5&q=39.75,+-104.5',
+    'https://maps.example/?mlat=39.75&mlon=-104.5#map=9/10.5/20.5',
+    "https://maps.example/maps/place/39%C2%B045'00.0%22N+104%C2%B030'00.0%22W/@10.5,20.5,9z",
+    'https://maps.example/?39.75,-104.5,9',
+    'geo:0,0?q=39.75,-104.5(Hut)',
+  ])
+    assert.deepEqual(readCoordinates(typed), { point: { lat: 39.75, lon: -104.5 } }, typed);
+  for (const typed of [
+    VIEW,
+    'https://short.example/AbCd1234',
+    'geo:0,0?q=The+hut',
+    'https://maps.example/%E0',
+    '85FQPXQX+2C',
+  ])
+    assert.match(readCoordinates(typed).problem, /copy its coordinates/, typed);
+});
+
+test('O is east in some languages and west in others, so both are offered', () => {
+  assert.deepEqual(readCoordinates('48°30′N 2°15′O'), {
+    point: { lat: 48.5, lon: 2.25 },
+    otherPoint: { lat: 48.5, lon: -2.25 },
+  });
+  assert.equal(readCoordinates('Rome'), null);
+});
