@@ -69,6 +69,26 @@ describe('Plans', needsChromium, () => {
     await home.see('2 of 20 plans');
   });
 
+  test('Pause keeps what another phone has edited, and does not bring back what it has deleted', async (t) => {
+    const home = await open(t, { plans: [{}] });
+    const saved = async () => (await home.user.call('GET', '/v1/plans')).body;
+    const [{ id }] = await saved();
+    await home.tap('Plans');
+    await home.see('1 of 20 plans');
+    await home.user.call('PATCH', `/v1/plans/${id}`, { from: '16:00' });
+    await home.tap('Pause Ride');
+    await home.see('16:00–17:45');
+    assert.deepEqual(
+      (await saved()).map(({ from, isPaused }) => [from, isPaused]),
+      [['16:00', true]],
+    );
+
+    await home.user.call('DELETE', `/v1/plans/${id}`);
+    await home.tap('Resume Ride');
+    await home.see('That plan is no longer saved');
+    assert.deepEqual(await saved(), []);
+  });
+
   test('Home and the briefing speak of the next plan, and one tap adopts a better time', async (t) => {
     const home = await open(t, { forecast: RAIN, plans: [{ name: '<b>Ride</b> home' }] });
     await home.see(/Rain will catch your 17:00 ride/);
@@ -215,6 +235,21 @@ describe('named spots', needsChromium, () => {
     await home.page.getByLabel('Name', { exact: true }).fill(text);
     await home.tap('Save');
   }
+
+  test('a long map link is read whole, and a short one or a long text says what to do', async (t) => {
+    const home = await open(t);
+    await home.tap('Places');
+    await home.tap(/^Add/);
+    await home.type(
+      `https://maps.example/maps/place/${'Lake+'.repeat(30)}/@46.5,-92.9,9z/data=!3d46.7867!4d-92.1005`,
+    );
+    await home.see('46.7867° N, 92.1005° W');
+    await home.type('https://short.example/AbCd');
+    await home.see('copy its coordinates');
+    await home.type('Lake '.repeat(30));
+    await home.see('at most 120 characters');
+    assert.ok(!home.requests.some((request) => request.includes('/search')));
+  });
 
   test('coordinates are saved under a name without going to the geocoder, and the 0.5 km rule keeps what was typed', async (t) => {
     const home = await openSearch(t);

@@ -4,6 +4,7 @@
 /** @import { Watch } from '../../src/services/weather/plans/watch.js' */
 import { and, eq, sql } from 'drizzle-orm';
 import { MAX_PLANS, PLAN_LIMIT_MESSAGE } from '../../src/services/contract/limits.js';
+import { planToSaveSchema } from '../../src/services/contract/plans.js';
 import { indexBy } from '../../src/services/weather/outlook/runs.js';
 import { changeOf } from '../../src/services/weather/plans/watch.js';
 import { nextWindow, planProblem } from '../../src/services/weather/plans/windows.js';
@@ -47,6 +48,40 @@ async function readPlans(db, where, now) {
  */
 const listOf = (db, userId, now) => readPlans(db, eq(plans.userId, userId), now);
 
+/**
+ * @param {Database} tx It holds the user's lock.
+ * @param {string} userId
+ * @param {string} id
+ * @param {PlanToSave} fields
+ * @param {number} now
+ */
+async function write(tx, userId, id, fields, now) {
+  const [place] = await tx
+    .select()
+    .from(places)
+    .where(and(eq(places.id, fields.placeId), eq(places.userId, userId)));
+  if (!place) throw placeNotFound();
+  const problem = planProblem(fields, zoneAround(place.timezone, now), now);
+  if (problem) throw new ApiError(400, 'invalid_plan', problem.message);
+  if ((await listOf(tx, userId, now)).filter((plan) => plan.id !== id).length >= MAX_PLANS)
+    throw new ApiError(409, 'plan_limit', PLAN_LIMIT_MESSAGE);
+
+  const dueAt = new Date(now);
+  const saved = await tx
+    .insert(plans)
+    .values({ ...fields, id, userId, dueAt, createdAt: dueAt })
+    .onConflictDoUpdate({
+      target: plans.id,
+      // Its user has just seen its verdict, so the next check starts from that.
+      set: { ...fields, dueAt, watch: {}, version: sql`${plans.version} + 1` },
+      setWhere: eq(plans.userId, userId),
+    })
+    .returning({ id: plans.id });
+  if (saved.length === 0) throw notFound();
+  await withdraw(tx, { userId, source: 'planChange', subject: id }, now);
+  return listOf(tx, userId, now);
+}
+
 /** @typedef {ReturnType<typeof createPlans>} Plans */
 
 /** @param {Context} context */
@@ -71,33 +106,19 @@ export const createPlans = ({ db, withUser, clock }) => ({
    * @param {string} id
    * @param {PlanToSave} fields
    */
-  save: (userId, id, fields) =>
-    withUser(userId, async (tx) => {
-      const now = clock();
-      const [place] = await tx
-        .select()
-        .from(places)
-        .where(and(eq(places.id, fields.placeId), eq(places.userId, userId)));
-      if (!place) throw placeNotFound();
-      const problem = planProblem(fields, zoneAround(place.timezone, now), now);
-      if (problem) throw new ApiError(400, 'invalid_plan', problem.message);
-      if ((await listOf(tx, userId, now)).filter((plan) => plan.id !== id).length >= MAX_PLANS)
-        throw new ApiError(409, 'plan_limit', PLAN_LIMIT_MESSAGE);
+  save: (userId, id, fields) => withUser(userId, (tx) => write(tx, userId, id, fields, clock())),
 
-      const dueAt = new Date(now);
-      const saved = await tx
-        .insert(plans)
-        .values({ ...fields, id, userId, dueAt, createdAt: dueAt })
-        .onConflictDoUpdate({
-          target: plans.id,
-          // Its user has just seen its verdict, so the next check starts from that.
-          set: { ...fields, dueAt, watch: {}, version: sql`${plans.version} + 1` },
-          setWhere: eq(plans.userId, userId),
-        })
-        .returning({ id: plans.id });
-      if (saved.length === 0) throw notFound();
-      await withdraw(tx, { userId, source: 'planChange', subject: id }, now);
-      return listOf(tx, userId, now);
+  /**
+   * Changes only these fields, so that what another phone has changed or deleted stays so.
+   * @param {string} userId
+   * @param {string} id
+   * @param {Partial<PlanToSave>} changes
+   */
+  change: (userId, id, changes) =>
+    withUser(userId, async (tx) => {
+      const saved = (await listOf(tx, userId, clock())).find((plan) => plan.id === id);
+      if (!saved) throw notFound();
+      return write(tx, userId, id, planToSaveSchema.parse({ ...saved, ...changes }), clock());
     }),
 
   /**

@@ -25,6 +25,24 @@ async function start(t, { plan, places = [HOME], ...options } = {}) {
 }
 
 describe('saving', () => {
+  test('a change touches only its own fields, and brings no deleted plan back', async (t) => {
+    const { ada, saved, subscriber } = await start(t, { plan: { name: 'Way home', notifies: false } });
+    const change = (fields, { call } = ada) => call('PATCH', `/v1/plans/${saved.id}`, fields);
+    assert.deepEqual((await change({ isPaused: true })).body, [{ ...saved, isPaused: true }]);
+    const refused = [
+      await change({ to: '17:00' }),
+      await change({ paused: true }),
+      await change({}, await subscriber({ subject: 'bo' })),
+    ];
+    await ada.call('DELETE', `/v1/plans/${saved.id}`);
+    refused.push(await change({ isPaused: false }));
+    assert.deepEqual(
+      refused.map(({ status }) => status),
+      [400, 400, 404, 404],
+    );
+    assert.deepEqual((await ada.call('GET', '/v1/plans')).body, []);
+  });
+
   test('is safe to repeat, and bad input names its fault and changes nothing', async (t) => {
     const { ada, saved, subscriber } = await start(t);
     const save = (fields) => savePlan(ada, ada.places[0], fields, saved.id);

@@ -1,6 +1,11 @@
 /** @import { Api } from '../context.js' */
 /** @import { Plans } from './plans.js' */
-import { planParams, plansSchema, planToSaveSchema } from '../../src/services/contract/plans.js';
+import {
+  planChangesSchema,
+  planParams,
+  plansSchema,
+  planToSaveSchema,
+} from '../../src/services/contract/plans.js';
 
 const response = { 200: plansSchema };
 
@@ -15,6 +20,12 @@ export function addPlanRoutes(api, { plans }) {
     '/plans/:id',
     { schema: { params: planParams, body: planToSaveSchema, response } },
     ({ userId, params, body }) => plans.save(userId, params.id, body),
+  );
+
+  api.patch(
+    '/plans/:id',
+    { schema: { params: planParams, body: planChangesSchema, response } },
+    ({ userId, params, body }) => plans.change(userId, params.id, body),
   );
 
   api.delete('/plans/:id', { schema: { params: planParams, response } }, ({ userId, params }) =>

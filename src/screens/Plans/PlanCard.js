@@ -77,7 +77,7 @@ export function PlanCard({ isOpen, onToggle, ...coming }) {
             <Toggle
               label={`Tell me if ${title} changes`}
               isOn={plan.notifies}
-              onChange={(notifies) => savePlan({ ...plan, notifies })}
+              onChange={(notifies) => savePlan({ ...plan, notifies }, { before: plan })}
             />
             <Text variant="caption" tone="muted" style={styles.shrink}>
               Tell me if it changes
@@ -93,7 +93,7 @@ export function PlanCard({ isOpen, onToggle, ...coming }) {
             icon={plan.isPaused ? Play : Pause}
             size={19}
             label={`${plan.isPaused ? 'Resume' : 'Pause'} ${title}`}
-            onPress={() => savePlan({ ...plan, isPaused: !plan.isPaused })}
+            onPress={() => savePlan({ ...plan, isPaused: !plan.isPaused }, { before: plan })}
           />
           <IconButton
             icon={Trash}

@@ -75,8 +75,8 @@ function DiscardPrompt({ isNeeded }) {
   );
 }
 
-/** @param {{ initial: () => Plan, places: Place[], others: number }} props `others` counts the user's other plans. */
-function Form({ initial, places, others }) {
+/** @param {{ initial: () => Plan, places: Place[], others: number, exists: boolean }} props `others` counts the user's other plans. */
+function Form({ initial, places, others, exists }) {
   const navigation = useNavigator();
   const [original] = useState(initial);
   const [draft, setDraft] = useState(original);
@@ -161,7 +161,9 @@ function Form({ initial, places, others }) {
           label="Save plan"
           busy={isSaving}
           disabled={problem !== null}
-          onPress={() => savePlan(plan, { onMade: () => setSaved(true) })}
+          onPress={() =>
+            savePlan(plan, { before: exists ? original : undefined, onMade: () => setSaved(true) })
+          }
         />
       </View>
       <DiscardPrompt isNeeded={!isSaved && draft.name !== original.name} />
@@ -191,6 +193,7 @@ export function PlanForm({ id, ...origin }) {
         <Form
           initial={() => edited ?? newPlan(origin, { placeId: selected.id, zone, now })}
           places={places}
+          exists={found !== undefined}
           others={(coming?.length ?? 0) - (found ? 1 : 0)}
         />
       ) : (

@@ -36,6 +36,16 @@ const idSchema = z.uuid().toLowerCase();
 export const planParams = z.object({ id: idSchema });
 export const planToSaveSchema = planFieldsSchema.extend({ placeId: idSchema });
 
+/** Only what changes. A default would overwrite what is saved. */
+export const planChangesSchema = z.strictObject(
+  Object.fromEntries(
+    Object.entries(planToSaveSchema.shape).map(([name, field]) => [
+      name,
+      (field instanceof z.ZodDefault ? field.unwrap() : field).optional(),
+    ]),
+  ),
+);
+
 const levelSchema = z.enum(['good', 'mixed', 'poor']);
 
 export const plansSchema = z.array(

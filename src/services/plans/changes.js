@@ -20,36 +20,47 @@ const settingsOf = ({ placeId, activity, name, date, weekdays, from, to, moves, 
 });
 
 /**
- * @param {Plan} a
- * @param {Plan} b
+ * The settings in which a plan differs from an earlier state of it.
+ * @param {Plan} plan
+ * @param {Plan} before
  */
-const isSamePlan = (a, b) => a.id === b.id && JSON.stringify(settingsOf(a)) === JSON.stringify(settingsOf(b));
+function differences(plan, before) {
+  const old = new Map(Object.entries(settingsOf(before)));
+  return Object.entries(settingsOf(plan)).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(old.get(name)),
+  );
+}
 
 /**
- * Makes a plan, or changes it.
+ * Makes a plan. Given the state that it was changed from, sends only the difference, so that another phone's changes stay.
  * @param {Plan} plan
- * @param {{ onMade?: () => void, isUndo?: boolean }} [options]
+ * @param {{ before?: Plan, onMade?: () => void, isUndo?: boolean }} [options]
  * @returns {Promise<boolean>} Whether it is known to be saved.
  */
-export const savePlan = (plan, { onMade, isUndo = false } = {}) =>
-  makeChange({
+export function savePlan(plan, { before, onMade, isUndo = false } = {}) {
+  const sent = before ? Object.fromEntries(differences(plan, before)) : settingsOf(plan);
+  const holdsIt = (/** @type {Plan} */ each) =>
+    each.id === plan.id && !differences(each, plan).some(([name]) => name in sent);
+  return makeChange({
     resource,
     topic: changeOf(plan),
-    send: () => request('PUT', `/plans/${plan.id}`, settingsOf(plan)),
-    isMade: (/** @type {Plan[]} */ plans) => plans.some((each) => isSamePlan(each, plan)),
-    preview: (plans) => plans.map((each) => (each.id === plan.id ? plan : each)),
+    send: () => request(before ? 'PATCH' : 'PUT', `/plans/${plan.id}`, sent),
+    isMade: (/** @type {Plan[]} */ plans) => plans.some(holdsIt),
+    preview: (plans) => plans.map((each) => (each.id === plan.id ? { ...each, ...sent } : each)),
     onMade,
     words: { subject: titleOf(plan), verb: isUndo ? 'restored' : 'saved' },
     explain: (error) => ['invalid_plan', 'plan_limit'].includes(codeOf(error) ?? '') && messageOf(error),
-    retry: isUndo ? () => savePlan(plan, { isUndo }) : undefined,
+    retry: isUndo ? () => savePlan(plan, { before, isUndo }) : undefined,
   });
+}
 
 /**
  * @param {Plan} plan
  * @param {string} text
+ * @param {Plan} [before] What it has become, unless it was deleted.
  */
-const offerUndo = (plan, text) =>
-  say({ topic: changeOf(plan), text, undo: () => savePlan(plan, { isUndo: true }) });
+const offerUndo = (plan, text, before) =>
+  say({ topic: changeOf(plan), text, undo: () => savePlan(plan, { before, isUndo: true }) });
 
 /**
  * @param {Plan} plan
@@ -57,7 +68,10 @@ const offerUndo = (plan, text) =>
  * @param {string} when That time, in words.
  */
 export const movePlan = (plan, moved, when) =>
-  savePlan(moved, { onMade: () => offerUndo(plan, `${titleOf(plan)} moved to ${when}`) });
+  savePlan(moved, {
+    before: plan,
+    onMade: () => offerUndo(plan, `${titleOf(plan)} moved to ${when}`, moved),
+  });
 
 /** @param {Plan} plan */
 export function removePlan(plan) {
