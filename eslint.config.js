@@ -115,6 +115,11 @@ const THRESHOLDS = forbid('A threshold belongs in src/services/weather/limits.js
   `BinaryExpression[operator=/^[<>]=?$/]:has(Identifier[name=${READING}]) > ${FIGURE}`,
 ]);
 
+const NOT_IN_HERMES = "The phone's engine, Hermes, lacks this.";
+const ITERATOR_HELPERS = forbid(`${NOT_IN_HERMES} Spread the iterator into an array first.`, [
+  'MemberExpression[object.type="CallExpression"][object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/][property.name!="next"]',
+]);
+
 const IMPURE = [
   ...forbid('The weather rules take `now` as an argument.', [
     'MemberExpression[object.name=/^(Date|performance)$/][property.name="now"]',
@@ -157,9 +162,20 @@ export default defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },
-  restrict(['src/**', 'server/**'], [...COLUMNS, ...THRESHOLDS]),
-  restrict([`${WEATHER}/**`, `${CONTRACT}/**`], [...COLUMNS, ...THRESHOLDS, ...IMPURE]),
-  restrict([`${WEATHER}/outlook/columns.js`], [...THRESHOLDS, ...IMPURE]),
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: NOT_IN_HERMES })),
+      ],
+    },
+  },
+  restrict(['server/**'], [...COLUMNS, ...THRESHOLDS]),
+  restrict(['src/**'], [...COLUMNS, ...THRESHOLDS, ...ITERATOR_HELPERS]),
+  restrict([`${WEATHER}/**`, `${CONTRACT}/**`], [...COLUMNS, ...THRESHOLDS, ...ITERATOR_HELPERS, ...IMPURE]),
+  restrict([`${WEATHER}/outlook/columns.js`], [...THRESHOLDS, ...ITERATOR_HELPERS, ...IMPURE]),
   // The adapter writes the columns.
   restrict(['server/providers/**'], THRESHOLDS),
 ]);

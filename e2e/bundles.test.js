@@ -163,6 +163,13 @@ test('the Android project has its icons and App Link, and asks only for location
     manifest,
     /messaging.default_notification_icon" android:resource="@drawable\/notification_icon"/,
   );
+  // Firebase's own manifest takes its colour from firebase.json, and a build fails if the two differ.
+  const firebase = JSON.parse(readFileSync(join(root, 'firebase.json'), 'utf8'))['react-native'];
+  assert.equal(
+    /messaging.default_notification_color" android:resource="([^"]+)"/.exec(manifest)[1],
+    firebase.messaging_android_notification_color,
+  );
+  assert.match(read('app/src/main/res/values/strings.xml'), /user_interface_style"[^>]*>dark</);
   assert.match(manifest, /allowBackup="false"/);
   assert.match(read('app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<foreground[^]*<monochrome/);
   assert.match(read('gradle.properties'), /^edgeToEdgeEnabled=true/m);
@@ -196,6 +203,9 @@ test('src holds screens, services and components, and the linter keeps them apar
     ],
     ['src/screens/Week.js', 'export const isCold = (day) => Number(day.low) < -20;', 'no-restricted-syntax'],
     ['server/jobs.js', 'const BAD = 150;\nexport const isBad = (aqi) => aqi > BAD;', 'no-restricted-syntax'],
+    ['src/screens/Week.js', 'export const sorted = (all) => all.toSorted();', 'no-restricted-properties'],
+    ['src/services/api.js', 'export const by = Object.groupBy([], String);', 'no-restricted-properties'],
+    ['src/services/api.js', 'export const first = (map) => map.keys().take(1);', 'no-restricted-syntax'],
     ['src/services/contract/limits.js', "import '../weather/time.js';"],
     ['server/billing/access.js', "import '../account/nonces.js';"],
     ['server/places/ranking.js', "import '../jobs.js';"],

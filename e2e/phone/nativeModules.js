@@ -63,3 +63,19 @@ jest.mock('react-native/Libraries/Core/Devtools/getDevServer', () => ({
 jest.mock('expo-notifications/build/NotificationChannelGroupManager', () => ({}));
 // The preset acts as Expo Go, in which the app never runs.
 jest.mock('expo/src/environment/ExpoGo', () => ({ isRunningInExpoGo: () => false }));
+// The native view of Expo's web view, with the functions that DomWebViewModule.kt gives it.
+jest.mock('../../node_modules/expo-modules-core/src/NativeViewManagerAdapter.native.tsx', () => {
+  const { Component } = require('react');
+  const actual = jest.requireActual(
+    '../../node_modules/expo-modules-core/src/NativeViewManagerAdapter.native.tsx',
+  );
+  class DomWebView extends Component {
+    injectJavaScript = async () => {};
+    reload = async () => {};
+    render = () => null;
+  }
+  return {
+    requireNativeViewManager: (name, ...rest) =>
+      name === 'ExpoDomWebViewModule' ? DomWebView : actual.requireNativeViewManager(name, ...rest),
+  };
+});

@@ -4,12 +4,13 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { WebView as ExpoWebView } from '@expo/dom-webview';
 import { afterAll, beforeAll, expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Slider from '@react-native-community/slider';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { AccessibilityInfo, DeviceEventEmitter, RefreshControl } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform, RefreshControl } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { App } from '../../App';
 import {
@@ -94,9 +95,12 @@ test('on the phone’s own modules, a newcomer goes through every screen against
 
   await press(/^Radar$/);
   await screen.findByText(/^Latest/);
-  const { initialProps } = screen.UNSAFE_getByType(WebView).props.injectedJavaScriptObject;
+  const isAndroid = Platform.OS === 'android';
+  const { initialProps } = screen.UNSAFE_getByType(isAndroid ? ExpoWebView : WebView).props
+    .injectedJavaScriptObject;
   expect([initialProps.props.place, initialProps.names]).toEqual([{ lat: 52.2, lon: 0.12 }, ['onStates']]);
   const slider = screen.UNSAFE_getByType(Slider);
+  expect('accessibilityIncrements' in slider.props).toBe(!isAndroid);
   await act(async () => slider.props.onValueChange(0));
   await screen.findByText(/^2 h.* ago$/);
   expect(screen.getByLabelText('Time').props.accessibilityValue.text).toMatch(/^\d\d:\d\d$/);

@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import { Platform } from 'react-native';
 import { colors, space } from '../../components/theme';
 
 /**
@@ -10,8 +11,8 @@ export const Scrubber = ({ label, index, spoken, onChange }) => (
   <Slider
     accessibilityLabel={label}
     accessibilityValue={{ text: spoken[index] }}
-    accessibilityUnits="frames"
-    accessibilityIncrements={spoken}
+    // Android reads each of these as a whole number, and crashes on a time.
+    {...(Platform.OS === 'ios' && { accessibilityUnits: 'frames', accessibilityIncrements: spoken })}
     value={index}
     minimumValue={0}
     maximumValue={spoken.length - 1}

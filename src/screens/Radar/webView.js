@@ -1,8 +1,9 @@
+import { Platform } from 'react-native';
 import { colors } from '../../components/theme';
 
-/** The spec's web view, in place of Expo's own. */
 export const WEB_VIEW = {
-  useExpoDOMWebView: false,
+  // On Android, react-native-webview hands over the props only after the page has run, which leaves the map blank.
+  useExpoDOMWebView: Platform.OS === 'android',
   scrollEnabled: false,
   style: { backgroundColor: colors.ground },
 };
