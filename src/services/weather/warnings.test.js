@@ -59,3 +59,14 @@ test('the rain line promises no dry hours under a warning of rain or snow', () =
     'No rain in the next 2 hours',
   ]);
 });
+
+test('beside a danger to life we give no advice of our own', () => {
+  const smoke = constructedSnapshot({ now, air: { aqi: 400 } });
+  const under = (fields) =>
+    ownText(offerOf('briefing', outlookOf(smoke, now, null, [{ ...TORNADO, ...fields }])));
+  assert.match(under({ name: 'Air Quality Alert', level: 'advisory' }), /Stay indoors/);
+  assert.equal(
+    under({ name: 'Evacuation Immediate' }),
+    'Act on the official Evacuation Immediate first. The air is hazardous.',
+  );
+});

@@ -14,13 +14,15 @@ import { sceneOf } from './scene.js';
  */
 export function offerOf(kind, outlook, subject) {
   const scene = sceneOf(outlook, KINDS[kind].reach, subject);
+  // Only the agency says what to do then. Our "stay indoors" could contradict its order to leave.
+  const mayAdvise = !scene.warnings.some(isDangerToLife);
   /** @type {Offered[]} */
   const statements = [];
   for (const [id, statement] of Object.entries(KINDS[kind].statements)) {
     const facts = statement.find(scene);
     if (!facts || (statement.doubtsStorms && scene.storm.warning?.level === 'warning')) continue;
     const advice = Object.entries(statement.advice ?? {})
-      .filter(([, { when }]) => !when || when(facts, scene))
+      .filter(([, { when }]) => mayAdvise && (!when || when(facts, scene)))
       .map(([name]) => name);
     const isRequired = Boolean(statement.isHazard || statement.leads || statement.isRequired?.(facts, scene));
     statements.push({ id, statement, facts, isRequired, advice });
