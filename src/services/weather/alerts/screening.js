@@ -1,12 +1,9 @@
 // Whether a few cheap readings could give a hazard. It errs toward yes: the full forecast decides.
 /** @import { Reading } from '../../contract/fields.js' */
-import { conditionOf, isDangerous } from '../conditions.js';
+import { conditionOf, groupOf, isDangerous } from '../conditions.js';
 import { LIMITS } from '../limits.js';
 import { stormScore } from '../outlook/stormScore.js';
 import { HOUR } from '../time.js';
-
-/** Centimetres from a millimetre of water, at most. */
-const LOOSEST_SNOW = 1;
 
 /** @typedef {Record<'code' | 'gust' | 'cape' | 'lifted' | 'wind' | 'wind80' | 'feels' | 'water', Reading>} Readings */
 
@@ -32,13 +29,15 @@ export function mayBeHeavy(hours) {
    */
   const reaches = ({ amount, within }, amounts) =>
     amounts.some(
-      (_, first) =>
-        amounts.slice(first, first + within / HOUR).reduce((sum, each) => sum + each) >=
-        amount * LIMITS.screening.shareOfHeavy,
+      (_, first) => amounts.slice(first, first + within / HOUR).reduce((sum, each) => sum + each) >= amount,
     );
-  const rain = hours.map(({ water }) => water ?? 0);
-  const snow = hours.map(({ water, feels }) =>
-    (feels ?? 0) > LIMITS.tooWarmForSnow ? 0 : (water ?? 0) * LOOSEST_SNOW,
+  const { shareOfHeavy, snowPerWater } = LIMITS.screening;
+  const rain = hours.map(({ water }) => (water ?? 0) / shareOfHeavy);
+  // The outlook never reads a rain code as snow, so cold rain need not cost a whole forecast.
+  const snow = hours.map(({ water, feels, code }) =>
+    (feels ?? 0) > LIMITS.tooWarmForSnow || groupOf(conditionOf(code, null)) === 'rain'
+      ? 0
+      : (water ?? 0) * snowPerWater,
   );
   return reaches(LIMITS.heavy.rain, rain) || reaches(LIMITS.heavy.snow, snow);
 }
