@@ -181,8 +181,20 @@ test('every offered statement holds, and every hazard is required', () => {
     if (aqi > 100) assert.ok(required.includes('air'), 'air');
     assert.equal(home.offers.storm.statements.filter(({ statement }) => statement.leads).length, 1);
   });
-  // The rest need constructed weather, and have it in wordings.test.js.
-  assert.ok(seen.size >= Math.min(160, FORECASTS / 10), `only ${seen.size} statements were tried`);
+  // The seeds never give these. They have constructed weather in wordings.test.js.
+  const ids = new Set(Object.values(KINDS).flatMap(({ statements }) => Object.keys(statements)));
+  assert.deepEqual(
+    [...ids].filter((id) => !seen.has(id)),
+    [
+      'drizzleNow',
+      'brightThenWet',
+      'airMayLast',
+      'tooLittleData',
+      'unmeasured',
+      'wetAtNight',
+      'warmerInWeek',
+    ],
+  );
 });
 
 const ROOM_FOR_ADVICE = 110;
