@@ -32,12 +32,7 @@ const IMPORT_RULES = [
     'Components take only the weather rules and the contract from services.',
   ),
   zone('src/services', 'src', ['./services'], 'Services import no UI.'),
-  zone(
-    CONTRACT,
-    '.',
-    [`./${CONTRACT}`, './node_modules/zod', './node_modules/vlq'],
-    'The contract imports only zod and vlq.',
-  ),
+  zone(CONTRACT, '.', [`./${CONTRACT}`, './node_modules/zod'], 'The contract imports only zod.'),
   zone(WEATHER, '.', [`./${WEATHER}`, `./${CONTRACT}`], 'The weather rules import only the contract.'),
   zone(
     'server',
@@ -126,9 +121,7 @@ const IMPURE = [
     'NewExpression[callee.name="Date"][arguments.length=0]',
     'CallExpression[callee.name="Date"]',
   ]),
-  ...forbid('The weather rules import no package.', [
-    'ImportDeclaration[source.value=/^(?!\\.|(zod|vlq)$)/]',
-  ]),
+  ...forbid('The weather rules import no package.', ['ImportDeclaration[source.value=/^(?!\\.|zod$)/]']),
 ];
 
 const restrict = (files, rules) => ({
@@ -176,6 +169,7 @@ export default defineConfig([
   restrict(['src/**'], [...COLUMNS, ...THRESHOLDS, ...ITERATOR_HELPERS]),
   restrict([`${WEATHER}/**`, `${CONTRACT}/**`], [...COLUMNS, ...THRESHOLDS, ...ITERATOR_HELPERS, ...IMPURE]),
   restrict([`${WEATHER}/outlook/columns.js`], [...THRESHOLDS, ...ITERATOR_HELPERS, ...IMPURE]),
+  restrict(['src/services/app/migration.js'], [...THRESHOLDS, ...ITERATOR_HELPERS]),
   // The adapter writes the columns.
   restrict(['server/providers/**'], THRESHOLDS),
 ]);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { isCalm } from '../server/providers/alertScreen.js';
+import { isCalm } from '../server/providers/calmCheck.js';
 import { forecastReplySchema } from '../server/providers/forecastReply.js';
 import { hazardsOf } from '../src/services/weather/alerts/hazards.js';
 import { alertText } from '../src/services/weather/alerts/words.js';
@@ -65,7 +65,7 @@ test('every alert is borne out by the reply and told on Home, and none is missed
   assert.equal(seen.size, 8);
 });
 
-test('a cell that the screening calls calm has no hazard until it is screened again', () => {
+test('a cell that the cheap request calls calm has no hazard until it is checked again', () => {
   let calm = 0;
   eachForecast(FORECASTS / 2, ({ reply, snapshot, now }) => {
     if (!isCalm(forecastReplySchema.parse(reply), now)) return;

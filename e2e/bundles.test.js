@@ -1,21 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import { cpSync, existsSync, readdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
 import { ESLint } from 'eslint';
 import { HAND_BACK_PATH } from '../src/services/contract/limits.js';
-import { scratchFolder } from './support/processes.js';
+import { expo, scratchFolder } from './support/processes.js';
 import { root } from './support/programs.js';
 
 const PRODUCTION = { AI_WEATHER_PROFILE: 'production', AI_WEATHER_SERVER_URL: 'https://weather.example' };
-
-const expo = (args, env, cwd = root) =>
-  promisify(execFile)(process.execPath, [join(root, 'node_modules/expo/bin/cli'), ...args], {
-    cwd,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
-  });
 
 test('the iOS and Android bundles export, and hold nothing from the sandbox or the server', async () => {
   const output = scratchFolder();

@@ -84,7 +84,7 @@ describe('the briefing', needsChromium, () => {
 
 describe('the note', needsChromium, () => {
   test('is sent only once it is saved, changes the choice, and is withdrawn by clearing it', async (t) => {
-    const model = (call) => modelChoosing(questionIn(call).sheet.readerNote ? 'skyOnly' : '')(call);
+    const model = (call) => modelChoosing(questionIn(call).facts.readerNote ? 'skyOnly' : '')(call);
     const home = await open(t, model);
     const savedNote = async () => (await home.user.call('GET', '/v1/account')).body.note;
     await home.see('AI briefing');

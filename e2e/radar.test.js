@@ -113,7 +113,7 @@ describe('Radar', needsChromium, () => {
     const home = await open(t, radarShowing(SHOWER, { frames: framesAt(30, 20, 10, 0) }));
     await home.tap('Radar');
     await home.see('Latest');
-    await home.gone('Loading this frame');
+    await home.gone('Loading radar');
     await home.tap('Play');
     // Every drawn frame of the page, until playback has gone round.
     const { flickers, shown } = await home.page.evaluate(async () => {
@@ -136,6 +136,41 @@ describe('Radar', needsChromium, () => {
       document.dispatchEvent(new Event('visibilitychange'));
     });
     await home.page.getByRole('button', { name: 'Play' }).waitFor();
+  });
+
+  test('after a pan on a slow link it says that it is loading and playback waits, and Retry asks again', async (t) => {
+    const home = await open(t, radarShowing(SHOWER, { frames: framesAt(30, 20, 10, 0) }));
+    await home.tap('Radar');
+    await home.see('Latest');
+    await home.gone('Loading radar');
+    const held = [];
+    await home.page.route('**/tiles/*/rain-*/**', (route) => held.push(route));
+    await home.tap('Zoom out');
+    await home.tap('Zoom out');
+    await home.tap('Play');
+    await home.see('Loading radar');
+    await home.page.waitForTimeout(1200);
+    assert.match(await frameOf(home), /Latest/);
+
+    await home.tap('Pause');
+    await Promise.all(held.splice(0).map((route) => route.abort().catch(() => {})));
+    await home.see('Radar unavailable');
+    // Its own next try is two seconds away.
+    await home.page.evaluate(() => {
+      for (let timer = setTimeout(() => {}); timer > 0; timer--) clearTimeout(timer);
+    });
+    await home.page.unroute('**/tiles/*/rain-*/**');
+    await home.tap('Retry');
+    await home.gone('Radar unavailable');
+  });
+
+  test("Home's refresh asks radar again", async (t) => {
+    const home = await open(t, radarShowing(SHOWER));
+    await home.see(/^Rain starts in/);
+    const asked = () => home.requests.filter((line) => line.endsWith('/radar')).length;
+    const before = asked();
+    await home.tap(/Refresh/);
+    await eventually(() => assert.equal(asked(), before + 1));
   });
 
   test('the map pans and zooms, and its button comes back to the place', async (t) => {

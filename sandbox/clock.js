@@ -6,12 +6,12 @@ import { eq, isNotNull, min, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { LEAD } from '../server/briefings/briefings.js';
 import { JOBS } from '../server/jobs.js';
-import { watches } from '../server/schema/alerts.js';
+import { checkedCells } from '../server/schema/alerts.js';
 import { subscriptions } from '../server/schema/billing.js';
 import { briefings } from '../server/schema/briefings.js';
 import { devices } from '../server/schema/notices.js';
 import { plans } from '../server/schema/plans.js';
-import { rainWatches } from '../server/schema/radar.js';
+import { rainChoices } from '../server/schema/radar.js';
 import { runJob } from '../server/worker.js';
 import { ceilTo, MINUTE } from '../src/services/weather/time.js';
 
@@ -32,7 +32,7 @@ async function nextWork({ context: { db } }) {
       .select({ at: min(briefings.dueAt) })
       .from(briefings)
       .where(eq(briefings.stage, 'waiting')),
-    ...[briefings, watches, rainWatches, plans].map((table) =>
+    ...[briefings, checkedCells, rainChoices, plans].map((table) =>
       db.select({ at: min(table.dueAt) }).from(table),
     ),
     ...[subscriptions.checkAt, subscriptions.acknowledgeAt].map((column) =>

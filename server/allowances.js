@@ -42,20 +42,25 @@ export const readAllowance = async (db, payer, name) =>
   (await db.select().from(allowances).where(rowOf(payer, name)))[0];
 
 /**
- * Counts the amount if it fits. It is one statement, so servers that count together cannot pass the limit.
+ * Counts each payer's amount if it fits. It is one statement, so servers that count together cannot pass the limit.
  * @param {Database} db
- * @param {Allowance} allowance
- * @param {number} amount
+ * @param {Omit<Allowance, 'payer'>} allowance
+ * @param {Map<string, number>} amounts By payer.
  * @param {number} now
- * @returns {Promise<Taken | undefined>}
+ * @returns {Promise<Taken[]>} The counts in which it did fit.
  */
-export async function take(db, { payer, name, limit, resetsAt, keepUntil = resetsAt }, amount, now) {
-  if (amount > limit) return undefined;
+export async function takeEach(db, { name, limit, resetsAt, keepUntil = resetsAt }, amounts, now) {
+  const period = { resetsAt: new Date(resetsAt), keepUntil: new Date(keepUntil) };
+  // In one order, so that two statements cannot each wait for the other.
+  const rows = [...amounts]
+    .sort()
+    .flatMap(([payer, used]) => (used > limit ? [] : { payer, name, used, ...period }));
+  if (rows.length === 0) return [];
   const isOver = lte(allowances.resetsAt, new Date(now));
   const used = sql`case when ${isOver} then 0 else ${allowances.used} end + excluded.used`;
-  const [taken] = await db
+  return db
     .insert(allowances)
-    .values({ payer, name, used: amount, resetsAt: new Date(resetsAt), keepUntil: new Date(keepUntil) })
+    .values(rows)
     .onConflictDoUpdate({
       target: [allowances.payer, allowances.name],
       set: {
@@ -66,8 +71,17 @@ export async function take(db, { payer, name, limit, resetsAt, keepUntil = reset
       setWhere: sql`${used} <= ${limit}`,
     })
     .returning({ payer: allowances.payer, name: allowances.name, resetsAt: allowances.resetsAt });
-  return taken;
 }
+
+/**
+ * The same for one payer.
+ * @param {Database} db
+ * @param {Allowance} allowance
+ * @param {number} amount
+ * @param {number} now
+ */
+export const take = async (db, allowance, amount, now) =>
+  (await takeEach(db, allowance, new Map([[allowance.payer, amount]]), now)).at(0);
 
 /**
  * Gives back what was counted, unless its period has since ended.

@@ -66,13 +66,20 @@ export const isDatabaseAway = (error) =>
   [error, rootOf(error)].some(({ message }) => AWAY_MESSAGES.test(message));
 
 /**
+ * pg-boss reports a plain copy of an error's fields.
+ * @param {unknown} value
+ * @returns {value is Error}
+ */
+const isErrorLike = (value) => typeof Object(value).message === 'string';
+
+/**
  * What may be logged of an error. Other people's messages can hold query parameters, URLs and keys.
  * @param {unknown} error
  */
 export function describeError(error) {
   if (error instanceof ProviderError || error instanceof ApiError) return { cause: error.message };
-  if (!(error instanceof Error)) return { cause: 'unknown' };
-  const { name, code, message, table, constraint, routine } = rootOf(error);
+  if (!isErrorLike(error)) return { cause: 'unknown' };
+  const { name = 'Error', code, message, table, constraint, routine } = rootOf(error);
   return {
     cause: [name, code, AWAY_MESSAGES.exec(message)?.[0]].filter(Boolean).join(' '),
     table,

@@ -2,7 +2,7 @@
 /** @import { Api } from './context.js' */
 /** @import { Services } from './services.js' */
 import { healthSchema } from '../src/services/contract/health.js';
-import { checkTrouble } from './alerts/watches.js';
+import { checkTrouble } from './alerts/checkedCells.js';
 import { describeError } from './errors.js';
 import { JOBS } from './jobs.js';
 import { pushTrouble } from './notices/phones.js';

@@ -8,6 +8,7 @@ import { sweepCompositions } from './insights/compositions.js';
 import { sweepReports } from './insights/reports.js';
 import { sweepNotices } from './notices/inbox.js';
 import { sweepDeletedPlaces } from './places/deleted.js';
+import { sweepDeletedPlans } from './plans/deleted.js';
 import { AGENCY_IDS } from './providers/warnings/index.js';
 import { sweepRadarFiles } from './radar/files.js';
 
@@ -75,7 +76,7 @@ export const JOBS = [
   {
     name: 'check-rain',
     ...EVERY_MINUTE,
-    run: async ({ rainWatches }, signal) => rainWatches?.checkDue(signal),
+    run: async ({ rainChecks }, signal) => rainChecks?.checkDue(signal),
   },
   {
     name: 'fetch-for-briefings',
@@ -113,6 +114,7 @@ export const JOBS = [
       await sweepForecasts(db, clock());
       await sweepCompositions(db, clock());
       await sweepNotices(db, await sweepDeletedPlaces(db, clock()), clock());
+      await sweepDeletedPlans(db, clock());
       await sweepRadarFiles(db, clock());
     },
   },

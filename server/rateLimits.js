@@ -11,9 +11,14 @@ export const RATE_LIMITS = {
   account: { points: 600, duration: 60 },
   /** Requests without a valid session from one address, on each server. */
   anonymous: { points: 120, duration: 60 },
-  /** Billed weather calls that one subscription causes, on all servers. Cached answers are free. */
+  /** Weather calls that one subscription's screens cause, on all servers. Cached answers are free. */
   providerHour: { points: 1000, duration: 3600 },
   providerDay: { points: 3000, duration: 86_400 },
+  /**
+   * Weather calls that jobs make for one subscription. It is apart from the screens', and more than 50 places and 20
+   * plans need in any weather, so that only ceaseless change of them can reach it.
+   */
+  providerJobs: { points: 1000, duration: 3600 },
   /** Store notifications from one address, on each server. A store sends them in bursts, from few addresses. */
   storeNotices: { points: 3000, duration: 60 },
   /** Reports of AI texts by one subscription, on all servers. */
@@ -22,10 +27,10 @@ export const RATE_LIMITS = {
   storeCalls: { points: 10, duration: 60 },
   /** Map tiles of one subscription, on each server. */
   tiles: { points: 1500, duration: 60 },
-  /** Tiles that one subscription makes the server fetch, on all servers. */
+  /** Radar scans that one subscription makes all servers fetch: for its map, and as many for its rain lines. */
   radarHour: { points: 3000, duration: 3600 },
-  /** New places whose zones one subscription has looked up at once, on all servers. The worker does the rest. */
-  zoneLookups: { points: 150, duration: 3600 },
+  /** Places of one subscription whose warning areas are looked up, on all servers. */
+  areaLookups: { points: 300, duration: 3600 },
   /** Test notifications of one account, on all servers. */
   testPushes: { points: 10, duration: 600 },
   /** Model calls for pushed briefings, on all servers together. Past this, code composes. */

@@ -4,8 +4,8 @@ import { createIdentity } from './account/identity.js';
 import { createRevocations } from './account/revocations.js';
 import { createSessions } from './account/sessions.js';
 import { createAlertChecks } from './alerts/checks.js';
-import { createRainWatches } from './alerts/rainWatches.js';
-import { checkSoon } from './alerts/watches.js';
+import { createRainChecks } from './alerts/rainChecks.js';
+import { checkSoon } from './alerts/checkedCells.js';
 import { createSpending } from './allowances.js';
 import { createEntitlements } from './billing/entitlements.js';
 import { createPurchases } from './billing/purchases.js';
@@ -18,12 +18,13 @@ import { createForecasts } from './forecast/forecasts.js';
 import { createInsights } from './insights/insights.js';
 import { createDevices } from './notices/devices.js';
 import { createSender } from './notices/sender.js';
+import { createJobCalls } from './paidCalls.js';
 import { createPlaces } from './places/places.js';
 import { createSearch } from './places/search.js';
 import { createPlanChecks } from './plans/checks.js';
-import { createPlans } from './plans/plans.js';
-import { createAlertScreen } from './providers/alertScreen.js';
+import { createPlans, keepPlansThroughMove } from './plans/plans.js';
 import { createAppStore } from './providers/appStore.js';
+import { createCalmCheck } from './providers/calmCheck.js';
 import { createFcm } from './providers/fcm.js';
 import { createOpenMeteo } from './providers/openMeteo.js';
 import { createPlay } from './providers/play.js';
@@ -90,6 +91,7 @@ export function createServices(options) {
       { 'weather hour': rateLimits.providerHour, 'weather day': rateLimits.providerDay },
       'Too many new places were asked for. Try again later.',
     ),
+    callForJob: createJobCalls(context, 'weather for jobs', rateLimits.providerJobs),
   };
 
   const forecasts = createForecasts(context, weatherParts);
@@ -124,7 +126,10 @@ export function createServices(options) {
       onChange: schedule.follow,
     }),
     purchases: createPurchases(context, { stores, checks, entitlements }),
-    places: createPlaces(context, (tx, place) => checkSoon(tx, cellOf(place).key, clock())),
+    places: createPlaces(context, {
+      checkSoon: (tx, place) => checkSoon(tx, cellOf(place).key, clock()),
+      beforeMove: (tx, place, timezone) => keepPlansThroughMove(tx, place, timezone, clock()),
+    }),
     plans,
     planChecks: createPlanChecks(context, { forecasts, warnings }),
     warnings,
@@ -136,14 +141,15 @@ export function createServices(options) {
     devices: createDevices(context, { fcm, onSaved: schedule.begin }),
     alertChecks: createAlertChecks(context, {
       forecasts,
-      isCalm: createAlertScreen(weather, weatherParts.openMeteo, clock),
+      callForJob: weatherParts.callForJob,
+      isCalm: createCalmCheck(weather, weatherParts.openMeteo, clock),
     }),
     // Without FCM the inbox still fills, but there is nothing to send and no push to prepare.
     sender:
       fcm &&
       createSender(context, { fcm, wordBriefings: createBriefingWording({ forecasts, plans, warnings }) }),
     briefings: fcm && createBriefings(context, { forecasts, plans, warnings, insights }),
-    rainWatches: fcm && createRainWatches(context, { forecasts, radar }),
+    rainChecks: fcm && createRainChecks(context, { forecasts, radar }),
 
     async close() {
       await radar?.close();

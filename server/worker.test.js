@@ -4,6 +4,7 @@ import { startAccountServer } from '../e2e/support/accounts.js';
 import { eventually } from '../e2e/support/eventually.js';
 import { needsPostgres, startServer } from '../e2e/support/server.js';
 import { DAY, HOUR, MINUTE } from '../src/services/weather/time.js';
+import { describeError } from './errors.js';
 import { JOBS } from './jobs.js';
 import { runJob, startWorker } from './worker.js';
 
@@ -96,6 +97,11 @@ test("a failed job is logged without its query's values, and does not count as a
   const [{ job, cause }] = logs.map((line) => JSON.parse(line));
   assert.deepEqual([job, cause, await rowsOf(db, 'job_runs')], ['broken', 'error 42P01', []]);
   assert.doesNotMatch(logs.join(), /Denver/);
+});
+
+test("pg-boss's plain copy of an error is logged by its cause", () => {
+  const { message, stack } = new Error('Query read timeout');
+  assert.equal(describeError({ message, stack, queue: 'sweep' }).cause, 'Error Query read timeout');
 });
 
 test('a run that is stopped with work left does not count, so a backlog shows as late', async (t) => {

@@ -2,6 +2,7 @@
 import lookUpZone from '@photostructure/tz-lookup';
 // Node's own zone rules are as old as its release, and have been wrong for western Canada.
 import moment from 'moment-timezone';
+import { isZoneName } from '../src/services/contract/fields.js';
 import { DAY } from '../src/services/weather/time.js';
 
 const DAYS_BEHIND = 3;
@@ -39,13 +40,23 @@ export const countriesNear = ({ lat, lon }) =>
     .flatMap(countriesAt);
 
 /**
+ * A phone can name its zone by an alias that only `Intl` knows, such as "IST".
+ * @param {string} name
+ */
+const rulesOf = (name) =>
+  moment.tz.zone(name) ??
+  (isZoneName(name)
+    ? moment.tz.zone(Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone)
+    : null);
+
+/**
  * The zone with every offset change that a forecast made now can reach. One that has no known rules counts as UTC.
  * @param {string} name
  * @param {number} now
  * @returns {Zone}
  */
 export function zoneAround(name, now) {
-  const { untils, offsets } = moment.tz.zone(name) ?? { untils: [Infinity], offsets: [0] };
+  const { untils, offsets } = rulesOf(name) ?? { untils: [Infinity], offsets: [0] };
   const first = untils.findIndex((until) => until > now - DAYS_BEHIND * DAY);
   const last = untils.findIndex((until) => until > now + DAYS_AHEAD * DAY);
   return {

@@ -53,6 +53,19 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
   const withText = (text) => page.getByText(anySpace(text)).filter({ visible: true });
   const foreground = () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
+  const taps = [];
+
+  /** As a person does, it pauses before it taps the same spot again: sooner, that would be a double tap. */
+  async function tap(name, role = 'button') {
+    const target = page.getByRole(role, { name, exact: typeof name === 'string' }).last();
+    await target.tap({ trial: true });
+    const { x, y, width, height } = (await target.boundingBox({ timeout: 1000 }).catch(() => null)) ?? {};
+    const spot = { x: x + width / 2, y: y + height / 2 };
+    if (taps.slice(-2).some((last) => Math.hypot(last.x - spot.x, last.y - spot.y) < 30)) await sleep(450);
+    taps.push(spot);
+    await target.tap();
+  }
+
   return {
     page,
     context,
@@ -62,11 +75,7 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
     see: (text) => withText(text).first().waitFor(),
     gone: (text) => withText(text).first().waitFor({ state: 'detached' }),
     shows: async (text) => (await withText(text).count()) > 0,
-    tap: (name, role = 'button') =>
-      page
-        .getByRole(role, { name, exact: typeof name === 'string' })
-        .last()
-        .tap(),
+    tap,
     type: (text) => page.getByRole('textbox').and(page.locator(':not([type=time])')).fill(text),
     textOf: async (testId) => (await page.getByTestId(testId).innerText()).replaceAll('\u00a0', ' '),
     labelsIn: (testId) =>

@@ -17,7 +17,7 @@ export const modelReply = (text) => ({
 /** The request of a call to the stand-in, as the model sees it. */
 export function questionIn(call) {
   const { contents, generationConfig } = JSON.parse(call.body);
-  return { sheet: JSON.parse(contents[0].parts[0].text), schema: generationConfig.responseJsonSchema };
+  return { facts: JSON.parse(contents[0].parts[0].text), schema: generationConfig.responseJsonSchema };
 }
 
 /**

@@ -1,8 +1,9 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { root } from './programs.js';
 
 export const CLI = join(root, 'bin/ai-weather.js');
@@ -64,3 +65,9 @@ export async function subscribeAt(url) {
   await post('/v1/purchases', { signedTransaction, restore: false }, token);
   return { token, account };
 }
+
+export const expo = (args, env, cwd = root) =>
+  promisify(execFile)(process.execPath, [join(root, 'node_modules/expo/bin/cli'), ...args], {
+    cwd,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...env },
+  });

@@ -2,7 +2,7 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
 /** @import { Call, Reply } from '../providers.js' */
 import { PNG } from 'pngjs';
-import { pointOf, SHEET } from '../../server/radar/geometry.js';
+import { pointOf, SCAN } from '../../server/radar/geometry.js';
 
 /**
  * Gives the colour of each pixel of one tile, as 0xRRGGBBAA.
@@ -18,7 +18,7 @@ import { pointOf, SHEET } from '../../server/radar/geometry.js';
  */
 
 /** @param {Painter} colorAt */
-export function drawTile(colorAt, size = SHEET) {
+export function drawTile(colorAt, size = SCAN) {
   const data = Buffer.alloc(4 * size * size);
   for (let y = 0, at = 0; y < size; y++)
     for (let x = 0; x < size; x++) at = data.writeUInt32BE(colorAt(x, y) >>> 0, at);
@@ -52,7 +52,7 @@ export function radarReply({ path, origin }, { frames, clouds, painter }) {
   const isListed = layer === 'coverage' || (layer === 'radar' ? frames : clouds).includes(seconds * 1000);
   if (!isListed) return { status: 404, body: '{}' };
   const pointAt = (/** @type {number} */ x, /** @type {number} */ y) =>
-    pointOf(column * SHEET + x + 0.5, row * SHEET + y + 0.5, zoom + 1);
+    pointOf(column * SCAN + x + 0.5, row * SCAN + y + 0.5, zoom + 1);
   return {
     body: drawTile(painter(layer, seconds * 1000, pointAt)),
     headers: { 'content-type': 'image/png' },

@@ -1,7 +1,7 @@
 // Made-up radar and clouds, in LibreWXR's colours.
 /** @import { Point } from '../../src/services/contract/fields.js' */
 /** @import { RadarSource } from './provider.js' */
-import { SHEET } from '../../server/radar/geometry.js';
+import { SCAN } from '../../server/radar/geometry.js';
 import { SNOW, WET, ZERO_DBZ } from '../../server/radar/levels.js';
 import { sample } from '../../server/radar/nowcast/grid.js';
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
@@ -11,7 +11,7 @@ import { citiesAround, moistureAt, SATURATED } from '../weather/moisture.js';
 
 /** The weather is worked out for every few pixels, and filled in between. */
 const SPACING = 8;
-const KNOTS = SHEET / SPACING + 1;
+const KNOTS = SCAN / SPACING + 1;
 
 /**
  * @param {(x: number, y: number) => Point} pointAt

@@ -12,7 +12,7 @@ import { describeError, unauthorized } from '../errors.js';
 import { wakePhones } from '../notices/phones.js';
 import { users, webSignIns } from '../schema/account.js';
 import { compositions } from '../schema/insights.js';
-import { readRainWatch, saveRainWatch } from './rainWatch.js';
+import { readRainChoice, saveRainChoice } from './rainChoice.js';
 
 /** @typedef {ReturnType<typeof createAccounts>} Accounts */
 
@@ -32,7 +32,7 @@ export function createAccounts(
    * @returns {Promise<Account>}
    */
   async function toAccount(tx, { createdAt: _created, appleRefreshToken: _secret, ...shown }, entitlement) {
-    return { ...shown, ...features, rainSoon: await readRainWatch(tx, shown.id), entitlement };
+    return { ...shown, ...features, rainSoon: await readRainChoice(tx, shown.id), entitlement };
   }
 
   /**
@@ -107,7 +107,7 @@ export function createAccounts(
             .where(eq(users.id, userId))
             .returning();
           await onChange(tx, before, after);
-          if (rainSoon !== undefined) await saveRainWatch(tx, userId, rainSoon, clock());
+          if (rainSoon !== undefined) await saveRainChoice(tx, userId, rainSoon, clock());
           // A switch may now let through what was held back.
           await wakePhones(tx, [{ userId }], clock());
           // What was chosen by a note goes with it.
@@ -119,16 +119,6 @@ export function createAccounts(
     },
 
     remove,
-
-    /**
-     * @param {string} userId
-     * @returns {Promise<boolean>} Whether there was such an account.
-     */
-    async removeIfAny(userId) {
-      if ((await db.$count(users, eq(users.id, userId))) === 0) return false;
-      await remove(userId);
-      return true;
-    },
 
     /** @param {string} appAccountToken */
     exists: async (appAccountToken) =>

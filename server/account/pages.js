@@ -1,4 +1,6 @@
 // The few pages that a browser sees. Nothing that a visitor sent goes into them, except a code of our own making.
+/** @import { StoreName } from '../../src/services/contract/account.js' */
+import { billingAfterDeletion } from '../../src/services/contract/standing.js';
 
 export const DELETION_PATH = '/delete-account';
 
@@ -20,7 +22,9 @@ const page = (title, body) => `<!doctype html>
 <title>${title} · Ai Weather Forecast</title><style>${STYLE}</style>
 <main><p>Ai Weather Forecast</p><h1>${title}</h1>${body}</main></html>`;
 
-const BILLING = `<p><strong>Billing continues until you cancel the subscription in the store that bills you.</strong></p>`;
+/** @param {StoreName[]} billers */
+const billing = (billers) =>
+  billers.length ? `<p><strong>${billingAfterDeletion(billers)}</strong></p>` : '';
 
 export const deletionPage = page(
   'Delete your account',
@@ -28,20 +32,28 @@ export const deletionPage = page(
   <p>That erases your places, plans, settings, note, alerts, reports and subscription record at once. Two things outlive
   it, and neither names you:</p>
   <ul><li>Usage counts under a hash of the subscription’s id, for at most 30 days.</li>
-  <li>Apple’s encrypted sign-in token, until Apple has revoked it.</li></ul>${BILLING}
+  <li>Apple’s encrypted sign-in token, until Apple has revoked it.</li></ul>
+  <p><strong>Deleting an account does not cancel a subscription. Do that in the store that bills you.</strong></p>
   <form method="post" action="${DELETION_PATH}"><button>Sign in with Apple</button></form>`,
 );
 
-/** @param {string} code */
-export const confirmationPage = (code) =>
-  page(
-    'Delete your account?',
-    `<p>This cannot be undone. To keep your account, close this page.</p>${BILLING}
-    <form method="post" action="${DELETION_PATH}/confirm"><input type="hidden" name="code" value="${code}">
-    <button>Delete my account</button></form>`,
+/**
+ * The form also carries what the next page needs to stay true if it is sent twice, when the account is already gone.
+ * @param {{ code: string, account: string, billers: StoreName[] }} form
+ */
+export function confirmationPage(form) {
+  const fields = Object.entries(form).map(
+    ([name, value]) => `<input type="hidden" name="${name}" value="${value}">`,
   );
+  return page(
+    'Delete your account?',
+    `<p>This cannot be undone. To keep your account, close this page.</p>${billing(form.billers)}
+    <form method="post" action="${DELETION_PATH}/confirm">${fields.join('')}<button>Delete my account</button></form>`,
+  );
+}
 
-export const deletedPage = page('Your account is deleted', BILLING);
+/** @param {StoreName[]} billers */
+export const deletedPage = (billers) => page('Your account is deleted', billing(billers));
 
 export const noAccountPage = page('There is no account', '<p>This Apple Account has none with us.</p>');
 

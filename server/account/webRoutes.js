@@ -3,14 +3,24 @@
 /** @import { Accounts } from './accounts.js' */
 /** @import { WebSignIn } from './webSignIn.js' */
 import { z } from 'zod';
+import { storeNameSchema } from '../../src/services/contract/account.js';
 import { HAND_BACK_PATH } from '../../src/services/contract/limits.js';
-import { describeError } from '../errors.js';
+import { billersOf } from '../../src/services/contract/standing.js';
+import { ApiError, describeError } from '../errors.js';
 import * as pages from './pages.js';
 import { RETURN_PATH } from './webSignIn.js';
 
 const PUBLIC = /** @type {const} */ ({ access: 'public' });
 
 const codeSchema = z.string().regex(/^[\w-]{43}$/);
+const confirmationSchema = z.object({
+  code: codeSchema,
+  account: z.uuid().optional(),
+  billers: z
+    .string()
+    .transform((list) => storeNameSchema.options.filter((store) => list.includes(store)))
+    .optional(),
+});
 const answerSchema = z.object({
   state: z.string().max(256),
   id_token: z.string().max(8192).optional(),
@@ -20,6 +30,11 @@ const answerSchema = z.object({
     .optional(),
   error: z.string().optional(),
 });
+
+/** @param {unknown} error */
+function unlessDeleted(error) {
+  if (!(error instanceof ApiError && error.code === 'unauthorized')) throw error;
+}
 
 /**
  * @param {FastifyReply} reply
@@ -50,6 +65,19 @@ export function addWebRoutes(site, { context, accounts }, webSignIn) {
    */
   const handBack = (query) => `${settings.publicUrl}${HAND_BACK_PATH}?${new URLSearchParams(query)}`;
 
+  /** @param {string} [code] */
+  async function pageBeforeDeletion(code) {
+    const userId = code && (await webSignIn.deleterOf(code));
+    if (!code || !userId) return pages.notDeletedPage;
+    const found = await accounts.read(userId).catch(unlessDeleted);
+    if (!found) return pages.noAccountPage;
+    return pages.confirmationPage({
+      code,
+      account: found.appAccountToken,
+      billers: billersOf(found.entitlement),
+    });
+  }
+
   site.get('/.well-known/assetlinks.json', { config: PUBLIC }, async () => [
     {
       relation: ['delegate_permission/common.handle_all_urls'],
@@ -70,8 +98,7 @@ export function addWebRoutes(site, { context, accounts }, webSignIn) {
         context.log.warn(describeError(error), 'web sign-in not checked');
         return null;
       }));
-    if (outcome?.isForApp === false)
-      return sendPage(reply, outcome.code ? pages.confirmationPage(outcome.code) : pages.notDeletedPage);
+    if (outcome?.isForApp === false) return sendPage(reply, await pageBeforeDeletion(outcome.code));
     const error = outcome && form?.error === 'user_cancelled_authorize' ? 'cancelled' : 'failed';
     return reply.redirect(handBack(outcome?.code ? { code: outcome.code } : { error }), 303);
   });
@@ -92,12 +119,10 @@ export function addWebRoutes(site, { context, accounts }, webSignIn) {
   );
 
   site.post(`${pages.DELETION_PATH}/confirm`, { config: PUBLIC }, async ({ body }, reply) => {
-    const form = z.object({ code: codeSchema }).safeParse(body).data;
-    const person = form && (await webSignIn.redeem(form.code, null));
-    if (!person) return sendPage(reply, pages.notDeletedPage);
-    return sendPage(
-      reply,
-      (await accounts.removeIfAny(person.subject)) ? pages.deletedPage : pages.noAccountPage,
-    );
+    const { code, account, billers = [] } = confirmationSchema.safeParse(body).data ?? {};
+    const userId = code && (await webSignIn.deleterOf(code));
+    if (userId) await accounts.remove(userId).catch(unlessDeleted);
+    const isGone = userId || (account && !(await accounts.exists(account)));
+    return sendPage(reply, isGone ? pages.deletedPage(billers) : pages.notDeletedPage);
   });
 }

@@ -74,9 +74,19 @@ export function createWebSignIn({ db, clock }, apple, settings) {
     },
 
     /**
-     * Who a code stands for. Any try uses it up.
+     * Whose account a code of the deletion page may delete. The code goes with that account, and not before, so that
+     * a second tap never finds it spent while the account is still there.
      * @param {string} code
-     * @param {string | null} secret
+     */
+    async deleterOf(code) {
+      const isIt = and(eq(webSignIns.codeHash, hash(code)), isNull(webSignIns.secretHash), isOpen());
+      return (await db.select().from(webSignIns).where(isIt)).at(0)?.subject;
+    },
+
+    /**
+     * Who a code of the app stands for. Any try uses it up.
+     * @param {string} code
+     * @param {string} secret
      * @returns {Promise<Person | null>}
      */
     async redeem(code, secret) {
@@ -84,7 +94,7 @@ export function createWebSignIn({ db, clock }, apple, settings) {
         .delete(webSignIns)
         .where(and(eq(webSignIns.codeHash, hash(code)), isOpen()))
         .returning();
-      if (!flow?.subject || flow.secretHash !== (secret === null ? null : hash(secret))) return null;
+      if (!flow?.subject || flow.secretHash !== hash(secret)) return null;
       return { subject: flow.subject, authorizationCode: flow.authorizationCode ?? '', client: client() };
     },
   };

@@ -190,7 +190,7 @@ test('one bad cell or user stops nobody else, and no log names a place', async (
       .sort(),
     [ada.pushToken, eve.pushToken].sort(),
   );
-  assert.match(logs.join(), /cells not screened.*row failed/s);
+  assert.match(logs.join(), /cells not checked.*row failed/s);
   assert.doesNotMatch(logs.join(), /Denver|Tokyo|39\.74|35\.69|stand-in:/);
 });
 

@@ -2,7 +2,7 @@
 import { inboxQuery, inboxSchema } from '../../src/services/contract/alerts.js';
 import { readInbox } from '../notices/inbox.js';
 import { isFailing } from '../notices/phones.js';
-import { checksOf } from './watches.js';
+import { checksOf } from './checkedCells.js';
 
 /**
  * @param {Api} api

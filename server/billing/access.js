@@ -1,5 +1,6 @@
-/** @import { Entitlement } from '../../src/services/contract/account.js' */
+/** @import { Entitlement, Subscription as Access } from '../../src/services/contract/account.js' */
 /** @import { Subscription } from './subscriptions.js' */
+import { standingOf } from '../../src/services/contract/standing.js';
 import { DAY, HOUR } from '../../src/services/weather/time.js';
 
 /** How long a renewal is taken on trust while the store cannot confirm it. */
@@ -50,7 +51,7 @@ export function nextCheck({ status, expiresAt, verifiedAt }) {
 /**
  * @param {Facts} subscription
  * @param {number} now
- * @returns {Entitlement}
+ * @returns {Access}
  */
 function entitlementFrom({ store, productId, status, expiresAt, willRenew, verifiedAt }, now) {
   const paymentFailed = status === 'grace' || status === 'retry';
@@ -75,13 +76,13 @@ function entitlementFrom({ store, productId, status, expiresAt, willRenew, verif
 
 /**
  * One that a store may yet charge for comes before one that is over, so that nobody is asked to pay twice.
- * @param {Entitlement} entitlement
+ * @param {Access} entitlement
  */
 const mayReturn = ({ paymentFailed, held }) => Number(paymentFailed || held !== null);
 
 /**
- * @param {Entitlement} a
- * @param {Entitlement} b
+ * @param {Access} a
+ * @param {Access} b
  */
 const bestFirst = (a, b) =>
   Number(b.active) - Number(a.active) ||
@@ -106,7 +107,15 @@ export const bestOf = (subscriptions, now) =>
  */
 export function entitlementOf(subscriptions, now) {
   const best = bestOf(subscriptions, now);
-  if (best) return entitlementFrom(best, now);
+  if (best) {
+    const others = subscriptions.filter(({ store }) => store !== best.store);
+    const other = bestOf(others, now);
+    const second = other && entitlementFrom(other, now);
+    return {
+      ...entitlementFrom(best, now),
+      second: second && standingOf(second) !== 'ended' ? second : null,
+    };
+  }
   return {
     active: false,
     state: 'none',
@@ -118,6 +127,7 @@ export function entitlementOf(subscriptions, now) {
     accessUntil: null,
     unconfirmed: false,
     paymentFailed: false,
+    second: null,
     checkedAt: now,
   };
 }

@@ -1,6 +1,8 @@
 /** @import { Database } from '../database.js' */
 /** @import { StoreAnswer, SubscriptionKey } from '../providers/store.js' */
 import { and, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
+import { payerOf } from '../allowances.js';
+import { isAmong } from '../batches.js';
 import { batchReads, isAnyKey } from '../batchedReads.js';
 import { subscriptions } from '../schema/billing.js';
 import { nextCheck, OUTAGE_ALLOWANCE, WITH_ACCESS } from './access.js';
@@ -20,19 +22,38 @@ export const idOf = ({ storeId }) => storeId;
 export const hasKey = ({ store, storeId }) =>
   and(eq(subscriptions.store, store), eq(subscriptions.storeId, storeId));
 
+/** @param {number} now */
+function givesAccessAt(now) {
+  const { status, expiresAt, willRenew } = subscriptions;
+  return and(
+    inArray(status, WITH_ACCESS),
+    or(gt(expiresAt, new Date(now)), and(willRenew, gt(expiresAt, new Date(now - OUTAGE_ALLOWANCE)))),
+  );
+}
+
 /**
  * Whether a user's stored entitlement is active, as a condition for queries over many users.
  * @param {import('drizzle-orm').Column} userId
  * @param {number} now
  */
-export function hasAccess(userId, now) {
-  const { status, expiresAt, willRenew } = subscriptions;
-  const isActive = and(
-    eq(subscriptions.userId, userId),
-    inArray(status, WITH_ACCESS),
-    or(gt(expiresAt, new Date(now)), and(willRenew, gt(expiresAt, new Date(now - OUTAGE_ALLOWANCE)))),
-  );
-  return sql`exists (select from ${subscriptions} where ${isActive})`;
+export const hasAccess = (userId, now) =>
+  sql`exists (select from ${subscriptions} where ${and(eq(subscriptions.userId, userId), givesAccessAt(now))})`;
+
+/**
+ * Whose allowances a job uses for each of these users. A user without access has none.
+ * @param {Database} db
+ * @param {string[]} userIds
+ * @param {number} now
+ */
+export async function payersOf(db, userIds, now) {
+  const { userId, store, storeId } = subscriptions;
+  const rows = await db
+    .select({ userId, store, storeId })
+    .from(subscriptions)
+    .where(and(isAmong(userId, userIds), givesAccessAt(now)))
+    .orderBy(storeId);
+  const payers = new Map(rows.map((row) => [row.userId, payerOf(idOf(row))]));
+  return userIds.map((id) => payers.get(id));
 }
 
 /**

@@ -49,7 +49,8 @@ export function createBriefings(context, { insights, ...sources }) {
       const { row, user, place } = briefing;
       const offer = place && offerAt(row.kind, place, Number(row.chosenAt));
       if (!offer) return;
-      const ask = () => queue.add(() => insights.forPush({ offer, userId: row.userId, note: user.note }));
+      const { note, timezone } = user;
+      const ask = () => queue.add(() => insights.forPush({ offer, userId: row.userId, note, timezone }));
       if (!user.note && !withoutNote.has(offer)) withoutNote.set(offer, ask());
       composed.set(keyOf(briefing), {
         note: user.note,
@@ -82,8 +83,8 @@ export function createBriefings(context, { insights, ...sources }) {
         const where = and(eq(briefings.stage, 'waiting'), isDueBy(now + lead));
         const batch = await readBriefings(db, where, now);
         if (batch.length === 0) return;
-        const { cells } = await readNeeds(sources, placesOf(batch), now + lead);
-        await sources.forecasts.fetchAhead(cells, { maxAge: FRESH_FOR });
+        const { cells, usersOf } = await readNeeds(sources, placesOf(batch), now + lead);
+        await sources.forecasts.fetchAhead(cells, { maxAge: FRESH_FOR, usersOf });
         await changeBriefings(db, { batch, where, now }, (current) =>
           current.map(({ row, place }) => ({ ...row, stage: 'fetched', cell: place?.cell ?? row.cell })),
         );

@@ -156,13 +156,13 @@ test('nothing is fetched or composed for a user who cannot be sent it', async (t
   );
 });
 
-test("the model composes ahead by the user's note, at the server's cost, until its budget is spent", async (t) => {
+test("the model composes ahead by the user's note, apart from the screens' quota, until the server's budget is spent", async (t) => {
   const options = { gemini: true, rateLimits: { pushedBriefings: { points: 1, duration: 86_400 } } };
   const server = await start(t, { morningTime: '07:10', eveningTime: '20:10', note: 'I run' }, options);
   server.standIn.set('gemini', modelChoosing('rainPossible'));
   await server.pass(127 * MINUTE);
   const [call] = server.standIn.calls('gemini');
-  assert.equal(questionIn(call).sheet.readerNote, 'I run');
+  assert.equal(questionIn(call).facts.readerNote, 'I run');
   assert.doesNotMatch(call.body, /Denver|39\.7/);
   await server.pass(14 * HOUR);
   assert.deepEqual(
@@ -172,8 +172,8 @@ test("the model composes ahead by the user's note, at the server's cost, until i
   assert.match(server.pushes()[0].body, /^Today has a high of 12°.* shower/);
   const counts = await server.db.select().from(allowances);
   assert.deepEqual(
-    counts.filter(({ name }) => /insight|briefing/.test(name)).map(({ payer }) => payer),
-    ['server'],
+    counts.flatMap(({ name, used }) => (/insight|briefing/.test(name) ? `${name} ${used}` : [])).sort(),
+    ['briefings 1', 'pushed insights 1'],
   );
 });
 

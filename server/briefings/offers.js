@@ -7,6 +7,7 @@ import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
 import { otherPlansOf } from '../../src/services/weather/statements/otherPlans.js';
 import { HOUR } from '../../src/services/weather/time.js';
+import { cellsOf } from '../forecast/cells.js';
 
 /** With no forecast under this old, there is no briefing. */
 export const OLDEST_FORECAST = 3 * HOUR;
@@ -27,8 +28,8 @@ export const OLDEST_FORECAST = 3 * HOUR;
 export async function readNeeds({ plans }, places, now) {
   const plansOf = await plans.activeOf(places.map(({ userId }) => userId));
   const others = places.flatMap(({ id, userId }) => otherPlansOf(plansOf(userId), id, now));
-  const cells = [...new Set([...places, ...others.map(({ place }) => place)].map(({ cell }) => cell))];
-  return { plansOf, cells };
+  const all = [...places, ...others.map(({ place }) => place)];
+  return { plansOf, ...cellsOf(all) };
 }
 
 /**

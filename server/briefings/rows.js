@@ -35,13 +35,13 @@ export function readBriefings(db, where, now) {
     .orderBy(places.position)
     .limit(1)
     .as('first');
-  const { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, zones } = first;
+  const { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, areaCodes } = first;
   const { units, windUnit, timezone, morningTime, eveningTime, note } = users;
   return db
     .select({
       row: getTableColumns(briefings),
       user: { units, windUnit, timezone, morningTime, eveningTime, note },
-      place: { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, zones },
+      place: { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, areaCodes },
     })
     .from(briefings)
     .innerJoin(users, eq(users.id, briefings.userId))

@@ -1,65 +1,77 @@
-/** @import { Point } from '../../src/services/contract/fields.js' */
 /** @import { AirQuality } from '../../src/services/contract/forecast.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Caller, OpenMeteo } from '../providers/openMeteo.js' */
+/** @import { OpenMeteo } from '../providers/openMeteo.js' */
 /** @import { WeatherSettings } from '../providers/settings.js' */
-import { LRUCache } from 'lru-cache';
+/** @import { Need } from './cache.js' */
+/** @import { Cell } from './cells.js' */
+/** @import { CallEach } from './forecasts.js' */
 import { HOUR } from '../../src/services/weather/time.js';
 import { SERVER, take } from '../allowances.js';
-import { describeError } from '../errors.js';
+import { rateLimited } from '../errors.js';
 import { createAirNowProvider, isInAirNowCover } from '../providers/airNow.js';
 import { createGlobalAirProvider } from '../providers/airQuality.js';
-import { cellOf } from './cells.js';
-
-/** About 10 km: the finest grid of the global model, and closer than most monitors stand. */
-const CELLS_PER_DEGREE = 10;
+import { createExtra } from './extras.js';
 
 /** Half of what an AirNow key is allowed, so that jobs never use up the calls that users need. */
 const JOB_CALLS_AN_HOUR = 250;
 
 /**
- * The measured value where there is one, else the modelled one, else null. It never fails.
+ * Air quality, for cells of about 10 km: the finest grid of the global model, and closer than most monitors stand.
  * @param {Context} context
- * @param {WeatherSettings} settings
- * @param {OpenMeteo} openMeteo
- * @returns {(point: Point, caller: Caller) => Promise<AirQuality | null>}
+ * @param {{ settings: WeatherSettings, openMeteo: OpenMeteo, callEach: CallEach }} parts
  */
-export function createAir({ db, clock, log }, settings, openMeteo) {
-  const regional = createAirNowProvider(settings, clock);
-  const global = createGlobalAirProvider(settings, openMeteo);
+export function createAir(context, { settings, openMeteo, callEach }) {
+  const { db, clock } = context;
+  const askMonitor = createAirNowProvider(settings, clock);
+  const askModel = createGlobalAirProvider(settings, openMeteo);
+  const hourly = { sourceAt: settings.sourceAt, perDegree: 10, maxAge: HOUR };
 
-  /** @param {unknown} error */
-  function report(error) {
-    log.warn(describeError(error), 'air quality failed');
-    return undefined;
+  /** @param {Cell} cell */
+  async function askMonitorForJob(cell) {
+    const share = { payer: SERVER, name: 'airnow', limit: JOB_CALLS_AN_HOUR, resetsAt: clock() + HOUR };
+    if (await take(db, share, 1, clock())) return askMonitor(cell);
+    throw rateLimited('Jobs have used their share of AirNow.', HOUR);
   }
 
-  /**
-   * @param {Point} cell
-   * @param {Caller} caller
-   */
-  async function measured(cell, caller) {
-    if (caller === 'job' && isInAirNowCover(cell)) {
-      const allowance = { payer: SERVER, name: 'airnow', limit: JOB_CALLS_AN_HOUR, resetsAt: clock() + HOUR };
-      if (!(await take(db, allowance, 1, clock()))) return null;
-    }
-    return regional(cell);
-  }
-
-  /** @type {LRUCache<number, AirQuality, { cell: Point, caller: Caller }>} */
-  const cache = new LRUCache({
-    max: 5000,
-    // The library keeps an entry through the last millisecond of its life.
-    ttl: HOUR - 1,
-    ttlResolution: 0,
-    perf: { now: clock },
-    ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stale, { context: { cell, caller } }) =>
-      (await measured(cell, caller).catch(report)) ?? global(cell, caller).catch(report),
+  const monitors = createExtra(context, {
+    ...hourly,
+    name: 'measured air',
+    // While AirNow cannot be asked, its last value is still better than a model that misses smoke.
+    fallbackAge: 3 * HOUR,
+    fetchAll: (cells, need) =>
+      callEach(need, { items: cells, price: 1, call: need.payer ? askMonitor : askMonitorForJob }),
+  });
+  const model = createExtra(context, {
+    ...hourly,
+    name: 'modelled air',
+    fallbackAge: HOUR,
+    fetchAll: (cells, need) => callEach(need, { items: cells, price: 1, call: askModel }),
   });
 
-  return async (point, caller) => {
-    const cell = cellOf(point, CELLS_PER_DEGREE);
-    return (await cache.fetch(cell.key, { context: { cell, caller } })) ?? null;
+  /**
+   * @param {Cell[]} cells
+   * @param {Need} need
+   */
+  async function measured(cells, need) {
+    const covered = settings.airNow ? cells.filter(isInAirNowCover) : [];
+    const values = await monitors(covered, need);
+    return cells.map((cell) => values[covered.indexOf(cell)] ?? null);
+  }
+
+  return {
+    measured,
+
+    /**
+     * The measured value where there is one, else the modelled one, else null.
+     * @param {Cell[]} cells
+     * @param {Need} need
+     * @returns {Promise<(AirQuality | null)[]>}
+     */
+    async best(cells, need) {
+      const values = await measured(cells, need);
+      const others = cells.filter((_cell, index) => !values[index]);
+      const modelled = await model(others, need);
+      return cells.map((cell, index) => values[index] ?? modelled[others.indexOf(cell)]);
+    },
   };
 }

@@ -1,6 +1,5 @@
-/** @import { Spend } from '../allowances.js' */
+/** @import { Source } from '../../src/services/contract/fields.js' */
 /** @import { Context } from '../context.js' */
-/** @import { FetchSnapshot } from '../providers/forecast.js' */
 /** @import { Cell } from './cells.js' */
 /** @import { Packed } from './packing.js' */
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -12,6 +11,9 @@ import { claimForecasts, endClaims, readForecasts } from './rows.js';
 
 const MAX_CELLS = 10_000;
 
+/** Part of each stored forecast's key. Raise it when the snapshot's shape changes. */
+const FORMAT = 4;
+
 /** How often to look whether another process has finished a fetch. */
 const POLL_EVERY = 50;
 
@@ -21,15 +23,26 @@ const POLL_EVERY = 50;
  * @property {number} maxAge An older forecast is fetched again.
  * @property {number} [fallbackAge] One up to this old will do if the fetch fails or is slow.
  * @property {string} [payer] The subscriber who waits. A job has none, and goes after those who do.
+ * @property {(cell: number) => string[]} [usersOf] For a job: the users for whose sake it fetches a cell.
+ */
+
+/**
+ * @typedef {object} Kind
+ * @property {string} name
+ * @property {(cell: Cell) => Source} sourceAt
+ * @property {(cells: Cell[], need: Need) => Promise<({ fetchedAt: number } | Error)[]>} fetchAll
  */
 
 /**
  * One kind of forecast for every cell: in memory, then in the database, then from the provider. However many
  * requests and processes want a cell, one of them fetches it.
  * @param {Context} context
- * @param {{ keyOf: (cell: Cell) => string, cost: number, fetchSnapshot: FetchSnapshot, spend: Spend }} kind
+ * @param {Kind} kind
  */
-export function createForecastCache({ db, clock, log }, { keyOf, cost, fetchSnapshot, spend }) {
+export function createForecastCache({ db, clock, log }, { name, sourceAt, fetchAll }) {
+  // With the source in the key, a data folder that held sample weather never serves it in place of live.
+  const keyOf = (/** @type {Cell} */ cell) => `${name} ${FORMAT} ${sourceAt(cell)} ${cell.key}`;
+
   /** @type {LRUCache<number, Packed>} */
   const memory = new LRUCache({ max: MAX_CELLS });
 
@@ -61,26 +74,15 @@ export function createForecastCache({ db, clock, log }, { keyOf, cost, fetchSnap
   }
 
   /**
-   * @param {Cell[]} cells
-   * @param {string | undefined} payer
-   * @returns {Promise<(Packed | Error)[]>}
-   */
-  async function fetchPaidFor(cells, payer) {
-    const refund = payer ? await spend(payer, cost * cells.length) : null;
-    const results = await Promise.all(
-      cells.map((cell) => fetchSnapshot(cell, payer ? 'user' : 'job').then(pack, (error) => error)),
-    );
-    await refund?.(cost * results.filter((result) => result instanceof Error).length);
-    return results;
-  }
-
-  /**
    * @param {Cell[]} cells Claimed by this process.
-   * @param {string | undefined} payer
+   * @param {Need} need
    * @param {Map<Cell, Error>} failures Gains those that fail.
    */
-  async function fetchClaimed(cells, payer, failures) {
-    const results = await fetchPaidFor(cells, payer).catch((error) => cells.map(() => error));
+  async function fetchClaimed(cells, need, failures) {
+    const results = await fetchAll(cells, need).then(
+      (values) => values.map((value) => (value instanceof Error ? value : pack(value))),
+      (/** @type {Error} */ error) => cells.map(() => error),
+    );
     const ended = cells.map((cell, index) => {
       const result = results[index];
       if (result instanceof Error) failures.set(cell, result);
@@ -97,21 +99,23 @@ export function createForecastCache({ db, clock, log }, { keyOf, cost, fetchSnap
    * @param {Need} need
    * @returns {Promise<(Error | undefined)[]>}
    */
-  async function renewBatch(cells, { maxAge, payer }) {
+  async function renewBatch(cells, need) {
+    const { maxAge } = need;
     /** @type {Map<Cell, Error>} */
     const failures = new Map();
     for (let waiting = [...cells]; waiting.length > 0;) {
       const span = { after: clock() - maxAge, before: clock() + maxAge };
       const keys = new Set(await claimForecasts(db, waiting.map(keyOf), span));
       const claimed = waiting.filter((cell) => keys.has(keyOf(cell)));
-      await (claimed.length ? fetchClaimed(claimed, payer, failures) : sleep(POLL_EVERY));
+      await (claimed.length ? fetchClaimed(claimed, need, failures) : sleep(POLL_EVERY));
       waiting = await readShared(
         waiting.filter((cell) => !keys.has(keyOf(cell))),
         maxAge,
       );
     }
     const [failure] = failures.values();
-    if (failure) log.warn({ cells: failures.size, ...describeError(failure) }, 'forecast not fetched');
+    if (failure)
+      log.warn({ of: name, cells: failures.size, ...describeError(failure) }, 'forecast not fetched');
     return cells.map((cell) => failures.get(cell));
   }
 

@@ -1,4 +1,5 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
+import { indexBy } from '../../src/services/weather/outlook/runs.js';
 
 /** @typedef {Point & { key: number }} Cell */
 
@@ -21,4 +22,16 @@ export function cellOf(point, perDegree = 100) {
 export function cellAt(key) {
   const row = Math.round(key / 36_100);
   return cellOf({ lat: row / 100, lon: (key - row * 36_100) / 100 });
+}
+
+/**
+ * The cells that these places lie in, and the users who have one in each.
+ * @param {{ cell: number, userId: string }[]} places
+ */
+export function cellsOf(places) {
+  const inCell = indexBy(places, ({ cell }) => cell);
+  return {
+    cells: [...new Set(places.map(({ cell }) => cell))],
+    usersOf: (/** @type {number} */ cell) => inCell(cell).map(({ userId }) => userId),
+  };
 }

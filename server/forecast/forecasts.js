@@ -3,8 +3,8 @@
 /** @import { Place } from '../../src/services/contract/places.js' */
 /** @import { Spend } from '../allowances.js' */
 /** @import { Context } from '../context.js' */
-/** @import { FetchSnapshot } from '../providers/forecast.js' */
-/** @import { OpenMeteo } from '../providers/openMeteo.js' */
+/** @import { CallForJob, Calls } from '../paidCalls.js' */
+/** @import { Caller, OpenMeteo } from '../providers/openMeteo.js' */
 /** @import { WeatherSettings } from '../providers/settings.js' */
 /** @import { Need } from './cache.js' */
 /** @import { Cell } from './cells.js' */
@@ -13,20 +13,15 @@ import { setImmediate as afterThisTurn, setTimeout as sleep } from 'node:timers/
 import { FRESH_FOR } from '../../src/services/contract/limits.js';
 import { batchesOf } from '../batches.js';
 import { describeError } from '../errors.js';
+import { callForScreen } from '../paidCalls.js';
 import { createForecastProvider } from '../providers/forecast.js';
 import { zoneAround } from '../zones.js';
 import { createAir } from './air.js';
 import { createForecastCache } from './cache.js';
 import { cellAt, cellOf } from './cells.js';
-import { unpack } from './packing.js';
-import { followForecastZone } from './placeZones.js';
+import { pack, unpack } from './packing.js';
 import { KEPT_FOR } from './rows.js';
-
-/** Open-Meteo's price of one full forecast with its air quality, in calls, rounded up. */
-const FORECAST_COST = 5;
-
-/** Part of each stored forecast's key. Raise it when the snapshot's shape changes. */
-const FORMAT = 3;
+import { createWholeForecast } from './wholeForecast.js';
 
 /** How long a fetch may keep someone from an older forecast that would do. A healthy provider needs less. */
 const PATIENCE = 600;
@@ -41,35 +36,46 @@ const CELLS_PER_CLAIM = 50;
  */
 export const forScreen = (payer) => ({ maxAge: FRESH_FOR, fallbackAge: KEPT_FOR, payer });
 
+/**
+ * Makes one call about each cell, counted against whoever needs it.
+ * @typedef {<Result>(need: Need, calls: Omit<Calls<Cell, Result>, 'call'> & { call: (cell: Cell, caller: Caller) => Promise<Result> })
+ *   => Promise<(Result | Error)[]>} CallEach
+ */
+
 /** @typedef {ReturnType<typeof createForecasts>} Forecasts */
 
 /**
  * The forecasts that all users share, one per cell.
  * @param {Context} context
- * @param {{ settings: WeatherSettings, openMeteo: OpenMeteo, spend: Spend }} parts
+ * @param {{ settings: WeatherSettings, openMeteo: OpenMeteo, spend: Spend, callForJob: CallForJob }} parts
  */
-export function createForecasts(context, { settings, openMeteo, spend }) {
+export function createForecasts(context, { settings, openMeteo, spend, callForJob }) {
   const { clock, log } = context;
   const provider = createForecastProvider(settings, openMeteo, clock);
-  const airAt = createAir(context, settings, openMeteo);
+  const { sourceAt } = settings;
   const patience = () => sleep(settings.patience ?? PATIENCE, undefined, { ref: false });
 
-  /**
-   * @param {string} name
-   * @param {number} cost
-   * @param {FetchSnapshot} fetchSnapshot
-   */
-  function cacheOf(name, cost, fetchSnapshot) {
-    // With the source in the key, a data folder that held sample weather never serves it in place of live.
-    const keyOf = (/** @type {Cell} */ cell) => `${name} ${FORMAT} ${settings.sourceAt(cell)} ${cell.key}`;
-    return createForecastCache(context, { keyOf, cost, fetchSnapshot, spend });
-  }
-  const brief = cacheOf('brief', 1, provider.brief);
-  const full = cacheOf('full', FORECAST_COST, async (cell, caller) => {
-    const [snapshot, air] = await Promise.all([provider.full(cell, caller), airAt(cell, caller)]);
-    await followForecastZone(context, cellOf(cell), snapshot.zone.name);
-    return { ...snapshot, air };
+  /** @type {CallEach} */
+  const callEach = ({ payer, usersOf }, { call, ...calls }) =>
+    payer
+      ? callForScreen(spend, payer, { ...calls, call: (cell) => call(cell, 'user') })
+      : callForJob((cell) => usersOf?.(cell.key) ?? [], { ...calls, call: (cell) => call(cell, 'job') });
+
+  const air = createAir(context, { settings, openMeteo, callEach });
+  const brief = createForecastCache(context, {
+    ...{ name: 'brief', sourceAt },
+    fetchAll: (cells, need) => callEach(need, { items: cells, price: 1, call: provider.brief }),
   });
+  const full = createForecastCache(context, {
+    ...{ name: 'full', sourceAt },
+    fetchAll: createWholeForecast(context, { settings, provider, air, callEach }),
+  });
+
+  /**
+   * The forecasts that this process has made fit for a screen.
+   * @type {WeakSet<Packed>}
+   */
+  const completed = new WeakSet();
 
   /**
    * The cells whose fetch has already outlasted one caller's patience, so that the next need not wait at all.
@@ -86,13 +92,32 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
     const { maxAge, fallbackAge = maxAge } = need;
     try {
       await full.readShared([cell], maxAge);
+      await addMeasuredAir(cell, need);
       const [renewal] = full.renew([cell], need);
       if (!full.held(cell, fallbackAge)) await renewal;
       else await waitBriefly(cell, renewal);
     } catch (error) {
       if (!full.held(cell, fallbackAge)) throw error;
     }
-    return /** @type {Packed} */ (full.held(cell, Infinity));
+    const held = /** @type {Packed} */ (full.held(cell, Infinity));
+    completed.add(held);
+    return held;
+  }
+
+  /**
+   * A job may have had to do without AirNow, and a screen must not.
+   * @param {Cell} cell
+   * @param {Need} need
+   */
+  async function addMeasuredAir(cell, need) {
+    const held = full.held(cell, need.maxAge);
+    if (!held) return;
+    const { air: stored, ...rest } = unpack(held);
+    if (stored?.source === 'regional') return;
+    const adding = air.measured([cell], need).then(([measured]) => {
+      if (measured) held.gzip = pack(Object.assign(rest, { air: measured })).gzip;
+    });
+    await Promise.race([adding, patience()]);
   }
 
   /**
@@ -113,7 +138,8 @@ export function createForecasts(context, { settings, openMeteo, spend }) {
    */
   function packed(point, need) {
     const cell = cellOf(point);
-    return full.held(cell, need.maxAge) ?? load(cell, need);
+    const held = full.held(cell, need.maxAge);
+    return held && completed.has(held) ? held : load(cell, need);
   }
 
   /**

@@ -3,13 +3,11 @@
 /** @import { Forecasts } from './forecasts.js' */
 import { promisify } from 'node:util';
 import { gunzipSync, gzip } from 'node:zlib';
-import { COMPACT } from '../../src/services/contract/compact.js';
 import { revisionQuery } from '../../src/services/contract/forecast.js';
 import { placeParams } from '../../src/services/contract/places.js';
 import { forScreen } from './forecasts.js';
-import { plainGzip } from './packing.js';
 
-const PLAIN = { 'content-type': 'application/json; charset=utf-8', vary: 'accept, accept-encoding' };
+const PLAIN = { 'content-type': 'application/json; charset=utf-8', vary: 'accept-encoding' };
 const GZIPPED = { ...PLAIN, 'content-encoding': 'gzip' };
 
 /**
@@ -35,8 +33,7 @@ export function addForecastRoutes(api, { places, forecasts }) {
     async (request, reply) => {
       const place = await places.find(request, request.params.id, request.query.revision);
       const packed = await forecasts.packed(place, forScreen(request.payer));
-      const bytes = request.headers.accept?.includes(COMPACT) ? packed.gzip : plainGzip(packed);
-      return choosesGzip(request, reply) ? bytes : gunzipSync(bytes);
+      return choosesGzip(request, reply) ? packed.gzip : gunzipSync(packed.gzip);
     },
   );
 

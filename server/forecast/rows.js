@@ -42,14 +42,14 @@ export async function readForecasts(db, keys) {
  */
 export async function claimForecasts(db, keys, { after, before }) {
   const { fetchedAt } = forecasts;
-  const isUnwanted = sql`not (${fetchedAt} > ${new Date(after)} and ${fetchedAt} < ${new Date(before)})`;
+  const needsFetching = sql`not (${fetchedAt} > ${new Date(after)} and ${fetchedAt} < ${new Date(before)})`;
   const claimed = await db
     .insert(forecasts)
     .values(inKeyOrder(keys.map((key) => ({ key, claimedUntil: CLAIM_ENDS }))))
     .onConflictDoUpdate({
       target: forecasts.key,
       set: { claimedUntil: CLAIM_ENDS },
-      setWhere: and(IS_UNCLAIMED, or(isNull(fetchedAt), isUnwanted)),
+      setWhere: and(IS_UNCLAIMED, or(isNull(fetchedAt), needsFetching)),
     })
     .returning({ key: forecasts.key });
   return claimed.map(({ key }) => key);

@@ -82,7 +82,8 @@ test('a user goes before waiting jobs, and one bad cell in a batch costs only it
   const { services, signIn, standIn, clock } = await startServer(t, { weather: { concurrency: 1 } });
   const user = await signIn();
   const place = await user.addPlace();
-  const forJob = (n) => services.forecasts.snapshot(placeNumber(n), { maxAge: HOUR });
+  const forJob = (n) =>
+    services.forecasts.snapshot(placeNumber(n), { maxAge: HOUR, usersOf: () => [user.account.id] });
   const release = holdForecasts(standIn);
   const first = forJob(0);
   await eventually(() => assert.equal(latitudesAsked(standIn).length, 1));
@@ -107,7 +108,8 @@ test('a user goes before waiting jobs, and one bad cell in a batch costs only it
 
 test('a caller gets nothing older than it accepts', async (t) => {
   const { services, standIn, clock } = await startServer(t);
-  const ageOf = async (need) => clock() - (await services.forecasts.snapshot(DENVER, need)).fetchedAt;
+  const ageOf = async (need) =>
+    clock() - (await services.forecasts.snapshot(DENVER, { ...need, payer: 'a' })).fetchedAt;
   await ageOf({ maxAge: HOUR });
   clock.advance(40 * MINUTE);
   assert.equal(await ageOf({ maxAge: HOUR }), 40 * MINUTE);
@@ -173,6 +175,6 @@ test('old forecasts and counts are swept', async (t) => {
       'select (select count(*)::int from forecasts) as forecasts, (select count(*)::int from allowances) as counts';
     return (await db.execute(counts)).rows[0];
   }
-  assert.deepEqual(await rowsAfter(2 * HOUR), { forecasts: 1, counts: 1 });
+  assert.deepEqual(await rowsAfter(2 * HOUR), { forecasts: 3, counts: 2 });
   assert.deepEqual(await rowsAfter(2 * DAY), { forecasts: 0, counts: 0 });
 });

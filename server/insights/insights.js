@@ -7,12 +7,13 @@ import { eq } from 'drizzle-orm';
 import { KINDS } from '../../src/services/weather/statements/kinds.js';
 import { isCurrentText } from '../../src/services/weather/statements/present.js';
 import { giveBack, SERVER, take } from '../allowances.js';
+import { payersOf } from '../billing/subscriptions.js';
 import { describeError, ProviderPaused, unauthorized } from '../errors.js';
 import { createGemini } from '../providers/gemini.js';
 import { users } from '../schema/account.js';
 import { claimCall, endCall, readComposition } from './compositions.js';
 import { questionFor } from './question.js';
-import { limitEnd, refund, reserve } from './quota.js';
+import { limitEnd, QUOTAS, refund, reserve } from './quota.js';
 
 /** How often to look whether another request has finished the same call. */
 const POLL_EVERY = 50;
@@ -84,6 +85,16 @@ export function createInsights({ db, clock, log, rateLimits }, settings) {
     }
   }
 
+  /**
+   * @param {{ name: string, limit: number }} quota
+   * @param {{ payer: string, timezone: string }} user
+   * @returns {ReturnType<Reserve>}
+   */
+  async function reserveIn(quota, user) {
+    const reserved = await reserve(db, user, quota, clock());
+    return reserved && ((wasCalled) => refund(db, reserved, { wasCalled, now: clock() }));
+  }
+
   return {
     hasModel: gemini !== null,
 
@@ -97,23 +108,25 @@ export function createInsights({ db, clock, log, rateLimits }, settings) {
         return { status: 'none', written: null, resetsAt: null };
       const [user] = await db.select().from(users).where(eq(users.id, ask.userId));
       if (!user) throw unauthorized();
-      const { isReady, written } = await choose(gemini, { ...ask, note: user.note }, async () => {
-        const reserved = await reserve(db, { payer, timezone: user.timezone }, clock());
-        return reserved && ((wasCalled) => refund(db, reserved, { wasCalled, now: clock() }));
-      });
+      const { isReady, written } = await choose(gemini, { ...ask, note: user.note }, () =>
+        reserveIn(QUOTAS.screens, { payer, timezone: user.timezone }),
+      );
       if (isReady) return { status: 'ready', written, resetsAt: null };
       const resetsAt = await limitEnd(db, payer, clock());
       return { status: resetsAt ? 'limit' : 'failed', written, resetsAt };
     },
 
     /**
-     * A pushed text, which the server's own budget pays for, failed calls too.
-     * @param {Ask} ask
+     * A pushed text, which counts against its reader and against the server's own budget. Failed calls stay in that.
+     * @param {Ask & { timezone: string }} ask
      */
-    async forPush(ask) {
+    async forPush({ timezone, ...ask }) {
       if (!gemini) return null;
       const { points, duration } = rateLimits.pushedBriefings;
       const { written } = await choose(gemini, ask, async () => {
+        const [payer] = await payersOf(db, [ask.userId], clock());
+        const undo = payer && (await reserveIn(QUOTAS.pushes, { payer, timezone }));
+        if (!undo) return undefined;
         const budget = {
           payer: SERVER,
           name: 'briefings',
@@ -121,7 +134,8 @@ export function createInsights({ db, clock, log, rateLimits }, settings) {
           resetsAt: clock() + duration * 1000,
         };
         const taken = await take(db, budget, 1, clock());
-        return taken && (async (wasCalled) => wasCalled || giveBack(db, taken, 1));
+        if (!taken) return void (await undo(false));
+        return (wasCalled) => Promise.all([undo(wasCalled), wasCalled || giveBack(db, taken, 1)]);
       });
       return written?.composition ?? null;
     },

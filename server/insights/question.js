@@ -69,7 +69,7 @@ const partOfDay = (hour) =>
  */
 export function questionFor(offer, note) {
   const instructions = instructionsFor(offer);
-  const sheet = JSON.stringify({
+  const facts = JSON.stringify({
     timeOfDay: partOfDay(offer.scene.hour),
     statements: offer.statements.map(describe),
     readerNote: note ?? undefined,
@@ -82,8 +82,8 @@ export function questionFor(offer, note) {
 
   return {
     instructions,
-    sheet,
-    hash: createHash('sha256').update(instructions).update(sheet).digest('base64url'),
+    facts,
+    hash: createHash('sha256').update(instructions).update(facts).digest('base64url'),
 
     jsonSchema() {
       const { $schema: _dialect, ...schema } = z.toJSONSchema(replySchema());

@@ -4,7 +4,11 @@ import { clockOn, HOUR, localDate } from '../../src/services/weather/time.js';
 import { giveBack, readAllowance, take } from '../allowances.js';
 import { zoneAround } from '../zones.js';
 
-const DAILY_INSIGHTS = 200;
+/** A day's model calls of one subscription: for its screens, and apart from those for its two pushed briefings. */
+export const QUOTAS = {
+  screens: { name: 'insights', limit: 200 },
+  pushes: { name: 'pushed insights', limit: 6 },
+};
 
 /** Failed and refused calls are refunded to the user but still billed to us. */
 export const DAILY_FAILURES = 50;
@@ -12,7 +16,6 @@ export const DAILY_FAILURES = 50;
 /** However the time zone is changed, two resets are at least this far apart. */
 const SHORTEST_DAY = 20 * HOUR;
 
-const INSIGHTS = 'insights';
 const FAILURES = 'insight failures';
 
 /**
@@ -34,29 +37,24 @@ async function fullUntil(db, payer, name, limit, now) {
  * @param {string} payer
  * @param {number} now
  */
-export const limitEnd = (db, payer, now) => fullUntil(db, payer, INSIGHTS, DAILY_INSIGHTS, now);
+export const limitEnd = (db, payer, now) =>
+  fullUntil(db, payer, QUOTAS.screens.name, QUOTAS.screens.limit, now);
 
 /**
  * Counts a call in advance, unless a limit is reached. The zone is read only when a day has run out, so changing
  * it brings no early reset.
  * @param {Database} db
  * @param {{ payer: string, timezone: string }} user
+ * @param {{ name: string, limit: number }} quota
  * @param {number} now
  */
-export async function reserve(db, { payer, timezone }, now) {
+export async function reserve(db, { payer, timezone }, quota, now) {
   if (await fullUntil(db, payer, FAILURES, DAILY_FAILURES, now)) return undefined;
-  const lastReset = (await readAllowance(db, payer, INSIGHTS))?.resetsAt.getTime() ?? 0;
+  const lastReset = (await readAllowance(db, payer, quota.name))?.resetsAt.getTime() ?? 0;
   const zone = zoneAround(timezone, now);
   const midnight = clockOn(localDate(now, zone), zone)(24);
   const resetsAt = Math.max(midnight, lastReset + SHORTEST_DAY);
-  const allowance = {
-    payer,
-    name: INSIGHTS,
-    limit: DAILY_INSIGHTS,
-    resetsAt,
-    keepUntil: resetsAt + SHORTEST_DAY,
-  };
-  return take(db, allowance, 1, now);
+  return take(db, { ...quota, payer, resetsAt, keepUntil: resetsAt + SHORTEST_DAY }, 1, now);
 }
 
 /**

@@ -110,7 +110,7 @@ test('a note is part of the hash, goes to the model as text, and clearing it wit
   assert.equal((await setNote(user, ` ${note}\n`)).body.note, note);
   await ask();
   const [plain, personal] = standIn.calls('gemini').map(questionIn);
-  assert.deepEqual(personal, { schema: plain.schema, sheet: { ...plain.sheet, readerNote: note } });
+  assert.deepEqual(personal, { schema: plain.schema, facts: { ...plain.facts, readerNote: note } });
 
   assert.equal((await setNote(user, '  ')).body.note, null);
   await ask();

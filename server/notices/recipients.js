@@ -9,7 +9,7 @@ import { hasAccess } from '../billing/subscriptions.js';
 import { users } from '../schema/account.js';
 import { notices } from '../schema/notices.js';
 import { places } from '../schema/places.js';
-import { rainWatches } from '../schema/radar.js';
+import { rainChoices } from '../schema/radar.js';
 import { zoneAround } from '../zones.js';
 import { readNotices } from './record.js';
 
@@ -24,7 +24,7 @@ import { readNotices } from './record.js';
  */
 export async function readRecipients(db, devices, now) {
   const userIds = devices.map(({ userId }) => userId);
-  const { placeId, from, to } = rainWatches;
+  const { placeId, from, to } = rainChoices;
   const owners = await db
     .select({
       user: users,
@@ -32,7 +32,7 @@ export async function readRecipients(db, devices, now) {
       isPaying: sql`${hasAccess(users.id, now)}`.mapWith(Boolean),
     })
     .from(users)
-    .leftJoin(rainWatches, eq(rainWatches.userId, users.id))
+    .leftJoin(rainChoices, eq(rainChoices.userId, users.id))
     .where(isAmong(users.id, userIds));
   const own = await db.select().from(places).where(isAmong(places.userId, userIds)).orderBy(places.position);
   const placeIds = own.map(({ id }) => id);

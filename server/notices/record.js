@@ -121,10 +121,22 @@ export async function recordFor(context, source, userIds, consult) {
  * @param {Database} tx Holds the user's row.
  * @param {{ userId: string, source: NoticeSource, subject: string }} about
  * @param {number} now
+ * @returns {Promise<number[]>} The notices that it ended.
  */
 export async function withdraw(tx, { userId, source, subject }, now) {
-  await tx
+  const ended = await tx
     .update(notices)
     .set({ outcome: 'dropped' })
-    .where(and(eq(notices.userId, userId), eq(notices.subject, subject), isOpenFrom(source, now)));
+    .where(and(eq(notices.userId, userId), eq(notices.subject, subject), isOpenFrom(source, now)))
+    .returning({ id: notices.id });
+  return ended.map(({ id }) => id);
+}
+
+/**
+ * Undoes `withdraw`.
+ * @param {Database} tx Holds the user's row.
+ * @param {number[]} ids
+ */
+export async function reinstate(tx, ids) {
+  await tx.update(notices).set({ outcome: null }).where(isAmong(notices.id, ids));
 }

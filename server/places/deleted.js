@@ -6,15 +6,15 @@ import { MINUTE } from '../../src/services/weather/time.js';
 import { ApiError } from '../errors.js';
 import { deletedPlaces } from '../schema/places.js';
 import { plans } from '../schema/plans.js';
-import { rainWatches } from '../schema/radar.js';
+import { rainChoices } from '../schema/radar.js';
 
 /** Undo is offered for seconds, but may have to wait for a connection. */
-const KEPT_FOR = 10 * MINUTE;
+export const UNDO_LASTS = 10 * MINUTE;
 
 /** The tables whose rows go with a place. */
 const DEPENDENTS = /** @type {const} */ ([
   ['plans', plans],
-  ['rainWatches', rainWatches],
+  ['rainChoices', rainChoices],
 ]);
 
 /**
@@ -27,7 +27,7 @@ export async function setAside(tx, { id, userId, revision }, now) {
     name,
     sql`(select jsonb_agg(${table}) from ${table} where ${table.placeId} = ${id})`,
   ]);
-  const keepUntil = new Date(now + KEPT_FOR);
+  const keepUntil = new Date(now + UNDO_LASTS);
   await tx.insert(deletedPlaces).values({ id, userId, revision, keepUntil, ...Object.fromEntries(rows) });
 }
 
@@ -42,7 +42,7 @@ export async function takeBack(tx, userId, id) {
 }
 
 /**
- * A rain watch that has been set since stays as it is.
+ * A rain-soon choice that has been set since stays as it is.
  * @param {Database} tx Holds the user's row.
  * @param {typeof deletedPlaces.$inferSelect} deleted Its place has been saved again.
  */

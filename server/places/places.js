@@ -22,7 +22,7 @@ const {
   createdAt: _createdAt,
   cell: _cell,
   agencies: _agencies,
-  zones: _zones,
+  areaCodes: _zones,
   surveyAt: _surveyAt,
   ...shown
 } = getTableColumns(places);
@@ -77,9 +77,11 @@ function renamed(place, name) {
 
 /**
  * @param {Context} context
- * @param {(tx: Database, point: Place) => Promise<void>} checkSoon Has a place's forecast checked for alerts.
+ * @param {object} hooks
+ * @param {(tx: Database, point: Place) => Promise<void>} hooks.checkSoon Has a place's forecast checked for alerts.
+ * @param {(tx: Database, place: Place, timezone: string) => Promise<void>} hooks.beforeMove
  */
-export function createPlaces({ db, withUser, clock }, checkSoon) {
+export function createPlaces({ db, withUser, clock }, { checkSoon, beforeMove }) {
   /**
    * Each entry serves only the session that read it, so an account that is deleted and made again sees none.
    * @type {LRUCache<string, { sessionId: string, place: Place }>}
@@ -104,7 +106,7 @@ export function createPlaces({ db, withUser, clock }, checkSoon) {
    * @param {string} userId
    * @param {Saved} saved
    */
-  async function watched(tx, userId, saved) {
+  async function toldSoon(tx, userId, saved) {
     await checkSoon(tx, saved.place);
     await wakePhones(tx, [{ userId }], clock());
     return saved;
@@ -122,20 +124,22 @@ export function createPlaces({ db, withUser, clock }, checkSoon) {
     if (!hasMoved(device, position)) return { place: device, places: list };
     // A name that the user has given stays.
     const names = device.mapName ? { name: device.name, mapName: position.name } : {};
-    // The old zones hold until the new ones are known, so that a short move cannot make a warning vanish.
-    const zones = isSameRegion(device, position) ? {} : { agencies: null, zones: null };
+    // The old area codes hold until the new ones are known, so that a short move cannot make a warning vanish.
+    const areaCodes = isSameRegion(device, position) ? {} : { agencies: null, areaCodes: null };
+    const columns = columnsOf(position);
+    await beforeMove(tx, device, columns.timezone);
     const [place] = await tx
       .update(places)
       .set({
-        ...columnsOf(position),
+        ...columns,
         ...names,
-        ...zones,
+        ...areaCodes,
         surveyAt: UNSURVEYED,
         revision: device.revision + 1,
       })
       .where(eq(places.id, device.id))
       .returning(shown);
-    return watched(tx, userId, { place, places: list.with(list.indexOf(device), place) });
+    return toldSoon(tx, userId, { place, places: list.with(list.indexOf(device), place) });
   }
 
   return {
@@ -192,7 +196,7 @@ export function createPlaces({ db, withUser, clock }, checkSoon) {
           })
           .returning(shown);
         if (deleted) await restoreDependents(tx, deleted);
-        return watched(tx, userId, {
+        return toldSoon(tx, userId, {
           place,
           places: await saveOrder(tx, userId, list.toSpliced(index, 0, place)),
         });
@@ -221,7 +225,7 @@ export function createPlaces({ db, withUser, clock }, checkSoon) {
         if (!saved) throw placeNotFound();
         const changes = { ...rest, ...(name !== undefined && renamed(saved, name)) };
         await tx.update(places).set(changes).where(eq(places.id, id));
-        if (changes.alertsEnabled) await watched(tx, userId, { place: saved });
+        if (changes.alertsEnabled) await toldSoon(tx, userId, { place: saved });
         return list.map((place) => (place.id === id ? { ...place, ...changes } : place));
       }),
 

@@ -34,9 +34,14 @@ export function describedBy(place, typedRest) {
     // Still being typed, or short for the name: "Talbot" for "Talbot County".
     return given.some((name) => ` ${name}`.includes(` ${rest}`)) ? 1 : 0;
   }
+  // Newspapers shorten a state by leaving letters out, as in "Fla." and "Penna.".
+  const isContraction =
+    place.countryCode === 'US' &&
+    /^[a-z]{3,5}$/.test(rest) &&
+    new RegExp(`^${[...rest].join('.*')}`).test(region);
   // A region outweighs a country: "CA" after a city is California more often than Canada.
   return (
-    1.5 * match([region, REGION_CODES.get(place.countryCode)?.get(region)]) +
+    1.5 * (match([region, REGION_CODES.get(place.countryCode)?.get(region)]) || Number(isContraction) / 2) +
     match([fold(place.country), fold(place.countryCode), ...(COUNTRY_ALIASES.get(place.countryCode) ?? [])]) +
     0.5 * match(place.districts.map(fold))
   );

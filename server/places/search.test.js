@@ -147,3 +147,12 @@ test('namesakes get the district that tells them apart, and a mountain its heigh
     ],
   );
 });
+
+test("a state's short form, as a newspaper writes it, is a match", async (t) => {
+  const { search } = await start(t);
+  const unmatched = async (query) => (await search(query)).body.unmatched;
+  assert.deepEqual(
+    [await unmatched('denver colo'), await unmatched('Portland, Orgn.'), await unmatched('denver texas')],
+    [null, null, 'texas'],
+  );
+});

@@ -6,7 +6,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { indexBy } from '../../src/services/weather/outlook/runs.js';
-import { judged, maxAgeOf, restsUntil, watchedOf } from '../../src/services/weather/plans/checks.js';
+import { judged, maxAgeOf, restsUntil, checkedWindows } from '../../src/services/weather/plans/checks.js';
 import { comingWindows } from '../../src/services/weather/plans/windows.js';
 import { MINUTE } from '../../src/services/weather/time.js';
 import { isAmong, rowsOf } from '../batches.js';
@@ -20,7 +20,7 @@ import { lockUsers } from '../userLock.js';
 import { zoneAround } from '../zones.js';
 
 /**
- * Watches the plans of the next seven days.
+ * Checks the plans of the next seven days.
  * @param {Context} context
  * @param {{ forecasts: Forecasts, warnings: Warnings }} parts
  */
@@ -39,10 +39,13 @@ export function createPlanChecks(context, { forecasts, warnings }) {
       cell,
       maxAge: Math.min(...inCell(cell).map((due) => maxAgeOf(due, now))),
     }));
+    const usersOf = (/** @type {number} */ cell) => inCell(cell).map(({ plan }) => plan.userId);
     const results = [];
     for (const maxAge of new Set(ages.map((each) => each.maxAge))) {
       const cells = ages.flatMap((each) => (each.maxAge === maxAge ? each.cell : []));
-      const outlooks = await forecasts.forJob(cells, { maxAge }, (snapshot) => outlookOf(snapshot, now));
+      const outlooks = await forecasts.forJob(cells, { maxAge, usersOf }, (snapshot) =>
+        outlookOf(snapshot, now),
+      );
       for (const [cell, outlook] of outlooks)
         results.push(
           ...inCell(cell).map((due) => judged(due, { ...outlook, warnings: official.at(due.place) })),
@@ -58,14 +61,14 @@ export function createPlanChecks(context, { forecasts, warnings }) {
   const save = (results, now) =>
     db.transaction(async (tx) => {
       const owners = await lockUsers(tx, [...new Set(results.map(({ due }) => due.plan.userId))]);
-      const rows = results.map(({ due: { plan }, watch, dueAt }) => ({
+      const rows = results.map(({ due: { plan }, history, dueAt }) => ({
         ...{ id: plan.id, version: plan.version },
-        ...{ watch, due: new Date(dueAt) },
+        ...{ history, due: new Date(dueAt) },
       }));
       const saved = await tx
         .update(plans)
-        .set({ watch: sql`result.watch`, dueAt: sql`result.due` })
-        .from(rowsOf(rows, 'result (id uuid, version int, watch jsonb, due timestamptz)'))
+        .set({ history: sql`result.history`, dueAt: sql`result.due` })
+        .from(rowsOf(rows, 'result (id uuid, version int, history jsonb, due timestamptz)'))
         .where(sql`${plans.id} = result.id and ${plans.version} = result.version`)
         .returning({ id: plans.id });
       const savedIds = new Set(saved.map(({ id }) => id));
@@ -96,17 +99,17 @@ export function createPlanChecks(context, { forecasts, warnings }) {
       return { ...row, plan, ownZone, coming: comingWindows(plan, zoneAround(row.place.timezone, now), now) };
     });
     const withState = indexBy(all, (due) =>
-      due.coming.length ? (watchedOf(due, now).length ? 'watched' : 'resting') : 'over',
+      due.coming.length ? (checkedWindows(due, now).length ? 'checked' : 'resting') : 'over',
     );
 
     // Unless it has been given a new date since it was read.
     for (const { plan } of withState('over'))
       await db.delete(plans).where(and(eq(plans.id, plan.id), eq(plans.version, plan.version)));
     const resting = withState('resting').map((due) => ({
-      ...{ due, watch: due.plan.watch },
+      ...{ due, history: due.plan.history },
       ...{ dueAt: restsUntil(due, now), statements: [] },
     }));
-    await save([...resting, ...(await check(withState('watched'), now))], now);
+    await save([...resting, ...(await check(withState('checked'), now))], now);
   }
 
   return {

@@ -1,13 +1,13 @@
 /** @import { Plan, PlanToSave } from '../../src/services/contract/plans.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Database } from '../database.js' */
-/** @import { Watch } from '../../src/services/weather/plans/watch.js' */
+/** @import { History } from '../../src/services/weather/plans/history.js' */
 import { and, eq, sql } from 'drizzle-orm';
 import { MAX_PLANS, PLAN_LIMIT_MESSAGE } from '../../src/services/contract/limits.js';
 import { planToSaveSchema } from '../../src/services/contract/plans.js';
 import { indexBy } from '../../src/services/weather/outlook/runs.js';
-import { changeOf } from '../../src/services/weather/plans/watch.js';
-import { nextWindow, planProblem } from '../../src/services/weather/plans/windows.js';
+import { changeOf } from '../../src/services/weather/plans/history.js';
+import { nextWindow, planProblem, slotOf } from '../../src/services/weather/plans/windows.js';
 import { isAmong } from '../batches.js';
 import { ApiError } from '../errors.js';
 import { withdraw } from '../notices/record.js';
@@ -15,8 +15,9 @@ import { placeNotFound } from '../places/places.js';
 import { places } from '../schema/places.js';
 import { plans } from '../schema/plans.js';
 import { zoneAround } from '../zones.js';
+import { restoreHistory, setAside } from './deleted.js';
 
-/** @typedef {Omit<typeof plans.$inferSelect, 'moves' | 'watch'> & { moves: Plan['moves'], watch: Watch }} PlanRow */
+/** @typedef {Omit<typeof plans.$inferSelect, 'moves' | 'history'> & { moves: Plan['moves'], history: History }} PlanRow */
 
 const notFound = () => new ApiError(404, 'plan_not_found', 'That plan is no longer saved.');
 
@@ -36,7 +37,7 @@ async function readPlans(db, where, now) {
   return rows.flatMap(({ place, ...row }) => {
     const plan = /** @type {PlanRow} */ (row.plan);
     const zone = zoneAround(place.timezone, now);
-    return nextWindow(plan, zone, now) ? { ...plan, place, zone, change: changeOf(plan.watch) } : [];
+    return nextWindow(plan, zone, now) ? { ...plan, place, zone, change: changeOf(plan.history) } : [];
   });
 }
 
@@ -73,13 +74,33 @@ async function write(tx, userId, id, fields, now) {
     .onConflictDoUpdate({
       target: plans.id,
       // Its user has just seen its verdict, so the next check starts from that.
-      set: { ...fields, dueAt, watch: {}, version: sql`${plans.version} + 1` },
+      set: { ...fields, dueAt, history: {}, version: sql`${plans.version} + 1` },
       setWhere: eq(plans.userId, userId),
     })
     .returning({ id: plans.id });
   if (saved.length === 0) throw notFound();
   await withdraw(tx, { userId, source: 'planChange', subject: id }, now);
-  return listOf(tx, userId, now);
+}
+
+/**
+ * A plan follows its place's clock. But a one-off plan whose time has passed on the clock that the phone has just
+ * moved to would vanish unseen, so it keeps its moment instead.
+ * @param {Database} tx It holds the user's lock.
+ * @param {{ id: string, timezone: string }} place Before it moves.
+ * @param {string} timezone The one that it moves to.
+ * @param {number} now
+ */
+export async function keepPlansThroughMove(tx, place, timezone, now) {
+  if (timezone === place.timezone) return;
+  const zone = zoneAround(timezone, now);
+  for (const plan of await readPlans(tx, eq(plans.placeId, place.id), now)) {
+    const window = nextWindow(plan, plan.zone, now);
+    if (!window || nextWindow(plan, zone, now)) continue;
+    await tx
+      .update(plans)
+      .set({ ...slotOf(window, zone), dueAt: new Date(now), version: plan.version + 1 })
+      .where(eq(plans.id, plan.id));
+  }
 }
 
 /** @typedef {ReturnType<typeof createPlans>} Plans */
@@ -101,12 +122,17 @@ export const createPlans = ({ db, withUser, clock }) => ({
   },
 
   /**
-   * Makes the plan, or replaces it.
+   * Makes the plan, replaces it, or undoes its deletion.
    * @param {string} userId
    * @param {string} id
    * @param {PlanToSave} fields
    */
-  save: (userId, id, fields) => withUser(userId, (tx) => write(tx, userId, id, fields, clock())),
+  save: (userId, id, fields) =>
+    withUser(userId, async (tx) => {
+      await write(tx, userId, id, fields, clock());
+      await restoreHistory(tx, { userId, id, fields });
+      return listOf(tx, userId, clock());
+    }),
 
   /**
    * Changes only these fields, so that what another phone has changed or deleted stays so.
@@ -118,7 +144,8 @@ export const createPlans = ({ db, withUser, clock }) => ({
     withUser(userId, async (tx) => {
       const saved = (await listOf(tx, userId, clock())).find((plan) => plan.id === id);
       if (!saved) throw notFound();
-      return write(tx, userId, id, planToSaveSchema.parse({ ...saved, ...changes }), clock());
+      await write(tx, userId, id, planToSaveSchema.parse({ ...saved, ...changes }), clock());
+      return listOf(tx, userId, clock());
     }),
 
   /**
@@ -132,7 +159,7 @@ export const createPlans = ({ db, withUser, clock }) => ({
         .where(and(eq(plans.id, id), eq(plans.userId, userId)))
         .returning();
       if (removed.length === 0) throw notFound();
-      await withdraw(tx, { userId, source: 'planChange', subject: id }, clock());
+      await setAside(tx, removed[0], clock());
       return listOf(tx, userId, clock());
     }),
 });

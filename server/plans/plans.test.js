@@ -111,6 +111,27 @@ describe('watching', () => {
     );
   });
 
+  test('Undo brings a deleted plan back with its change and its entry, and nothing is told twice', async (t) => {
+    const { ada, saved, pass, forecastIs, told } = await start(t, { plan: { from: '21:00', to: '22:00' } });
+    forecastIs(WET_EVENINGS);
+    await pass(4 * HOUR);
+    const state = async () => [(await ada.call('GET', '/v1/plans')).body, await ada.inbox(), told()];
+    const before = await state();
+    assert.deepEqual([before[0][0].change.was, told().length], ['good', 1]);
+    await ada.call('DELETE', `/v1/plans/${saved.id}`);
+    await savePlan(ada, ada.places[0], { from: '21:00', to: '22:00' }, saved.id);
+    await pass(HOUR);
+    assert.deepEqual(await state(), before);
+  });
+
+  test("a one-off plan at the device's place keeps its moment if the phone's new clock has passed it", async (t) => {
+    const { ada, pass } = await start(t, { places: [{ ...HOME, isDeviceLocation: true }] });
+    await ada.call('PUT', '/v1/places/device', { name: 'Tokyo', lat: 35.69, lon: 139.69 });
+    await pass(MINUTE);
+    const [{ date, from, to }] = (await ada.call('GET', '/v1/plans')).body;
+    assert.deepEqual([date, from, to], ['2027-01-06', '02:00', '02:45']);
+  });
+
   test('a verdict that wavers is never told', async (t) => {
     const { ada, forecastIs, pass, told } = await start(t);
     for (let check = 0; check < 9; check++) {

@@ -33,7 +33,7 @@ export function createAirNowProvider({ airNow, timeout = 1500 }, clock) {
 
   /** @param {Point} point @returns {Promise<AirQuality | null>} */
   return async ({ lat, lon }) => {
-    if (!airNow || !isInAirNowCover({ lat, lon })) return null;
+    if (!airNow) return null;
     const query = { format: 'application/json', latitude: lat, longitude: lon, API_KEY: airNow.apiKey };
     const rows = await client.json(replySchema, withQuery(airNow.url, query));
     const [worst] = rows

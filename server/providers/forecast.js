@@ -6,6 +6,7 @@ import { hasTemperature } from '../../src/services/weather/outlook/outlook.js';
 import { ProviderError } from '../errors.js';
 import { zoneNameAt } from '../zones.js';
 import { forecastReplySchema } from './forecastReply.js';
+import { priceOf } from './openMeteo.js';
 import { sunDays } from './sunTimes.js';
 import { FORECAST_DAYS, toSnapshot } from './toSnapshot.js';
 
@@ -48,14 +49,13 @@ const FULL_PER_CALL = 25;
 const BRIEF_PER_CALL = 50;
 const SMALL_PER_CALL = 100;
 
-/** @typedef {(cell: Point, caller: Caller) => Promise<Snapshot>} FetchSnapshot */
+export const FULL_PRICE = Math.ceil(priceOf(FULL));
 
 /**
  * Open-Meteo's forecast: all of it, or what Places compares.
  * @param {WeatherSettings} settings
  * @param {OpenMeteo} connect
  * @param {() => number} clock
- * @returns {Record<'full' | 'brief', FetchSnapshot>}
  */
 export function createForecastProvider(settings, connect, clock) {
   const endpoint = connect({ provider: 'forecast', url: settings.forecastUrl, timeout: 6000 });
@@ -66,7 +66,8 @@ export function createForecastProvider(settings, connect, clock) {
    */
   function request(variables, perCall) {
     const ask = endpoint.batched(forecastReplySchema, { ...variables, timezone: 'auto' }, perCall);
-    return async (/** @type {Point} */ cell, /** @type {Caller} */ caller, now = clock()) => {
+    return async (/** @type {Point} */ cell, /** @type {Caller} */ caller) => {
+      const now = clock();
       const reply = await ask(cell, caller);
       if (variables === BRIEF) reply.daily ??= sunDays(cell, reply, { now, days: FORECAST_DAYS });
       const snapshot = toSnapshot(reply, {
@@ -88,17 +89,29 @@ export function createForecastProvider(settings, connect, clock) {
   }
 
   return {
+    /**
+     * @param {Point} cell
+     * @param {Caller} caller
+     */
     async full(cell, caller) {
       const { reply, snapshot } = await askFull(cell, caller);
-      usable(snapshot);
-      if (reply.hourly?.lifted_index && snapshot.hours.lifted.length === 0) {
-        // Without it the storm card says "partial data", which is no reason to lose the forecast.
-        const second = await askLiftedIndex(cell, caller, snapshot.fetchedAt).catch(() => null);
-        if (second) snapshot.hours.lifted = second.snapshot.hours.lifted;
-      }
-      return snapshot;
+      const lacksLiftedIndex = Boolean(reply.hourly?.lifted_index) && snapshot.hours.lifted.length === 0;
+      return { snapshot: usable(snapshot), lacksLiftedIndex };
     },
 
+    /**
+     * @param {Point} cell
+     * @param {Caller} caller
+     */
+    async liftedIndex(cell, caller) {
+      const { start, lifted } = (await askLiftedIndex(cell, caller)).snapshot.hours;
+      return { start, lifted };
+    },
+
+    /**
+     * @param {Point} cell
+     * @param {Caller} caller
+     */
     brief: async (cell, caller) => usable((await askBrief(cell, caller)).snapshot),
   };
 }

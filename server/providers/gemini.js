@@ -18,7 +18,7 @@ const MAX_OUTPUT_TOKENS = 1000;
  * @property {number} [timeout] Milliseconds.
  */
 
-/** @typedef {{ instructions: string, sheet: string, schema: object }} Prompt */
+/** @typedef {{ instructions: string, facts: string, schema: object }} Prompt */
 
 /** @param {GeminiSettings} settings @param {() => number} clock */
 export function createGemini(
@@ -48,14 +48,14 @@ export function createGemini(
    * The model's finished reply, which has yet to be checked against the schema. Every failure is a ProviderError.
    * @param {Prompt} prompt
    */
-  async function choose({ instructions, sheet, schema }) {
+  async function choose({ instructions, facts, schema }) {
     const { models } = await load();
     let candidate;
     let text;
     try {
       const reply = await models.generateContent({
         model,
-        contents: sheet,
+        contents: facts,
         config: {
           systemInstruction: instructions,
           maxOutputTokens: MAX_OUTPUT_TOKENS,

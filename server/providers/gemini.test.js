@@ -7,7 +7,7 @@ import { MINUTE } from '../../src/services/weather/time.js';
 import { ProviderError } from '../errors.js';
 import { createGemini } from './gemini.js';
 
-const PROMPT = { instructions: 'Be brief.', sheet: 'Dry.', schema: { type: 'object' } };
+const PROMPT = { instructions: 'Be brief.', facts: 'Dry.', schema: { type: 'object' } };
 
 async function startModel(t, reply, timeout) {
   const clock = testClock('2027-05-12');

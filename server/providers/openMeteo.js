@@ -29,6 +29,16 @@ const PRIORITIES = { user: 1, job: 0 };
 
 /** @typedef {Record<string, string | number>} Parameters */
 
+/**
+ * How many calls Open-Meteo bills for one place.
+ * @param {Parameters} parameters
+ */
+export function priceOf({ current, minutely_15: slots, hourly, daily, models, forecast_days: days = 7 }) {
+  const variables = [current, slots, hourly, daily].flatMap((list) => (list ? String(list).split(',') : []));
+  const columns = variables.length * String(models).split(',').length;
+  return Math.max(1, (columns / 10) * Math.max(1, Number(days) / 14));
+}
+
 // One coordinate is answered with an object, several with an array.
 const repliesSchema = z.unknown().transform((body) => (Array.isArray(body) ? body : [body]));
 

@@ -1,7 +1,8 @@
 /** @import { Point, Source } from '../../src/services/contract/fields.js' */
 import { z } from 'zod';
+import { MINUTE } from '../../src/services/weather/time.js';
 import { countriesAt } from '../zones.js';
-import { createClient } from './http.js';
+import { createClient, parseReply } from './http.js';
 
 /**
  * @typedef {object} RadarSettings
@@ -17,6 +18,7 @@ export const RADAR_PROVIDERS = {
   rainviewer: {
     scheme: 2,
     hasCoverTiles: true,
+    copiesLateFrames: false,
     callsAMinute: 100,
     credit: { text: 'RainViewer', url: 'https://www.rainviewer.com/' },
   },
@@ -24,25 +26,44 @@ export const RADAR_PROVIDERS = {
     // Its scheme 2 has other colours than RainViewer's, and this one holds the values themselves.
     scheme: 0,
     hasCoverTiles: false,
+    copiesLateFrames: true,
     callsAMinute: 3000,
     credit: { text: 'LibreWXR, from NOAA, ECCC, EUMETNET and other agencies', url: 'https://librewxr.net/' },
   },
 };
 
-/** Outside these, LibreWXR's tiles hold estimates that look like radar. */
-const LIBREWXR_COUNTRIES =
-  'US CA JP TW MY PH SV AT BE BG CH CY CZ DE DK EE ES FI FR GB GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO RS SE SI SK'.split(
-    ' ',
+/**
+ * Where LibreWXR has radar; elsewhere its tiles hold estimates that look the same. A country is known only by its time
+ * zone, which far-off places can share, so each region has edges too: south, north, west and east.
+ */
+const LIBREWXR_REGIONS = [
+  { countries: 'US PR SV JP TW MY PH', edges: [0, 72, -180, 180] },
+  // Canada's radars stand in its south.
+  { countries: 'CA', edges: [41, 56, -141, -52] },
+  {
+    countries:
+      'AT BE BG CH CZ DE DK EE ES FI FR GB GR HR HU IE IS IT LI LT LU LV MT NL NO PL PT RO RS SE SI SK',
+    edges: [35.75, 72, -24.6, 32],
+    // Europe's frames are 5 to 10 minutes older than their stamp.
+    lag: 7 * MINUTE,
+  },
+];
+
+/**
+ * @param {Point} point
+ * @returns {{ lag?: number } | undefined} Nothing where there is no radar.
+ */
+export const libreWxrRegionAt = ({ lat, lon }) =>
+  LIBREWXR_REGIONS.find(
+    ({ countries, edges: [south, north, west, east] }) =>
+      lat >= south &&
+      lat <= north &&
+      lon >= west &&
+      lon <= east &&
+      countriesAt({ lat, lon }).some((code) => countries.includes(code)),
   );
 
-/** Canada's radars stand in its south. */
-const CANADA_COVERED_TO = 56;
-
-/** @param {Point} point */
-export const isInLibreWxrCover = (point) =>
-  countriesAt(point).some(
-    (code) => LIBREWXR_COUNTRIES.includes(code) && (code !== 'CA' || point.lat < CANADA_COVERED_TO),
-  );
+const hostSchema = z.url({ protocol: /^https?$/ });
 
 const frameSchema = z.object({
   time: z.int().transform((seconds) => seconds * 1000),
@@ -59,20 +80,14 @@ const framesSchema = z
   .transform((frames) => frames.sort((a, b) => a.time - b.time));
 
 // Its nowcast frames are never read: ours are used, and LibreWXR gives each the address of the real frame to come.
-const indexSchema = z
-  .object({
-    host: z.url({ protocol: /^https?$/ }),
-    radar: z.object({ past: framesSchema }),
-    satellite: z.object({ infrared: framesSchema }).catch({ infrared: [] }),
-  })
-  .transform(({ host, radar, satellite }) => ({
-    host: host.replace(/\/$/, ''),
-    past: radar.past,
-    clouds: satellite.infrared,
-  }));
+const indexSchema = z.object({
+  host: z.string(),
+  radar: z.object({ past: framesSchema }),
+  satellite: z.object({ infrared: framesSchema }).catch({ infrared: [] }),
+});
 
-/** @typedef {z.output<typeof indexSchema>} RadarIndex */
-/** @typedef {z.output<typeof frameSchema>} Frame */
+/** @typedef {{ time: number, host: string, path: string }} Frame */
+/** @typedef {Record<'past' | 'clouds', Frame[]>} RadarIndex */
 /** @typedef {{ z: number, x: number, y: number }} Address */
 
 /**
@@ -90,17 +105,26 @@ export function createRadarProvider({ provider, url, timeout = 5000 }, clock) {
    */
   const tile = (base, { z: zoom, x, y }, style) => `${base}/512/${zoom}/${x}/${y}/${style}.png`;
 
-  /** @typedef {(host: string, path: string, address: Address) => string} TileUrl */
-
   return {
-    index: () => client.json(indexSchema, `${url}/public/weather-maps.json`),
     timeout,
-    /** @type {Record<'rain' | 'clouds' | 'cover', TileUrl>} */
+
+    /** @returns {Promise<RadarIndex>} */
+    async index() {
+      const { host, radar, satellite } = await client.json(indexSchema, `${url}/public/weather-maps.json`);
+      // LibreWXR serves its tiles itself, but calls itself localhost unless it has been told its address.
+      const base = provider === 'librewxr' ? url : parseReply('radar', hostSchema, host);
+      const located = (/** @type {typeof radar.past} */ frames) =>
+        frames.map((frame) => ({ ...frame, host: base.replace(/\/$/, '') }));
+      return { past: located(radar.past), clouds: located(satellite.infrared) };
+    },
+
+    /** @type {Record<'rain' | 'clouds' | 'cover', (frame: Frame, address: Address) => string>} */
     tileUrls: {
       // Unsmoothed, so that each pixel is one colour of the scheme, and with snow apart.
-      rain: (host, path, address) => tile(host + path, address, `${RADAR_PROVIDERS[provider].scheme}/0_1`),
-      clouds: (host, path, address) => tile(host + path, address, '0/0_0'),
-      cover: (host, _path, address) => tile(`${host}/v2/coverage/0`, address, '0/0_0'),
+      rain: ({ host, path }, address) =>
+        tile(host + path, address, `${RADAR_PROVIDERS[provider].scheme}/0_1`),
+      clouds: ({ host, path }, address) => tile(host + path, address, '0/0_0'),
+      cover: ({ host }, address) => tile(`${host}/v2/coverage/0`, address, '0/0_0'),
     },
   };
 }

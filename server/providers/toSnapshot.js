@@ -2,8 +2,6 @@
 /** @import { Snapshot } from '../../src/services/contract/forecast.js' */
 /** @import { ForecastReply, Variable } from './forecastReply.js' */
 import { conditionOf, isWet } from '../../src/services/weather/conditions.js';
-import { daysOf } from '../../src/services/weather/outlook/days.js';
-import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import {
   addDays,
   clockOn,
@@ -76,7 +74,7 @@ function readSlots(reply, start) {
 /**
  * Amounts, chances, gusts and wet codes describe the hour before their stamp, so they move back into it.
  * @param {ForecastReply} reply
- * @param {{ from: number, to: number, now: number }} span
+ * @param {{ from: number, to: number }} span
  * @returns {Snapshot['hours']}
  */
 function readHours(reply, { from, to }) {
@@ -177,20 +175,26 @@ export function toSnapshot(reply, { now, source, timezone }) {
   const zone = zoneOf(reply, timezone, now);
   const thisHour = floorTo(now, HOUR);
   const end = clockOn(localDate(now, zone), zone)(FORECAST_DAYS * 24);
-  /** @type {Snapshot} */
-  const snapshot = {
+  return {
     source,
     fetchedAt: now,
     zone,
     current: readCurrent(reply),
     slots: readSlots(reply, thisHour - HOUR),
-    hours: readHours(reply, { from: thisHour - DAY, to: end, now }),
+    hours: readHours(reply, { from: thisHour - DAY, to: end }),
     days: readDays(reply, zone, now),
     air: null,
   };
-  // A 0.1 app shows these names as they are, and does not know "wintry".
-  snapshot.days.condition = daysOf(outlookOf(snapshot, now)).map(({ condition }) =>
-    condition === 'wintry' ? 'snow' : condition,
-  );
-  return snapshot;
+}
+
+/**
+ * A snapshot with another model's lifted index, which may have been fetched in an earlier hour.
+ * @param {Snapshot} snapshot
+ * @param {{ start: number, lifted: Reading[] }} other
+ * @returns {Snapshot}
+ */
+export function withLiftedIndex(snapshot, { start, lifted }) {
+  const { hours } = snapshot;
+  const column = hours.temp.map((_temp, index) => lifted[index + (hours.start - start) / HOUR] ?? null);
+  return { ...snapshot, hours: { ...hours, lifted: trimmed(column) } };
 }

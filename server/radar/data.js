@@ -1,35 +1,52 @@
-/** @import { Spend } from '../allowances.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Frame, RadarIndex, RadarSettings } from '../providers/radar.js' */
 /** @import { createFiles } from './files.js' */
 /** @import { Address } from './geometry.js' */
-/** @import { createWorkers } from './workers.js' */
-import { LRUCache } from 'lru-cache';
+/** @import { createHelper } from './helper.js' */
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
-import { SERVER, take } from '../allowances.js';
-import { ProviderError, ProviderPaused } from '../errors.js';
+import { ProviderError } from '../errors.js';
 import { createRadarProvider, RADAR_PROVIDERS } from '../providers/radar.js';
-import { sheetsOf } from './geometry.js';
+import { SCAN, scansOf } from './geometry.js';
+import { createTurns } from './turns.js';
+import { packBytes } from './work/scans.js';
 
 export const STEP = 10 * MINUTE;
 
-/** Rain changes too much in a longer time for its motion to be seen. */
-const LONGEST_HISTORY = 40 * MINUTE;
+const EMPTY_SIZE = packBytes(new Uint8Array(SCAN * SCAN)).length;
 
-/** Any minute touches at most three of these, so each may have a third of the provider's limit. */
-const RATE_WINDOW = MINUTE / 2;
+/** @param {Uint8Array} scan */
+export const isEmpty = (scan) => scan.length <= EMPTY_SIZE;
 
-/** @typedef {Frame & { host: string }} Layer */
+/** A few specks of clutter may well stay the same. They add less than this to the size of an empty scan. */
+const CLUTTER_SIZE = 200;
+
+/** A frame that the provider has filled with a copy of the one before, because a region's radar was late. */
+export class FrameMissing extends ProviderError {
+  /** @param {number} time */
+  constructor(time) {
+    super('radar', 'a frame is a copy of the one before');
+    this.time = time;
+  }
+}
+
+/** @typedef {Frame & { before?: Frame }} Layer */
 
 /**
- * The provider's frames and tiles, and our nowcasts of them, each fetched or computed once for everybody.
+ * Who a download is for. `pay` counts one, and gives a way to take that back.
+ * @typedef {{ isRainLine: boolean, pay: () => Promise<((unmade: number) => Promise<void>) | undefined> }} Asker
+ */
+
+/**
+ * The provider's frames and scans, and our nowcasts of them, each fetched or computed once for everybody.
  * @param {Context} context
  * @param {RadarSettings} settings
- * @param {{ files: ReturnType<typeof createFiles>, workers: ReturnType<typeof createWorkers>, spend: Spend }} parts
+ * @param {{ files: ReturnType<typeof createFiles>, helper: ReturnType<typeof createHelper> }} parts
  */
-export function createRadarData({ db, clock }, settings, { files, workers, spend }) {
+export function createRadarData(context, settings, { files, helper }) {
+  const { clock } = context;
   const provider = createRadarProvider(settings, clock);
-  const { hasCoverTiles, callsAMinute } = RADAR_PROVIDERS[settings.provider];
+  const { hasCoverTiles, callsAMinute, copiesLateFrames } = RADAR_PROVIDERS[settings.provider];
+  const turns = createTurns(context, settings.callsAMinute ?? callsAMinute);
 
   /**
    * With the source in the key, a data folder that held sample radar never serves it in place of live.
@@ -37,21 +54,17 @@ export function createRadarData({ db, clock }, settings, { files, workers, spend
    */
   const keyOf = (...parts) => [settings.source, settings.provider, ...parts].join(' ');
 
-  async function countCall() {
-    const limit = Math.floor((settings.callsAMinute ?? callsAMinute) / 3);
-    const allowance = { payer: SERVER, name: 'radar', limit, resetsAt: clock() + RATE_WINDOW };
-    if (!(await take(db, allowance, 1, clock()))) throw new ProviderPaused('radar');
-  }
-
   /** The frames of the past two hours. */
   async function index() {
     const now = clock();
-    const bytes = await files.shared(keyOf('index', floorTo(now, MINUTE)), async () => {
-      await countCall();
-      return Buffer.from(JSON.stringify(await provider.index()));
+    const key = keyOf('index', floorTo(now, MINUTE));
+    turns.hurry(key);
+    const bytes = await files.shared(key, async (makeOnce) => {
+      await turns.wait(key);
+      return makeOnce(async () => Buffer.from(JSON.stringify(await provider.index())));
     });
     /** @type {RadarIndex} */
-    const { host, past, clouds } = JSON.parse(new TextDecoder().decode(bytes));
+    const { past, clouds } = JSON.parse(new TextDecoder().decode(bytes));
     /**
      * @param {Frame[]} frames
      * @param {number} reach
@@ -59,104 +72,103 @@ export function createRadarData({ db, clock }, settings, { files, workers, spend
      */
     const within = (frames, reach) =>
       frames
-        .filter(({ time }) => time <= now + MINUTE && time >= now - reach)
-        .map((frame) => ({ ...frame, host }));
+        .map((frame, position) => ({ ...frame, before: frames[position - 1] }))
+        .filter(({ time }) => time <= now + MINUTE && time >= now - reach);
     return { past: within(past, 2 * HOUR + 2 * STEP), clouds: within(clouds, 3 * HOUR + 2 * STEP) };
   }
 
   /**
    * @param {'rain' | 'clouds' | 'cover'} kind
-   * @param {Layer} layer
+   * @param {Frame} frame
    * @param {Address} address
    */
-  const keyOfSheet = (kind, { path, time }, { z, x, y }) =>
+  const keyOfScan = (kind, { path, time }, { z, x, y }) =>
     keyOf(kind, kind === 'cover' ? floorTo(time, 2 * HOUR) : `${time} ${path}`, z, x, y);
 
   /**
    * @param {'rain' | 'clouds' | 'cover'} kind
-   * @param {Layer} layer
+   * @param {Frame} frame
    * @param {Address} address
-   * @param {string} [payer]
+   * @param {Asker} asker
    */
-  function sheet(kind, layer, address, payer) {
-    const { host, path } = layer;
-    return files.shared(keyOfSheet(kind, layer, address), async () => {
-      if (payer) await spend(payer, 1);
-      await countCall();
-      const result = await workers.run('downloadSheet', {
-        url: provider.tileUrls[kind](host, path, address),
-        format: kind === 'rain' ? settings.provider : kind,
-        timeout: provider.timeout,
-        now: clock(),
-      });
-      if ('failure' in result) throw new ProviderError('radar', result.failure, result.status);
-      return result.sheet;
+  function scan(kind, frame, address, { isRainLine, pay }) {
+    const key = keyOfScan(kind, frame, address);
+    if (isRainLine) turns.hurry(key);
+    return files.shared(key, async (makeOnce) => {
+      const refund = await pay();
+      let isDownloaded = false;
+      try {
+        await turns.wait(key);
+        return await makeOnce(async () => {
+          const result = await helper.run('downloadScan', {
+            url: provider.tileUrls[kind](frame, address),
+            format: kind === 'rain' ? settings.provider : kind,
+            timeout: provider.timeout,
+            now: clock(),
+          });
+          if ('failure' in result) throw new ProviderError('radar', result.failure, result.status);
+          isDownloaded = true;
+          return result.scan;
+        });
+      } finally {
+        if (!isDownloaded) await refund?.(1);
+      }
     });
   }
 
   /**
-   * The three frames that a nowcast from that time is made of, if there are any.
-   * @param {Layer[]} past
-   * @param {number} time
+   * Rain always moves, so a wet scan that equals the one before is a stopgap. It is not kept, since the real one will
+   * have the same address.
+   * @param {Layer} layer
+   * @param {Address} address
+   * @param {Asker} asker
    */
-  function historyOf(past, time) {
-    const frames = past
-      .filter((frame) => frame.time <= time && time - frame.time <= LONGEST_HISTORY)
-      .slice(-3);
-    return frames.length === 3 && frames[2].time === time ? frames : null;
+  async function rainScan(layer, address, asker) {
+    const bytes = await scan('rain', layer, address, asker);
+    if (!copiesLateFrames || !layer.before || bytes.length < EMPTY_SIZE + CLUTTER_SIZE)
+      return { bytes, isCopy: false };
+    const before = await scan('rain', layer.before, address, asker).catch(() => null);
+    const isCopy = before !== null && Buffer.compare(bytes, before) === 0;
+    if (isCopy) await files.expireSoon(keyOfScan('rain', layer, address));
+    return { bytes, isCopy };
   }
 
   /**
-   * The sheets that the nowcasts' process has been sent, and so most likely still has.
-   * @type {LRUCache<string, true>}
-   */
-  const sentBefore = new LRUCache({ max: 1500 });
-
-  /**
-   * @param {Layer[]} history
+   * @param {Layer[]} history Three frames, oldest first.
    * @param {Address} region
-   * @param {string} [payer]
+   * @param {Asker} asker
    */
-  async function makeNowcast(history, region, payer) {
-    /** @type {Map<string, () => Promise<Uint8Array>>} */
-    const needed = new Map();
-    /**
-     * @param {'rain' | 'cover'} kind
-     * @param {Layer} layer
-     */
-    const need = (kind, layer) =>
-      sheetsOf(region).map((address) => {
-        if (!address) return null;
-        const key = keyOfSheet(kind, layer, address);
-        needed.set(key, () => sheet(kind, layer, address, payer));
-        return key;
-      });
-    const cover = hasCoverTiles ? need('cover', history[2]) : null;
-    const frames = history.map((layer) => ({
-      keys: need('rain', layer),
-      age: (history[2].time - layer.time) / STEP,
-    }));
-
-    /** @param {[string, () => Promise<Uint8Array>][]} sheets */
-    async function runWith(sheets) {
-      const sent = new Map();
-      await Promise.all(sheets.map(async ([key, load]) => sent.set(key, await load())));
-      sent.forEach((_bytes, key) => sentBefore.set(key, true));
-      return workers.run('nowcastOfKept', { frames, cover, sent });
+  function nowcast(history, region, asker) {
+    const addresses = scansOf(region);
+    const latest = history[2];
+    // The map may have begun this nowcast, and the rain line then waits for the same scans.
+    for (const address of asker.isRainLine ? addresses.flatMap((each) => each ?? []) : []) {
+      turns.hurry(keyOfScan('cover', latest, address));
+      for (const layer of history) turns.hurry(keyOfScan('rain', layer, address));
     }
-    const unsent = [...needed].filter(([key]) => !sentBefore.get(key));
-    return (await runWith(unsent)) ?? /** @type {Uint8Array} */ (await runWith([...needed]));
+
+    /** @param {(address: Address) => Promise<Uint8Array>} load */
+    const loadAll = (load) => Promise.all(addresses.map((address) => address && load(address)));
+
+    /** @param {Layer} layer */
+    const observed = async (layer) => ({
+      age: (latest.time - layer.time) / STEP,
+      scans: await loadAll(async (address) => {
+        const { bytes, isCopy } = await rainScan(layer, address, asker);
+        if (isCopy) throw new FrameMissing(layer.time);
+        return bytes;
+      }),
+    });
+
+    const key = keyOf('nowcast', ...history.map(({ time }) => time), region.z, region.x, region.y);
+    return files.shared(key, async (makeOnce) => {
+      const [frames, cover] = await Promise.all([
+        Promise.all(history.map(observed)),
+        hasCoverTiles ? loadAll((address) => scan('cover', latest, address, asker)) : null,
+      ]);
+      return makeOnce(() => helper.runLong('nowcastRegion', { frames, cover }));
+    });
   }
 
-  /**
-   * @param {Layer[]} history
-   * @param {Address} region
-   * @param {string} [payer]
-   */
-  const nowcast = (history, region, payer) =>
-    files.shared(keyOf('nowcast', history[2].time, region.z, region.x, region.y), () =>
-      makeNowcast(history, region, payer),
-    );
-
-  return { index, sheet, historyOf, nowcast };
+  return { index, scan, rainScan, nowcast };
 }

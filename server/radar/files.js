@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
-import { HOUR } from '../../src/services/weather/time.js';
-import { ProviderError } from '../errors.js';
+import { HOUR, MINUTE } from '../../src/services/weather/time.js';
+import { ApiError, ProviderError } from '../errors.js';
 import { radarFiles } from '../schema/radar.js';
 
 const MEMORY_BYTES = 32_000_000;
@@ -16,6 +16,9 @@ const KEPT_FOR = 4 * HOUR;
 /** What the provider failed to give is not asked for again for this long. */
 const FAILURE_LASTS = 15_000;
 
+/** A stopgap is asked for again after this long. */
+const STOPGAP_LASTS = MINUTE;
+
 const POLL_EVERY = 100;
 
 const NOW = sql`clock_timestamp()`;
@@ -25,7 +28,12 @@ const CLAIM_ENDS = sql`${NOW} + interval '20 seconds'`;
 /** @typedef {() => Promise<Uint8Array>} Make */
 
 /**
- * Bytes that never change once they are made. However many requests want one, it is made once.
+ * Gets ready for as long as that takes, and then calls `makeOnce`, which only one process at a time gets through.
+ * @typedef {(makeOnce: (make: Make) => Promise<Uint8Array>) => Promise<Uint8Array>} Prepare
+ */
+
+/**
+ * Bytes that are kept once they are made. However many requests want one, it is made once.
  * @param {Context} context
  */
 export function createFiles({ db, clock }) {
@@ -34,6 +42,8 @@ export function createFiles({ db, clock }) {
     maxSize: MEMORY_BYTES,
     sizeCalculation: ({ length }) => length + 200,
     ignoreFetchAbort: true,
+    ttlResolution: 0,
+    perf: { now: clock },
     async fetchMethod(_key, _stale, { context: make }) {
       const bytes = await make();
       // A view of a larger block would keep all of that alive.
@@ -74,12 +84,11 @@ export function createFiles({ db, clock }) {
    * @param {string} key
    * @param {Make} make
    */
-  async function readOrMake(key, make) {
-    await starts.add(() => {});
-    for (; ; await sleep(POLL_EVERY)) {
+  async function makeOnce(key, make) {
+    while ((await claim.execute({ key, keepUntil: new Date(clock() + KEPT_FOR) })).length === 0) {
       const [stored] = await read.execute({ key });
       if (stored?.bytes) return stored.bytes;
-      if ((await claim.execute({ key, keepUntil: new Date(clock() + KEPT_FOR) })).length) break;
+      await sleep(POLL_EVERY);
     }
     try {
       const { buffer, byteOffset, length } = await make();
@@ -104,11 +113,35 @@ export function createFiles({ db, clock }) {
     /**
      * For what only one process should make.
      * @param {string} key
-     * @param {Make} make
+     * @param {Prepare} prepare
      */
-    async shared(key, make) {
-      if (failures.has(key)) throw failures.get(key);
-      return memory.forceFetch(key, { context: () => readOrMake(key, make) });
+    async shared(key, prepare) {
+      let isOwn = false;
+      async function readOrMake() {
+        isOwn = true;
+        await starts.add(() => {});
+        const [stored] = await read.execute({ key });
+        return stored?.bytes ?? prepare((make) => makeOnce(key, make));
+      }
+      for (;;) {
+        if (failures.has(key)) throw failures.get(key);
+        try {
+          return await memory.forceFetch(key, { context: readOrMake });
+        } catch (error) {
+          // Whoever began it may have had no allowance left, which is no reason to refuse this caller.
+          if (isOwn || !(error instanceof ApiError)) throw error;
+        }
+      }
+    },
+
+    /**
+     * For a shared file that has turned out to be a stopgap.
+     * @param {string} key
+     */
+    async expireSoon(key) {
+      if (memory.getRemainingTTL(key) !== Infinity) return;
+      memory.set(key, memory.peek(key), { ttl: STOPGAP_LASTS });
+      await db.delete(radarFiles).where(eq(radarFiles.key, key));
     },
   };
 }

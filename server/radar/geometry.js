@@ -2,7 +2,7 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
 
 export const TILE = 256;
-export const SHEET = 512;
+export const SCAN = 512;
 
 /** @typedef {{ z: number, x: number, y: number }} Address */
 
@@ -37,10 +37,10 @@ export function pointOf(x, y, zoom) {
  * @param {number} y
  * @param {number} zoom
  */
-export function sheetAt(x, y, zoom) {
+export function scanAt(x, y, zoom) {
   const [column, row] = [Math.floor(x) % (TILE * 2 ** zoom), Math.floor(y)];
-  const sheet = { z: zoom - 1, x: Math.floor(column / SHEET), y: Math.floor(row / SHEET) };
-  return { sheet, left: column % SHEET, top: row % SHEET };
+  const scan = { z: zoom - 1, x: Math.floor(column / SCAN), y: Math.floor(row / SCAN) };
+  return { scan, left: column % SCAN, top: row % SCAN };
 }
 
 /**
@@ -51,7 +51,7 @@ export function sheetAt(x, y, zoom) {
  * @param {number} zoom
  */
 export function regionAt(x, y, zoom) {
-  const { sheet: region, left, top } = sheetAt(x + SHEET / 2, y + SHEET / 2, zoom);
+  const { scan: region, left, top } = scanAt(x + SCAN / 2, y + SCAN / 2, zoom);
   return { region, left, top };
 }
 
@@ -60,7 +60,7 @@ export function regionAt(x, y, zoom) {
  * @param {Address} region
  * @returns {(Address | null)[]}
  */
-export function sheetsOf({ z, x, y }) {
+export function scansOf({ z, x, y }) {
   const count = 2 ** z;
   return [y - 1, y].flatMap((row) =>
     [x - 1 + count, x].map((column) => (row < 0 || row >= count ? null : { z, x: column % count, y: row })),

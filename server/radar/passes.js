@@ -1,17 +1,19 @@
-import { createHmac, hkdfSync, timingSafeEqual } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHmac, hkdfSync } from 'node:crypto';
 import { floorTo, SLOT } from '../../src/services/weather/time.js';
 
-const PASS_SHAPE = /^(([\w-]{43})\.(\d{1,15}))\.([\w-]{22})$/;
+const CIPHER = 'aes-256-gcm';
+const BYTES = { nonce: 12, tag: 16, payer: 32, expiry: 6 };
 
 /**
- * A map asks for its tiles as pictures, with no session, so their address holds a short-lived signed pass.
+ * A map asks for its tiles as pictures, with no session, so their address holds a short-lived pass. Proxies log
+ * addresses, and a tile's names a place, so the pass is encrypted: no two quarter hours can be told to be one person's.
  * @param {Buffer} secret
  * @param {() => number} clock
  */
 export function createPasses(secret, clock) {
-  const key = Buffer.from(hkdfSync('sha256', secret, '', 'radar pass', 32));
-  /** @param {string} body */
-  const sign = (body) => createHmac('sha256', key).update(body).digest('base64url').slice(0, 22);
+  const [key, nonceKey] = ['radar pass', 'radar pass nonce'].map((use) =>
+    Buffer.from(hkdfSync('sha256', secret, '', use, 32)),
+  );
 
   return {
     /**
@@ -19,8 +21,14 @@ export function createPasses(secret, clock) {
      * @param {string} payer
      */
     issue(payer) {
-      const body = `${Buffer.from(payer, 'hex').toString('base64url')}.${floorTo(clock(), SLOT) + 2 * SLOT}`;
-      return `${body}.${sign(body)}`;
+      const body = Buffer.alloc(BYTES.payer + BYTES.expiry);
+      body.write(payer, 'hex');
+      body.writeUIntBE(floorTo(clock(), SLOT) + 2 * SLOT, BYTES.payer, BYTES.expiry);
+      const nonce = createHmac('sha256', nonceKey).update(body).digest().subarray(0, BYTES.nonce);
+      const cipher = createCipheriv(CIPHER, key, nonce);
+      return Buffer.concat([nonce, cipher.update(body), cipher.final(), cipher.getAuthTag()]).toString(
+        'base64url',
+      );
     },
 
     /**
@@ -28,10 +36,17 @@ export function createPasses(secret, clock) {
      * @returns {string | null} Its payer, if it is ours and has not expired.
      */
     read(pass) {
-      const [, body, payer, expiry, signature] = PASS_SHAPE.exec(pass) ?? [];
-      const isGood =
-        body && timingSafeEqual(Buffer.from(signature), Buffer.from(sign(body))) && clock() < Number(expiry);
-      return isGood ? Buffer.from(payer, 'base64url').toString('hex') : null;
+      const bytes = Buffer.from(pass, 'base64url');
+      try {
+        const cipher = createDecipheriv(CIPHER, key, bytes.subarray(0, BYTES.nonce), {
+          authTagLength: BYTES.tag,
+        }).setAuthTag(bytes.subarray(-BYTES.tag));
+        const body = Buffer.concat([cipher.update(bytes.subarray(BYTES.nonce, -BYTES.tag)), cipher.final()]);
+        const isInTime = clock() < body.readUIntBE(BYTES.payer, BYTES.expiry);
+        return isInTime ? body.toString('hex', 0, BYTES.payer) : null;
+      } catch {
+        return null;
+      }
     },
   };
 }

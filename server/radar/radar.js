@@ -2,18 +2,19 @@
 /** @import { PlaceRadar, RadarMap } from '../../src/services/contract/radar.js' */
 /** @import { Context } from '../context.js' */
 /** @import { RadarSettings } from '../providers/radar.js' */
+/** @import { Asker, Layer } from './data.js' */
 /** @import { Address } from './geometry.js' */
 import { RADAR_FRESH_FOR, ZOOMS } from '../../src/services/contract/limits.js';
 import { LIMITS } from '../../src/services/weather/limits.js';
 import { createSpending } from '../allowances.js';
 import { ApiError, describeError, ProviderError } from '../errors.js';
-import { isInLibreWxrCover, RADAR_PROVIDERS } from '../providers/radar.js';
-import { createRadarData, STEP } from './data.js';
+import { libreWxrRegionAt, RADAR_PROVIDERS } from '../providers/radar.js';
+import { createRadarData, FrameMissing, isEmpty, STEP } from './data.js';
 import { createFiles } from './files.js';
-import { pixelOf, regionAt, sheetAt, TILE } from './geometry.js';
+import { pixelOf, regionAt, scanAt, TILE } from './geometry.js';
+import { createHelper } from './helper.js';
 import { LEADS } from './nowcast/nowcast.js';
 import { createPasses } from './passes.js';
-import { createWorkers } from './workers.js';
 
 const OUTLINE_CREDIT = { text: 'Natural Earth, GeoNames', url: 'https://www.geonames.org/' };
 
@@ -24,6 +25,14 @@ const DRAWN = new Map(
     ['names', 'drawNames'],
   ]),
 );
+
+/** Rain changes too much in a longer time for its motion to be seen. */
+const LONGEST_HISTORY = 4 * STEP;
+
+const UNCOVERED = { isCovered: false, series: null };
+
+/** @param {Layer[]} history */
+const timesOf = (history) => history.map(({ time }) => time).join();
 
 const noSuchTile = () => new ApiError(404, 'not_found', 'No such tile.');
 
@@ -39,58 +48,112 @@ export function createRadar(context, settings, secret) {
   const { source, baseMap } = settings;
   const { hasCoverTiles, credit } = RADAR_PROVIDERS[settings.provider];
   const files = createFiles(context);
-  const workers = createWorkers();
+  const helper = createHelper();
   const passes = createPasses(secret, clock);
-  const spend = createSpending(
-    context,
-    { 'radar hour': rateLimits.radarHour },
-    'Too much new radar was asked for. Try again later.',
-  );
-  const data = createRadarData(context, settings, { files, workers, spend });
+  const data = createRadarData(context, settings, { files, helper });
 
   /**
-   * The frames for a nowcast, unless the newest is too old for one.
-   * @param {Awaited<ReturnType<typeof data.index>>['past']} past
+   * The map and the rain line count apart, so that much panning never costs a subscriber their rain line.
+   * @param {'map' | 'rain line'} use
+   * @param {string} [payer]
+   * @returns {Asker}
    */
-  function freshHistory(past, maxAge = RADAR_FRESH_FOR) {
+  function askerOf(use, payer) {
+    const rates = { [`radar ${use}`]: rateLimits.radarHour };
+    const spend = createSpending(context, rates, 'Too much new radar was asked for. Try again later.');
+    return { isRainLine: use === 'rain line', pay: async () => (payer ? spend(payer, 1) : undefined) };
+  }
+
+  /**
+   * The three frames that a nowcast is made of, unless they are too far apart or the newest is too old.
+   * @param {Layer[]} past
+   * @param {number} maxAge
+   */
+  function historyOf(past, maxAge) {
     const time = past.at(-1)?.time ?? 0;
-    return clock() - time <= maxAge ? data.historyOf(past, time) : null;
+    const frames = past.filter((frame) => time - frame.time <= LONGEST_HISTORY).slice(-3);
+    return frames.length === 3 && clock() - time <= maxAge ? frames : null;
+  }
+
+  /**
+   * Works from the newest frames, leaving out any that turns out to be missing at the place.
+   * @template Result
+   * @param {Layer[]} past
+   * @param {number} maxAge
+   * @param {(history: Layer[]) => Promise<Result>} work
+   * @returns {Promise<Result | null>}
+   */
+  async function withHistory(past, maxAge, work) {
+    const history = historyOf(past, maxAge);
+    try {
+      return history && (await work(history));
+    } catch (error) {
+      if (!(error instanceof FrameMissing)) throw error;
+      const others = past.filter(({ time }) => time !== error.time);
+      return withHistory(others, maxAge, work);
+    }
   }
 
   /**
    * @param {string} id "rain-TIME", "rain-TIME-LEAD" or "clouds-TIME".
    * @param {Address} address
-   * @param {string} payer
+   * @param {Asker} asker
    */
-  async function drawFrame(id, { z, x, y }, payer) {
+  async function drawFrame(id, { z, x, y }, asker) {
     const [, kind, time, lead] = /^(rain|clouds)-(\d{1,15})(?:-([1-6]))?$/.exec(id) ?? [];
     const { past, clouds } = await data.index();
     const layer = (kind === 'rain' ? past : clouds).find((frame) => String(frame.time) === time);
-    if (!layer || z > ZOOMS.sharpest) throw noSuchTile();
+    if (!layer || z > ZOOMS.sharpest || (lead && kind !== 'rain')) throw noSuchTile();
+    const key = `${id} ${z} ${x} ${y}`;
     if (!lead) {
-      const { sheet, ...corner } = sheetAt(x * TILE, y * TILE, z);
-      const palette = kind === 'rain' ? 'rain' : 'clouds';
-      return workers.run('drawSheet', {
-        palette,
-        sheet: await data.sheet(palette, layer, sheet, payer),
-        ...corner,
+      const { scan: address, ...corner } = scanAt(x * TILE, y * TILE, z);
+      if (kind === 'clouds') {
+        const scan = await data.scan(kind, layer, address, asker);
+        return files.local(key, () => helper.run('drawScan', { palette: kind, scan, ...corner }));
+      }
+      // A late frame shows the last picture until its own has come.
+      const { bytes: scan, isCopy } = await data.rainScan(layer, address, asker);
+      return files.local(`${key} ${isCopy}`, async () => {
+        const first = Math.max(0, past.indexOf(layer) - 2);
+        const near =
+          isEmpty(scan) || isCopy ? [] : past.slice(first, first + 3).filter((each) => each !== layer);
+        const found = await Promise.allSettled(near.map((each) => data.scan('rain', each, address, asker)));
+        const others = found.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : []));
+        return helper.run('drawScan', { palette: 'rain', scan, others, ...corner });
       });
     }
-    // A phone may still be showing the frames that it was given a few minutes ago.
-    const history =
-      kind === 'rain' && clock() - layer.time <= RADAR_FRESH_FOR + STEP && data.historyOf(past, layer.time);
-    if (!history) throw noSuchTile();
     const { region, ...corner } = regionAt(x * TILE, y * TILE, z);
-    return workers.run('drawForecast', {
-      region: await data.nowcast(history, region, payer),
-      lead: Number(lead),
-      ...corner,
+    const known = past.filter((frame) => frame.time <= layer.time);
+    // A phone may still be showing the frames that it was given a few minutes ago.
+    const drawn = await withHistory(known, RADAR_FRESH_FOR + STEP, async (history) => {
+      const steps = Number(lead) + Math.round((layer.time - history[2].time) / STEP);
+      if (steps > LEADS) return null;
+      return files.local(`${key} ${timesOf(history)}`, async () =>
+        helper.run('drawForecast', {
+          region: await data.nowcast(history, region, asker),
+          lead: steps,
+          ...corner,
+        }),
+      );
     });
+    if (!drawn) throw noSuchTile();
+    return drawn;
+  }
+
+  /**
+   * @template Value
+   * @param {string} key
+   * @param {() => Promise<Value>} read
+   * @returns {Promise<Value>}
+   */
+  async function remembered(key, read) {
+    const bytes = await files.local(key, async () => Buffer.from(JSON.stringify(await read())));
+    return JSON.parse(new TextDecoder().decode(bytes));
   }
 
   return {
     payerOfPass: passes.read,
-    close: workers.close,
+    close: helper.close,
 
     /**
      * @param {string} payer
@@ -102,7 +165,7 @@ export function createRadar(context, settings, secret) {
         log.warn(describeError(error), 'radar index not fetched');
         return { past: [], clouds: [] };
       });
-      const latest = freshHistory(past)?.[2].time;
+      const latest = historyOf(past, RADAR_FRESH_FOR)?.[2].time;
       const ahead = Array.from({ length: latest ? LEADS : 0 }, (_, index) => ({
         id: `rain-${latest}-${index + 1}`,
         time: Number(latest) + (index + 1) * STEP,
@@ -131,9 +194,9 @@ export function createRadar(context, settings, secret) {
       const { z, x, y } = address;
       if (z < ZOOMS.widest || z > ZOOMS.closest || Math.max(x, y) >= 2 ** z) throw noSuchTile();
       const drawn = DRAWN.get(/** @type {'names'} */ (id));
-      const bytes = await files.local(`${id} ${z} ${x} ${y}`, () =>
-        drawn ? workers.run(drawn, address) : drawFrame(id, address, payer),
-      );
+      const bytes = await (drawn
+        ? files.local(`${id} ${z} ${x} ${y}`, () => helper.run(drawn, address))
+        : drawFrame(id, address, askerOf('map', payer)));
       return { bytes, type: drawn ? 'image/svg+xml' : 'image/png' };
     },
 
@@ -143,38 +206,33 @@ export function createRadar(context, settings, secret) {
      * @returns {Promise<PlaceRadar>}
      */
     async at(point, payer) {
-      if (!hasCoverTiles && !isInLibreWxrCover(point)) return { isCovered: false, series: null };
+      const cover = hasCoverTiles ? {} : libreWxrRegionAt(point);
+      if (!cover) return UNCOVERED;
+      const asker = askerOf('rain line', payer);
       const { x, y } = pixelOf(point, ZOOMS.sharpest);
+      const spot = `${Math.floor(x)} ${Math.floor(y)}`;
       const { past } = await data.index();
       const latest = past.at(-1);
       if (!latest) throw new ProviderError('radar', 'no recent frame');
-      // An older series times nothing, but still says that there was rain.
-      const history = freshHistory(past, RADAR_FRESH_FOR + LIMITS.goesOn.radar);
 
-      /** @returns {Promise<PlaceRadar>} */
-      const read = async () => {
-        if (hasCoverTiles) {
-          const { sheet, ...pixel } = sheetAt(x, y, ZOOMS.sharpest);
-          const isUncovered = await workers.run('valueInSheet', {
-            sheet: await data.sheet('cover', latest, sheet, payer),
-            ...pixel,
-          });
-          if (isUncovered) return { isCovered: false, series: null };
-        }
-        if (!history) return { isCovered: true, series: null };
-        const { region, ...pixel } = regionAt(x, y, ZOOMS.sharpest);
-        const minutes = await workers.run('seriesInRegion', {
-          region: await data.nowcast(history, region, payer),
-          ...pixel,
-        });
-        return { isCovered: true, series: { ...minutes, source, time: latest.time } };
-      };
-      const key = `series ${latest.time} ${Boolean(history)} ${Math.floor(x)} ${Math.floor(y)}`;
-      return JSON.parse(
-        new TextDecoder().decode(
-          await files.local(key, async () => Buffer.from(JSON.stringify(await read()))),
-        ),
-      );
+      async function isMasked(/** @type {Layer} */ layer) {
+        const { scan: address, ...pixel } = scanAt(x, y, ZOOMS.sharpest);
+        const scan = await data.scan('cover', layer, address, asker);
+        return helper.run('valueInScan', { scan, ...pixel });
+      }
+      if (hasCoverTiles && (await remembered(`cover ${latest.time} ${spot}`, () => isMasked(latest))))
+        return UNCOVERED;
+
+      const { region, ...pixel } = regionAt(x, y, ZOOMS.sharpest);
+      const { lag = 0 } = cover;
+      // An older series times nothing, but still says that there was rain.
+      const series = await withHistory(past, RADAR_FRESH_FOR + LIMITS.goesOn.radar, async (history) => {
+        const minutes = await remembered(`series ${timesOf(history)} ${spot}`, async () =>
+          helper.run('seriesInRegion', { region: await data.nowcast(history, region, asker), ...pixel }),
+        );
+        return { ...minutes, source, time: history[2].time - lag, lag };
+      });
+      return { isCovered: true, series };
     },
   };
 }

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { eventually } from '../../e2e/support/eventually.js';
 import { colorOnMap, FRAME, framesAt, radarShowing, showerOver } from '../../e2e/support/radar.js';
 import { DENVER, needsPostgres, needsRecordings, recording, startServer } from '../../e2e/support/server.js';
 import { drawTile } from '../../sandbox/radar/provider.js';
 import { RADAR_COLORS } from '../../src/services/weather/reflectivity.js';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
+import { libreWxrRegionAt } from '../providers/radar.js';
 import { radarFiles } from '../schema/radar.js';
 import { pointOf } from './geometry.js';
 import { levelOfRainViewer } from './work/rainViewerColors.js';
@@ -118,9 +120,103 @@ test("without cover there is no series: by RainViewer's mask, or by LibreWXR's c
   for (const server of [
     await start(t, masked, { radar: RAINVIEWER }),
     await start(t, radarShowing(showerOver(sydney, 0)), { place: sydney }),
-    await start(t, undefined, { place: { lat: 63.75, lon: -68.52 } }),
   ])
     assert.deepEqual((await server.ask()).body, { isCovered: false, series: null });
+});
+
+test('LibreWXR covers no far-off place that only shares a country or a time zone with its radars', () => {
+  const places = {
+    ...{
+      Abidjan: [5.35, -4.02],
+      Panama: [8.98, -79.52],
+      Tenerife: [28.46, -16.25],
+      Funchal: [32.67, -16.92],
+    },
+    ...{
+      Nicosia: [35.17, 33.36],
+      Heraklion: [35.34, 25.13],
+      Iqaluit: [63.75, -68.52],
+      Azores: [37.74, -25.67],
+    },
+    ...{
+      Reykjavik: [64.15, -21.94],
+      Valletta: [35.9, 14.51],
+      Toronto: [43.65, -79.38],
+      Honolulu: [21.3, -157.86],
+    },
+  };
+  assert.deepEqual(
+    Object.entries(places).flatMap(([name, [lat, lon]]) => (libreWxrRegionAt({ lat, lon }) ? name : [])),
+    ['Reykjavik', 'Valletta', 'Toronto', 'Honolulu'],
+  );
+});
+
+test("LibreWXR's tiles come from its configured address, whatever host its index names", async (t) => {
+  const answer = radarShowing(showerOver(DENVER, 23));
+  const { ask } = await start(t, (call) =>
+    isTile(call) ? answer(call) : { body: { ...JSON.parse(answer(call).body), host: 'localhost:8080' } },
+  );
+  assertShowerFrom((await ask()).body.series, 23);
+});
+
+test("in Europe, LibreWXR's series starts when its frame was really seen", async (t) => {
+  const place = { lat: 52.09, lon: 5.12 };
+  const { ask } = await start(t, radarShowing(showerOver(place, 23)), { place });
+  const { time, lag } = (await ask()).body.series;
+  assert.deepEqual([time, lag], [FRAME - 7 * MINUTE, 7 * MINUTE]);
+});
+
+test('a frame that is a copy of the one before is left out, and its replacement is fetched', async (t) => {
+  const answer = radarShowing(showerOver(DENVER, 23));
+  const copied = (call) => ({ ...call, path: call.path.replace(FRAME / 1000, FRAME / 1000 - 600) });
+  const { ask, standIn, clock } = await start(t, (call) => answer(copied(call)));
+  const late = (await ask()).body.series;
+  assert.equal(late.time, FRAME - 10 * MINUTE);
+  assertShowerFrom(late, 33);
+
+  standIn.set('radar', answer);
+  clock.advance(MINUTE + 1);
+  const { series } = (await ask()).body;
+  assert.equal(series.time, FRAME);
+  assertShowerFrom(series, 23);
+});
+
+test('a speck that stays put is no more on the map than in the rain line', async (t) => {
+  const mast = ({ lat, lon }) => (Math.hypot(lat - DENVER.lat, lon - DENVER.lon) < 0.012 ? 30 : 0);
+  const { ask, map, app } = await start(t, radarShowing(mast));
+  const shown = await map();
+  assert.ok(!(await ask()).body.series.dbz.some(Boolean));
+  for (const index of [0, 12])
+    assert.equal(await colorOnMap(app, shown, shown.frames[index].id, DENVER), null);
+});
+
+test("a tile's address does not show whose it is", async (t) => {
+  const { map, clock } = await start(t, undefined);
+  const passAt = async () => Buffer.from((await map()).tiles.split('/').at(-1), 'base64url');
+  const first = await passAt();
+  assert.deepEqual(await passAt(), first);
+  clock.advance(15 * MINUTE);
+  const second = await passAt();
+  for (let at = 0; at + 4 <= first.length; at++) assert.ok(!second.includes(first.subarray(at, at + 4)));
+});
+
+test('tiles that fail count nothing against the subscriber', async (t) => {
+  const good = radarShowing(() => 0);
+  const { map, app, clock, standIn } = await start(
+    t,
+    (call) => (isTile(call) ? { status: 500 } : good(call)),
+    {
+      rateLimits: { radarHour: { points: 3, duration: 3600 } },
+    },
+  );
+  const { tiles, frames } = await map();
+  const statusOf = async (x) => (await app.inject(`${tiles}/${frames[12].id}/7/${2 * x}/48`)).statusCode;
+  for (let x = 0; x < 5; x++) assert.equal(await statusOf(x), 502);
+  standIn.set('radar', good);
+  clock.advance(MINUTE);
+  const statuses = [];
+  for (let x = 0; x < 4; x++) statuses.push(await statusOf(x));
+  assert.deepEqual(statuses, [200, 200, 200, 429]);
 });
 
 const RAIN_TILE = drawTile((x) => (x % 7 ? 0x505050ff + (x % 3) * 0x01010100 : 0));
@@ -181,11 +277,11 @@ test('tiles are for subscribers, for a short time and at a limited rate', async 
   const { tiles, frames } = await map();
   const statusOf = async (url) => (await app.inject(url)).statusCode;
   const tile = `${frames[12].id}/7/26/48`;
-  const later = tiles.replace(/\.(\d)(\d+)\./, '.9$2.');
+  const altered = tiles.slice(0, -30) + (tiles.at(-30) === 'A' ? 'B' : 'A') + tiles.slice(-29);
   assert.deepEqual(
     [
       await statusOf(`${tiles}/${tile}`),
-      await statusOf(`${later}/${tile}`),
+      await statusOf(`${altered}/${tile}`),
       await statusOf(`/v1/tiles/x/${tile}`),
     ],
     [200, 403, 403],
@@ -212,24 +308,28 @@ test('tiles are for subscribers, for a short time and at a limited rate', async 
   assert.equal(await statusOf(`${tiles}/${tile}`), 403);
 });
 
-test("no minute has more calls than RainViewer's 100", async (t) => {
+test("tiles past RainViewer's 100 calls a minute wait their turn, behind any rain line", async (t) => {
   const times = [];
   const [blank, index] = [drawTile(() => 0), radarShowing(() => 0)];
-  const { map, app, clock, standIn } = await start(t, undefined, { radar: RAINVIEWER });
+  const { map, ask, app, clock, standIn } = await start(t, undefined, { radar: RAINVIEWER });
   standIn.set('radar', (call) => (times.push(clock()), isTile(call) ? { body: blank } : index(call)));
   const { tiles, frames } = await map();
-  for (let second = 0; second < 75; second += 5) {
-    await Promise.all(
-      Array.from({ length: 16 }, (_, n) =>
-        app.inject(`${tiles}/${frames[12].id}/7/${2 * n}/${2 * (second / 5)}`),
-      ),
-    );
+  const asked = Array.from({ length: 110 }, (_, n) =>
+    app.inject(`${tiles}/${frames[12].id}/7/${2 * (n % 60)}/${2 * Math.floor(n / 60)}`),
+  );
+  await eventually(() => assert.equal(times.length, 24));
+  assert.equal((await ask()).status, 200);
+
+  for (let made = 40; made < asked.length + 17; made += 5) {
+    await eventually(() => assert.ok(times.length >= made - 16));
     clock.advance(5000);
   }
+  clock.advance(20_000);
+  assert.deepEqual([...new Set((await Promise.all(asked)).map(({ statusCode }) => statusCode))], [200]);
   const busiest = Math.max(
     ...times.map((from) => times.filter((time) => time >= from && time <= from + MINUTE).length),
   );
-  assert.ok(busiest > 60 && busiest <= 100, String(busiest));
+  assert.ok(busiest > 70 && busiest <= 100, String(busiest));
 });
 
 test(
@@ -246,7 +346,8 @@ test(
     );
     const paths = first.standIn.calls('radar').map(({ path }) => path);
     const nowcasts = (await first.db.select().from(radarFiles)).filter(({ key }) => key.includes('nowcast'));
-    assert.deepEqual([paths.length, new Set(paths).size, nowcasts.length], [13, 13, 1]);
+    // The index, four scans of three frames, and the one before the wet scan, to see that it is no copy.
+    assert.deepEqual([paths.length, new Set(paths).size, nowcasts.length], [14, 14, 1]);
     first.clock.advance(5 * HOUR);
     await first.runJobs();
     assert.equal(await first.db.$count(radarFiles), 0);

@@ -2,7 +2,7 @@ import { index, integer, pgTable } from 'drizzle-orm/pg-core';
 import { instant } from './account.js';
 
 /** The cells that are checked for alerts. No row names a user. */
-export const watches = pgTable(
+export const checkedCells = pgTable(
   'watches',
   {
     cell: integer('cell').primaryKey(),

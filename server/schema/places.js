@@ -36,10 +36,10 @@ export const places = pgTable(
       .notNull()
       .generatedAlwaysAs(sql`floor(lat * 100 + 0.5) * 36100 + floor(lon * 100 + 0.5)`),
     revision: integer('revision').notNull().default(0),
-    /** The agencies that may warn it, and its zones in theirs. Each is null until it is known. */
+    /** The agencies that may warn it, and the codes of their areas that it lies in. Each is null until it is known. */
     agencies: text('agencies').array(),
-    zones: text('zones').array(),
-    /** When to ask for its zones again. It starts in 1970, and goes back to that when the place moves. */
+    areaCodes: text('zones').array(),
+    /** When to ask for those codes again. It starts in 1970, and goes back to that when the place moves. */
     surveyAt: instant('survey_at').notNull().default(UNSURVEYED),
     position: integer('position').notNull(),
     createdAt: instant('created_at').notNull(),
@@ -48,7 +48,7 @@ export const places = pgTable(
     index('places_user').on(table.userId),
     index('places_cell').on(table.cell),
     index('places_survey').on(table.surveyAt),
-    index('places_zones').using('gin', table.zones),
+    index('places_zones').using('gin', table.areaCodes),
     index('places_agencies').using('gin', table.agencies),
     uniqueIndex('places_one_device')
       .on(table.userId)
@@ -63,6 +63,6 @@ export const deletedPlaces = pgTable('deleted_places', {
   revision: integer('revision').notNull(),
   /** The rows of those tables, as they were. */
   plans: jsonb('plans'),
-  rainWatches: jsonb('rain_watches'),
+  rainChoices: jsonb('rain_watches'),
   keepUntil: instant('keep_until').notNull(),
 });

@@ -22,8 +22,8 @@ export const plans = pgTable(
     moves: jsonb('moves').notNull(),
     isPaused: boolean('is_paused').notNull(),
     notifies: boolean('notifies').notNull(),
-    /** What the checks remember from one to the next; see plans/watch.js. */
-    watch: jsonb('watch').notNull().default({}),
+    /** What the checks remember from one to the next; see plans/history.js. */
+    history: jsonb('watch').notNull().default({}),
     /** Raised by every edit, so that a check which began before it cannot undo it. */
     version: integer('version').notNull().default(0),
     dueAt: instant('due_at').notNull(),
@@ -35,3 +35,13 @@ export const plans = pgTable(
     index('plans_due').on(table.dueAt),
   ],
 );
+
+/** What Undo needs to bring a deleted plan back as it was. */
+export const deletedPlans = pgTable('deleted_plans', {
+  id: uuid('id').primaryKey(),
+  userId: owner(),
+  /** Its row, and the ids of the notices that ended with it. */
+  plan: jsonb('plan').notNull(),
+  notices: jsonb('notices').notNull(),
+  keepUntil: instant('keep_until').notNull(),
+});

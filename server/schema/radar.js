@@ -18,7 +18,7 @@ export const radarFiles = pgTable(
 );
 
 /** Who wants a push before rain, where, and between which times on their own clock. */
-export const rainWatches = pgTable(
+export const rainChoices = pgTable(
   'rain_watches',
   {
     userId: owner().primaryKey(),

@@ -6,7 +6,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
 import { highest, indexBy } from '../../src/services/weather/outlook/runs.js';
 
-/** @typedef {Point & { zones: string[] | null }} Located */
+/** @typedef {Point & { areaCodes: string[] | null }} Located */
 /** @typedef {ReturnType<typeof createMatcher>['all'][number]} Match */
 
 /**
@@ -43,14 +43,14 @@ export function createMatcher({ name, source }, messages) {
   boxes?.finish();
 
   /** @param {Located} place */
-  function at({ lat, lon, zones }) {
+  function at({ lat, lon, areaCodes }) {
     const drawn = (boxes?.search(lon, lat, lon, lat) ?? [])
       .map((index) => polygons[index])
       .filter(({ coordinates }) => booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates }));
     // Of several messages of one warning, the newest speaks for it. A mere repeat cannot shorten it.
-    const found = [...drawn, ...(zones ?? []).flatMap(inZone)]
+    const found = [...drawn, ...(areaCodes ?? []).flatMap(inZone)]
       .map(({ match }) => match)
-      .filter(({ cancelledIn }) => !zones?.some((zone) => cancelledIn.includes(zone)))
+      .filter(({ cancelledIn }) => !areaCodes?.some((zone) => cancelledIn.includes(zone)))
       .sort((a, b) => b.sentAt - a.sentAt);
     return found.filter(
       (match) =>

@@ -6,11 +6,12 @@ import { DAY, MINUTE } from '../../src/services/weather/time.js';
 import { hasAccess } from '../billing/subscriptions.js';
 import { workOnDue } from '../dueRows.js';
 import { describeError } from '../errors.js';
+import { createJobCalls } from '../paidCalls.js';
 import { places } from '../schema/places.js';
 
 const LOOKUPS_AT_ONCE = 4;
 
-/** NWS renumbers some of its zones twice a year. */
+/** NWS renumbers some of its areas twice a year. */
 const HOLDS_FOR = 30 * DAY;
 
 const PLACES = { table: places, due: /** @type {const} */ ('surveyAt'), batch: 50, retryAfter: 2 * MINUTE };
@@ -18,36 +19,42 @@ const PLACES = { table: places, due: /** @type {const} */ ('surveyAt'), batch: 5
 /** @typedef {typeof places.$inferSelect} Place */
 
 /**
- * Finds out which agencies cover each place, and which of their zones it lies in.
+ * Finds out which agencies cover each place, and which of their areas it lies in.
  * @param {Context} context
  * @param {Agency[]} agencies
  */
 export function createSurveys(context, agencies) {
   const { db, clock, log } = context;
   const lookups = new PQueue({ concurrency: LOOKUPS_AT_ONCE });
+  const callFor = createJobCalls(context, 'area lookups', context.rateLimits.areaLookups);
 
   /**
    * @param {Place} place
    * @param {Agency[]} covering
    */
-  async function zonesOf(place, covering) {
+  async function areaCodesOf(place, covering) {
     // Everyone who saves a town from Search has the very same point.
     const isTwin = and(eq(places.cell, place.cell), eq(places.lat, place.lat), eq(places.lon, place.lon));
     const [twin] = await db
-      .select({ zones: places.zones, surveyAt: places.surveyAt })
+      .select({ areaCodes: places.areaCodes, surveyAt: places.surveyAt })
       .from(places)
       .where(and(isTwin, gt(places.surveyAt, new Date(clock() + DAY))))
       .limit(1);
     if (twin) return twin;
-    const zones = (await Promise.all(covering.map(({ zonesAt }) => zonesAt?.(place) ?? []))).flat();
-    return { zones, surveyAt: new Date(clock() + HOLDS_FOR) };
+    const items = covering.flatMap(({ areaCodesAt }) => areaCodesAt ?? []);
+    const answers = await callFor(() => [place.userId], { items, price: 1, call: (ask) => ask(place) });
+    const areaCodes = answers.flatMap((answer) => {
+      if (answer instanceof Error) throw answer;
+      return answer;
+    });
+    return { areaCodes, surveyAt: new Date(clock() + HOLDS_FOR) };
   }
 
   /** @param {Place} place */
   async function survey(place) {
     const covering = agencies.filter(({ mayCover }) => mayCover(place));
-    const found = await zonesOf(place, covering).catch((error) => {
-      log.warn(describeError(error), 'zones not found');
+    const found = await areaCodesOf(place, covering).catch((error) => {
+      log.warn(describeError(error), 'area codes not found');
       return null;
     });
     await db
@@ -61,19 +68,14 @@ export function createSurveys(context, agencies) {
     Promise.all(batch.map((place) => lookups.add(() => survey(place), { priority })));
 
   return {
-    /**
-     * @param {string} userId
-     * @returns {Promise<number>} How many it took.
-     */
-    async ofUser(userId) {
-      let taken = 0;
-      const own = { ...PLACES, where: () => eq(places.userId, userId) };
-      await workOnDue(context, own, new AbortController().signal, (batch) => {
-        taken += batch.length;
-        return surveyAll(batch, 1);
-      });
-      return taken;
-    },
+    /** @param {string} userId */
+    ofUser: (userId) =>
+      workOnDue(
+        context,
+        { ...PLACES, where: () => eq(places.userId, userId) },
+        new AbortController().signal,
+        (batch) => surveyAll(batch, 1),
+      ),
 
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
     allDue: (signal) =>

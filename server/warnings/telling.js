@@ -44,7 +44,7 @@ function summaryOf(warning) {
  * @param {Match} match
  */
 function isUnder({ box, zones }) {
-  if (!box) return zones.length ? arrayOverlaps(places.zones, zones) : sql`false`;
+  if (!box) return zones.length ? arrayOverlaps(places.areaCodes, zones) : sql`false`;
   const [west, south, east, north] = box;
   const [first, last] = [cellOf({ lat: south, lon: west }), cellOf({ lat: north, lon: east })];
   return and(between(places.cell, first.key, last.key), between(places.lon, west, east));
@@ -80,9 +80,9 @@ export function createTelling(context, warnings) {
    */
   async function matchPage(where, after, signal) {
     const now = clock();
-    const { id, userId, lat, lon, zones, revision } = places;
+    const { id, userId, lat, lon, areaCodes, revision } = places;
     const page = await db
-      .select({ id, userId, lat, lon, zones, revision })
+      .select({ id, userId, lat, lon, areaCodes, revision })
       .from(places)
       .where(and(where, after ? gt(id, after) : undefined, hasAccess(userId, now)))
       .orderBy(id)

@@ -6,14 +6,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
 import { standing } from '../../src/services/weather/warnings.js';
-import { createSpending } from '../allowances.js';
 import { describeError } from '../errors.js';
 import { places } from '../schema/places.js';
 import { zoneAround } from '../zones.js';
 import { createFeed } from './feeds.js';
 import { createSurveys } from './surveys.js';
 
-/** How long a request waits for a new place's zones. The phone asks again soon after. */
+/** How long a request waits for a new place's area codes. The phone asks again soon after. */
 const PATIENCE = 1500;
 
 /** @typedef {ReturnType<typeof createWarnings>} Warnings */
@@ -26,10 +25,9 @@ const PATIENCE = 1500;
  * @param {(point: Point) => Source} sourceAt What the forecast at a point is labelled as.
  */
 export function createWarnings(context, agencies, sourceAt) {
-  const { db, clock, log, rateLimits } = context;
+  const { db, clock, log } = context;
   const feeds = agencies.map((agency) => createFeed(context, agency));
   const surveys = createSurveys(context, agencies);
-  const spend = createSpending(context, { 'zone lookups': rateLimits.zoneLookups }, 'Too many new places.');
 
   /** What is in force now, to be asked about any number of places. */
   async function current() {
@@ -60,26 +58,17 @@ export function createWarnings(context, agencies, sourceAt) {
        */
       coverOf(place) {
         const state = states.find(
-          ({ agency }) => agency.mayCover(place) && (!agency.zonesAt || place.zones?.length !== 0),
+          ({ agency }) => agency.mayCover(place) && (!agency.areaCodesAt || place.areaCodes?.length !== 0),
         );
         if (!state) return null;
-        // Most of such an agency's warnings cannot be matched until the place's zones are known.
-        const lacksZones = state.agency.zonesAt && place.zones === null;
+        // Most of such an agency's warnings cannot be matched until the place's area codes are known.
+        const lacksCodes = state.agency.areaCodesAt && place.areaCodes === null;
         return {
           agency: state.agency.name,
-          status: lacksZones ? (place.agencies ? 'failing' : 'starting') : state.status,
+          status: lacksCodes ? (place.agencies ? 'failing' : 'starting') : state.status,
         };
       },
     };
-  }
-
-  /**
-   * @param {{ userId: string, payer: string }} caller
-   * @param {number} count
-   */
-  async function surveyNow({ userId, payer }, count) {
-    const refund = await spend(payer, count);
-    await refund(Math.max(0, count - (await surveys.ofUser(userId))));
   }
 
   /** @param {string} userId */
@@ -103,17 +92,16 @@ export function createWarnings(context, agencies, sourceAt) {
     surveyDue: async (signal) => feeds.length > 0 && surveys.allDue(signal),
 
     /**
-     * @param {{ userId: string, payer: string }} caller
+     * @param {{ userId: string }} caller
      * @returns {Promise<Reply>}
      */
     async ofUser(caller) {
       let own = await placesOf(caller.userId);
-      const unseen = own.filter(({ surveyAt }) => surveyAt.getTime() === 0).length;
-      if (unseen > 0 && feeds.length > 0) {
+      if (own.some(({ surveyAt }) => surveyAt.getTime() === 0) && feeds.length > 0) {
         // What is not done here is left to the worker.
-        const surveyed = surveyNow(caller, unseen).catch((error) =>
-          log.warn(describeError(error), 'places not surveyed'),
-        );
+        const surveyed = surveys
+          .ofUser(caller.userId)
+          .catch((error) => log.warn(describeError(error), 'places not surveyed'));
         await Promise.race([surveyed, sleep(PATIENCE, undefined, { ref: false })]);
         own = await placesOf(caller.userId);
       }

@@ -19,9 +19,9 @@ export const Button = ({ label, onPress, busy = false, disabled = false, quiet =
   </Tap>
 );
 
-/** @param {{ icon: LucideIcon, label: string, onPress: () => void, disabled?: boolean, color?: string, size?: number }} props */
-export const IconButton = ({ icon: Icon, label, onPress, disabled, color = colors.text, size = 22 }) => (
-  <Tap aria-label={label} onPress={() => onPress()} disabled={disabled} style={styles.centred}>
+/** @param {{ icon: LucideIcon, label: string, onPress: () => void, disabled?: boolean, color?: string, size?: number, repeats?: boolean }} props */
+export const IconButton = ({ icon: Icon, label, onPress, color = colors.text, size = 22, ...rest }) => (
+  <Tap aria-label={label} onPress={() => onPress()} style={styles.centred} {...rest}>
     <Icon size={size} color={color} />
   </Tap>
 );

@@ -4,10 +4,11 @@
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { memo } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isDangerous, labelOf } from '../services/weather/conditions.js';
 import { amountText, describeSun, hourName, spokenHour, windText } from '../services/weather/periodWords.js';
 import { formatPercent, formatSpeed, formatTemp, UNKNOWN } from '../services/weather/units.js';
+import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors } from './theme';
 import { useFontScale } from './typeface';
@@ -16,7 +17,7 @@ import { WeatherIcon } from './WeatherIcon';
 /** At the usual text size, the widths that a row needs: for its four cells, and for the icon beside the time too. */
 const WIDTHS = { fourCells: 315, roomy: 370 };
 
-/** @param {{ hour: HourView, reader: Reader, onPlan: (time: number) => void }} props */
+/** @param {{ hour: HourView, reader: Reader, onPlan: (start: { time: number }) => void }} props */
 function Hour({ hour, reader, onPlan }) {
   const scale = useFontScale();
   const width = useWindowDimensions().width / scale;
@@ -27,12 +28,12 @@ function Hour({ hour, reader, onPlan }) {
     : null;
   const amount = amountText(hour, reader) || (hour.hasAmounts ? '' : UNKNOWN);
   return (
-    <Pressable
+    <Tap
       role="listitem"
       aria-label={spokenHour(hour, reader, { withFeels: true })}
       accessibilityHint="Makes a plan at this hour"
-      onPress={() => onPlan(hour.start)}
-      style={({ pressed }) => [styles.ruled, pressed && styles.pressed]}
+      onPress={() => onPlan({ time: hour.start })}
+      style={styles.ruled}
     >
       <View style={styles.cells}>
         <View style={[isTight ? styles.tight : styles.when, cell]}>
@@ -67,7 +68,7 @@ function Hour({ hour, reader, onPlan }) {
           {labelOf(hour)}
         </Text>
       )}
-    </Pressable>
+    </Tap>
   );
 }
 
@@ -88,7 +89,7 @@ function Sun({ event, reader }) {
 export const HourRow = memo(
   /**
    * An hour with all its figures, or a sunrise or sunset between two hours.
-   * @param {{ entry: Entry, reader: Reader, onPlan: (time: number) => void }} props
+   * @param {{ entry: Entry, reader: Reader, onPlan: (start: { time: number }) => void }} props
    */
   function HourRow({ entry, reader, onPlan }) {
     return entry.kind === 'hour' ? (
@@ -101,7 +102,6 @@ export const HourRow = memo(
 
 const styles = StyleSheet.create({
   ruled: { paddingVertical: 5, borderTopWidth: 1, borderColor: colors.line },
-  pressed: { opacity: 0.55 },
   cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   when: {
     flex: 1.15,

@@ -40,16 +40,13 @@ export const Prompt = ({ visible, title, onDismiss, actions, hasField, children 
       onDismiss={onDismiss}
       style={[styles.dialog, hasField && styles.aboveKeyboard]}
     >
-      <ScrollView
-        role="dialog"
-        aria-label={title}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <Text role="heading" variant="heading">
-          {title}
-        </Text>
-        {children}
+      <View role="dialog" aria-label={title} style={styles.frame}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} tabIndex={0}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
         <View style={styles.actions}>
           {actions.map(({ label, onPress, destructive }) => (
             <Tap key={label} onPress={() => onPress()}>
@@ -59,7 +56,7 @@ export const Prompt = ({ visible, title, onDismiss, actions, hasField, children 
             </Tap>
           ))}
         </View>
-      </ScrollView>
+      </View>
     </Dialog>
   </Portal>
 );
@@ -97,8 +94,15 @@ export function Notice({ text, onUndo }) {
 const styles = StyleSheet.create({
   dialog: { maxHeight: '85%', maxWidth: 440, width: '88%', alignSelf: 'center' },
   aboveKeyboard: { marginTop: 24, marginBottom: 'auto' },
+  frame: { flexShrink: 1, paddingBottom: 12 },
   content: { gap: 12, paddingHorizontal: 24, paddingBottom: 12 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 24 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 24,
+    paddingHorizontal: 24,
+  },
   // It stands above Home's bottom bar.
   snackbar: {
     borderRadius: 16,

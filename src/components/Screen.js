@@ -51,7 +51,7 @@ export const ScreenScroll = ({ ref, children }) => (
 /** @param {{ title?: string, subtitle?: string, onBack?: () => void, children?: ReactNode }} props The children are its actions. */
 export const Header = ({ title, subtitle, onBack, children }) => (
   <View style={styles.header}>
-    {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} size={26} />}
+    {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} size={26} repeats />}
     <View style={styles.title}>
       {title && (
         <Text role="heading" variant="bar">

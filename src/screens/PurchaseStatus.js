@@ -1,14 +1,10 @@
-import { Banner } from '../components/Banner';
 import { PURCHASE, usePurchaseStep } from '../services/account/purchases';
-import { TopicBanners } from './messages';
+import { PinnedBanners, useTopic } from './messages';
 
-/** What a purchase or Restore is waiting for, or how it ended. */
-export function PurchaseStatus() {
-  const waiting = usePurchaseStep()?.waiting;
-  return (
-    <>
-      {waiting && <Banner message={waiting} />}
-      <TopicBanners topic={PURCHASE} />
-    </>
-  );
+/**
+ * What a purchase or Restore is waiting for, or how it ended.
+ * @param {{ more?: string | false }} props Another banner of the same screen.
+ */
+export function PurchaseStatus({ more = false }) {
+  return <PinnedBanners texts={[more, usePurchaseStep()?.waiting, useTopic(PURCHASE).at(-1)?.text]} />;
 }

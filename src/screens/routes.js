@@ -1,5 +1,5 @@
 /** @import { StackNavigationProp } from '@react-navigation/stack' */
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 /**
@@ -7,9 +7,9 @@ import { useCallback } from 'react';
  * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Pin' | 'Settings' | 'Notifications' | 'Week' | 'Alerts' | 'Radar', undefined> & {
  *   Home: { placeId?: string } | undefined,
  *   Hourly: { time?: number } | undefined,
- *   Day: { date?: string } | undefined,
+ *   Day: { date?: string, placeId?: string } | undefined,
  *   Plans: { planId?: string } | undefined,
- *   Plan: { id?: string, starter?: number, date?: string, time?: number } | undefined,
+ *   Plan: { id?: string, starter?: number, date?: string, time?: number, placeId?: string } | undefined,
  *   Warning: { placeId?: string, id?: string } | undefined,
  * }} Routes
  */
@@ -35,8 +35,17 @@ export function useShowHome() {
   };
 }
 
-/** Opens the form for a new plan that starts at a time. */
-export function usePlanAt() {
+/** The place that this screen was opened for, if it is not simply the one on Home. */
+export const useRoutePlaceId = () =>
+  /** @type {{ placeId?: string } | undefined} */ (useRoute().params)?.placeId;
+
+/** Opens the form for a new plan at this screen's place. */
+export function useMakePlan() {
   const navigation = useNavigator();
-  return useCallback((/** @type {number} */ time) => navigation.navigate('Plan', { time }), [navigation]);
+  const placeId = useRoutePlaceId();
+  return useCallback(
+    (/** @type {{ date?: string, time?: number }} */ start) =>
+      navigation.navigate('Plan', placeId ? { ...start, placeId } : start),
+    [navigation, placeId],
+  );
 }

@@ -11,11 +11,14 @@ import { useWarnings } from '../services/forecast/useWarnings';
 import { useIsHere } from '../services/places/devicePlace';
 import { distinctName, LAST_KNOWN } from '../services/places/labels';
 import { usePlaces } from '../services/places/usePlaces';
+import { queryClient } from '../services/queryClient';
+import { keys } from '../services/storedQueries';
 import { isFresh } from '../services/weather/age.js';
 import { groupOf, isWet } from '../services/weather/conditions.js';
 import { LIMITS } from '../services/weather/limits.js';
 import { localTimeMark } from '../services/weather/spanWords.js';
 import { formatMoment, formatPlaceClock } from '../services/weather/time.js';
+import { useRoutePlaceId } from './routes';
 
 /** @typedef {WeatherView & { place: Place }} PlaceView */
 /** @typedef {ReturnType<typeof useWeather>} Weather */
@@ -44,10 +47,17 @@ function describeAge({ outlook, preferences }, { error, isFetching, hasAsked }) 
   return hasFailed ? `${reason} · forecast from ${time}` : `Forecast from ${time}`;
 }
 
-/** The selected place and its weather. `view` is there once a forecast is; `notes` say how to read it. */
+/** The place that this screen is about: the one that it was opened for, or else the one on Home. */
+export function usePlaceInView() {
+  const { places, selected } = usePlaces();
+  const placeId = useRoutePlaceId();
+  return places?.find(({ id }) => id === placeId) ?? selected;
+}
+
+/** This screen's place and its weather. `view` is there once a forecast is; `notes` say how to read it. */
 export function useWeather() {
   const list = usePlaces();
-  const place = list.selected;
+  const place = usePlaceInView();
   const forecast = useForecast(place);
   const outlook = useOutlook(
     forecast.snapshot,
@@ -81,6 +91,11 @@ export function useWeather() {
     source: [forecast.snapshot?.source, outlook?.radar?.source].find((each) => each !== 'live'),
     error: forecast.error,
     isUnreadable: outlook === null,
-    refetch: place ? forecast.refetch : list.refetch,
+    refetch() {
+      if (!place) return list.refetch();
+      // Nothing waits for these.
+      for (const queryKey of [keys.radar(place), keys.warnings]) queryClient.refetchQueries({ queryKey });
+      return forecast.refetch();
+    },
   };
 }

@@ -1,9 +1,8 @@
 /** @import { ErrorCode } from './contract/errors.js' */
 import Constants from 'expo-constants';
-import { COMPACT } from './contract/compact.js';
 import { VERSION_HEADER } from './contract/limits.js';
 import { queryClient } from './queryClient';
-import { closeSession, useSession, watchSession } from './session';
+import { closeSession, useSession, markSession } from './session';
 import { keys } from './storedQueries';
 
 export const serverUrl = () => String(Constants.expoConfig?.extra?.serverUrl);
@@ -56,7 +55,7 @@ async function send(method, path, body, token) {
     const response = await fetch(`${serverUrl()}/v1${path}`, {
       method,
       headers: {
-        accept: `application/json; ${COMPACT}`,
+        accept: 'application/json',
         [VERSION_HEADER]: String(Constants.expoConfig?.version),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
@@ -104,7 +103,7 @@ export async function requestAs(token, method, path, body) {
  * @returns {Promise<Reply>}
  */
 export async function request(method, path, body) {
-  const isSameSession = watchSession();
+  const isSameSession = markSession();
   try {
     /** @type {Reply} */
     const reply = await requestAs(useSession.getState().session?.token, method, path, body);

@@ -4,8 +4,8 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import { kindOf, messageOf, signedOut } from './api';
-import { say, unsay } from './messages';
-import { useSession, watchSession } from './session';
+import { isAbout, say, unsay } from './messages';
+import { useSession, markSession } from './session';
 import { sleep, untilAnswered } from './waiting';
 
 /** A request whose connection broke may still be running on the server for this long. */
@@ -70,7 +70,7 @@ function inTurn(resource, isWanted, task) {
  * @param {(error: unknown) => void} [onTrouble]
  */
 export function insistOn(resource, send, onTrouble) {
-  const isWanted = watchSession();
+  const isWanted = markSession();
   async function sendAndAccept() {
     const state = await send();
     resource.accept(state);
@@ -86,8 +86,9 @@ export function insistOn(resource, send, onTrouble) {
  * @returns {Promise<boolean>} Whether it is known to be made. If that is unknown, the search for it goes on.
  */
 export async function makeChange(change) {
-  const { resource, topic, words, isMade, isWanted = watchSession() } = change;
+  const { resource, topic, words, isMade, isWanted = markSession() } = change;
   let isKnownMade = false;
+  let isLate = false;
   const isLatest = () => isWanted() && latestOfTopic.get(topic) === change;
   function isStillUnmade() {
     const state = resource.known();
@@ -101,6 +102,8 @@ export async function makeChange(change) {
     if (!wasMade || !isLatest()) return;
     isKnownMade = true;
     unsay(topic);
+    // The user has been told that it failed, or may have.
+    if (isLate && words) say({ topic, text: `${words.subject} was ${words.verb} after all` });
     change.onMade?.(state);
   }
   const look = async () => conclude(await resource.read());
@@ -150,11 +153,12 @@ export async function makeChange(change) {
   // It rejects only if the session has ended, and then there is nobody to tell.
   await inTurn(resource, isWanted, attempt).catch(() => {});
   useChanges.setState(({ pending }) => ({ pending: pending.filter((each) => each !== change) }));
+  isLate = true;
   return isKnownMade;
 }
 
 /** @param {string} topic */
-export const isPending = (topic) => useChanges.getState().pending.some((change) => change.topic === topic);
+export const isPending = (topic) => useChanges.getState().pending.some((change) => isAbout(change, topic));
 
 /** @param {string} topic */
 export const useIsPending = (topic) => useChanges(() => isPending(topic));

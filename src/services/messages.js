@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { queryClient } from './queryClient';
 
 /**
- * Something that the app has to tell. It shows on the screen that has claimed its topic, and else as a notice over
+ * Something that the app has to tell. It shows wherever its topic was last claimed, and else as a notice over
  * whatever screen is open. It ends with its cause: when its topic has news, when `holds` fails, when the screen that
  * showed it closes, or when the session does.
  * @typedef {object} Message
@@ -15,12 +15,12 @@ import { queryClient } from './queryClient';
 export const useMessages = create(() => ({
   /** Oldest first. */
   messages: /** @type {Message[]} */ ([]),
-  /** The topics that the open screen shows itself. */
+  /** The topics that the open screen, or a dialog on it, shows itself. */
   claimed: /** @type {{ topic: string }[]} */ ([]),
 }));
 
 /**
- * @param {Message} message
+ * @param {{ topic: string }} message
  * @param {string} topic
  */
 export const isAbout = (message, topic) => `${message.topic} `.startsWith(`${topic} `);
@@ -46,15 +46,14 @@ export function say(message) {
 /**
  * Keeps a topic's messages out of the notices, until the returned function is called. They have then been seen, so
  * they end.
- * @param {string} topic
+ * @param {{ topic: string }} claim
  */
-export function claimTopic(topic) {
-  const claim = { topic };
+export function claimTopic(claim) {
   useMessages.setState(({ claimed }) => ({ claimed: [...claimed, claim] }));
   return () => {
     const { claimed } = useMessages.getState();
     if (!claimed.includes(claim)) return;
-    unsay(topic);
+    unsay(claim.topic);
     useMessages.setState({ claimed: claimed.filter((each) => each !== claim) });
   };
 }
@@ -63,10 +62,3 @@ queryClient.getQueryCache().subscribe((event) => {
   if (event.type === 'updated' && event.action.type === 'success')
     endMessages(({ holds }) => holds?.() === false);
 });
-
-/**
- * The newest message of a topic, for a form to show beside its field.
- * @param {string} topic
- */
-export const useMessageAbout = (topic) =>
-  useMessages(({ messages }) => messages.findLast((each) => isAbout(each, topic))?.text);

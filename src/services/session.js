@@ -32,7 +32,7 @@ export async function closeSession() {
 }
 
 /** Gives a test of whether the session that is open now still is. Slow work asks it before it acts. */
-export function watchSession() {
+export function markSession() {
   const { session } = useSession.getState();
   return () => useSession.getState().session === session;
 }

@@ -85,9 +85,7 @@ export const storeQueries = (userId) =>
  */
 export function keepOnlyPlaces(userId, places) {
   const wanted = places.map(pointId);
-  // Version 0.1 stored `glances`: each place's weather of that hour, which `overviews` has taken over from.
-  const isWanted = (/** @type {QueryKey} */ [kind, id]) =>
-    kind === 'place' ? wanted.includes(String(id)) : kind !== 'glances';
+  const isWanted = (/** @type {QueryKey} */ [kind, id]) => kind !== 'place' || wanted.includes(String(id));
   queryClient.removeQueries({ predicate: (query) => !isWanted(query.queryKey) });
   return pruneEntries(userId, (name) => isWanted(name.split('/')));
 }

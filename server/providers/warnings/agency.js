@@ -11,7 +11,7 @@ import { DAY } from '../../../src/services/weather/time.js';
  * @property {Source} source
  * @property {(point: Point) => boolean} mayCover Calls nobody, and errs toward yes at a border.
  * @property {() => Promise<{ messages: Message[], malformed: number }>} readFeed All of it, or a ProviderError.
- * @property {(point: Point) => Promise<string[]>} [zonesAt] None if the point is outside its area.
+ * @property {(point: Point) => Promise<string[]>} [areaCodesAt] None if the point is outside its area.
  */
 
 /** The whole of a national feed is several megabytes on a stormy day. */

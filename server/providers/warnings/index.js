@@ -7,7 +7,7 @@ import { createNws } from './nws.js';
  * @typedef {{ url: string, source: Source, userAgent: string, timeout?: number }} AgencySettings
  */
 
-/** Where two may cover a place, the one that knows its zones comes first, since its answer is certain. */
+/** Where two may cover a place, the one that knows its areas comes first, since its answer is certain. */
 const ADAPTERS = { nws: createNws, eccc: createEccc };
 
 export const AGENCY_IDS = /** @type {(keyof typeof ADAPTERS)[]} */ (Object.keys(ADAPTERS));

@@ -177,7 +177,7 @@ export function createNws({ url, source, userAgent, timeout }, clock) {
       return readFeatures(features, featureSchema, toMessage);
     },
 
-    async zonesAt({ lat, lon }) {
+    async areaCodesAt({ lat, lon }) {
       // To about 100 m. The middle of a 1 km cell can lie in the next county, or in the sea.
       const reply = await points.send(
         `${url}/points/${[lat, lon].map((angle) => Number(angle.toFixed(3)))}`,

@@ -1,7 +1,7 @@
 // Tiles are fetched here, because collecting their garbage in the server's own process would hold up requests.
 import { ProviderError } from '../../errors.js';
 import { createClient } from '../../providers/http.js';
-import { readSheet } from './sheets.js';
+import { readScan } from './scans.js';
 
 let serverTime = 0;
 
@@ -10,17 +10,17 @@ let client;
 
 /**
  * A failure is given back as data, since an error loses its class on the way between processes.
- * @param {{ url: string, format: Parameters<typeof readSheet>[0]['format'], timeout: number, now: number }} task
- * @returns {Promise<{ sheet: Uint8Array } | { failure: string, status?: number }>}
+ * @param {{ url: string, format: Parameters<typeof readScan>[0]['format'], timeout: number, now: number }} task
+ * @returns {Promise<{ scan: Uint8Array } | { failure: string, status?: number }>}
  */
-export async function downloadSheet({ url, format, timeout, now }) {
+export async function downloadScan({ url, format, timeout, now }) {
   serverTime = now;
   client ??= createClient({ provider: 'tile', timeout, clock: () => serverTime });
   try {
     const { status, bytes } = await client.send(url);
     if (status !== 200) return { failure: `HTTP ${status}`, status };
-    const sheet = readSheet({ format, png: bytes });
-    return sheet ? { sheet } : { failure: 'a tile is corrupt, of the wrong size or not of weather' };
+    const scan = readScan({ format, png: bytes });
+    return scan ? { scan } : { failure: 'a tile is corrupt, of the wrong size or not of weather' };
   } catch (error) {
     if (!(error instanceof ProviderError)) throw error;
     return { failure: error.message, status: error.status };

@@ -1,10 +1,11 @@
 // Our own tiles, in one palette whatever the provider.
 import { PNG } from 'pngjs';
 import { RADAR_COLORS } from '../../../src/services/weather/reflectivity.js';
-import { SHEET, TILE } from '../geometry.js';
+import { SCAN, TILE } from '../geometry.js';
 import { NO_COVER, SNOW, ZERO_DBZ } from '../levels.js';
+import { withoutSpecks } from '../nowcast/specks.js';
 import { cellValue, KEPT, KEPT_WIDTH, readRegion } from './regions.js';
-import { unpackBytes } from './sheets.js';
+import { unpackBytes } from './scans.js';
 
 /** @param {(value: number) => string | undefined} colorOf As "#RRGGBBAA". */
 const paletteOf = (colorOf) =>
@@ -32,10 +33,19 @@ function draw(palette, valueAt) {
   return PNG.sync.write(picture, { filterType: 0, deflateLevel: 6, deflateStrategy: 0 });
 }
 
-/** @param {{ palette: keyof typeof PALETTES, sheet: Uint8Array, left: number, top: number }} task */
-export function drawSheet({ palette, sheet, left, top }) {
-  const values = unpackBytes(sheet);
-  return draw(PALETTES[palette], (x, y) => values[(top + y) * SHEET + left + x]);
+/**
+ * With the same scan of two other frames, clutter is left out as the rain line leaves it out.
+ * @param {{ palette: keyof typeof PALETTES, scan: Uint8Array, others?: Uint8Array[], left: number, top: number }} task
+ */
+export function drawScan({ palette, scan, others = [], left, top }) {
+  const values = unpackBytes(scan);
+  const frames = others.length === 2 ? [...others.map(unpackBytes), values] : [];
+  const strengths = frames.map((levels) => ({ levels: levels.map((level) => level % SNOW) }));
+  const kept = frames.length ? withoutSpecks(strengths, { width: SCAN })[2].levels : values;
+  return draw(PALETTES[palette], (x, y) => {
+    const at = (top + y) * SCAN + left + x;
+    return kept[at] && values[at];
+  });
 }
 
 /** @param {{ region: Uint8Array, lead: number, left: number, top: number }} task */

@@ -1,18 +1,18 @@
 // A region's nowcast: making it from the provider's tiles, and reading it back.
 import { deserialize, serialize } from 'node:v8';
-import { SHEET } from '../geometry.js';
+import { SCAN } from '../geometry.js';
 import { FAINTEST, NO_COVER, SNOW, WET, ZERO_DBZ } from '../levels.js';
 import { blur, emptyGrid, halve, sample } from '../nowcast/grid.js';
 import { LEADS, nowcast } from '../nowcast/nowcast.js';
-import { packBytes, unpackBytes } from './sheets.js';
+import { packBytes, unpackBytes } from './scans.js';
 
 /** Pixels around the region that the nowcast sees: an hour of fast rain. */
 const SEEN = 192;
-const SEEN_WIDTH = SHEET + 2 * SEEN;
+const SEEN_WIDTH = SCAN + 2 * SEEN;
 
 /** Pixels around it that are kept, to follow the rain between two frames at its edge. */
 export const KEPT = 32;
-export const KEPT_WIDTH = SHEET + 2 * KEPT;
+export const KEPT_WIDTH = SCAN + 2 * KEPT;
 
 /** The motion and the kind of precipitation are kept for cells of this many pixels. */
 const CELL = 16;
@@ -25,19 +25,19 @@ const SHORTEST_MINUTES = 3;
 
 /**
  * The middle of four tiles.
- * @param {(Uint8Array | null)[]} sheets
+ * @param {(Uint8Array | null)[]} scans
  * @param {number} missing The value of a tile that is not there.
  */
-function mosaicOf(sheets, missing) {
+function mosaicOf(scans, missing) {
   const half = SEEN_WIDTH / 2;
   const mosaic = new Uint8Array(SEEN_WIDTH * SEEN_WIDTH).fill(missing);
-  sheets.forEach((packed, index) => {
+  scans.forEach((packed, index) => {
     if (!packed) return;
-    const sheet = unpackBytes(packed);
+    const scan = unpackBytes(packed);
     const [isRight, isLower] = [index % 2, index >> 1];
     for (let row = 0; row < half; row++) {
-      const start = (row + (isLower ? 0 : SHEET - half)) * SHEET + (isRight ? 0 : SHEET - half);
-      mosaic.set(sheet.subarray(start, start + half), (row + isLower * half) * SEEN_WIDTH + isRight * half);
+      const start = (row + (isLower ? 0 : SCAN - half)) * SCAN + (isRight ? 0 : SCAN - half);
+      mosaic.set(scan.subarray(start, start + half), (row + isLower * half) * SEEN_WIDTH + isRight * half);
     }
   });
   return mosaic;
@@ -69,12 +69,12 @@ function keptPart(levels) {
 }
 
 /**
- * @param {{ frames: { sheets: (Uint8Array | null)[], age: number }[], cover: (Uint8Array | null)[] | null }} task
+ * @param {{ frames: { scans: (Uint8Array | null)[], age: number }[], cover: (Uint8Array | null)[] | null }} task
  * @returns {Uint8Array}
  */
 export function nowcastRegion({ frames, cover }) {
   const uncovered = cover && mosaicOf(cover, 1);
-  const observed = frames.map(({ sheets, age }) => ({ levels: mosaicOf(sheets, 0), age }));
+  const observed = frames.map(({ scans, age }) => ({ levels: mosaicOf(scans, 0), age }));
   const snow = snowOf(observed[2].levels);
   for (const { levels } of observed) {
     for (let at = 0; at < levels.length; at++) levels[at] = uncovered?.[at] ? NO_COVER : levels[at] % SNOW;

@@ -16,7 +16,7 @@ import { datesOf } from '../../services/weather/outlook/days.js';
 import { formatDate } from '../../services/weather/time.js';
 import { PlaceScreen } from '../PlaceScreen';
 import { PlanButton } from '../PlanButton';
-import { useNavigator } from '../routes';
+import { useMakePlan, useNavigator } from '../routes';
 import { useWeather } from '../useWeather';
 import { DayForecast } from './DayForecast';
 
@@ -26,6 +26,7 @@ const FULL_NAME = 360;
 /** @param {{ date?: string }} props Without a date, today. */
 export function Day(props) {
   const navigation = useNavigator();
+  const makePlan = useMakePlan();
   const weather = useWeather();
   const { view } = weather;
   const outlook = view?.outlook;
@@ -48,10 +49,17 @@ export function Day(props) {
       <IconButton
         icon={ChevronLeft}
         label="Previous day"
+        repeats
         disabled={!previous}
         onPress={() => previous && show(previous)}
       />
-      <IconButton icon={ChevronRight} label="Next day" disabled={!next} onPress={() => next && show(next)} />
+      <IconButton
+        icon={ChevronRight}
+        label="Next day"
+        repeats
+        disabled={!next}
+        onPress={() => next && show(next)}
+      />
     </>
   );
 
@@ -66,9 +74,7 @@ export function Day(props) {
         {view && day ? (
           <View style={[styles.day, KEEP_SIDEWAYS_TOUCH]} testID="day" {...swipe}>
             <DayForecast day={day} view={view} />
-            {isNarrow && (
-              <Button label="Make a plan" onPress={() => navigation.navigate('Plan', { date })} quiet />
-            )}
+            {isNarrow && <Button label="Make a plan" onPress={() => makePlan({ date })} quiet />}
           </View>
         ) : (
           <Message icon={CalendarX} title="That day is not in the forecast">

@@ -16,7 +16,7 @@ import { hoursOfDate } from '../../services/weather/outlook/hours.js';
 import { spokenTemp } from '../../services/weather/periodWords.js';
 import { readerOf } from '../../services/weather/reader.js';
 import { formatTemp } from '../../services/weather/units.js';
-import { usePlanAt } from '../routes';
+import { useMakePlan } from '../routes';
 import { DayTiles } from './DayTiles';
 
 /** @typedef {{ day: DayDetail, view: PlaceView }} Props */
@@ -62,14 +62,14 @@ const Hours = memo(
   /** @param {{ hours: ReturnType<typeof hoursOfDate>, view: PlaceView }} props */
   function Hours({ hours, view }) {
     const reader = readerOf(view);
-    const planAt = usePlanAt();
+    const makePlan = useMakePlan();
     const ahead = hours.filter(({ start }) => start >= reader.now);
     return (
       <Card style={styles.hours} testID="day hours">
         <View role="list" aria-label="Hours" style={styles.list}>
           {withSunEvents(view.outlook, ahead).map((entry, index) => (
             // By position, so that another day reuses these rows.
-            <HourRow key={index} entry={entry} reader={reader} onPlan={planAt} />
+            <HourRow key={index} entry={entry} reader={reader} onPlan={makePlan} />
           ))}
         </View>
       </Card>

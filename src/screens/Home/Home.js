@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Banner, SourceBanner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
+import { describeDoubleBilling } from '../../services/account/subscriptionWords';
 import { useAccount } from '../../services/account/useAccount';
 import { kindOf } from '../../services/api';
 import { turnOnLocation, useLocationPermission } from '../../services/places/devicePlace';
@@ -21,7 +22,9 @@ export function Home({ linkedPlaceId }) {
   const weather = useWeather();
   const { place, view } = weather;
   const permission = useLocationPermission();
-  const isInGrace = useAccount()?.entitlement.state === 'grace';
+  const entitlement = useAccount()?.entitlement;
+  const isInGrace = entitlement?.state === 'grace';
+  const doubleBilling = entitlement && describeDoubleBilling(entitlement);
   const [isRefreshing, setRefreshing] = useState(false);
   const openSettings = () => navigation.navigate('Settings');
 
@@ -48,6 +51,9 @@ export function Home({ linkedPlaceId }) {
             message="Your payment did not go through. Update it to keep your forecast."
             action={{ label: 'Update', onPress: openSettings }}
           />
+        )}
+        {doubleBilling && (
+          <Banner message={doubleBilling} action={{ label: 'See both', onPress: openSettings }} />
         )}
         {place?.isDeviceLocation && permission && permission !== 'granted' && (
           <Banner

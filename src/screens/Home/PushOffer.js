@@ -7,7 +7,7 @@ import { endPushOffer, turnOnPushes, usePushPermission } from '../../services/al
 import { usePreferenceStore } from '../../services/preferences';
 import { WHY_PUSHES } from '../pushParts';
 
-/** Asks once, of someone who has not answered in Onboarding or who came from version 0.1. */
+/** Asks once, of someone who has not answered in Onboarding. */
 export function PushOffer() {
   const isUnasked = usePushPermission() === 'undetermined';
   const wasOffered = usePreferenceStore((state) => state.wasOfferedPush);

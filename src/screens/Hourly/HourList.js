@@ -18,7 +18,7 @@ import { dayName, shortDayName } from '../../services/weather/dayWords.js';
 import { hoursOf, hoursOfDate } from '../../services/weather/outlook/hours.js';
 import { readerOf } from '../../services/weather/reader.js';
 import { formatDate, localDate } from '../../services/weather/time.js';
-import { usePlanAt } from '../routes';
+import { useMakePlan } from '../routes';
 import { DayHeader } from './DayHeader';
 import { indexAt, itemsOf } from './items';
 
@@ -75,16 +75,16 @@ export function HourList({ view, opensAt }) {
     [items],
   );
 
-  const planAt = usePlanAt();
+  const makePlan = useMakePlan();
   const renderItem = useCallback(
     (/** @type {{ item: Item }} */ { item }) => (
       <View role={item.type === 'row' ? undefined : 'listitem'} style={styles[item.type]}>
-        {item.type === 'row' && <HourRow entry={item.entry} reader={reader} onPlan={planAt} />}
+        {item.type === 'row' && <HourRow entry={item.entry} reader={reader} onPlan={makePlan} />}
         {item.type === 'day' && <DayHeader date={item.date} view={view} />}
         {item.type === 'chart' && <DayChart date={item.date} view={view} />}
       </View>
     ),
-    [reader, view, planAt],
+    [reader, view, makePlan],
   );
 
   const dates = [...new Set(items.map(({ date }) => date))];

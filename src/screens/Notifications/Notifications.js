@@ -8,12 +8,13 @@ import { Row, Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { Toggle } from '../../components/Toggle';
-import { changeSettings, usePreferences, useSetting } from '../../services/account/settings';
+import { changeSettings, usePreferences, useSetting, useUnsentNote } from '../../services/account/settings';
 import { useAccount } from '../../services/account/useAccount';
 import { useChecks } from '../../services/alerts/checks';
 import { sendTestPush, usePushPermission } from '../../services/alerts/registration';
 import { DEFAULT_SWITCHES } from '../../services/contract/limits.js';
 import { usePlaces } from '../../services/places/usePlaces';
+import { PinnedBanners } from '../messages';
 import { Outages } from '../Outages';
 import { BriefingRow, PushesOffBanner } from '../pushParts';
 import { useGoBack } from '../routes';
@@ -92,6 +93,7 @@ export function Notifications() {
           <Button label="Send a test notification" onPress={sendTest} busy={isPending} quiet />
         )}
       </ScreenScroll>
+      <PinnedBanners texts={[useUnsentNote()]} />
     </Screen>
   );
 }

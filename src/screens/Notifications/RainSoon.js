@@ -9,26 +9,26 @@ import { useRainSoon } from '../../services/alerts/rainSoon';
 import { distinctName } from '../../services/places/labels';
 
 export function RainSoon() {
-  const { watch, places, turn, change } = useRainSoon();
+  const { choice, places, turn, change } = useRainSoon();
   const { hour12 } = usePreferences();
   return (
     <View style={styles.section}>
       <Row label="Rain soon" text="Up to 30 minutes before it starts">
-        <Toggle label="Rain soon" isOn={watch !== null} onChange={turn} />
+        <Toggle label="Rain soon" isOn={choice !== null} onChange={turn} />
       </Row>
-      {watch && (
+      {choice && (
         <>
           <View style={styles.places}>
             <Chips
               label="Place for rain soon"
               choices={places.map((place) => ({ id: place.id, name: distinctName(place, places, true) }))}
-              selectedId={watch.placeId}
+              selectedId={choice.placeId}
               onSelect={(placeId) => change({ placeId })}
             />
           </View>
           <TimeRange
-            from={{ label: 'Rain soon, from', time: watch.from, onChange: (from) => change({ from }) }}
-            to={{ label: 'Rain soon, until', time: watch.to, onChange: (to) => change({ to }) }}
+            from={{ label: 'Rain soon, from', time: choice.from, onChange: (from) => change({ from }) }}
+            to={{ label: 'Rain soon, until', time: choice.to, onChange: (to) => change({ to }) }}
             hour12={hour12}
           />
         </>

@@ -15,8 +15,8 @@ import { PrivacyStatement } from '../../components/Privacy';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
 import { BRAND_SKY, colors } from '../../components/theme';
 import { manageSubscription, restorePurchases, usePurchaseStep } from '../../services/account/purchases';
-import { describeHoldUp } from '../../services/account/purchaseWords';
-import { signOut } from '../../services/account/signIn';
+import { describeHoldUp, mayBuy } from '../../services/account/subscriptionWords';
+import { standingOf } from '../../services/contract/standing.js';
 import { phoneStore } from '../../services/account/stores';
 import {
   refreshAccount,
@@ -26,6 +26,7 @@ import {
 } from '../../services/account/useAccount';
 import { MAX_PLACES } from '../../services/contract/limits.js';
 import { PurchaseStatus } from '../PurchaseStatus';
+import { SignOut } from '../SignOut';
 import { Plans } from './Plans';
 import { useNavigator } from '../routes';
 
@@ -47,8 +48,16 @@ const Unconfirmed = ({ isChecking }) => (
   </View>
 );
 
-const Benefits = () => (
-  <Pitch title={'Know what the weather means for\u00a0you'}>
+/** @type {Record<string, string>} */
+const TITLES = {
+  ended: 'Your subscription has ended. Your places and plans are\u00a0kept',
+  failed: 'Your forecast is on\u00a0hold',
+  paused: 'Your forecast is on\u00a0hold',
+};
+
+/** @param {{ standing: string }} props */
+const Benefits = ({ standing }) => (
+  <Pitch title={TITLES[standing] ?? 'Know what the weather means for\u00a0you'}>
     <Feature
       icon={CloudRain}
       color={colors.water}
@@ -91,19 +100,26 @@ export function Paywall() {
         <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
       </Header>
       <ScreenScroll>
-        {isOnOffer ? <Benefits /> : <Unconfirmed isChecking={isChecking} />}
-        {holdUp && (
-          <Banner message={holdUp.message} action={{ label: holdUp.label, onPress: manageSubscription }} />
+        {isOnOffer ? (
+          <Benefits standing={standingOf(account.entitlement)} />
+        ) : (
+          <Unconfirmed isChecking={isChecking} />
         )}
-        <PurchaseStatus />
-        {isOnOffer && holdUp?.mayBuy !== false && <Plans appAccountToken={account.appAccountToken} />}
+        {holdUp && (
+          <Banner
+            message={holdUp.message}
+            action={{ label: holdUp.label, onPress: () => manageSubscription() }}
+          />
+        )}
+        {isOnOffer && mayBuy(account.entitlement) && <Plans />}
         <View style={styles.links}>
           <TextButton label="Restore" onPress={restorePurchases} disabled={isBusy} />
           <TextButton label="Terms" role="link" onPress={() => Linking.openURL(phoneStore().terms)} />
           <TextButton label="Privacy" onPress={() => setShowsPrivacy(true)} />
-          <TextButton label="Sign out" onPress={signOut} />
+          <SignOut>{(onPress) => <TextButton label="Sign out" onPress={onPress} />}</SignOut>
         </View>
       </ScreenScroll>
+      <PurchaseStatus />
       <Prompt
         visible={showsPrivacy}
         title="Privacy"

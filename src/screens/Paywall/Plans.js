@@ -34,8 +34,7 @@ function PlanOption({ plan, isChosen, onChoose }) {
   );
 }
 
-/** @param {{ appAccountToken: string }} props */
-export function Plans({ appAccountToken }) {
+export function Plans() {
   const { data: plans, error, isFetching, refetch } = useStorePlans();
   const step = usePurchaseStep();
   const [chosenId, setChosenId] = useState('');
@@ -72,7 +71,7 @@ export function Plans({ appAccountToken }) {
       <Button
         label={step?.phase === 'confirming' ? 'Confirming purchase' : action}
         busy={step !== undefined}
-        onPress={() => buy(chosen.id, appAccountToken)}
+        onPress={() => buy(chosen.id)}
       />
       <Text variant="caption" tone="muted" style={styles.notice}>
         {notice}

@@ -25,7 +25,6 @@ import { useIsPending } from '../../services/changes';
 import { removalOf, switchAlerts } from '../../services/places/changes';
 import { useIsHere } from '../../services/places/devicePlace';
 import { describeSaved, nameOf } from '../../services/places/labels';
-import { hasAlertsOn } from '../../services/places/usePlaces';
 import { CONDITIONS } from '../../services/weather/conditions.js';
 import { capitalised } from '../../services/weather/findingWords.js';
 
@@ -43,7 +42,7 @@ const SwipeHint = () => (
 
 /** @param {{ place: Place, name: string }} props */
 function AlertSwitch({ place, name }) {
-  const isOn = hasAlertsOn(place);
+  const isOn = place.alertsEnabled;
   return (
     <Tap
       role="switch"

@@ -18,13 +18,13 @@ import { usePushPermission } from '../../services/alerts/registration';
 import { kindOf } from '../../services/api';
 import { useWholeForecasts } from '../../services/forecast/useForecast';
 import { useOverviews } from '../../services/forecast/useOverviews';
-import { useMessageAbout } from '../../services/messages';
 import { removePlace, renamePlace, renamingOf, reorderPlaces } from '../../services/places/changes';
 import { selectPlace, usePlaces } from '../../services/places/usePlaces';
 import { useNow } from '../../services/useNow';
 import { MAX_PLACES, PLACE_LIMIT_MESSAGE } from '../../services/contract/limits.js';
 import { bestAmong, comparedSpan } from '../../services/weather/compare.js';
 import { localDate, zoneOfOffset } from '../../services/weather/time.js';
+import { useTopic } from '../messages';
 import { PlacesNotLoaded } from '../PlacesNotLoaded';
 import { CompareChips } from './CompareChips';
 import { PlaceRow } from './PlaceRow';
@@ -49,7 +49,7 @@ const RenamePrompt = ({ place, onClose }) => (
     title="Rename this place"
     initial={place.name}
     placeholder={place.mapName || place.name}
-    failure={useMessageAbout(renamingOf(place))}
+    failure={useTopic(renamingOf(place)).at(-1)?.text}
     onSave={(name) => renamePlace(place, name)}
     onClose={onClose}
   />
@@ -62,7 +62,9 @@ export function Places() {
   const now = useNow();
   const { overviews, isIncomplete, error, refetch } = useOverviews(places, now);
   const viewer = { now, phoneOffset: usePhoneOffset(), preferences: usePreferences() };
-  const [date, setDate] = useState(/** @type {string | null} */ (null));
+  const today = localDate(now, zoneOfOffset(viewer.phoneOffset));
+  const [chosenDate, setDate] = useState(/** @type {string | null} */ (null));
+  const date = chosenDate && chosenDate < today ? today : chosenDate;
   const [part, setPart] = useState(/** @type {import('../../services/weather/compare.js').Part} */ ('all'));
   const [renamed, setRenamed] = useState(/** @type {Place | null} */ (null));
   const compared = useMemo(
@@ -94,9 +96,9 @@ export function Places() {
 
   /** @param {Place} place */
   function open(place) {
+    if (date) return navigation.navigate('Day', { date, placeId: place.id });
     selectPlace(place);
-    if (date) navigation.navigate('Day', { date });
-    else navigation.popTo('Home');
+    navigation.popTo('Home');
   }
 
   /** @param {RenderItemParams<Place>} item */
@@ -144,13 +146,7 @@ export function Places() {
             size={26}
           />
         </Header>
-        <CompareChips
-          today={localDate(now, zoneOfOffset(viewer.phoneOffset))}
-          date={date}
-          part={part}
-          onDate={setDate}
-          onPart={setPart}
-        />
+        <CompareChips today={today} date={date} part={part} onDate={setDate} onPart={setPart} />
         <SourceBanner sources={overviews.map(({ snapshot }) => snapshot?.source)} />
         {why && (
           <Text variant="caption" tone="muted" style={styles.why}>

@@ -24,16 +24,17 @@ import { MAX_PLANS, PLAN_LIMIT_MESSAGE } from '../../services/contract/limits.js
 import { useForecast } from '../../services/forecast/useForecast';
 import { distinctName } from '../../services/places/labels';
 import { usePlaces } from '../../services/places/usePlaces';
-import { changeOf, savePlan } from '../../services/plans/changes';
+import { changeOf, isChanged, savePlan } from '../../services/plans/changes';
 import { usePlans } from '../../services/plans/usePlans';
 import { useVerdict } from '../../services/plans/useVerdict';
 import { useNow } from '../../services/useNow';
 import { ACTIVITIES } from '../../services/weather/plans/activities.js';
 import { movedTo, nextWindow, planProblem } from '../../services/weather/plans/windows.js';
 import { zoneOfOffset } from '../../services/weather/time.js';
-import { TopicBanners } from '../messages';
+import { useTopic } from '../messages';
 import { PlanSummary } from '../PlanSummary';
 import { useGoBack, useNavigator } from '../routes';
+import { usePlaceInView } from '../useWeather';
 import { BetterTime } from './BetterTime';
 import { newPlan } from './drafts';
 import { Schedule } from './Schedule';
@@ -52,7 +53,7 @@ const Label = ({ title }) => (
 );
 
 /**
- * Asks before typed text is lost to Back.
+ * Asks before a change is lost to Back.
  * @param {{ isNeeded: boolean }} props
  */
 function DiscardPrompt({ isNeeded }) {
@@ -92,6 +93,8 @@ function Form({ initial, places, others, exists }) {
   const problem = planProblem(plan, reader.zone, reader.now);
   const window = (problem === null || problem.field === 'name') && nextWindow(plan, reader.zone, reader.now);
   const isSaving = useIsPending(changeOf(plan));
+  const failure = useTopic(changeOf(plan)).at(-1)?.text;
+  const trouble = others >= MAX_PLANS ? PLAN_LIMIT_MESSAGE : failure;
   const change = (/** @type {Partial<Plan>} */ changes) => setDraft({ ...draft, ...changes });
 
   useEffect(() => {
@@ -104,7 +107,6 @@ function Form({ initial, places, others, exists }) {
     <>
       <SourceBanner sources={[view?.outlook.source]} />
       <ScreenScroll>
-        {others >= MAX_PLANS && <Banner message={PLAN_LIMIT_MESSAGE} />}
         <View>
           <Label title="What" />
           <Options
@@ -156,7 +158,7 @@ function Form({ initial, places, others, exists }) {
         />
       </ScreenScroll>
       <View style={[useContentStyle(), styles.below]}>
-        <TopicBanners topic={changeOf(plan)} />
+        {trouble && trouble !== problem?.message && <Banner message={trouble} />}
         <Button
           label="Save plan"
           busy={isSaving}
@@ -166,7 +168,7 @@ function Form({ initial, places, others, exists }) {
           }
         />
       </View>
-      <DiscardPrompt isNeeded={!isSaved && draft.name !== original.name} />
+      <DiscardPrompt isNeeded={!isSaved && isChanged(draft, original)} />
     </>
   );
 }
@@ -176,7 +178,8 @@ function Form({ initial, places, others, exists }) {
  * @param {NonNullable<Routes['Plan']>} props
  */
 export function PlanForm({ id, ...origin }) {
-  const { places = [], selected } = usePlaces();
+  const { places = [] } = usePlaces();
+  const selected = usePlaceInView();
   const { coming } = usePlans();
   const now = useNow();
   const ownZone = zoneOfOffset(usePhoneOffset());

@@ -1,6 +1,7 @@
 /** @import { Plan } from '../../services/contract/plans.js' */
 /** @import { Reader } from '../../services/weather/types.js' */
 /** @import { planProblem } from '../../services/weather/plans/windows.js' */
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chips';
 import { Options } from '../../components/Options';
@@ -32,6 +33,8 @@ const DAYS = [1, 2, 3, 4, 5, 6, 0].map((value) => ({
 export function Schedule({ plan, reader, problem, onChange }) {
   const { date, weekdays, from, to } = plan;
   const today = localDate(reader.now, reader.zone);
+  // The date while it is weekly, or the weekdays while it is once, so that switching back loses nothing.
+  const [otherKind, setOtherKind] = useState(/** @type {Partial<Plan> | null} */ (null));
   const dates = new Set([
     ...Array.from({ length: DAYS_OFFERED }, (_, index) => addDays(today, index)),
     date ?? today,
@@ -41,12 +44,19 @@ export function Schedule({ plan, reader, problem, onChange }) {
    * Windows that were moved from the old schedule have no place in a new one.
    * @param {Partial<Plan>} changes
    */
-  const change = (changes) => onChange({ ...changes, moves: [] });
+  function change(changes) {
+    onChange({ ...changes, moves: [] });
+    if (otherKind) setOtherKind({ ...otherKind, moves: [] });
+  }
 
   /** @param {boolean} isWeekly */
   function repeat(isWeekly) {
-    if (isWeekly && date) change({ date: null, weekdays: [new Date(date).getUTCDay()] });
-    if (!isWeekly && !date) change({ date: addDays(today, 1), weekdays: [] });
+    if (isWeekly === (date === null)) return;
+    setOtherKind({ date, weekdays, moves: plan.moves });
+    const usual = date
+      ? { date: null, weekdays: [new Date(date).getUTCDay()] }
+      : { date: addDays(today, 1), weekdays: [] };
+    onChange(otherKind ?? { ...usual, moves: [] });
   }
 
   /** @param {number} day */

@@ -7,7 +7,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ZOOMS } from '../../services/contract/limits.js';
 import { createAnimation, createLayer } from './tileLayers';
 
-/** A street's width. The map's own outlines are only made larger this close. */
+/** A street's width. Only a base map has anything to show that close. */
 const CLOSEST_FOR_A_PIN = 17;
 
 /** @typedef {{ ids: string[], shown?: string }} Frames */
@@ -20,6 +20,7 @@ const CLOSEST_FOR_A_PIN = 17;
  * @property {Frames} rain
  * @property {Frames} clouds
  * @property {{ count: number, zoomBy: number }} move Done whenever its count changes. With no zoom, it goes back to the place.
+ * @property {number} [retries] Whenever it changes, the tiles that failed are asked for again.
  * @property {(layer: 'rain' | 'clouds', states: Record<string, 'ready' | 'failed'>) => Promise<void>} [onStates]
  * @property {{ shape: number[][][][], color: string }[]} [outlines] Of official warnings.
  * @property {(point: { lat: number, lon: number }) => Promise<void>} [onPick] Given this, the map is for choosing the point at its middle.
@@ -36,7 +37,7 @@ function createMap(element, props) {
     center: [place.lat, place.lon],
     zoom: onPick ? ZOOMS.closest : ZOOMS.sharpest + 1,
     minZoom: ZOOMS.widest,
-    maxZoom: onPick ? CLOSEST_FOR_A_PIN : ZOOMS.closest,
+    maxZoom: ZOOMS.closest,
     zoomControl: false,
     attributionControl: false,
     fadeAnimation: false,
@@ -82,14 +83,14 @@ function createMap(element, props) {
     map,
     marker,
     urlOf,
-    showClouds: animation('clouds', { zIndex: 2, opacity: 0.6, maxNativeZoom: ZOOMS.sharpest - 1 }),
-    showRain: animation('rain', { zIndex: 3, opacity: 0.85, maxNativeZoom: ZOOMS.sharpest }),
+    clouds: animation('clouds', { zIndex: 2, opacity: 0.6, maxNativeZoom: ZOOMS.sharpest - 1 }),
+    rain: animation('rain', { zIndex: 3, opacity: 0.85, maxNativeZoom: ZOOMS.sharpest }),
   };
 }
 
 /** @param {Props} props */
 export default function LeafletMap(props) {
-  const { place, tiles, baseMap, rain, clouds, outlines, move } = props;
+  const { place, tiles, baseMap, rain, clouds, outlines = [], move, retries, onPick } = props;
   const latest = useRef(props);
   const element = useRef(/** @type {HTMLDivElement | null} */ (null));
   const [view, setView] = useState(/** @type {ReturnType<typeof createMap> | null} */ (null));
@@ -104,10 +105,13 @@ export default function LeafletMap(props) {
     setView(created);
     return () => {
       sizes.disconnect();
-      for (const show of [created.showRain, created.showClouds]) show([], undefined);
+      for (const { show } of [created.rain, created.clouds]) show([], undefined);
       created.map.remove();
     };
   }, []);
+
+  const closest = onPick && baseMap ? CLOSEST_FOR_A_PIN : ZOOMS.closest;
+  useEffect(() => void view?.map.setMaxZoom(closest), [view, closest]);
 
   const hasTiles = tiles !== null;
   useEffect(() => {
@@ -116,7 +120,7 @@ export default function LeafletMap(props) {
     const drawn = (id, zIndex) =>
       createLayer(
         (address) => view.urlOf(id, address),
-        { zIndex, maxNativeZoom: ZOOMS.closest },
+        { zIndex },
         () => {},
       );
     const layers = baseMap
@@ -126,12 +130,17 @@ export default function LeafletMap(props) {
     return () => layers.forEach((layer) => layer.remove());
   }, [view, hasTiles, baseMap]);
 
-  useEffect(() => view?.showRain(rain.ids, rain.shown), [view, rain]);
-  useEffect(() => view?.showClouds(clouds.ids, clouds.shown), [view, clouds]);
+  useEffect(() => view?.rain.show(rain.ids, rain.shown), [view, rain]);
+  useEffect(() => view?.clouds.show(clouds.ids, clouds.shown), [view, clouds]);
+  useEffect(() => [view?.rain, view?.clouds].forEach((animation) => animation?.retry()), [view, retries]);
 
+  // On a phone every prop is a new object at each frame, so the outlines are compared as text.
+  const outlinesText = JSON.stringify(outlines);
   useEffect(() => {
     if (!view) return;
-    const drawn = (outlines ?? []).map(({ shape, color }) =>
+    /** @type {typeof outlines} */
+    const areas = JSON.parse(outlinesText);
+    const drawn = areas.map(({ shape, color }) =>
       L.polygon(L.GeoJSON.coordsToLatLngs(shape, 2), {
         color,
         weight: 2,
@@ -143,7 +152,7 @@ export default function LeafletMap(props) {
         .bringToBack(),
     );
     return () => drawn.forEach((polygon) => polygon.remove());
-  }, [view, outlines]);
+  }, [view, outlinesText]);
 
   useEffect(() => {
     view?.marker.setLatLng([place.lat, place.lon]);
@@ -161,7 +170,7 @@ export default function LeafletMap(props) {
       ref={element}
       className="radar-map"
       role="group"
-      aria-label={props.onPick ? 'Map' : 'Radar map'}
+      aria-label={onPick ? 'Map' : 'Radar map'}
       data-testid="map"
     />
   );

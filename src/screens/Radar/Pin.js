@@ -13,11 +13,9 @@ import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { serverUrl } from '../../services/api';
 import { useRadarMap } from '../../services/forecast/useRadar';
-import { ADDITIONS } from '../../services/places/changes';
 import { spotAt } from '../../services/places/spots';
 import { usePlaces } from '../../services/places/usePlaces';
 import { formatCoordinates } from '../../services/weather/coordinates.js';
-import { TopicBanners } from '../messages';
 import { PlacesNotLoaded } from '../PlacesNotLoaded';
 import { useGoBack } from '../routes';
 import { SpotPrompt } from '../Search/SpotPrompt';
@@ -51,8 +49,8 @@ function PinMap({ start }) {
           <MapPin size={PIN} color={colors.ink} fill={colors.sun} />
         </View>
         <View style={styles.buttons}>
-          <IconButton icon={Plus} label="Zoom in" onPress={() => zoom(1)} />
-          <IconButton icon={Minus} label="Zoom out" onPress={() => zoom(-1)} />
+          <IconButton icon={Plus} label="Zoom in" repeats onPress={() => zoom(1)} />
+          <IconButton icon={Minus} label="Zoom out" repeats onPress={() => zoom(-1)} />
         </View>
       </View>
       <View style={[useContentStyle(), styles.below]}>
@@ -64,7 +62,6 @@ function PinMap({ start }) {
         </Text>
         <Button label="Save this spot" busy={naming.isPending} onPress={() => naming.mutate(point)} />
       </View>
-      <TopicBanners topic={ADDITIONS} isHidden />
       {naming.data && <SpotPrompt spot={naming.data} onClose={naming.reset} />}
     </>
   );

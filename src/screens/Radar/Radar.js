@@ -63,7 +63,9 @@ function Credit({ text, url }) {
 function RadarView({ weather: { view, name }, place }) {
   const isOnScreen = useIsFocused();
   const { data, error, refetch } = useRadarMap(isOnScreen);
-  const isCovered = usePlaceRadar(place)?.isCovered;
+  const { isCovered, series } = usePlaceRadar(place) ?? {};
+  const lag = series?.lag ?? 0;
+  const [retries, setRetries] = useState(0);
   const { bottom } = useSafeAreaInsets();
   const ownZone = zoneOfOffset(usePhoneOffset());
   const reader = { ...usePreferences(), now: useNow(), zone: view?.outlook.zone ?? ownZone };
@@ -80,7 +82,10 @@ function RadarView({ weather: { view, name }, place }) {
     [areas],
   );
 
-  const frames = useMemo(() => data?.frames ?? [], [data]);
+  const frames = useMemo(
+    () => data?.frames.map((each) => ({ ...each, time: each.time - lag })) ?? [],
+    [data, lag],
+  );
   const playback = usePlayback(frames, ({ id }) => !layers.rain || id in states.rain, isOnScreen);
   const frame = frames.at(playback.index);
   const latest = frames.at(playback.latest);
@@ -88,13 +93,16 @@ function RadarView({ weather: { view, name }, place }) {
   const cloud = data?.clouds.findLast(({ time }) => time <= (frame?.time ?? reader.now)) ?? data?.clouds[0];
 
   const ids = frames.map(({ id }) => id);
-  // What is coming is looked at first.
-  const rain = { ids: [...ids.slice(playback.latest), ...ids.slice(0, playback.latest)], shown: frame?.id };
+  // In the order in which they would be played.
+  const rain = { ids: [...ids.slice(playback.index), ...ids.slice(0, playback.index)], shown: frame?.id };
   const clouds = { ids: data?.clouds.map(({ id }) => id) ?? [], shown: cloud?.id };
 
   const isUnavailable =
     Boolean(error) || (data && !frame) || (layers.rain && frame && states.rain[frame.id] === 'failed');
   const hasNoClouds = data && (!cloud || states.clouds[cloud.id] === 'failed');
+  const isLoading = data
+    ? playback.isWaiting || (layers.rain && frame && !(frame.id in states.rain))
+    : !error;
   const notes = [
     ...warnings.map(
       (warning) => describeWarning(warning, reader) + (warning.hasOutline ? '' : ', with no outline'),
@@ -102,15 +110,19 @@ function RadarView({ weather: { view, name }, place }) {
     isCovered === false &&
       `No radar cover at ${name}.${data?.hasEstimates ? ' The map shows estimates here.' : ' A blank map does not mean that it is dry.'}`,
     latest &&
-      reader.now - latest.time > RADAR_FRESH_FOR &&
+      reader.now - latest.time > RADAR_FRESH_FOR + lag &&
       'Radar is running late, so it has no forecast for now.',
     layers.clouds &&
       cloud &&
       !hasNoClouds &&
       `Clouds at ${formatClock(cloud.time, reader.zone, reader.hour12)}`,
-    !data && !error && 'Loading radar…',
-    layers.rain && frame && !(frame.id in states.rain) && 'Loading this frame…',
+    isLoading && 'Loading radar…',
   ].flatMap((note) => note || []);
+
+  function retry() {
+    setRetries(retries + 1);
+    refetch();
+  }
 
   /** @param {number} zoomBy */
   const moveBy = (zoomBy) => setMove({ count: move.count + 1, zoomBy });
@@ -128,6 +140,7 @@ function RadarView({ weather: { view, name }, place }) {
           clouds={layers.clouds ? clouds : NO_FRAMES}
           outlines={outlines}
           move={move}
+          retries={retries}
           onStates={async (layer, each) => setStates((all) => ({ ...all, [layer]: each }))}
         />
         <View style={styles.over}>
@@ -152,8 +165,8 @@ function RadarView({ weather: { view, name }, place }) {
           </View>
         </View>
         <View style={styles.buttons}>
-          <IconButton icon={Plus} label="Zoom in" onPress={() => moveBy(1)} />
-          <IconButton icon={Minus} label="Zoom out" onPress={() => moveBy(-1)} />
+          <IconButton icon={Plus} label="Zoom in" repeats onPress={() => moveBy(1)} />
+          <IconButton icon={Minus} label="Zoom out" repeats onPress={() => moveBy(-1)} />
           <IconButton icon={LocateFixed} label={`Back to ${name}`} onPress={() => moveBy(0)} />
         </View>
         {frame?.isForecast && layers.rain && (
@@ -167,9 +180,7 @@ function RadarView({ weather: { view, name }, place }) {
         contentContainerStyle={[styles.controls, { paddingBottom: bottom }]}
         tabIndex={0}
       >
-        {isUnavailable && (
-          <Banner message="Radar unavailable" action={{ label: 'Retry', onPress: refetch }} />
-        )}
+        {isUnavailable && <Banner message="Radar unavailable" action={{ label: 'Retry', onPress: retry }} />}
         {frame && <Timeline frames={frames} playback={playback} reader={reader} />}
         <View style={styles.credits}>
           {data?.credits.map((credit) => (

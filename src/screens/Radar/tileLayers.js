@@ -1,7 +1,7 @@
 // Runs in the web view.
 import L from 'leaflet';
 
-/** The server may be waiting for its turn at the provider. */
+/** How long after each failure a tile is asked for again. */
 const RETRIES = [2000, 6000, 15_000, 30_000];
 
 /**
@@ -13,26 +13,30 @@ const RETRIES = [2000, 6000, 15_000, 30_000];
 export function createLayer(urlOf, options, onChange) {
   const layer = L.tileLayer('', { keepBuffer: 1, updateWhenZooming: false, ...options });
   layer.getTileUrl = urlOf;
-  /** @type {Map<HTMLImageElement, number>} */
+  /** @type {Map<HTMLImageElement, { tries: number, coords: L.Coords }>} */
   const failures = new Map();
-  let hasLoaded = false;
 
+  /** @param {HTMLImageElement} tile */
+  function retry(tile) {
+    const coords = failures.get(tile)?.coords;
+    if (!coords) return;
+    const across = 2 ** coords.z;
+    tile.src = urlOf(Object.assign(L.point((coords.x + across) % across, coords.y), { z: coords.z }));
+  }
+
+  let hasBegun = false;
   layer.on({
     tileerror({ tile, coords }) {
-      const tries = failures.get(tile) ?? 0;
-      failures.set(tile, tries + 1);
-      const across = 2 ** coords.z;
-      const wrapped = Object.assign(L.point((coords.x + across) % across, coords.y), { z: coords.z });
-      setTimeout(
-        () => failures.has(tile) && (tile.src = urlOf(wrapped)),
-        RETRIES[Math.min(tries, RETRIES.length - 1)],
-      );
+      const tries = failures.get(tile)?.tries ?? 0;
+      failures.set(tile, { tries: tries + 1, coords });
+      setTimeout(() => retry(tile), RETRIES[Math.min(tries, RETRIES.length - 1)]);
       onChange();
     },
     tileload: ({ tile }) => failures.delete(tile) && onChange(),
     tileunload: ({ tile }) => failures.delete(tile) && onChange(),
+    loading: () => hasBegun && onChange(),
     load() {
-      hasLoaded = true;
+      hasBegun = true;
       onChange();
     },
   });
@@ -40,7 +44,8 @@ export function createLayer(urlOf, options, onChange) {
   return {
     layer,
     /** @returns {'loading' | 'ready' | 'failed'} */
-    state: () => (!hasLoaded ? 'loading' : failures.size ? 'failed' : 'ready'),
+    state: () => (!hasBegun || layer.isLoading() ? 'loading' : failures.size ? 'failed' : 'ready'),
+    retry: () => [...failures.keys()].forEach(retry),
     remove() {
       failures.clear();
       layer.remove();
@@ -78,17 +83,29 @@ export function createAnimation(map, urlOf, options, onStates) {
     told = String(states);
   }
 
-  /**
-   * @param {string[]} ids In the order in which to load them.
-   * @param {string | undefined} shown
-   */
-  return function show(ids, shown) {
-    wanted = { ids, shown };
+  /** @param {(id: string) => boolean} isKept */
+  function keepOnly(isKept) {
     for (const [id, frame] of frames) {
-      if (ids.includes(id)) continue;
+      if (isKept(id)) continue;
       frames.delete(id);
       frame.remove();
     }
-    update();
+  }
+
+  // Else every frame would ask for its new tiles at once, ahead of the one on screen.
+  map.on('movestart', () => keepOnly((id) => id === wanted.shown));
+  map.on('moveend', update);
+
+  return {
+    /**
+     * @param {string[]} ids In the order in which to load them.
+     * @param {string | undefined} shown
+     */
+    show(ids, shown) {
+      wanted = { ids, shown };
+      keepOnly((id) => ids.includes(id));
+      update();
+    },
+    retry: () => frames.forEach((frame) => frame.retry()),
   };
 }

@@ -26,7 +26,7 @@ export function usePlayback(frames, hasLoaded, isOnScreen) {
           frames.findLastIndex((frame) => frame.time <= time),
         );
   const next = frames.at((index + 1) % frames.length);
-  const nextTime = isPlaying && next && hasLoaded(next) ? next.time : null;
+  const nextTime = isPlaying && next && hasLoaded(frames[index]) && hasLoaded(next) ? next.time : null;
   const lasts = index === frames.length - 1 ? LAST_FRAME_LASTS : FRAME_LASTS;
 
   useEffect(() => {
@@ -47,6 +47,7 @@ export function usePlayback(frames, hasLoaded, isOnScreen) {
     index,
     latest,
     isPlaying,
+    isWaiting: isPlaying && nextTime === null,
     toggle: () => setPlaying(!isPlaying),
     /** @param {number} chosen */
     scrubTo(chosen) {

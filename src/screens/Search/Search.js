@@ -116,6 +116,12 @@ export function Search() {
     mutationFn: (/** @type {() => ReturnType<typeof spotHere>} */ find) => find(),
   });
 
+  /** A position that is still being found must not open its dialog over what the user has turned to. */
+  function moveOn() {
+    finding.reset();
+    unsay(ADDITIONS);
+  }
+
   /** What the keyboard's own button does. */
   function submit() {
     if (points.length === 1) finding.mutate(() => spotAt(points[0]));
@@ -124,14 +130,14 @@ export function Search() {
 
   /** @param {FoundPlace} place */
   function save(place) {
-    unsay(ADDITIONS);
+    moveOn();
     addPlace(place).then(showHome);
   }
 
   /** @param {string} text */
   function type(text) {
     setTyped(text);
-    unsay(ADDITIONS);
+    moveOn();
   }
 
   return (
@@ -162,7 +168,7 @@ export function Search() {
           />
           {typed !== '' && <IconButton icon={X} label="Clear" onPress={() => type('')} size={18} />}
         </View>
-        <TopicBanners topic={ADDITIONS} isHidden={Boolean(finding.data)} />
+        <TopicBanners topic={ADDITIONS} />
       </View>
       <SourceBanner sources={[search.source]} />
       <ScreenScroll>
@@ -202,7 +208,10 @@ export function Search() {
               icon={MapIcon}
               title="Drop a pin on the map"
               busy={false}
-              onPress={() => navigation.navigate('Pin')}
+              onPress={() => {
+                moveOn();
+                navigation.navigate('Pin');
+              }}
             />
           )}
           {search.results.map((place, index) => (

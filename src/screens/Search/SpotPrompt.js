@@ -1,8 +1,8 @@
 /** @import { Spot } from '../../services/places/spots' */
 import { NamePrompt } from '../../components/NamePrompt';
-import { useMessageAbout } from '../../services/messages';
 import { ADDITIONS } from '../../services/places/changes';
 import { saveSpot } from '../../services/places/spots';
+import { useTopic } from '../messages';
 import { useShowHome } from '../routes';
 
 /** @param {{ spot: Spot, onClose: () => void }} props */
@@ -13,7 +13,7 @@ export function SpotPrompt({ spot, onClose }) {
       title="Name this spot"
       initial={spot.suggestion ?? ''}
       placeholder={spot.name}
-      failure={useMessageAbout(ADDITIONS)}
+      failure={useTopic(ADDITIONS).at(-1)?.text}
       onSave={(name) => saveSpot(spot, name).then(showHome)}
       onClose={onClose}
     />

@@ -5,13 +5,14 @@ import { Prompt } from '../../components/Paper';
 import { Text } from '../../components/Text';
 import { colors } from '../../components/theme';
 import { deleteAccount } from '../../services/account/deleteAccount';
-import { billerOf } from '../../services/account/stores';
 import { useAccount } from '../../services/account/useAccount';
+import { billersOf, billingAfterDeletion } from '../../services/contract/standing.js';
 import { Item } from '../../components/Section';
 
 export function DeleteAccount() {
   const [isAsking, setAsking] = useState(false);
-  const biller = billerOf(useAccount()?.entitlement);
+  const entitlement = useAccount()?.entitlement;
+  const billing = entitlement && billingAfterDeletion(billersOf(entitlement));
   const close = () => setAsking(false);
   // The outcome is told on the screen behind, where a Cancel cannot seem to undo it.
   const { mutate, isPending } = useMutation({ mutationFn: deleteAccount, onSettled: close });
@@ -33,7 +34,7 @@ export function DeleteAccount() {
         <Text variant="small" tone="muted">
           Your places, plans, settings and note are erased for good.
         </Text>
-        <Text variant="strong">Billing continues until you cancel the subscription with {biller.name}.</Text>
+        {billing && <Text variant="strong">{billing}</Text>}
         {isPending && (
           <View role="status" style={styles.progress}>
             <ActivityIndicator aria-hidden color={colors.text} />

@@ -4,13 +4,14 @@ import { openLink } from '../../components/links';
 import { PrivacyStatement } from '../../components/Privacy';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
 import { DELETION } from '../../services/account/deleteAccount';
-import { signOut } from '../../services/account/signIn';
-import { changeSettings, usePreferences } from '../../services/account/settings';
+import { changeSettings, usePreferences, useUnsentNote } from '../../services/account/settings';
 import { useAccount } from '../../services/account/useAccount';
 import { usePushPermission } from '../../services/alerts/registration';
 import { WIND_UNITS } from '../../services/weather/units.js';
 import { TopicBanners } from '../messages';
 import { PushesOffBanner } from '../pushParts';
+import { PurchaseStatus } from '../PurchaseStatus';
+import { SignOut } from '../SignOut';
 import { DeleteAccount } from './DeleteAccount';
 import { Note } from './Note';
 import { Choice, Item, Section } from '../../components/Section';
@@ -75,7 +76,7 @@ export function Settings() {
         {hasModel && <Note />}
         <Subscription />
         <Section title="Account">
-          <Item label="Sign out" onPress={signOut} />
+          <SignOut>{(onPress) => <Item label="Sign out" onPress={onPress} />}</SignOut>
           <DeleteAccount />
           <TopicBanners topic={DELETION} />
         </Section>
@@ -88,6 +89,7 @@ export function Settings() {
           ))}
         </Section>
       </ScreenScroll>
+      <PurchaseStatus more={useUnsentNote()} />
     </Screen>
   );
 }

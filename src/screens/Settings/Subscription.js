@@ -1,10 +1,11 @@
-/** @import { Account } from '../../services/contract/account.js' */
+/** @import { Entitlement } from '../../services/contract/account.js' */
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { Banner } from '../../components/Banner';
 import { Prompt } from '../../components/Paper';
 import { Text } from '../../components/Text';
 import { colors } from '../../components/theme';
-import { describePlan, describeSubscription } from '../../services/account/plans';
+import { describePlan } from '../../services/account/plans';
 import { storeIsDown } from '../../services/account/purchaseWords';
 import {
   buy,
@@ -14,13 +15,13 @@ import {
   usePurchaseStep,
 } from '../../services/account/purchases';
 import { billerOf, canChangePlanHere } from '../../services/account/stores';
+import { describeDoubleBilling, describeSubscription } from '../../services/account/subscriptionWords';
 import { useAccount } from '../../services/account/useAccount';
 import { phoneOffset } from '../../services/device/locale';
-import { PurchaseStatus } from '../PurchaseStatus';
 import { Item, Section } from '../../components/Section';
 
-/** @param {{ account: Account, onClose: () => void }} props */
-function ChangePlan({ account: { entitlement, appAccountToken }, onClose }) {
+/** @param {{ entitlement: Entitlement, onClose: () => void }} props */
+function ChangePlan({ entitlement, onClose }) {
   const { data: plans, isFetching } = useStorePlans();
   const other = plans?.find(({ id }) => id !== entitlement.productId);
   const words = other && describePlan(other);
@@ -28,7 +29,7 @@ function ChangePlan({ account: { entitlement, appAccountToken }, onClose }) {
   /** @param {string} productId */
   function change(productId) {
     onClose();
-    buy(productId, appAccountToken);
+    buy(productId, { isPlanChange: true });
   }
   return (
     <Prompt
@@ -51,33 +52,46 @@ function ChangePlan({ account: { entitlement, appAccountToken }, onClose }) {
   );
 }
 
+/** @param {{ subscription: import('../../services/contract/account.js').Subscription }} props */
+function Status({ subscription }) {
+  const { store, expiresAt, checkedAt } = subscription;
+  const { status, detail } = describeSubscription(subscription, phoneOffset(expiresAt ?? checkedAt));
+  return (
+    <>
+      <Item label={status} text={detail} />
+      {store && (
+        <Item
+          label="Manage subscription"
+          text={`Billed by ${billerOf(subscription).name}`}
+          onPress={() => manageSubscription(subscription)}
+        />
+      )}
+    </>
+  );
+}
+
 export function Subscription() {
-  const account = useAccount();
+  const entitlement = useAccount()?.entitlement;
   const step = usePurchaseStep();
   const [isChanging, setChanging] = useState(false);
-  const entitlement = account?.entitlement;
-  const { status, detail } = entitlement
-    ? describeSubscription(entitlement, phoneOffset(entitlement.expiresAt ?? entitlement.checkedAt))
-    : { status: 'Not confirmed', detail: null };
+  const warning = entitlement && describeDoubleBilling(entitlement);
 
   return (
     <Section title="Subscription">
-      <Item label={status} text={detail} />
-      <Item
-        label="Manage subscription"
-        text={entitlement?.store && `Billed by ${billerOf(entitlement).name}`}
-        onPress={manageSubscription}
-      />
+      {warning && <Banner message={warning} />}
+      {entitlement ? <Status subscription={entitlement} /> : <Item label="Not confirmed" />}
+      {entitlement?.second && <Status subscription={entitlement.second} />}
       {entitlement && canChangePlanHere(entitlement) && (
         <Item label="Change plan" onPress={() => setChanging(true)} disabled={step !== undefined} />
       )}
-      {account && isChanging && <ChangePlan account={account} onClose={() => setChanging(false)} />}
+      {entitlement && isChanging && (
+        <ChangePlan entitlement={entitlement} onClose={() => setChanging(false)} />
+      )}
       <Item
         label={step?.phase === 'confirming' ? 'Confirming purchase' : 'Restore purchases'}
         onPress={restorePurchases}
         disabled={step !== undefined}
       />
-      <PurchaseStatus />
     </Section>
   );
 }

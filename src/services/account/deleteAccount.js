@@ -2,7 +2,7 @@
 import { kindOf, messageOf, request, requestAs } from '../api';
 import { makeChange } from '../changes';
 import { say } from '../messages';
-import { closeSession, useSession, watchSession } from '../session';
+import { closeSession, useSession, markSession } from '../session';
 import { accountResource } from './useAccount';
 
 export const DELETION = 'deletion';
@@ -12,7 +12,7 @@ const explain = (error) => kindOf(error) === 'signedOut' && 'Sign in again to de
 
 /** @param {string} appAccountToken */
 function deleteKnownAccount(appAccountToken) {
-  const isSameSession = watchSession();
+  const isSameSession = markSession();
   return makeChange({
     topic: DELETION,
     resource: {

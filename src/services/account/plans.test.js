@@ -1,5 +1,6 @@
 import { expect, test } from '@jest/globals';
-import { describePlan, describeSubscription } from './plans';
+import { describePlan } from './plans';
+import { describeSubscription } from './subscriptionWords';
 
 const MONTH = { unit: 'month', count: 1 };
 const monthly = (offer) => describePlan({ id: 'aiweather.monthly', price: '2,99 €', period: MONTH, offer });

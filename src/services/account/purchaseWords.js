@@ -1,7 +1,7 @@
-/** @import { Entitlement } from '../contract/account.js' */
 import { codeOf, kindOf, messageOf } from '../api';
 import { capitalised } from '../weather/findingWords.js';
-import { billerOf, phoneStore } from './stores';
+import { phoneStore } from './stores';
+import { NEEDS_APPROVAL } from './subscriptionWords';
 
 /** @typedef {'buying' | 'restoring' | 'confirming'} Phase */
 
@@ -16,8 +16,6 @@ export const describeWait = (phase) =>
 
 export const storeIsDown = () => `${capitalised(phoneStore().name)} is unavailable`;
 
-const NEEDS_APPROVAL = 'Purchase waiting for approval. The app opens as soon as it is approved.';
-
 /**
  * By the store's error code.
  * @returns {Record<string, string | null>}
@@ -31,27 +29,6 @@ const storeMessages = () => ({
   'billing-unavailable': phoneStore().restricted,
   'restore-stopped': 'Restore was stopped before it finished.',
 });
-
-/**
- * Why a subscription that is not over gives no access, if there is one. `mayBuy` is false where a new purchase could
- * leave its user paying twice.
- * @param {Entitlement} entitlement
- */
-export function describeHoldUp(entitlement) {
-  const { held, paymentFailed } = entitlement;
-  const { name, isOnThisPhone } = billerOf(entitlement);
-  const label = isOnThisPhone ? `Open ${name}` : `Manage with ${name}`;
-  if (held === 'pending') return { message: NEEDS_APPROVAL, label, mayBuy: false };
-  if (held === 'paused')
-    return {
-      message: 'Your subscription is paused. Resume it to get your forecast back.',
-      label,
-      mayBuy: false,
-    };
-  const message =
-    'Your last payment did not go through. Update your payment method to get your forecast back.';
-  return paymentFailed ? { message, label, mayBuy: isOnThisPhone } : null;
-}
 
 /**
  * Null if there is nothing to say.

@@ -1,16 +1,16 @@
-/** @import { Account } from '../contract/account.js' */
+/** @import { Account, Subscription } from '../contract/account.js' */
 /** @import { Transaction } from '../device/billing' */
 /** @import { Phase } from './purchaseWords' */
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-import { codeOf, kindOf, request } from '../api';
+import { codeOf, kindOf, messageOf, request } from '../api';
 import { insistOn } from '../changes';
 import { PLANS } from '../contract/limits.js';
 import { store } from '../device/store';
 import { say, unsay } from '../messages';
-import { useSession, watchSession } from '../session';
+import { useSession, markSession } from '../session';
 import {
   describeRefusal,
   describeStoreError,
@@ -18,7 +18,8 @@ import {
   describeWait,
   storeIsDown,
 } from './purchaseWords';
-import { billerOf } from './stores';
+import { billerOf, canChangePlanHere } from './stores';
+import { describeHolding, describeRestoreOfNothing, mayBuy } from './subscriptionWords';
 import { accountResource, refreshAccount } from './useAccount';
 
 export const PURCHASE = 'purchase';
@@ -126,7 +127,7 @@ export function usePurchaseListener() {
  * @param {(error: unknown) => void} onError
  */
 async function askStore(phase, ask, onError) {
-  const isSameSession = watchSession();
+  const isSameSession = markSession();
   unsay(PURCHASE);
   try {
     const transactions = await during({ id: phase, phase }, ask);
@@ -137,12 +138,29 @@ async function askStore(phase, ask, onError) {
   }
 }
 
+/** What this phone knows may be out of date: the user may just have paid on their other one. */
+async function freshAccount() {
+  const account = await accountResource.read();
+  accountResource.accept(account);
+  return account;
+}
+
 /**
  * @param {string} productId
- * @param {string} appAccountToken
+ * @param {{ isPlanChange?: boolean }} [options]
  */
-export async function buy(productId, appAccountToken) {
-  const bought = await askStore('buying', () => store.buy(productId, appAccountToken), reportFailedPurchase);
+export async function buy(productId, { isPlanChange = false } = {}) {
+  async function buyIfSafe() {
+    const { entitlement, appAccountToken } = await freshAccount();
+    if (isPlanChange ? canChangePlanHere(entitlement) : mayBuy(entitlement))
+      return store.buy(productId, appAccountToken);
+    // The Paywall gives the reason of any hold-up. With access it closes, so this is said over the next screen.
+    if (entitlement.active) say({ topic: 'subscription', text: describeHolding(entitlement) });
+    return [];
+  }
+  const bought = await askStore('buying', buyIfSafe, (error) =>
+    kindOf(error) ? tell(`Nothing was bought. ${messageOf(error)}`) : reportFailedPurchase(error),
+  );
   await Promise.all((bought ?? []).map(confirmPurchase));
 }
 
@@ -156,15 +174,22 @@ export async function restorePurchases() {
   const refusal = results.find((result) => result.status === 'rejected')?.reason;
   if (results.some((result) => result.status === 'fulfilled' && result.value))
     tell('Your subscription is restored');
-  else if (!refusal) tell('No active subscription to restore');
   else if (kindOf(refusal) === 'refused') tell(describeRefusal(refusal));
+  else if (!refusal) {
+    const account = await during({ id: 'restored', phase: 'confirming' }, freshAccount).catch(
+      accountResource.known,
+    );
+    if (account) tell(describeRestoreOfNothing(account.entitlement));
+  }
 }
 
-/** Opens the page of the store that bills the user, which may be the other phone's. */
-export function manageSubscription() {
-  const entitlement = accountResource.known()?.entitlement;
-  const { isOnThisPhone, manageUrl } = billerOf(entitlement);
-  const opened = isOnThisPhone ? store.manage(entitlement?.productId ?? null) : Linking.openURL(manageUrl);
+/**
+ * Opens the page of the store that bills a subscription, which may be the other phone's.
+ * @param {Subscription} [subscription]
+ */
+export function manageSubscription(subscription = accountResource.known()?.entitlement) {
+  const { isOnThisPhone, manageUrl } = billerOf(subscription);
+  const opened = isOnThisPhone ? store.manage(subscription?.productId ?? null) : Linking.openURL(manageUrl);
   return opened.then(refreshAccount, reportStoreDown);
 }
 

@@ -1,7 +1,7 @@
 /** @import { Account, AccountChanges } from '../contract/account.js' */
 /** @import { Preferences } from '../weather/types.js' */
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { kindOf, messageOf, request } from '../api';
 import { insistOn } from '../changes';
 import { now } from '../device/clock';
@@ -10,6 +10,8 @@ import { say } from '../messages';
 import { usePreferenceStore } from '../preferences';
 import { useNow } from '../useNow';
 import { accountResource, useAccount } from './useAccount';
+
+const USUAL_WAIT = 1500;
 
 const unsent = () => usePreferenceStore.getState().unsentSettings;
 
@@ -52,6 +54,23 @@ export function useSetting(name) {
   const stored = useAccount()?.[name];
   const chosen = usePreferenceStore((state) => state.unsentSettings[name]);
   return /** @type {Account[Name] | undefined} */ (chosen === undefined ? stored : chosen);
+}
+
+/** Having read the inbox is nothing that a user would miss. */
+export const useHasUnsentSettings = () =>
+  usePreferenceStore(({ unsentSettings }) =>
+    Object.keys(unsentSettings).some((name) => name !== 'alertsReadThrough'),
+  );
+
+/** What to say while a choice looks saved and is not. The usual short wait goes unmentioned. */
+export function useUnsentNote() {
+  const hasUnsent = useHasUnsentSettings();
+  const [isOverdue, setOverdue] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setOverdue(hasUnsent), hasUnsent ? USUAL_WAIT : 0);
+    return () => clearTimeout(timer);
+  }, [hasUnsent]);
+  return hasUnsent && isOverdue && 'Not saved to your account yet. The app keeps trying.';
 }
 
 /** @returns {Preferences} */

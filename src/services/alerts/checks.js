@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useAccess } from '../account/useAccount';
-import { hasAlertsOn, usePlaces } from '../places/usePlaces';
+import { usePlaces } from '../places/usePlaces';
 import { useNow } from '../useNow';
 import { HOUR, MINUTE } from '../weather/time.js';
 import { inboxQuery } from './inbox';
@@ -12,11 +12,13 @@ export function useChecks() {
   const hasAccess = useAccess() === 'granted';
   const { data } = useQuery({ ...inboxQuery, enabled: useIsFocused() && hasAccess, refetchInterval: MINUTE });
   const now = useNow();
-  const checks = places.filter(hasAlertsOn).map((place) => {
-    // An inbox that an earlier version stored has none.
-    const check = data?.checks?.find(({ placeId }) => placeId === place.id);
-    return { place, checkedAt: check?.checkedAt ?? null, isLate: Boolean(check?.isLate) };
-  });
+  const checks = places
+    .filter(({ alertsEnabled }) => alertsEnabled)
+    .map((place) => {
+      // An inbox that an earlier version stored has none.
+      const check = data?.checks?.find(({ placeId }) => placeId === place.id);
+      return { place, checkedAt: check?.checkedAt ?? null, isLate: Boolean(check?.isLate) };
+    });
   return {
     checks,
     areAllRecent:

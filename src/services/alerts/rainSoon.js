@@ -1,4 +1,4 @@
-/** @import { RainWatch } from '../contract/account.js' */
+/** @import { RainChoice } from '../contract/account.js' */
 import { changeSettings, useSetting } from '../account/settings';
 import { DEFAULT_RAIN_HOURS } from '../contract/limits.js';
 import { usePlaces } from '../places/usePlaces';
@@ -8,21 +8,21 @@ import { usePreferenceStore } from '../preferences';
 export function useRainSoon() {
   const { places = [], selected } = usePlaces();
   const chosen = useSetting('rainSoon');
-  const watch = chosen && places.some(({ id }) => id === chosen.placeId) ? chosen : null;
+  const choice = chosen && places.some(({ id }) => id === chosen.placeId) ? chosen : null;
 
   return {
-    watch,
+    choice,
     places,
     /** @param {boolean} isOn */
     turn(isOn) {
-      if (watch) usePreferenceStore.setState({ lastRainWatch: watch });
+      if (choice) usePreferenceStore.setState({ lastRainWatch: choice });
       const last = usePreferenceStore.getState().lastRainWatch;
       const place = places.find(({ id }) => id === last?.placeId) ?? selected;
       changeSettings({
         rainSoon: isOn && place ? { ...DEFAULT_RAIN_HOURS, ...last, placeId: place.id } : null,
       });
     },
-    /** @param {Partial<RainWatch>} change */
-    change: (change) => watch && changeSettings({ rainSoon: { ...watch, ...change } }),
+    /** @param {Partial<RainChoice>} change */
+    change: (change) => choice && changeSettings({ rainSoon: { ...choice, ...change } }),
   };
 }

@@ -9,7 +9,7 @@ import { askPushPermission, fetchPushToken, forgetPushToken, readPushPermission 
 import { say, unsay } from '../messages';
 import { usePreferenceStore } from '../preferences';
 import { queryClient } from '../queryClient';
-import { watchSession } from '../session';
+import { markSession } from '../session';
 import { MINUTE } from '../weather/time.js';
 
 const TEST_PUSH = 'test push';
@@ -22,7 +22,7 @@ export function usePushPermission() {
 
 /** @param {() => Promise<Device['permission'] | null>} learn */
 async function learnPermission(learn) {
-  const isSameSession = watchSession();
+  const isSameSession = markSession();
   const pushPermission = await learn().catch(() => null);
   if (pushPermission && isSameSession()) usePreferenceStore.setState({ pushPermission });
 }

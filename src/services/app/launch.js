@@ -3,8 +3,9 @@ import { readSession } from '../device/keychain';
 import { forgetPushToken } from '../device/push';
 import { knownPlaces, selectedAmong } from '../places/usePlaces';
 import { restorePreferences, usePreferenceStore } from '../preferences';
-import { openSession, useSession, watchSession } from '../session';
+import { openSession, useSession, markSession } from '../session';
 import { ACCOUNT_KEYS, keys, keysOfPlace, restoreQueries } from '../storedQueries';
+import { migrateStore } from './migration';
 
 /** A phone that signed out offline is still known to the server. A push shows that there is a connection again. */
 async function refusePushIfSignedOut() {
@@ -18,6 +19,7 @@ export async function launch() {
   if (!session) return useSession.setState({ session: null });
 
   const { userId } = session;
+  await migrateStore(userId);
   await Promise.all([restoreQueries(userId, ACCOUNT_KEYS), restorePreferences(userId)]);
   const selected = selectedAmong(knownPlaces() ?? [], usePreferenceStore.getState().selection);
   if (selected) await restoreQueries(userId, keysOfPlace(selected));
@@ -31,6 +33,6 @@ export async function restoreOtherPlaces() {
     await restoreQueries(
       session.userId,
       [keys.overviews, ...(knownPlaces() ?? []).flatMap(keysOfPlace)],
-      watchSession(),
+      markSession(),
     );
 }

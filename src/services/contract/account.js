@@ -19,7 +19,7 @@ const noteSchema = z
   .nullable();
 
 /** The place whose rain is pushed, and the hours in which it may be. They can run past midnight. */
-const rainWatchSchema = z.object({ placeId: z.uuid().toLowerCase(), from: timeSchema, to: timeSchema });
+const rainChoiceSchema = z.object({ placeId: z.uuid().toLowerCase(), from: timeSchema, to: timeSchema });
 
 /** Which kinds of warning and alert are pushed. Danger to life has no switch. */
 const switchesSchema = z.object({
@@ -39,14 +39,14 @@ export const accountChangesSchema = settingsSchema
     // Null turns each of these off.
     morningTime: timeSchema.nullable(),
     eveningTime: timeSchema.nullable(),
-    rainSoon: rainWatchSchema.nullable(),
+    rainSoon: rainChoiceSchema.nullable(),
     alertsReadThrough: z.int().min(0),
   })
   .partial();
 
 export const storeNameSchema = z.enum(['apple', 'google']);
 
-const entitlementSchema = z.object({
+const subscriptionSchema = z.object({
   active: z.boolean(),
   state: z.enum(['none', 'trial', 'active', 'grace', 'expired']),
   /** The store that bills it. */
@@ -66,6 +66,9 @@ const entitlementSchema = z.object({
   /** The server's time of this answer. */
   checkedAt: z.number(),
 });
+
+/** The subscription that gives the most, and beside it the other store's if that is not over. */
+const entitlementSchema = subscriptionSchema.extend({ second: subscriptionSchema.nullable() });
 
 export const accountSchema = settingsSchema.extend({
   ...switchesSchema.shape,
@@ -136,6 +139,7 @@ export const existenceSchema = z.object({ exists: z.boolean() });
 
 /** @typedef {z.output<typeof settingsSchema>} Settings */
 /** @typedef {z.output<typeof accountChangesSchema>} AccountChanges */
+/** @typedef {z.output<typeof subscriptionSchema>} Subscription */
 /** @typedef {z.output<typeof entitlementSchema>} Entitlement */
 /** @typedef {z.output<typeof accountSchema>} Account */
 /** @typedef {z.output<typeof nonceSchema>} Nonce */
@@ -143,5 +147,5 @@ export const existenceSchema = z.object({ exists: z.boolean() });
 /** @typedef {z.output<typeof signedInSchema>} SignedIn */
 /** @typedef {z.output<typeof purchaseSchema>} Purchase */
 /** @typedef {z.output<typeof existenceSchema>} Existence */
-/** @typedef {z.output<typeof rainWatchSchema>} RainWatch */
+/** @typedef {z.output<typeof rainChoiceSchema>} RainChoice */
 /** @typedef {keyof z.output<typeof switchesSchema>} Switch */

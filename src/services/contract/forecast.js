@@ -23,9 +23,8 @@ import { z } from 'zod';
  * @property {Zone} zone
  * @property {(Record<CurrentField | 'code' | 'isDay', Reading> & { time: number }) | null} current
  * @property {{ start: number, precip: Reading[] }} slots Stamps 15 minutes apart; each covers the time before it.
- * @property {Record<HourField | 'code', Reading[]> & { start: number, snow?: Reading[], windDir?: Reading[] }} hours
- *   From 24 hours ago to the end of the last day. Each covers the hour after its time; `snow` is in centimetres. A
- *   snapshot that version 0.1 stored has 50 hours, and neither optional column.
+ * @property {Record<HourField | 'snow' | 'windDir' | 'code', Reading[]> & { start: number }} hours
+ *   From 24 hours ago to the end of the last day. Each covers the hour after its time; `snow` is in centimetres.
  * @property {Record<DayField, Reading[]> & { start: string, condition: (string | null)[] }} days
  *   Sun times are minutes after the date's UTC midnight.
  * @property {AirQuality | null} air

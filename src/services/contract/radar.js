@@ -4,8 +4,10 @@ import { sourceSchema } from './fields.js';
 /** What falls on a place in each minute of the hour from a radar frame on. */
 const seriesSchema = z.object({
   source: sourceSchema,
-  /** The frame's. */
+  /** When the frame was seen. */
   time: z.number(),
+  /** How much later than that the provider stamps its frames here, and so the map's. */
+  lag: z.number().optional(),
   /** Reflectivity, 0 where it is dry. */
   dbz: z.array(z.number()),
   isSnow: z.boolean(),
@@ -24,7 +26,7 @@ export const radarMapSchema = z.object({
   /** Oldest first. None if the provider cannot be reached. */
   frames: z.array(frameSchema),
   clouds: z.array(frameSchema),
-  /** A signed path that lasts at least 15 minutes. A tile is at `${tiles}/${frame's id}/${z}/${x}/${y}`. */
+  /** A path with a pass that lasts at least 15 minutes. A tile is at `${tiles}/${frame's id}/${z}/${x}/${y}`. */
   tiles: z.string(),
   /** Without one, the ids `outlines` and `names` give the map's own. */
   baseMap: z.string().nullable(),

@@ -8,7 +8,7 @@ import { MAX_TEXT_LENGTH } from '../contract/limits.js';
 export const UNNAMED = 'My location';
 
 /** Well under the distance that moves the place, because it is measured from the last fix, not the saved point. */
-const WATCH_METRES = 200;
+const FOLLOW_METRES = 200;
 const FIX_TIMEOUT = 15_000;
 const NAME_TIMEOUT = 5000;
 
@@ -47,15 +47,15 @@ export const currentPoint = () =>
   );
 
 /** Reports positions until the returned function is called. @param {(point: Point) => void} onPoint */
-export function watchPoint(onPoint) {
-  let isWatching = true;
+export function followPoint(onPoint) {
+  let isFollowing = true;
   const watching = Location.watchPositionAsync(
-    { accuracy: Location.Accuracy.Balanced, distanceInterval: WATCH_METRES },
-    (position) => isWatching && onPoint(toPoint(position)),
+    { accuracy: Location.Accuracy.Balanced, distanceInterval: FOLLOW_METRES },
+    (position) => isFollowing && onPoint(toPoint(position)),
     // With location services off, the place stays where it was.
   ).catch(() => null);
   return () => {
-    isWatching = false;
+    isFollowing = false;
     watching.then((subscription) => subscription?.remove());
   };
 }

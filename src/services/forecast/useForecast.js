@@ -1,7 +1,6 @@
 /** @import { Place } from '../contract/places.js' */
 import { queryOptions, skipToken, useQueries, useQuery } from '@tanstack/react-query';
 import { codeOf, request } from '../api';
-import { expand } from '../contract/compact.js';
 import { FRESH_FOR } from '../contract/limits.js';
 import { now } from '../device/clock';
 import { queryClient } from '../queryClient';
@@ -22,8 +21,8 @@ const ASK_AGAIN_AFTER = 2500;
  * @returns {Promise<Reply>}
  */
 export async function requestAbout(method, place, path, options) {
-  // Only the device's place can move. One that version 0.1 stored has no revision, and has not moved since.
-  const revision = place.isDeviceLocation ? (place.revision ?? 0) : undefined;
+  // Only the device's place can move.
+  const revision = place.isDeviceLocation ? place.revision : undefined;
   const given = Object.entries({ revision, ...options }).filter(([, value]) => value !== undefined);
   const query = given.length
     ? `?${new URLSearchParams(given.map(([name, value]) => [name, String(value)]))}`
@@ -47,7 +46,8 @@ const oldReplies = new Map();
 
 /** @param {Place} place */
 async function fetchForecast(place) {
-  const snapshot = expand(await requestAbout('GET', place, 'forecast'));
+  /** @type {import('../contract/forecast.js').Snapshot} */
+  const snapshot = await requestAbout('GET', place, 'forecast');
   if (isFresh(snapshot, now())) oldReplies.delete(place.id);
   else oldReplies.set(place.id, (oldReplies.get(place.id) ?? 0) + 1);
   return snapshot;

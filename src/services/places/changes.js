@@ -14,17 +14,7 @@ import { hasMoved } from '../weather/geo.js';
 import { reorder } from '../weather/order.js';
 import { titleOf } from '../weather/plans/activities.js';
 import { sleep } from '../waiting';
-import {
-  beginChoice,
-  hasAlertsOn,
-  knownPlaces,
-  placesResource as resource,
-  selectedAmong,
-  showPlace,
-} from './usePlaces';
-
-/** A deleted row stays this long, so that the second tap of a double tap cannot land on the row below. */
-const DOUBLE_TAP = 400;
+import { beginChoice, knownPlaces, placesResource as resource, selectedAmong, showPlace } from './usePlaces';
 
 /** How long a move waits for the new point's forecast. */
 const FORECAST_WAIT = 3000;
@@ -132,20 +122,17 @@ function restorePlace(place, belongings) {
 export async function removePlace(place) {
   const topic = removalOf(place);
   if (isPending(topic)) return false;
-  const secondTapHasPassed = sleep(DOUBLE_TAP);
   let belongings = belongingsOf(place);
 
   return makeChange({
     resource,
     topic,
-    async send() {
+    send() {
       // Read again in its turn, since an earlier deletion changes them.
       belongings = belongingsOf(place);
-      /** @type {Promise<Place[]>} */
-      const removed = request('DELETE', `/places/${place.id}`);
-      return removed.finally(() => secondTapHasPassed);
+      return request('DELETE', `/places/${place.id}`);
     },
-    isMade: (places) => !places.some(({ id }) => id === place.id),
+    isMade: (/** @type {Place[]} */ places) => !places.some(({ id }) => id === place.id),
     onMade() {
       const titles = belongings.plans.map(titleOf);
       const plans = titles.length ? `, with its plan${titles.length > 1 ? 's' : ''} ${listed(titles)}` : '';
@@ -165,7 +152,7 @@ export const switchAlerts = ({ id, name }, alertsEnabled) =>
     topic: `alerts ${id}`,
     send: () => request('PATCH', `/places/${id}`, { alertsEnabled }),
     isMade: (/** @type {Place[]} */ places) =>
-      places.every((place) => place.id !== id || hasAlertsOn(place) === alertsEnabled),
+      places.every((place) => place.id !== id || place.alertsEnabled === alertsEnabled),
     preview: (places) => places.map((place) => (place.id === id ? { ...place, alertsEnabled } : place)),
     words: { subject: `The alert switch for ${name}`, verb: 'changed' },
   });
@@ -213,4 +200,6 @@ export const moveDevicePlace = (position) =>
       return places;
     },
     isMade: (places) => Boolean(deviceAt(places, position)),
+    // Its plans now keep another clock, if it has changed time zone.
+    onMade: () => queryClient.invalidateQueries({ queryKey: keys.plans }),
   });

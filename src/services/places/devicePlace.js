@@ -2,7 +2,7 @@
 /** @import { Place } from '../contract/places.js' */
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { askPermission, currentPoint, namePoint, readPermission, watchPoint } from '../device/location';
+import { askPermission, currentPoint, namePoint, readPermission, followPoint } from '../device/location';
 import { openPhoneSettings } from '../device/phoneSettings';
 import { say, unsay } from '../messages';
 import { usePreferenceStore } from '../preferences';
@@ -74,15 +74,15 @@ export const useIsHere = (place) =>
 function usePosition(isWanted) {
   const [position, setPosition] = useState(/** @type {Point | null} */ (null));
   const permission = useLocationPermission();
-  const isWatching = isWanted && permission === 'granted';
+  const isFollowing = isWanted && permission === 'granted';
 
   useEffect(() => {
     if (permission && permission !== 'granted') usePreferenceStore.setState({ lastFix: null });
   }, [permission]);
 
   useEffect(() => {
-    if (!isWatching) return;
-    const stop = watchPoint((point) => {
+    if (!isFollowing) return;
+    const stop = followPoint((point) => {
       usePreferenceStore.setState({ lastFix: point });
       setPosition(point);
     });
@@ -90,7 +90,7 @@ function usePosition(isWanted) {
       stop();
       setPosition(null);
     };
-  }, [isWatching]);
+  }, [isFollowing]);
   return position;
 }
 

@@ -7,7 +7,7 @@ import { request } from '../api';
 import { usePreviewed } from '../changes';
 import { usePreferenceStore } from '../preferences';
 import { queryClient } from '../queryClient';
-import { useSession, watchSession } from '../session';
+import { useSession, markSession } from '../session';
 import { keepOnlyPlaces, keys, replaceData } from '../storedQueries';
 
 /** Without a list there is nothing to show, so a failed first read is soon repeated. */
@@ -31,23 +31,15 @@ export const placesResource = {
 /**
  * The selected place, or the first if that one is gone.
  * @param {Place[]} places
- * @param {string | null} selection An id. Version 0.1 stored "device" for the device's place.
+ * @param {string | null} selection An id.
  */
-export const selectedAmong = (places, selection) =>
-  places.find((place) => (selection === 'device' ? place.isDeviceLocation : place.id === selection)) ??
-  places.at(0);
-
-/**
- * A place that version 0.1 stored has no switch yet, and on is the default.
- * @param {Place} place
- */
-export const hasAlertsOn = (place) => place.alertsEnabled !== false;
+export const selectedAmong = (places, selection) => places.find(({ id }) => id === selection) ?? places.at(0);
 
 let choices = 0;
 
 /** Starts a choice of place that takes time. The returned test fails once a later choice has been made. */
 export function beginChoice() {
-  const [own, isSameSession] = [++choices, watchSession()];
+  const [own, isSameSession] = [++choices, markSession()];
   return () => own === choices && isSameSession();
 }
 
@@ -76,7 +68,12 @@ export function usePlacesSync(enabled) {
   const userId = useSession((state) => state.session?.userId);
   useEffect(() => {
     if (!userId || !places) return;
-    if (places.length) markOnboarded();
+    const shown = selectedAmong(places, usePreferenceStore.getState().selection);
+    if (shown) {
+      markOnboarded();
+      // A place that is on Home only for being first must stay there when the order changes.
+      showPlace(shown);
+    }
     keepOnlyPlaces(userId, places);
   }, [userId, places]);
 }

@@ -1,6 +1,6 @@
 /** @import { Plan } from '../contract/plans.js' */
 import { codeOf, messageOf, request } from '../api';
-import { isPending, makeChange } from '../changes';
+import { makeChange } from '../changes';
 import { say } from '../messages';
 import { titleOf } from '../weather/plans/activities.js';
 import { plansResource as resource } from './usePlans';
@@ -32,6 +32,20 @@ function differences(plan, before) {
 }
 
 /**
+ * @param {Plan} plan
+ * @param {Plan} before
+ */
+export const isChanged = (plan, before) => differences(plan, before).length > 0;
+
+/**
+ * Only a later change of the same settings replaces an earlier one, and with it the news of its failure.
+ * @param {Plan} plan
+ * @param {Plan} [before]
+ */
+const topicOf = (plan, before) =>
+  before ? `${changeOf(plan)} ${differences(plan, before).map(([name]) => name)}` : changeOf(plan);
+
+/**
  * Makes a plan. Given the state that it was changed from, sends only the difference, so that another phone's changes stay.
  * @param {Plan} plan
  * @param {{ before?: Plan, onMade?: () => void, isUndo?: boolean }} [options]
@@ -43,7 +57,7 @@ export function savePlan(plan, { before, onMade, isUndo = false } = {}) {
     each.id === plan.id && !differences(each, plan).some(([name]) => name in sent);
   return makeChange({
     resource,
-    topic: changeOf(plan),
+    topic: topicOf(plan, before),
     send: () => request(before ? 'PATCH' : 'PUT', `/plans/${plan.id}`, sent),
     isMade: (/** @type {Plan[]} */ plans) => plans.some(holdsIt),
     preview: (plans) => plans.map((each) => (each.id === plan.id ? { ...each, ...sent } : each)),
@@ -60,7 +74,7 @@ export function savePlan(plan, { before, onMade, isUndo = false } = {}) {
  * @param {Plan} [before] What it has become, unless it was deleted.
  */
 const offerUndo = (plan, text, before) =>
-  say({ topic: changeOf(plan), text, undo: () => savePlan(plan, { before, isUndo: true }) });
+  say({ topic: topicOf(plan, before), text, undo: () => savePlan(plan, { before, isUndo: true }) });
 
 /**
  * @param {Plan} plan
@@ -75,7 +89,6 @@ export const movePlan = (plan, moved, when) =>
 
 /** @param {Plan} plan */
 export function removePlan(plan) {
-  if (isPending(changeOf(plan))) return;
   makeChange({
     resource,
     topic: changeOf(plan),

@@ -50,7 +50,7 @@ export const LIMITS = {
   goesOn: { air: 3 * DAY, instability: 3 * DAY, radar: HOUR },
 
   /** What makes the cheap request for alerts err toward yes. A millimetre of water usually makes 0.7 cm of snow. */
-  screening: { someCape: 100, worstLift: -6, degreesBetweenHours: 2, shareOfHeavy: 0.8, snowPerWater: 1 },
+  suspicion: { someCape: 100, worstLift: -6, degreesBetweenHours: 2, shareOfHeavy: 0.8, snowPerWater: 1 },
 };
 
 /** @typedef {[mixed: number, poor: number]} Limit A plan is Mixed from the first figure on, and Poor from the second. */

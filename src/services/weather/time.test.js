@@ -69,3 +69,7 @@ test('property: adding days and counting them are inverses', () => {
     { seed: 12 },
   );
 });
+
+test('a zone that a phone names by an alias keeps its offset', () => {
+  assert.deepEqual(zoneAround('IST', Date.parse('2027-01-05')).offsets, [[0, 330]]);
+});

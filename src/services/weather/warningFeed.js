@@ -14,7 +14,7 @@ import { HOUR, MINUTE } from './time.js';
  * @property {boolean} isCancel It ends the warning in its zones.
  * @property {number} sentAt
  * @property {number} expiresAt When the feed drops it, which can be before the hazard ends.
- * @property {string[]} zones
+ * @property {string[]} zones The codes of its areas, under the name that feeds are stored with.
  * @property {Shape | null} shape Where there is one, it alone decides.
  * @property {Omit<Warning, 'id' | 'agency' | 'source' | 'hasOutline'>} content
  */

@@ -26,7 +26,7 @@ test('every text about its time leads with a warning, and says nothing cheerful'
       offer.statements.filter(({ statement }) => statement.tone !== 'bad' && statement.topic !== 'figures'),
       [],
     );
-    assert.doesNotMatch(questionFor(offer, null).sheet, /Tornado/);
+    assert.doesNotMatch(questionFor(offer, null).facts, /Tornado/);
   }
   assert.match(ownText(offerOf('weekly', outlookWith(TORNADO))), /official Tornado Warning/);
   assert.doesNotMatch(ownText(offerOf('day', outlookWith(TORNADO), { date: '2027-01-06' })), /official/);

@@ -4,7 +4,7 @@ import { constructedOutlook, during, layers, stamps, wet } from '../../../../e2e
 import { IMPERIAL, METRIC } from '../../../../e2e/support/home.js';
 import { HOUR } from '../time.js';
 import { hazardsOf } from './hazards.js';
-import { mayBeHeavy } from './screening.js';
+import { mayBeHeavy } from './suspicion.js';
 import { alertText, describeHazard } from './words.js';
 
 const NOW = Date.parse('2027-01-05T12:00Z');
@@ -137,7 +137,7 @@ test("a start that is near is the rain line's, to the minute", () => {
   assert.match(textOf(ice), / from 12:34 to 12:45,/);
 });
 
-test('the screening asks for a whole forecast near heavy snow, but not for as much cold rain', () => {
+test('the calm check asks for a whole forecast near heavy snow, but not for as much cold rain', () => {
   const sixHours = (water, code) => mayBeHeavy(Array(6).fill({ water, code, feels: -2 }));
   assert.deepEqual(
     [sixHours(1.7, 73), sixHours(1.6, 73), sixHours(1.7, 61), sixHours(8, 61)],

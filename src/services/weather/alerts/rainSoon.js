@@ -1,4 +1,4 @@
-/** @import { RainWatch } from '../../contract/account.js' */
+/** @import { RainChoice } from '../../contract/account.js' */
 /** @import { Source, Zone } from '../../contract/fields.js' */
 /** @import { Spell } from '../outlook/spells.js' */
 /** @import { Outlook } from '../outlook/types.js' */
@@ -51,7 +51,7 @@ export function rainSoon(outlook) {
 
 /**
  * Whether the user's clock is within their hours, which may run past midnight. Equal times mean all day.
- * @param {Pick<RainWatch, 'from' | 'to'>} watch
+ * @param {Pick<RainChoice, 'from' | 'to'>} choice
  * @param {Zone} zone
  * @param {number} now
  */

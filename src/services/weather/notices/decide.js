@@ -75,8 +75,8 @@ function isWanted(notice, place, { settings, zone, since }, now) {
   // The device's place has moved on, and its source has yet to look at the new position.
   if (notice.revision !== place.revision && !hasSameWeather(notice, place)) return false;
   if (source !== 'rain') return place.alertsEnabled && isSwitchedOn(notice, settings);
-  const watch = settings.rainSoon;
-  return notice.start > now && watch?.placeId === place.id && isWithinHours(watch, zone, now);
+  const choice = settings.rainSoon;
+  return notice.start > now && choice?.placeId === place.id && isWithinHours(choice, zone, now);
 }
 
 /**

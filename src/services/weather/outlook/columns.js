@@ -18,11 +18,11 @@ const AIR_HOLDS_FOR = 3 * HOUR;
  */
 
 /**
- * A column may be short, and one that was added after 0.1 may be absent.
- * @param {Reading[] | undefined} column
+ * A column ends with its last known value.
+ * @param {Reading[]} column
  * @param {number} index
  */
-const at = (column, index) => column?.[index] ?? null;
+const at = (column, index) => column[index] ?? null;
 
 /**
  * @param {Snapshot} snapshot

@@ -23,17 +23,17 @@ export function readRadar(series, source, { slotFrom }, now) {
   // A phone's clock may be a little behind.
   if (!series || (series.source === 'sample' && source !== 'sample') || series.time - now > 2 * MINUTE)
     return null;
-  const { time, dbz, isSnow } = series;
+  const { time, lag = 0, dbz, isSnow } = series;
   const first = floorTo(time, MINUTE);
   // The last value is that of the last frame, where the hour ends.
   const [start, end] = [floorTo(now, MINUTE), first + (dbz.length - 1) * MINUTE];
   const indexOf = (/** @type {number} */ minute) => Math.max(0, (minute - first) / MINUTE);
   const dbzAt = (/** @type {number} */ minute) => dbz[indexOf(minute)];
-  const isFresh = now - time <= RADAR_FRESH_FOR;
+  const isFresh = now - time <= RADAR_FRESH_FOR + lag;
   const seesRain = dbz.slice(indexOf(start), -1).some(Boolean);
 
   // Rain does not stop because radar's hour ends, or because its next frame is late. Wet slots know when it does.
-  const lastHeard = isFresh ? end - MINUTE : first + RADAR_FRESH_FOR;
+  const lastHeard = isFresh ? end - MINUTE : first + RADAR_FRESH_FOR + lag;
   const wetAfter = dbz.slice(indexOf(lastHeard), -1).findIndex(Boolean);
   const from = isFresh ? end : lastHeard + wetAfter * MINUTE;
   const isTakenOver = Number(slotFrom(floorTo(Math.max(from, now), SLOT))) >= LIMITS.wet;

@@ -3,16 +3,16 @@
 /** @import { PlanFields } from '../../contract/plans.js' */
 /** @import { NoticePlace, Stated } from '../notices/types.js' */
 /** @import { Outlook } from '../outlook/types.js' */
-/** @import { Watch } from './watch.js' */
+/** @import { History } from './history.js' */
 /** @import { PlanWindow } from './windows.js' */
 import { planPushTime } from '../notices/decide.js';
 import { ceilTo, DAY, HOUR, MINUTE } from '../time.js';
-import { verdictOf, WATCHED_FOR } from './verdict.js';
-import { acceptedAge, afterCheck } from './watch.js';
+import { verdictOf, CHECKED_WITHIN } from './verdict.js';
+import { acceptedAge, afterCheck } from './history.js';
 
 const CHECK_EVERY = 30 * MINUTE;
 
-/** Beside a plan's next window, all that start this soon are watched. */
+/** Beside a plan's next window, all that start this soon are checked. */
 const ALL_WITHIN = 2 * DAY;
 
 /** No forecast reaches further. */
@@ -20,28 +20,28 @@ const FORECAST_REACH = 16 * DAY;
 
 /**
  * @typedef {object} Due
- * @property {PlanFields & { id: string, userId: string, version: number, watch: Watch }} plan
- * @property {NoticePlace & { cell: number, zones: string[] | null }} place
+ * @property {PlanFields & { id: string, userId: string, version: number, history: History }} plan
+ * @property {NoticePlace & { cell: number, areaCodes: string[] | null }} place
  * @property {Zone} ownZone Its user's.
  * @property {boolean} isPaying
  * @property {PlanWindow[]} coming
  */
 
-/** @typedef {{ due: Due, watch: Watch, dueAt: number, statements: Stated[] }} Result */
+/** @typedef {{ due: Due, history: History, dueAt: number, statements: Stated[] }} Result */
 
 /**
  * The windows that are checked now. One that has begun is not, since its user can see the weather.
  * @param {Due} due
  * @param {number} now
  */
-export function watchedOf({ plan, coming, isPaying }, now) {
+export function checkedWindows({ plan, coming, isPaying }, now) {
   if (plan.isPaused || !plan.notifies || !isPaying) return [];
   return coming
     .filter(({ start }) => start > now)
     .filter(({ start }, index) => {
       if (index > 0) return start - now <= ALL_WITHIN;
       // Further off, it is checked only once, for the verdict that its user saw on saving it.
-      return start - now <= (start in plan.watch ? WATCHED_FOR : FORECAST_REACH);
+      return start - now <= (start in plan.history ? CHECKED_WITHIN : FORECAST_REACH);
     });
 }
 
@@ -51,8 +51,8 @@ export function watchedOf({ plan, coming, isPaying }, now) {
  * @param {number} now
  */
 export function restsUntil({ coming: [window], isPaying }, now) {
-  const watchedFrom = window.start - WATCHED_FOR;
-  return Math.min(watchedFrom > now ? watchedFrom : window.end, now + (isPaying ? FORECAST_REACH : 3 * HOUR));
+  const checkedFrom = window.start - CHECKED_WITHIN;
+  return Math.min(checkedFrom > now ? checkedFrom : window.end, now + (isPaying ? FORECAST_REACH : 3 * HOUR));
 }
 
 /**
@@ -60,8 +60,8 @@ export function restsUntil({ coming: [window], isPaying }, now) {
  * @param {number} now
  */
 export function maxAgeOf(due, now) {
-  const ages = watchedOf(due, now).map(({ start }) => {
-    const { next, changed } = due.plan.watch[start] ?? {};
+  const ages = checkedWindows(due, now).map(({ start }) => {
+    const { next, changed } = due.plan.history[start] ?? {};
     // A change that was found in the night is pushed in the morning.
     const leavesIn = changed ? planPushTime(start, due.ownZone, changed.at) - now : Infinity;
     return acceptedAge(start - now, Boolean(next) || (leavesIn > 0 && leavesIn <= CHECK_EVERY));
@@ -78,9 +78,13 @@ export function maxAgeOf(due, now) {
 export function judged(due, outlook) {
   const { now, zone, source, fetchedAt } = outlook;
   const { id: planId, activity, name, version } = due.plan;
-  const found = watchedOf(due, now).map((window) => {
+  const found = checkedWindows(due, now).map((window) => {
     const verdict = verdictOf(outlook, activity, window);
-    const followed = afterCheck(due.plan.watch[window.start] ?? {}, { level: verdict.level, fetchedAt }, now);
+    const followed = afterCheck(
+      due.plan.history[window.start] ?? {},
+      { level: verdict.level, fetchedAt },
+      now,
+    );
     return { start: window.start, verdict, followed };
   });
   const statements = found.flatMap(({ start, verdict, followed: { seen, level, changed } }) => {
@@ -96,6 +100,6 @@ export function judged(due, outlook) {
     due,
     statements,
     dueAt,
-    watch: Object.fromEntries(found.map(({ start, followed }) => [start, followed])),
+    history: Object.fromEntries(found.map(({ start, followed }) => [start, followed])),
   };
 }

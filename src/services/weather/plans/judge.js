@@ -7,7 +7,7 @@ import { findingsOf } from '../outlook/findings.js';
 import { lowest } from '../outlook/runs.js';
 import { nightsBetween } from '../outlook/sun.js';
 import { addDays, floorTo, HOUR, SLOT } from '../time.js';
-import { verdictOf, WATCHED_FOR } from './verdict.js';
+import { verdictOf, CHECKED_WITHIN } from './verdict.js';
 import { comingWindows, instantsOf, nextWindow, slotOf } from './windows.js';
 
 /** How far a better time may lie from the planned one on the same day. */
@@ -112,7 +112,7 @@ export function judge(outlook, plan) {
   if (!window) return null;
   const verdict = verdictOf(outlook, plan.activity, window);
   // That far ahead, the forecast cannot tell one afternoon from the next.
-  const isEarly = window.start - outlook.now > WATCHED_FOR;
+  const isEarly = window.start - outlook.now > CHECKED_WITHIN;
   const needsBetter = !isEarly && (verdict.level === 'mixed' || verdict.level === 'poor');
   const better = needsBetter ? betterTime(outlook, plan, window, verdict) : null;
   return { activity: plan.activity, window, verdict, needsBetter, better, isEarly };

@@ -184,7 +184,7 @@ test('the briefings speak of the next plan, and the model hears neither its name
   for (const kind of ['briefing', 'morning']) {
     const offer = offerOf(kind, outlookWith(during(14, 18, wet(2))), { plans });
     assert.match(ownText(offer), /Rain will catch your 17:00 ride\. A start at 18:00 looks good\./);
-    assert.doesNotMatch(questionFor(offer, null).sheet, /Secret|17:00/);
+    assert.doesNotMatch(questionFor(offer, null).facts, /Secret|17:00/);
   }
   assert.match(ownText(offerOf('briefing', outlookWith(), { plans })), /your 17:00 ride/i);
 });

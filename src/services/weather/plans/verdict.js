@@ -8,8 +8,8 @@ import { findingsOf, isDry, isKnown } from '../outlook/findings.js';
 import { spanOf } from '../outlook/span.js';
 import { DAY, localDate } from '../time.js';
 
-/** A verdict on a window that is further off is an early outlook, and is not watched. */
-export const WATCHED_FOR = 7 * DAY;
+/** A verdict on a window that is further off is an early outlook, and is not checked again. */
+export const CHECKED_WITHIN = 7 * DAY;
 
 /**
  * @param {number | null | undefined} value
@@ -122,7 +122,7 @@ export function verdictOf(outlook, activity, { start, end }) {
   const worst = concerns.at(0)?.level ?? 'good';
   const isTold = worst === 'poor' || isKnown(found);
   return {
-    level: isTold ? worst : start - outlook.now > WATCHED_FOR && isBeyond() ? 'tooEarly' : 'unknown',
+    level: isTold ? worst : start - outlook.now > CHECKED_WITHIN && isBeyond() ? 'tooEarly' : 'unknown',
     start,
     end,
     concerns,

@@ -12,7 +12,7 @@ import { DAY, HOUR } from '../time.js';
  * @property {{ level: Level, fetchedAt: number }} [next] Another one, which a later forecast has yet to confirm.
  */
 
-/** @typedef {Record<string, Followed>} Watch By the start of each window. */
+/** @typedef {Record<string, Followed>} History By the start of each window. */
 
 /**
  * How old a forecast a check accepts. Any newer one, such as Home or the alert job has fetched, is used for nothing.
@@ -43,11 +43,11 @@ export function afterCheck({ next, ...followed }, { level, fetchedAt }, now) {
 
 /**
  * The change to the soonest window that has had one.
- * @param {Watch} watch
+ * @param {History} history
  * @returns {Plan['change']}
  */
-export function changeOf(watch) {
-  const changes = Object.entries(watch).flatMap(([start, { changed, level }]) =>
+export function changeOf(history) {
+  const changes = Object.entries(history).flatMap(([start, { changed, level }]) =>
     changed && level ? { ...changed, level, start: Number(start) } : [],
   );
   return changes.sort((a, b) => a.start - b.start).at(0) ?? null;

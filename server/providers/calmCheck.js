@@ -2,12 +2,12 @@
 /** @import { ForecastReply, Variable } from './forecastReply.js' */
 /** @import { OpenMeteo } from './openMeteo.js' */
 /** @import { WeatherSettings } from './settings.js' */
-import { mayBeHazard, mayBeHeavy } from '../../src/services/weather/alerts/screening.js';
+import { mayBeHazard, mayBeHeavy } from '../../src/services/weather/alerts/suspicion.js';
 import { HOUR } from '../../src/services/weather/time.js';
 import { forecastReplySchema, hourlyInstantOf, plausible } from './forecastReply.js';
 
 /**
- * An alert looks 6 hours ahead, a screening stands for one more, an hour's weather is stamped at its end, and what
+ * An alert looks 6 hours ahead, a calm check stands for one more, an hour's weather is stamped at its end, and what
  * falls can be named by the hour after that.
  */
 const HOURS_AHEAD = 9;
@@ -17,7 +17,7 @@ const HOURS_BEHIND = 2;
 const MORE_FOR_SUMS = 5;
 
 /** Up to ten variables cost one call, which is the least that a place can. */
-const SCREEN = {
+const REQUEST = {
   current: 'weather_code,wind_gusts_10m',
   hourly:
     'weather_code,wind_gusts_10m,cape,lifted_index,wind_speed_10m,wind_speed_80m,precipitation,apparent_temperature',
@@ -25,7 +25,7 @@ const SCREEN = {
   forecast_hours: HOURS_AHEAD + MORE_FOR_SUMS + 1,
 };
 
-export const SCREENED_PER_CALL = 100;
+export const CHECKED_PER_CALL = 100;
 
 /** @param {(variable: Variable) => number | null | undefined} valueOf */
 function readingsOf(valueOf) {
@@ -71,8 +71,8 @@ export function isCalm(reply, now) {
  * @param {() => number} clock
  * @returns {(cell: Point) => Promise<boolean>}
  */
-export function createAlertScreen(settings, connect, clock) {
+export function createCalmCheck(settings, connect, clock) {
   const endpoint = connect({ provider: 'forecast', url: settings.forecastUrl, timeout: 6000 });
-  const ask = endpoint.batched(forecastReplySchema, SCREEN, SCREENED_PER_CALL);
+  const ask = endpoint.batched(forecastReplySchema, REQUEST, CHECKED_PER_CALL);
   return async (cell) => isCalm(await ask(cell, 'job'), clock());
 }

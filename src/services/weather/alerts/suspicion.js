@@ -10,13 +10,13 @@ import { HOUR } from '../time.js';
 /** @param {Readings} readings Of one moment. */
 export function mayBeHazard(readings) {
   const lifted =
-    readings.lifted ?? ((readings.cape ?? 0) >= LIMITS.screening.someCape ? LIMITS.screening.worstLift : 0);
+    readings.lifted ?? ((readings.cape ?? 0) >= LIMITS.suspicion.someCape ? LIMITS.suspicion.worstLift : 0);
   const feels = readings.feels ?? 0;
   return (
     isDangerous(conditionOf(readings.code, null)) ||
     (readings.gust ?? 0) >= LIMITS.gust.damaging ||
-    feels >= LIMITS.heat.dangerous - LIMITS.screening.degreesBetweenHours ||
-    feels <= LIMITS.cold.dangerous + LIMITS.screening.degreesBetweenHours ||
+    feels >= LIMITS.heat.dangerous - LIMITS.suspicion.degreesBetweenHours ||
+    feels <= LIMITS.cold.dangerous + LIMITS.suspicion.degreesBetweenHours ||
     stormScore({ ...readings, lifted }) >= LIMITS.storm.high
   );
 }
@@ -31,7 +31,7 @@ export function mayBeHeavy(hours) {
     amounts.some(
       (_, first) => amounts.slice(first, first + within / HOUR).reduce((sum, each) => sum + each) >= amount,
     );
-  const { shareOfHeavy, snowPerWater } = LIMITS.screening;
+  const { shareOfHeavy, snowPerWater } = LIMITS.suspicion;
   const rain = hours.map(({ water }) => (water ?? 0) / shareOfHeavy);
   // The outlook never reads a rain code as snow, so cold rain need not cost a whole forecast.
   const snow = hours.map(({ water, feels, code }) =>

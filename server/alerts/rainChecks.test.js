@@ -12,21 +12,21 @@ async function start(t, spells, { hours, account, ...options } = {}) {
   const slots = (minutes) => (spells.some(([from, to]) => minutes > from && minutes <= to) ? 1 : 0);
   server.standIn.set('forecast', { body: constructedReply({ slots }) });
   const ada = await server.subscriber({ places: [TOKYO, DENVER], account });
-  const watch = (change) =>
+  const choose = (change) =>
     ada.call('PATCH', '/v1/account', {
       rainSoon: { placeId: ada.places[1].id, from: '07:00', to: '22:00', ...hours, ...change },
     });
-  return { ...server, ada, watch, times: () => server.pushes().map(({ time }) => time.slice(6)) };
+  return { ...server, ada, choose, times: () => server.pushes().map(({ time }) => time.slice(6)) };
 }
 
 test('it is off until asked for, and then comes by the slots, with strength and length', async (t) => {
-  const { pass, watch, pushes, ada } = await start(t, [
+  const { pass, choose, pushes, ada } = await start(t, [
     [30, 45],
     [120, 210],
   ]);
   await pass(HOUR);
   assert.deepEqual([ada.account.rainSoon, pushes()], [null, []]);
-  await watch();
+  await choose();
   await pass(4 * HOUR);
   assert.deepEqual(
     pushes().map(({ time, title, body, data }) => [time, title, body, data.placeId, Number(data.expiresAt)]),
@@ -43,12 +43,12 @@ test('it is off until asked for, and then comes by the slots, with strength and 
 });
 
 test('it comes once for a spell with short breaks, and again for the next', async (t) => {
-  const { pass, watch, times } = await start(t, [
+  const { pass, choose, times } = await start(t, [
     [45, 90],
     [120, 135],
     [240, 270],
   ]);
-  await watch();
+  await choose();
   await pass(6 * HOUR);
   assert.deepEqual(times(), ['14:17', '17:32']);
 });
@@ -61,7 +61,7 @@ test("it comes only in the user's hours, on their own clock, which may run past 
     [{ from: '14:50' }, 'UTC', ['17:32']],
     [{ from: '09:00', to: '09:00' }, 'UTC', ['14:17', '17:32']],
   ]) {
-    const { pass, watch, times } = await start(
+    const { pass, choose, times } = await start(
       t,
       [
         [45, 90],
@@ -69,7 +69,7 @@ test("it comes only in the user's hours, on their own clock, which may run past 
       ],
       { hours, account: { timezone } },
     );
-    await watch();
+    await choose();
     await pass(4 * HOUR);
     assert.deepEqual(times(), expected, JSON.stringify(hours));
   }
@@ -85,12 +85,12 @@ test('radar times it where it can, holds it back when it sees nothing, and leave
     [() => 0, [[15, 30]], /^$/],
     [null, [[15, 30]], /^14:00 Rain starts about 14:17 .* From the forecast\.$/],
   ]) {
-    const { pass, watch, pushes, standIn, clock } = await start(t, spells, { radar: { source: 'live' } });
+    const { pass, choose, pushes, standIn, clock } = await start(t, spells, { radar: { source: 'live' } });
     const frames = () => [20, 10, 0].map((age) => floorTo(clock(), 10 * MINUTE) - age * MINUTE);
     standIn.set('radar', dbzAt ? radarShowing(dbzAt, { frames }) : { status: 500 });
     await pass(0);
     assert.equal(standIn.calls('radar').length, 0);
-    await watch();
+    await choose();
     await pass(15 * MINUTE);
     assert.match(
       pushes()
@@ -102,19 +102,19 @@ test('radar times it where it can, holds it back when it sees nothing, and leave
 });
 
 test("it goes with its place, takes no stranger's place, and names a bad field", async (t) => {
-  const { ada, watch, subscriber } = await start(t, []);
-  assert.equal((await watch({ from: '6:00' })).body.rainSoon.from, '06:00');
-  assert.match((await watch({ to: '25:00' })).body.message, /^rainSoon\.to: /);
+  const { ada, choose, subscriber } = await start(t, []);
+  assert.equal((await choose({ from: '6:00' })).body.rainSoon.from, '06:00');
+  assert.match((await choose({ to: '25:00' })).body.message, /^rainSoon\.to: /);
   await ada.call('DELETE', `/v1/places/${ada.places[1].id}`);
   assert.equal((await ada.call('GET', '/v1/account')).body.rainSoon, null);
   const bob = await subscriber({ subject: 'bob' });
-  assert.equal((await watch({ placeId: bob.places[0].id })).body.rainSoon, null);
+  assert.equal((await choose({ placeId: bob.places[0].id })).body.rainSoon, null);
 });
 
 test('two workers send it once', needsPostgres, async (t) => {
   const first = await start(t, [[15, 60]], { database: 'postgres' });
   const second = await startPushServer(t, { beside: first, ...LIVE });
-  await first.watch();
+  await first.choose();
   for (let round = 0; round < 3; round++) {
     await Promise.all([first.runJobs(), second.runJobs()]);
     first.clock.advance(5 * MINUTE);
@@ -123,21 +123,21 @@ test('two workers send it once', needsPostgres, async (t) => {
 });
 
 test('switching it off and on, or to another place and back, brings nothing twice', async (t) => {
-  const { ada, watch, pass, times } = await start(t, [[30, 90]]);
-  await watch();
+  const { ada, choose, pass, times } = await start(t, [[30, 90]]);
+  await choose();
   await pass(5 * MINUTE);
   await ada.call('PATCH', '/v1/account', { rainSoon: null });
   await pass(MINUTE);
-  await watch();
+  await choose();
   await pass(MINUTE);
-  await watch({ placeId: ada.places[0].id });
-  await watch();
+  await choose({ placeId: ada.places[0].id });
+  await choose();
   await pass(30 * MINUTE);
   assert.equal(times().length, 1);
 });
 
 test('with the forecast provider down for over an hour, radar still brings the push', async (t) => {
-  const { ada, watch, pass, pushes, standIn, clock } = await start(t, [], {
+  const { ada, choose, pass, pushes, standIn, clock } = await start(t, [], {
     now: FRAME - 90 * MINUTE,
     radar: { source: 'live' },
   });
@@ -145,7 +145,7 @@ test('with the forecast provider down for over an hour, radar still brings the p
   standIn.set('forecast', { status: 500 });
   clock.set(FRAME);
   standIn.set('radar', radarShowing(showerOver(DENVER, 24)));
-  await watch();
+  await choose();
   await pass(MINUTE);
   assert.match(pushes()[0].body, /From radar at 14:00\.$/);
 });
@@ -159,24 +159,24 @@ for (const [name, startsAt, expected] of [
   ],
 ]) {
   test(name, async (t) => {
-    const { watch, pass, times, services, clock } = await start(t, [], { radar: { source: 'live' } });
+    const { choose, pass, times, services, clock } = await start(t, [], { radar: { source: 'live' } });
     services.radar.at = async () => {
       const time = floorTo(clock(), 10 * MINUTE);
       const minute = (time - FRAME) / MINUTE;
       return { isCovered: true, series: seriesOf(startsAt(minute) - minute, 61, { time, source: 'live' }) };
     };
-    await watch();
+    await choose();
     await pass(expected.length > 1 ? HOUR : 17 * MINUTE);
     assert.deepEqual(times(), expected);
   });
 }
 
 test('a few minutes of light rain name the rain behind them, and do not use up its push', async (t) => {
-  const { watch, pass, pushes, services } = await start(t, [], { radar: { source: 'live' } });
+  const { choose, pass, pushes, services } = await start(t, [], { radar: { source: 'live' } });
   const series = seriesOf(30, 61, { source: 'live' });
   series.dbz.fill(20, 5, 9);
   services.radar.at = async () => ({ isCovered: true, series });
-  await watch();
+  await choose();
   await pass(19 * MINUTE);
   const [first, second, ...more] = pushes().map(({ title, body }) => `${title} ${body}`);
   assert.match(first, /about 14:05 .* for about 4 min\. More rain .*14:30/);

@@ -1,11 +1,11 @@
 /** @import { Inbox } from '../../src/services/contract/alerts.js' */
 /** @import { Database } from '../database.js' */
-import { and, eq, inArray, lt, lte, notExists, or, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, lte, notExists, or, sql } from 'drizzle-orm';
 import { MINUTE } from '../../src/services/weather/time.js';
 import { isAmong } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
 import { openNotices } from '../notices/record.js';
-import { watches } from '../schema/alerts.js';
+import { checkedCells } from '../schema/alerts.js';
 import { places } from '../schema/places.js';
 
 /** A check that has been owed this long has been missed. */
@@ -22,15 +22,15 @@ function hasHazard(db, now) {
 }
 
 /**
- * Watches every cell that has a subscriber's place with alerts on, or with a hazard that must still be followed.
+ * Lists every cell that has a subscriber's place with alerts on, or with a hazard that must still be followed.
  * @param {Database} db
  * @param {number} now
  */
-export async function updateWatches(db, now) {
+export async function updateCheckedCells(db, now) {
   const isWanted = and(or(places.alertsEnabled, hasHazard(db, now)), hasAccess(places.userId, now));
-  const inCell = eq(places.cell, watches.cell);
+  const inCell = eq(places.cell, checkedCells.cell);
   const time = sql`${new Date(now)}::timestamptz`;
-  const unwatched = db
+  const unchecked = db
     .selectDistinct({
       cell: places.cell,
       dueAt: time.as('due_at'),
@@ -38,20 +38,20 @@ export async function updateWatches(db, now) {
       checkedAt: sql`null::timestamptz`.as('checked_at'),
     })
     .from(places)
-    .where(and(notExists(db.select().from(watches).where(inCell)), isWanted))
+    .where(and(notExists(db.select().from(checkedCells).where(inCell)), isWanted))
     .orderBy(places.cell);
-  await db.insert(watches).select(unwatched).onConflictDoNothing();
+  await db.insert(checkedCells).select(unchecked).onConflictDoNothing();
   const unwanted = db
-    .select({ cell: watches.cell })
-    .from(watches)
+    .select({ cell: checkedCells.cell })
+    .from(checkedCells)
     .where(
       and(
-        lte(watches.dueAt, new Date(now)),
+        lte(checkedCells.dueAt, new Date(now)),
         notExists(db.select().from(places).where(and(inCell, isWanted))),
       ),
     )
     .for('update', { skipLocked: true });
-  await db.delete(watches).where(inArray(watches.cell, unwanted));
+  await db.delete(checkedCells).where(inArray(checkedCells.cell, unwanted));
 }
 
 /**
@@ -61,9 +61,9 @@ export async function updateWatches(db, now) {
  */
 export async function markChecked(db, cells, { at, next }) {
   await db
-    .update(watches)
+    .update(checkedCells)
     .set({ checkedAt: new Date(at), dueAt: new Date(next), owedAt: new Date(next) })
-    .where(isAmong(watches.cell, cells));
+    .where(isAmong(checkedCells.cell, cells));
 }
 
 /**
@@ -74,9 +74,18 @@ export async function markChecked(db, cells, { at, next }) {
  */
 export async function checkSoon(tx, cell, now) {
   await tx
-    .update(watches)
+    .update(checkedCells)
     .set({ dueAt: new Date(now) })
-    .where(eq(watches.cell, cell));
+    .where(eq(checkedCells.cell, cell));
+}
+
+/**
+ * Undoes `checkSoon`.
+ * @param {Database} db
+ * @param {number[]} cells
+ */
+export async function keepSchedule(db, cells) {
+  await db.update(checkedCells).set({ dueAt: checkedCells.owedAt }).where(isAmong(checkedCells.cell, cells));
 }
 
 /**
@@ -94,16 +103,17 @@ export async function cellsInForce(db, cells, now) {
 }
 
 /**
- * The subscribers who have a place in one of the cells.
+ * The subscribers who have a place in one of the cells. Those who are alerted there come first, and pay for it.
  * @param {Database} db
  * @param {number[]} cells
  * @param {number} now
  */
-export const watchersOf = (db, cells, now) =>
+export const subscribersIn = (db, cells, now) =>
   db
-    .selectDistinct({ userId: places.userId, cell: places.cell })
+    .select({ userId: places.userId, cell: places.cell })
     .from(places)
-    .where(and(isAmong(places.cell, cells), hasAccess(places.userId, now)));
+    .where(and(isAmong(places.cell, cells), hasAccess(places.userId, now)))
+    .orderBy(desc(places.alertsEnabled), desc(places.createdAt));
 
 /**
  * @param {Database} db
@@ -113,15 +123,15 @@ export const watchersOf = (db, cells, now) =>
  */
 export async function checksOf(db, userId, now) {
   const rows = await db
-    .select({ placeId: places.id, watch: watches })
+    .select({ placeId: places.id, check: checkedCells })
     .from(places)
-    .leftJoin(watches, eq(watches.cell, places.cell))
+    .leftJoin(checkedCells, eq(checkedCells.cell, places.cell))
     .where(and(eq(places.userId, userId), places.alertsEnabled))
     .orderBy(places.position);
-  return rows.map(({ placeId, watch }) => ({
+  return rows.map(({ placeId, check }) => ({
     placeId,
-    checkedAt: watch?.checkedAt?.getTime() ?? null,
-    isLate: watch !== null && now - watch.owedAt.getTime() > LATE_AFTER,
+    checkedAt: check?.checkedAt?.getTime() ?? null,
+    isLate: check !== null && now - check.owedAt.getTime() > LATE_AFTER,
   }));
 }
 
@@ -131,7 +141,7 @@ export async function checksOf(db, userId, now) {
  * @returns {Promise<string[]>} A sentence, if checks are being missed.
  */
 export async function checkTrouble(db, now) {
-  const cells = await db.$count(watches, lt(watches.owedAt, new Date(now - LATE_AFTER)));
+  const cells = await db.$count(checkedCells, lt(checkedCells.owedAt, new Date(now - LATE_AFTER)));
   return cells
     ? [`Places have gone unchecked for forecast alerts (cells over 5 minutes late: ${cells}).`]
     : [];

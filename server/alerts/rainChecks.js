@@ -11,15 +11,16 @@ import { findingsAhead } from '../../src/services/weather/outlook/findings.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { floorTo, HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { isAmong } from '../batches.js';
-import { hasAccess } from '../billing/subscriptions.js';
+import { hasAccess, payersOf } from '../billing/subscriptions.js';
 import { workOnDue } from '../dueRows.js';
+import { cellsOf } from '../forecast/cells.js';
 import { KEPT_FOR } from '../forecast/rows.js';
 import { hasPhone } from '../notices/phones.js';
 import { recordFor } from '../notices/record.js';
 import { seriesIfAny } from '../radar/radar.js';
 import { users } from '../schema/account.js';
 import { places } from '../schema/places.js';
-import { rainWatches } from '../schema/radar.js';
+import { rainChoices } from '../schema/radar.js';
 import { zoneAround } from '../zones.js';
 
 /** With rain near, a new radar frame can bring its start much closer. */
@@ -52,42 +53,50 @@ function statementsOf(outlook) {
  * @param {Context} context
  * @param {{ forecasts: Forecasts, radar: Radar | null }} parts
  */
-export function createRainWatches(context, { forecasts, radar }) {
+export function createRainChecks(context, { forecasts, radar }) {
   const { db, clock } = context;
 
   /**
-   * @param {(typeof places.$inferSelect)[]} watched
+   * @param {(typeof places.$inferSelect)[]} chosen
    * @param {number} maxAge
    */
-  async function outlooksOf(watched, maxAge) {
-    const cells = [...new Set(watched.map(({ cell }) => cell))];
+  async function outlooksOf(chosen, maxAge) {
+    const { cells, usersOf } = cellsOf(chosen);
+    const payers = await payersOf(
+      db,
+      chosen.map(({ userId }) => userId),
+      clock(),
+    );
     const [series] = await Promise.all([
-      Promise.all(watched.map((place) => seriesIfAny(radar, place))),
-      Promise.race([forecasts.fetchAhead(cells, { maxAge }), sleep(PATIENCE, undefined, { ref: false })]),
+      Promise.all(chosen.map((place, index) => seriesIfAny(radar, place, payers[index]))),
+      Promise.race([
+        forecasts.fetchAhead(cells, { maxAge, usersOf }),
+        sleep(PATIENCE, undefined, { ref: false }),
+      ]),
     ]);
     const snapshots = await forecasts.stored(cells, KEPT_FOR, (snapshot) => snapshot);
     const now = floorTo(clock(), MINUTE);
-    return watched.flatMap((place, index) => {
+    return chosen.flatMap((place, index) => {
       const snapshot = snapshots.get(place.cell);
       return snapshot ? [{ place, outlook: outlookOf(snapshot, now, series[index]) }] : [];
     });
   }
 
-  /** @param {(typeof rainWatches.$inferSelect)[]} batch */
+  /** @param {(typeof rainChoices.$inferSelect)[]} batch */
   async function check(batch) {
     const now = clock();
     const userIds = batch.map(({ userId }) => userId);
     const rows = await db
-      .select({ watch: rainWatches, place: places, timezone: users.timezone })
-      .from(rainWatches)
-      .innerJoin(places, eq(places.id, rainWatches.placeId))
-      .innerJoin(users, eq(users.id, rainWatches.userId))
+      .select({ choice: rainChoices, place: places, timezone: users.timezone })
+      .from(rainChoices)
+      .innerJoin(places, eq(places.id, rainChoices.placeId))
+      .innerJoin(users, eq(users.id, rainChoices.userId))
       .where(and(isAmong(users.id, userIds), hasPhone(users.id), hasAccess(users.id, now)));
-    const watched = rows.flatMap(({ watch, place, timezone }) =>
-      isWithinHours(watch, zoneAround(timezone, now), now) ? place : [],
+    const chosen = rows.flatMap(({ choice, place, timezone }) =>
+      isWithinHours(choice, zoneAround(timezone, now), now) ? place : [],
     );
     // An hourly forecast is enough to see rain coming. The push itself is made from one as fresh as Home's.
-    const first = await outlooksOf(watched, HOUR);
+    const first = await outlooksOf(chosen, HOUR);
     const near = first.flatMap(({ place, outlook }) => (isNear(outlook) ? place : []));
     const found = [...first, ...(await outlooksOf(near, FRESH_FOR))];
     const statedAt = new Map(
@@ -102,14 +111,14 @@ export function createRainWatches(context, { forecasts, radar }) {
     );
     const soon = near.map(({ userId }) => userId);
     await db
-      .update(rainWatches)
+      .update(rainChoices)
       .set({ dueAt: new Date(floorTo(now, MINUTE) + CHECK_EVERY.near) })
-      .where(isAmong(rainWatches.userId, soon));
+      .where(isAmong(rainChoices.userId, soon));
   }
 
   return {
     /** @param {AbortSignal} signal Ends the run early; the next goes on from there. */
     checkDue: (signal) =>
-      workOnDue(context, { table: rainWatches, batch: 100, retryAfter: CHECK_EVERY.usual }, signal, check),
+      workOnDue(context, { table: rainChoices, batch: 100, retryAfter: CHECK_EVERY.usual }, signal, check),
   };
 }

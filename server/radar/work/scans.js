@@ -1,11 +1,11 @@
-// Reads the provider's tiles. A sheet is kept as its 512 by 512 bytes, deflated.
+// Reads the provider's tiles. A scan is kept as its 512 by 512 bytes, deflated.
 import { deflateSync, inflateSync } from 'node:zlib';
 import { PNG } from 'pngjs';
-import { SHEET } from '../geometry.js';
+import { SCAN } from '../geometry.js';
 import { FAINTEST, SNOW, ZERO_DBZ } from '../levels.js';
 import { levelOfRainViewer } from './rainViewerColors.js';
 
-const PIXELS = SHEET * SHEET;
+const PIXELS = SCAN * SCAN;
 
 /** No weather reflects more than the first, and only the core of a hailstorm reaches the second. */
 const IMPOSSIBLE = ZERO_DBZ + 85;
@@ -25,7 +25,7 @@ function readPixels(bytes) {
   const file = Buffer.from(bytes);
   try {
     // Before anything is unpacked, since a small file can claim a huge picture. An interlaced one is unpacked without limit.
-    const isPlain = file.readUInt32BE(16) === SHEET && file.readUInt32BE(20) === SHEET && file[28] === 0;
+    const isPlain = file.readUInt32BE(16) === SCAN && file.readUInt32BE(20) === SCAN && file[28] === 0;
     return isPlain ? PNG.sync.read(file).data : null;
   } catch {
     return null;
@@ -78,11 +78,11 @@ const READERS = {
  * @param {{ format: 'rainviewer' | 'librewxr' | 'cover' | 'clouds', png: Uint8Array }} task
  * @returns {Uint8Array | null}
  */
-export function readSheet({ format, png }) {
+export function readScan({ format, png }) {
   const pixels = readPixels(png);
   const values = pixels && READERS[format](pixels);
   return values && packBytes(values);
 }
 
-/** @param {{ sheet: Uint8Array, left: number, top: number }} task */
-export const valueInSheet = ({ sheet, left, top }) => unpackBytes(sheet)[top * SHEET + left];
+/** @param {{ scan: Uint8Array, left: number, top: number }} task */
+export const valueInScan = ({ scan, left, top }) => unpackBytes(scan)[top * SCAN + left];
