@@ -65,6 +65,7 @@ const IMPORT_RULES = [
       'alerts',
       'plans',
       'briefings',
+      'accuracy',
     ].map((name) => `${name}/**`),
     SERVER_TOP,
   ]),
@@ -168,7 +169,10 @@ export default defineConfig([
   restrict(['server/**'], [...COLUMNS, ...THRESHOLDS]),
   restrict(['src/**'], [...COLUMNS, ...THRESHOLDS, ...ITERATOR_HELPERS]),
   restrict([`${WEATHER}/**`, `${CONTRACT}/**`], [...COLUMNS, ...THRESHOLDS, ...ITERATOR_HELPERS, ...IMPURE]),
-  restrict([`${WEATHER}/outlook/columns.js`], [...THRESHOLDS, ...ITERATOR_HELPERS, ...IMPURE]),
+  restrict(
+    [`${WEATHER}/outlook/columns.js`, `${WEATHER}/blend/blend.js`],
+    [...THRESHOLDS, ...ITERATOR_HELPERS, ...IMPURE],
+  ),
   restrict(['src/services/app/migration.js'], [...THRESHOLDS, ...ITERATOR_HELPERS]),
   // The adapter writes the columns.
   restrict(['server/providers/**'], THRESHOLDS),

@@ -14,6 +14,7 @@ const STAND_INS = new Map(
     'src/services/device/keychain.js': 'keychain.js',
     'src/services/device/phoneSettings.js': 'phoneSettings.js',
     'src/services/device/push.js': 'push.js',
+    'src/services/device/share.js': 'share.js',
     'src/services/device/store.ios.js': 'store.js',
   }).map(([real, standIn]) => [join(root, real), join(sandbox, 'app', standIn)]),
 );

@@ -20,6 +20,9 @@ try {
   } else if (parsed.command === 'serve' || parsed.command === 'worker') {
     const { startProduction } = await import('../server/main.js');
     await runUntilSignal(startProduction(parsed.command, process.env));
+  } else if (parsed.command === 'score') {
+    const { score } = await import('../server/accuracy/score.js');
+    if (!(await score(parsed.options, process.env))) process.exitCode = 1;
   } else if (parsed.command === 'version') {
     console.log(JSON.parse(readFileSync(new URL('../package.json', import.meta.url), 'utf8')).version);
   } else console.log(HELP);

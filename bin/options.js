@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 
 export const PROVIDERS = [
   'forecast',
+  'models',
   'geocoding',
   'air-quality',
   'airnow',
@@ -19,6 +20,7 @@ export const PROVIDERS = [
 export const HELP = `Usage: ai-weather local [options]   the app and its server on this computer, with stand-ins for Apple
        ai-weather serve             the production server and its jobs, set up through environment variables
        ai-weather worker            the jobs alone, with the same settings
+       ai-weather score [options]   how well our temperatures did at some airports, from public archives
        ai-weather --help | --version
 
 Options of local (and of npm start --):
@@ -29,7 +31,19 @@ Options of local (and of npm start --):
                   serve FILE as that provider's reply; repeatable. Implies --offline and
                   leaves --data untouched. PROVIDER: ${PROVIDERS.join(', ')}.
                   For radar, FILE is a folder of frames with an event.json
-  --now INSTANT   start a replay's clocks here, such as 2026-10-02T22:00Z`;
+  --now INSTANT   start a replay's clocks here, such as 2026-10-02T22:00Z
+
+Options of score, which takes OPEN_METEO_API_KEY from the environment:
+  --stations IDS  airports' ICAO codes, such as KORD,EGLL
+  --from DATE     the first day, such as 2026-01-01
+  --to DATE       the last day`;
+
+const OPTIONS = {
+  local: ['port', 'data', 'offline', 'replay', 'now'],
+  score: ['stations', 'from', 'to'],
+  serve: [],
+  worker: [],
+};
 
 /** @typedef {{ provider: string, file: string, status: number | null }} ReplayOption */
 /** @typedef {{ port: number, data: string, offline: boolean, replays: ReplayOption[], now: number | null }} LocalOptions */
@@ -63,11 +77,47 @@ function parseInstant(text) {
   return time;
 }
 
+/** The archive of forecasts starts about here for most models. */
+const FIRST_SCORED = '2024-01-01';
+
+/**
+ * @param {string} name
+ * @param {string} [text]
+ */
+function parseDate(name, text = '') {
+  const [, year, month, day] = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)$/.exec(text.trim()) ?? [];
+  const date = `${year}-${month?.padStart(2, '0')}-${day?.padStart(2, '0')}`;
+  if (!new Date(date).toJSON()?.startsWith(date))
+    throw new Error(`--${name} takes a date with its year first, such as 2026-01-31, not "${text}"`);
+  return date;
+}
+
+/** @param {{ stations?: string[], from?: string, to?: string }} values */
+function parseScore(values) {
+  const stations = [
+    ...new Set(
+      String(values.stations ?? '')
+        .toUpperCase()
+        .match(/[^\s,;]+/g),
+    ),
+  ];
+  const wrong = stations.find((station) => !/^[A-Z\d]{3,4}$/.test(station));
+  if (wrong || stations.length === 0)
+    throw new Error(`--stations takes ICAO codes, such as KORD,EGLL, not "${wrong ?? ''}"`);
+  const [from, to] = [parseDate('from', values.from), parseDate('to', values.to)];
+  if (from > to) throw new Error('--from is after --to');
+  if (from < FIRST_SCORED)
+    throw new Error(`--from is before ${FIRST_SCORED}, when the archive of forecasts begins`);
+  if (to >= new Date().toISOString().slice(0, 10)) throw new Error('--to must be a day that is over');
+  return { stations, from, to };
+}
+
 /**
  * Throws an error with one clear line for anything that it cannot use.
  * @param {string[]} args
  * @param {string} cwd
- * @returns {{ command: 'help' | 'version' | 'serve' | 'worker' } | { command: 'local', options: LocalOptions }}
+ * @returns {{ command: 'help' | 'version' | 'serve' | 'worker' } | { command: 'local', options: LocalOptions }
+ *   | { command: 'score', options: ReturnType<typeof parseScore> }}
  */
 export function parseCommand(args, cwd) {
   const { values, positionals } = parseArgs({
@@ -81,23 +131,28 @@ export function parseCommand(args, cwd) {
       offline: { type: 'boolean' },
       replay: { type: 'string', multiple: true },
       now: { type: 'string' },
+      stations: { type: 'string', multiple: true },
+      from: { type: 'string' },
+      to: { type: 'string' },
     },
   });
   if (values.help) return { command: 'help' };
   if (values.version) return { command: 'version' };
 
   const [command, extra] = positionals;
-  if (command !== 'local' && command !== 'serve' && command !== 'worker')
-    throw new Error('Give a command, local, serve or worker; see --help');
+  if (command !== 'local' && command !== 'serve' && command !== 'worker' && command !== 'score')
+    throw new Error('Give a command, local, serve, worker or score; see --help');
   if (extra !== undefined) throw new Error(`Unexpected argument "${extra}"; see --help`);
-  if (command !== 'local') {
-    const [option] = Object.keys(values);
-    if (option)
-      throw new Error(
-        `--${option} is an option of local; ${command} takes its settings from the environment`,
-      );
-    return { command };
+  const stray = Object.keys(values).find((name) => !OPTIONS[command].some((own) => own === name));
+  if (stray) {
+    const owner = OPTIONS.score.includes(stray) ? 'score' : 'local';
+    const hint = OPTIONS[command].length
+      ? 'see --help'
+      : `${command} takes its settings from the environment`;
+    throw new Error(`--${stray} is an option of ${owner}; ${hint}`);
   }
+  if (command === 'score') return { command, options: parseScore(values) };
+  if (command !== 'local') return { command };
 
   const { port = '4310', data = '.data', offline = false, replay = [], now } = values;
   if (!/^\d+$/.test(port) || Number(port) > 65_535)

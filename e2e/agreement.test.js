@@ -182,9 +182,10 @@ test('every offered statement holds, and every hazard is required', () => {
     assert.equal(home.offers.storm.statements.filter(({ statement }) => statement.leads).length, 1);
   });
   // The seeds never give these. They have constructed weather in wordings.test.js.
+  const ONLY_WHEN_BLENDED = /^(heat|cold|bitterCold|icyRoads)Possible/;
   const ids = new Set(Object.values(KINDS).flatMap(({ statements }) => Object.keys(statements)));
   assert.deepEqual(
-    [...ids].filter((id) => !seen.has(id)),
+    [...ids].filter((id) => !seen.has(id) && !ONLY_WHEN_BLENDED.test(id)),
     [
       'drizzleNow',
       'brightThenWet',

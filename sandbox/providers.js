@@ -8,6 +8,7 @@ import { radarReply } from './radar/provider.js';
 import { sampleRadar } from './radar/sample.js';
 import { sampleWarnings } from './warnings/standIn.js';
 import { sampleAirQuality, sampleForecast, sampleSearch } from './weather/sample.js';
+import { sampleModels } from './weather/otherModels.js';
 
 /** @typedef {{ status?: number, body: string | Buffer, headers?: Record<string, string> }} Reply */
 /** @typedef {{ provider: string, origin: string, path: string, query: URLSearchParams, body: string, userAgent?: string }} Call */
@@ -41,6 +42,7 @@ function sampleReply(call, now) {
     return { body: JSON.stringify({ WebServiceError: [{ Message: 'No sample monitors' }] }) };
   if (provider === 'air-quality') return perPoint(query, (point) => sampleAirQuality(point, now));
   if (provider === 'forecast') return perPoint(query, (point) => sampleForecast(point, query, now));
+  if (provider === 'models') return perPoint(query, (point) => sampleModels(point, query, now));
   return { status: 404, body: '{}' };
 }
 
@@ -54,7 +56,8 @@ export async function startProviders({ clock, answer }) {
     try {
       const url = new URL(request.url ?? '/', 'http://127.0.0.1');
       const call = {
-        provider: url.pathname.split('/')[1],
+        // The second request goes to the forecast's address, but is answered and replayed on its own.
+        provider: url.searchParams.get('models')?.includes(',') ? 'models' : url.pathname.split('/')[1],
         origin: `http://127.0.0.1:${request.socket.localPort}`,
         path: url.pathname,
         query: url.searchParams,

@@ -11,6 +11,7 @@ import { loadRadarEvent } from './radar/event.js';
 import { radarReply } from './radar/provider.js';
 import { readWarningFeed } from './warnings/replay.js';
 import { pointReply } from './warnings/standIn.js';
+import { sampleModels } from './weather/otherModels.js';
 import { sampleForecast } from './weather/sample.js';
 
 /** An error reply names no place, and still has to be asked for one. */
@@ -69,7 +70,7 @@ export function loadReplays(options) {
   );
   const radarFolder = options.find(({ provider }) => provider === 'radar')?.file;
   const radar = radarFolder ? loadRadarEvent(radarFolder) : null;
-  const forecastFile = files.get('forecast');
+  const forecastFile = files.get('forecast') ?? files.get('models');
   const forecast = forecastFile && readForecast(forecastFile);
   const feedFile = files.get('nws') ?? files.get('eccc');
   const feed = feedFile && readWarningFeed(parseOrNull(feedFile.body));
@@ -79,6 +80,25 @@ export function loadReplays(options) {
   const cells = new Set(forecast && [cellOf(forecast.place).key]);
   const isReplayed = (/** @type {Point} */ point) => cells.has(cellOf(point).key);
   let zone = feed?.zone;
+
+  /**
+   * A replayed forecast is never blended with sample models.
+   * @param {Call} call
+   * @param {{ status: number | null, body: Buffer } | undefined} file
+   * @param {number} now
+   * @returns {Reply | undefined}
+   */
+  function forecastReply({ provider, query }, file, now) {
+    const points = pointsOf(query);
+    if (!points.some(isReplayed)) return undefined;
+    const status = file?.status ?? 200;
+    if (file && (points.length === 1 || status !== 200)) return { status, body: file.body };
+    const sampleOf = provider === 'models' ? sampleModels : sampleForecast;
+    return perPoint(query, (point) => {
+      if (isReplayed(point) && file) return parseOrNull(file.body);
+      return isReplayed(point) && files.has('forecast') ? {} : sampleOf(point, query, now);
+    });
+  }
 
   return {
     place,
@@ -102,7 +122,7 @@ export function loadReplays(options) {
       else files.delete(provider);
       if (reply) named.add(provider);
       const json = reply && parseOrNull(reply.body);
-      if (reply && provider === 'forecast') {
+      if (reply && (provider === 'forecast' || provider === 'models')) {
         const { data: own } = placeSchema.safeParse(json);
         for (const each of [place, own && { lat: own.latitude, lon: own.longitude }])
           if (each) cells.add(cellOf(each).key);
@@ -119,16 +139,11 @@ export function loadReplays(options) {
       const isAboutPoint = provider === 'nws' && call.path.includes('/points/');
       if (isAboutPoint && !files.has('nws-points')) return pointReply(call, zone);
       const file = files.get(isAboutPoint ? 'nws-points' : provider);
+      if (provider === 'forecast' || provider === 'models') return forecastReply(call, file, now);
       if (!file) return undefined;
       const reply = { status: file.status ?? 200, body: file.body };
-      if (provider !== 'forecast' && provider !== 'air-quality') return reply;
-      const isFromFile = (/** @type {Point} */ point) => provider !== 'forecast' || isReplayed(point);
-      const points = pointsOf(query);
-      if (!points.some(isFromFile)) return undefined;
-      if (points.length === 1 || reply.status !== 200) return reply;
-      return perPoint(query, (point) =>
-        isFromFile(point) ? parseOrNull(file.body) : sampleForecast(point, query, now),
-      );
+      const isForMany = provider === 'air-quality' && reply.status === 200 && pointsOf(query).length > 1;
+      return isForMany ? perPoint(query, () => parseOrNull(file.body)) : reply;
     },
   };
 }

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { billFor } from '../e2e/support/billing.js';
+import { eventually } from '../e2e/support/eventually.js';
 import { modelChoosing } from '../e2e/support/model.js';
 import { savePlan } from '../e2e/support/plans.js';
 import { GALE, startPushServer } from '../e2e/support/pushes.js';
@@ -77,7 +78,9 @@ test("joining someone's cell again and again costs them nothing, and a failed ca
   }
   server.standIn.set('forecast', { status: 500 });
   await server.pass(20 * MINUTE);
-  assert.deepEqual([await counted(server), server.pushes().length], [before, 4]);
+  await eventually(async () =>
+    assert.deepEqual([await counted(server), server.pushes().length], [before, 4]),
+  );
 });
 
 test("changing the note and the time each minute uses a few of the model's calls, not everybody's", async (t) => {

@@ -1,6 +1,8 @@
 import { forecastReplySchema } from '../../server/providers/forecastReply.js';
+import { readOtherModels, temperaturesSchema } from '../../server/providers/otherModels.js';
 import { toSnapshot } from '../../server/providers/toSnapshot.js';
 import { zoneAround } from '../../server/zones.js';
+import { blended } from '../../src/services/weather/blend/blend.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { DAY, floorTo, HOUR, MINUTE, offsetAt, SLOT } from '../../src/services/weather/time.js';
 
@@ -142,3 +144,47 @@ export const wet = (precipitation, weather_code = 61) => ({
   weather_code,
   precipitation_probability: 90,
 });
+
+/**
+ * A constructed reply to the second request. `models` gives each of Open-Meteo's models an `hourly` option, of which
+ * only the temperature counts.
+ */
+export function constructedModels(models, options = {}) {
+  const replies = Object.entries(models).map(([model, hourly]) => [
+    model,
+    constructedReply({ ...options, hourly }),
+  ]);
+  const [[, { latitude, longitude, utc_offset_seconds, timezone, hourly }]] = replies;
+  const columns = replies.map(([model, reply]) => [`temperature_2m_${model}`, reply.hourly.temperature_2m]);
+  return {
+    latitude,
+    longitude,
+    utc_offset_seconds,
+    timezone,
+    hourly: { time: hourly.time, ...Object.fromEntries(columns) },
+  };
+}
+
+/** The three models, each so many degrees from an `hourly` option. */
+export function modelsBeside(hourly, ...differences) {
+  const ids = ['ecmwf_ifs025', 'ecmwf_aifs025_single', 'icon_seamless'];
+  const moved = (degrees) => (stamp) => ({ temperature_2m: (hourly(stamp).temperature_2m ?? 15) + degrees });
+  return Object.fromEntries(ids.map((id, index) => [id, moved(differences[index] ?? differences[0])]));
+}
+
+/** The outlook of a constructed reply, blended with constructed models. */
+export function blendedOutlook(options, models) {
+  const others = readOtherModels(temperaturesSchema.parse(constructedModels(models, options)));
+  const snapshot = blended(constructedSnapshot(options), others);
+  return outlookOf(snapshot, snapshot.fetchedAt);
+}
+
+/** Days with their low at 05:00 and their high at 15:00, each given by the day's number. */
+export const eachDay = (lowAndHighOf) =>
+  temperatures(
+    Object.fromEntries(
+      Array.from({ length: 18 }, (_, index) => index - 1).flatMap((day) =>
+        lowAndHighOf(day).map((degrees, end) => [day * 24 + (end ? 15 : 5), degrees]),
+      ),
+    ),
+  );

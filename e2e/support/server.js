@@ -61,7 +61,9 @@ async function startStandIn(clock) {
     clock,
     async answer(call) {
       calls.push(call);
-      const answer = answers.get(call.provider);
+      // A forecast that a test has constructed is not blended with the sample models.
+      const isUnblended = call.provider === 'models' && answers.get('forecast');
+      const answer = answers.get(call.provider) ?? (isUnblended ? { status: 404 } : undefined);
       const reply = await (typeof answer === 'function' ? answer(call) : answer);
       // A reply for one place serves each place of a batch.
       if (reply?.body?.latitude !== undefined) return { ...reply, ...perPoint(call.query, () => reply.body) };

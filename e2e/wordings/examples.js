@@ -7,10 +7,12 @@ import { KINDS } from '../../src/services/weather/statements/kinds.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
 import { addDays, formatClock, localDate, weekday } from '../../src/services/weather/time.js';
 import {
+  blendedOutlook,
   constructedOutlook,
   constructedSnapshot,
   during,
   layers,
+  modelsBeside,
   stamps,
   temperatures,
   wet,
@@ -30,11 +32,18 @@ const unknown =
   (...names) =>
   () =>
     Object.fromEntries(names.map((name) => [name, null]));
+/** The other models differ by so many degrees, which takes the local one's hazard away. */
+const milderThan = (hourly, degrees) =>
+  blendedOutlook({ now: at('07:00'), hourly }, modelsBeside(hourly, degrees));
 const FREEZING = temperatures({ 0: -1 });
 const thisQuarter = (mm) => (minutes) => (minutes === 0 ? mm : 0);
 
 /** What the eval's forecasts lack. Each is read on Tuesday at 07:00 unless it says otherwise, with a ride at 17:00. */
 const RARE = [
+  milderThan(temperatures({ 7: 25, 21: 36.5, 24: 25 }), -8),
+  milderThan(temperatures({ 7: 25, 17: 35.5, 20: 25 }), -11),
+  milderThan(temperatures({ 7: -5, 17: -19.2, 19: -19.2, 23: -5 }), 11),
+  milderThan(layers(temperatures({ 7: 6, 19: 3, 21: -1, 30: -1, 34: 6 }), during(17, 19, wet(1))), 6),
   warned({}),
   warned({ name: 'Wind Advisory', level: 'advisory', severity: 2 }),
   morning(during(6, 12, sky(3))),
@@ -84,7 +93,7 @@ const RARE = [
 
 function* offersOf(outlook) {
   const today = localDate(outlook.now, outlook.zone);
-  const plans = ['ride', 'garden'].map((activity) => ({ ...RIDE, date: today, activity }));
+  const plans = ['ride', 'garden', 'ski'].map((activity) => ({ ...RIDE, date: today, activity }));
   for (const plan of plans) yield offerOf('briefing', outlook, { plans: [plan] });
   for (const kind of ['storm', 'weekly', 'morning', 'evening']) yield offerOf(kind, outlook);
   for (const days of [0, 1, 2]) yield offerOf('day', outlook, { date: addDays(today, days) });

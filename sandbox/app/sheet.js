@@ -21,7 +21,7 @@ export function showSheet(title, text, choices) {
   }
 
   add('h2', title, 'margin:0;font-size:1.25rem');
-  add('p', text, 'margin:8px 0 16px;color:#444');
+  add('p', text, 'margin:8px 0 16px;color:#444;white-space:pre-line');
   choices.forEach((choice, index) => {
     const colours = index === 0 ? 'background:#0a58ca;color:#fff' : 'background:#fff;color:#0a58ca';
     const style = `width:100%;min-height:48px;margin-top:8px;border:0;border-radius:12px;font:inherit;font-weight:600;${colours}`;

@@ -17,6 +17,7 @@ import { callForScreen } from '../paidCalls.js';
 import { createForecastProvider } from '../providers/forecast.js';
 import { zoneAround } from '../zones.js';
 import { createAir } from './air.js';
+import { createBlending } from './blending.js';
 import { createForecastCache } from './cache.js';
 import { cellAt, cellOf } from './cells.js';
 import { pack, unpack } from './packing.js';
@@ -62,13 +63,14 @@ export function createForecasts(context, { settings, openMeteo, spend, callForJo
       : callForJob((cell) => usersOf?.(cell.key) ?? [], { ...calls, call: (cell) => call(cell, 'job') });
 
   const air = createAir(context, { settings, openMeteo, callEach });
+  const withBlend = createBlending(context, { settings, openMeteo, callEach });
   const brief = createForecastCache(context, {
     ...{ name: 'brief', sourceAt },
-    fetchAll: (cells, need) => callEach(need, { items: cells, price: 1, call: provider.brief }),
+    fetchAll: withBlend((cells, need) => callEach(need, { items: cells, price: 1, call: provider.brief })),
   });
   const full = createForecastCache(context, {
     ...{ name: 'full', sourceAt },
-    fetchAll: createWholeForecast(context, { settings, provider, air, callEach }),
+    fetchAll: withBlend(createWholeForecast(context, { settings, provider, air, callEach })),
   });
 
   /**

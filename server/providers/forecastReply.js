@@ -52,7 +52,7 @@ const perVariable = (schemaOf) =>
 /** A label carries no offset: read as UTC, it is the wall clock. @param {string} text */
 const wallTime = (text) => Date.parse(`${text}Z`);
 
-const label = z.iso.datetime({ local: true }).transform(wallTime).pipe(z.number());
+export const label = z.iso.datetime({ local: true }).transform(wallTime).pipe(z.number());
 const columns = perVariable(() => z.array(z.number().nullable()));
 const sunTimes = z.array(label.nullable().catch(null)).nullish();
 
@@ -88,12 +88,14 @@ export function plausible(variable, value) {
   return typeof value === 'number' && value >= min && value <= max ? value : null;
 }
 
-/** One offset labels a whole reply, even past a clock change. @param {ForecastReply} reply @param {number} wall */
+/** @typedef {Pick<ForecastReply, 'utc_offset_seconds'>} Offset */
+
+/** One offset labels a whole reply, even past a clock change. @param {Offset} reply @param {number} wall */
 export const instantOf = (reply, wall) => wall - reply.utc_offset_seconds * 1000;
 
 /**
  * Hourly values lie on whole UTC hours, but where the offset has a part hour their labels leave it out.
- * @param {ForecastReply} reply @param {number} wall
+ * @param {Offset} reply @param {number} wall
  */
 export function hourlyInstantOf(reply, wall) {
   const instant = instantOf(reply, wall);

@@ -1,49 +1,26 @@
 /** @import { ReactNode } from 'react' */
-/** @import { Reading } from '../services/contract/fields.js' */
 /** @import { Day } from '../services/weather/outlook/days.js' */
 /** @import { WeatherView } from '../services/weather/types.js' */
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { dayFigures, dayName, hiddenDangers, shortDayName } from '../services/weather/dayWords.js';
 import { chanceText, sentence, spokenTemp } from '../services/weather/periodWords.js';
 import { formatDate } from '../services/weather/time.js';
 import { formatTemp } from '../services/weather/units.js';
-import { ACROSS, Marker } from './ScaleBar';
+import { RangeBar } from './ScaleBar';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { colors, temperatureColor } from './theme';
+import { colors } from './theme';
 import { useFontScale } from './typeface';
 import { WeatherIcon } from './WeatherIcon';
 
 /** The width that one line of a day needs at the usual text size. */
 const ONE_LINE = 315;
 
-/** @typedef {{ low: number, high: number } | null} SharedSpan */
-
-/** @param {{ day: Day, span: SharedSpan, current: Reading }} props */
-function RangeBar({ day: { low, high }, span, current }) {
-  if (!span || low === null || high === null) return <View style={styles.track} />;
-  const share = (/** @type {number} */ degrees) => degrees / (span.high - span.low || 1);
-  return (
-    <View style={styles.track}>
-      <LinearGradient
-        colors={[temperatureColor(low), temperatureColor((low + high) / 2), temperatureColor(high)]}
-        {...ACROSS}
-        style={[
-          styles.range,
-          { left: `${100 * share(low - span.low)}%`, width: `${100 * share(high - low)}%` },
-        ]}
-      />
-      {current !== null && <Marker position={share(Math.min(Math.max(current, low), high) - span.low)} />}
-    </View>
-  );
-}
-
 /**
  * One day of a list. It is the same on every screen, so that no two can disagree.
  * @param {object} props
  * @param {Day} props.day
- * @param {SharedSpan} props.span The temperatures that the bars of the list share.
+ * @param {import('./ScaleBar').SharedSpan} props.span The temperatures that the bars of the list share.
  * @param {WeatherView} props.view
  * @param {() => void} props.onPress
  * @param {boolean} [props.hasLineAbove]
@@ -86,7 +63,12 @@ export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpok
                 <Text tone="muted" style={[styles.figure, !isStacked && { width: 38 * scale }]}>
                   {formatTemp(day.low, preferences)}
                 </Text>
-                <RangeBar day={day} span={span} current={isToday ? outlook.present.temp : null} />
+                <RangeBar
+                  low={day.low}
+                  high={day.high}
+                  span={span}
+                  current={isToday ? outlook.present.temp : null}
+                />
                 <Text style={[styles.figure, !isStacked && { width: 38 * scale }]}>
                   {formatTemp(day.high, preferences)}
                 </Text>
@@ -118,6 +100,4 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: 'wrap' },
   lineBreak: { width: '100%' },
   figure: { textAlign: 'right' },
-  track: { flex: 1, height: 6, marginLeft: 4, borderRadius: 3, backgroundColor: colors.track },
-  range: { position: 'absolute', minWidth: 6, height: 6, borderRadius: 3 },
 });

@@ -8,10 +8,10 @@ import { useGoBack } from './routes';
 
 /**
  * The frame of a screen about the selected place. It names the place, and says when its weather is old or missing.
- * @param {{ weather: Weather, title: string, sky?: Gradient, actions?: ReactNode, children: ReactNode }} props
+ * @param {{ weather: Weather, title: string, sky?: Gradient, actions?: ReactNode, ahead?: string, children: ReactNode }} props
  */
-export function PlaceScreen({ weather, title, sky = weather.sky, actions, children }) {
-  const subtitle = [...new Set([weather.name, ...weather.notes])].filter(Boolean).join(' · ');
+export function PlaceScreen({ weather, title, sky = weather.sky, actions, ahead, children }) {
+  const subtitle = [...new Set([weather.name, ahead, ...weather.notes])].filter(Boolean).join(' · ');
   return (
     <Screen sky={sky}>
       <Header title={title} subtitle={subtitle} onBack={useGoBack()}>

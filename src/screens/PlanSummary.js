@@ -1,18 +1,28 @@
 /** @import { ComingPlan } from '../services/plans/usePlans' */
 /** @import { useVerdict } from '../services/plans/useVerdict' */
+import { useMemo } from 'react';
 import { PlanHeading } from '../components/PlanHeading';
 import { Text } from '../components/Text';
 import { usePhoneOffset } from '../services/account/settings';
+import { useChange } from '../services/forecast/useSeen';
+import { lookOfWindow } from '../services/weather/looks.js';
 import { titleOf } from '../services/weather/plans/activities.js';
+import { describeNearLimit } from '../services/weather/plans/nearLimit.js';
 import { formatPlanWindow, formatWeekdays, reasonOf } from '../services/weather/plans/words.js';
 import { localTimeMark } from '../services/weather/spanWords.js';
 import { formatMoment } from '../services/weather/time.js';
 
 /**
  * A plan with its verdict and the reason, as Home, Plans and the form all show it.
- * @param {ComingPlan & { verdict: ReturnType<typeof useVerdict> }} props
+ * @param {ComingPlan & { verdict: ReturnType<typeof useVerdict>, isDraft?: boolean }} props
  */
-export function PlanSummary({ plan, place, window, verdict: { judged, reader, oldSince, hasFailed } }) {
+export function PlanSummary({
+  plan,
+  place,
+  window,
+  verdict: { judged, view, reader, oldSince, hasFailed },
+  isDraft = false,
+}) {
   const { now, zone, hour12 } = reader;
   const mark = localTimeMark(zone, { now, ownOffset: usePhoneOffset() });
   const isMoved = plan.moves.some(({ instead }) => instead === window.instead);
@@ -25,6 +35,15 @@ export function PlanSummary({ plan, place, window, verdict: { judged, reader, ol
   const waiting = hasFailed
     ? 'There is no forecast for this place on the phone yet.'
     : 'Checking the forecast…';
+  const outlook = isDraft ? null : view?.outlook;
+  const looks = useMemo(
+    () => (outlook && judged ? [lookOfWindow(outlook, judged.window)] : []),
+    [outlook, judged],
+  );
+  const remarks = [
+    useChange(place, looks, view),
+    judged && view && !judged.isEarly && describeNearLimit(view.outlook, judged, reader),
+  ].filter(Boolean);
   const notes = [
     judged?.isEarly && level !== 'tooEarly' && 'Early outlook, so this may well change',
     oldSince && `Forecast from ${formatMoment(oldSince, now, zone, hour12)}`,
@@ -39,6 +58,11 @@ export function PlanSummary({ plan, place, window, verdict: { judged, reader, ol
         level={level}
       />
       {!plan.isPaused && <Text variant="small">{judged ? reasonOf(judged.verdict, reader) : waiting}</Text>}
+      {remarks.length > 0 && (
+        <Text variant="caption" tone="muted" testID="remarks">
+          {remarks.join(' ')}
+        </Text>
+      )}
       {notes.length > 0 && (
         <Text variant="caption" tone="muted">
           {notes.join(' · ')}

@@ -22,6 +22,7 @@ export const keys = {
   inbox: ['inbox'],
   forecast: (/** @type {Place} */ place) => ['place', pointId(place), 'forecast'],
   radar: (/** @type {Place} */ place) => ['place', pointId(place), 'radar'],
+  seen: (/** @type {Place} */ place) => ['place', pointId(place), 'seen'],
   insight: (/** @type {Place} */ place, /** @type {string} */ kind) => ['place', pointId(place), kind],
   /** These are kept only in memory, because each new date would leave one more in the store. */
   dayNote: (/** @type {Place} */ place, /** @type {string} */ date) => [

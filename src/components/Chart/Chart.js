@@ -46,13 +46,14 @@ function describe(hours, reader) {
 
 /**
  * Temperature as a line and precipitation as bars, with the nights shaded. A finger on it reads out that hour.
- * @param {{ title: string, hours: HourView[], view: WeatherView, marked?: { start: number, end: number } }} props `marked` is framed.
+ * @param {{ title: string, hours: HourView[], view: WeatherView, marked?: { start: number, end: number },
+ *   band?: (hour: HourView) => number }} props `marked` is framed, and `band` gives the likely range to each side.
  */
-export function Chart({ title, hours, view, marked }) {
+export function Chart({ title, hours, view, marked, band }) {
   const { outlook, preferences } = view;
   const width = Math.min(useWindowDimensions().width, space.maxWidth) - 2 * (space.gutter + CHART_PADDING);
   const reader = useMemo(() => readerOf({ outlook, preferences }), [outlook, preferences]);
-  const layout = useMemo(() => layOut(outlook, hours, width), [outlook, hours, width]);
+  const layout = useMemo(() => layOut(outlook, hours, width, band), [outlook, hours, width, band]);
   // An hour is remembered by its end, which stays the same while it passes.
   const [touchedEnd, setTouchedEnd] = useState(/** @type {number | null} */ (null));
   const touched = layout.points.find(({ hour }) => hour.end === touchedEnd);
@@ -68,7 +69,7 @@ export function Chart({ title, hours, view, marked }) {
         testID="readout"
         style={styles.readout}
       >
-        {touched ? readoutOf(touched.hour, reader) : title}
+        {touched ? readoutOf(touched.hour, reader) : `${title}${band ? ', with its likely range' : ''}`}
       </Text>
       <View
         accessible

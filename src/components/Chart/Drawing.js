@@ -23,6 +23,16 @@ const BOLT = 'l-5 8h4l-2 6 7-9h-4l2-5z';
  */
 const pathOf = (points) => `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y?.toFixed(1)}`).join('L')}l0 0`;
 
+/**
+ * Along the top of a line's band, and back along its bottom.
+ * @param {{ x: number, y: number | null, reach: number }[]} points
+ */
+const outlineOf = (points) =>
+  pathOf([
+    ...points.map(({ x, y, reach }) => ({ x, y: Number(y) - reach })),
+    ...points.map(({ x, y, reach }) => ({ x, y: Number(y) + reach })).reverse(),
+  ]);
+
 export const Drawing = memo(
   /** @param {{ layout: ReturnType<typeof layOut>, width: number, reader: Reader }} props */
   function Drawing({ layout, width, reader }) {
@@ -69,6 +79,11 @@ export const Drawing = memo(
             strokeWidth={0.75}
           />
         ))}
+        {lines
+          .filter((points) => points.some(({ reach }) => reach))
+          .map((points) => (
+            <Path key={points[0].x} testID="band" d={outlineOf(points)} fill={colors.sun} opacity={0.2} />
+          ))}
         {lines.map((points) => (
           <Path
             key={points[0].x}

@@ -53,16 +53,22 @@ function barOf({ start, end, rain, snow, condition }, xOf) {
  * @param {Outlook} outlook
  * @param {HourView[]} hours At least one.
  * @param {number} width
+ * @param {(hour: HourView) => number} [marginOf] How far the band around the line reaches to each side.
  */
-export function layOut(outlook, hours, width) {
+export function layOut(outlook, hours, width, marginOf = () => 0) {
   const [from, to] = [floorTo(hours[0].start, HOUR), hours[hours.length - 1].end];
   const perMs = (width - 2 * MARGIN) / (to - from);
   const xOf = (/** @type {number} */ time) => MARGIN + (time - from) * perMs;
-  const { yOf, freezingY } = temperatureScale(hours.flatMap(({ temp }) => temp ?? []));
+  const { yOf, freezingY } = temperatureScale(
+    hours.flatMap((hour) =>
+      hour.temp === null ? [] : [hour.temp - marginOf(hour), hour.temp + marginOf(hour)],
+    ),
+  );
   const points = hours.map((hour) => ({
     hour,
     x: xOf(hour.start),
     y: hour.temp === null ? null : yOf(hour.temp),
+    reach: yOf(0) - yOf(marginOf(hour)),
   }));
   const every = [1, 2, 3, 4, 6].find((count) => count * HOUR * perMs >= LABEL_WIDTH) ?? 12;
 

@@ -69,6 +69,7 @@ export function Day(props) {
       title={day ? `${isNarrow ? shortDayName(name) : name} ${formatDate(date, 'short')}` : 'Day'}
       sky={day && skyGradient(groupOf(day.condition), day.isDay, day.isDay ? 'day' : 'night')}
       actions={day && actions}
+      ahead={day && day.daysAhead > 1 ? `in ${day.daysAhead} days` : undefined}
     >
       <ScreenScroll>
         {view && day ? (

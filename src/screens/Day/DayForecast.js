@@ -1,30 +1,39 @@
 /** @import { DayDetail } from '../../services/weather/outlook/dayDetail.js' */
 /** @import { PlaceView } from '../useWeather' */
+import Share from 'lucide-react-native/icons/share';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chart, CHART_PADDING } from '../../components/Chart/Chart';
 import { HourRow } from '../../components/HourRow';
 import { Text } from '../../components/Text';
 import { TextCard } from '../../components/TextCard';
 import { WeatherIcon } from '../../components/WeatherIcon';
+import { share } from '../../services/device/share';
 import { useText } from '../../services/forecast/useText';
+import { bandOf, describeRanges } from '../../services/weather/blend/sureness.js';
 import { describeDay } from '../../services/weather/dayWords.js';
-import { WEEK } from '../../services/weather/outlook/dayDetail.js';
 import { withSunEvents } from '../../services/weather/outlook/hourList.js';
 import { hoursOfDate } from '../../services/weather/outlook/hours.js';
 import { spokenTemp } from '../../services/weather/periodWords.js';
 import { readerOf } from '../../services/weather/reader.js';
+import { dayToShare } from '../../services/weather/shareText.js';
 import { formatTemp } from '../../services/weather/units.js';
 import { useMakePlan } from '../routes';
 import { DayTiles } from './DayTiles';
+import { Models } from './Models';
+import { WhatChanged } from './WhatChanged';
 
 /** @typedef {{ day: DayDetail, view: PlaceView }} Props */
 
 /** @param {Props} props */
 function Top({ day, view }) {
   const { preferences } = view;
-  const isToday = day.daysAhead === 0;
+  const notes = [
+    describeRanges(view.outlook, day, preferences),
+    day.daysAhead === 0 && 'Sky, rain and wind are for the rest of today',
+  ].flatMap((note) => note || []);
   return (
     <View style={styles.top} testID="top">
       <View style={styles.row}>
@@ -41,14 +50,21 @@ function Top({ day, view }) {
         </Text>
         <WeatherIcon condition={day.condition} isDay={day.isDay} size={64} />
       </View>
-      <Text variant="heading">{describeDay(day, readerOf(view))}</Text>
-      {(isToday || day.daysAhead >= WEEK) && (
-        <Text variant="small" tone="muted">
-          {isToday
-            ? 'Sky, rain and wind are for the rest of today'
-            : `${day.daysAhead} days ahead, so this is less certain`}
-        </Text>
-      )}
+      <View style={styles.told}>
+        <View style={styles.words}>
+          <Text variant="heading">{describeDay(day, readerOf(view))}</Text>
+          {notes.map((note) => (
+            <Text key={note} variant="small" tone="muted">
+              {note}
+            </Text>
+          ))}
+        </View>
+        <IconButton
+          icon={Share}
+          label="Share this day"
+          onPress={() => share(dayToShare(day, view.place.name, view))}
+        />
+      </View>
     </View>
   );
 }
@@ -80,6 +96,7 @@ const Hours = memo(
 /** @param {Props} props */
 export function DayForecast({ day, view }) {
   const hours = useMemo(() => hoursOfDate(view.outlook, day.date), [view.outlook, day.date]);
+  const band = useMemo(() => bandOf(view.outlook, day), [view.outlook, day]);
   const hasHours = hours.some(({ temp, condition }) => temp !== null || condition !== null);
   return (
     <>
@@ -87,9 +104,11 @@ export function DayForecast({ day, view }) {
       <Note key={day.date} day={day} view={view} />
       {hasHours && (
         <Card style={styles.chart}>
-          <Chart title="Through the day" hours={hours} view={view} />
+          <Chart title="Through the day" hours={hours} view={view} band={band} />
         </Card>
       )}
+      <Models day={day} view={view} />
+      <WhatChanged day={day} view={view} />
       <DayTiles day={day} reader={readerOf(view)} />
       {hasHours && <Hours hours={hours} view={view} />}
       {!hasHours && (
@@ -104,6 +123,8 @@ export function DayForecast({ day, view }) {
 const styles = StyleSheet.create({
   top: { gap: 2, paddingHorizontal: 8, paddingBottom: 4 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  told: { flexDirection: 'row', alignItems: 'flex-end', marginRight: -8 },
+  words: { flex: 1, gap: 2 },
   low: { fontWeight: '300', letterSpacing: 0 },
   chart: { padding: CHART_PADDING, paddingBottom: 8 },
   hours: { paddingVertical: 0, paddingBottom: 4, overflow: 'hidden' },

@@ -1,17 +1,31 @@
-/** @import { WeatherView } from '../../services/weather/types.js' */
+/** @import { PlaceView } from '../useWeather' */
 import Calendar from 'lucide-react-native/icons/calendar';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, CardTitle } from '../../components/Card';
 import { DayRow } from '../../components/DayRow';
 import { Text } from '../../components/Text';
+import { useSeen } from '../../services/forecast/useSeen';
+import { lookOfDay } from '../../services/weather/looks.js';
 import { daysOf } from '../../services/weather/outlook/days.js';
 import { temperatureSpan } from '../../services/weather/scales.js';
 import { useNavigator } from '../routes';
 
-/** @param {WeatherView} view */
+/**
+ * It stands apart, so that the rows are not drawn again when it has stored them.
+ * @param {{ days: ReturnType<typeof daysOf>, view: PlaceView }} props
+ */
+function RememberDays({ days, view: { outlook, place } }) {
+  const looks = useMemo(() => days.map((day) => lookOfDay(outlook, day)), [outlook, days]);
+  useSeen(place, looks, outlook.now);
+  return null;
+}
+
+/** @param {PlaceView} view */
 export function Days(view) {
   const navigation = useNavigator();
-  const days = daysOf(view.outlook);
+  const days = useMemo(() => daysOf(view.outlook), [view.outlook]);
+  const isDrawn = useDeferredValue(true, false);
   const span = temperatureSpan(days);
   return (
     <Card style={styles.card} testID="days">
@@ -33,6 +47,7 @@ export function Days(view) {
           ))}
         </View>
       )}
+      {isDrawn && <RememberDays days={days} view={view} />}
     </Card>
   );
 }

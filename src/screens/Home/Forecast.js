@@ -1,4 +1,3 @@
-/** @import { WeatherView } from '../../services/weather/types.js' */
 /** @import { PlaceView } from '../useWeather' */
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { memo, useDeferredValue, useMemo } from 'react';
@@ -23,7 +22,7 @@ import { RainLine } from './RainLine';
 import { StormLine } from './StormLine';
 
 const BelowTheFold = memo(
-  /** @param {{ view: WeatherView }} props */
+  /** @param {{ view: PlaceView }} props */
   function BelowTheFold({ view }) {
     return (
       <>
@@ -39,7 +38,7 @@ export function Forecast({ view, notes, onRefresh }) {
   const { outlook, preferences, place } = view;
   const weather = useMemo(() => ({ outlook, preferences }), [outlook, preferences]);
   // On a change of place, the top of the screen does not wait for the rest.
-  const deferred = useDeferredValue(weather);
+  const deferred = useDeferredValue(view);
 
   const risk = useMemo(() => stormRisk(outlook), [outlook]);
   const line = useMemo(() => rainLine(outlook, preferences.hour12), [outlook, preferences]);

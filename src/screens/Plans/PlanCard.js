@@ -4,6 +4,7 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
+import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,11 +15,13 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { Toggle } from '../../components/Toggle';
+import { share } from '../../services/device/share';
 import { movePlan, removePlan, savePlan } from '../../services/plans/changes';
 import { useVerdict } from '../../services/plans/useVerdict';
 import { hoursBetween } from '../../services/weather/outlook/hours.js';
 import { titleOf } from '../../services/weather/plans/activities.js';
 import { movedTo } from '../../services/weather/plans/windows.js';
+import { planToShare } from '../../services/weather/shareText.js';
 import { formatMoment, HOUR } from '../../services/weather/time.js';
 import { PlanSummary } from '../PlanSummary';
 import { useNavigator } from '../routes';
@@ -83,6 +86,14 @@ export function PlanCard({ isOpen, onToggle, ...coming }) {
               Tell me if it changes
             </Text>
           </View>
+          {judged && view && (
+            <IconButton
+              icon={Share}
+              size={19}
+              label={`Share ${title}`}
+              onPress={() => share(planToShare(judged, { title, placeName: place.name }, view))}
+            />
+          )}
           <IconButton
             icon={Pencil}
             size={19}
@@ -120,6 +131,6 @@ const styles = StyleSheet.create({
     marginBottom: -8,
     marginRight: -8,
   },
-  notify: { flexGrow: 1, flexShrink: 1, flexBasis: 130, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  notify: { flexGrow: 1, flexShrink: 1, flexBasis: 140, flexDirection: 'row', alignItems: 'center', gap: 8 },
   shrink: { flexShrink: 1 },
 });

@@ -139,6 +139,7 @@ function Form({ initial, places, others, exists }) {
               place={place}
               window={window}
               verdict={verdict}
+              isDraft
             />
             {judged && (
               <BetterTime

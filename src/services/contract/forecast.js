@@ -15,6 +15,17 @@ import { z } from 'zod';
  */
 
 /**
+ * `local` is Open-Meteo's best match for the place, and `other` one that it has left unnamed.
+ * @typedef {'local' | 'ecmwf' | 'ecmwfAi' | 'icon' | 'other'} Model
+ */
+
+/**
+ * @typedef {object} Blend
+ * @property {number[]} shift The degrees that have been added to each hour of the local model.
+ * @property {[model: Model, high: number, low: number][][]} days What each model says of each day.
+ */
+
+/**
  * One forecast as it is sent and stored. Series are columns, to keep it small. It has no schema, because the
  * provider's reply is what is validated, and a snapshot is then sent many times as the same bytes.
  * @typedef {object} Snapshot
@@ -28,6 +39,7 @@ import { z } from 'zod';
  * @property {Record<DayField, Reading[]> & { start: string, condition: (string | null)[] }} days
  *   Sun times are minutes after the date's UTC midnight.
  * @property {AirQuality | null} air
+ * @property {Blend} [blend] Absent where the temperatures are the local model's alone.
  */
 
 /** With a revision, a request is refused if the place has moved since the caller read it. */

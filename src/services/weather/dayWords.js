@@ -1,7 +1,7 @@
 /** @import { Day } from './outlook/days.js' */
 /** @import { Preferences, Reader } from './types.js' */
 import { groupOf, labelOf } from './conditions.js';
-import { capitalised, listed, NAMES } from './findingWords.js';
+import { capitalised, listed, nameOf } from './findingWords.js';
 import { LIMITS } from './limits.js';
 import { WEEK } from './outlook/dayDetail.js';
 import { formatSpells } from './spanWords.js';
@@ -52,9 +52,10 @@ export function dayFigures({ rain, snow, gust }, preferences) {
  * @param {Day} day
  */
 export const hiddenDangers = ({ found }) =>
-  /** @type {const} */ (['icyRoads', 'heat', 'cold']).flatMap((kind) =>
-    found(kind).worst ? capitalised(NAMES[kind].name) : [],
-  );
+  /** @type {const} */ (['icyRoads', 'heat', 'cold']).flatMap((kind) => {
+    const { worst } = found(kind);
+    return worst ? capitalised(nameOf(kind, worst)) : [];
+  });
 
 /**
  * A time on a day that is named elsewhere, rounded as on Home.

@@ -85,10 +85,11 @@ export function describeFinding(kind, found, reader, manner) {
 
   const told = spells.filter((spell) => spell.isPossible === isPossible);
   const chances = told.flatMap(({ chance }) => (isPossible && chance) || []);
+  const felt = `${isPossible ? 'could feel' : 'feels'} like ${formatTemp(value, reader)}`;
   const figure = {
     gale: `gusts to ${formatWind(value, reader)}`,
-    heat: `feels like ${formatTemp(value, reader)}`,
-    cold: `feels like ${formatTemp(value, reader)}`,
+    heat: felt,
+    cold: felt,
     downpour: formatPrecip(water, reader),
   }[/** @type {string} */ (kind)];
   const name = nameOf(kind, {

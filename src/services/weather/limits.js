@@ -25,8 +25,10 @@ export const LIMITS = {
   /** So much within so long makes an alert. */
   heavy: { rain: { amount: 30, within: 3 * HOUR }, snow: { amount: 10, within: 6 * HOUR } },
   tooWarmForSnow: 6,
+  /** Freezing rain that the blend has warmed past this is only possible. */
+  tooWarmForIce: 1,
 
-  gust: { gentle: 25, notable: 35, blustery: 40, spoiling: 50, strong: 60, damaging: 90 },
+  gust: { gentle: 25, notable: 35, blustery: 40, spoiling: 50, strong: 60, damaging: 90, nearShare: 0.9 },
 
   /** `hot` and `bitter` go by what it feels like or by the temperature, whichever is further out. */
   heat: { warmNight: 20, muggyDewPoint: 21, hot: 35, dangerous: 40 },

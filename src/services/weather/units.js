@@ -19,9 +19,19 @@ export function formatWhole(value, suffix = '') {
   return `${value < 0 && size > 0 ? '−' : ''}${size}${suffix}`;
 }
 
+/**
+ * The number that is shown for a temperature.
+ * @param {number} celsius
+ * @param {Pick<Preferences, 'units'>} preferences
+ */
+export function wholeTemp(celsius, { units }) {
+  const degrees = units === 'imperial' ? celsius * 1.8 + 32 : celsius;
+  return Math.sign(degrees) * Math.round(Math.abs(degrees));
+}
+
 /** @param {Reading} celsius @param {Pick<Preferences, 'units'>} preferences */
-export const formatTemp = (celsius, { units }) =>
-  formatWhole(celsius !== null && units === 'imperial' ? celsius * 1.8 + 32 : celsius, '°');
+export const formatTemp = (celsius, preferences) =>
+  formatWhole(celsius === null ? null : wholeTemp(celsius, preferences), '°');
 
 /** The number alone. @param {Reading} kmh @param {Pick<Preferences, 'windUnit'>} preferences */
 export const formatSpeed = (kmh, { windUnit }) =>

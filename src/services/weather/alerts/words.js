@@ -42,8 +42,9 @@ function strengthWording({ type, gust, rain, level, isPossible }) {
   if (type === 'hail') return '';
   if (type === 'heavy_rain') return ', with about {rain:rain}';
   if (type === 'heavy_snow') return ', with about {snow:snow}';
-  if (type === 'dangerous_heat') return ', feeling as hot as {feels:temp}';
-  if (type === 'dangerous_cold') return ', feeling as cold as {feels:temp}';
+  const feeling = isPossible ? ', when it could feel' : ', feeling';
+  if (type === 'dangerous_heat') return `${feeling} as hot as {feels:temp}`;
+  if (type === 'dangerous_cold') return `${feeling} as cold as {feels:temp}`;
   if (type === 'freezing_rain')
     return rain >= LIMITS.wet ? ', with {rain:rain} that could glaze roads' : ', enough for a thin glaze';
   const figures = [

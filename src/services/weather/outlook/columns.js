@@ -4,7 +4,7 @@
 /** @import { Condition } from '../conditions.js' */
 /** @import { DaySummary, Hour, Interval } from './types.js' */
 import { isCurrent } from '../age.js';
-import { conditionNamed, conditionOf } from '../conditions.js';
+import { conditionNamed, conditionOf, groupOf } from '../conditions.js';
 import { LIMITS } from '../limits.js';
 import { addDays, DAY, floorTo, HOUR, MINUTE, SLOT } from '../time.js';
 import { stormScore } from './stormScore.js';
@@ -28,7 +28,7 @@ const at = (column, index) => column[index] ?? null;
  * @param {Snapshot} snapshot
  * @returns {DaySummary[]}
  */
-function readDays({ days }) {
+function readDays({ days, blend }) {
   return days.condition.map((condition, index) => {
     const date = addDays(days.start, index);
     const [sunrise, sunset] = [days.sunrise, days.sunset].map((column) => {
@@ -48,8 +48,26 @@ function readDays({ days }) {
       sunrise: polar ? null : sunrise,
       sunset: polar ? null : sunset,
       polar,
+      opinions: blend?.days[index]?.map(([model, high, low]) => ({ model, high, low })) ?? [],
     };
   });
+}
+
+/**
+ * What an hour's code means at its temperature. Ice that the blend has warmed away stays as possibly freezing.
+ * @param {Reading} code
+ * @param {Reading} coldest
+ * @param {number} shift
+ * @returns {{ named: Condition | null, isIceDoubted: boolean }}
+ */
+function conditionAt(code, coldest, shift) {
+  const named = conditionOf(code, coldest);
+  if (coldest === null || shift <= 0) return { named, isIceDoubted: false };
+  const unblended = conditionOf(code, coldest - shift);
+  if (groupOf(unblended) !== 'ice') return { named, isIceDoubted: false };
+  if (unblended !== named || coldest <= LIMITS.tooWarmForIce)
+    return { named: unblended, isIceDoubted: false };
+  return { named: named === 'freezingDrizzle' ? 'coldDrizzle' : 'coldRain', isIceDoubted: true };
 }
 
 /**
@@ -60,7 +78,7 @@ function readDays({ days }) {
  * @param {Interval} bounds On whole hours.
  * @returns {HourRow[]}
  */
-function readHours({ hours, zone }, summaries, now, bounds) {
+function readHours({ hours, zone, blend }, summaries, now, bounds) {
   const thisHour = floorTo(now, HOUR);
   const first = Math.max(bounds.start, Math.min(thisHour, Math.max(hours.start, thisHour - DAY)));
   const dataEnd = hours.start + hours.temp.length * HOUR;
@@ -70,6 +88,8 @@ function readHours({ hours, zone }, summaries, now, bounds) {
     const index = (time - hours.start) / HOUR;
     const [temp, nextTemp] = [at(hours.temp, index), at(hours.temp, index + 1)];
     const coldest = temp === null || nextTemp === null ? (temp ?? nextTemp) : Math.min(temp, nextTemp);
+    const shift = blend?.shift[index] ?? 0;
+    const { named, isIceDoubted } = conditionAt(at(hours.code, index), coldest, shift);
     rows.push({
       hour: {
         time,
@@ -83,8 +103,10 @@ function readHours({ hours, zone }, summaries, now, bounds) {
         cape: at(hours.cape, index),
         lifted: at(hours.lifted, index),
         isDay: isDaylight(summaries, time, zone),
+        shift,
+        isIceDoubted,
       },
-      named: conditionOf(at(hours.code, index), coldest),
+      named,
       coldest,
       precip: at(hours.precip, index),
       snow: coldest !== null && coldest > LIMITS.tooWarmForSnow ? null : at(hours.snow, index),

@@ -6,7 +6,7 @@ import { familyOf } from '../falls.js';
 import { LIMITS } from '../limits.js';
 import { DAY, HOUR } from '../time.js';
 import { warningsDuring } from '../warnings.js';
-import { frostsOver, icyRoadsOver } from './frost.js';
+import { frostsOver, icyRoadsOver, orLocally } from './frost.js';
 import { highest, runsOf, totalOf } from './runs.js';
 import { stepsIn } from './span.js';
 import { describeFall, fallIn, joined } from './spells.js';
@@ -17,7 +17,7 @@ import { stormScore } from './stormScore.js';
  * @typedef {object} Rule
  * @property {(step: Step, outlook: Outlook) => unknown} holds
  * @property {(step: Step) => boolean} isKnown
- * @property {(step: Step) => unknown} [isSure] Without it, always.
+ * @property {(step: Step, outlook: Outlook) => unknown} [isSure] Without it, always.
  * @property {boolean} [isFall]
  * @property {(step: Step, outlook: Outlook) => Reading} [measure] The further from 0, the worse.
  */
@@ -63,19 +63,29 @@ const gusting = (limit) =>
   );
 
 /**
- * The temperatures of an hour that has begun are past, so the present ones take their place.
+ * Heat or cold. What only the local model reaches, before the blend, is possible.
  * @param {number} limit
  * @param {(temp: number, feels: number) => number} pick
+ * @returns {Rule}
  */
-const feeling = (limit, pick) =>
-  reaching(
-    limit,
-    ({ hour }, { now, present }) => {
-      const { temp, feels } = hour.time <= now && now < hour.time + HOUR ? present : hour;
-      return temp === null || feels === null ? (temp ?? feels) : pick(temp, feels);
-    },
-    ({ hour }) => hour.temp !== null,
-  );
+function feeling(limit, pick) {
+  /** @type {NonNullable<Rule['measure']>} */
+  function felt({ hour }, { now, present }) {
+    // The temperatures of an hour that has begun are past, so the present ones take their place.
+    const { temp, feels } = hour.time <= now && now < hour.time + HOUR ? present : hour;
+    return temp === null || feels === null ? (temp ?? feels) : pick(temp, feels);
+  }
+
+  /** @type {NonNullable<Rule['isSure']>} */
+  const isSure = (step, outlook) => (felt(step, outlook) ?? 0) / limit >= 1;
+
+  /** @type {NonNullable<Rule['measure']>} */
+  function measure(step, outlook) {
+    const value = felt(step, outlook);
+    return value === null || value / limit >= 1 ? value : value - step.hour.shift;
+  }
+  return { ...reaching(limit, measure, ({ hour }) => hour.temp !== null), isSure };
+}
 
 /**
  * @param {Step} step
@@ -119,7 +129,12 @@ const KINDS = {
   rain: falling('rain'),
   snow: falling('snow'),
   ice: falling('ice'),
-  freezingRain: { ...falling('ice'), holds: (step) => fallIn(step) === 'freezingRain' },
+  freezingRain: {
+    ...falling('ice'),
+    holds: (/** @type {Step} */ step) =>
+      fallIn(step) === (step.hour.isIceDoubted ? 'coldRain' : 'freezingRain'),
+    isSure: (/** @type {Step} */ { fall }) => fall === 'freezingRain',
+  },
   thunder: THUNDER,
   hail: { ...THUNDER, holds: ({ condition }) => condition === 'hail' },
   unstable: {
@@ -143,8 +158,8 @@ const KINDS = {
   dangerousCold: feeling(LIMITS.cold.dangerous, (_temp, feels) => feels),
   heavyRain: heavy(LIMITS.heavy.rain, (step) => (familyOf(fallIn(step)) === 'snow' ? 0 : step.water)),
   heavySnow: heavy(LIMITS.heavy.snow, ({ snow }) => snow),
-  frost: frostsOver,
-  icyRoads: icyRoadsOver,
+  frost: orLocally(frostsOver),
+  icyRoads: orLocally(icyRoadsOver),
 
   /** @type {Finder} */
   downpour: (_outlook, _span, found) =>
@@ -200,29 +215,31 @@ const KINDS = {
  * @returns {Spell[]}
  */
 function spellsBy({ holds, isKnown, isFall, isSure = () => true, measure = () => 0 }, outlook, steps, span) {
-  return runsOf(steps, (step) => holds(step, outlook) && (isSure(step) ? 'sure' : 'possible')).map((run) => {
-    const [first, last] = [run[0], run[run.length - 1]];
-    const peak = highest(run, (step) => Math.abs(measure(step, outlook) ?? 0)) ?? first;
-    const [after] = stepsIn(outlook, last.end, last.end + 1);
-    const isCutShort = after && (last.end >= span.end ? holds(after, outlook) : !isKnown(after));
-    /** @type {Spell} */
-    const spell = {
-      start: first.start,
-      end: last.end,
-      isPossible: !isSure(first),
-      water: 0,
-      snow: 0,
-      value: measure(peak, outlook) ?? 0,
-      peakAt: peak.start,
-      isOpen: Boolean(
-        !after ||
-        isCutShort ||
-        (isFall && (last.source === 'current' || last.isLingering || after.isLingering)),
-      ),
-      isAssumed: !isKnown(last),
-    };
-    return isFall ? Object.assign(spell, describeFall(run, span)) : spell;
-  });
+  return runsOf(steps, (step) => holds(step, outlook) && (isSure(step, outlook) ? 'sure' : 'possible')).map(
+    (run) => {
+      const [first, last] = [run[0], run[run.length - 1]];
+      const peak = highest(run, (step) => Math.abs(measure(step, outlook) ?? 0)) ?? first;
+      const [after] = stepsIn(outlook, last.end, last.end + 1);
+      const isCutShort = after && (last.end >= span.end ? holds(after, outlook) : !isKnown(after));
+      /** @type {Spell} */
+      const spell = {
+        start: first.start,
+        end: last.end,
+        isPossible: !isSure(first, outlook),
+        water: 0,
+        snow: 0,
+        value: measure(peak, outlook) ?? 0,
+        peakAt: peak.start,
+        isOpen: Boolean(
+          !after ||
+          isCutShort ||
+          (isFall && (last.source === 'current' || last.isLingering || after.isLingering)),
+        ),
+        isAssumed: !isKnown(last),
+      };
+      return isFall ? Object.assign(spell, describeFall(run, span)) : spell;
+    },
+  );
 }
 
 /**

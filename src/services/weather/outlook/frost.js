@@ -5,7 +5,7 @@ import { groupOf } from '../conditions.js';
 import { LIMITS } from '../limits.js';
 import { addDays, clockOn, HOUR, localDate } from '../time.js';
 import { lowest, runsOf } from './runs.js';
-import { samplesIn, spanOf, stepsIn, usualSky } from './span.js';
+import { sampleAt, samplesIn, spanOf, stepsIn, usualSky } from './span.js';
 
 /** A night runs between these hours of the place's clock. */
 export const NIGHT = { from: 18, to: 24 + 8 };
@@ -76,3 +76,37 @@ export function frostsOver(outlook, { start, end }) {
     dates.push(addDays(dates[dates.length - 1], 1));
   return dates.flatMap((date) => frostAfter(outlook, date));
 }
+
+/** Two spells that are no further apart than this are the same frost. */
+const SAME_NIGHT = 4 * HOUR;
+
+/** @type {WeakMap<Outlook, Outlook>} */
+const unblended = new WeakMap();
+
+/**
+ * Adds, as possible, what only the local model shows before the blend.
+ * @param {(outlook: Outlook, span: Interval) => Spell[]} find It reads temperatures from the outlook's hours.
+ * @returns {(outlook: Outlook, span: Interval) => Spell[]}
+ */
+export const orLocally = (find) => (outlook, span) => {
+  const spells = find(outlook, span);
+  if (!outlook.hours.some(({ shift }) => shift > 0)) return spells;
+  const local = unblended.get(outlook) ?? {
+    ...outlook,
+    hours: outlook.hours.map((hour) => ({
+      ...hour,
+      temp: hour.temp === null ? null : hour.temp - hour.shift,
+    })),
+  };
+  unblended.set(outlook, local);
+  const isOwn = (/** @type {Spell} */ { start, end }) =>
+    spells.every((each) => each.start - end > SAME_NIGHT || start - each.end > SAME_NIGHT);
+  const more = find(local, span)
+    .filter(isOwn)
+    .map((spell) => ({
+      ...spell,
+      isPossible: true,
+      value: sampleAt(outlook, spell.peakAt).temp ?? spell.value,
+    }));
+  return [...spells, ...more].sort((a, b) => a.start - b.start);
+};

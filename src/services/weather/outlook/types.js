@@ -7,7 +7,8 @@
 /**
  * The hour that begins at `time`. What falls in it is in its steps.
  * @typedef {Record<'temp' | 'feels' | 'wind' | 'windDir' | 'wind80' | 'gust' | 'uv' | 'cape' | 'lifted', Reading>
- *   & { time: number, isDay: boolean }} Hour
+ *   & { time: number, isDay: boolean, shift: number, isIceDoubted: boolean }} Hour `shift` is what the blend has added
+ *   to the local model's temperatures. With `isIceDoubted`, it has made that model's freezing rain too warm to be sure.
  */
 
 /**
@@ -46,7 +47,8 @@
 
 /**
  * A day as the provider sums it up, for where its hours are missing.
- * @typedef {SunDay & Record<'max' | 'min' | 'precip' | 'chance' | 'uv', Reading> & { condition: Condition | null }} DaySummary
+ * @typedef {SunDay & Record<'max' | 'min' | 'precip' | 'chance' | 'uv', Reading>
+ *   & { condition: Condition | null, opinions: import('../blend/blend.js').Opinion[] }} DaySummary
  */
 
 /**

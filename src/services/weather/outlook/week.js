@@ -33,7 +33,7 @@ export const isWeekend = ({ date }) => ['Saturday', 'Sunday'].includes(weekday(d
 
 /**
  * The findings of the hours in which people are up; of all that are left, if those are over or the night's rain is heavy.
- * @param {DayDetail} day
+ * @param {import('./days.js').Day} day
  * @param {Outlook} outlook
  */
 export function wakingFindings({ date, rest, rain, snow, found }, outlook) {

@@ -62,8 +62,10 @@ export function verdictOf(outlook, activity, { start, end }) {
   const limits = ACTIVITY_LIMITS[activity];
   const span = spanOf(outlook, Math.max(start, outlook.now), end);
   const found = findingsOf(outlook, span);
-  const coldest = found('cold').worst?.value ?? span.feelsLow ?? span.low;
-  const warmest = found('heat').worst?.value ?? span.feelsHigh ?? span.high;
+  const sureValue = (/** @type {Kind} */ kind) =>
+    found(kind).certainty === 'sure' ? found(kind).worst?.value : null;
+  const coldest = sureValue('cold') ?? span.feelsLow ?? span.low;
+  const warmest = sureValue('heat') ?? span.feelsHigh ?? span.high;
   const warnings = found('warning').spells.flatMap(({ warning }) => warning ?? []);
   const warning = warnings.find(({ level }) => level === 'warning') ?? warnings.at(0);
 
@@ -78,7 +80,10 @@ export function verdictOf(outlook, activity, { start, end }) {
   /** @type {(type: 'gust' | 'heat' | 'cold', value: number | null) => Concern[]} */
   function reading(type, value) {
     const level = levelOf(value, limits[type]);
-    return level ? [{ type, level, value: Number(value) }] : [];
+    if (level) return [{ type, level, value: Number(value) }];
+    return type === 'gust'
+      ? []
+      : concernAbout(found, type, (worst) => levelOf(worst.value, limits[type]) && 'mixed');
   }
 
   const untilMorning = () =>

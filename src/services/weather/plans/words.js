@@ -59,14 +59,15 @@ export function formatWeekdays(weekdays) {
 function describeConcern(concern, verdict, reader) {
   const { type, value = 0, isPossible, name, start = 0, end = 0 } = concern;
   const degrees = formatTemp(value, reader);
+  const feels = isPossible ? 'could feel' : 'feels';
   /** @type {Record<string, string>} */
   const untimed = {
     warning: `Official ${name}`,
     air: `The air ${isPossible ? 'may still be' : 'is'} ${aqiCategory(value).toLowerCase()}, US AQI ${value}`,
     frost: `Frost${isPossible ? ' possible' : ''} ${spokenPart(start, reader.now, reader.zone)}, down to ${degrees}`,
     gust: `Gusts to ${formatWind(value, reader)}`,
-    heat: `${value < LIMITS.idealHigh ? 'Mild' : 'Hot'}: feels like ${degrees}`,
-    cold: `Cold: feels like ${degrees}`,
+    heat: `${value < LIMITS.idealHigh ? 'Mild' : 'Hot'}: ${feels} like ${degrees}`,
+    cold: `Cold: ${feels} like ${degrees}`,
   };
   if (type in untimed || !(type in NAMES)) return untimed[type] ?? '';
   const when = formatSpan({ start, end }, reader, { within: verdict, whole: '' });

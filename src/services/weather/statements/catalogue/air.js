@@ -6,14 +6,14 @@ import { stepsIn } from '../../outlook/span.js';
 import { hazard, statement } from '../types.js';
 
 /** @param {Scene} scene */
-function heatOf({ spells, now }) {
-  const worst = highest(spells('heat'), ({ value }) => value);
+function heatOf({ sure, now }) {
+  const worst = highest(sure('heat'), ({ value }) => value);
   return (
     worst && {
-      at: spells('heat')[0].start,
-      spell: spells('heat')[0],
+      at: sure('heat')[0].start,
+      spell: sure('heat')[0],
       highest: worst.value,
-      isNow: spells('heat')[0].start <= now,
+      isNow: sure('heat')[0].start <= now,
     }
   );
 }
@@ -55,6 +55,15 @@ export const AIR = {
     },
     says: ['The heat is dangerous {spell:span}, feeling as hot as {highest:temp}.'],
     advice: FOR_THE_HEAT,
+  }),
+
+  heatPossible: hazard({
+    topic: 'heat',
+    rank: 80,
+    find: ({ spells, sure }) =>
+      spells('heat').length > 0 &&
+      !sure('heat').length && { at: spells('heat')[0].start, spells: spells('heat') },
+    says: ['The heat could become dangerous {spells:spans}.'],
   }),
 
   warmNight: statement({

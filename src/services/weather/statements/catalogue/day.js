@@ -30,7 +30,11 @@ const HAZARDS = {
     'A thin glaze of ice is possible {when:times}.',
     'Put off any trip that can wait.',
   ],
-  icyRoads: ['Wet roads may be frozen {when:times}.', null, 'Leave extra room to stop.'],
+  icyRoads: [
+    'Wet roads may be frozen {when:times}.',
+    'There is a risk of icy roads {when:times}.',
+    'Leave extra room to stop.',
+  ],
   gale: ['Damaging gusts {when:times}.', null, 'Tie down anything loose.'],
   downpour: [
     'Enough rain falls {when:times} to flood low roads.',
@@ -38,10 +42,14 @@ const HAZARDS = {
   ],
   heat: [
     'The heat is dangerous {when:times}, feeling as hot as {value:temp}.',
-    null,
+    'The heat could become dangerous {when:times}.',
     'Spend those hours somewhere cool.',
   ],
-  cold: ['The cold is dangerous {when:times}, feeling as low as {value:temp}.', null, 'Cover all bare skin.'],
+  cold: [
+    'The cold is dangerous {when:times}, feeling as low as {value:temp}.',
+    'The cold could become dangerous {when:times}.',
+    'Cover all bare skin.',
+  ],
   air: ['The air is {value:air}.', 'The air was {value:air} when last measured, and may still be.'],
 };
 

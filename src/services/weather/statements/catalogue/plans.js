@@ -16,8 +16,14 @@ const TROUBLES = {
   snow: ['Snow will catch {plan:plan}.', 'Snow may catch {plan:plan}.'],
   frost: ['Frost is a risk to {plan:plan}.', 'Frost may be a risk to {plan:plan}.'],
   gust: ['Gusts reach {value:wind} during {plan:plan}.'],
-  heat: ['It will feel as warm as {value:temp} for {plan:plan}.'],
-  cold: ['It will feel as cold as {value:temp} for {plan:plan}.'],
+  heat: [
+    'It will feel as warm as {value:temp} for {plan:plan}.',
+    'It could be dangerously hot for {plan:plan}.',
+  ],
+  cold: [
+    'It will feel as cold as {value:temp} for {plan:plan}.',
+    'It could be dangerously cold for {plan:plan}.',
+  ],
 };
 
 const ABOUT_A_PLAN = { topic: 'plan', rank: 84, isRequired: always };

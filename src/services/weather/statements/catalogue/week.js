@@ -14,11 +14,17 @@ const HAZARDS = {
   thunder: ['Thunderstorms {dates:days}.', 'Thunder is possible {dates:days}.'],
   unstable: [null, 'Storms could form {dates:days}.'],
   ice: ['Rain could freeze on the roads {dates:days}.', 'A glaze of ice is possible {dates:days}.'],
-  icyRoads: ['Wet roads may freeze {dates:days}.', null],
+  icyRoads: ['Wet roads may freeze {dates:days}.', 'There is a risk of icy roads {dates:days}.'],
   gale: ['Damaging gusts {dates:days}, up to {value:wind}.', null],
   downpour: ['Flooding rain {dates:days}.', 'Flooding rain is possible {dates:days}.'],
-  heat: ['Dangerous heat {dates:days}, feeling as hot as {value:temp}.', null],
-  cold: ['Dangerous cold {dates:days}, feeling as low as {value:temp}.', null],
+  heat: [
+    'Dangerous heat {dates:days}, feeling as hot as {value:temp}.',
+    'The heat could be dangerous {dates:days}.',
+  ],
+  cold: [
+    'Dangerous cold {dates:days}, feeling as low as {value:temp}.',
+    'The cold could be dangerous {dates:days}.',
+  ],
   air: ['The air is {value:air} today.', null],
 };
 

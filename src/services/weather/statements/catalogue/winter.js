@@ -42,8 +42,8 @@ function frostTonight({ spells, night }) {
 const isFrostNear = (_facts, { hour }) => hour >= 15 || hour < 8;
 
 /** @param {Scene} scene */
-function coldOf({ spells, now, present }) {
-  const all = spells('cold');
+function coldOf({ sure, now, present }) {
+  const all = sure('cold');
   const worst = lowest(all, ({ value }) => value);
   const felt = Math.min(present.feels ?? Infinity, present.temp ?? Infinity);
   return worst && { at: all[0].start, spells: all, lowest: worst.value, felt, isNow: all[0].start <= now };
@@ -94,8 +94,7 @@ export const WINTER = {
   icyRoads: hazard({
     topic: 'frost',
     rank: 89,
-    find: ({ spells, now }) =>
-      Number(spells('icyRoads').at(0)?.start) > now && { at: spells('icyRoads')[0].start },
+    find: ({ sure, now }) => Number(sure('icyRoads').at(0)?.start) > now && { at: sure('icyRoads')[0].start },
     says: ['Frost after the rain means ice on wet roads from about {at:time}.'],
     advice: {
       blackIce: { says: 'Leave extra room to stop.' },
@@ -106,9 +105,16 @@ export const WINTER = {
   icyRoadsNow: hazard({
     topic: 'frost',
     rank: 89,
-    find: ({ spells, now }) => spells('icyRoads').at(0)?.start === now && {},
+    find: ({ sure, now }) => sure('icyRoads').at(0)?.start === now && {},
     says: ['Wet roads may have frozen.'],
     advice: { blackIce: { says: 'Leave extra room to stop.' } },
+  }),
+
+  icyRoadsPossible: hazard({
+    topic: 'frost',
+    rank: 82,
+    find: ({ spells, sure }) => !sure('icyRoads').length && timesOf(spells('icyRoads')),
+    says: ['Wet roads could freeze {spells:spans}.'],
   }),
 
   deepSnowNow: hazard({
@@ -170,6 +176,13 @@ export const WINTER = {
     },
     says: ['Dangerous cold {spells:spans}, feeling as low as {lowest:temp}.'],
     advice: FOR_THE_COLD,
+  }),
+
+  bitterColdPossible: hazard({
+    topic: 'cold',
+    rank: 80,
+    find: ({ spells, sure }) => !sure('cold').length && timesOf(spells('cold')),
+    says: ['The cold could become dangerous {spells:spans}.'],
   }),
 
   frost: statement({
