@@ -113,7 +113,7 @@ test('a row of Places, Home, a Day and a plan have the same findings for the sam
       Math.abs(hours.reduce((sum, { rain }) => sum + rain, 0) - row.rain) < 0.01,
       "the row's rain against its hours",
     );
-    const verdict = verdictOf(outlook, 'walk', span);
+    const verdict = verdictOf(outlook, { activity: 'walk' }, span);
     assert.deepEqual([verdict.isDry, verdict.gust], [/(^| · )Dry/.test(words), row.gust], words);
     for (const kind of ['thunder', 'ice', 'icyRoads', 'rain', 'snow']) {
       const onDay = overlapping(day.found(kind).spells, span).length > 0;

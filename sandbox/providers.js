@@ -40,7 +40,7 @@ function sampleReply(call, now) {
   if (provider === 'geocoding') return { body: JSON.stringify(sampleSearch(query.get('name') ?? '')) };
   if (provider === 'airnow')
     return { body: JSON.stringify({ WebServiceError: [{ Message: 'No sample monitors' }] }) };
-  if (provider === 'air-quality') return perPoint(query, (point) => sampleAirQuality(point, now));
+  if (provider === 'air-quality') return perPoint(query, (point) => sampleAirQuality(point, query, now));
   if (provider === 'forecast') return perPoint(query, (point) => sampleForecast(point, query, now));
   if (provider === 'models') return perPoint(query, (point) => sampleModels(point, query, now));
   return { status: 404, body: '{}' };

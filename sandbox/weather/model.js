@@ -19,6 +19,16 @@ const HAZARDS = {
   gale: { variables: { wind_speed_10m: 66, wind_speed_80m: 84, wind_gusts_10m: 104 } },
 };
 
+/** The month of each kind's peak, counted from 0, and its count then. */
+const POLLEN_SEASONS = {
+  alder: [1.5, 250],
+  birch: [3.5, 500],
+  olive: [4.5, 40],
+  grass: [5.5, 160],
+  mugwort: [7.3, 30],
+  ragweed: [8.2, 25],
+};
+
 /** A hazard fills the last hours of each such stretch. */
 export const HAZARD = { every: 6 * HOUR, lasts: 2 * HOUR };
 
@@ -113,10 +123,30 @@ export function weatherModel({ lat, lon }) {
       lifted_index: tenths(4 - 9 * energy),
       weather_code: code,
       is_day: Number(sun > -0.0145),
-      us_aqi: Math.round((name === 'misty' ? 70 : 15) + 50 * wave(6, time, DAY)),
+      pressure_msl: tenths(1028 - 22 * wave(7, time, 1.5 * DAY) - 10 * damp),
+      visibility: foggy ? 300 : Math.round((precip ? 90 : 380) - 250 * damp * (precip ? 0.2 : 1)) * 100,
       ...hazardOf(city, time)?.variables,
     };
   }
 
-  return { at, slot };
+  /**
+   * The variables of the air-quality service, which has pollen only for Europe.
+   * @param {number} time
+   * @returns {Record<string, number | null>}
+   */
+  function airAt(time) {
+    const aqi = (name === 'misty' ? 50 : 15) + 50 * wave(6, time, DAY);
+    const afternoon = 0.6 + 0.4 * Math.cos(2 * Math.PI * (time / DAY + lon / 360 - 14 / 24));
+    const month = ((time / (365.25 * DAY)) % 1) * 12;
+    const isInEurope = lat > 30 && lon > -25 && lon < 45;
+    const pollen = Object.entries(POLLEN_SEASONS).map(([kind, [peak, count]]) => [
+      `${kind}_pollen`,
+      isInEurope
+        ? tenths(count * Math.max(0, 1 - Math.abs(month - peak) / 1.7) * afternoon * (1.2 - moisture(time)))
+        : null,
+    ]);
+    return { us_aqi: Math.round(aqi), european_aqi: Math.round(aqi * 0.55), ...Object.fromEntries(pollen) };
+  }
+
+  return { at, airAt, slot };
 }

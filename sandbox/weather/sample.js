@@ -14,6 +14,8 @@ const UNITS = [
   [/precipitation/, 'mm'],
   [/snowfall/, 'cm'],
   [/direction/, '°'],
+  [/pressure/, 'hPa'],
+  [/visibility/, 'm'],
   [/cape/, 'J/kg'],
   [/code/, 'wmo code'],
   [/time|sun/, 'iso8601'],
@@ -91,8 +93,28 @@ export function sampleForecast(point, query, now) {
   return reply;
 }
 
-/** @param {Point} point @param {number} now */
-export const sampleAirQuality = (point, now) => ({ current: { us_aqi: weatherModel(point).at(now).us_aqi } });
+/**
+ * The air-quality reply for one point.
+ * @param {Point} point
+ * @param {URLSearchParams} query
+ * @param {number} now
+ */
+export function sampleAirQuality(point, query, now) {
+  const { airAt } = weatherModel(point);
+  const past = Number(query.get('past_hours'));
+  const times = steps(past + Number(query.get('forecast_hours')), floorTo(now, HOUR) - past * HOUR, HOUR);
+  const hours = times.map(airAt);
+  const columns = String(query.get('hourly'))
+    .split(',')
+    .map((name) => [name, hours.map((hour) => hour[name])]);
+  return {
+    current: { us_aqi: hours[past].us_aqi },
+    hourly: {
+      time: times.map((time) => new Date(time).toISOString().slice(0, 16)),
+      ...Object.fromEntries(columns),
+    },
+  };
+}
 
 /** Like the real search: names only, and two characters must match exactly. @param {string} typed */
 export function sampleSearch(typed) {

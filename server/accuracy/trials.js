@@ -90,7 +90,7 @@ function forecastsOf(issued, rowsAt) {
     slots: { start, precip: [] },
     hours: {
       ...{ ...none, start, temp, feels: [], snow: [], code: [], cape: [], lifted: [] },
-      ...{ wind: [], wind80: [], windDir: [], gust: [] },
+      ...{ wind: [], wind80: [], windDir: [], gust: [], humidity: [], pressure: [], visibility: [] },
     },
     days: {
       ...{ ...none, start: issued, sunrise: [], sunset: [], condition: days.map(() => null) },

@@ -1,6 +1,7 @@
 /** @import { SQL } from 'drizzle-orm' */
 /** @import { Database } from '../database.js' */
 import { and, eq, getTableColumns, inArray, lte, sql } from 'drizzle-orm';
+import { unitsOf } from '../../src/services/weather/units.js';
 import { replacing } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
 import { hasPhone } from '../notices/phones.js';
@@ -36,11 +37,11 @@ export function readBriefings(db, where, now) {
     .limit(1)
     .as('first');
   const { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, areaCodes } = first;
-  const { units, windUnit, timezone, morningTime, eveningTime, note } = users;
+  const { timezone, morningTime, eveningTime, note } = users;
   return db
     .select({
       row: getTableColumns(briefings),
-      user: { units, windUnit, timezone, morningTime, eveningTime, note },
+      user: { ...unitsOf(users), timezone, morningTime, eveningTime, note },
       place: { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, areaCodes },
     })
     .from(briefings)

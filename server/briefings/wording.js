@@ -5,6 +5,7 @@ import { compose } from '../../src/services/weather/statements/compose.js';
 import { isTrue } from '../../src/services/weather/statements/offer.js';
 import { otherPlansOf, planSentence } from '../../src/services/weather/statements/otherPlans.js';
 import { textOf } from '../../src/services/weather/statements/words.js';
+import { unitsOf } from '../../src/services/weather/units.js';
 import { readOffers } from './offers.js';
 
 const HEADLINES = { morning: 'Morning briefing', evening: 'Evening briefing' };
@@ -22,10 +23,10 @@ export const createBriefingWording = (sources) => async (briefed, now) => {
    */
   const written = new Map();
 
-  return ({ subject, placeId, facts: { composition, chosenAt } }, { units, windUnit, hour12 }) => {
+  return ({ subject, placeId, facts: { composition, chosenAt } }, reader) => {
     const place = /** @type {Place} */ (briefed.find(({ id }) => id === placeId));
     const kind = subject === 'morning' ? 'morning' : 'evening';
-    const [time, preferences] = [Math.max(now, chosenAt), { units, windUnit, hour12 }];
+    const [time, preferences] = [Math.max(now, chosenAt), { ...unitsOf(reader), hour12: reader.hour12 }];
     const offer = offerAt(kind, place, time);
     if (!offer) throw new Error('The briefing has no forecast');
     const texts = written.get(offer) ?? {};

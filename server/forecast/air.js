@@ -1,4 +1,4 @@
-/** @import { AirQuality } from '../../src/services/contract/forecast.js' */
+/** @import { Snapshot } from '../../src/services/contract/forecast.js' */
 /** @import { Context } from '../context.js' */
 /** @import { OpenMeteo } from '../providers/openMeteo.js' */
 /** @import { WeatherSettings } from '../providers/settings.js' */
@@ -62,16 +62,14 @@ export function createAir(context, { settings, openMeteo, callEach }) {
     measured,
 
     /**
-     * The measured value where there is one, else the modelled one, else null.
+     * The present air as measured, else as modelled, with the model's hours.
      * @param {Cell[]} cells
      * @param {Need} need
-     * @returns {Promise<(AirQuality | null)[]>}
+     * @returns {Promise<Pick<Snapshot, 'air' | 'airHours'>[]>}
      */
     async best(cells, need) {
-      const values = await measured(cells, need);
-      const others = cells.filter((_cell, index) => !values[index]);
-      const modelled = await model(others, need);
-      return cells.map((cell, index) => values[index] ?? modelled[others.indexOf(cell)]);
+      const [values, modelled] = await Promise.all([measured(cells, need), model(cells, need)]);
+      return modelled.map((each, index) => ({ ...each, air: values[index] ?? each?.air ?? null }));
     },
   };
 }

@@ -86,7 +86,7 @@ test('a forecast does not wait for it, and the next one has it', async (t) => {
 test('a push reads the same figures', async (t) => {
   const server = await startPushServer(t, { now, hourly });
   server.standIn.set('models', { body: WARMER });
-  const ada = await server.subscriber({
+  await server.subscriber({
     places: [{ ...DENVER, timezone: 'UTC' }],
     account: { eveningTime: '10:10' },
   });

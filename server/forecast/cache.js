@@ -12,7 +12,7 @@ import { claimForecasts, endClaims, readForecasts } from './rows.js';
 const MAX_CELLS = 10_000;
 
 /** Part of each stored forecast's key. Raise it when the snapshot's shape changes. */
-const FORMAT = 4;
+const FORMAT = 5;
 
 /** How often to look whether another process has finished a fetch. */
 const POLL_EVERY = 50;

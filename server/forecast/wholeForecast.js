@@ -42,7 +42,7 @@ export function createWholeForecast(context, { settings: { sourceAt }, provider,
         const [{ snapshot }, cell] = [reply, cells[index]];
         const second = seconds[lacking.indexOf(cell)];
         await followForecastZone(context, cell, snapshot.zone.name);
-        return { ...(second ? withLiftedIndex(snapshot, second) : snapshot), air: airs[index] };
+        return { ...(second ? withLiftedIndex(snapshot, second) : snapshot), ...airs[index] };
       }),
     );
   };

@@ -4,6 +4,7 @@ import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { MOST_UNCOVERED } from '../../src/services/weather/notices/decide.js';
 import { indexBy } from '../../src/services/weather/outlook/runs.js';
 import { offsetAt } from '../../src/services/weather/time.js';
+import { unitsOf } from '../../src/services/weather/units.js';
 import { isAmong } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
 import { users } from '../schema/account.js';
@@ -45,8 +46,7 @@ export async function readRecipients(db, devices, now) {
 
   return owners.flatMap(({ user, rainSoon, isPaying }) =>
     devicesOf(user.id).map((device) => {
-      const { units, windUnit, timezone } = user;
-      const zone = zoneAround(timezone, now);
+      const zone = zoneAround(user.timezone, now);
       const isRefused = (/** @type {Notice} */ { id }) =>
         /** @type {number[]} */ (device.refused).includes(id);
       return {
@@ -62,7 +62,7 @@ export async function readRecipients(db, devices, now) {
           since: device.since,
           told: /** @type {Told[]} */ (device.told),
         },
-        reader: { units, windUnit, hour12: device.hour12, now, ownOffset: offsetAt(now, zone) },
+        reader: { ...unitsOf(user), hour12: device.hour12, now, ownOffset: offsetAt(now, zone) },
       };
     }),
   );

@@ -7,7 +7,7 @@ import { MAX_PLANS, PLAN_LIMIT_MESSAGE } from '../../src/services/contract/limit
 import { planToSaveSchema } from '../../src/services/contract/plans.js';
 import { indexBy } from '../../src/services/weather/outlook/runs.js';
 import { changeOf } from '../../src/services/weather/plans/history.js';
-import { nextWindow, planProblem, slotOf } from '../../src/services/weather/plans/windows.js';
+import { comingWindows, nextWindow, planProblem, slotOf } from '../../src/services/weather/plans/windows.js';
 import { isAmong } from '../batches.js';
 import { ApiError } from '../errors.js';
 import { withdraw } from '../notices/record.js';
@@ -17,7 +17,7 @@ import { plans } from '../schema/plans.js';
 import { zoneAround } from '../zones.js';
 import { restoreHistory, setAside } from './deleted.js';
 
-/** @typedef {Omit<typeof plans.$inferSelect, 'moves' | 'history'> & { moves: Plan['moves'], history: History }} PlanRow */
+/** @typedef {Omit<typeof plans.$inferSelect, 'moves' | 'back' | 'limits' | 'history'> & Pick<Plan, 'moves' | 'back' | 'limits'> & { history: History }} PlanRow */
 
 const notFound = () => new ApiError(404, 'plan_not_found', 'That plan is no longer saved.');
 
@@ -94,11 +94,16 @@ export async function keepPlansThroughMove(tx, place, timezone, now) {
   if (timezone === place.timezone) return;
   const zone = zoneAround(timezone, now);
   for (const plan of await readPlans(tx, eq(plans.placeId, place.id), now)) {
-    const window = nextWindow(plan, plan.zone, now);
+    const [window, back = null] = comingWindows(plan, plan.zone, now);
     if (!window || nextWindow(plan, zone, now)) continue;
     await tx
       .update(plans)
-      .set({ ...slotOf(window, zone), dueAt: new Date(now), version: plan.version + 1 })
+      .set({
+        ...slotOf(window, zone),
+        back: back && slotOf(back, zone),
+        dueAt: new Date(now),
+        version: plan.version + 1,
+      })
       .where(eq(plans.id, plan.id));
   }
 }

@@ -11,8 +11,9 @@ import { sunDays } from './sunTimes.js';
 import { FORECAST_DAYS, toSnapshot } from './toSnapshot.js';
 
 export const FULL = {
+  // The present humidity is the hour's, which keeps the price at four calls.
   current:
-    'temperature_2m,apparent_temperature,relative_humidity_2m,dew_point_2m,cloud_cover,wind_speed_10m,' +
+    'temperature_2m,apparent_temperature,dew_point_2m,cloud_cover,wind_speed_10m,' +
     'wind_direction_10m,wind_gusts_10m,uv_index,weather_code,is_day',
   minutely_15: 'precipitation',
   // Spare slots on both sides, because a part-hour offset shifts the window.
@@ -20,7 +21,8 @@ export const FULL = {
   forecast_minutely_15: 32,
   hourly:
     'temperature_2m,apparent_temperature,precipitation_probability,precipitation,wind_speed_10m,wind_speed_80m,' +
-    'wind_gusts_10m,uv_index,weather_code,cape,lifted_index,snowfall,wind_direction_10m',
+    'wind_gusts_10m,uv_index,weather_code,cape,lifted_index,snowfall,wind_direction_10m,' +
+    'relative_humidity_2m,pressure_msl,visibility',
   // Past hours are free, where past days would be billed.
   past_hours: 24,
   forecast_hours: FORECAST_DAYS * 24,

@@ -25,8 +25,11 @@ const SENT_SLOTS = 40;
 /** @param {number} start @param {number} step @param {number} count */
 const steps = (start, step, count) => Array.from({ length: count }, (_, index) => start + index * step);
 
-/** Unknown values at the end need not be sent. @param {Reading[]} column */
-const trimmed = (column) => column.slice(0, column.findLastIndex((value) => value !== null) + 1);
+/**
+ * Unknown values at the end need not be sent.
+ * @param {Reading[]} column
+ */
+export const trimmed = (column) => column.slice(0, column.findLastIndex((value) => value !== null) + 1);
 
 /**
  * Looks values up by time, never by position.
@@ -100,6 +103,9 @@ function readHours(reply, { from, to }) {
     wind: trimmed(column('wind_speed_10m')),
     windDir: trimmed(column('wind_direction_10m')),
     uv: trimmed(column('uv_index')),
+    humidity: trimmed(column('relative_humidity_2m')),
+    pressure: trimmed(column('pressure_msl')),
+    visibility: trimmed(column('visibility')),
     wind80: trimmed(column('wind_speed_80m')),
     cape: trimmed(column('cape')),
     lifted: trimmed(column('lifted_index')),
@@ -175,13 +181,16 @@ export function toSnapshot(reply, { now, source, timezone }) {
   const zone = zoneOf(reply, timezone, now);
   const thisHour = floorTo(now, HOUR);
   const end = clockOn(localDate(now, zone), zone)(FORECAST_DAYS * 24);
+  const hours = readHours(reply, { from: thisHour - DAY, to: end });
+  const current = readCurrent(reply);
+  if (current) current.humidity ??= hours.humidity[Math.round((current.time - hours.start) / HOUR)] ?? null;
   return {
     source,
     fetchedAt: now,
     zone,
-    current: readCurrent(reply),
+    current,
     slots: readSlots(reply, thisHour - HOUR),
-    hours: readHours(reply, { from: thisHour - DAY, to: end }),
+    hours,
     days: readDays(reply, zone, now),
     air: null,
   };

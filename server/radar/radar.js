@@ -21,6 +21,7 @@ const OUTLINE_CREDIT = { text: 'Natural Earth, GeoNames', url: 'https://www.geon
 /** The drawn layers of a server that has no base map, by their ids. */
 const DRAWN = new Map(
   /** @type {const} */ ([
+    ['land', 'drawLand'],
     ['outlines', 'drawOutlines'],
     ['names', 'drawNames'],
   ]),

@@ -9,7 +9,9 @@ export const users = pgTable('users', {
   createdAt: instant('created_at').notNull(),
   appAccountToken: uuid('app_account_token').notNull().unique().defaultRandom(),
   units: text('units', { enum: ['metric', 'imperial'] }).notNull(),
-  windUnit: text('wind_unit', { enum: ['kmh', 'mph', 'ms'] }).notNull(),
+  windUnit: text('wind_unit', { enum: ['kmh', 'mph', 'ms', 'kn', 'bft'] }).notNull(),
+  rainUnit: text('rain_unit', { enum: ['mm', 'in'] }),
+  pressureUnit: text('pressure_unit', { enum: ['hpa', 'inhg', 'mmhg'] }),
   timezone: text('timezone').notNull(),
   onboarded: boolean('onboarded').notNull().default(false),
   /** What matters to the user, in their own words. It goes to the model with each question. */

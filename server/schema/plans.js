@@ -12,7 +12,7 @@ export const plans = pgTable(
       .notNull()
       .references(() => places.id, { onDelete: 'cascade' }),
     activity: text('activity', {
-      enum: ['run', 'ride', 'commute', 'walk', 'event', 'garden', 'ski'],
+      enum: ['run', 'ride', 'commute', 'walk', 'event', 'garden', 'ski', 'field', 'sail'],
     }).notNull(),
     name: text('name').notNull(),
     date: text('date'),
@@ -20,6 +20,10 @@ export const plans = pgTable(
     from: text('from_time').notNull(),
     to: text('to_time').notNull(),
     moves: jsonb('moves').notNull(),
+    back: jsonb('back'),
+    heading: integer('heading'),
+    limits: jsonb('limits').notNull().default({}),
+    directions: integer('directions').array().notNull().default([]),
     isPaused: boolean('is_paused').notNull(),
     notifies: boolean('notifies').notNull(),
     /** What the checks remember from one to the next; see plans/history.js. */

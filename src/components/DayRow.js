@@ -1,10 +1,11 @@
 /** @import { ReactNode } from 'react' */
 /** @import { Day } from '../services/weather/outlook/days.js' */
 /** @import { WeatherView } from '../services/weather/types.js' */
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { dayFigures, dayName, hiddenDangers, shortDayName } from '../services/weather/dayWords.js';
+import { dangersOf, dateChoice, dayFigures, dayName, shortDayName } from '../services/weather/dayWords.js';
 import { chanceText, sentence, spokenTemp } from '../services/weather/periodWords.js';
-import { formatDate } from '../services/weather/time.js';
+import { formatDate, localDate } from '../services/weather/time.js';
 import { formatTemp } from '../services/weather/units.js';
 import { RangeBar } from './ScaleBar';
 import { Tap } from './Tap';
@@ -24,18 +25,32 @@ const ONE_LINE = 315;
  * @param {WeatherView} props.view
  * @param {() => void} props.onPress
  * @param {boolean} [props.hasLineAbove]
+ * @param {boolean} [props.isCompact] It leaves the date and harmless figures to the day's own screen.
  * @param {string[]} [props.alsoSpoken] What the children say.
  * @param {ReactNode} [props.children]
  */
-export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpoken = [], children }) {
+export function DayRow({
+  day,
+  span,
+  view,
+  onPress,
+  hasLineAbove = true,
+  isCompact = false,
+  alsoSpoken = [],
+  children,
+}) {
   const { outlook, preferences } = view;
   const scale = useFontScale();
   const isStacked = useWindowDimensions().width < ONE_LINE * scale;
   const name = dayName(day.date, outlook);
   const isToday = name === 'Today';
+  const shortDate = dateChoice(day.date, localDate(outlook.now, outlook.zone))
+    .name.split(' ')
+    .slice(0, 2)
+    .join(' ');
   const figures = dayFigures(day, preferences);
   // A list that marks its days names them itself.
-  const dangers = children ? [] : hiddenDangers(day);
+  const dangers = children ? [] : dangersOf(day, preferences);
   const temperatures = [
     `low ${spokenTemp(day.low, preferences)}`,
     `high ${spokenTemp(day.high, preferences)}`,
@@ -47,11 +62,13 @@ export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpok
       <Tap onPress={onPress} style={styles.day}>
         <View role="img" aria-label={[label, ...alsoSpoken].join('. ')}>
           <View style={!isStacked && styles.row}>
-            <View style={{ minWidth: 54 * Math.min(scale, 3) }}>
-              <Text variant="strong">{shortDayName(name)}</Text>
-              <Text variant="caption" tone="muted">
-                {formatDate(day.date, 'short')}
-              </Text>
+            <View style={{ minWidth: (isCompact ? 60 : 54) * Math.min(scale, 3) }}>
+              <Text variant="strong">{isCompact ? shortDate : shortDayName(name)}</Text>
+              {!isCompact && (
+                <Text variant="caption" tone="muted">
+                  {formatDate(day.date, 'short')}
+                </Text>
+              )}
             </View>
             <View style={!isStacked && styles.grow}>
               <View style={[styles.row, isStacked && styles.wrapping]}>
@@ -74,11 +91,14 @@ export function DayRow({ day, span, view, onPress, hasLineAbove = true, alsoSpok
                 </Text>
               </View>
               {dangers.length > 0 && (
-                <Text variant="label" tone="alarm">
-                  {dangers.join(' · ')}
-                </Text>
+                <View style={styles.row}>
+                  <TriangleAlert size={14} color={colors.alarm} />
+                  <Text variant="label" tone="alarm" style={styles.grow}>
+                    {dangers.join(' · ')}
+                  </Text>
+                </View>
               )}
-              {figures.length > 0 && (
+              {!isCompact && figures.length > 0 && (
                 <Text variant="caption" tone="muted">
                   {figures.join(' · ')}
                 </Text>

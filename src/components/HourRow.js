@@ -1,13 +1,15 @@
 /** @import { Entry, SunEvent } from '../services/weather/outlook/hourList.js' */
 /** @import { HourView } from '../services/weather/outlook/hours.js' */
+/** @import { MeasureId } from '../services/weather/measures.js' */
 /** @import { Reader } from '../services/weather/types.js' */
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isDangerous, labelOf } from '../services/weather/conditions.js';
-import { amountText, describeSun, hourName, spokenHour, windText } from '../services/weather/periodWords.js';
-import { formatPercent, formatSpeed, formatTemp, UNKNOWN } from '../services/weather/units.js';
+import { MEASURES } from '../services/weather/measures.js';
+import { amountText, describeSun, hourName, spokenHour } from '../services/weather/periodWords.js';
+import { formatPercent, formatTemp, UNKNOWN } from '../services/weather/units.js';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { colors } from './theme';
@@ -17,8 +19,8 @@ import { WeatherIcon } from './WeatherIcon';
 /** At the usual text size, the widths that a row needs: for its four cells, and for the icon beside the time too. */
 const WIDTHS = { fourCells: 315, roomy: 370 };
 
-/** @param {{ hour: HourView, reader: Reader, onPlan: (start: { time: number }) => void }} props */
-function Hour({ hour, reader, onPlan }) {
+/** @param {{ hour: HourView, reader: Reader, measure: MeasureId, onPlan: (start: { time: number }) => void }} props */
+function Hour({ hour, reader, measure, onPlan }) {
   const scale = useFontScale();
   const width = useWindowDimensions().width / scale;
   const isNarrow = width < WIDTHS.fourCells;
@@ -27,10 +29,16 @@ function Hour({ hour, reader, onPlan }) {
     ? { flexGrow: 1, flexBasis: 100 * scale, maxWidth: /** @type {const} */ ('100%') }
     : null;
   const amount = amountText(hour, reader) || (hour.hasAmounts ? '' : UNKNOWN);
+  // The last cell has the chart's measure. The temperature has a cell of its own, so it leaves this one to the wind.
+  const isWind = measure === 'temp' || measure === 'wind';
+  const [figure, note] = MEASURES[isWind ? 'wind' : measure].figures(hour, reader);
+  const also = isWind
+    ? ''
+    : `. ${MEASURES[measure].name}: ${[figure.replace(UNKNOWN, 'unknown'), note].filter(Boolean).join(', ')}`;
   return (
     <Tap
       role="listitem"
-      aria-label={spokenHour(hour, reader, { withFeels: true })}
+      aria-label={spokenHour(hour, reader, { withFeels: true }) + also}
       accessibilityHint="Makes a plan at this hour"
       onPress={() => onPlan({ time: hour.start })}
       style={styles.ruled}
@@ -57,10 +65,12 @@ function Hour({ hour, reader, onPlan }) {
           )}
         </View>
         <View style={[styles.cell, cell ?? styles.last]}>
-          <Text variant="caption">{windText(hour, reader)}</Text>
-          <Text variant="caption" tone="muted">
-            Gusts {formatSpeed(hour.gust, reader)}
-          </Text>
+          <Text variant="caption">{figure}</Text>
+          {note && (
+            <Text variant="caption" tone="muted" style={!cell && styles.right}>
+              {note}
+            </Text>
+          )}
         </View>
       </View>
       {isDangerous(hour.condition) && (
@@ -89,11 +99,11 @@ function Sun({ event, reader }) {
 export const HourRow = memo(
   /**
    * An hour with all its figures, or a sunrise or sunset between two hours.
-   * @param {{ entry: Entry, reader: Reader, onPlan: (start: { time: number }) => void }} props
+   * @param {{ entry: Entry, reader: Reader, measure: MeasureId, onPlan: (start: { time: number }) => void }} props
    */
-  function HourRow({ entry, reader, onPlan }) {
+  function HourRow({ entry, reader, measure, onPlan }) {
     return entry.kind === 'hour' ? (
-      <Hour hour={entry.hour} reader={reader} onPlan={onPlan} />
+      <Hour hour={entry.hour} reader={reader} measure={measure} onPlan={onPlan} />
     ) : (
       <Sun event={entry} reader={reader} />
     );
@@ -113,6 +123,7 @@ const styles = StyleSheet.create({
   },
   tight: { flex: 0.9 },
   cell: { flex: 1 },
-  last: { flex: 1.1, alignItems: 'flex-end' },
+  last: { flex: 1.5, alignItems: 'flex-end' },
+  right: { textAlign: 'right' },
   sun: { columnGap: 8, paddingVertical: 6 },
 });

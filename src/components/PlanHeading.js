@@ -4,8 +4,10 @@ import Bus from 'lucide-react-native/icons/bus';
 import Footprints from 'lucide-react-native/icons/footprints';
 import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Sailboat from 'lucide-react-native/icons/sailboat';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Trees from 'lucide-react-native/icons/trees';
+import Volleyball from 'lucide-react-native/icons/volleyball';
 import { StyleSheet, View } from 'react-native';
 import { VERDICT_NAMES } from '../services/weather/plans/words.js';
 import { Badge } from './Badge';
@@ -22,6 +24,8 @@ export const ACTIVITY_ICONS = {
   event: PartyPopper,
   garden: Sprout,
   ski: MountainSnow,
+  field: Volleyball,
+  sail: Sailboat,
 };
 
 export const VERDICT_TONES = /** @type {const} */ ({

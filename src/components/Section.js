@@ -119,6 +119,6 @@ const styles = StyleSheet.create({
     borderRadius: 22,
     backgroundColor: colors.ground,
   },
-  segment: { alignItems: 'center', minWidth: 60, paddingHorizontal: 12, borderRadius: 22 },
+  segment: { alignItems: 'center', minWidth: 50, paddingHorizontal: 8, borderRadius: 22 },
   chosen: { backgroundColor: colors.text },
 });

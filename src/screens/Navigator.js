@@ -53,9 +53,7 @@ const SCREENS = {
     linking: { path: '', alias: ['place/:placeId'] },
   },
   Hourly: {
-    screen: (/** @type {StaticScreenProps<Routes['Hourly']>} */ { route }) => (
-      <Hourly time={route.params?.time} />
-    ),
+    screen: (/** @type {StaticScreenProps<Routes['Hourly']>} */ { route }) => <Hourly {...route.params} />,
     linking: { path: 'hourly', parse: { time: Number } },
   },
   Day: {

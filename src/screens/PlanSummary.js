@@ -8,6 +8,7 @@ import { useChange } from '../services/forecast/useSeen';
 import { lookOfWindow } from '../services/weather/looks.js';
 import { titleOf } from '../services/weather/plans/activities.js';
 import { describeNearLimit } from '../services/weather/plans/nearLimit.js';
+import { isSameTurn } from '../services/weather/plans/windows.js';
 import { formatPlanWindow, formatWeekdays, reasonOf } from '../services/weather/plans/words.js';
 import { localTimeMark } from '../services/weather/spanWords.js';
 import { formatMoment } from '../services/weather/time.js';
@@ -25,10 +26,10 @@ export function PlanSummary({
 }) {
   const { now, zone, hour12 } = reader;
   const mark = localTimeMark(zone, { now, ownOffset: usePhoneOffset() });
-  const isMoved = plan.moves.some(({ instead }) => instead === window.instead);
+  const isMoved = plan.moves.some((move) => isSameTurn(move, window));
   const caption = [
     place.name,
-    formatPlanWindow(window, reader) + mark,
+    `${window.isBack ? 'way back ' : ''}${formatPlanWindow(window, reader)}${mark}`,
     !plan.date && (isMoved ? 'moved this once' : formatWeekdays(plan.weekdays)),
   ];
   const level = judged?.verdict.level ?? (hasFailed ? 'unknown' : undefined);

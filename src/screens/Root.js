@@ -1,4 +1,5 @@
 import { hide as hideSplash } from 'expo-splash-screen';
+import { useDeferredValue } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Button } from '../components/Button';
 import { Screen, ScreenScroll } from '../components/Screen';
@@ -25,12 +26,15 @@ function SignedOutBackground() {
 
 function Screens() {
   const stage = useStage();
+  // The first screen is drawn before the work behind it begins.
+  const isDrawn = useDeferredValue(true, false);
   return (
     <>
       <PushBanners>
         <Navigator stage={stage} onReady={hideSplash} />
       </PushBanners>
-      {stage === 'signedOut' ? <SignedOutBackground /> : <Background hasAccess={stage !== 'paywall'} />}
+      {isDrawn &&
+        (stage === 'signedOut' ? <SignedOutBackground /> : <Background hasAccess={stage !== 'paywall'} />)}
       <Notices />
     </>
   );

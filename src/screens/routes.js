@@ -6,7 +6,7 @@ import { useCallback } from 'react';
  * Each screen's parameters.
  * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Pin' | 'Settings' | 'Notifications' | 'Week' | 'Alerts' | 'Radar', undefined> & {
  *   Home: { placeId?: string } | undefined,
- *   Hourly: { time?: number } | undefined,
+ *   Hourly: { time?: number, measure?: import('../services/weather/measures.js').MeasureId } | undefined,
  *   Day: { date?: string, placeId?: string } | undefined,
  *   Plans: { planId?: string } | undefined,
  *   Plan: { id?: string, starter?: number, date?: string, time?: number, placeId?: string } | undefined,

@@ -29,8 +29,8 @@ const WAITING_SKY = skyGradient(null, false, 'night');
  * Air that is bad enough for a banner is a haze, whatever the clouds do.
  * @param {WeatherView['outlook']} outlook
  */
-function skyOf({ present: { condition, isDay, band }, air }) {
-  const isHazy = air !== null && air.aqi > LIMITS.aqi.bad && !isWet(condition);
+function skyOf({ present: { condition, isDay, band }, air, airScale }) {
+  const isHazy = air !== null && air.aqi > LIMITS.aqi[airScale].bad && !isWet(condition);
   return skyGradient(isHazy ? 'fog' : groupOf(condition), isDay, band);
 }
 

@@ -3,7 +3,7 @@ import { constants, setPriority } from 'node:os';
 
 export { downloadScan } from './download.js';
 export { drawForecast, drawScan } from './drawing.js';
-export { drawNames, drawOutlines } from './outlines.js';
+export { drawLand, drawNames, drawOutlines } from './outlines.js';
 export { nowcastRegion, seriesInRegion } from './regions.js';
 export { valueInScan } from './scans.js';
 

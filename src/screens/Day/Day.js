@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button, IconButton } from '../../components/Button';
 import { Message } from '../../components/Message';
@@ -38,6 +38,7 @@ export function Day(props) {
     (/** @type {string} */ other) => navigation.setParams({ date: other }),
     [navigation],
   );
+  const scroller = useRef(/** @type {import('react-native').ScrollView | null} */ (null));
   const swipe = useSwipe(previous, next, show);
 
   const isNarrow = useWindowDimensions().width < FULL_NAME * useFontScale();
@@ -71,10 +72,14 @@ export function Day(props) {
       actions={day && actions}
       ahead={day && day.daysAhead > 1 ? `in ${day.daysAhead} days` : undefined}
     >
-      <ScreenScroll>
+      <ScreenScroll ref={scroller}>
         {view && day ? (
           <View style={[styles.day, KEEP_SIDEWAYS_TOUCH]} testID="day" {...swipe}>
-            <DayForecast day={day} view={view} />
+            <DayForecast
+              day={day}
+              view={view}
+              scrollTo={(y) => scroller.current?.scrollTo({ y, animated: false })}
+            />
             {isNarrow && <Button label="Make a plan" onPress={() => makePlan({ date })} quiet />}
           </View>
         ) : (

@@ -1,19 +1,21 @@
 /** @import { DayDetail } from '../../services/weather/outlook/dayDetail.js' */
+/** @import { MeasureId } from '../../services/weather/measures.js' */
 /** @import { PlaceView } from '../useWeather' */
 import Share from 'lucide-react-native/icons/share';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chart, CHART_PADDING } from '../../components/Chart/Chart';
+import { CHART_PADDING, MeasureChart } from '../../components/Chart/Chart';
 import { HourRow } from '../../components/HourRow';
+import { Sky } from '../../components/Sky';
 import { Text } from '../../components/Text';
 import { TextCard } from '../../components/TextCard';
-import { WeatherIcon } from '../../components/WeatherIcon';
 import { share } from '../../services/device/share';
 import { useText } from '../../services/forecast/useText';
 import { bandOf, describeRanges } from '../../services/weather/blend/sureness.js';
 import { describeDay } from '../../services/weather/dayWords.js';
+import { phaseAt } from '../../services/weather/moon.js';
 import { withSunEvents } from '../../services/weather/outlook/hourList.js';
 import { hoursOfDate } from '../../services/weather/outlook/hours.js';
 import { spokenTemp } from '../../services/weather/periodWords.js';
@@ -48,7 +50,9 @@ function Top({ day, view }) {
             {formatTemp(day.low, preferences)}
           </Text>
         </Text>
-        <WeatherIcon condition={day.condition} isDay={day.isDay} size={64} />
+        {day.condition && (
+          <Sky condition={day.condition} isDay={day.isDay} phase={phaseAt(day.rest.end)} isSouth={view.place.lat < 0} width={110} />
+        )}
       </View>
       <View style={styles.told}>
         <View style={styles.words}>
@@ -75,8 +79,8 @@ function Note({ day, view }) {
 }
 
 const Hours = memo(
-  /** @param {{ hours: ReturnType<typeof hoursOfDate>, view: PlaceView }} props */
-  function Hours({ hours, view }) {
+  /** @param {{ hours: ReturnType<typeof hoursOfDate>, view: PlaceView, measure: MeasureId }} props */
+  function Hours({ hours, view, measure }) {
     const reader = readerOf(view);
     const makePlan = useMakePlan();
     const ahead = hours.filter(({ start }) => start >= reader.now);
@@ -85,7 +89,7 @@ const Hours = memo(
         <View role="list" aria-label="Hours" style={styles.list}>
           {withSunEvents(view.outlook, ahead).map((entry, index) => (
             // By position, so that another day reuses these rows.
-            <HourRow key={index} entry={entry} reader={reader} onPlan={makePlan} />
+            <HourRow key={index} entry={entry} reader={reader} measure={measure} onPlan={makePlan} />
           ))}
         </View>
       </Card>
@@ -93,24 +97,40 @@ const Hours = memo(
   },
 );
 
-/** @param {Props} props */
-export function DayForecast({ day, view }) {
+/** @param {Props & { scrollTo: (y: number) => void }} props */
+export function DayForecast({ day, view, scrollTo }) {
+  const [measure, setMeasure] = useState(/** @type {MeasureId} */ ('temp'));
+  const chartTop = useRef(0);
   const hours = useMemo(() => hoursOfDate(view.outlook, day.date), [view.outlook, day.date]);
   const band = useMemo(() => bandOf(view.outlook, day), [view.outlook, day]);
   const hasHours = hours.some(({ temp, condition }) => temp !== null || condition !== null);
+
+  /** @param {MeasureId} id */
+  function showChart(id) {
+    setMeasure(id);
+    scrollTo(chartTop.current);
+  }
+
   return (
     <>
       <Top day={day} view={view} />
       <Note key={day.date} day={day} view={view} />
       {hasHours && (
-        <Card style={styles.chart}>
-          <Chart title="Through the day" hours={hours} view={view} band={band} />
+        <Card style={styles.chart} onLayout={({ nativeEvent }) => (chartTop.current = nativeEvent.layout.y)}>
+          <MeasureChart
+            title="Through the day"
+            hours={hours}
+            view={view}
+            band={band}
+            measure={measure}
+            onMeasure={setMeasure}
+          />
         </Card>
       )}
       <Models day={day} view={view} />
       <WhatChanged day={day} view={view} />
-      <DayTiles day={day} reader={readerOf(view)} />
-      {hasHours && <Hours hours={hours} view={view} />}
+      <DayTiles day={day} hours={hours} reader={readerOf(view)} onChart={hasHours ? showChart : undefined} />
+      {hasHours && <Hours hours={hours} view={view} measure={measure} />}
       {!hasHours && (
         <Card>
           <Text tone="muted">There is no forecast by the hour for this day yet.</Text>

@@ -1,26 +1,26 @@
-/** @import { AirQuality } from '../../services/contract/forecast.js' */
+/** @import { Outlook } from '../../services/weather/outlook/types.js' */
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
 import { LIMITS } from '../../services/weather/limits.js';
-import { aqiCategory } from '../../services/weather/scales.js';
+import { aqiCategory, formatAqi } from '../../services/weather/scales.js';
 
 /**
  * What to do about it is the briefing's to say.
- * @param {{ air: AirQuality | null }} props
+ * @param {{ outlook: Outlook }} props
  */
-export const AirBanner = ({ air }) =>
+export const AirBanner = ({ outlook: { air, airScale } }) =>
   air &&
-  air.aqi > LIMITS.aqi.bad && (
+  air.aqi > LIMITS.aqi[airScale].bad && (
     <View role="alert" accessible style={styles.banner} testID="air">
       <TriangleAlert size={24} color={colors.ink} />
       <View style={styles.words}>
         <Text variant="strong" tone="ink">
-          {aqiCategory(air.aqi)} air
+          {aqiCategory(air.aqi, airScale)} air
         </Text>
         <Text variant="caption" tone="ink">
-          US AQI {air.aqi}
+          {formatAqi(air.aqi, airScale)}
         </Text>
       </View>
     </View>

@@ -1,12 +1,16 @@
 /** @import { PlaceView } from '../useWeather' */
-import Calendar from 'lucide-react-native/icons/calendar';
-import { useDeferredValue, useMemo } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, CardTitle } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { DayRow } from '../../components/DayRow';
+import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { colors } from '../../components/theme';
 import { useSeen } from '../../services/forecast/useSeen';
 import { lookOfDay } from '../../services/weather/looks.js';
+import { WEEK } from '../../services/weather/outlook/dayDetail.js';
 import { daysOf } from '../../services/weather/outlook/days.js';
 import { temperatureSpan } from '../../services/weather/scales.js';
 import { useNavigator } from '../routes';
@@ -24,28 +28,39 @@ function RememberDays({ days, view: { outlook, place } }) {
 /** @param {PlaceView} view */
 export function Days(view) {
   const navigation = useNavigator();
-  const days = useMemo(() => daysOf(view.outlook), [view.outlook]);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const all = useMemo(() => daysOf(view.outlook), [view.outlook]);
+  const days = useMemo(() => (isUnfolded ? all : all.slice(0, WEEK)), [all, isUnfolded]);
+  const Chevron = isUnfolded ? ChevronUp : ChevronDown;
   const isDrawn = useDeferredValue(true, false);
-  const span = temperatureSpan(days);
+  // Of all days, so that no bar moves when the list unfolds.
+  const span = temperatureSpan(all);
   return (
     <Card style={styles.card} testID="days">
-      <CardTitle icon={Calendar} title={days.length > 1 ? `${days.length} days` : 'Days'} />
       {days.length === 0 ? (
         <Text tone="muted" style={styles.empty}>
           Daily forecast unavailable
         </Text>
       ) : (
         <View role="list" aria-label="Daily forecast">
-          {days.map((day) => (
+          {days.map((day, index) => (
             <DayRow
               key={day.date}
               day={day}
               span={span}
               view={view}
+              isCompact
+              hasLineAbove={index > 0}
               onPress={() => navigation.navigate('Day', { date: day.date })}
             />
           ))}
         </View>
+      )}
+      {all.length > WEEK && (
+        <Tap onPress={() => setUnfolded(!isUnfolded)} aria-expanded={isUnfolded} style={styles.fold}>
+          <Text variant="label">Show {isUnfolded ? WEEK : all.length} days</Text>
+          <Chevron size={16} color={colors.text} />
+        </Tap>
       )}
       {isDrawn && <RememberDays days={days} view={view} />}
     </Card>
@@ -53,6 +68,13 @@ export function Days(view) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 8, paddingTop: 14, paddingBottom: 4 },
-  empty: { paddingBottom: 8 },
+  card: { paddingVertical: 4 },
+  fold: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  empty: { paddingVertical: 12 },
 });

@@ -24,12 +24,7 @@ import { StormLine } from './StormLine';
 const BelowTheFold = memo(
   /** @param {{ view: PlaceView }} props */
   function BelowTheFold({ view }) {
-    return (
-      <>
-        <Days {...view} />
-        <Details {...view} />
-      </>
-    );
+    return <Details {...view} />;
   },
 );
 
@@ -37,8 +32,8 @@ const BelowTheFold = memo(
 export function Forecast({ view, notes, onRefresh }) {
   const { outlook, preferences, place } = view;
   const weather = useMemo(() => ({ outlook, preferences }), [outlook, preferences]);
-  // On a change of place, the top of the screen does not wait for the rest.
-  const deferred = useDeferredValue(view);
+  // At launch and on a change of place, the top of the screen does not wait for the rest.
+  const deferred = useDeferredValue(/** @type {PlaceView | null} */ (view), null);
 
   const risk = useMemo(() => stormRisk(outlook), [outlook]);
   const line = useMemo(() => rainLine(outlook, preferences.hour12), [outlook, preferences]);
@@ -48,7 +43,7 @@ export function Forecast({ view, notes, onRefresh }) {
 
   return (
     <>
-      <AirBanner air={outlook.air} />
+      <AirBanner outlook={outlook} />
       <Hero {...weather} notes={notes} />
       <Card style={styles.bare}>
         <RainLine line={line} outlook={outlook} hour12={preferences.hour12} isSmall={isCalm} />
@@ -61,18 +56,21 @@ export function Forecast({ view, notes, onRefresh }) {
       {!isUrgent && !isCalm && <Card style={styles.bare}>{storm}</Card>}
       <NextPlan />
       <Hours {...weather} />
-      <BelowTheFold view={deferred} />
-      <View style={styles.footer}>
-        <Text variant="caption" tone="muted" testID="updated">
-          Updated {formatMoment(outlook.fetchedAt, outlook.now, outlook.zone, preferences.hour12)}
-        </Text>
-        <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
-        <TextButton
-          role="link"
-          label="Weather data by Open-Meteo.com"
-          onPress={() => openLink('openMeteo')}
-        />
-      </View>
+      <Days {...view} />
+      {deferred && <BelowTheFold view={deferred} />}
+      {deferred && (
+        <View style={styles.footer}>
+          <Text variant="caption" tone="muted" testID="updated">
+            Updated {formatMoment(outlook.fetchedAt, outlook.now, outlook.zone, preferences.hour12)}
+          </Text>
+          <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
+          <TextButton
+            role="link"
+            label="Weather data by Open-Meteo.com"
+            onPress={() => openLink('openMeteo')}
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -1,13 +1,19 @@
 /** @import { WeatherView } from '../../services/weather/types.js' */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Sky, SKY } from '../../components/Sky';
 import { Text } from '../../components/Text';
+import { useFontScale } from '../../components/typeface';
 import { KEEP_SIDEWAYS_TOUCH, useSwipe } from '../../components/useSwipe';
-import { WeatherIcon } from '../../components/WeatherIcon';
 import { selectPlace, usePlaces } from '../../services/places/usePlaces';
 import { labelOf } from '../../services/weather/conditions.js';
 import { FALLS } from '../../services/weather/falls.js';
+import { phaseAt } from '../../services/weather/moon.js';
 import { describeTemperatures, describeYesterday } from '../../services/weather/temperatureLine.js';
+import { floorTo, HOUR } from '../../services/weather/time.js';
 import { formatTemp } from '../../services/weather/units.js';
+
+/** The room that the screen's margins and one sign of the temperature take, at the usual text size. */
+const TAKEN = { margins: 36, sign: 50 };
 
 /** @param {WeatherView & { notes: string[] }} props */
 export function Hero({ outlook, preferences, notes }) {
@@ -16,14 +22,27 @@ export function Hero({ outlook, preferences, notes }) {
   const index = selected ? places.indexOf(selected) : 0;
   const swipe = useSwipe(places[index - 1], places[index + 1], selectPlace);
   const yesterday = describeYesterday(outlook, preferences);
+  const temperature = formatTemp(present.temp, preferences);
+  const taken = TAKEN.margins + TAKEN.sign * temperature.length * Math.min(useFontScale(), 1.2);
+  const room = useWindowDimensions().width - taken;
 
   return (
     <View style={[styles.hero, KEEP_SIDEWAYS_TOUCH]} testID="now" {...swipe}>
       <View style={styles.row}>
         <Text variant="hero" testID="temperature">
-          {formatTemp(present.temp, preferences)}
+          {temperature}
         </Text>
-        <WeatherIcon condition={present.condition} isDay={present.isDay} size={84} />
+        {present.condition && room > 0 && (
+          <View style={styles.sky}>
+            <Sky
+              condition={present.condition}
+              isDay={present.isDay}
+              phase={phaseAt(floorTo(outlook.now, HOUR))}
+              isSouth={Number(selected?.lat) < 0}
+              width={Math.min(room, SKY.width)}
+            />
+          </View>
+        )}
       </View>
       <Text role="heading" variant="heading">
         {present.isThunderNear
@@ -50,5 +69,7 @@ export function Hero({ outlook, preferences, notes }) {
 
 const styles = StyleSheet.create({
   hero: { gap: 2, paddingHorizontal: 8 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: 112 },
+  // It reaches into the space around the temperature, but under no text.
+  sky: { position: 'absolute', right: -12, top: 0, bottom: -12, justifyContent: 'center' },
 });

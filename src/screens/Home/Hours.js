@@ -1,13 +1,15 @@
-/** @import { HourView } from '../../services/weather/outlook/hours.js' */
 /** @import { WeatherView } from '../../services/weather/types.js' */
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Card, CardTitle } from '../../components/Card';
+import { Drawing } from '../../components/Chart/Drawing';
+import { layOut, STRIP_ROWS } from '../../components/Chart/geometry';
 import { Tap } from '../../components/Tap';
-import { Text } from '../../components/Text';
+import { BODY_LINE, Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
+import { useFontScale } from '../../components/typeface';
 import { WeatherIcon } from '../../components/WeatherIcon';
 import { hoursOf } from '../../services/weather/outlook/hours.js';
 import { sunEvents } from '../../services/weather/outlook/sun.js';
@@ -17,7 +19,6 @@ import {
   describeSun,
   hourName,
   spokenHour,
-  windText,
 } from '../../services/weather/periodWords.js';
 import { readerOf } from '../../services/weather/reader.js';
 import { DAY, floorTo, HOUR } from '../../services/weather/time.js';
@@ -26,45 +27,77 @@ import { useNavigator } from '../routes';
 
 const HOURS = 24;
 
+/**
+ * The hours as columns over one curve, on which their temperatures ride.
+ * @param {{ hours: ReturnType<typeof hoursOf>, view: WeatherView }} props
+ */
+function Strip({ hours, view }) {
+  const navigation = useNavigator();
+  const scale = useFontScale();
+  const reader = readerOf(view);
+  const hasChances = hours.some((hour) => chanceText(hour.chance));
+  const hasAmounts = hours.some((hour) => amountText(hour, reader));
+  const width = (hasAmounts ? 60 : 54) * scale;
+  const [headHeight, labelHeight] = [20 * scale + 26, BODY_LINE * Math.min(scale, 2.6)];
+  const layout = useMemo(
+    () => layOut(view.outlook, hours, { width: width * hours.length, isStrip: true }),
+    [view.outlook, hours, width],
+  );
+
+  return (
+    <View style={styles.strip}>
+      <View aria-hidden style={[styles.curve, { top: headHeight + labelHeight }]}>
+        <Drawing layout={layout} reader={reader} />
+      </View>
+      <View role="list" aria-label="Hourly forecast" style={styles.columns}>
+        {layout.points.map(({ hour, y }, index) => (
+          // By position, so that another place reuses these columns.
+          <View key={index} role="listitem">
+            <Tap onPress={() => navigation.navigate('Hourly', { time: hour.start })}>
+              <View role="img" aria-label={spokenHour(hour, reader)} style={[styles.hour, { width }]}>
+                <View style={[styles.hour, { height: headHeight, gap: 2 }]}>
+                  <Text variant="caption" tone="muted" numberOfLines={1}>
+                    {hourName(hour, reader)}
+                  </Text>
+                  <WeatherIcon condition={hour.condition} isDay={hour.isDay} />
+                </View>
+                <Text
+                  variant="strong"
+                  style={{
+                    height: labelHeight + STRIP_ROWS.height + 2,
+                    paddingTop: Math.max(0, (y ?? 0) - 4),
+                  }}
+                >
+                  {formatTemp(hour.temp, reader)}
+                </Text>
+                {hasChances && (
+                  <Text variant="label" tone="water">
+                    {chanceText(hour.chance) || '\u00a0'}
+                  </Text>
+                )}
+                {hasAmounts && (
+                  <Text variant="caption" tone="water" style={styles.centred}>
+                    {amountText(hour, reader) || '\u00a0'}
+                  </Text>
+                )}
+              </View>
+            </Tap>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 export const Hours = memo(
   /** @param {WeatherView} view */
   function Hours(view) {
     const navigation = useNavigator();
     const { outlook } = view;
     const reader = readerOf(view);
-    const hours = hoursOf(outlook, HOURS);
+    const hours = useMemo(() => hoursOf(outlook, HOURS), [outlook]);
     const count = new Set(hours.map(({ start }) => floorTo(start, HOUR))).size;
-    const hasChances = hours.some((hour) => chanceText(hour.chance));
-    const hasAmounts = hours.some((hour) => amountText(hour, reader));
     const sun = sunEvents(outlook.summaries, reader.now, reader.now + DAY).slice(0, 2);
-
-    /** @param {HourView} hour */
-    const renderHour = (hour) => (
-      <View key={hour.start === reader.now ? 'now' : hour.start} role="listitem">
-        <Tap onPress={() => navigation.navigate('Hourly', { time: hour.start })}>
-          <View role="img" aria-label={spokenHour(hour, reader)} style={styles.hour}>
-            <Text variant="caption" tone="muted">
-              {hourName(hour, reader)}
-            </Text>
-            <WeatherIcon condition={hour.condition} isDay={hour.isDay} />
-            <Text variant="strong">{formatTemp(hour.temp, reader)}</Text>
-            <Text variant="caption" tone="muted">
-              {windText(hour, reader)}
-            </Text>
-            {hasChances && (
-              <Text variant="label" tone="water">
-                {chanceText(hour.chance) || '\u00a0'}
-              </Text>
-            )}
-            {hasAmounts && (
-              <Text variant="caption" tone="water">
-                {amountText(hour, reader) || '\u00a0'}
-              </Text>
-            )}
-          </View>
-        </Tap>
-      </View>
-    );
 
     return (
       <Card style={styles.card} testID="hours">
@@ -83,9 +116,7 @@ export const Hours = memo(
         </View>
         {hours.length > 0 && (
           <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-            <View role="list" aria-label="Hourly forecast" style={styles.strip}>
-              {hours.map(renderHour)}
-            </View>
+            <Strip hours={hours} view={view} />
           </ScrollView>
         )}
         {sun.length > 0 && (
@@ -104,6 +135,9 @@ const styles = StyleSheet.create({
   // Its target reaches into the space around the title, so that the title stays low.
   more: { flexDirection: 'row', alignItems: 'center', gap: 2, marginVertical: -13 },
   shrink: { flexShrink: 1 },
-  strip: { flexDirection: 'row', paddingHorizontal: 6 },
-  hour: { alignItems: 'center', gap: 3, minWidth: 56, paddingHorizontal: 7 },
+  strip: { marginHorizontal: 6 },
+  curve: { position: 'absolute' },
+  columns: { flexDirection: 'row' },
+  hour: { alignItems: 'center' },
+  centred: { textAlign: 'center' },
 });

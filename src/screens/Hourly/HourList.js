@@ -1,4 +1,5 @@
 /** @import { ViewToken } from '@shopify/flash-list' */
+/** @import { MeasureId } from '../../services/weather/measures.js' */
 /** @import { WeatherView } from '../../services/weather/types.js' */
 /** @import { Item } from './items' */
 import { FlashList } from '@shopify/flash-list';
@@ -7,7 +8,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
-import { Chart, CHART_PADDING } from '../../components/Chart/Chart';
+import { CHART_PADDING, MeasureChart } from '../../components/Chart/Chart';
 import { Chips } from '../../components/Chips';
 import { HourRow } from '../../components/HourRow';
 import { Message } from '../../components/Message';
@@ -23,18 +24,18 @@ import { DayHeader } from './DayHeader';
 import { indexAt, itemsOf } from './items';
 
 /** From this height on, at the usual text size, the chart stays above the list. Else each day's is in the list. */
-const TALL = 700;
+const TALL = 780;
 
 /** The least that each is high: what stands above the list with and without the chart, and an hour's row. */
-const LEAST = { withChart: 330, withoutChart: 150, row: 50 };
+const LEAST = { withChart: 400, withoutChart: 150, row: 50 };
 
 /** By itself the list draws its first rows two at a time, and lays the screen out again for each pair. */
 const FIRST_DRAW = { initialDrawBatchSize: 10 };
 
 const AT_THE_TOP = { itemVisiblePercentThreshold: 10, minimumViewTime: 0 };
 
-/** @param {{ date: string, view: WeatherView }} props */
-function DayChart({ date, view }) {
+/** @param {{ date: string, view: WeatherView, measure: MeasureId, onMeasure: (id: MeasureId) => void }} props */
+function DayChart({ date, view, ...choice }) {
   const { outlook } = view;
   const isToday = date === localDate(outlook.now, outlook.zone);
   const hours = useMemo(
@@ -42,12 +43,13 @@ function DayChart({ date, view }) {
     [outlook, date, isToday],
   );
   const title = isToday ? 'Next 24 hours' : 'Through the day';
-  return hours.length > 0 && <Chart title={title} hours={hours} view={view} />;
+  return hours.length > 0 && <MeasureChart title={title} hours={hours} view={view} {...choice} />;
 }
 
-/** @param {{ view: WeatherView, opensAt: number }} props */
-export function HourList({ view, opensAt }) {
+/** @param {{ view: WeatherView, opensAt: number, opensWith: MeasureId }} props */
+export function HourList({ view, opensAt, opensWith }) {
   const { outlook } = view;
+  const [measure, setMeasure] = useState(opensWith);
   const { height } = useWindowDimensions();
   const isTall = height >= TALL * useFontScale();
   const { bottom } = useSafeAreaInsets();
@@ -79,12 +81,16 @@ export function HourList({ view, opensAt }) {
   const renderItem = useCallback(
     (/** @type {{ item: Item }} */ { item }) => (
       <View role={item.type === 'row' ? undefined : 'listitem'} style={styles[item.type]}>
-        {item.type === 'row' && <HourRow entry={item.entry} reader={reader} onPlan={makePlan} />}
+        {item.type === 'row' && (
+          <HourRow entry={item.entry} reader={reader} measure={measure} onPlan={makePlan} />
+        )}
         {item.type === 'day' && <DayHeader date={item.date} view={view} />}
-        {item.type === 'chart' && <DayChart date={item.date} view={view} />}
+        {item.type === 'chart' && (
+          <DayChart date={item.date} view={view} measure={measure} onMeasure={setMeasure} />
+        )}
       </View>
     ),
-    [reader, view, makePlan],
+    [reader, view, measure, makePlan],
   );
 
   const dates = [...new Set(items.map(({ date }) => date))];
@@ -122,7 +128,7 @@ export function HourList({ view, opensAt }) {
       </View>
       {isTall && (
         <Card style={styles.pinned}>
-          <DayChart date={date} view={view} />
+          <DayChart date={date} view={view} measure={measure} onMeasure={setMeasure} />
         </Card>
       )}
       <Card style={styles.panel}>

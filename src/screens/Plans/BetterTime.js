@@ -9,12 +9,12 @@ import { colors } from '../../components/theme';
 import { formatPlanWindow, reasonOf } from '../../services/weather/plans/words.js';
 
 /** @param {{ judged: Judged, reader: Reader, onAdopt: (slot: Slot, when: string) => void }} props */
-export function BetterTime({ judged: { needsBetter, better }, reader, onAdopt }) {
+export function BetterTime({ judged: { needsBetter, better, keepsItsDay }, reader, onAdopt }) {
   if (!needsBetter) return null;
   if (!better) {
     return (
       <Text variant="caption" tone="muted">
-        No better time within 3 hours, or on the next two days.
+        No better time within 3 hours{keepsItsDay ? '' : ', or on the next two days'}.
       </Text>
     );
   }

@@ -26,12 +26,13 @@ import { formatMoment, HOUR } from '../../services/weather/time.js';
 import { PlanSummary } from '../PlanSummary';
 import { useNavigator } from '../routes';
 import { BetterTime } from './BetterTime';
+import { PlanWeek } from './PlanWeek';
 
 /** The chart reaches as far as a better time on the same day can. */
 const AROUND = 4 * HOUR;
 
-/** @param {{ window: Interval, view: WeatherView }} props */
-function WindowChart({ window, view }) {
+/** @param {{ window: Interval, view: WeatherView, isForWind: boolean }} props */
+function WindowChart({ window, view, isForWind }) {
   const { outlook } = view;
   const hours = useMemo(
     () => hoursBetween(outlook, Math.max(outlook.now, window.start - AROUND), window.end + AROUND),
@@ -40,7 +41,13 @@ function WindowChart({ window, view }) {
   return (
     hours.some(({ temp }) => temp !== null) && (
       <View style={styles.chart}>
-        <Chart title="Around that time" hours={hours} view={view} marked={window} />
+        <Chart
+          title="Around that time"
+          hours={hours}
+          view={view}
+          marked={window}
+          measure={isForWind ? 'wind' : 'temp'}
+        />
       </View>
     )
   );
@@ -61,7 +68,8 @@ export function PlanCard({ isOpen, onToggle, ...coming }) {
       <Tap onPress={onToggle} aria-expanded={isOpen} style={styles.summary}>
         <PlanSummary {...coming} verdict={verdict} />
       </Tap>
-      {isOpen && view && <WindowChart window={window} view={view} />}
+      {view && <PlanWeek plan={plan} view={view} />}
+      {isOpen && view && <WindowChart window={window} view={view} isForWind={Boolean(judged?.limits.calm)} />}
       {hasChanged && (
         <Text variant="caption" tone="muted">
           Changed at {formatMoment(change.at, reader.now, reader.zone, reader.hour12)}: it was {change.was}

@@ -15,7 +15,6 @@ import { Options } from '../../components/Options';
 import { Prompt } from '../../components/Paper';
 import { ACTIVITY_ICONS } from '../../components/PlanHeading';
 import { Header, Screen, ScreenScroll, useContentStyle } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { colors, space } from '../../components/theme';
 import { usePhoneOffset } from '../../services/account/settings';
@@ -36,7 +35,10 @@ import { PlanSummary } from '../PlanSummary';
 import { useGoBack, useNavigator } from '../routes';
 import { usePlaceInView } from '../useWeather';
 import { BetterTime } from './BetterTime';
-import { newPlan } from './drafts';
+import { Directions } from './Directions';
+import { newPlan, withActivity } from './drafts';
+import { Label } from './Label';
+import { Limits } from './Limits';
 import { Schedule } from './Schedule';
 
 const ACTIVITY_OPTIONS = /** @type {Activity[]} */ (Object.keys(ACTIVITIES)).map((value) => ({
@@ -44,13 +46,6 @@ const ACTIVITY_OPTIONS = /** @type {Activity[]} */ (Object.keys(ACTIVITIES)).map
   name: ACTIVITIES[value].name,
   icon: ACTIVITY_ICONS[value],
 }));
-
-/** @param {{ title: string }} props */
-const Label = ({ title }) => (
-  <Text role="heading" aria-level={2} variant="label" tone="muted" style={styles.label}>
-    {title}
-  </Text>
-);
 
 /**
  * Asks before a change is lost to Back.
@@ -114,7 +109,7 @@ function Form({ initial, places, others, exists }) {
             role="radio"
             options={ACTIVITY_OPTIONS}
             chosen={[plan.activity]}
-            onPress={(activity) => change({ activity })}
+            onPress={(activity) => setDraft(withActivity(draft, activity))}
           />
           {places.length > 1 && (
             <>
@@ -150,6 +145,10 @@ function Form({ initial, places, others, exists }) {
             )}
           </Card>
         )}
+        <View>
+          <Directions plan={plan} onChange={change} />
+        </View>
+        <Limits plan={plan} preferences={reader} onChange={change} />
         <TextField
           label="Name (optional)"
           value={plan.name}
@@ -211,7 +210,6 @@ export function PlanForm({ id, ...origin }) {
 }
 
 const styles = StyleSheet.create({
-  label: { marginTop: 8, marginBottom: 2 },
   edgeToEdge: { flexDirection: 'row', marginHorizontal: -space.gutter },
   preview: { gap: 8, backgroundColor: colors.surface },
   below: { flexGrow: 0, paddingTop: space.gap },

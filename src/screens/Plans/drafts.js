@@ -2,6 +2,8 @@
 /** @import { Plan } from '../../services/contract/plans.js' */
 /** @import { Routes } from '../routes' */
 import { newId } from '../../services/device/newId';
+import { ACTIVITY_LIMITS } from '../../services/weather/limits.js';
+import { ACTIVITIES } from '../../services/weather/plans/activities.js';
 import { slotOf } from '../../services/weather/plans/windows.js';
 import { ceilTo, clockOn, HOUR, MINUTE, offsetAt } from '../../services/weather/time.js';
 
@@ -40,8 +42,36 @@ export function newPlan({ starter = -1, date = '', time = 0 }, { placeId, zone, 
     ...slotOf({ start, end: start + HOUR }, zone),
     ...(example && { ...example, date: null }),
     moves: [],
+    back: null,
+    heading: null,
+    limits: {},
+    directions: [],
     isPaused: false,
     notifies: true,
     change: null,
+  };
+}
+
+/**
+ * The plan as another activity. It keeps what its user has set, as far as the form of that activity still shows it.
+ * @param {Plan} plan
+ * @param {Plan['activity']} activity
+ * @returns {Plan}
+ */
+export function withActivity(plan, activity) {
+  const usual = ACTIVITY_LIMITS[activity];
+  const limits = Object.entries(plan.limits).filter(
+    ([kind]) => usual[/** @type {keyof Plan['limits']} */ (kind)],
+  );
+  return {
+    ...plan,
+    activity,
+    limits: Object.fromEntries(limits),
+    directions: usual.calm ? plan.directions : [],
+    ...(!ACTIVITIES[activity].isJourney && {
+      heading: null,
+      back: null,
+      moves: plan.moves.filter(({ isBack }) => !isBack),
+    }),
   };
 }

@@ -125,7 +125,7 @@ export default function LeafletMap(props) {
       );
     const layers = baseMap
       ? [L.tileLayer(baseMap, { zIndex: 1 })]
-      : [drawn('outlines', 4).layer, drawn('names', 5).layer];
+      : [drawn('land', 1).layer, drawn('outlines', 4).layer, drawn('names', 5).layer];
     layers.forEach((layer) => layer.addTo(view.map));
     return () => layers.forEach((layer) => layer.remove());
   }, [view, hasTiles, baseMap]);

@@ -7,7 +7,13 @@ import { DELETION } from '../../services/account/deleteAccount';
 import { changeSettings, usePreferences, useUnsentNote } from '../../services/account/settings';
 import { useAccount } from '../../services/account/useAccount';
 import { usePushPermission } from '../../services/alerts/registration';
-import { WIND_UNITS } from '../../services/weather/units.js';
+import {
+  PRESSURE_UNITS,
+  pressureUnitOf,
+  RAIN_UNITS,
+  rainUnitOf,
+  WIND_UNITS,
+} from '../../services/weather/units.js';
 import { TopicBanners } from '../messages';
 import { PushesOffBanner } from '../pushParts';
 import { PurchaseStatus } from '../PurchaseStatus';
@@ -24,15 +30,20 @@ const TEMPERATURES = [
   ['imperial', '°F'],
 ];
 
-const WINDS = /** @type {[Preferences['windUnit'], string][]} */ (
-  Object.entries(WIND_UNITS).map(([unit, { label }]) => [unit, label])
-);
+/**
+ * @template {string} Unit
+ * @param {Record<Unit, { label: string }>} units
+ */
+const optionsOf = (units) =>
+  /** @type {Unit[]} */ (Object.keys(units)).map(
+    (unit) => /** @type {[Unit, string]} */ ([unit, units[unit].label]),
+  );
 
 /** @type {[LinkName, string, string][]} */
 const CREDITS = [
   ['openMeteo', 'Open-Meteo.com', 'Forecasts, converted and summarised by this app'],
   ['geoNames', 'GeoNames', 'Place names'],
-  ['cams', 'Copernicus CAMS', 'Modelled air quality'],
+  ['cams', 'Copernicus CAMS', 'Modelled air quality and pollen'],
   ['airNow', 'AirNow', 'Preliminary US air quality, from its reporting agencies'],
   ['nws', 'National Weather Service', 'Official warnings for the US'],
   ['eccc', 'Environment and Climate Change Canada', 'Official warnings for Canada'],
@@ -60,8 +71,20 @@ export function Settings() {
           <Choice
             label="Wind"
             value={preferences.windUnit}
-            options={WINDS}
+            options={optionsOf(WIND_UNITS)}
             onChange={(windUnit) => changeSettings({ windUnit })}
+          />
+          <Choice
+            label="Rain and snow"
+            value={rainUnitOf(preferences)}
+            options={optionsOf(RAIN_UNITS)}
+            onChange={(rainUnit) => changeSettings({ rainUnit })}
+          />
+          <Choice
+            label="Pressure"
+            value={pressureUnitOf(preferences)}
+            options={optionsOf(PRESSURE_UNITS)}
+            onChange={(pressureUnit) => changeSettings({ pressureUnit })}
           />
         </Section>
         {hasPushes && (

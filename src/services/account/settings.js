@@ -77,8 +77,13 @@ export function useUnsentNote() {
 export function usePreferences() {
   const units = useSetting('units') ?? 'metric';
   const windUnit = useSetting('windUnit') ?? 'kmh';
+  const rainUnit = useSetting('rainUnit');
+  const pressureUnit = useSetting('pressureUnit');
   const hour12 = usePreferenceStore((state) => state.hour12) ?? phoneUsesHour12();
-  return useMemo(() => ({ units, windUnit, hour12 }), [units, windUnit, hour12]);
+  return useMemo(
+    () => ({ units, windUnit, rainUnit, pressureUnit, hour12 }),
+    [units, windUnit, rainUnit, pressureUnit, hour12],
+  );
 }
 
 /** Minutes that the phone's clock is ahead of UTC. */

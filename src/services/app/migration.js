@@ -4,7 +4,7 @@ import { pruneEntries, readEntry, writeEntry } from '../storage';
 import { keys } from '../storedQueries';
 
 /** The entry of this name says which migration a store has had. */
-const VERSION = { name: 'version', value: 3 };
+const VERSION = { name: 'version', value: 4 };
 
 /** What an earlier version did not store starts from these, until the server has been asked. */
 const DEFAULTS = {
@@ -14,7 +14,8 @@ const DEFAULTS = {
     ...{ hasModel: false, hasPush: false, hasRadar: false, hasWarnings: false },
   },
   entitlement: { store: 'apple', paymentFailed: false, held: null, second: null },
-  hours: { snow: [], windDir: [] },
+  hours: { snow: [], windDir: [], humidity: [], pressure: [], visibility: [] },
+  plan: { limits: {}, directions: [], heading: null, back: null },
 };
 
 /**
@@ -51,11 +52,12 @@ export async function migrateStore(userId) {
         entitlement: { ...DEFAULTS.entitlement, ...account.entitlement },
       },
     })),
+    rewrite('plans', (/** @type {object[]} */ all) => all.map((each) => ({ ...DEFAULTS.plan, ...each }))),
     ...places.map((place) =>
       rewrite(
         keys.forecast(place).join('/'),
         (snapshot) =>
-          !snapshot.hours.snow && { ...snapshot, hours: { ...DEFAULTS.hours, ...snapshot.hours } },
+          !snapshot.hours.pressure && { ...snapshot, hours: { ...DEFAULTS.hours, ...snapshot.hours } },
       ),
     ),
     pruneEntries(userId, (name) => name !== 'glances'),

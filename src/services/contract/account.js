@@ -4,7 +4,10 @@ import { MAX_NOTE_LENGTH } from './limits.js';
 
 export const settingsSchema = z.object({
   units: z.enum(['metric', 'imperial']),
-  windUnit: z.enum(['kmh', 'mph', 'ms']),
+  windUnit: z.enum(['kmh', 'mph', 'ms', 'kn', 'bft']),
+  // Without one, each of these goes with `units`.
+  rainUnit: z.enum(['mm', 'in']).nullish(),
+  pressureUnit: z.enum(['hpa', 'inhg', 'mmhg']).nullish(),
   timezone: zoneNameSchema,
 });
 

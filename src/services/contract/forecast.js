@@ -3,7 +3,8 @@ import { z } from 'zod';
 
 /**
  * @typedef {'temp' | 'feels' | 'humidity' | 'dewPoint' | 'cloud' | 'wind' | 'windDir' | 'gust' | 'uv'} CurrentField
- * @typedef {'temp' | 'feels' | 'chance' | 'precip' | 'wind' | 'wind80' | 'gust' | 'uv' | 'cape' | 'lifted'} HourField
+ * @typedef {'temp' | 'feels' | 'chance' | 'precip' | 'wind' | 'wind80' | 'gust' | 'uv' | 'cape' | 'lifted'
+ *   | 'humidity' | 'pressure' | 'visibility'} HourField
  * @typedef {'max' | 'min' | 'precip' | 'chance' | 'uv' | 'sunrise' | 'sunset'} DayField
  */
 
@@ -12,6 +13,20 @@ import { z } from 'zod';
  * @property {number} aqi US AQI.
  * @property {'regional' | 'global'} source
  * @property {string | null} agency Who measured a regional value.
+ */
+
+/**
+ * @typedef {'us' | 'european'} AirScale
+ * @typedef {'alder' | 'birch' | 'grass' | 'mugwort' | 'olive' | 'ragweed'} Pollen
+ */
+
+/**
+ * The modelled air by the hour, for four or five days.
+ * @typedef {object} AirHours
+ * @property {number} start
+ * @property {AirScale} scale The index that people go by at the place.
+ * @property {Reading[]} aqi On that scale.
+ * @property {Partial<Record<Pollen, Reading[]>>} pollen Grains in a cubic metre, of the kinds that have any.
  */
 
 /**
@@ -35,10 +50,12 @@ import { z } from 'zod';
  * @property {(Record<CurrentField | 'code' | 'isDay', Reading> & { time: number }) | null} current
  * @property {{ start: number, precip: Reading[] }} slots Stamps 15 minutes apart; each covers the time before it.
  * @property {Record<HourField | 'snow' | 'windDir' | 'code', Reading[]> & { start: number }} hours
- *   From 24 hours ago to the end of the last day. Each covers the hour after its time; `snow` is in centimetres.
+ *   From 24 hours ago to the end of the last day. Each covers the hour after its time; `snow` is in centimetres,
+ *   `pressure` in hPa at sea level and `visibility` in metres.
  * @property {Record<DayField, Reading[]> & { start: string, condition: (string | null)[] }} days
  *   Sun times are minutes after the date's UTC midnight.
  * @property {AirQuality | null} air
+ * @property {AirHours} [airHours] Absent where the model could not be asked.
  * @property {Blend} [blend] Absent where the temperatures are the local model's alone.
  */
 

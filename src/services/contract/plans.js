@@ -2,11 +2,27 @@ import { z } from 'zod';
 import { lineSchema, timeSchema, zoneSchema } from './fields.js';
 import { MAX_PLAN_NAME, PLAN_NAME_MESSAGE } from './limits.js';
 
-const activitySchema = z.enum(['run', 'ride', 'commute', 'walk', 'event', 'garden', 'ski']);
+const activitySchema = z.enum(['run', 'ride', 'commute', 'walk', 'event', 'garden', 'ski', 'field', 'sail']);
 const dateSchema = z.iso.date('must be a date that exists, as "YYYY-MM-DD"');
 
 /** A window on the place's wall clock. If `to` is not after `from`, it is on the next day. */
 const slotSchema = z.object({ date: dateSchema, from: timeSchema, to: timeSchema });
+
+/** The figures from which a plan is Mixed and Poor. Which of them make sense is plans/ownLimits.js's to say. */
+const limitSchema = z.tuple([z.number(), z.number()]).optional();
+
+/** Those that differ from the activity's. */
+const limitsSchema = z.strictObject({
+  rain: limitSchema,
+  snow: limitSchema,
+  gust: limitSchema,
+  calm: limitSchema,
+  heat: limitSchema,
+  cold: limitSchema,
+});
+
+/** One of the eight main points of the compass, in degrees. */
+const directionSchema = z.int().min(0).max(315).multipleOf(45);
 
 /** What a plan is, wherever it takes place. It has a date if it happens once, and else weekdays. */
 export const planFieldsSchema = z.object({
@@ -23,8 +39,19 @@ export const planFieldsSchema = z.object({
   to: timeSchema,
   /** The windows of a weekly plan that take place at another time, each `instead` of its usual date. */
   moves: z
-    .array(slotSchema.extend({ instead: dateSchema }))
-    .max(14)
+    .array(slotSchema.extend({ instead: dateSchema, isBack: z.boolean().optional() }))
+    .max(28)
+    .default([]),
+  /** The way back, on each of its days. It is on the next if it starts before the way out. */
+  back: z.object({ from: timeSchema, to: timeSchema }).nullable().default(null),
+  /** Where the way out leads. */
+  heading: directionSchema.nullable().default(null),
+  limits: limitsSchema.default({}),
+  /** Where the wind may come from. With none, it is anywhere. */
+  directions: z
+    .array(directionSchema)
+    .max(16)
+    .transform((points) => [...new Set(points)].sort((a, b) => a - b))
     .default([]),
   isPaused: z.boolean().default(false),
   /** Whether a change of verdict is pushed. */
@@ -58,7 +85,19 @@ export const plansSchema = z.array(
     weekdays: z.array(z.int()),
     from: z.string(),
     to: z.string(),
-    moves: z.array(z.object({ instead: z.string(), date: z.string(), from: z.string(), to: z.string() })),
+    moves: z.array(
+      z.object({
+        instead: z.string(),
+        date: z.string(),
+        from: z.string(),
+        to: z.string(),
+        isBack: z.boolean().optional(),
+      }),
+    ),
+    back: z.object({ from: z.string(), to: z.string() }).nullable(),
+    heading: z.number().nullable(),
+    limits: limitsSchema,
+    directions: z.array(z.number()),
     isPaused: z.boolean(),
     notifies: z.boolean(),
     /** The place's, so that the phone can tell the next window without a forecast. */
@@ -79,6 +118,7 @@ const concernSchema = z.object({
   isPossible: z.boolean().optional(),
   /** It goes on only because its data has ended. */
   isAssumed: z.boolean().optional(),
+  scale: z.enum(['us', 'european']).optional(),
   fall: z.string().optional(),
   isShowery: z.boolean().optional(),
 });
@@ -92,9 +132,18 @@ export const verdictSchema = z.object({
   concerns: z.array(concernSchema),
   isDry: z.boolean(),
   chance: z.number().nullable().optional(),
+  rain: z.number().optional(),
   snow: z.number(),
   feels: z.array(z.number()),
   gust: z.number().nullable(),
+  /** The strongest wind, for a plan that needs one or has a heading, and which way it then blows. */
+  wind: z
+    .object({
+      speed: z.number(),
+      from: z.number().nullable(),
+      side: z.enum(['head', 'tail', 'cross']).optional(),
+    })
+    .optional(),
 });
 
 /** What an inbox entry holds of a changed verdict. */
@@ -108,6 +157,7 @@ export const planChangeSchema = z.object({
 });
 
 /** @typedef {z.output<typeof activitySchema>} Activity */
+/** @typedef {z.output<typeof limitsSchema>} OwnLimits */
 /** @typedef {z.output<typeof levelSchema>} Level */
 /** @typedef {z.output<typeof slotSchema>} Slot */
 /** @typedef {z.output<typeof planFieldsSchema>} PlanFields */

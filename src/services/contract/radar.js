@@ -28,7 +28,7 @@ export const radarMapSchema = z.object({
   clouds: z.array(frameSchema),
   /** A path with a pass that lasts at least 15 minutes. A tile is at `${tiles}/${frame's id}/${z}/${x}/${y}`. */
   tiles: z.string(),
-  /** Without one, the ids `outlines` and `names` give the map's own. */
+  /** Without one, the ids `land`, `outlines` and `names` give the map's own. */
   baseMap: z.string().nullable(),
   credits: z.array(z.object({ text: z.string(), url: z.string().nullable() })),
   /** Whether the frames show estimates, unmarked, where there is no radar. */

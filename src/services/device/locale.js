@@ -31,9 +31,12 @@ export function phoneSettings() {
   const usesMiles = measurementSystem
     ? measurementSystem !== 'metric'
     : MILE_REGIONS.includes(regionCode ?? '');
+  const usesInches = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
   return {
     units: temperatureUnit === 'fahrenheit' ? 'imperial' : 'metric',
     windUnit: usesMiles ? 'mph' : 'kmh',
+    rainUnit: usesInches ? 'in' : 'mm',
+    pressureUnit: usesInches ? 'inhg' : 'hpa',
     timezone: phoneTimezone(),
   };
 }

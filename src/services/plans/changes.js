@@ -1,4 +1,5 @@
 /** @import { Plan } from '../contract/plans.js' */
+import { hashKey } from '@tanstack/react-query';
 import { codeOf, messageOf, request } from '../api';
 import { makeChange } from '../changes';
 import { say } from '../messages';
@@ -14,10 +15,21 @@ export const changeOf = ({ id }) => `${PLAN_CHANGES} ${id}`;
  * All that a user sets.
  * @param {Plan} plan
  */
-const settingsOf = ({ placeId, activity, name, date, weekdays, from, to, moves, isPaused, notifies }) => ({
-  ...{ placeId, activity, name: name.trim(), date, weekdays, from, to, isPaused, notifies },
-  moves: moves.map((move) => ({ instead: move.instead, date: move.date, from: move.from, to: move.to })),
-});
+function settingsOf(plan) {
+  const { placeId, activity, name, date, weekdays, from, to, back, moves } = plan;
+  const { heading, limits, directions, isPaused, notifies } = plan;
+  return {
+    ...{ placeId, activity, name: name.trim(), date, weekdays, from, to, back },
+    ...{ heading, limits, directions, isPaused, notifies },
+    moves: moves.map((move) => ({
+      instead: move.instead,
+      date: move.date,
+      from: move.from,
+      to: move.to,
+      isBack: move.isBack,
+    })),
+  };
+}
 
 /**
  * The settings in which a plan differs from an earlier state of it.
@@ -27,7 +39,7 @@ const settingsOf = ({ placeId, activity, name, date, weekdays, from, to, moves, 
 function differences(plan, before) {
   const old = new Map(Object.entries(settingsOf(before)));
   return Object.entries(settingsOf(plan)).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(old.get(name)),
+    ([name, value]) => hashKey([value]) !== hashKey([old.get(name)]),
   );
 }
 

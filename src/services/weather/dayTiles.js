@@ -4,8 +4,10 @@ import { labelOf } from './conditions.js';
 import { clockOfDay, formatLength } from './dayWords.js';
 import { capitalised } from './findingWords.js';
 import { LIMITS } from './limits.js';
+import { describePollen } from './measures.js';
 import { joined } from './outlook/spells.js';
 import { amountText } from './periodWords.js';
+import { POLLEN_LEVELS, pollenIn } from './pollen.js';
 import { bandOf, SCALES } from './scales.js';
 import { formatSpan } from './spanWords.js';
 import { formatClock } from './time.js';
@@ -20,8 +22,8 @@ import {
   windDirection,
 } from './units.js';
 
-/** @typedef {{ topic: 'rain' | 'snow' | 'wind' | 'uv' | 'sun' | 'night', title: string, figure: string, lines: (string | false | null | undefined)[] }} DayTile */
-/** @typedef {(day: DayDetail, reader: Reader) => DayTile[]} Describe */
+/** @typedef {{ topic: 'rain' | 'snow' | 'wind' | 'uv' | 'pollen' | 'sun' | 'night', title: string, figure: string, lines: (string | false | null | undefined)[] }} DayTile */
+/** @typedef {(day: DayDetail, reader: Reader, hours?: import('./outlook/hours.js').HourView[]) => DayTile[]} Describe */
 
 /** @type {Describe} */
 function precipitation(day, reader) {
@@ -112,6 +114,15 @@ const uv = (day) => [
 ];
 
 /** @type {Describe} */
+function pollen(_day, { now }, hours = []) {
+  const kinds = pollenIn(hours.filter(({ end }) => end > now));
+  const lines = kinds.map(describePollen);
+  return kinds.length > 0
+    ? [{ topic: 'pollen', title: 'Pollen', figure: POLLEN_LEVELS[kinds[0].level], lines }]
+    : [];
+}
+
+/** @type {Describe} */
 function sun({ sunrise, sunset, polar }, { zone, hour12 }) {
   const clock = (/** @type {number | null} */ time) =>
     time === null ? UNKNOWN : formatClock(time, zone, hour12);
@@ -138,5 +149,5 @@ const night = ({ night: span, frost, daysAhead }, reader) => [
 ];
 
 /** @type {Describe} */
-export const tilesOf = (day, reader) =>
-  [precipitation, wind, uv, sun, night].flatMap((describe) => describe(day, reader));
+export const tilesOf = (day, reader, hours) =>
+  [precipitation, wind, uv, pollen, sun, night].flatMap((describe) => describe(day, reader, hours));

@@ -4,6 +4,7 @@ import { groupOf, labelOf } from './conditions.js';
 import { capitalised, listed, nameOf } from './findingWords.js';
 import { LIMITS } from './limits.js';
 import { WEEK } from './outlook/dayDetail.js';
+import { hazardsIn } from './outlook/findings.js';
 import { formatSpells } from './spanWords.js';
 import { daysBetween, formatDate, formatHour, localDate, MINUTE, roundAsSpoken, weekday } from './time.js';
 import { formatPercent, formatPrecip, formatSnow, formatWind } from './units.js';
@@ -48,14 +49,17 @@ export function dayFigures({ rain, snow, gust }, preferences) {
 }
 
 /**
- * "Bitter cold", and the other dangers that neither a day's icon nor its figures show.
+ * "Thunderstorms", "Bitter cold" and whatever else makes a day dangerous. Unstable air alone does not.
  * @param {Day} day
+ * @param {Preferences} preferences
  */
-export const hiddenDangers = ({ found }) =>
-  /** @type {const} */ (['icyRoads', 'heat', 'cold']).flatMap((kind) => {
+export function dangersOf({ found, snow }, preferences) {
+  const names = hazardsIn(found).flatMap((kind) => {
     const { worst } = found(kind);
-    return worst ? capitalised(nameOf(kind, worst)) : [];
+    return worst && kind !== 'unstable' ? capitalised(worst.warning?.name ?? nameOf(kind, worst)) : [];
   });
+  return snow >= LIMITS.snow.deep ? [...names, `Deep snow, ${formatSnow(snow, preferences)}`] : names;
+}
 
 /**
  * A time on a day that is named elsewhere, rounded as on Home.

@@ -4,7 +4,7 @@
 /** @import { Interval } from './outlook/types.js' */
 /** @import { Reader } from './types.js' */
 import { FALLS } from './falls.js';
-import { aqiCategory } from './scales.js';
+import { aqiCategory, formatAqi } from './scales.js';
 import { formatSpan, formatSpells } from './spanWords.js';
 import { formatPercent, formatPrecip, formatTemp, formatWind } from './units.js';
 
@@ -33,7 +33,7 @@ export const NAMES = {
   dangerousHeat: { name: 'dangerous heat' },
   cold: { name: 'bitter cold', mark: 'Bitter cold', tone: 'ice' },
   dangerousCold: { name: 'dangerous cold' },
-  air: { name: 'bad air', possible: 'bad air may last', mark: 'Bad air', tone: 'alarm' },
+  air: { name: 'bad air', mark: 'Bad air', tone: 'alarm' },
   fog: { name: 'fog' },
   frost: { name: 'frost' },
 };
@@ -80,10 +80,15 @@ export function describeFinding(kind, found, reader, manner) {
   const { warning, value, isPossible, water } = worst;
   if (warning)
     return `${capitalised(warning.name)} ${formatSpan(warning, reader, { ...manner, isExact: true })}`;
-  if (kind === 'air')
-    return `${isPossible ? 'Bad air may last' : `${aqiCategory(value)} air`}, US AQI ${value}`;
-
   const told = spells.filter((spell) => spell.isPossible === isPossible);
+  if (kind === 'air') {
+    const name = isPossible
+      ? `Bad air ${worst.isAssumed ? 'may last' : 'possible'}`
+      : `${aqiCategory(value, worst.scale)} air`;
+    const when = told.some(({ isAssumed }) => isAssumed) ? '' : formatSpells(told, reader, manner);
+    return `${`${name} ${when}`.trim()}, ${formatAqi(value, worst.scale)}`;
+  }
+
   const chances = told.flatMap(({ chance }) => (isPossible && chance) || []);
   const felt = `${isPossible ? 'could feel' : 'feels'} like ${formatTemp(value, reader)}`;
   const figure = {

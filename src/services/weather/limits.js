@@ -1,5 +1,5 @@
 // Every threshold for wet, safe or dangerous. The linter lets a reading be compared with no other figure.
-// The units are °C, km/h, millimetres of water, centimetres of snow, percent and the US AQI.
+// The units are °C, km/h, millimetres of water, centimetres of snow, percent, hPa and metres.
 /** @import { Activity } from '../contract/plans.js' */
 import { DAY, HOUR } from './time.js';
 
@@ -41,7 +41,28 @@ export const LIMITS = {
   change: { felt: 3, marked: 6, big: 8 },
   idealHigh: 22,
 
-  aqi: { moderate: 50, poor: 100, bad: 150, dangerous: 200 },
+  /** On each index, what the air is over. The steps of both stand for about the same advice. */
+  aqi: {
+    us: { moderate: 50, poor: 100, bad: 150, dangerous: 200 },
+    european: { moderate: 40, poor: 60, bad: 80, dangerous: 100 },
+  },
+  /** A monitor and the model that are so many points of the US AQI apart do not see the same air. */
+  airApart: 50,
+  /** The last count of each kind that is low, moderate and high. After MeteoSwiss, with its ash for the olive. */
+  pollen: {
+    alder: [10, 69, 249],
+    birch: [10, 69, 299],
+    grass: [19, 49, 149],
+    mugwort: [5, 14, 49],
+    olive: [10, 99, 349],
+    ragweed: [5, 10, 39],
+  },
+  /** A change in three hours that is a trend, and a fast one. Over a day, what is worth telling, and what people feel. */
+  pressure: { trend: 1, fast: 3.6, marked: 3, felt: 8 },
+  /** In fog, one sees no further than this. */
+  fogVisibility: 1000,
+  /** From this speed on a wind's direction matters. It is with or against within one angle, and goes round by the other. */
+  direction: { from: 8, along: 56, turn: 45 },
   /** The index that rounds to the first of "High". */
   highUv: 5.5,
 
@@ -59,9 +80,10 @@ export const LIMITS = {
 
 /**
  * @typedef {object} ActivityLimits
- * @property {Limit} rain An hour, at its heaviest. Any that falls is at least Mixed.
+ * @property {Limit} rain An hour, at its heaviest. From 0, any that falls is at least Mixed.
  * @property {Limit | null} snow Likewise. Null where snow is welcome.
  * @property {Limit} gust
+ * @property {Limit} [calm] The wind at its lightest, going down.
  * @property {Limit} heat What it feels like.
  * @property {Limit} cold The same, going down.
  * @property {boolean} [mindsFog]
@@ -78,4 +100,19 @@ export const ACTIVITY_LIMITS = {
   event:   { rain: [0, 1],   snow: [0, 0.5], gust: [40, 60], heat: [31, 35], cold: [8, 0] },
   garden:  { rain: [0, 2.5], snow: [0, 0],   gust: [45, 65], heat: [30, 35], cold: [3, -5],    mindsFrost: true },
   ski:     { rain: [0, 0.5], snow: null,     gust: [45, 65], heat: [5, 12],  cold: [-15, -25], mindsFog: true },
+  field:   { rain: [0, 4],   snow: [0, 1],   gust: [45, 65], heat: [29, 34], cold: [0, -10],   mindsFog: true },
+  sail:    { rain: [0, 7.5], snow: [0, 0.5], gust: [46, 61], heat: [33, 38], cold: [3, -5],    mindsFog: true, calm: [11, 6] },
+};
+
+/**
+ * The least and the most that a user may make each limit. No choice lets dangerous weather pass as less than Poor.
+ * @type {Record<keyof import('../contract/plans.js').OwnLimits, [least: number, most: number]>}
+ */
+export const LIMIT_RANGES = {
+  rain: [0, LIMITS.rates.rain.heavy],
+  snow: [0, 3],
+  gust: [10, LIMITS.gust.damaging],
+  calm: [1, 60],
+  heat: [-5, LIMITS.heat.dangerous],
+  cold: [LIMITS.cold.dangerous, 25],
 };

@@ -7,7 +7,15 @@ import { labelOf } from './conditions.js';
 import { SNOW_CM_PER_MM } from './falls.js';
 import { LIMITS } from './limits.js';
 import { floorTo, formatClock, formatHour, HOUR } from './time.js';
-import { formatPercent, formatPrecip, formatSnow, formatTemp, formatWind, windDirection } from './units.js';
+import {
+  compassPoint,
+  formatPercent,
+  formatPrecip,
+  formatSnow,
+  formatTemp,
+  formatWind,
+  windDirection,
+} from './units.js';
 
 /** @param {Reading} chance */
 export const chanceText = (chance) =>
@@ -24,13 +32,12 @@ export function amountText({ rain, snow }, preferences) {
 }
 
 /**
- * "→ 12 km/h".
+ * "WSW 12 km/h".
  * @param {Pick<HourView, 'wind' | 'windDir'>} hour
  * @param {Preferences} preferences
  */
 export const windText = ({ wind, windDir }, preferences) =>
-  (wind === null || windDir === null ? '' : `${windDirection(windDir).glyph} `) +
-  formatWind(wind, preferences);
+  (wind === null || windDir === null ? '' : `${compassPoint(windDir)} `) + formatWind(wind, preferences);
 
 /**
  * "Now" or "15:00".

@@ -4,4 +4,9 @@
  * @param {WeatherView} view
  * @returns {Reader}
  */
-export const readerOf = ({ outlook: { now, zone }, preferences }) => ({ now, zone, ...preferences });
+export const readerOf = ({ outlook: { now, zone, airScale }, preferences }) => ({
+  now,
+  zone,
+  airScale,
+  ...preferences,
+});

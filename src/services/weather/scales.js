@@ -1,3 +1,5 @@
+/** @import { AirScale } from '../contract/forecast.js' */
+
 /**
  * A range cut into bands: the highest value of each, its word, and what it means for someone outside.
  * @typedef {{ min: number, bands: [upTo: number, word: string, meaning: string][] }} Scale
@@ -5,7 +7,7 @@
 
 /** @satisfies {Record<string, Scale>} */
 export const SCALES = {
-  aqi: {
+  us: {
     min: 0,
     bands: [
       [50, 'Good', 'Little or no risk to health'],
@@ -14,6 +16,26 @@ export const SCALES = {
       [200, 'Unhealthy', 'Anyone may feel the effects'],
       [300, 'Very unhealthy', 'A health risk for everyone'],
       [500, 'Hazardous', 'A health emergency for everyone'],
+    ],
+  },
+  european: {
+    min: 0,
+    bands: [
+      [20, 'Good', 'Little or no risk to health'],
+      [40, 'Fair', 'Fine for being outside'],
+      [60, 'Moderate', 'Bothers only the most sensitive'],
+      [80, 'Poor', 'A risk with heart or lung trouble'],
+      [100, 'Very poor', 'Anyone may feel the effects'],
+      [150, 'Extremely poor', 'A health risk for everyone'],
+    ],
+  },
+  visibility: {
+    min: 0,
+    bands: [
+      [1000, 'Very poor', 'Hard to drive in'],
+      [4000, 'Poor', 'Misty or hazy'],
+      [10_000, 'Moderate', 'The distance is blurred'],
+      [30_000, 'Good', 'A clear view'],
     ],
   },
   uv: {
@@ -88,8 +110,20 @@ export function positionOn(scale, value) {
   return Math.min(1, Math.max(0, (index + (value - from) / (to - from)) / scale.bands.length));
 }
 
-/** @param {number} aqi */
-export const aqiCategory = (aqi) => bandOf(SCALES.aqi, aqi).word;
+export const AIR_INDEXES = { us: 'US AQI', european: 'European AQI' };
+
+/**
+ * @param {number} aqi
+ * @param {AirScale} [scale]
+ */
+export const aqiCategory = (aqi, scale = 'us') => bandOf(SCALES[scale], aqi).word;
+
+/**
+ * "US AQI 160".
+ * @param {number} aqi
+ * @param {AirScale} [scale]
+ */
+export const formatAqi = (aqi, scale = 'us') => `${AIR_INDEXES[scale]} ${aqi}`;
 
 /**
  * The span that all day bars share; null when no temperature is known.

@@ -5,12 +5,12 @@
 
 /**
  * How figures and times are shown.
- * @typedef {Pick<Settings, 'units' | 'windUnit'> & { hour12: boolean }} Preferences
+ * @typedef {Omit<Settings, 'timezone'> & { hour12: boolean }} Preferences
  */
 
 /**
  * Someone who reads about a place at a moment.
- * @typedef {Preferences & { now: number, zone: Zone }} Reader
+ * @typedef {Preferences & { now: number, zone: Zone, airScale?: import('../contract/forecast.js').AirScale }} Reader
  */
 
 /**

@@ -7,10 +7,9 @@ import { isCurrent } from '../age.js';
 import { conditionNamed, conditionOf, groupOf } from '../conditions.js';
 import { LIMITS } from '../limits.js';
 import { addDays, DAY, floorTo, HOUR, MINUTE, SLOT } from '../time.js';
+import { readAir } from './air.js';
 import { stormScore } from './stormScore.js';
 import { isDaylight } from './sun.js';
-
-const AIR_HOLDS_FOR = 3 * HOUR;
 
 /**
  * An hour with what the provider says falls in it, before that is set against finer data.
@@ -73,12 +72,12 @@ function conditionAt(code, coldest, shift) {
 /**
  * Every hour that the snapshot has within the bounds, and the present ones even if it has none.
  * @param {Snapshot} snapshot
- * @param {DaySummary[]} summaries
+ * @param {{ summaries: DaySummary[], air: ReturnType<typeof readAir> }} others
  * @param {number} now
  * @param {Interval} bounds On whole hours.
  * @returns {HourRow[]}
  */
-function readHours({ hours, zone, blend }, summaries, now, bounds) {
+function readHours({ hours, zone, blend }, { summaries, air }, now, bounds) {
   const thisHour = floorTo(now, HOUR);
   const first = Math.max(bounds.start, Math.min(thisHour, Math.max(hours.start, thisHour - DAY)));
   const dataEnd = hours.start + hours.temp.length * HOUR;
@@ -102,6 +101,11 @@ function readHours({ hours, zone, blend }, summaries, now, bounds) {
         uv: at(hours.uv, index),
         cape: at(hours.cape, index),
         lifted: at(hours.lifted, index),
+        humidity: at(hours.humidity, index),
+        pressure: at(hours.pressure, index),
+        visibility: at(hours.visibility, index),
+        aqi: air.aqiAt(time),
+        pollen: air.pollenAt(time),
         isDay: isDaylight(summaries, time, zone),
         shift,
         isIceDoubted,
@@ -138,16 +142,16 @@ function lastInstabilityOf({ hours }) {
  * @param {Interval} [bounds] The whole hours that the caller looks at.
  */
 export function readColumns(snapshot, now, bounds = { start: -Infinity, end: Infinity }) {
-  const { slots, current, air, fetchedAt } = snapshot;
+  const { slots, current } = snapshot;
+  const air = readAir(snapshot, now);
   const summaries = readDays(snapshot);
   return {
     summaries,
-    rows: readHours(snapshot, summaries, now, bounds),
+    rows: readHours(snapshot, { summaries, air }, now, bounds),
     /** The amount of the 15 minutes that begin then. */
     slotFrom: (/** @type {number} */ start) => at(slots.precip, (start + SLOT - slots.start) / SLOT),
     current: current && isCurrent(current.time, now) ? current : null,
-    air: now - fetchedAt < AIR_HOLDS_FOR ? air : null,
-    lastAir: air && { aqi: air.aqi, time: fetchedAt },
+    air,
     lastInstability: lastInstabilityOf(snapshot),
     isBrief: snapshot.hours.feels.length + snapshot.hours.wind.length === 0,
   };

@@ -101,6 +101,14 @@ const THUNDER = {
   isSure: (step) => step.fall || step.isThunderNear,
 };
 
+/** @type {Rule} */
+const BAD_AIR = {
+  holds: ({ hour }, { airScale }) => Number(hour.aqi) > LIMITS.aqi[airScale].poor,
+  isKnown: ({ hour }) => hour.aqi !== null,
+  isSure: ({ start }, { now, isAirOverstated }) => start <= now || !isAirOverstated,
+  measure: ({ hour }) => hour.aqi,
+};
+
 /**
  * When the bulk of a heavy fall comes. The drizzle before and after it is no part of that.
  * @param {{ amount: number, within: number }} limit
@@ -168,24 +176,26 @@ const KINDS = {
     ),
 
   /** @type {Finder} */
-  air({ lastAir, air, now }, span) {
-    if (!lastAir || lastAir.aqi <= LIMITS.aqi.poor) return [];
-    // It is measured only for the present.
-    const isPossible = !air || span.start >= now + DAY / 2;
-    const [start, end] = [now, lastAir.time + LIMITS.goesOn.air];
-    return [
-      {
+  air(outlook, span) {
+    const { lastAir, air, airScale: scale, now } = outlook;
+    const spells = spellsBy(BAD_AIR, outlook, stepsIn(outlook, span.start, span.end), span);
+    if (lastAir && lastAir.aqi > LIMITS.aqi[scale].poor) {
+      const [start, end] = [Math.max(now, lastAir.time), lastAir.time + LIMITS.goesOn.air];
+      const isPossible = !air || start > now || span.start >= now + DAY / 2;
+      const value = lastAir.aqi;
+      spells.push({
         start,
         end,
         isPossible,
         isOpen: true,
         isAssumed: true,
-        value: lastAir.aqi,
+        value,
         peakAt: start,
         water: 0,
         snow: 0,
-      },
-    ];
+      });
+    }
+    return spells.map((spell) => Object.assign(spell, { scale })).sort((a, b) => a.start - b.start);
   },
 
   /** @type {Finder} */

@@ -1,6 +1,6 @@
-/** @import { Reading } from '../../contract/fields.js' */
 /** @import { Span } from './span.js' */
-/** @import { Outlook } from './types.js' */
+/** @import { Hour, Outlook } from './types.js' */
+import { LIMITS } from '../limits.js';
 import { floorTo, HOUR } from '../time.js';
 import { boundsOf } from './days.js';
 import { findingsAhead } from './findings.js';
@@ -9,8 +9,16 @@ import { isDaylight } from './sun.js';
 
 /**
  * @typedef {Pick<Span, 'start' | 'end' | 'condition' | 'isPossible' | 'chance' | 'rain' | 'snow' | 'gust' | 'hasAmounts'>
- *   & Record<'temp' | 'feels' | 'wind' | 'windDir', Reading> & { isDay: boolean }} HourView
+ *   & Pick<Hour, 'temp' | 'feels' | 'wind' | 'windDir' | 'uv' | 'humidity' | 'pressure' | 'visibility' | 'aqi' | 'pollen' | 'isDay'>} HourView
  */
+
+/**
+ * The provider's figure can deny its own fog.
+ * @param {HourView['condition']} condition
+ * @param {HourView['visibility']} metres
+ */
+const visibilityIn = (condition, metres) =>
+  condition === 'fog' && metres !== null ? Math.min(metres, LIMITS.fogVisibility) : metres;
 
 /**
  * @param {Outlook} outlook
@@ -22,7 +30,21 @@ function viewOf(outlook, time, start) {
   const hour = outlook.hours[(time - outlook.hours[0].time) / HOUR];
   const { temp = null, feels = null, wind = null, windDir = null } = hour ?? {};
   const isDay = hour?.isDay ?? isDaylight(outlook.summaries, time, outlook.zone);
-  return { ...spanOf(outlook, start, time + HOUR), temp, feels, wind, windDir, isDay };
+  const { humidity = null, pressure = null, aqi = null, pollen = null } = hour ?? {};
+  const span = spanOf(outlook, start, time + HOUR);
+  const visibility = visibilityIn(span.condition, hour?.visibility ?? null);
+  return Object.assign(span, {
+    temp,
+    feels,
+    wind,
+    windDir,
+    isDay,
+    humidity,
+    pressure,
+    visibility,
+    aqi,
+    pollen,
+  });
 }
 
 /**
@@ -34,8 +56,10 @@ function viewOf(outlook, time, start) {
 function thisHour(outlook) {
   const { now, present } = outlook;
   const rest = viewOf(outlook, floorTo(now, HOUR), now);
-  const { temp, feels, wind, windDir, isDay, condition } = present;
-  const first = { ...rest, temp, feels, wind, windDir, isDay, condition, isPossible: false };
+  const { temp, feels, wind, windDir, uv, humidity, isDay, condition } = present;
+  const first = { ...rest, temp, feels, wind, windDir, uv, humidity, isDay, condition, isPossible: false };
+  first.aqi = outlook.air?.aqi ?? null;
+  first.visibility = visibilityIn(present.sky, rest.visibility);
   const onset = findingsAhead(outlook)('wet').spells.find(({ isPossible }) => !isPossible)?.start ?? now;
   if (!(onset > now && onset < first.end)) return [first];
   return [

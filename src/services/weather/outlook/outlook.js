@@ -46,7 +46,7 @@ function presentOf({ current, summaries }, steps, { now, zone }) {
     windDir: current?.windDir ?? hour.windDir,
     gust: current?.gust ?? hour.gust,
     uv: current ? current.uv : hour.uv,
-    humidity: current?.humidity ?? null,
+    humidity: current?.humidity ?? hour.humidity,
     dewPoint: current?.dewPoint ?? null,
     cloud: current?.cloud ?? null,
     condition: step.fall ? step.condition : sky,
@@ -71,7 +71,8 @@ function presentOf({ current, summaries }, steps, { now, zone }) {
 export function outlookOf(snapshot, now, series, warnings = [], bounds = undefined) {
   const { zone, source, fetchedAt } = snapshot;
   const readings = readColumns(snapshot, now, bounds);
-  const { air, lastAir, lastInstability, isBrief, summaries } = readings;
+  const { lastInstability, isBrief, summaries } = readings;
+  const { air, airScale, lastAir, isAirOverstated } = readings.air;
   const radar = readRadar(series, source, readings, now);
   const steps = stepsOf(readings, now, radar);
   const near = stepsIn({ steps }, now, now + RAIN_WINDOW + 1);
@@ -89,7 +90,9 @@ export function outlookOf(snapshot, now, series, warnings = [], bounds = undefin
     fetchedAt,
     present,
     air,
+    airScale,
     lastAir,
+    isAirOverstated,
     lastInstability,
     isBrief,
     steps,

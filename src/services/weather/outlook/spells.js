@@ -18,6 +18,7 @@ import { highest, totalOf } from './runs.js';
  * @property {boolean} [isOpen] The data or the span ends first, so no end may be named.
  * @property {boolean} [isBroken] It has breaks.
  * @property {boolean} [isAssumed] It goes on only because nothing says that it stops.
+ * @property {import('../../contract/forecast.js').AirScale} [scale] Of an AQI.
  * @property {WarningSummary} [warning]
  * @property {Fall} [fall] At its start. This and the rest are for what falls.
  * @property {Strength} [strength] At its strongest.

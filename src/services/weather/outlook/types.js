@@ -1,12 +1,13 @@
 /** @import { Reading, Source, Zone } from '../../contract/fields.js' */
-/** @import { AirQuality, Band, CurrentField } from '../../contract/forecast.js' */
+/** @import { AirQuality, AirScale, Band, CurrentField } from '../../contract/forecast.js' */
 /** @import { WarningSummary } from '../../contract/warnings.js' */
 /** @import { Condition } from '../conditions.js' */
 /** @import { Fall, Strength } from '../falls.js' */
 
 /**
  * The hour that begins at `time`. What falls in it is in its steps.
- * @typedef {Record<'temp' | 'feels' | 'wind' | 'windDir' | 'wind80' | 'gust' | 'uv' | 'cape' | 'lifted', Reading>
+ * @typedef {Record<'temp' | 'feels' | 'wind' | 'windDir' | 'wind80' | 'gust' | 'uv' | 'cape' | 'lifted' | 'humidity'
+ *   | 'pressure' | 'visibility' | 'aqi', Reading> & { pollen: import('../pollen.js').PollenLoad[] | null }
  *   & { time: number, isDay: boolean, shift: number, isIceDoubted: boolean }} Hour `shift` is what the blend has added
  *   to the local model's temperatures. With `isIceDoubted`, it has made that model's freezing rain too warm to be sure.
  */
@@ -66,8 +67,10 @@
  * @property {{ time: number, source: Source, isWet: boolean } | null} radar The frame that has had a say in the timeline,
  *   and whether that frame itself shows rain at the place.
  * @property {Present} present
+ * @property {AirScale} airScale That of every AQI in the outlook.
  * @property {AirQuality | null} air
- * @property {{ aqi: number, time: number } | null} lastAir However old.
+ * @property {{ aqi: number, time: number } | null} lastAir Where what can be trusted of it ends, however long ago.
+ * @property {boolean} isAirOverstated A monitor reads much cleaner air than the model.
  * @property {{ score: number, time: number } | null} lastInstability Where its data ends.
  * @property {boolean} isBrief It has only what the Places list needs.
  * @property {Hour[]} hours From up to a day ago, and at least through the next two hours.

@@ -79,7 +79,7 @@ export function judged(due, outlook) {
   const { now, zone, source, fetchedAt } = outlook;
   const { id: planId, activity, name, version } = due.plan;
   const found = checkedWindows(due, now).map((window) => {
-    const verdict = verdictOf(outlook, activity, window);
+    const verdict = verdictOf(outlook, due.plan, window);
     const followed = afterCheck(
       due.plan.history[window.start] ?? {},
       { level: verdict.level, fetchedAt },

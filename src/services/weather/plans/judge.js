@@ -1,12 +1,15 @@
 // A plan's next window, with a better time where it needs one.
-/** @import { Activity, Concern, Slot, Verdict } from '../../contract/plans.js' */
+/** @import { Concern, Slot, Verdict } from '../../contract/plans.js' */
 /** @import { Interval, Outlook } from '../outlook/types.js' */
+/** @import { Terms } from './ownLimits.js' */
 /** @import { PlanWindow, Schedule } from './windows.js' */
 import { LIMITS } from '../limits.js';
+import { WEEK } from '../outlook/dayDetail.js';
 import { findingsOf } from '../outlook/findings.js';
 import { lowest } from '../outlook/runs.js';
 import { nightsBetween } from '../outlook/sun.js';
-import { addDays, floorTo, HOUR, SLOT } from '../time.js';
+import { addDays, floorTo, HOUR, localDate, SLOT } from '../time.js';
+import { limitsOf } from './ownLimits.js';
 import { verdictOf, CHECKED_WITHIN } from './verdict.js';
 import { comingWindows, instantsOf, nextWindow, slotOf } from './windows.js';
 
@@ -53,8 +56,9 @@ const isByDaylight = (outlook, { start, end }) =>
 
 /**
  * The nearest Good window of the same length, within three hours or at that time on the next two days; else the least bad.
+ * One way of a round trip keeps its day, and its order with the other.
  * @param {Outlook} outlook
- * @param {Schedule & { activity: Activity }} plan
+ * @param {Schedule & Terms} plan
  * @param {PlanWindow} window
  * @param {Verdict} planned
  * @returns {(Slot & Verdict) | null}
@@ -66,9 +70,10 @@ function betterTime(outlook, plan, window, planned) {
   const slots = [
     ...shifts.flatMap((by) => [by, -by]).map((by) => slotOf({ start: start + by, end: end + by }, zone)),
     ...[1, 2].map((days) => ({ date: addDays(window.date, days), from, to })),
-  ];
+  ].filter(({ date }) => !plan.back || date === window.date);
   const needsLight = isByDaylight(outlook, window);
   const laterTurns = comingWindows(plan, zone, now).filter((each) => each.start !== start);
+  const otherWay = laterTurns.find(({ instead }) => instead === window.instead);
 
   const better = [];
   for (const slot of slots) {
@@ -78,9 +83,10 @@ function betterTime(outlook, plan, window, planned) {
       other.start >= now &&
       other.end - other.start === end - start &&
       (slot.from >= EARLIEST || from < EARLIEST) &&
+      (!otherWay || otherWay.start > other.start === otherWay.start > start) &&
       !laterTurns.some((turn) => turn.start < other.end && turn.end > other.start);
     if (!isFree) continue;
-    const verdict = verdictOf(outlook, plan.activity, other);
+    const verdict = verdictOf(outlook, plan, { ...other, isBack: window.isBack });
     const weight = weightOf(concernsKept(verdict, planned));
     const isBetter =
       ['good', 'mixed'].includes(verdict.level) &&
@@ -105,15 +111,39 @@ function betterTime(outlook, plan, window, planned) {
 
 /**
  * @param {Outlook} outlook
- * @param {Schedule & { activity: Activity }} plan
+ * @param {Schedule & Terms} plan
  */
 export function judge(outlook, plan) {
   const window = nextWindow(plan, outlook.zone, outlook.now);
   if (!window) return null;
-  const verdict = verdictOf(outlook, plan.activity, window);
+  const verdict = verdictOf(outlook, plan, window);
   // That far ahead, the forecast cannot tell one afternoon from the next.
   const isEarly = window.start - outlook.now > CHECKED_WITHIN;
   const needsBetter = !isEarly && (verdict.level === 'mixed' || verdict.level === 'poor');
   const better = needsBetter ? betterTime(outlook, plan, window, verdict) : null;
-  return { activity: plan.activity, window, verdict, needsBetter, better, isEarly };
+  return {
+    activity: plan.activity,
+    limits: limitsOf(plan),
+    window,
+    verdict,
+    needsBetter,
+    better,
+    isEarly,
+    keepsItsDay: Boolean(plan.back),
+  };
+}
+
+/**
+ * A weekly plan's windows of the next seven days with their verdicts, by day.
+ * @param {Outlook} outlook
+ * @param {Schedule & Terms} plan
+ */
+export function weekOfPlan(outlook, plan) {
+  const { now, zone } = outlook;
+  const until = addDays(localDate(now, zone), WEEK);
+  const judged = comingWindows(plan, zone, now)
+    .filter(({ date }) => date < until)
+    .map((window) => ({ window, verdict: verdictOf(outlook, plan, window) }));
+  const dates = [...new Set(judged.map(({ window }) => window.date))];
+  return dates.map((date) => ({ date, turns: judged.filter(({ window }) => window.date === date) }));
 }

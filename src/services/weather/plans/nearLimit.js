@@ -1,8 +1,8 @@
-/** @import { Activity, Verdict } from '../../contract/plans.js' */
+/** @import { Judged } from './judge.js' */
 /** @import { Outlook } from '../outlook/types.js' */
 /** @import { Preferences } from '../types.js' */
 import { doubtOf, marginOf } from '../blend/range.js';
-import { ACTIVITY_LIMITS, LIMITS } from '../limits.js';
+import { LIMITS } from '../limits.js';
 import { localDate } from '../time.js';
 import { formatTemp, formatWind } from '../units.js';
 import { VERDICT_NAMES } from './words.js';
@@ -10,17 +10,13 @@ import { VERDICT_NAMES } from './words.js';
 /**
  * Says which limit would make a plan worse, if its likely range reaches one. Empty if none does.
  * @param {Outlook} outlook
- * @param {{ activity: Activity, verdict: Verdict }} judged
+ * @param {Pick<Judged, 'limits' | 'verdict'>} judged
  * @param {Preferences} preferences
  */
-export function describeNearLimit(
-  outlook,
-  { activity, verdict: { level, start, feels, gust } },
-  preferences,
-) {
+export function describeNearLimit(outlook, { limits, verdict: { level, start, feels, gust } }, preferences) {
   if ((level !== 'good' && level !== 'mixed') || start <= outlook.now) return '';
   const [step, worse] = level === 'good' ? [0, VERDICT_NAMES.mixed] : [1, VERDICT_NAMES.poor];
-  const { heat, cold, gust: gusts } = ACTIVITY_LIMITS[activity];
+  const { heat, cold, gust: gusts } = limits;
   const marginAt = (/** @type {'high' | 'low'} */ end) =>
     marginOf(doubtOf(outlook, localDate(start, outlook.zone), end));
   const [coldest, warmest] = feels;

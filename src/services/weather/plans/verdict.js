@@ -1,12 +1,15 @@
-/** @import { Activity, Concern, Verdict } from '../../contract/plans.js' */
+/** @import { Concern, Verdict } from '../../contract/plans.js' */
 /** @import { Limit } from '../limits.js' */
 /** @import { Findings, Kind } from '../outlook/findings.js' */
 /** @import { Interval, Outlook } from '../outlook/types.js' */
-import { ACTIVITY_LIMITS, LIMITS } from '../limits.js';
+/** @import { LimitKind, Terms } from './ownLimits.js' */
+import { LIMITS } from '../limits.js';
 import { nightAfter } from '../outlook/days.js';
 import { findingsOf, isDry, isKnown } from '../outlook/findings.js';
 import { spanOf } from '../outlook/span.js';
 import { DAY, localDate } from '../time.js';
+import { LIMIT_KINDS, limitsOf } from './ownLimits.js';
+import { windDuring } from './wind.js';
 
 /** A verdict on a window that is further off is an early outlook, and is not checked again. */
 export const CHECKED_WITHIN = 7 * DAY;
@@ -14,10 +17,11 @@ export const CHECKED_WITHIN = 7 * DAY;
 /**
  * @param {number | null | undefined} value
  * @param {Limit} limit
+ * @param {LimitKind} [kind]
  * @returns {Concern['level'] | null}
  */
-function levelOf(value, [mixed, poor]) {
-  const sign = poor < mixed ? -1 : 1;
+function levelOf(value, [mixed, poor], kind) {
+  const sign = kind && LIMIT_KINDS[kind].falls ? -1 : 1;
   if (typeof value !== 'number' || sign * value < sign * mixed) return null;
   return sign * value >= sign * poor ? 'poor' : 'mixed';
 }
@@ -33,7 +37,7 @@ function concernAbout(found, kind, judge) {
   const { spells, worst } = found(kind);
   const level = worst && judge(worst);
   if (!worst || !level) return [];
-  const { isPossible, isAssumed, fall } = worst;
+  const { isPossible, isAssumed, fall, scale } = worst;
   const told = spells.filter((spell) => spell.isPossible === isPossible);
   const total = told.reduce((sum, spell) => sum + (kind === 'snow' ? spell.snow : spell.water), 0);
   const chance = Math.max(...told.map((spell) => spell.chance ?? 0));
@@ -46,26 +50,28 @@ function concernAbout(found, kind, judge) {
       start: told[0].start,
       end: told[told.length - 1].end,
       value: fall ? (isPossible ? chance : total) : worst.value,
+      ...(scale && { scale }),
       ...(fall && { fall, isShowery: told.every(({ isShowery }) => isShowery) }),
     },
   ];
 }
 
 /**
- * How an activity fares in what is left of a window: its findings against its limits.
+ * How a plan fares in what is left of a window: its findings against its limits.
  * @param {Outlook} outlook
- * @param {Activity} activity
- * @param {Interval} window
+ * @param {Terms} plan
+ * @param {Interval & { isBack?: boolean }} window
  * @returns {Verdict}
  */
-export function verdictOf(outlook, activity, { start, end }) {
-  const limits = ACTIVITY_LIMITS[activity];
+export function verdictOf(outlook, plan, { start, end, isBack }) {
+  const limits = limitsOf(plan);
   const span = spanOf(outlook, Math.max(start, outlook.now), end);
   const found = findingsOf(outlook, span);
   const sureValue = (/** @type {Kind} */ kind) =>
     found(kind).certainty === 'sure' ? found(kind).worst?.value : null;
   const coldest = sureValue('cold') ?? span.feelsLow ?? span.low;
   const warmest = sureValue('heat') ?? span.feelsHigh ?? span.high;
+  const { wind, lightest, wrongSide, isWindKnown } = windDuring(outlook, span, plan, isBack);
   const warnings = found('warning').spells.flatMap(({ warning }) => warning ?? []);
   const warning = warnings.find(({ level }) => level === 'warning') ?? warnings.at(0);
 
@@ -74,16 +80,17 @@ export function verdictOf(outlook, activity, { start, end }) {
     concernAbout(
       found,
       kind,
-      ({ value, isPossible }) => limit && (isPossible ? 'mixed' : levelOf(value, limit)),
+      ({ value, isPossible }) =>
+        limit && (isPossible ? levelOf(value, limit) && 'mixed' : levelOf(value, limit)),
     );
 
   /** @type {(type: 'gust' | 'heat' | 'cold', value: number | null) => Concern[]} */
   function reading(type, value) {
-    const level = levelOf(value, limits[type]);
+    const level = levelOf(value, limits[type], type);
     if (level) return [{ type, level, value: Number(value) }];
     return type === 'gust'
       ? []
-      : concernAbout(found, type, (worst) => levelOf(worst.value, limits[type]) && 'mixed');
+      : concernAbout(found, type, (worst) => levelOf(worst.value, limits[type], type) && 'mixed');
   }
 
   const untilMorning = () =>
@@ -91,6 +98,9 @@ export function verdictOf(outlook, activity, { start, end }) {
       start: span.start,
       end: Math.max(end, nightAfter(outlook, localDate(span.start, outlook.zone)).end),
     });
+
+  const rain = falling('rain');
+  const calm = limits.calm && levelOf(lightest, limits.calm, 'calm');
 
   /** @type {Concern[]} */
   const all = [
@@ -109,14 +119,21 @@ export function verdictOf(outlook, activity, { start, end }) {
     ),
     ...concernAbout(found, 'ice', () => 'poor'),
     ...concernAbout(found, 'icyRoads', () => 'poor'),
-    ...concernAbout(found, 'air', ({ value }) => (value > LIMITS.aqi.bad ? 'poor' : 'mixed')),
-    ...falling('rain'),
+    ...concernAbout(found, 'air', ({ value }) =>
+      value > LIMITS.aqi[outlook.airScale].bad ? 'poor' : 'mixed',
+    ),
+    // A user's own limit lets some rain pass, but never a flood.
+    ...(rain.length > 0
+      ? rain
+      : concernAbout(found, 'rain', () => (found('downpour').worst ? 'mixed' : null))),
     ...falling('snow'),
     ...(limits.mindsFog ? concernAbout(found, 'fog', () => 'mixed') : []),
     ...(limits.mindsFrost
       ? concernAbout(untilMorning(), 'frost', ({ isPossible }) => (isPossible ? 'mixed' : 'poor'))
       : []),
     ...reading('gust', span.gust),
+    ...(calm ? [{ type: 'calm', level: calm, value: Number(lightest) }] : []),
+    ...(wrongSide ? [wrongSide] : []),
     ...reading('heat', warmest),
     ...reading('cold', coldest),
   ];
@@ -125,7 +142,7 @@ export function verdictOf(outlook, activity, { start, end }) {
   const isBeyond = () => !outlook.hours.some(({ time, temp }) => time >= end && temp !== null);
   // What is known can rule a plan out, but only a whole forecast can let it pass.
   const worst = concerns.at(0)?.level ?? 'good';
-  const isTold = worst === 'poor' || isKnown(found);
+  const isTold = worst === 'poor' || (isKnown(found) && isWindKnown);
   return {
     level: isTold ? worst : start - outlook.now > CHECKED_WITHIN && isBeyond() ? 'tooEarly' : 'unknown',
     start,
@@ -133,8 +150,10 @@ export function verdictOf(outlook, activity, { start, end }) {
     concerns,
     isDry: isDry(found),
     chance: span.chance,
+    rain: span.rain,
     snow: span.snow,
     gust: span.gust,
+    ...(wind && { wind }),
     feels: coldest === null || warmest === null ? [] : [coldest, warmest],
   };
 }

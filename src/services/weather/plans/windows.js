@@ -2,12 +2,13 @@
 /** @import { PlanFields, Slot } from '../../contract/plans.js' */
 import { MAX_PLAN_NAME, PLAN_NAME_MESSAGE } from '../../contract/limits.js';
 import { addDays, clockOn, daysBetween, formatClock, localDate, MINUTE } from '../time.js';
+import { limitsProblem } from './ownLimits.js';
 
-/** @typedef {Pick<PlanFields, 'date' | 'weekdays' | 'from' | 'to' | 'moves'>} Schedule */
+/** @typedef {Pick<PlanFields, 'date' | 'weekdays' | 'from' | 'to' | 'moves'> & Partial<Pick<PlanFields, 'back'>>} Schedule */
 
 /**
- * One time that a plan takes place. `instead` is its usual date.
- * @typedef {Slot & { start: number, end: number, instead: string }} PlanWindow
+ * One time that a plan takes place. `instead` is its usual date, which for a way back is that of the way out.
+ * @typedef {Slot & { start: number, end: number, instead: string, isBack?: boolean }} PlanWindow
  */
 
 const MINUTES_A_DAY = 24 * 60;
@@ -57,13 +58,20 @@ export const slotOf = ({ start, end }, zone) => ({
 });
 
 /**
+ * Whether two windows are the same way of the same day, wherever each has been moved.
+ * @param {Pick<PlanWindow, 'instead' | 'isBack'>} one
+ * @param {Pick<PlanWindow, 'instead' | 'isBack'>} other
+ */
+export const isSameTurn = (one, other) => one.instead === other.instead && !one.isBack === !other.isBack;
+
+/**
  * The windows of the next two weeks that are not over, and every one that has a date of its own, in order.
  * @param {Schedule} schedule
  * @param {Zone} zone
  * @param {number} now
  * @returns {PlanWindow[]}
  */
-export function comingWindows({ date, weekdays, from, to, moves }, zone, now) {
+export function comingWindows({ date, weekdays, from, to, back, moves }, zone, now) {
   const today = localDate(now, zone);
   // From yesterday, whose window may run past midnight, to past a whole week of moved ones.
   const usualDates = date
@@ -71,9 +79,14 @@ export function comingWindows({ date, weekdays, from, to, moves }, zone, now) {
     : Array.from({ length: 16 }, (_, index) => addDays(today, index - 1)).filter((each) =>
         weekdays.includes(new Date(each).getUTCDay()),
       );
-  const usual = usualDates
-    .filter((each) => !moves.some(({ instead }) => instead === each))
-    .map((each) => ({ instead: each, date: each, from, to }));
+  /** @type {Omit<PlanWindow, 'start' | 'end'>[]} */
+  const slots = usualDates.flatMap((each) => [
+    { instead: each, date: each, from, to },
+    ...(back
+      ? [{ ...back, instead: each, date: addDays(each, back.from < from ? 1 : 0), isBack: true }]
+      : []),
+  ]);
+  const usual = slots.filter((slot) => !moves.some((move) => isSameTurn(move, slot)));
   const windows = [...usual, ...moves].map((slot) => ({ ...slot, ...instantsOf(slot, zone) }));
   return windows.filter(({ end }) => end > now).sort((a, b) => a.start - b.start);
 }
@@ -94,21 +107,22 @@ export const nextWindow = (schedule, zone, now) => comingWindows(schedule, zone,
  * @param {Slot} slot
  * @returns {Some}
  */
-export function movedTo(plan, { instead }, { date, from, to }) {
-  if (plan.date) return { ...plan, date, from, to };
-  const others = plan.moves.filter((move) => move.instead !== instead && daysBetween(move.date, date) < 7);
-  return { ...plan, moves: [...others, { instead, date, from, to }] };
+export function movedTo(plan, window, { date, from, to }) {
+  const { instead, isBack } = window;
+  if (plan.date) return isBack ? { ...plan, back: { from, to } } : { ...plan, date, from, to };
+  const others = plan.moves.filter((move) => !isSameTurn(move, window) && daysBetween(move.date, date) < 7);
+  return { ...plan, moves: [...others, { instead, date, from, to, ...(isBack && { isBack }) }] };
 }
 
 /**
  * Why a plan cannot be saved, for the form and the server alike.
- * @param {Schedule & { name: string }} plan
+ * @param {Schedule & Pick<PlanFields, 'name'> & Partial<Pick<PlanFields, 'limits'>>} plan
  * @param {Zone} zone
  * @param {number} now
- * @returns {{ field: 'name' | 'days' | 'time', message: string } | null}
+ * @returns {{ field: 'name' | 'days' | 'time' | 'back' | 'limits', message: string } | null}
  */
 export function planProblem(plan, zone, now) {
-  const { name, date, weekdays, moves } = plan;
+  const { name, date, weekdays, back, moves, limits = {} } = plan;
   if (name.trim().length > MAX_PLAN_NAME) return { field: 'name', message: PLAN_NAME_MESSAGE };
   if (!date && weekdays.length === 0)
     return { field: 'days', message: 'Choose a date, or at least one weekday' };
@@ -125,5 +139,14 @@ export function planProblem(plan, zone, now) {
       field: 'time',
       message: 'It ends before it starts. Through midnight, a plan lasts at most 12 hours',
     };
+  // All three parts must fit in a day: the way out, the wait, and the way back.
+  const parts = back ? [plan, { from: plan.to, to: back.from }, back].map(lengthOf) : [];
+  if (
+    back &&
+    (lengthOf(back) === 0 || parts[0] + parts[1] + parts[2] > MINUTES_A_DAY || parts[2] > LONGEST_NIGHT)
+  )
+    return { field: 'back', message: 'The way back must start after the way out, and end after it starts' };
+  const message = limitsProblem(limits);
+  if (message) return { field: 'limits', message };
   return nextWindow(plan, zone, now) ? null : { field: 'time', message: 'That time has already passed' };
 }

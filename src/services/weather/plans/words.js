@@ -3,10 +3,10 @@
 /** @import { Reader } from '../types.js' */
 import { capitalised, listed, nameOf, NAMES } from '../findingWords.js';
 import { LIMITS } from '../limits.js';
-import { aqiCategory } from '../scales.js';
+import { aqiCategory, formatAqi } from '../scales.js';
 import { formatRange, formatSpan } from '../spanWords.js';
 import { daysBetween, formatDate, localDate, spokenPart, weekday, WEEKDAYS } from '../time.js';
-import { formatPercent, formatPrecip, formatSnow, formatTemp, formatWind } from '../units.js';
+import { compassPoint, formatPercent, formatPrecip, formatSnow, formatTemp, formatWind } from '../units.js';
 import { titleOf } from './activities.js';
 
 export const VERDICT_NAMES = {
@@ -57,15 +57,17 @@ export function formatWeekdays(weekdays) {
  * @param {Reader} reader
  */
 function describeConcern(concern, verdict, reader) {
-  const { type, value = 0, isPossible, name, start = 0, end = 0 } = concern;
+  const { type, value = 0, isPossible, name, scale, start = 0, end = 0 } = concern;
   const degrees = formatTemp(value, reader);
   const feels = isPossible ? 'could feel' : 'feels';
   /** @type {Record<string, string>} */
   const untimed = {
     warning: `Official ${name}`,
-    air: `The air ${isPossible ? 'may still be' : 'is'} ${aqiCategory(value).toLowerCase()}, US AQI ${value}`,
+    air: `The air ${isPossible ? (concern.isAssumed ? 'may still be' : 'could be') : 'is'} ${aqiCategory(value, scale).toLowerCase()}, ${formatAqi(value, scale)}`,
     frost: `Frost${isPossible ? ' possible' : ''} ${spokenPart(start, reader.now, reader.zone)}, down to ${degrees}`,
     gust: `Gusts to ${formatWind(value, reader)}`,
+    calm: `Too little wind, down to ${formatWind(value, reader)}`,
+    direction: `Wind from ${compassPoint(value)}, which is not one of its directions`,
     heat: `${value < LIMITS.idealHigh ? 'Mild' : 'Hot'}: ${feels} like ${degrees}`,
     cold: `Cold: ${feels} like ${degrees}`,
   };
@@ -83,12 +85,22 @@ function describeConcern(concern, verdict, reader) {
 }
 
 /**
+ * "a headwind of 18 km/h", or "wind from SW at 12 kn".
+ * @param {NonNullable<Verdict['wind']>} wind
+ * @param {Reader} reader
+ */
+const describeWind = ({ speed, from, side }, reader) =>
+  side
+    ? `a ${side}wind of ${formatWind(speed, reader)}`
+    : `wind ${from === null ? '' : `from ${compassPoint(from)} `}up to ${formatWind(speed, reader)}`;
+
+/**
  * A verdict's reason: what counts against the plan, and then the figures that have not been named.
  * @param {Verdict} verdict
  * @param {Reader} reader
  */
 export function reasonOf(verdict, reader) {
-  const { level, concerns, isDry, chance, snow, feels, gust } = verdict;
+  const { level, concerns, isDry, chance, rain = 0, snow, feels, gust, wind } = verdict;
   if (level === 'tooEarly') return 'The forecast does not reach that far yet.';
   if (level === 'unknown') return 'Part of the forecast for that time is missing.';
   const told = concerns.slice(0, CONCERNS_TOLD);
@@ -96,6 +108,7 @@ export function reasonOf(verdict, reader) {
   const degrees = [...new Set(feels.map((value) => formatTemp(value, reader)))].join(' to ');
   const figures = [
     degrees && !hasTold('heat', 'cold') && `feels like ${degrees}`,
+    wind && !hasTold('calm', 'direction') && describeWind(wind, reader),
     gust !== null && !hasTold('gust') && `gusts to ${formatWind(gust, reader)}`,
   ];
   const sentences = [
@@ -105,6 +118,9 @@ export function reasonOf(verdict, reader) {
       (Number(chance) >= LIMITS.littleChance
         ? `probably dry, with a ${formatPercent(Number(chance))} chance of rain`
         : 'dry'),
+    rain >= LIMITS.shown.amount &&
+      !concerns.some(({ type }) => ['rain', 'ice', 'thunder'].includes(type)) &&
+      `rain within its limit, ${formatPrecip(rain, reader)}`,
     snow >= LIMITS.shown.amount &&
       !concerns.some(({ type }) => type === 'snow') &&
       `fresh snow, ${formatSnow(snow, reader)}`,

@@ -28,6 +28,8 @@ import {
   formatTemp,
   formatTempChange,
   formatWind,
+  rainUnitOf,
+  formatPressure,
   unbroken,
 } from '../units.js';
 
@@ -47,7 +49,7 @@ const formatSky = ({ condition, isDay }) => SKIES[condition]?.[Number(!isDay)] ?
  * @type {(mm: number, reader: Reader) => string}
  */
 const formatRain = (mm, reader) =>
-  formatPrecip(reader.units === 'metric' && mm >= 2 ? Math.round(mm) : mm, reader);
+  formatPrecip(rainUnitOf(reader) === 'mm' && mm >= 2 ? Math.round(mm) : mm, reader);
 
 /**
  * "light rain", "showers" or "heavy snow".
@@ -87,7 +89,8 @@ const FORMATS = {
   wind: formatWind,
   rain: formatRain,
   snow: formatSnow,
-  air: (aqi) => aqiCategory(aqi).toLowerCase(),
+  air: (aqi, { airScale }) => aqiCategory(aqi, airScale).toLowerCase(),
+  pressure: formatPressure,
   chance: formatChance,
   /** A day's chance, unless it would seem to deny what finer data has found. */
   odds({ chance, isSnow, isSure }) {

@@ -1,8 +1,11 @@
-// Heat, air, fog and strong sun.
+// Heat, air, pollen, pressure, fog and strong sun.
 /** @import { Scene } from '../scene.js' */
 import { LIMITS } from '../../limits.js';
 import { highest } from '../../outlook/runs.js';
 import { stepsIn } from '../../outlook/span.js';
+import { POLLEN_LEVELS, pollenIn } from '../../pollen.js';
+import { pressureSwing } from '../../pressure.js';
+import { bandOf, SCALES } from '../../scales.js';
 import { hazard, statement } from '../types.js';
 
 /** @param {Scene} scene */
@@ -18,14 +21,58 @@ function heatOf({ sure, now }) {
   );
 }
 
+/** @typedef {keyof typeof LIMITS.aqi.us} AirLimit */
+
 /**
- * The air that was measured within the last hours, if it lies in a band.
+ * The present air, if it lies in a band.
  * @param {Scene} scene
- * @param {number} over
- * @param {number} upTo
+ * @param {AirLimit} over
+ * @param {AirLimit} [upTo]
  */
-const airBetween = ({ outlook: { air } }, over, upTo) =>
-  air && air.aqi > over && air.aqi <= upTo && { aqi: air.aqi };
+function airBetween({ outlook: { air, airScale } }, over, upTo) {
+  const limits = LIMITS.aqi[airScale];
+  return air && air.aqi > limits[over] && (!upTo || air.aqi <= limits[upTo]) && { aqi: air.aqi };
+}
+
+/**
+ * Bad air to come, if it gets into a worse band than the present air is in.
+ * @param {Scene} scene
+ * @param {boolean} isPossible
+ */
+function airAhead({ outlook: { air, airScale }, spells }, isPossible) {
+  const worst = highest(spells('air'), ({ value, isAssumed }) => (isAssumed ? null : value));
+  const band = (/** @type {number} */ aqi) => bandOf(SCALES[airScale], aqi).index;
+  return (
+    worst?.isPossible === isPossible &&
+    band(worst.value) > band(air?.aqi ?? 0) && { at: worst.start, aqi: worst.value, peak: worst.peakAt }
+  );
+}
+
+/**
+ * The worst pollen in what is left of the day, or from the evening on in the next, if it is of one of these levels.
+ * @param {Scene} scene
+ * @param {string[]} levels
+ */
+function pollenAhead({ outlook, now, hour, at }, levels) {
+  const hours = stepsIn(outlook, hour < 18 ? now : at(30), at(hour < 18 ? 22 : 46)).map((step) => step.hour);
+  const [worst] = pollenIn(hours);
+  const peak = hours.find(({ pollen }) => pollen?.includes(worst));
+  const level = POLLEN_LEVELS[worst?.level ?? 0].toLowerCase();
+  return peak && levels.includes(level) && { kind: worst.kind, level, peak: Math.max(peak.time, now) };
+}
+
+/**
+ * The change of pressure that people feel, if the next day holds one in this direction.
+ * @param {Scene} scene
+ * @param {1 | -1} sign
+ */
+function pressureAhead({ outlook, now, until }, sign) {
+  const swing = pressureSwing(stepsIn(outlook, now, until).map(({ hour }) => hour));
+  return swing && sign * swing.change >= LIMITS.pressure.felt && { change: swing.change, by: swing.to.time };
+}
+
+const HAY_FEVER = { topic: 'pollen', audience: 'people with hay fever or a pollen allergy' };
+const MIGRAINES = { topic: 'pressure', rank: 30, audience: 'people with migraines or aching joints' };
 
 const FOR_THE_HEAT = {
   shade: { says: 'Keep to the shade, and drink plenty.' },
@@ -87,7 +134,7 @@ export const AIR = {
   dangerousAir: hazard({
     topic: 'air',
     rank: 96,
-    find: (scene) => airBetween(scene, LIMITS.aqi.dangerous, Infinity),
+    find: (scene) => airBetween(scene, 'dangerous'),
     says: ['The air is {aqi:air}.'],
     advice: { stayIndoors: { says: 'Stay indoors, with the windows shut.' } },
   }),
@@ -95,7 +142,7 @@ export const AIR = {
   unhealthyAir: hazard({
     topic: 'air',
     rank: 86,
-    find: (scene) => airBetween(scene, LIMITS.aqi.bad, LIMITS.aqi.dangerous),
+    find: (scene) => airBetween(scene, 'bad', 'dangerous'),
     says: ['The air is {aqi:air} for everyone.'],
     advice: { exerciseIndoors: { says: 'Keep exercise indoors.' }, inhaler: INHALER },
   }),
@@ -103,7 +150,7 @@ export const AIR = {
   sensitiveAir: hazard({
     topic: 'air',
     rank: 73,
-    find: (scene) => airBetween(scene, LIMITS.aqi.poor, LIMITS.aqi.bad),
+    find: (scene) => airBetween(scene, 'poor', 'bad'),
     says: ['The air is {aqi:air}.'],
     advice: { takeItEasy: { says: 'With heart or lung trouble, go easy outdoors.' }, inhaler: INHALER },
   }),
@@ -111,9 +158,58 @@ export const AIR = {
   airMayLast: hazard({
     topic: 'air',
     rank: 73,
-    find: ({ outlook: { air }, spells }) =>
-      !air && spells('air').length > 0 && { aqi: spells('air')[0].value },
+    find: ({ outlook: { air, lastAir }, spells, now }) =>
+      !air &&
+      lastAir &&
+      lastAir.time <= now &&
+      spells('air').some(({ isAssumed }) => isAssumed) && { aqi: lastAir.aqi },
     says: ['The air was {aqi:air} when last measured, and may still be.'],
+  }),
+
+  airAhead: hazard({
+    topic: 'air',
+    rank: 72,
+    find: (scene) => airAhead(scene, false),
+    says: ['The air turns {aqi:air} by {peak:time}.'],
+    advice: { inhaler: INHALER },
+  }),
+
+  airAheadPossible: hazard({
+    topic: 'air',
+    rank: 71,
+    find: (scene) => airAhead(scene, true),
+    says: ['The air could turn {aqi:air} by {peak:time}.'],
+  }),
+
+  highPollen: statement({
+    ...HAY_FEVER,
+    rank: 45,
+    tone: 'bad',
+    find: (scene) => pollenAhead(scene, ['high', 'very high']),
+    says: ['{kind:text} pollen is {level:text} {peak:part}.'],
+    advice: { shutWindows: { says: 'Keep the windows shut then.' } },
+  }),
+
+  somePollen: statement({
+    ...HAY_FEVER,
+    rank: 20,
+    tone: 'plain',
+    find: (scene) => pollenAhead(scene, ['low', 'moderate']),
+    says: ['{kind:text} pollen is {level:text} {peak:part}, and no kind is high.'],
+  }),
+
+  pressureFalls: statement({
+    ...MIGRAINES,
+    tone: 'bad',
+    find: (scene) => pressureAhead(scene, -1),
+    says: ['Pressure falls by {change:pressure} until {by:time}.'],
+  }),
+
+  pressureRises: statement({
+    ...MIGRAINES,
+    tone: 'bad',
+    find: (scene) => pressureAhead(scene, 1),
+    says: ['Pressure rises by {change:pressure} until {by:time}.'],
   }),
 
   moderateAir: statement({
@@ -121,7 +217,7 @@ export const AIR = {
     rank: 12,
     tone: 'plain',
     audience: 'people with asthma',
-    find: (scene) => airBetween(scene, LIMITS.aqi.moderate, LIMITS.aqi.poor),
+    find: (scene) => airBetween(scene, 'moderate', 'poor'),
     says: ['Air quality is only {aqi:air}.'],
   }),
 

@@ -50,7 +50,7 @@ const HAZARDS = {
     'The cold could become dangerous {when:times}.',
     'Cover all bare skin.',
   ],
-  air: ['The air is {value:air}.', 'The air was {value:air} when last measured, and may still be.'],
+  air: ['The air is {value:air} at its worst.', 'The air could be {value:air}.'],
 };
 
 /**

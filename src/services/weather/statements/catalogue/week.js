@@ -25,7 +25,7 @@ const HAZARDS = {
     'Dangerous cold {dates:days}, feeling as low as {value:temp}.',
     'The cold could be dangerous {dates:days}.',
   ],
-  air: ['The air is {value:air} today.', null],
+  air: ['Bad air {dates:days}, {value:air} at its worst.', null],
 };
 
 /** @param {WeekDay[]} days */
