@@ -116,10 +116,14 @@ describe('a newcomer', needsChromium, () => {
   test('an answer from before the purchase does not bring the Paywall back', async (t) => {
     const phone = await openPaywall(t);
     let deliver;
-    await phone.page.route('**/v1/account', async (route) => {
-      const response = await route.fetch();
-      deliver = () => route.fulfill({ response });
-    });
+    await phone.page.route(
+      '**/v1/account',
+      async (route) => {
+        const response = await route.fetch();
+        deliver = () => route.fulfill({ response });
+      },
+      { times: 1 },
+    );
     await phone.foreground();
     await eventually(() => assert.ok(deliver));
     await choose(phone, 'Start free trial', 'Continue');

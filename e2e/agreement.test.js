@@ -187,9 +187,18 @@ test('every offered statement holds, and every hazard is required', () => {
   assert.deepEqual(
     [...ids].filter((id) => !seen.has(id) && !ONLY_WHEN_BLENDED.test(id)),
     [
+      'directionOnPlan',
       'drizzleNow',
       'brightThenWet',
-      'airMayLast',
+      ...[
+        'airMayLast',
+        'airAhead',
+        'airAheadPossible',
+        'highPollen',
+        'somePollen',
+        'pressureFalls',
+        'pressureRises',
+      ],
       'tooLittleData',
       'unmeasured',
       'wetAtNight',

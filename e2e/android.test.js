@@ -10,7 +10,7 @@ import { needsChromium } from './support/programs.js';
 import { DENVER, placeNumber } from './support/server.js';
 import { startSite } from './support/site.js';
 
-const PAYWALL = 'Know what the weather means for you';
+const PAYWALL = 'Storm risk, explained';
 const WITH_MODEL = { gemini: true, answers: { gemini: modelChoosing() } };
 const LOCATION = { permissions: ['geolocation'], geolocation: { latitude: 39.74, longitude: -104.98 } };
 

@@ -47,7 +47,7 @@ const NOTHING = /No active subscription to restore/;
 const STATES = [
   ['renew', { status: /^Renews on/, restore: WORKS, isBilled: true }],
   ['cancel', { status: /^Ends on/, restore: WORKS, isBilled: false }],
-  ['renew'],
+  ['renew', { status: /^Renews on/, restore: WORKS, isBilled: true }],
   ['grace', { status: 'Payment problem', restore: WORKS, isBilled: true }],
   [
     'retry',
@@ -72,13 +72,13 @@ for (const phoneName of ['ios', 'android']) {
           phone.site.clock.advance(MINUTE);
           (store === 'apple' ? phone.site.apple.store : phone.site.play).apply(event, 'other');
           await phone.returnAfter(0);
-          if (expected?.paywall) {
+          if (expected.paywall) {
             await phone.see(expected.paywall);
             const mayBuy = event === 'lapse' || (store === 'apple' && own === 'apple');
             if (mayBuy) await phone.see('Renews automatically');
             else assert.equal(await phone.shows('Renews automatically'), false);
           }
-          if (expected) await assertSettings(phone, expected);
+          await assertSettings(phone, expected);
         }
       });
     }

@@ -206,7 +206,7 @@ describe('all three', needsChromium, () => {
     for (const [button, text] of SCREENS) {
       await home.tap(button);
       await home.see(text);
-      assert.match(await home.page.getByRole('main').last().innerText(), /^.+\nDenver\n/);
+      assert.match(await home.page.getByRole('main').last().innerText(), /^.+\nDenver( · in 4 days)?\n/);
       await home.tap('Back');
     }
     assert.deepEqual(home.requests.slice(before), []);
@@ -221,7 +221,7 @@ describe('all three', needsChromium, () => {
     for (const [button, text] of SCREENS) {
       await home.tap(button);
       await home.see(text);
-      await home.see('Denver · Offline · forecast from 14:00 yesterday');
+      await home.see(/^Denver · .*Offline · forecast from 14:00 yesterday/);
       await home.tap('Back');
     }
   });

@@ -101,6 +101,9 @@ for (const version of readdirSync(FIXTURES)) {
       assert.equal(await phone.page.getByRole('tab', { selected: true }).innerText(), 'Tokyo');
       if (isFirst) return;
       await phone.see('Way home');
+      await phone.tap('Places');
+      await phone.page.getByRole('button', { name: /^Denver .*\d°/ }).waitFor();
+      await phone.tap('Back');
       await phone.tap(/^Alerts/);
       await phone.see('Tornado Warning');
       await phone.see('Damaging wind forecast');

@@ -17,7 +17,7 @@ const rewrite = (page, glob, change) =>
   });
 
 describe('launch', needsChromium, () => {
-  test('the first Home that is seen is whole, answers a tap, and is the only one', async (t) => {
+  test('the first Home that is seen has all that is in view, answers a tap, and is the only one', async (t) => {
     const home = await openHome(t, { places: [DENVER, TOKYO] });
     await home.see('Updated');
     await home.page.addInitScript(() => {
@@ -27,17 +27,19 @@ describe('launch', needsChromium, () => {
         observer.disconnect();
         const { x, y } = document.querySelector('[role=tab]').getBoundingClientRect();
         const isReachable = Boolean(document.elementFromPoint(x + 20, y + 20).closest('[role=tab]'));
-        globalThis.first = { temperature, isReachable, isWhole: /Updated/.test(document.body.textContent) };
+        const lowest = document.querySelector('[data-testid=days]').getBoundingClientRect().bottom;
+        const hasDetails = /Humidity/.test(document.body.textContent);
+        globalThis.first = { temperature, isReachable, isFull: lowest > globalThis.innerHeight, hasDetails };
       }).observe(document, { childList: true, subtree: true });
     });
     await home.page.reload();
     await home.see('Updated');
     await home.page.waitForTimeout(500);
     const seen = await home.page.evaluate(() => {
-      const { isWhole, isReachable, temperature } = globalThis.first;
-      return [isWhole, isReachable, temperature.isConnected];
+      const { isFull, isReachable, temperature, hasDetails } = globalThis.first;
+      return [isFull, isReachable, temperature.isConnected, hasDetails];
     });
-    assert.deepEqual(seen, [true, true, true]);
+    assert.deepEqual(seen, [true, true, true, false]);
   });
 
   test('a link opens its place or its screen, with Home behind it', async (t) => {

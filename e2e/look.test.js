@@ -163,6 +163,8 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
 
       await phone.tap('Hour by hour');
       await inspect('hourly', 'Next 24 hours');
+      await phone.tap('Wind', 'tab');
+      await inspect('hourly-wind', 'with gusts');
       await phone.tap(/^Sun/, 'tab');
       await inspect('hourly-later', 'Sunday 10 Jan');
       await phone.tap('Back');
@@ -186,6 +188,13 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await inspect('plans-empty', 'Will your plan work?');
       await phone.tap(/^Way home/);
       await inspect('plan-form', 'Save plan');
+      await phone.tap('Way back', 'switch');
+      await scrollTo(phone.page.getByRole('switch', { name: 'Way back' }));
+      await inspect('plan-way-back', 'Way back');
+      await phone.tap('Way back', 'switch');
+      await phone.tap(/^Limits/);
+      await scrollTo(phone.page.getByRole('group', { name: 'Gusts' }));
+      await inspect('plan-limits', 'Mixed from');
       await phone.tap('Once', 'radio');
       await phone.page.getByLabel('From', { exact: true }).fill('15:00');
       await scrollTo(phone.page.getByTestId('preview'));

@@ -99,7 +99,17 @@ export const snapshotOf = (reply, now, source = 'sample') =>
 export const constructedSnapshot = (options = {}) => ({
   ...snapshotOf(constructedReply(options), options.now ?? '2027-01-05T14:00Z'),
   air: options.air ?? null,
+  airHours: options.airHours,
 });
+
+/** The air model's four days from midnight on the usual day. Each column is a function of the hours since then. */
+export function airHoursOf({ aqi = () => 20, scale = 'us', ...pollen }) {
+  const column = (valueAt) => Array.from({ length: 96 }, (_, hour) => valueAt(hour));
+  return {
+    ...{ start: Date.parse('2027-01-05'), scale, aqi: column(aqi) },
+    pollen: Object.fromEntries(Object.entries(pollen).map(([kind, valueAt]) => [kind, column(valueAt)])),
+  };
+}
 
 /** The outlook of a constructed reply, read at `readAt` or else when it was fetched. */
 export function constructedOutlook(options = {}, readAt) {

@@ -11,6 +11,8 @@ const GOOD_UNTIL = {
   event: [40, 8, 31],
   garden: [45, 3, 30],
   ski: [45, -15, 5],
+  field: [45, 0, 29],
+  sail: [46, 3, 33],
 };
 
 /** Whether the reply has nothing in a window that would keep an activity from being Good. */
@@ -87,6 +89,7 @@ export const PLAN_CLAIMS = {
   snowPossibleOnPlan: meets((time, world) => mightBeWet(time, world) && world.oracle.maySnow(time)),
   frostOnPlan: coolsTo(0),
   frostPossibleOnPlan: coolsTo(2),
+  calmOnPlan: meets(reaches('wind_speed_10m', (wind) => wind <= 11)),
   gustOnPlan: meets((time, world) =>
     reaches('wind_gusts_10m', (gust) => gust >= GOOD_UNTIL[world.plan.activity][0])(time, world),
   ),

@@ -7,6 +7,7 @@ import { KINDS } from '../../src/services/weather/statements/kinds.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
 import { addDays, formatClock, localDate, weekday } from '../../src/services/weather/time.js';
 import {
+  airHoursOf,
   blendedOutlook,
   constructedOutlook,
   constructedSnapshot,
@@ -86,6 +87,15 @@ const RARE = [
   morning(undefined, { air: { aqi: 70 } }),
   morning(undefined, { air: { aqi: 170 } }),
   constructedOutlook({ now: at('02:00'), air: { aqi: 170 } }, at('07:00')),
+  morning(undefined, { airHours: airHoursOf({ aqi: (hour) => (hour === 15 ? 160 : 40) }) }),
+  morning(undefined, {
+    air: { aqi: 20, source: 'regional' },
+    airHours: airHoursOf({ aqi: (hour) => 60 + 3 * hour }),
+  }),
+  morning(undefined, { airHours: airHoursOf({ grass: (hour) => (hour === 15 ? 90 : 5) }) }),
+  morning(undefined, { airHours: airHoursOf({ birch: (hour) => (hour === 15 ? 30 : 5) }) }),
+  morning(() => ({ wind_speed_10m: 4 })),
+  morning(() => ({ wind_speed_10m: 20, wind_direction_10m: 45 })),
   constructedOutlook({ now: at('13:00'), hourly: temperatures({ 15: 10, 30: 10, 39: 19 }) }),
   constructedOutlook({ now: at('20:00'), hourly: during(29, 32, wet(1)) }),
   constructedOutlook({ now: at('23:00'), hourly: temperatures({ 14: 6, 22: -2 }) }),
@@ -94,6 +104,7 @@ const RARE = [
 function* offersOf(outlook) {
   const today = localDate(outlook.now, outlook.zone);
   const plans = ['ride', 'garden', 'ski'].map((activity) => ({ ...RIDE, date: today, activity }));
+  plans.push({ ...RIDE, date: today, activity: 'sail', directions: [225] });
   for (const plan of plans) yield offerOf('briefing', outlook, { plans: [plan] });
   for (const kind of ['storm', 'weekly', 'morning', 'evening']) yield offerOf(kind, outlook);
   for (const days of [0, 1, 2]) yield offerOf('day', outlook, { date: addDays(today, days) });

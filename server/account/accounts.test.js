@@ -56,6 +56,8 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
     await user.call('DELETE', `/v1/places/${(await user.addPlace(placeNumber(n + 10))).id}`);
     await user.allowPush();
     await savePlan(user, place, { name: `Ride of ${subject}`, date: '2027-01-09' });
+    const dropped = (await savePlan(user, place, { date: '2027-01-10' })).body.find(({ name }) => !name);
+    await user.call('DELETE', `/v1/plans/${dropped.id}`);
     await user.call('POST', '/v1/reports', { kind: 'briefing', reason: 'wrong', text: `For ${subject}` });
     await startWebSignIn(server).answer({ subject });
     await runJobs();

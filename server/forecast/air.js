@@ -9,7 +9,7 @@ import { HOUR } from '../../src/services/weather/time.js';
 import { SERVER, take } from '../allowances.js';
 import { rateLimited } from '../errors.js';
 import { createAirNowProvider, isInAirNowCover } from '../providers/airNow.js';
-import { createGlobalAirProvider } from '../providers/airQuality.js';
+import { createGlobalAirProvider, modelledAirAt } from '../providers/airQuality.js';
 import { createExtra } from './extras.js';
 
 /** Half of what an AirNow key is allowed, so that jobs never use up the calls that users need. */
@@ -24,7 +24,7 @@ export function createAir(context, { settings, openMeteo, callEach }) {
   const { db, clock } = context;
   const askMonitor = createAirNowProvider(settings, clock);
   const askModel = createGlobalAirProvider(settings, openMeteo);
-  const hourly = { sourceAt: settings.sourceAt, perDegree: 10, maxAge: HOUR };
+  const grid = { sourceAt: settings.sourceAt, perDegree: 10 };
 
   /** @param {Cell} cell */
   async function askMonitorForJob(cell) {
@@ -34,17 +34,20 @@ export function createAir(context, { settings, openMeteo, callEach }) {
   }
 
   const monitors = createExtra(context, {
-    ...hourly,
+    ...grid,
     name: 'measured air',
+    maxAge: HOUR,
     // While AirNow cannot be asked, its last value is still better than a model that misses smoke.
     fallbackAge: 3 * HOUR,
     fetchAll: (cells, need) =>
       callEach(need, { items: cells, price: 1, call: need.payer ? askMonitor : askMonitorForJob }),
   });
   const model = createExtra(context, {
-    ...hourly,
+    ...grid,
     name: 'modelled air',
-    fallbackAge: HOUR,
+    // The model runs twice a day, and its hours say what the present is.
+    maxAge: 6 * HOUR,
+    fallbackAge: 12 * HOUR,
     fetchAll: (cells, need) => callEach(need, { items: cells, price: 1, call: askModel }),
   });
 
@@ -69,7 +72,10 @@ export function createAir(context, { settings, openMeteo, callEach }) {
      */
     async best(cells, need) {
       const [values, modelled] = await Promise.all([measured(cells, need), model(cells, need)]);
-      return modelled.map((each, index) => ({ ...each, air: values[index] ?? each?.air ?? null }));
+      return modelled.map((each, index) => ({
+        air: values[index] ?? (each && modelledAirAt(each, clock())),
+        airHours: each?.airHours,
+      }));
     },
   };
 }

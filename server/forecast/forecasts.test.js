@@ -172,6 +172,17 @@ test('air quality is asked for once an hour', async (t) => {
   assert.equal(standIn.calls('airnow').length, 2);
 });
 
+test('the model is asked every six hours, and the present air is its figure for this hour', async (t) => {
+  const { forecast, standIn, clock } = await start(t);
+  const figures = new Set();
+  for (let hour = 0; hour < 7; hour++, clock.advance(HOUR)) {
+    const { air, airHours } = (await forecast()).body;
+    assert.equal(air.aqi, airHours.aqi[Math.floor((clock() - airHours.start) / HOUR)]);
+    figures.add(air.aqi);
+  }
+  assert.deepEqual([standIn.calls('air-quality').length, figures.size > 2], [2, true]);
+});
+
 test('a modelled AQI never replaces the measured one, though jobs have used their share of AirNow', async (t) => {
   const { forecast, user, standIn, clock, services, db } = await start(t);
   standIn.set('airnow', { body: [{ nowcastAQI: 180, reportingAgency: 'Colorado' }] });
@@ -211,7 +222,7 @@ test('without weather, a row keeps its clock', async (t) => {
 
 test('one account cannot drain the weather plan, and keeps what is cached', async (t) => {
   const { user, forecast, fetches, signIn } = await start(t, {
-    rateLimits: { providerDay: { points: 10, duration: 86_400 } },
+    rateLimits: { providerDay: { points: 14, duration: 86_400 } },
   });
   const open = async (who, n) =>
     (await who.call('GET', `/v1/places/${(await who.addPlace(placeNumber(n))).id}/forecast`)).status;

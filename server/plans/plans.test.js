@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { eq } from 'drizzle-orm';
 import { outcome } from '../../e2e/support/accounts.js';
-import { during, wet } from '../../e2e/support/forecasts.js';
+import { constructedReply, during, wet } from '../../e2e/support/forecasts.js';
 import { savePlan } from '../../e2e/support/plans.js';
 import { AFTERNOON_GALE, LIVE, startPushServer } from '../../e2e/support/pushes.js';
 import { DENVER, needsPostgres } from '../../e2e/support/server.js';
@@ -25,6 +25,48 @@ async function start(t, { plan, places = [HOME], ...options } = {}) {
 }
 
 describe('saving', () => {
+  test("a plan's own terms are kept through other changes, and senseless ones are refused with their cause", async (t) => {
+    const terms = {
+      limits: { gust: [50, 70] },
+      heading: 90,
+      back: { from: '21:00', to: '21:30' },
+      directions: [225],
+    };
+    const { ada, saved } = await start(t, { plan: terms });
+    const change = (fields) => ada.call('PATCH', `/v1/plans/${saved.id}`, fields);
+    assert.deepEqual((await change({ name: 'Club' })).body, [{ ...saved, ...terms, name: 'Club' }]);
+    for (const [fields, cause] of [
+      [{ limits: { gust: [50, 200] } }, /Gusts: a limit lies between/],
+      [{ limits: { fog: [1, 2] } }, /fog/],
+      [{ heading: 100 }, /heading/],
+      [{ back: { from: '17:30', to: '18:00' } }, /The way back must start after/],
+    ]) {
+      const { status, body } = await change(fields);
+      assert.equal(status, 400);
+      assert.match(JSON.stringify(body), cause);
+    }
+  });
+
+  test("a way back is checked too, by the plan's own limits, and told in its user's units", async (t) => {
+    const plan = {
+      from: '15:00',
+      to: '15:30',
+      back: { from: '21:00', to: '21:30' },
+      limits: { gust: [25, 30] },
+    };
+    const { ada, pushes, pass, standIn, clock } = await start(t, { plan });
+    await ada.call('PATCH', '/v1/account', { windUnit: 'kn' });
+    standIn.set('forecast', {
+      body: constructedReply({ now: clock(), hourly: during(20, 23, { wind_gusts_10m: 33 }) }),
+    });
+    await pass(9 * HOUR);
+    assert.deepEqual(
+      pushes().map(({ title }) => title.split(' · ')[0]),
+      ['Ride is now poor'],
+    );
+    assert.match(pushes()[0].body, /21:00–21:30 was good\. Gusts to 18.kn/);
+  });
+
   test('a change touches only its own fields, and brings no deleted plan back', async (t) => {
     const { ada, saved, subscriber } = await start(t, { plan: { name: 'Way home', notifies: false } });
     const change = (fields, { call } = ada) => call('PATCH', `/v1/plans/${saved.id}`, fields);

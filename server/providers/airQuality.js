@@ -1,4 +1,4 @@
-/** @import { Point } from '../../src/services/contract/fields.js' */
+/** @import { Point, Reading } from '../../src/services/contract/fields.js' */
 /** @import { AirHours, AirQuality } from '../../src/services/contract/forecast.js' */
 /** @import { Caller, OpenMeteo } from './openMeteo.js' */
 /** @import { WeatherSettings } from './settings.js' */
@@ -20,20 +20,28 @@ const REQUEST = { current: 'us_aqi', hourly: HOURLY.join(), past_hours: 24, fore
 
 const reading = z.number().min(0).max(50_000).nullable().catch(null);
 
-const replySchema = z.object({
-  current: z.object({ us_aqi: z.number().min(0).max(5000).nullable().catch(null) }).nullish(),
-  hourly: z
-    .object({ time: z.array(label).min(1).max(400) })
-    .catchall(z.array(reading))
-    .nullish(),
-});
+const replySchema = z
+  .object({
+    current: z.object({ us_aqi: z.number().min(0).max(5000).nullable().catch(null) }).nullish(),
+    hourly: z
+      .object({ time: z.array(label).min(1).max(400) })
+      .catchall(z.array(reading))
+      .nullish(),
+  })
+  .refine(({ current, hourly }) => typeof current?.us_aqi === 'number' || hourly, 'holds no air quality');
 
 /**
- * @param {NonNullable<z.output<typeof replySchema>['hourly']>} hourly
- * @param {Point} point
- * @returns {AirHours}
+ * What the model says of one point. `usAqi` has the hours of `airHours`, on the index that a snapshot's `air` is in.
+ * @typedef {{ current: Reading, usAqi: Reading[], airHours?: AirHours }} ModelledAir
  */
-function readHours(hourly, point) {
+
+/**
+ * @param {z.output<typeof replySchema>} reply
+ * @param {Point} point
+ * @returns {ModelledAir}
+ */
+function readReply({ current, hourly }, point) {
+  if (!hourly) return { current: current?.us_aqi ?? null, usAqi: [] };
   const [start] = hourly.time;
   const positions = hourly.time.map((_time, index) => hourly.time.indexOf(start + index * HOUR));
 
@@ -43,30 +51,33 @@ function readHours(hourly, point) {
       (value) => value && Math.round(value),
     );
   const scale = EUROPE.test(zoneNameAt(point)) && column('european_aqi').length > 0 ? 'european' : 'us';
-  const pollen = POLLENS.map((kind) => /** @type {const} */ ([kind, column(`${kind}_pollen`)]));
+  const kinds = POLLENS.map((kind) => /** @type {const} */ ([kind, column(`${kind}_pollen`)]));
+  const pollen = Object.fromEntries(kinds.filter(([, counts]) => counts.some(Boolean)));
   return {
-    start,
-    scale,
-    aqi: column(`${scale}_aqi`),
-    pollen: Object.fromEntries(pollen.filter(([, counts]) => counts.some(Boolean))),
+    current: null,
+    usAqi: column('us_aqi'),
+    airHours: { start, scale, aqi: column(`${scale}_aqi`), pollen },
   };
+}
+
+/**
+ * @param {ModelledAir} modelled
+ * @param {number} now
+ * @returns {AirQuality | null}
+ */
+export function modelledAirAt({ current, usAqi, airHours }, now) {
+  const aqi = airHours ? (usAqi[Math.floor((now - airHours.start) / HOUR)] ?? null) : current;
+  return aqi === null ? null : { aqi: Math.round(aqi), source: 'global', agency: null };
 }
 
 /**
  * Open-Meteo's modelled air, worldwide, with pollen for Europe.
  * @param {WeatherSettings} settings
  * @param {OpenMeteo} connect
- * @returns {(point: Point, caller: Caller) => Promise<{ air: AirQuality | null, airHours?: AirHours }>}
+ * @returns {(point: Point, caller: Caller) => Promise<ModelledAir>}
  */
 export function createGlobalAirProvider(settings, connect) {
   const endpoint = connect({ provider: 'air-quality', url: settings.airQualityUrl, timeout: 1500 });
   const ask = endpoint.batched(replySchema, REQUEST, 50);
-  return async (point, caller) => {
-    const { current, hourly } = await ask(point, caller);
-    const aqi = current?.us_aqi ?? null;
-    return {
-      air: aqi === null ? null : { aqi: Math.round(aqi), source: 'global', agency: null },
-      airHours: hourly ? readHours(hourly, point) : undefined,
-    };
-  };
+  return async (point, caller) => readReply(await ask(point, caller), point);
 }

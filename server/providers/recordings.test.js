@@ -126,6 +126,19 @@ describe('air quality recordings', needsRecordings, () => {
     });
   });
 
+  test('Berlin has its pollen by the hour, and only the kinds that it has any of', async (t) => {
+    const { hourly } = JSON.parse(recording('air-quality/pollen-berlin.json'));
+    const { forecast } = await replay(t, { 'air-quality': ['pollen-berlin'] }, '2026-10-01T08:00Z');
+    const { air, airHours } = (await forecast({ name: 'Berlin', lat: 52.52, lon: 13.41 })).snapshot;
+    const present = Object.entries(hourly)
+      .filter(([name, counts]) => name !== 'time' && counts.some((count) => count >= 0.5))
+      .map(([name]) => name.replace('_pollen', ''));
+    assert.deepEqual(
+      [air, airHours.start, airHours.aqi, Object.keys(airHours.pollen)],
+      [null, Date.parse('2026-10-01'), [], present],
+    );
+  });
+
   test('no monitor, a bad key or a place abroad gives the global value', async (t) => {
     assert.deepEqual(await airOf(t, ['no-monitors']), GLOBAL);
     assert.deepEqual(await airOf(t, ['bad-key', 401]), GLOBAL);

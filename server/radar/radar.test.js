@@ -8,7 +8,7 @@ import { RADAR_COLORS } from '../../src/services/weather/reflectivity.js';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
 import { libreWxrRegionAt } from '../providers/radar.js';
 import { radarFiles } from '../schema/radar.js';
-import { pointOf } from './geometry.js';
+import { pixelOf, pointOf } from './geometry.js';
 import { levelOfRainViewer } from './work/rainViewerColors.js';
 
 const RAINVIEWER = { provider: 'rainviewer' };
@@ -261,6 +261,45 @@ test('when the provider fails, the map still has its outlines, and the provider 
   assert.deepEqual([frames, clouds, (await ask()).status, standIn.calls('radar').length], [[], [], 502, 1]);
   assert.match((await app.inject(`${tiles}/names/7/26/48`)).body, />Denver</);
   assert.match((await app.inject(`${tiles}/outlines/5/6/12`)).body, /d="M[\d.-]+ /);
+});
+
+test('the map fills land, sea and lakes in their own tones, also across longitude 180', async (t) => {
+  const { map, app } = await start(t, { status: 503 });
+  const { tiles } = await map();
+  async function toneAt([lat, lon]) {
+    const { x, y } = pixelOf({ lat, lon }, 6);
+    const { body } = await app.inject(`${tiles}/land/6/${Math.floor(x / 256)}/${Math.floor(y / 256)}`);
+    // A point is inside if a line from it to the right crosses the path an odd number of times.
+    const crossings = (ring) =>
+      ring.filter(([x1, y1], index) => {
+        const [x2, y2] = ring.at(index - 1);
+        return y1 > y % 256 !== y2 > y % 256 && x % 256 < x1 + (((y % 256) - y1) * (x2 - x1)) / (y2 - y1);
+      });
+    const cornersOf = (ring) =>
+      [...ring.matchAll(/([\d.-]+) ([\d.-]+)/g)].map(([, ...pair]) => pair.map(Number));
+    const covers = ([, path = '']) =>
+      !path.startsWith('M') || path.split('z').map(cornersOf).flatMap(crossings).length % 2;
+    return [...body.matchAll(/(?:d="(M[^"]+)"|height="256") fill="(#\w+)"/g)].findLast(covers)[2];
+  }
+  const [land, sea, lake] = await Promise.all(
+    [
+      [39.7, -105],
+      [40, -40],
+      [47.6, -87.5],
+    ].map(toneAt),
+  );
+  assert.equal(new Set([land, sea, lake]).size, 3);
+  const others = [
+    [67, 179],
+    [67, -179],
+    [-82, 10],
+    [50.3, -5],
+    [60, 179],
+    [60, -179],
+    [-60, 10],
+    [49.8, -5],
+  ];
+  assert.deepEqual(await Promise.all(others.map(toneAt)), [...Array(4).fill(land), ...Array(4).fill(sea)]);
 });
 
 test('tiles are for subscribers, for a short time and at a limited rate', async (t) => {

@@ -61,7 +61,7 @@ export function Chart({ title, hours, view, measure = 'temp', marked, ...props }
       >
         {touched
           ? readout.filter(Boolean).join(' · ')
-          : `${title}${band ? ', with its likely range' : measure === 'wind' ? ', with gusts' : ''}`}
+          : `${title}${band ? ', with range' : measure === 'wind' ? ', with gusts' : ''}`}
       </Text>
       <View
         accessible

@@ -51,7 +51,13 @@ function Top({ day, view }) {
           </Text>
         </Text>
         {day.condition && (
-          <Sky condition={day.condition} isDay={day.isDay} phase={phaseAt(day.rest.end)} isSouth={view.place.lat < 0} width={110} />
+          <Sky
+            condition={day.condition}
+            isDay={day.isDay}
+            phase={phaseAt(day.rest.end)}
+            isSouth={view.place.lat < 0}
+            width={110}
+          />
         )}
       </View>
       <View style={styles.told}>

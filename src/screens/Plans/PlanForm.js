@@ -89,7 +89,7 @@ function Form({ initial, places, others, exists }) {
   const window = (problem === null || problem.field === 'name') && nextWindow(plan, reader.zone, reader.now);
   const isSaving = useIsPending(changeOf(plan));
   const failure = useTopic(changeOf(plan)).at(-1)?.text;
-  const trouble = others >= MAX_PLANS ? PLAN_LIMIT_MESSAGE : failure;
+  const trouble = failure ?? (others >= MAX_PLANS && PLAN_LIMIT_MESSAGE);
   const change = (/** @type {Partial<Plan>} */ changes) => setDraft({ ...draft, ...changes });
 
   useEffect(() => {

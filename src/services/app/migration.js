@@ -18,6 +18,9 @@ const DEFAULTS = {
   plan: { limits: {}, directions: [], heading: null, back: null },
 };
 
+/** @param {{ hours: object }} snapshot */
+const withAllColumns = (snapshot) => ({ ...snapshot, hours: { ...DEFAULTS.hours, ...snapshot.hours } });
+
 /**
  * Brings a user's entries up to date. It does no harm if it is cut short, or runs twice.
  * @param {string} userId
@@ -53,13 +56,10 @@ export async function migrateStore(userId) {
       },
     })),
     rewrite('plans', (/** @type {object[]} */ all) => all.map((each) => ({ ...DEFAULTS.plan, ...each }))),
-    ...places.map((place) =>
-      rewrite(
-        keys.forecast(place).join('/'),
-        (snapshot) =>
-          !snapshot.hours.pressure && { ...snapshot, hours: { ...DEFAULTS.hours, ...snapshot.hours } },
-      ),
+    rewrite('overviews', (/** @type {any[]} */ all) =>
+      all.map((each) => ({ ...each, snapshot: each.snapshot && withAllColumns(each.snapshot) })),
     ),
+    ...places.map((place) => rewrite(keys.forecast(place).join('/'), withAllColumns)),
     pruneEntries(userId, (name) => name !== 'glances'),
   ]);
   await writeEntry(userId, VERSION.name, VERSION.value);

@@ -39,12 +39,14 @@ export function moonAt(now) {
   const isAtTurn = Math.abs(phase - turn / 4) * MONTH <= NAMED_FOR;
   // The turn that names the moon now is not also the next.
   const half = isAtTurn ? Math.floor(turn / 2) + 1 : Math.ceil(phase * 2);
-  const guess = now + (half / 2 - phase) * MONTH;
-  const error = ((phaseAt(guess) - half / 2 + 2.5) % 1) - 0.5;
+  // The moon's pace varies, so a guess from its mean pace is corrected twice.
+  const nearer = (/** @type {number} */ time) =>
+    time - (((phaseAt(time) - half / 2 + 2.5) % 1) - 0.5) * MONTH;
+  const time = nearer(nearer(now + (half / 2 - phase) * MONTH));
   return {
     phase,
     name: isAtTurn ? TURNS[turn % 4] : NAMES[Math.floor(phase * 4)],
     lit: 50 * (1 - Math.cos(2 * Math.PI * phase)),
-    next: { name: TURNS[(half % 2) * 2], time: guess - error * MONTH },
+    next: { name: TURNS[(half % 2) * 2], time },
   };
 }

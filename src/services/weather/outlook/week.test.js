@@ -10,7 +10,7 @@ import {
 } from '../../../../e2e/support/forecasts.js';
 import { IMPERIAL, METRIC, ownText } from '../../../../e2e/support/home.js';
 import { tilesOf } from '../dayTiles.js';
-import { describeDay, hiddenDangers } from '../dayWords.js';
+import { dangersOf, describeDay } from '../dayWords.js';
 import { marksOf } from '../notableDays.js';
 import { readerOf } from '../reader.js';
 import { offerOf } from '../statements/offer.js';
@@ -254,5 +254,8 @@ test('a day that is dangerous under a clear sky says so in its row', () => {
   const outlook = constructedOutlook({
     hourly: onDay(2, { temperature_2m: -25, apparent_temperature: -38 }),
   });
-  assert.deepEqual(daysOf(outlook, 4).map(hiddenDangers), [[], [], ['Bitter cold'], []]);
+  assert.deepEqual(
+    daysOf(outlook, 4).map((day) => dangersOf(day, METRIC)),
+    [[], [], ['Bitter cold'], []],
+  );
 });

@@ -39,8 +39,10 @@ function airBetween({ outlook: { air, airScale } }, over, upTo) {
  * @param {Scene} scene
  * @param {boolean} isPossible
  */
-function airAhead({ outlook: { air, airScale }, spells }, isPossible) {
-  const worst = highest(spells('air'), ({ value, isAssumed }) => (isAssumed ? null : value));
+function airAhead({ outlook: { air, airScale }, found, now, until }, isPossible) {
+  const worst = highest(found(now, until)('air').spells, ({ value, isAssumed }) =>
+    isAssumed ? null : value,
+  );
   const band = (/** @type {number} */ aqi) => bandOf(SCALES[airScale], aqi).index;
   return (
     worst?.isPossible === isPossible &&
