@@ -101,16 +101,16 @@ describe('a replay opens on Home', needsAll(needsChromium, needsRecordings), () 
     [
       'new-york-freezing-drizzle',
       ['--replay', `airnow=${recordingPath('airnow/napa.json')}`],
-      / −1° Overcast .*Rain timing unavailable .* 7 days .*Air quality 49 US AQI Good · AirNow, Bay Area Air District/,
+      / −1° Overcast .*Rain timing unavailable .* Today .*Air quality 49 US AQI Good · AirNow, Bay Area Air District/,
     ],
     [
       'enschede-null-lifted-index',
       [],
-      / 18° .*Storm risk unavailable .*Hourly forecast unavailable Sunset .* 3 days/,
+      / 18° .*Storm risk unavailable .*Hourly forecast unavailable Sunset .* Mon 12° 22°/,
     ],
     ['enschede-null-lifted-index', ['--now', '2026-10-02T22:00Z'], /Storm risk low · partial data/],
     ['enschede-null-last-day', [], /No forecast, pull to retry/],
-    ['enschede-null-last-day', ['--now', '2026-10-17T12:00Z'], /Today 17 Oct — 18° Sun 18 Oct — —/],
+    ['enschede-null-last-day', ['--now', '2026-10-17T12:00Z'], /Today — 18° Sun — —/],
     ['toronto-us-units', [], /No forecast, pull to retry/],
   ]) {
     test([name, ...more.slice(0, 1)].join(' '), async (t) => {

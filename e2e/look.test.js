@@ -161,6 +161,18 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
       await inspect('radar-forecast', 'Forecast · in');
       await phone.tap('Back');
 
+      await phone.tap('Ask about the weather');
+      await inspect('ask-empty', 'What do you want to know?');
+      for (const [name, question, answer] of [
+        ['ask', 'any storms today?', 'Open today'],
+        ['ask-best', 'best time for a 2h run this weekend', 'Share'],
+      ]) {
+        await phone.page.getByLabel('Your question').fill(question);
+        await phone.tap('Send');
+        await inspect(name, answer);
+      }
+      await phone.tap('Back');
+
       await phone.tap('Hour by hour');
       await inspect('hourly', 'Next 24 hours');
       await phone.tap('Wind', 'tab');

@@ -1,7 +1,6 @@
 // Works out the figures of Hourly, Day detail and the week from a provider's reply. It shares no code with the app.
 const HOUR = 3_600_000;
-const ARROWS = '↓↙←↖↑↗→↘';
-const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+const COMPASS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 const known = (values) => values.filter((value) => typeof value === 'number');
 const most = (values) => (known(values).length ? Math.max(...known(values)) : null);
@@ -65,13 +64,13 @@ export function expectedFigures(reply, now, isMetric) {
     hours.flatMap((each) => {
       const { time, temp, feels, wind, from, gust, chance, rain, snow } = each === ahead[0] ? present : each;
       const amount = snow ? `${units.snow(snow)} snow` : rain ? units.rain(rain) : null;
-      const arrow = from === null ? null : ARROWS[Math.round(from / 45) % 8];
+      const point = from === null ? null : COMPASS[Math.round(from / 22.5) % 16];
       const cells = [
         units.temp(temp),
         `Feels ${units.temp(feels)}`,
         whole(chance, '%'),
         amount,
-        arrow,
+        point,
         units.wind(wind),
       ];
       return [
@@ -164,7 +163,7 @@ export function expectedFigures(reply, now, isMetric) {
         units.wind(gust),
         ...(gustiest.time > now ? [clockOf(gustiest.time)] : []),
       ],
-      windFrom: windiest.from === null ? undefined : COMPASS[Math.round(windiest.from / 45) % 8],
+      windFrom: windiest.from === null ? undefined : COMPASS[Math.round(windiest.from / 22.5) % 16],
       uv: [whole(reply.daily.uv_index_max[index])],
       daylight: [
         `${Math.floor(minutes / 60)} h`,

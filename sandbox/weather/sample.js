@@ -1,7 +1,7 @@
 /** @import { Point } from '../../src/services/contract/fields.js' */
 import SunCalc from 'suncalc';
-import { fold } from '../../server/places/ranking.js';
 import { zoneAround, zoneNameAt } from '../../server/zones.js';
+import { fold } from '../../src/services/weather/fold.js';
 import { DAY, floorTo, HOUR, MINUTE, offsetAt, SLOT } from '../../src/services/weather/time.js';
 import { CITIES } from './cities.js';
 import { tenths, weatherModel } from './model.js';

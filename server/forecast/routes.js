@@ -4,7 +4,7 @@
 import { promisify } from 'node:util';
 import { gunzipSync, gzip } from 'node:zlib';
 import { revisionQuery } from '../../src/services/contract/forecast.js';
-import { placeParams } from '../../src/services/contract/places.js';
+import { placeParams, pointSchema } from '../../src/services/contract/places.js';
 import { forScreen } from './forecasts.js';
 
 const PLAIN = { 'content-type': 'application/json; charset=utf-8', vary: 'accept-encoding' };
@@ -36,6 +36,12 @@ export function addForecastRoutes(api, { places, forecasts }) {
       return choosesGzip(request, reply) ? packed.gzip : gunzipSync(packed.gzip);
     },
   );
+
+  // The position is in the body, since an address can end up in a proxy's log.
+  api.post('/forecast', { schema: { body: pointSchema } }, async (request, reply) => {
+    const packed = await forecasts.packed(request.body, forScreen(request.payer));
+    return choosesGzip(request, reply) ? packed.gzip : gunzipSync(packed.gzip);
+  });
 
   api.get('/overviews', { schema: {} }, async (request, reply) => {
     const json = JSON.stringify(await forecasts.overviews(await places.list(request.userId), request.payer));

@@ -13,6 +13,7 @@ import { createGemini } from '../providers/gemini.js';
 import { users } from '../schema/account.js';
 import { claimCall, endCall, readComposition } from './compositions.js';
 import { questionFor } from './question.js';
+import { promptFor, queryIn } from './reading.js';
 import { limitEnd, QUOTAS, refund, reserve } from './quota.js';
 
 /** How often to look whether another request has finished the same call. */
@@ -114,6 +115,28 @@ export function createInsights({ db, clock, log, rateLimits }, settings) {
       if (isReady) return { status: 'ready', written, resetsAt: null };
       const resetsAt = await limitEnd(db, payer, clock());
       return { status: resetsAt ? 'limit' : 'failed', written, resetsAt };
+    },
+
+    /**
+     * Has the model read a question, for one of its asker's daily calls. Nothing of it is kept or logged.
+     * @param {{ userId: string, payer: string, text: string }} question
+     */
+    async read({ userId, payer, text }) {
+      if (!gemini) return null;
+      const [user] = await db.select({ timezone: users.timezone }).from(users).where(eq(users.id, userId));
+      if (!user) throw unauthorized();
+      const undo = await reserveIn(QUOTAS.screens, { payer, timezone: user.timezone });
+      if (!undo) return null;
+      try {
+        const query = queryIn(await gemini.choose(promptFor(text)), text);
+        if (query) return query;
+        log.warn('reading refused');
+        await undo(true);
+      } catch (error) {
+        log.warn(describeError(error), 'reading failed');
+        await undo(!(error instanceof ProviderPaused));
+      }
+      return null;
     },
 
     /**

@@ -4,6 +4,7 @@
 /** @import { Insights } from './insights.js' */
 /** @import { Radar } from '../radar/radar.js' */
 import { insightParams, insightQuery, insightReplySchema } from '../../src/services/contract/insights.js';
+import { questionSchema, readingSchema } from '../../src/services/contract/questions.js';
 import { outlookOf } from '../../src/services/weather/outlook/outlook.js';
 import { offerOf } from '../../src/services/weather/statements/offer.js';
 import { localDate } from '../../src/services/weather/time.js';
@@ -16,6 +17,12 @@ import { seriesIfAny } from '../radar/radar.js';
  *   plans: import('../plans/plans.js').Plans, warnings: import('../warnings/warnings.js').Warnings }} services
  */
 export function addInsightRoutes(api, { context, places, forecasts, insights, radar, plans, warnings }) {
+  api.post(
+    '/questions',
+    { schema: { body: questionSchema, response: { 200: readingSchema } } },
+    async ({ userId, payer, body }) => ({ query: await insights.read({ userId, payer, text: body.text }) }),
+  );
+
   api.post(
     '/places/:id/insights/:kind',
     { schema: { params: insightParams, querystring: insightQuery, response: { 200: insightReplySchema } } },

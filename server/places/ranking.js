@@ -1,21 +1,6 @@
 /** @import { Candidate } from '../providers/geocoding.js' */
+import { fold } from '../../src/services/weather/fold.js';
 import { COUNTRY_ALIASES, REGION_CODES } from './abbreviations.js';
-
-/** Letters that Unicode does not treat as a plain letter with an accent, but that people type as one. */
-const PLAIN_LETTERS = { ø: 'o', ł: 'l', đ: 'd', ð: 'd', ı: 'i', ß: 'ss', æ: 'ae', œ: 'oe', þ: 'th' };
-
-/**
- * Lower case, without accents or punctuation.
- * @param {string} text
- */
-export const fold = (text) =>
-  text
-    .normalize('NFKD')
-    .replace(/[\p{M}.'’]/gu, '')
-    .toLowerCase()
-    .replace(/[øłđðıßæœþ]/g, (letter) => PLAIN_LETTERS[/** @type {keyof typeof PLAIN_LETTERS} */ (letter)])
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim();
 
 /**
  * How well the words after a name describe a place; 0 if they do not.
@@ -45,4 +30,24 @@ export function describedBy(place, typedRest) {
     match([fold(place.country), fold(place.countryCode), ...(COUNTRY_ALIASES.get(place.countryCode) ?? [])]) +
     0.5 * match(place.districts.map(fold))
   );
+}
+
+/** Regions and countries whose name people also use for one city. */
+const ALSO_CITIES =
+  /^(new york|ny|la|washington( dc)?|dc|quebec|singapore|monaco|luxembourg|hong kong|macao|gibraltar|san marino|djibouti)$/;
+
+const AREAS = new Set([
+  ...[...REGION_CODES.values()].flatMap((codes) => [...codes].flat()),
+  ...[...COUNTRY_ALIASES.values()].flat(),
+  ...['england', 'scotland', 'wales', 'northern ireland'],
+]);
+
+/**
+ * Whether the words name a state or a country, which has no one weather.
+ * @param {string} typed
+ * @param {Candidate[]} found
+ */
+export function isArea(typed, found) {
+  const name = fold(typed);
+  return !ALSO_CITIES.test(name) && (AREAS.has(name) || found.some(({ country }) => fold(country) === name));
 }

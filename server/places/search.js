@@ -6,9 +6,10 @@
 /** @import { WeatherSettings } from '../providers/settings.js' */
 import { LRUCache } from 'lru-cache';
 import { MIN_SEARCH_LENGTH } from '../../src/services/contract/limits.js';
+import { fold } from '../../src/services/weather/fold.js';
 import { DAY } from '../../src/services/weather/time.js';
 import { createGeocoder } from '../providers/geocoding.js';
-import { describedBy, fold } from './ranking.js';
+import { describedBy, isArea } from './ranking.js';
 
 const SHOWN = 10;
 /** A small Springfield is far down the list of Springfields. */
@@ -145,6 +146,11 @@ export function createSearch({ clock }, { settings, openMeteo, spend }) {
 
   return async (typed, payer) => {
     const { places, unmatched } = await find(tidy(typed), payer);
-    return { source: settings.searchSource, results: withCounties(places), unmatched };
+    return {
+      source: settings.searchSource,
+      results: withCounties(places),
+      unmatched,
+      isArea: isArea(typed, places),
+    };
   };
 }

@@ -31,7 +31,7 @@ const VARIABLES = /** @satisfies {Record<string, Quantity>} */ ({
   uv_index: UV,
   uv_index_max: UV,
   pressure_msl: { min: 850, max: 1100, unit: 'hPa' },
-  visibility: { min: 0, max: 500_000, unit: 'm' },
+  visibility: { min: 0, max: 1e6 },
   cape: { min: 0, max: 20_000 },
   lifted_index: { min: -40, max: 80 },
   weather_code: { min: 0, max: 99 },

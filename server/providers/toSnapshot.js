@@ -91,6 +91,7 @@ function readHours(reply, { from, to }) {
     return opening === null || isWetCode(opening) || isWetCode(closing) ? closing : opening;
   }
 
+  const metresPerUnit = reply.hourly_units?.visibility === 'ft' ? 0.3048 : 1;
   const start = Math.max(from, floorTo(stamps[0] ?? from, HOUR));
   const end = Math.min(to, (stamps.at(-1) ?? from) + HOUR);
   const times = steps(start, HOUR, Math.ceil((end - start) / HOUR));
@@ -105,7 +106,7 @@ function readHours(reply, { from, to }) {
     uv: trimmed(column('uv_index')),
     humidity: trimmed(column('relative_humidity_2m')),
     pressure: trimmed(column('pressure_msl')),
-    visibility: trimmed(column('visibility')),
+    visibility: trimmed(column('visibility')).map((length) => length && Math.round(length * metresPerUnit)),
     wind80: trimmed(column('wind_speed_80m')),
     cape: trimmed(column('cape')),
     lifted: trimmed(column('lifted_index')),

@@ -3,7 +3,14 @@
 /** @import { WeatherView } from '../services/weather/types.js' */
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { dangersOf, dateChoice, dayFigures, dayName, shortDayName } from '../services/weather/dayWords.js';
+import {
+  dangersOf,
+  dateChoice,
+  dayFigures,
+  dayName,
+  shortDayName,
+  sureAmountOf,
+} from '../services/weather/dayWords.js';
 import { chanceText, sentence, spokenTemp } from '../services/weather/periodWords.js';
 import { formatDate, localDate } from '../services/weather/time.js';
 import { formatTemp } from '../services/weather/units.js';
@@ -62,7 +69,7 @@ export function DayRow({
       <Tap onPress={onPress} style={styles.day}>
         <View role="img" aria-label={[label, ...alsoSpoken].join('. ')}>
           <View style={!isStacked && styles.row}>
-            <View style={{ minWidth: (isCompact ? 60 : 54) * Math.min(scale, 3) }}>
+            <View style={{ minWidth: (isCompact ? 56 : 54) * Math.min(scale, 3) }}>
               <Text variant="strong">{isCompact ? shortDate : shortDayName(name)}</Text>
               {!isCompact && (
                 <Text variant="caption" tone="muted">
@@ -73,8 +80,8 @@ export function DayRow({
             <View style={!isStacked && styles.grow}>
               <View style={[styles.row, isStacked && styles.wrapping]}>
                 <WeatherIcon condition={day.condition} isDay={day.isDay} size={22} />
-                <Text variant="label" tone="water" style={{ minWidth: 36 * scale }}>
-                  {chanceText(day.chance)}
+                <Text variant="label" tone="water" style={{ minWidth: (isCompact ? 50 : 36) * scale }}>
+                  {(isCompact && sureAmountOf(day, preferences)) || chanceText(day.chance)}
                 </Text>
                 {isStacked && <View style={styles.lineBreak} />}
                 <Text tone="muted" style={[styles.figure, !isStacked && { width: 38 * scale }]}>

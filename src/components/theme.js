@@ -18,6 +18,7 @@ export const colors = {
   ice: '#DCCBFF',
   alarm: '#FFB8AC',
   good: '#8FE3A8',
+  bubble: '#1D5AA4',
   destructive: '#B3261E',
 };
 

@@ -7,6 +7,7 @@ import { createContext, lazy, Suspense, use, useDeferredValue } from 'react';
 import { Screen } from '../components/Screen';
 import { colors } from '../components/theme';
 import { Alerts } from './Alerts/Alerts';
+import { Ask } from './Ask/Ask';
 import { Day } from './Day/Day';
 import { Home } from './Home/Home';
 import { Hourly } from './Hourly/Hourly';
@@ -60,6 +61,7 @@ const SCREENS = {
     screen: (/** @type {StaticScreenProps<Routes['Day']>} */ { route }) => <Day date={route.params?.date} />,
     linking: 'day/:date?',
   },
+  Ask: { screen: () => <Ask />, linking: 'ask' },
   Week: { screen: () => <Week />, linking: 'week' },
   Radar: {
     screen: () => (
@@ -134,6 +136,7 @@ const Stack = createStackNavigator({
       'Hourly',
       'Day',
       'Week',
+      'Ask',
       'Radar',
       'Plans',
       'Plan',

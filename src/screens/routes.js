@@ -4,12 +4,14 @@ import { useCallback } from 'react';
 
 /**
  * Each screen's parameters.
- * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Pin' | 'Settings' | 'Notifications' | 'Week' | 'Alerts' | 'Radar', undefined> & {
+ * @typedef {Record<'SignIn' | 'Paywall' | 'Onboarding' | 'Places' | 'Search' | 'Pin' | 'Settings' | 'Notifications' | 'Week' | 'Alerts' | 'Ask', undefined> & {
+ *   Radar: { placeId?: string } | undefined,
  *   Home: { placeId?: string } | undefined,
  *   Hourly: { time?: number, measure?: import('../services/weather/measures.js').MeasureId } | undefined,
  *   Day: { date?: string, placeId?: string } | undefined,
  *   Plans: { planId?: string } | undefined,
- *   Plan: { id?: string, starter?: number, date?: string, time?: number, placeId?: string } | undefined,
+ *   Plan: { id?: string, starter?: number, date?: string, time?: number, placeId?: string,
+ *     activity?: string, from?: string, to?: string, weekdays?: string } | undefined,
  *   Warning: { placeId?: string, id?: string } | undefined,
  * }} Routes
  */

@@ -20,6 +20,8 @@ const DEFAULTS = {
   /** As last read from the phone, so that the first screen need not wait for it. */
   pushPermission: /** @type {Device['permission'] | null} */ (null),
   wasOfferedPush: false,
+  /** Whether a question that the rules cannot read may go to the model. Null until its user has been asked. */
+  maySendQuestions: /** @type {boolean | null} */ (null),
   /** The times that briefings had when they were turned off. */
   lastTimes: /** @type {{ morningTime?: string, eveningTime?: string }} */ ({}),
   /** The same for the rain-soon push. */

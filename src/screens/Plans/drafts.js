@@ -26,7 +26,14 @@ const USUAL_HOUR = 10;
  * @param {{ placeId: string, zone: Zone, now: number }} here
  * @returns {Plan}
  */
-export function newPlan({ starter = -1, date = '', time = 0 }, { placeId, zone, now }) {
+export function newPlan({ starter = -1, date = '', time = 0, ...asked }, { placeId, zone, now }) {
+  const { from = '', to = '' } = asked;
+  // A link can hold anything.
+  const activity = /** @type {Plan['activity'][]} */ (Object.keys(ACTIVITIES)).find(
+    (each) => each === asked.activity,
+  );
+  const hasTimes = [from, to].every((each) => /^([01]\d|2[0-3]):[0-5]\d$/.test(each));
+  const weekdays = [0, 1, 2, 3, 4, 5, 6].filter((day) => asked.weekdays?.includes(String(day)));
   const offset = offsetAt(now, zone) * MINUTE;
   const soon = ceilTo(now + offset + HOUR / 2, HOUR) - offset;
   const example = STARTERS.find((_, index) => index === starter);
@@ -36,10 +43,12 @@ export function newPlan({ starter = -1, date = '', time = 0 }, { placeId, zone, 
     id: newId(),
     placeId,
     zone,
-    activity: 'run',
+    activity: activity ?? 'run',
     name: '',
     weekdays: [],
     ...slotOf({ start, end: start + HOUR }, zone),
+    ...(hasTimes && { from, to }),
+    ...(weekdays.length > 0 && { weekdays, date: null }),
     ...(example && { ...example, date: null }),
     moves: [],
     back: null,

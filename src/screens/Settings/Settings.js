@@ -3,10 +3,12 @@
 import { openLink } from '../../components/links';
 import { PrivacyStatement } from '../../components/Privacy';
 import { Header, Screen, ScreenScroll } from '../../components/Screen';
+import { Toggle } from '../../components/Toggle';
 import { DELETION } from '../../services/account/deleteAccount';
 import { changeSettings, usePreferences, useUnsentNote } from '../../services/account/settings';
 import { useAccount } from '../../services/account/useAccount';
 import { usePushPermission } from '../../services/alerts/registration';
+import { usePreferenceStore } from '../../services/preferences';
 import {
   PRESSURE_UNITS,
   pressureUnitOf,
@@ -20,7 +22,7 @@ import { PurchaseStatus } from '../PurchaseStatus';
 import { SignOut } from '../SignOut';
 import { DeleteAccount } from './DeleteAccount';
 import { Note } from './Note';
-import { Choice, Item, Section } from '../../components/Section';
+import { Choice, Item, Row, Section } from '../../components/Section';
 import { Subscription } from './Subscription';
 import { useGoBack, useNavigator } from '../routes';
 
@@ -55,6 +57,7 @@ export function Settings() {
   const hasPushes = usePushPermission() !== null;
   const goBack = useGoBack();
   const preferences = usePreferences();
+  const maySendQuestions = usePreferenceStore((state) => state.maySendQuestions);
   const hasModel = useAccount()?.hasModel;
   return (
     <Screen>
@@ -97,6 +100,20 @@ export function Settings() {
           </Section>
         )}
         {hasModel && <Note />}
+        {hasModel && (
+          <Section title="Ask">
+            <Row
+              label="Let Gemini read hard questions"
+              text="Those that the app cannot read go to Google as you typed them"
+            >
+              <Toggle
+                label="Let Gemini read hard questions"
+                isOn={Boolean(maySendQuestions)}
+                onChange={(isOn) => usePreferenceStore.setState({ maySendQuestions: isOn })}
+              />
+            </Row>
+          </Section>
+        )}
         <Subscription />
         <Section title="Account">
           <SignOut>{(onPress) => <Item label="Sign out" onPress={onPress} />}</SignOut>

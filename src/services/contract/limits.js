@@ -7,6 +7,7 @@ export const MOVE_METRES = 1000;
 export const MIN_SEARCH_LENGTH = 2;
 export const MAX_TEXT_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 300;
+export const MAX_QUESTION_LENGTH = 200;
 
 export const MAX_PLANS = 20;
 export const PLAN_LIMIT_MESSAGE = `Limit of ${MAX_PLANS} plans reached. Delete one to make another.`;

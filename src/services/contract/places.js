@@ -17,6 +17,8 @@ export const positionSchema = z.object({
   timezone: zoneNameSchema.optional(),
 });
 
+export const pointSchema = positionSchema.pick({ lat: true, lon: true });
+
 export const newPlaceSchema = positionSchema.extend({
   isDeviceLocation: z.boolean().default(false),
   alertsEnabled: z.boolean().default(true),
@@ -68,6 +70,8 @@ export const foundSchema = z.object({
   results: z.array(foundPlaceSchema),
   /** The typed words after the name, if they describe none of the results. */
   unmatched: z.string().nullable(),
+  /** The words name a state or a country. */
+  isArea: z.boolean(),
 });
 
 /** @typedef {z.output<typeof positionSchema>} Position */

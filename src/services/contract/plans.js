@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { lineSchema, timeSchema, zoneSchema } from './fields.js';
 import { MAX_PLAN_NAME, PLAN_NAME_MESSAGE } from './limits.js';
 
-const activitySchema = z.enum(['run', 'ride', 'commute', 'walk', 'event', 'garden', 'ski', 'field', 'sail']);
+export const activitySchema = z.enum([
+  'run',
+  'ride',
+  'commute',
+  'walk',
+  'event',
+  'garden',
+  'ski',
+  'field',
+  'sail',
+]);
 const dateSchema = z.iso.date('must be a date that exists, as "YYYY-MM-DD"');
 
 /** A window on the place's wall clock. If `to` is not after `from`, it is on the next day. */

@@ -48,3 +48,13 @@ export function phoneUsesHour12() {
     return Boolean(new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12);
   return !uses24hourClock;
 }
+
+/** Whether "2/3" is in February. */
+export function phonePutsMonthFirst() {
+  const format = new Intl.DateTimeFormat(getLocales()[0].languageTag, {
+    month: 'numeric',
+    day: 'numeric',
+    timeZone: 'UTC',
+  });
+  return format.format(Date.UTC(2000, 11, 25)).startsWith('12');
+}

@@ -57,7 +57,7 @@ async function fetchForecast(place) {
  * A snapshot ages from the provider's fetch, not from ours.
  * @param {Place | undefined} place
  */
-const forecastQuery = (place) =>
+export const forecastQuery = (place) =>
   queryOptions({
     queryKey: place ? keys.forecast(place) : ['no place'],
     queryFn: place ? () => fetchForecast(place) : skipToken,
@@ -88,7 +88,7 @@ const dataOf = (results) => results.map(({ data }) => data);
  * Has these places' whole forecasts fetched.
  * @param {Place[]} places
  */
-export const useWholeForecasts = (places) => void useQueries({ queries: places.map(forecastQuery) });
+export const useWholeForecasts = (places) => useQueries({ queries: places.map(forecastQuery) });
 
 /**
  * The forecast that this phone holds of each place, as it changes. It causes no request.

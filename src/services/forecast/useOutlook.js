@@ -16,7 +16,7 @@ const latest = new WeakMap();
  * @param {Snapshot} snapshot
  * @param {[now: number, series: RadarSeries | null, warnings: Warning[]]} inputs
  */
-function sharedOutlook(snapshot, ...inputs) {
+export function sharedOutlook(snapshot, ...inputs) {
   const known = latest.get(snapshot);
   if (known?.inputs.every((input, index) => input === inputs[index])) return known.outlook;
   let outlook = null;

@@ -2,7 +2,7 @@
 /** @import { Look, Seen } from '../weather/looks.js' */
 /** @import { WeatherView } from '../weather/types.js' */
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { queryClient } from '../queryClient';
 import { useSession } from '../session';
@@ -12,6 +12,17 @@ import { afterSeeing, describeChange, lookBefore } from '../weather/looks.js';
 import { readerOf } from '../weather/reader.js';
 
 /**
+ * How a place's days and plans have looked on this phone.
+ * @param {Place | undefined} place
+ */
+export function useSeenBefore(place) {
+  const userId = useSession((state) => state.session?.userId ?? '');
+  const queryKey = place ? keys.seen(place) : ['no place', 'seen'];
+  const read = async () => /** @type {Seen} */ ((await readEntry(userId, queryKey.join('/'))) ?? {});
+  return useQuery({ queryKey, queryFn: place ? read : skipToken, staleTime: Infinity }).data;
+}
+
+/**
  * Remembers how these days or plans look while they are on screen. That is stored with the place's weather, and so goes
  * with the place, or at sign-out.
  * @param {Place} place
@@ -19,13 +30,7 @@ import { readerOf } from '../weather/reader.js';
  * @param {number} now
  */
 export function useSeen(place, looks, now) {
-  const userId = useSession((state) => state.session?.userId ?? '');
-  const queryKey = keys.seen(place);
-  const { data: seen } = useQuery({
-    queryKey,
-    queryFn: async () => /** @type {Seen} */ ((await readEntry(userId, queryKey.join('/'))) ?? {}),
-    staleTime: Infinity,
-  });
+  const seen = useSeenBefore(place);
   const isReady = useIsFocused() && seen !== undefined;
 
   useEffect(() => {

@@ -100,7 +100,7 @@ const describeDry = (found) => (isDry(found) ? 'Dry' : !found('thunder').worst &
 
 /**
  * "Rain from 16:00 to 18:00 · 1.4 mm · gusts 41 km/h", after its hazards.
- * @param {Compared} row
+ * @param {Pick<Compared, 'found' | 'span' | 'gust' | 'rain' | 'snow'>} row
  * @param {Reader} reader
  */
 export function describeCompared(row, reader) {

@@ -1,6 +1,7 @@
 /** @import { Day } from './outlook/days.js' */
 /** @import { Preferences, Reader } from './types.js' */
 import { groupOf, labelOf } from './conditions.js';
+import { SNOW_CM_PER_MM } from './falls.js';
 import { capitalised, listed, nameOf } from './findingWords.js';
 import { LIMITS } from './limits.js';
 import { WEEK } from './outlook/dayDetail.js';
@@ -46,6 +47,17 @@ export function dayFigures({ rain, snow, gust }, preferences) {
   if (snow >= LIMITS.snow.some) figures.push(`${formatSnow(snow, preferences)} snow`);
   if (gust !== null && gust >= LIMITS.gust.strong) figures.push(`Gusts ${formatWind(gust, preferences)}`);
   return figures;
+}
+
+/**
+ * "9 mm" or "13 cm", for a day on which that is likely. Else empty, and its chance says more.
+ * @param {Day} day
+ * @param {Preferences} preferences
+ */
+export function sureAmountOf({ rain, snow, found }, preferences) {
+  if (found('wet').certainty !== 'sure') return '';
+  if (snow >= LIMITS.snow.some && snow / SNOW_CM_PER_MM > rain) return formatSnow(snow, preferences);
+  return rain >= LIMITS.rain.some ? formatPrecip(rain, preferences) : '';
 }
 
 /**

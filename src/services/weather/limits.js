@@ -40,6 +40,8 @@ export const LIMITS = {
   /** Differences that people feel, notice from hour to hour, and plan for from day to day. */
   change: { felt: 3, marked: 6, big: 8 },
   idealHigh: 22,
+  /** What makes a question's yes: by what it feels like, the UV that can burn, and the shares of sun between four skies. */
+  asked: { hot: 28, warm: 20, jacket: 16, coat: 11, cold: 8, someUv: 2.5, sunShares: [0.15, 0.35, 0.65] },
 
   /** On each index, what the air is over. The steps of both stand for about the same advice. */
   aqi: {

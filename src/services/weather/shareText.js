@@ -17,10 +17,11 @@ import { formatTemp } from './units.js';
 const dateInWords = (date) => `${weekday(date)} ${formatDate(date)}`;
 
 /**
+ * Ends some lines with their unit, age and source.
  * @param {(string | false)[]} lines
  * @param {WeatherView} view
  */
-function signed(lines, { outlook: { fetchedAt, zone, source }, preferences }) {
+export function signed(lines, { outlook: { fetchedAt, zone, source }, preferences }) {
   const made = `${formatDate(localDate(fetchedAt, zone), 'short')}, ${formatClock(fetchedAt, zone, preferences.hour12)}`;
   const degrees = preferences.units === 'metric' ? '°C' : '°F';
   return [

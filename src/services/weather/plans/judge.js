@@ -25,7 +25,7 @@ const WEIGHTS = { poor: 100, wet: 3, other: 1 };
 const isFall = ({ type }) => type === 'rain' || type === 'snow';
 
 /** @param {Concern[]} concerns */
-const weightOf = (concerns) =>
+export const weightOf = (concerns) =>
   concerns.reduce(
     (sum, each) =>
       sum + WEIGHTS[each.level === 'poor' ? 'poor' : isFall(each) && !each.isPossible ? 'wet' : 'other'],
@@ -51,8 +51,17 @@ function concernsKept(other, planned) {
  * @param {Outlook} outlook
  * @param {Interval} window
  */
-const isByDaylight = (outlook, { start, end }) =>
+export const isByDaylight = (outlook, { start, end }) =>
   !nightsBetween(outlook, floorTo(start, HOUR), end).some((night) => night.end > start);
+
+/**
+ * @param {Outlook} outlook
+ * @param {Interval} window
+ */
+export function isClearOfThunder(outlook, { start, end }) {
+  const around = { start: Math.max(outlook.now, start - CLEAR_OF_THUNDER), end: end + CLEAR_OF_THUNDER };
+  return !findingsOf(outlook, around)('thunder').worst;
+}
 
 /**
  * The nearest Good window of the same length, within three hours or at that time on the next two days; else the least bad.
@@ -91,15 +100,7 @@ function betterTime(outlook, plan, window, planned) {
     const isBetter =
       ['good', 'mixed'].includes(verdict.level) &&
       weight < Math.min(weightOf(planned.concerns), WEIGHTS.poor);
-    const around = {
-      start: Math.max(now, other.start - CLEAR_OF_THUNDER),
-      end: other.end + CLEAR_OF_THUNDER,
-    };
-    if (
-      !isBetter ||
-      findingsOf(outlook, around)('thunder').worst ||
-      (needsLight && !isByDaylight(outlook, other))
-    )
+    if (!isBetter || !isClearOfThunder(outlook, other) || (needsLight && !isByDaylight(outlook, other)))
       continue;
     if (weight === 0) return { ...slot, ...verdict };
     better.push({ weight, time: { ...slot, ...verdict } });
