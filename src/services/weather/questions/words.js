@@ -1,5 +1,5 @@
 // A question as plain words, from which each rule takes those that it understands.
-import { fold } from '../fold.js';
+import { fold, LETTERS } from '../fold.js';
 import { LONG_WORDS, SPELLINGS } from './vocabulary.js';
 
 const UNITS =
@@ -21,9 +21,16 @@ const PLAIN = new Map(
 
 const SIGNS = new Map(Object.entries({ '-': '-', '–': '-', '%': '%', '°': 'degrees', '&': 'and' }));
 
-/** A figure with the signs in it, a word, or a sign that means something. */
-const TOKEN =
-  /(?:(?<![\p{L}\d] ?)[-−]|(?<=\p{L} )[-−](?=\d))?\d+(?:[:.,]\d+| ?\/ ?\d+)*[\p{L}'’]*|[ap]\. ?m\b\.?|\p{L}[\p{L}\p{M}'’]*(?:\/\p{L}\b)?|[-–%°&]/giu;
+const TOKEN = new RegExp(
+  [
+    // A dash is a minus only where it cannot stand between two things, as it does in "11-4".
+    `(?:(?<![${LETTERS}\\d] ?)[-−]|(?<=[${LETTERS}] )[-−])?\\d+(?:[:.,]\\d+| ?/ ?\\d+)*[${LETTERS}'’]*`,
+    '[ap]\\. ?m\\b\\.?',
+    `[${LETTERS}][${LETTERS}'’]*(?:/[a-z]\\b)?`,
+    `[${[...SIGNS.keys()].join('')}]`,
+  ].join('|'),
+  'gi',
+);
 
 /** Stands where a word has been taken, so that no phrase reaches across the gap. */
 const TAKEN = '·';
