@@ -142,6 +142,14 @@ test('what is not known is never a no, and never the best', () => {
   );
 });
 
+test('what cannot be compared is told of each place', () => {
+  const { rows } = answer('when does the snow stop in Duluth or here');
+  assert.deepEqual(
+    rows.map(({ title, text }) => `${title}: ${text.split('.')[0]}`),
+    ['Duluth: No snow is forecast in the next 7 days', 'here: Snow until about 18:00'],
+  );
+});
+
 test('an official warning is shown whatever was asked, and is never denied', () => {
   const warnings = [warningOf(now, '2027-01-12T18:45Z')];
   assert.deepEqual(answer('how warm is it', { hourly: () => ({}), warnings }).warnings, [

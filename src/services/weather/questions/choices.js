@@ -41,10 +41,13 @@ const OFFERED = [
   'warning',
 ];
 
-/** @param {Pick<Query, 'topic' | 'activity' | 'minutes' | 'threshold' | 'unit'>} query */
-export function labelOfTopic({ topic, activity, minutes, threshold, unit }) {
+/** @param {Pick<Query, 'topic' | 'activity' | 'minutes' | 'threshold' | 'unit' | 'planId'>} query */
+export function labelOfTopic({ topic, activity, minutes, threshold, unit, planId }) {
   if (topic === 'activity')
-    return [activity ? ACTIVITIES[activity].name : 'Your plan', minutes && formatLength(minutes * MINUTE)]
+    return [
+      planId ? 'Your plan' : ACTIVITIES[activity ?? 'walk'].name,
+      minutes && formatLength(minutes * MINUTE),
+    ]
       .filter(Boolean)
       .join(', ');
   const name = TOPICS[topic]?.name ?? OTHER_NAMES[topic] ?? 'Choose a topic';
