@@ -58,7 +58,12 @@ function createMap(element, props) {
   marker.addTo(map);
   if (onPick) {
     map.on('click', ({ latlng }) => map.panTo(latlng));
+    // A change of the map's size ends a move that never began, with its centre rounded to a pixel.
+    let hasBegun = false;
+    map.on('movestart', () => (hasBegun = true));
     map.on('moveend', () => {
+      if (!hasBegun) return;
+      hasBegun = false;
       const { lat, lng } = map.getCenter().wrap();
       props().onPick?.({ lat: Number(lat.toFixed(5)), lon: Number(lng.toFixed(5)) });
     });
