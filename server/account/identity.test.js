@@ -40,6 +40,8 @@ test("a first sign-in creates the user with the phone's settings, and a later on
     pushHeavy: true,
     pushExtremes: false,
     alertsReadThrough: 0,
+    rainUnit: null,
+    pressureUnit: null,
     ...settings,
   });
   assert.match(appAccountToken, /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);

@@ -15,6 +15,7 @@ test('a trial gives access, and renews into a paid year with no scheduler', asyn
     state: 'trial',
     store: 'apple',
     held: null,
+    second: null,
     productId: PLANS.annual,
     expiresAt,
     willRenew: true,
