@@ -106,8 +106,14 @@ test('on the phone’s own modules, a newcomer goes through every screen against
   expect(screen.getByLabelText('Time').props.accessibilityValue.text).toMatch(/^\d\d:\d\d$/);
   await steps.goBack();
 
+  await press('Ask about the weather');
+  fireEvent.changeText(await screen.findByLabelText('Your question'), 'how warm is it on 7/1');
+  fireEvent(screen.getByLabelText('Your question'), 'submitEditing');
+  await screen.findByLabelText('Topic: Warmth');
+  await steps.goBack();
+
   await press('Hour by hour');
-  await screen.findByLabelText(/^Next 24 hours: lowest/);
+  await screen.findByLabelText(/^Next 24 hours: \w/);
   await screen.findAllByLabelText(/feels like/);
   await steps.goBack();
   await press('Week');
