@@ -1,5 +1,5 @@
 /** @import { Query } from '../contract/questions.js' */
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useAccount } from '../account/useAccount';
 import { request } from '../api';
 import { phonePutsMonthFirst } from '../device/locale';
@@ -22,6 +22,9 @@ import { readQuestion } from '../weather/questions/read.js';
 /** Each turn answers again whenever its forecast changes, so only so many are kept. */
 const KEPT = 12;
 
+/** By then the screen has slid in. */
+const SETTLED_AFTER = 400;
+
 /** The questions of one visit to Ask. They are kept nowhere else. */
 export function useConversation() {
   const [turns, setTurns] = useState(/** @type {Turn[]} */ ([]));
@@ -29,6 +32,12 @@ export function useConversation() {
   const { coming = [] } = usePlans();
   const hasModel = useAccount()?.hasModel;
   const count = useRef(0);
+
+  // The first reading compiles some two hundred patterns. That is done while the question is still being typed.
+  useEffect(() => {
+    const timer = setTimeout(() => readQuestion('will it rain in Leeds'), SETTLED_AFTER);
+    return () => clearTimeout(timer);
+  }, []);
 
   /**
    * @param {number} id
