@@ -169,6 +169,13 @@ export const compassPoint = (degrees) => COMPASS[Math.round(degrees / 22.5) % 16
 export const angleBetween = (one, other) => Math.abs(((one - other + 540) % 360) - 180);
 
 /**
+ * Whether a direction rounds to one of the eight main points.
+ * @param {number} degrees
+ * @param {number} point
+ */
+export const isNearPoint = (degrees, point) => angleBetween(degrees, point) <= 22.5;
+
+/**
  * Wind is named for where it comes from; its arrow points where it goes, in degrees clockwise from north.
  * @param {number} degrees
  */

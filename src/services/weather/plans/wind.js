@@ -5,11 +5,8 @@
 import { LIMITS } from '../limits.js';
 import { highest, lowest } from '../outlook/runs.js';
 import { stepsIn } from '../outlook/span.js';
-import { angleBetween } from '../units.js';
+import { angleBetween, isNearPoint } from '../units.js';
 import { limitsOf } from './ownLimits.js';
-
-/** Each of the eight points stands for this many degrees to each side. */
-const HALF_A_POINT = 22.5;
 
 /**
  * @param {number} from Where the wind comes from.
@@ -28,8 +25,7 @@ function sideOf(from, heading) {
  */
 function wrongSideOf(hours, directions) {
   const wrong = hours.filter(
-    ({ windDir }) =>
-      windDir !== null && directions.every((point) => angleBetween(windDir, point) > HALF_A_POINT),
+    ({ windDir }) => windDir !== null && !directions.some((point) => isNearPoint(windDir, point)),
   );
   const strongest = directions.length > 0 ? highest(wrong, ({ wind }) => wind) : undefined;
   const level = wrong.length === hours.length ? 'poor' : 'mixed';

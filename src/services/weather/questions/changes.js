@@ -17,9 +17,8 @@ import { hoursBetween } from '../outlook/hours.js';
 import { spanOf } from '../outlook/span.js';
 import { joined } from '../outlook/spells.js';
 import { formatSpan } from '../spanWords.js';
-import { formatMoment, spokenTime } from '../time.js';
+import { formatMoment, HOUR, spokenTime } from '../time.js';
 import {
-  angleBetween,
   compassPoint,
   formatPercent,
   formatPrecip,
@@ -27,6 +26,7 @@ import {
   formatSpeed,
   formatTemp,
   formatWind,
+  isNearPoint,
   wholeTemp,
 } from '../units.js';
 
@@ -48,9 +48,6 @@ const SPELLS = {
   },
   ...{ hail: ['hail', 'hail'], fog: ['fog', 'fog'], frost: ['frost', 'frost'] },
 };
-
-/** Half a point of the eight. */
-const NEAR_A_DIRECTION = 22.5;
 
 /**
  * The first two spells of the week, which is what starts or stops next.
@@ -86,9 +83,7 @@ function hourlyTestOf({ reader, query: { topic, form, threshold, direction } }) 
   if (direction !== undefined)
     return [
       ({ wind, windDir }) =>
-        windDir !== null &&
-        Number(wind) >= LIMITS.direction.from &&
-        angleBetween(windDir, direction) <= NEAR_A_DIRECTION,
+        windDir !== null && Number(wind) >= LIMITS.direction.from && isNearPoint(windDir, direction),
       `the wind is from ${compassPoint(direction)}`,
     ];
   if (threshold && ['wind', 'temp', 'hot', 'warm', 'cold', 'warmer', 'colder'].includes(topic)) {
@@ -175,7 +170,7 @@ export function answerPast({ outlook, reader, query: { topic } }, whole) {
   const span = start < end ? spanOf(outlook, start, end) : null;
   if (!span || !(isFall ? span.hasAmounts : span.hasTemperatures))
     return { text: 'The app keeps only the last 24 hours, and has no records.' };
-  const isCut = start > whole.start + 3_600_000;
+  const isCut = start > whole.start + HOUR;
   const since = isCut
     ? ` That is since ${formatMoment(start, now, zone, reader.hour12)}; the app keeps no earlier hours.`
     : '';
