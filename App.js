@@ -5,8 +5,10 @@ import { Dimensions } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { PaperRoot } from './src/components/Paper';
 import { Root } from './src/screens/Root';
+import { showWidgets } from './src/screens/Widgets/show';
 import { launch } from './src/services/app/launch';
 import { queryClient } from './src/services/queryClient';
+import { startWidgets } from './src/services/widgets/widgets';
 
 /** A browser has none to give, and without any the first render would be thrown away. */
 const NO_INSETS = {
@@ -16,8 +18,8 @@ const NO_INSETS = {
 
 // The splash screen stays until the first screen is there, whole and ready for a touch.
 preventAutoHideAsync();
-// The phone's store is read while React starts.
-launch();
+// The phone's store is read while React starts. The widgets' views are loaded only when they are first drawn.
+startWidgets(launch(), (entries) => showWidgets(entries));
 
 export const App = () => (
   <QueryClientProvider client={queryClient}>

@@ -8,10 +8,54 @@ const UNUSED_PERMISSIONS = [
   'READ_EXTERNAL_STORAGE',
   'WRITE_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
-  'RECEIVE_BOOT_COMPLETED',
   'USE_BIOMETRIC',
   'USE_FINGERPRINT',
 ].map((name) => `android.permission.${name}`);
+
+const DESCRIPTIONS = {
+  weather: 'The weather now, and when the rain comes.',
+  plan: 'Whether your next plan will work.',
+};
+
+const IPHONE_WIDGETS = [
+  {
+    name: 'Weather',
+    displayName: 'Weather',
+    description: DESCRIPTIONS.weather,
+    ios: {
+      supportedFamilies: [
+        'systemSmall',
+        'systemMedium',
+        'accessoryInline',
+        'accessoryCircular',
+        'accessoryRectangular',
+      ],
+      contentMarginsDisabled: true,
+    },
+  },
+  {
+    name: 'Plan',
+    displayName: 'Next plan',
+    description: DESCRIPTIONS.plan,
+    ios: { supportedFamilies: ['systemSmall'], contentMarginsDisabled: true },
+  },
+];
+
+const ANDROID_WIDGETS = [
+  { name: 'Weather', label: 'Weather', description: DESCRIPTIONS.weather, cells: 2 },
+  { name: 'Hours', label: 'Weather and hours', description: DESCRIPTIONS.weather, cells: 4 },
+  { name: 'Plan', label: 'Next plan', description: DESCRIPTIONS.plan, cells: 2 },
+].map(({ cells, ...widget }) => ({
+  ...widget,
+  targetCellWidth: cells,
+  targetCellHeight: 2,
+  minWidth: `${70 * cells - 30}dp`,
+  minHeight: '110dp',
+  resizeMode: 'horizontal|vertical',
+  previewImage: `./assets/widget-${widget.name.toLowerCase()}.png`,
+  // Android allows no less.
+  updatePeriodMillis: 30 * 60_000,
+}));
 
 /**
  * The link by which Apple's web flow returns. Android opens it in the app once the server has vouched for the app.
@@ -57,6 +101,7 @@ export default function configure({ projectRoot }) {
   const { env } = process;
   if (env.AI_WEATHER_PROFILE === 'production') checkProduction(env);
   const serverUrl = (env.AI_WEATHER_SERVER_URL ?? '').replace(/\/+$/, '');
+  const bundleIdentifier = env.APPLE_BUNDLE_ID ?? APP_ID;
   const hasFirebase = Object.values(FIREBASE_FILES).some((name) => env[name]);
   return {
     name: 'Ai Weather Forecast',
@@ -67,7 +112,7 @@ export default function configure({ projectRoot }) {
     userInterfaceStyle: 'dark',
     icon: './assets/icon.png',
     ios: {
-      bundleIdentifier: env.APPLE_BUNDLE_ID ?? APP_ID,
+      bundleIdentifier,
       usesAppleSignIn: true,
       supportsTablet: false,
       googleServicesFile: env[FIREBASE_FILES.ios],
@@ -109,6 +154,16 @@ export default function configure({ projectRoot }) {
           motionUsagePermission: 'Motion data is not used. The location library includes support for it.',
         },
       ],
+      [
+        'expo-widgets',
+        {
+          bundleIdentifier: `${bundleIdentifier}.widgets`,
+          groupIdentifier: `group.${bundleIdentifier}`,
+          widgets: IPHONE_WIDGETS,
+        },
+      ],
+      'expo-background-task',
+      ['react-native-android-widget', { widgets: ANDROID_WIDGETS }],
       ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: NIGHT }],
     ],
     extra: { serverUrl },

@@ -48,6 +48,7 @@ const IMPORT_RULES = [
     'places/**',
     'plans/**',
     'alerts/**',
+    'widgets/**',
     'app/**',
   ]),
   ...layered('server', [
@@ -153,6 +154,7 @@ export default defineConfig([
     ignores: TESTS,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: IMPORT_RULES }],
+      'import/no-mutable-exports': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
     },
   },

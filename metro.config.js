@@ -16,6 +16,8 @@ const STAND_INS = new Map(
     'src/services/device/push.js': 'push.js',
     'src/services/device/share.js': 'share.js',
     'src/services/device/store.ios.js': 'store.js',
+    'src/services/device/widgets.ios.js': 'widgets/standIn.js',
+    'src/screens/Widgets/show.ios.js': 'widgets/standIn.js',
   }).map(([real, standIn]) => [join(root, real), join(sandbox, 'app', standIn)]),
 );
 
@@ -31,6 +33,8 @@ const config = getDefaultConfig(root);
 // what it keeps of the app's config holds the version.
 config.cacheVersion = `${root} ${JSON.parse(readFileSync(join(root, 'package.json'), 'utf8')).version}`;
 
+config.transformerPath = join(root, 'scripts/transformer.cjs');
+
 // A module is evaluated when it is first used, so launch pays only for what Home touches.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
@@ -40,7 +44,7 @@ config.resolver.resolveRequest = (context, name, platform) => {
   // The list's published build is CommonJS, which loads all of itself and of react-native-web when it is first used.
   const module = name === '@shopify/flash-list' ? `${name}/src` : name;
   // Where the app has only a file for each phone, a browser takes the iPhone's.
-  const isOurs = platform === 'web' && context.originModulePath.startsWith(join(root, 'src'));
+  const isOurs = platform === 'web' && !context.originModulePath.startsWith(join(root, 'node_modules'));
   const sourceExts = isOurs ? [...context.sourceExts, 'ios.js'] : context.sourceExts;
   const resolution = context.resolveRequest({ ...context, sourceExts }, module, platform);
   if (resolution.type !== 'sourceFile') return resolution;

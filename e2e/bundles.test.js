@@ -93,14 +93,35 @@ test('the iPhone app asks only for while-in-use location, and has what an upload
   assert.deepEqual(
     released.filter((key) => /UsageDescription|BackgroundModes/.test(key)).sort(),
     // No prompt for motion ever appears, but App Store Connect refuses an upload without its text.
-    ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription'],
+    ['NSLocationWhenInUseUsageDescription', 'NSMotionUsageDescription', 'UIBackgroundModes'],
   );
+  assert.deepEqual(infoPlist.UIBackgroundModes, ['fetch', 'processing']);
   assert.ok(infoPlist.UIApplicationSceneManifest.UISceneConfigurations);
   assert.deepEqual(Object.keys(entitlements).sort(), [
     'aps-environment',
     'com.apple.developer.applesignin',
     'com.apple.developer.usernotifications.time-sensitive',
+    'com.apple.security.application-groups',
   ]);
+});
+
+test('the iPhone project has the widgets as a target, in one app group with the app', async () => {
+  const copy = copyOfProject();
+  await expo(['prebuild', '--no-install', '--platform', 'ios'], { ...PRODUCTION, CI: '1' }, copy);
+  const read = (path) => readFileSync(join(copy, 'ios', path), 'utf8');
+  for (const target of ['AiWeatherForecast', 'ExpoWidgetsTarget'])
+    for (const file of [`${target}.entitlements`, 'Info.plist'])
+      assert.match(read(`${target}/${file}`), /<string>group.com.aiweatherforecast.app</);
+  assert.match(
+    read('AiWeatherForecast.xcodeproj/project.pbxproj'),
+    /IDENTIFIER = "?com.aiweatherforecast.app.widgets/,
+  );
+  assert.match(read('Podfile'), /target "ExpoWidgetsTarget"/);
+  assert.match(read('ExpoWidgetsTarget/index.swift'), /Weather\(\)\s+Plan\(\)/);
+  assert.match(
+    read('ExpoWidgetsTarget/Weather.swift'),
+    /\[.systemSmall, .systemMedium, .accessoryInline, .accessoryCircular, .accessoryRectangular]/,
+  );
 });
 
 test('the Android project has its icons and App Link, and asks only for location while in use and notifications', async () => {
@@ -137,6 +158,8 @@ test('the Android project has its icons and App Link, and asks only for location
     'WAKE_LOCK',
     'VIBRATE',
     'BILLING',
+    // The widgets' scheduler starts again after a restart.
+    'RECEIVE_BOOT_COMPLETED',
   ];
   assert.deepEqual(
     [...new Set(entries.map(nameOf))]
@@ -162,6 +185,18 @@ test('the Android project has its icons and App Link, and asks only for location
     firebase.messaging_android_notification_color,
   );
   assert.match(read('app/src/main/res/values/strings.xml'), /user_interface_style"[^>]*>dark</);
+  assert.ok(!removed.includes('RECEIVE_BOOT_COMPLETED'));
+  for (const name of ['Weather', 'Hours', 'Plan']) {
+    assert.match(manifest, new RegExp(`<receiver android:name=".widget.${name}" android:exported="false"`));
+    assert.match(
+      read(`app/src/main/java/com/aiweatherforecast/app/widget/${name}.java`),
+      /extends RNWidgetProvider/,
+    );
+    assert.match(
+      read(`app/src/main/res/xml/widgetprovider_${name.toLowerCase()}.xml`),
+      /updatePeriodMillis="1800000"/,
+    );
+  }
   assert.match(manifest, /allowBackup="false"/);
   assert.match(read('app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<foreground[^]*<monochrome/);
   assert.match(read('gradle.properties'), /^edgeToEdgeEnabled=true/m);

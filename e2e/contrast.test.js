@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { BRAND_SKY, colors, PLAIN_SKY, skyGradient, TINTS } from '../src/components/theme.js';
+import { BRAND_SKY, colors, PLAIN_SKY, shaded, skyGradient, TINTS } from '../src/components/theme.js';
 import { CONDITIONS } from '../src/services/weather/conditions.js';
 
 const channels = (color) =>
@@ -39,6 +39,9 @@ test('text has a contrast of 4.5:1 all along every gradient, and on the cards ov
         assertReadable(tone, blend(sky, channels(colors.card)), `a card over ${top} to ${bottom}`);
     }
   }
+  for (const ground of skies.flatMap(shaded))
+    for (const tone of ['water', 'alarm', 'sun'])
+      assertReadable(tone, channels(ground), `a widget on ${ground}`);
   for (const { fill, tone } of Object.values(TINTS)) assertReadable(tone, channels(fill), fill);
 });
 

@@ -21,6 +21,8 @@ export function serveWebApp(app, standInRoutes, replay = () => null) {
   const page = readFileSync(index, 'utf8').replace('</head>', `${hints}</head>`);
 
   for (const routes of standInRoutes) app.register(routes, { prefix: '/sandbox' });
+  const widgets = readFileSync(join(import.meta.dirname, 'widgets.html'));
+  app.get('/sandbox/widgets', (_request, reply) => reply.type('text/html').send(widgets));
   app.register(fastifyStatic, {
     root: BUILD,
     index: false,

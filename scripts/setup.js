@@ -1,9 +1,11 @@
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 export const root = resolve(import.meta.dirname, '..');
+
+const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 const WEB_SOURCES = [
   'index.js',
@@ -11,6 +13,7 @@ const WEB_SOURCES = [
   'app.config.js',
   'babel.config.js',
   'metro.config.js',
+  'scripts/transformer.cjs',
   'package-lock.json',
   'assets',
   'src',
@@ -42,11 +45,7 @@ export function run(program, args, env) {
 
 /** @param {string[]} args @param {NodeJS.ProcessEnv} [env] */
 export const expo = (args, env) =>
-  run(process.execPath, ['node_modules/expo/bin/cli', ...args], {
-    EXPO_OFFLINE: '1',
-    EXPO_NO_TELEMETRY: '1',
-    ...env,
-  });
+  run(process.execPath, ['node_modules/expo/bin/cli', ...args], { ...OFFLINE, ...env });
 
 /** Does a step unless its sources are as they were the last time. @param {string} stamp @param {string[]} sources @param {() => void} step */
 function whenChanged(stamp, sources, step) {
@@ -89,4 +88,10 @@ export const ensureWebBuild = () =>
       AI_WEATHER_PROFILE: 'local',
       AI_WEATHER_SERVER_URL: '',
     });
+    // What runs an iPhone widget's layout. The likeness of the widgets and their tests use it.
+    run(process.execPath, ['node_modules/expo-widgets/scripts/build-bundle.mjs'], OFFLINE);
+    copyFileSync(
+      join(root, 'node_modules/expo-widgets/bundle/build/ExpoWidgets.bundle'),
+      join(root, 'dist/web/widget-runtime.js'),
+    );
   });

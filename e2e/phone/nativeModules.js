@@ -32,6 +32,9 @@ jest.mock('expo-localization/build/ExpoLocalization', () => ({
   getLocales: () => [{ temperatureUnit: 'celsius', measurementSystem: 'uk', regionCode: 'GB' }],
   getCalendars: () => [require('./common').calendar],
 }));
+jest.mock('expo-widgets/build/ExpoWidgets', () => require('./widgets').widgetKit);
+jest.mock('expo-task-manager/build/ExpoTaskManager', () => require('./widgets').taskManager);
+jest.mock('expo-background-task/build/ExpoBackgroundTaskModule', () => require('./widgets').backgroundTask);
 jest.mock('expo-network/build/ExpoNetwork', () => require('./common').network);
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-constants', () => ({
@@ -49,6 +52,7 @@ jest.mock(
   () => require('./common').notificationPermissions,
 );
 Object.assign(require('react-native').NativeModules, require('./common').firebase, {
+  AndroidWidget: require('./widgets').launcher,
   RNCWebViewModule: {},
   RNCDatePicker: {},
   RNCTimePicker: {},

@@ -3,7 +3,8 @@
 /** @import { Forecasts } from './forecasts.js' */
 import { promisify } from 'node:util';
 import { gunzipSync, gzip } from 'node:zlib';
-import { revisionQuery } from '../../src/services/contract/forecast.js';
+import { forecastQuery } from '../../src/services/contract/forecast.js';
+import { WIDGET_AGE } from '../../src/services/contract/limits.js';
 import { placeParams, pointSchema } from '../../src/services/contract/places.js';
 import { forScreen } from './forecasts.js';
 
@@ -29,10 +30,14 @@ export function addForecastRoutes(api, { places, forecasts }) {
   // The reply was validated and compressed when it was fetched; here it is only copied out.
   api.get(
     '/places/:id/forecast',
-    { schema: { params: placeParams, querystring: revisionQuery } },
+    { schema: { params: placeParams, querystring: forecastQuery } },
     async (request, reply) => {
       const place = await places.find(request, request.params.id, request.query.revision);
-      const packed = await forecasts.packed(place, forScreen(request.payer));
+      const { payer, query } = request;
+      const packed = await forecasts.packed(
+        place,
+        query.forWidget ? { maxAge: WIDGET_AGE, payer } : forScreen(payer),
+      );
       return choosesGzip(request, reply) ? packed.gzip : gunzipSync(packed.gzip);
     },
   );

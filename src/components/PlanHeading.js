@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { VERDICT_NAMES } from '../services/weather/plans/words.js';
 import { Badge } from './Badge';
 import { Text } from './Text';
-import { colors } from './theme';
+import { colors, VERDICT_TONES } from './theme';
 import { useFontScale } from './typeface';
 
 /** @type {Record<Activity, import('lucide-react-native').LucideIcon>} */
@@ -27,14 +27,6 @@ export const ACTIVITY_ICONS = {
   field: Volleyball,
   sail: Sailboat,
 };
-
-export const VERDICT_TONES = /** @type {const} */ ({
-  good: 'good',
-  mixed: 'sun',
-  poor: 'alarm',
-  unknown: 'muted',
-  tooEarly: 'muted',
-});
 
 /**
  * What a plan is, when it is, and how it will fare. Without a level, the verdict is still to come.

@@ -44,6 +44,14 @@ export const warningTint = (warning) =>
     warning.colour ?? (isDangerToLife(warning) ? 'red' : warning.level === 'warning' ? 'alarm' : 'yellow')
   ] ?? TINTS.alarm;
 
+export const VERDICT_TONES = /** @type {const} */ ({
+  good: 'good',
+  mixed: 'sun',
+  poor: 'alarm',
+  unknown: 'muted',
+  tooEarly: 'muted',
+});
+
 export const space = { gutter: 16, gap: 10, radius: 22, target: 44, bar: 56, maxWidth: 560 };
 
 /** @typedef {readonly [top: string, bottom: string]} Gradient */
@@ -90,6 +98,13 @@ export function skyGradient(group, isDay, band) {
   const share = (GLOW[group ?? 'cloudy'] ?? VEILED_GLOW) * (isDay ? 1 : 0.7);
   return [mix(base[0], twilight[0], share), mix(base[1], twilight[1], share)];
 }
+
+/**
+ * A sky as it looks through a card, on which coloured text can be read too.
+ * @param {Gradient} sky
+ * @returns {Gradient}
+ */
+export const shaded = ([top, bottom]) => [mix(top, '#080E1C', 0.34), mix(bottom, '#080E1C', 0.34)];
 
 const WARMTH = ['#B9A8FF', '#8FB8FF', '#7FD6EE', '#8FE3A8', '#F3DC6B', '#FF9F55', '#FF6B57'];
 const COLDEST = -20;

@@ -24,6 +24,7 @@ import {
 } from '../../e2e/phone/common';
 import { emit, press } from '../../e2e/phone/gestures';
 import { steps } from '../../e2e/phone/steps';
+import { shownWidgets, wakeForWidgets } from '../../e2e/phone/widgets';
 import { queryClient } from '../services/queryClient';
 
 const data = mkdtempSync(join(tmpdir(), 'ai-weather-'));
@@ -184,6 +185,13 @@ test('on the phone’s own modules, a newcomer goes through every screen against
   await steps.goBack();
 
   await press('Settings');
+  await waitFor(() => expect(shownWidgets()[0].texts[0]).toBe('Cambridge'));
+  await press('100 Biscayne Boulevard', 'tab');
+  await waitFor(() => expect(shownWidgets()[0].link).toMatch(/^aiweather:..warning.placeId=/));
+  requests.length = 0;
+  await wakeForWidgets();
+  expect(requests.filter((url) => url.endsWith('/forecast?forWidget=true'))).toHaveLength(1);
+  expect(shownWidgets()[0].label).toMatch(/^100 Biscayne Boulevard. Sample Flood Warning until/);
   await screen.findByText('Free trial · Annual');
   await press('Restore purchases');
   await screen.findByText('Your subscription is restored');
@@ -191,6 +199,7 @@ test('on the phone’s own modules, a newcomer goes through every screen against
   await press('Sign out');
   await screen.findByText('Ai Weather Forecast');
   await waitFor(async () => expect([keychain.size, await AsyncStorage.getAllKeys()]).toEqual([0, []]));
+  await waitFor(() => expect(shownWidgets()[0].label).toBe('Open the app to see your weather'));
   await waitFor(() => expect(messaging.setAutoInitEnabled).toHaveBeenLastCalledWith(false));
   expect(messaging.deleteToken).toHaveBeenCalledTimes(1);
 });

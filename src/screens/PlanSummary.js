@@ -1,4 +1,4 @@
-/** @import { ComingPlan } from '../services/plans/usePlans' */
+/** @import { ComingPlan } from '../services/weather/plans/coming.js' */
 /** @import { useVerdict } from '../services/plans/useVerdict' */
 import { useMemo } from 'react';
 import { PlanHeading } from '../components/PlanHeading';

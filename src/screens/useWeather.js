@@ -14,8 +14,7 @@ import { usePlaces } from '../services/places/usePlaces';
 import { queryClient } from '../services/queryClient';
 import { keys } from '../services/storedQueries';
 import { isFresh } from '../services/weather/age.js';
-import { groupOf, isWet } from '../services/weather/conditions.js';
-import { LIMITS } from '../services/weather/limits.js';
+import { backdropOf } from '../services/weather/present.js';
 import { localTimeMark } from '../services/weather/spanWords.js';
 import { formatMoment, formatPlaceClock } from '../services/weather/time.js';
 import { useRoutePlaceId } from './routes';
@@ -24,15 +23,6 @@ import { useRoutePlaceId } from './routes';
 /** @typedef {ReturnType<typeof useWeather>} Weather */
 
 const WAITING_SKY = skyGradient(null, false, 'night');
-
-/**
- * Air that is bad enough for a banner is a haze, whatever the clouds do.
- * @param {WeatherView['outlook']} outlook
- */
-function skyOf({ present: { condition, isDay, band }, air, airScale }) {
-  const isHazy = air !== null && air.aqi > LIMITS.aqi[airScale].bad && !isWet(condition);
-  return skyGradient(isHazy ? 'fog' : groupOf(condition), isDay, band);
-}
 
 /**
  * When the forecast is from, if it is old or could not be renewed.
@@ -87,7 +77,7 @@ export function useWeather() {
     name: place && distinctName(place, list.places ?? [], isHere),
     view,
     notes: notes.flatMap((note) => note || []),
-    sky: outlook ? skyOf(outlook) : WAITING_SKY,
+    sky: outlook ? skyGradient(...backdropOf(outlook)) : WAITING_SKY,
     source: [forecast.snapshot?.source, outlook?.radar?.source].find((each) => each !== 'live'),
     error: forecast.error,
     isUnreadable: outlook === null,

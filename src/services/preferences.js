@@ -8,6 +8,8 @@ import { readEntry, writeEntry } from './storage';
 const DEFAULTS = {
   /** The id of the place on Home. */
   selection: /** @type {string | null} */ (null),
+  /** The id of the place that the widgets follow, if it is not simply the first. */
+  widgetPlaceId: /** @type {string | null} */ (null),
   /** Choices that the server has not confirmed yet. */
   unsentSettings: /** @type {AccountChanges} */ ({}),
   /** A note that has been typed but not saved. */

@@ -11,8 +11,7 @@ import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflak
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
-import { VERDICT_TONES } from '../../components/PlanHeading';
-import { colors, warningTint } from '../../components/theme';
+import { colors, VERDICT_TONES, warningTint } from '../../components/theme';
 import { isInForce } from '../../services/weather/alerts/hazards.js';
 import { describeHazard, headlineOf, warningTime } from '../../services/weather/alerts/words.js';
 import { capitalised } from '../../services/weather/findingWords.js';

@@ -1,4 +1,4 @@
-/** @import { ComingPlan } from '../../services/plans/usePlans' */
+/** @import { ComingPlan } from '../../services/weather/plans/coming.js' */
 /** @import { PlaceView } from '../useWeather' */
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useMemo } from 'react';

@@ -5,9 +5,8 @@ import { Text } from '../../components/Text';
 import { useFontScale } from '../../components/typeface';
 import { KEEP_SIDEWAYS_TOUCH, useSwipe } from '../../components/useSwipe';
 import { selectPlace, usePlaces } from '../../services/places/usePlaces';
-import { labelOf } from '../../services/weather/conditions.js';
-import { FALLS } from '../../services/weather/falls.js';
 import { phaseAt } from '../../services/weather/moon.js';
+import { describeSky } from '../../services/weather/present.js';
 import { describeTemperatures, describeYesterday } from '../../services/weather/temperatureLine.js';
 import { floorTo, HOUR } from '../../services/weather/time.js';
 import { formatTemp } from '../../services/weather/units.js';
@@ -45,11 +44,7 @@ export function Hero({ outlook, preferences, notes }) {
         )}
       </View>
       <Text role="heading" variant="heading">
-        {present.isThunderNear
-          ? 'Thunder nearby'
-          : present.ending
-            ? `${FALLS[present.ending].name} ending`
-            : (labelOf(present) ?? 'Conditions unavailable')}
+        {describeSky(present)}
       </Text>
       <Text variant="small" tone="muted">
         {describeTemperatures(outlook, preferences)}

@@ -1,9 +1,10 @@
-/** @import { ComingPlan } from '../../services/plans/usePlans' */
+/** @import { ComingPlan } from '../../services/weather/plans/coming.js' */
 import { StyleSheet } from 'react-native';
 import { Tap } from '../../components/Tap';
 import { colors, space } from '../../components/theme';
 import { usePlans } from '../../services/plans/usePlans';
 import { useVerdict } from '../../services/plans/useVerdict';
+import { nextPlanOf } from '../../services/weather/plans/coming.js';
 import { PlanSummary } from '../PlanSummary';
 import { useNavigator } from '../routes';
 
@@ -23,7 +24,7 @@ function PlanLink(props) {
 }
 
 export function NextPlan() {
-  const next = usePlans().coming?.find(({ plan }) => !plan.isPaused);
+  const next = nextPlanOf(usePlans().coming ?? []);
   return next && <PlanLink {...next} />;
 }
 

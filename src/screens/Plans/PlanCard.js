@@ -1,4 +1,4 @@
-/** @import { ComingPlan } from '../../services/plans/usePlans' */
+/** @import { ComingPlan } from '../../services/weather/plans/coming.js' */
 /** @import { Interval } from '../../services/weather/outlook/types.js' */
 /** @import { WeatherView } from '../../services/weather/types.js' */
 import Pause from 'lucide-react-native/icons/pause';

@@ -2,10 +2,9 @@
 /** @import { WeatherView } from '../../services/weather/types.js' */
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { VERDICT_TONES } from '../../components/PlanHeading';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
-import { colors } from '../../components/theme';
+import { colors, VERDICT_TONES } from '../../components/theme';
 import { dayName, shortDayName } from '../../services/weather/dayWords.js';
 import { capitalised } from '../../services/weather/findingWords.js';
 import { weekOfPlan } from '../../services/weather/plans/judge.js';

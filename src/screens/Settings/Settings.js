@@ -24,6 +24,7 @@ import { DeleteAccount } from './DeleteAccount';
 import { Note } from './Note';
 import { Choice, Item, Row, Section } from '../../components/Section';
 import { Subscription } from './Subscription';
+import { Widgets } from './Widgets';
 import { useGoBack, useNavigator } from '../routes';
 
 /** @type {[Preferences['units'], string][]} */
@@ -99,6 +100,7 @@ export function Settings() {
             />
           </Section>
         )}
+        <Widgets />
         {hasModel && <Note />}
         {hasModel && (
           <Section title="Ask">

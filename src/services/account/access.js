@@ -8,6 +8,14 @@ const CLOCK_SLACK = 2 * MINUTE;
 /** `unconfirmed`: they may well have paid, so they are asked to connect, not to buy. @typedef {'granted' | 'denied' | 'unconfirmed'} Access */
 
 /**
+ * It is measured from the server's time, so that a phone whose clock is wrong gains and loses nothing.
+ * @param {Entitlement} entitlement
+ * @param {number} receivedAt
+ */
+export const grantedUntil = ({ accessUntil, checkedAt }, receivedAt) =>
+  receivedAt + Math.min((accessUntil ?? 0) - checkedAt, OFFLINE_ALLOWANCE + 1);
+
+/**
  * What the server's last answer allows now.
  * @param {Entitlement} entitlement
  * @param {{ receivedAt: number, latestTime: number, now: number }} phone When the answer came, the latest time
@@ -19,7 +27,6 @@ export function accessOf(entitlement, { receivedAt, latestTime, now }) {
   const latest = Math.max(receivedAt, latestTime, now);
   const age = latest - receivedAt;
   if (now < latest - CLOCK_SLACK || age > OFFLINE_ALLOWANCE) return 'unconfirmed';
-  // Measured from the server's time, so that a phone whose clock is wrong gains and loses nothing.
-  if (entitlement.checkedAt + age < (entitlement.accessUntil ?? 0)) return 'granted';
+  if (latest < grantedUntil(entitlement, receivedAt)) return 'granted';
   return entitlement.willRenew ? 'unconfirmed' : 'denied';
 }

@@ -73,18 +73,34 @@ export function useUnsentNote() {
   return hasUnsent && isOverdue && 'Not saved to your account yet. The app keeps trying.';
 }
 
-/** @returns {Preferences} */
+/**
+ * @param {Partial<Omit<Preferences, 'hour12'>>} settings
+ * @param {boolean} hour12
+ * @returns {Preferences}
+ */
+const preferencesOf = ({ units = 'metric', windUnit = 'kmh', rainUnit, pressureUnit }, hour12) => ({
+  units,
+  windUnit,
+  rainUnit,
+  pressureUnit,
+  hour12,
+});
+
 export function usePreferences() {
-  const units = useSetting('units') ?? 'metric';
-  const windUnit = useSetting('windUnit') ?? 'kmh';
+  const units = useSetting('units');
+  const windUnit = useSetting('windUnit');
   const rainUnit = useSetting('rainUnit');
   const pressureUnit = useSetting('pressureUnit');
   const hour12 = usePreferenceStore((state) => state.hour12) ?? phoneUsesHour12();
   return useMemo(
-    () => ({ units, windUnit, rainUnit, pressureUnit, hour12 }),
+    () => preferencesOf({ units, windUnit, rainUnit, pressureUnit }, hour12),
     [units, windUnit, rainUnit, pressureUnit, hour12],
   );
 }
+
+/** The same, outside React. */
+export const knownPreferences = () =>
+  preferencesOf({ ...accountResource.known(), ...unsent() }, phoneUsesHour12());
 
 /** Minutes that the phone's clock is ahead of UTC. */
 export const usePhoneOffset = () => usePreferenceStore((state) => state.phoneOffset) ?? phoneOffset(now());

@@ -10,7 +10,7 @@ import { queryClient } from '../queryClient';
 import { keys, replaceData, RESTORED_AT } from '../storedQueries';
 import { useNow } from '../useNow';
 import { HOUR, MINUTE } from '../weather/time.js';
-import { accessOf } from './access';
+import { accessOf, grantedUntil } from './access';
 
 /** @typedef {{ account: Account, receivedAt: number }} Answer */
 
@@ -34,7 +34,7 @@ function received(account) {
  */
 const readAccount = () => request('PATCH', '/account', { timezone: phoneTimezone() });
 
-const accountQuery = queryOptions({
+export const accountQuery = queryOptions({
   queryKey: keys.account,
   queryFn: async () => received(await readAccount()),
 });
@@ -74,6 +74,17 @@ export function useAccess() {
       ? accessOf(data.account.entitlement, { receivedAt: data.receivedAt, latestTime, now: minute })
       : 'unconfirmed',
   );
+}
+
+/** Until when the last answer gives access, by the phone's clock. 0 if it gives none now. */
+export function accessEnd() {
+  const answer = lastAnswer();
+  if (!answer) return 0;
+  const { account, receivedAt } = answer;
+  const phone = { receivedAt, latestTime: usePreferenceStore.getState().latestTime, now: now() };
+  return accessOf(account.entitlement, phone) === 'granted'
+    ? grantedUntil(account.entitlement, receivedAt)
+    : 0;
 }
 
 /** Checks the entitlement on launch, on foreground, while the app stays open, and as soon as it is in doubt. */

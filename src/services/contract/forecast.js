@@ -62,6 +62,8 @@ import { z } from 'zod';
 /** With a revision, a request is refused if the place has moved since the caller read it. */
 export const revisionQuery = z.object({ revision: z.coerce.number().int().min(0).optional() });
 
+export const forecastQuery = revisionQuery.extend({ forWidget: z.stringbool().optional() });
+
 /**
  * A place's forecast with only what Places compares. Null if it cannot be had.
  * @typedef {{ id: string, revision: number, zone: Zone, snapshot: Snapshot | null }} PlaceOverview

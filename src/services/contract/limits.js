@@ -17,6 +17,9 @@ export const PLAN_NAME_MESSAGE = `A name has at most ${MAX_PLAN_NAME} characters
 /** How long a forecast is fresh, in milliseconds from the provider's fetch. */
 export const FRESH_FOR = 15 * 60_000;
 
+/** A widget makes do with a forecast of this age, since it asks all day and each new one is paid for. */
+export const WIDGET_AGE = 3 * 60 * 60_000;
+
 /** How often a subscription may move to another account, and within how many days. */
 export const MOVES = { count: 3, days: 30 };
 

@@ -1,6 +1,6 @@
 /** @import { Place } from '../contract/places.js' */
 /** @import { PlaceRadar, RadarMap } from '../contract/radar.js' */
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../account/useAccount';
 import { request } from '../api';
 import { keys } from '../storedQueries';
@@ -11,6 +11,16 @@ import { requestAbout } from './useForecast';
 const ASK_EVERY = 2 * MINUTE;
 const RETRY_AFTER = MINUTE / 3;
 
+/** @param {Place | undefined} place */
+export const radarQuery = (place) =>
+  queryOptions({
+    queryKey: place ? keys.radar(place) : ['no place', 'radar'],
+    queryFn: place
+      ? () => /** @type {Promise<PlaceRadar>} */ (requestAbout('GET', place, 'radar'))
+      : skipToken,
+    staleTime: ASK_EVERY / 2,
+  });
+
 /**
  * What radar says of a place. It is asked for beside the forecast, and nothing waits for it.
  * @param {Place | undefined} place
@@ -19,12 +29,8 @@ const RETRY_AFTER = MINUTE / 3;
 export function usePlaceRadar(place, mayAsk = true) {
   const hasRadar = Boolean(useAccount()?.hasRadar);
   return useQuery({
-    queryKey: place ? keys.radar(place) : ['no place', 'radar'],
-    queryFn: place
-      ? () => /** @type {Promise<PlaceRadar>} */ (requestAbout('GET', place, 'radar'))
-      : skipToken,
+    ...radarQuery(place),
     enabled: hasRadar && mayAsk,
-    staleTime: ASK_EVERY / 2,
     refetchInterval: ({ state }) => (state.error ? RETRY_AFTER : ASK_EVERY),
   }).data;
 }

@@ -4,6 +4,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import { useAccount } from '../account/useAccount';
 import { request } from '../api';
+import { queryClient } from '../queryClient';
 import { keys, pointId, useAskAgainFor } from '../storedQueries';
 import { MINUTE } from '../weather/time.js';
 import { requestAbout } from './useForecast';
@@ -11,7 +12,7 @@ import { requestAbout } from './useForecast';
 /** @type {Warning[]} */
 const NONE = [];
 
-const warningsQuery = queryOptions({
+export const warningsQuery = queryOptions({
   queryKey: keys.warnings,
   queryFn: () => /** @type {Promise<Warnings>} */ (request('GET', '/warnings')),
 });
@@ -35,19 +36,21 @@ export function useWarningsSync(places, hasAccess) {
   useAskAgainFor(enabled ? places : undefined, data?.places, refetch);
 }
 
+/** @param {Warnings | undefined} data */
+const byPointOf = (data) =>
+  new Map(
+    data?.places.map((each) => [
+      pointId(each),
+      { ...each, warnings: each.warnings.map((index) => data.warnings[index]) },
+    ]),
+  );
+
+export const knownWarnings = () => byPointOf(queryClient.getQueryData(keys.warnings));
+
 /** What the phone last heard, which holds offline too. It causes no request. */
 export function useWarnings() {
   const { data, error } = useQuery({ ...warningsQuery, enabled: false });
-  const byPoint = useMemo(
-    () =>
-      new Map(
-        data?.places.map((each) => [
-          pointId(each),
-          { ...each, warnings: each.warnings.map((index) => data.warnings[index]) },
-        ]),
-      ),
-    [data],
-  );
+  const byPoint = useMemo(() => byPointOf(data), [data]);
 
   /** With those that have ended since, which `standing` leaves out. */
   const warningsAt = useCallback(

@@ -19,7 +19,7 @@ const readPlaces = () => request('GET', '/places');
 /** @returns {Place[] | undefined} */
 export const knownPlaces = () => queryClient.getQueryData(keys.places);
 
-const placesQuery = queryOptions({ queryKey: keys.places, queryFn: readPlaces });
+export const placesQuery = queryOptions({ queryKey: keys.places, queryFn: readPlaces });
 
 /** @type {Resource<Place[]>} */
 export const placesResource = {

@@ -70,9 +70,9 @@ export function nameOf(kind, spell) {
 /**
  * A kind that a day or window holds, with its times and its figure: "Damaging wind from 15:00 to 17:00, gusts to 95 km/h".
  * @param {keyof typeof NAMES | 'wet'} kind
- * @param {Findings} found
+ * @param {(kind: Kind) => Pick<ReturnType<Findings>, 'spells' | 'worst'>} found
  * @param {Reader} reader
- * @param {{ within: Interval, whole?: string }} manner
+ * @param {{ within: Interval, whole?: string }} [manner]
  */
 export function describeFinding(kind, found, reader, manner) {
   const { spells, worst } = found(kind);

@@ -5,11 +5,11 @@ import { formatHour, localDate, localHour } from './time.js';
 import { formatTemp, formatTempChange } from './units.js';
 
 /**
- * "High 12° · Tonight −3°".
+ * "High 12°" and "Tonight −3°".
  * @param {Outlook} outlook
  * @param {Preferences} preferences
  */
-export function describeHighAndLow(outlook, preferences) {
+export function highAndLowOf(outlook, preferences) {
   const { now, zone } = outlook;
   const date = localDate(now, zone);
   const degrees = (/** @type {number | null} */ value = null) => formatTemp(value, preferences);
@@ -25,8 +25,14 @@ export function describeHighAndLow(outlook, preferences) {
     localHour(now, zone) >= 12
       ? `Tonight ${degrees(night.hasTemperatures ? night.low : null)}`
       : `Low ${degrees(today?.low)}`;
-  return `${high} · ${low}`;
+  return [high, low];
 }
+
+/**
+ * @param {Outlook} outlook
+ * @param {Preferences} preferences
+ */
+export const describeHighAndLow = (outlook, preferences) => highAndLowOf(outlook, preferences).join(' · ');
 
 /**
  * The line under the temperature.

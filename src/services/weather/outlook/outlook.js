@@ -5,9 +5,10 @@
 /** @import { Interval, Outlook, Present, Step } from './types.js' */
 import { conditionOf, isWet } from '../conditions.js';
 import { fallOf } from '../falls.js';
-import { ceilTo, floorTo, HOUR, localDate, MINUTE, SLOT } from '../time.js';
+import { ceilTo, clockOn, floorTo, HOUR, localDate, MINUTE, SLOT } from '../time.js';
 import { standing } from '../warnings.js';
 import { readColumns } from './columns.js';
+import { NIGHT } from './frost.js';
 import { RAIN_WINDOW } from './pieces.js';
 import { readRadar } from './radar.js';
 import { stepsIn } from './span.js';
@@ -113,7 +114,12 @@ export function outlookOf(snapshot, now, series, warnings = [], bounds = undefin
  * @returns {Outlook}
  */
 export function outlookOver({ snapshot, series, warnings }, now, { start, end }) {
-  const bounds = { start: floorTo(start, HOUR) - MARGIN, end: ceilTo(end, HOUR) + MARGIN / 2 };
+  // A gardener's plan is judged by the night that follows it too.
+  const morning = clockOn(localDate(Math.max(start, now), snapshot.zone), snapshot.zone)(NIGHT.to);
+  const bounds = {
+    start: floorTo(start, HOUR) - MARGIN,
+    end: ceilTo(Math.max(end + MARGIN / 2, morning + HOUR), HOUR),
+  };
   if (bounds.start <= now + MARGIN / 2)
     return outlookOf(snapshot, now, series, warnings, { ...bounds, start: -Infinity });
   const readings = readColumns(snapshot, now, bounds);

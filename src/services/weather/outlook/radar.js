@@ -13,6 +13,12 @@ const LONGEST_PIECE = 5 * MINUTE;
 /** @typedef {NonNullable<ReturnType<typeof readRadar>>} Radar */
 
 /**
+ * From then on, a series no longer times the rain.
+ * @param {RadarSeries} series
+ */
+export const staleAfter = ({ time, lag = 0 }) => time + RADAR_FRESH_FOR + lag;
+
+/**
  * The part of a series that is still to come; null if it is made up where the forecast is not.
  * @param {RadarSeries | null | undefined} series
  * @param {Source} source The forecast's.
@@ -29,7 +35,7 @@ export function readRadar(series, source, { slotFrom }, now) {
   const [start, end] = [floorTo(now, MINUTE), first + (dbz.length - 1) * MINUTE];
   const indexOf = (/** @type {number} */ minute) => Math.max(0, (minute - first) / MINUTE);
   const dbzAt = (/** @type {number} */ minute) => dbz[indexOf(minute)];
-  const isFresh = now - time <= RADAR_FRESH_FOR + lag;
+  const isFresh = now <= staleAfter(series);
   const seesRain = dbz.slice(indexOf(start), -1).some(Boolean);
 
   // Rain does not stop because radar's hour ends, or because its next frame is late. Wet slots know when it does.

@@ -10,7 +10,7 @@ import { lowest } from '../outlook/runs.js';
 import { nightsBetween } from '../outlook/sun.js';
 import { addDays, floorTo, HOUR, localDate, SLOT } from '../time.js';
 import { limitsOf } from './ownLimits.js';
-import { verdictOf, CHECKED_WITHIN } from './verdict.js';
+import { isEarlyOutlook, verdictOf } from './verdict.js';
 import { comingWindows, instantsOf, nextWindow, slotOf } from './windows.js';
 
 /** How far a better time may lie from the planned one on the same day. */
@@ -119,7 +119,7 @@ export function judge(outlook, plan) {
   if (!window) return null;
   const verdict = verdictOf(outlook, plan, window);
   // That far ahead, the forecast cannot tell one afternoon from the next.
-  const isEarly = window.start - outlook.now > CHECKED_WITHIN;
+  const isEarly = isEarlyOutlook(window, outlook.now);
   const needsBetter = !isEarly && (verdict.level === 'mixed' || verdict.level === 'poor');
   const better = needsBetter ? betterTime(outlook, plan, window, verdict) : null;
   return {

@@ -15,6 +15,12 @@ import { windDuring } from './wind.js';
 export const CHECKED_WITHIN = 7 * DAY;
 
 /**
+ * @param {Pick<Interval, 'start'>} window
+ * @param {number} now
+ */
+export const isEarlyOutlook = ({ start }, now) => start - now > CHECKED_WITHIN;
+
+/**
  * @param {number | null | undefined} value
  * @param {Limit} limit
  * @param {LimitKind} [kind]
@@ -144,7 +150,7 @@ export function verdictOf(outlook, plan, { start, end, isBack }) {
   const worst = concerns.at(0)?.level ?? 'good';
   const isTold = worst === 'poor' || (isKnown(found) && isWindKnown);
   return {
-    level: isTold ? worst : start - outlook.now > CHECKED_WITHIN && isBeyond() ? 'tooEarly' : 'unknown',
+    level: isTold ? worst : isEarlyOutlook({ start }, outlook.now) && isBeyond() ? 'tooEarly' : 'unknown',
     start,
     end,
     concerns,
