@@ -15,6 +15,7 @@ export const PROVIDERS = [
   'nws',
   'nws-points',
   'eccc',
+  'meteoalarm',
 ];
 
 export const HELP = `Usage: ai-weather local [options]   the app and its server on this computer, with stand-ins for Apple

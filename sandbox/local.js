@@ -10,7 +10,7 @@ import { DEFAULT_MODEL } from '../server/providers/gemini.js';
 import { createGeocoder } from '../server/providers/geocoding.js';
 import { createOpenMeteo } from '../server/providers/openMeteo.js';
 import { liveWeather } from '../server/providers/settings.js';
-import { liveWarnings } from '../server/providers/warnings/index.js';
+import { areaFilesIn, liveWarnings } from '../server/providers/warnings/index.js';
 import { createServices } from '../server/services.js';
 import { startWorker } from '../server/worker.js';
 import { zoneNameAt } from '../server/zones.js';
@@ -92,7 +92,7 @@ async function openReplayAccount(app, apple, place) {
  * @param {NodeJS.ProcessEnv} env
  */
 export async function startLocal({ port, data, offline, replays, now }, env) {
-  const replay = loadReplays(replays);
+  const replay = loadReplays(replays, env.METEOALARM_AREAS_FILE);
   const folder = replays.length ? null : data;
   const unlock = folder ? await lockFolder(folder) : null;
   // Stored data must never meet a false clock, so only a replay has one.
@@ -134,8 +134,11 @@ export async function startLocal({ port, data, offline, replays, now }, env) {
       push: fcm.settings,
       radar: live ? PUBLIC_RADAR : { ...providers.radar, ...(replay.has('radar') && REPLAYED_RADAR) },
       warnings: live
-        ? liveWarnings(env.WARNINGS_CONTACT || 'local development')
-        : providers.warnings((agency) => (replay.has(agency) ? 'replay' : 'sample')),
+        ? liveWarnings(env.WARNINGS_CONTACT || 'local development', env)
+        : {
+            ...providers.warnings((agency) => (replay.has(agency) ? 'replay' : 'sample')),
+            areaFiles: areaFilesIn(env),
+          },
       log: pino({ level: 'warn' }),
     });
     const app = buildApp(services);

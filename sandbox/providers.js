@@ -32,11 +32,24 @@ export function perPoint(query, replyFor) {
   return { body: JSON.stringify(replies.length === 1 ? replies[0] : replies) };
 }
 
+const SAMPLE_HEIGHT = 100;
+
+/**
+ * The other models and the ground's height are asked for at the forecast's address, but are answered on their own.
+ * @param {URL} url
+ */
+function providerOf({ pathname, searchParams: query }) {
+  const [, first] = pathname.split('/');
+  if (query.get('models')?.includes(',')) return 'models';
+  return first === 'forecast' && !query.has('hourly') && !query.has('timezone') ? 'heights' : first;
+}
+
 /** @param {Call} call @param {number} now @returns {Reply} */
 function sampleReply(call, now) {
   const { provider, query } = call;
   if (provider === 'radar') return radarReply(call, sampleRadar(now));
-  if (provider === 'nws' || provider === 'eccc') return sampleWarnings(call, now);
+  if (['nws', 'eccc', 'meteoalarm'].includes(provider)) return sampleWarnings(call, now);
+  if (provider === 'heights') return perPoint(query, () => ({ elevation: SAMPLE_HEIGHT }));
   if (provider === 'geocoding') return { body: JSON.stringify(sampleSearch(query.get('name') ?? '')) };
   if (provider === 'airnow')
     return { body: JSON.stringify({ WebServiceError: [{ Message: 'No sample monitors' }] }) };
@@ -56,8 +69,7 @@ export async function startProviders({ clock, answer }) {
     try {
       const url = new URL(request.url ?? '/', 'http://127.0.0.1');
       const call = {
-        // The second request goes to the forecast's address, but is answered and replayed on its own.
-        provider: url.searchParams.get('models')?.includes(',') ? 'models' : url.pathname.split('/')[1],
+        provider: providerOf(url),
         origin: `http://127.0.0.1:${request.socket.localPort}`,
         path: url.pathname,
         query: url.searchParams,
@@ -94,6 +106,12 @@ export async function startProviders({ clock, answer }) {
     warnings: (sourceOf, timeout) => ({
       nws: { url: `${url}/nws`, source: sourceOf('nws'), userAgent: 'stand-in', timeout },
       eccc: { url: `${url}/eccc`, source: sourceOf('eccc'), userAgent: 'stand-in', timeout },
+      meteoalarm: {
+        url: `${url}/meteoalarm`,
+        source: sourceOf('meteoalarm'),
+        userAgent: 'stand-in',
+        timeout,
+      },
     }),
     geminiUrl: `${url}/gemini`,
     async close() {

@@ -9,7 +9,7 @@ import { zoneNameSchema } from '../src/services/contract/fields.js';
 import { perPoint, pointsOf } from './providers.js';
 import { loadRadarEvent } from './radar/event.js';
 import { radarReply } from './radar/provider.js';
-import { readWarningFeed } from './warnings/replay.js';
+import { readCountryFeed, readWarningFeed } from './warnings/replay.js';
 import { pointReply } from './warnings/standIn.js';
 import { sampleModels } from './weather/otherModels.js';
 import { sampleForecast } from './weather/sample.js';
@@ -60,8 +60,11 @@ function readForecast({ file, status, body }) {
 
 /** @typedef {ReturnType<typeof loadReplays>} Replays */
 
-/** @param {ReplayOption[]} options */
-export function loadReplays(options) {
+/**
+ * @param {ReplayOption[]} options
+ * @param {string} [shapesFile] MeteoAlarm's areas.
+ */
+export function loadReplays(options, shapesFile) {
   /** @type {Map<string, ReplayOption & { body: Buffer }>} */
   const files = new Map(
     options
@@ -73,7 +76,10 @@ export function loadReplays(options) {
   const forecastFile = files.get('forecast') ?? files.get('models');
   const forecast = forecastFile && readForecast(forecastFile);
   const feedFile = files.get('nws') ?? files.get('eccc');
-  const feed = feedFile && readWarningFeed(parseOrNull(feedFile.body));
+  const europeFile = files.get('meteoalarm');
+  const feed = feedFile
+    ? readWarningFeed(parseOrNull(feedFile.body))
+    : europeFile && { zone: undefined, ...readCountryFeed(parseOrNull(europeFile.body), shapesFile) };
   const point = radar?.middle ?? feed?.point;
   const place = forecast?.place ?? (point && { name: 'Replayed place', ...point });
   const named = new Set(options.map(({ provider }) => provider));

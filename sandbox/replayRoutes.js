@@ -4,6 +4,7 @@
 import { z } from 'zod';
 import { PROVIDERS } from '../bin/options.js';
 import { FEED_LIMITS } from '../server/providers/warnings/agency.js';
+import { ADAPTER_IDS } from '../server/providers/warnings/index.js';
 import { places, UNSURVEYED } from '../server/schema/places.js';
 import { warningFeeds } from '../server/schema/warnings.js';
 
@@ -37,7 +38,7 @@ export const replayRoutes =
         const { isRelabelled, hasNewZone } = replays.replace(provider, method === 'PUT' ? given : null);
         if (hasNewZone) await db.update(places).set({ surveyAt: UNSURVEYED });
         // A skip of the clock would otherwise pass over the next read, and a short warning with it.
-        if (provider === 'nws' || provider === 'eccc')
+        if (ADAPTER_IDS.some((id) => id === provider))
           await db.update(warningFeeds).set({ dueAt: new Date(0) });
         if (isRelabelled) await rebuild();
         return reply.code(204).send();

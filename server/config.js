@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { z } from 'zod';
 import { DEFAULT_MODEL } from './providers/gemini.js';
@@ -15,6 +15,9 @@ const file = text.transform((path, context) => {
     return z.NEVER;
   }
 });
+
+/** For a file that is too large to hold, and is read later. */
+const largeFile = text.refine((name) => existsSync(name), 'names a file that cannot be read');
 
 /** @param {RegExp} pattern @param {string} description */
 const shaped = (pattern, description) => text.regex(pattern, `must be ${description}`);
@@ -109,6 +112,8 @@ const schema = z.object({
   ).optional(),
   BASE_MAP_CREDIT: text.optional(),
   WARNINGS_CONTACT: shaped(/^[!-'*-~]{3,200}$/, 'an email or web address').optional(),
+  METEOALARM_AREAS_FILE: largeFile.optional(),
+  METEOALARM_ALIASES_FILE: largeFile.optional(),
   BRIEFING_BUDGET: shaped(/^\d{1,9}$/, 'a number')
     .transform(Number)
     .default(RATE_LIMITS.pushedBriefings.points),

@@ -9,7 +9,7 @@ import { sweepReports } from './insights/reports.js';
 import { sweepNotices } from './notices/inbox.js';
 import { sweepDeletedPlaces } from './places/deleted.js';
 import { sweepDeletedPlans } from './plans/deleted.js';
-import { AGENCY_IDS } from './providers/warnings/index.js';
+import { ADAPTER_IDS } from './providers/warnings/index.js';
 import { sweepRadarFiles } from './radar/files.js';
 
 /**
@@ -51,14 +51,16 @@ export const JOBS = [
   },
   { name: 'survey-places', ...LONG, run: ({ warnings }, signal) => warnings.surveyDue(signal) },
   // A job for each, so that a slow agency delays only its own warnings.
-  ...AGENCY_IDS.map((id) => ({
+  ...ADAPTER_IDS.map((id) => ({
     name: `read-${id}`,
     every: 3000,
+    // One adapter can have many agencies, and a new one need not wait while another is slow.
+    lanes: 2,
     lateAfter: LATE_AFTER,
     feeds: 'match-warnings',
     run: (/** @type {Services} */ { telling }, /** @type {AbortSignal} */ signal) => telling.read(id, signal),
   })),
-  // For a phone that has moved into a danger, and in case the worker that read the feed has died.
+  // In case the worker that read the feed has died, and for a phone whose new position is not yet surveyed.
   {
     name: 'match-dangers',
     every: 15_000,

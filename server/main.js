@@ -56,6 +56,10 @@ export async function startProduction(command, env) {
   if (!url) log.warn('RADAR_URL is not set, so there is no radar. Rain is timed by the forecast alone.');
   const contact = config.WARNINGS_CONTACT;
   if (!contact) log.warn('WARNINGS_CONTACT is not set, so there are no official warnings.');
+  else if (!config.METEOALARM_AREAS_FILE || !config.METEOALARM_ALIASES_FILE)
+    log.warn(
+      'METEOALARM_AREAS_FILE and METEOALARM_ALIASES_FILE are not both set, so part of Europe has no official warnings.',
+    );
   const baseMap = BASE_MAP_URL ? { url: BASE_MAP_URL, credit: BASE_MAP_CREDIT } : null;
   const services = createServices({
     database,
@@ -63,7 +67,7 @@ export async function startProduction(command, env) {
     log,
     push,
     radar: url && provider ? { url, provider, baseMap, source: 'live' } : null,
-    warnings: contact ? liveWarnings(contact) : null,
+    warnings: contact ? liveWarnings(contact, config) : null,
     rateLimits: {
       ...RATE_LIMITS,
       pushedBriefings: { ...RATE_LIMITS.pushedBriefings, points: config.BRIEFING_BUDGET },

@@ -26,6 +26,7 @@ import { createPlans, keepPlansThroughMove } from './plans/plans.js';
 import { createAppStore } from './providers/appStore.js';
 import { createCalmCheck } from './providers/calmCheck.js';
 import { createFcm } from './providers/fcm.js';
+import { createHeights } from './providers/heights.js';
 import { createOpenMeteo } from './providers/openMeteo.js';
 import { createPlay } from './providers/play.js';
 import { createAgencies } from './providers/warnings/index.js';
@@ -99,7 +100,15 @@ export function createServices(options) {
   const fcm = push && createFcm(push, clock);
   const radar = options.radar ? createRadar(context, options.radar, apple.tokenEncryptionKey) : null;
   const agencies = options.warnings ? createAgencies(options.warnings, clock) : [];
-  const warnings = createWarnings(context, agencies, weather.sourceAt);
+  const warnings = createWarnings(context, {
+    agencies,
+    areaFiles: options.warnings?.areaFiles,
+    sourceAt: weather.sourceAt,
+    heightAt: createHeights(weather, weatherParts.openMeteo),
+    callForJob: weatherParts.callForJob,
+    onSurveyed: /** @returns {Promise<unknown>} */ (placeIds) => telling.places(placeIds),
+  });
+  const telling = createTelling(context, warnings);
   const plans = createPlans(context);
   const schedule = createSchedule(clock);
 
@@ -133,7 +142,7 @@ export function createServices(options) {
     plans,
     planChecks: createPlanChecks(context, { forecasts, warnings }),
     warnings,
-    telling: createTelling(context, warnings),
+    telling,
     search: createSearch(context, weatherParts),
     forecasts,
     insights,

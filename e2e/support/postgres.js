@@ -21,17 +21,21 @@ async function freePort() {
 const idOfNobody = (flag) => Number(execFileSync('id', [flag, 'nobody']));
 const user = process.getuid?.() === 0 ? { uid: idOfNobody('-u'), gid: idOfNobody('-g') } : {};
 
+/** For tests that do not stop the server, and so lose nothing if it never waits for its disk. */
+const QUICK =
+  '-c fsync=off -c synchronous_commit=off -c full_page_writes=off -c autovacuum=off -c max_connections=400';
+
 /** A private PostgreSQL server on loopback that ends with this process. */
-export async function startCluster() {
+export async function startCluster(more = '') {
   const folder = mkdtempSync(join(tmpdir(), 'ai-weather-pg-'));
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const port = await freePort();
   const options = { ...user, cwd: folder };
   const pgCtl = join(dirname(realpathSync(initdb)), 'pg_ctl');
-  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=''`;
+  const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories='' ${more}`;
   const control = (...words) => ['-D', 'data', '-l', 'log', '-w', '-o', settings, ...words];
   const run = (program, words) => promisify(execFile)(program, words, options);
-  const urlOf = (name) => `postgres://postgres@127.0.0.1:${port}/${name}`;
+  const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
 
   await run(initdb, ['-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--locale=C', '--no-sync']);
   let running = false;
@@ -43,6 +47,7 @@ export async function startCluster() {
   });
 
   return {
+    url,
     start,
     stop: () => run(pgCtl, control('stop', '-m', 'immediate')).then(() => (running = false)),
     /** Stops every process of the server, as a hung machine would, until the returned function is called. */
@@ -56,22 +61,36 @@ export async function startCluster() {
         process.kill(Number(postmaster), 'SIGCONT');
       };
     },
-    /** The URL of a new, empty database. */
-    async createDatabase() {
-      const name = `test_${randomUUID().slice(0, 8)}`;
-      const client = new pg.Client(urlOf('postgres'));
-      await client.connect();
-      await client.query(`create database ${name}`);
-      await client.end();
-      return urlOf(name);
-    },
+    createDatabase: () => createDatabaseAt(url),
   };
 }
 
-let shared;
+async function createDatabaseAt(url, name = `test_${randomUUID().slice(0, 8)}`, template = 'template1') {
+  await queryAt(url, `create database ${name} template ${template}`);
+  return url.replace(/\w+$/, name);
+}
 
-/** The URL of a new, empty database on a server that this process's tests share. */
-export const createDatabase = async () => (await (shared ??= startCluster())).createDatabase();
+let durable;
+
+/** The URL of a new, empty database on a server that is set up as a real one is. */
+export const createDatabase = async () => (await (durable ??= startCluster())).createDatabase();
+
+/** Starts the server that `copyTestDatabase` uses, and gives its URL. `npm test` starts one for all files. */
+export async function startTestCluster() {
+  const { url } = await startCluster(QUICK);
+  const { openPostgres } = await import('../../server/database.js');
+  await (await openPostgres(await createDatabaseAt(url, 'migrated'))).close();
+  return url;
+}
+
+let shared = process.env.TEST_POSTGRES;
+
+/** A copy of a migrated database, which is many times quicker to make than one of PGlite's. */
+export async function copyTestDatabase() {
+  const cluster = await (shared ??= startTestCluster());
+  const url = await createDatabaseAt(cluster, undefined, 'migrated');
+  return { url, drop: () => queryAt(cluster, `drop database ${url.split('/').at(-1)} with (force)`) };
+}
 
 /** The rows of a statement, on a connection of its own. */
 export async function queryAt(url, text) {

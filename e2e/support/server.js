@@ -12,7 +12,8 @@ import { JOBS } from '../../server/jobs.js';
 import { RATE_LIMITS } from '../../server/rateLimits.js';
 import { createServices } from '../../server/services.js';
 import { runJob } from '../../server/worker.js';
-import { createDatabase } from './postgres.js';
+import { copyTestDatabase } from './postgres.js';
+import { initdb } from './programs.js';
 
 export { needsPostgres, needsRecordings, recording } from './programs.js';
 
@@ -90,20 +91,21 @@ async function startStandIn(clock) {
 
 /**
  * The real app on real stand-ins, closed when the test ends.
- * - `database`: 'pglite', 'postgres' or a PostgreSQL URL.
+ * - `database`: 'pglite', 'postgres' or a PostgreSQL URL. Without it, PostgreSQL where that is installed.
  * - `gemini`: true, or settings to merge, to use the stand-in as the model.
  * - `push`: true, or settings to merge, to send through the FCM stand-in.
  * - `radar`: true, or settings to merge, to use the stand-in as the radar provider.
  * - `warnings`: what to label the stand-in agencies' warnings as, such as 'replay'. Without it there are none.
+ * - `areaFiles`: the paths of MeteoAlarm's shapes and aliases.
  * - `android`: true to serve Android phones, with the stand-in for Google Play.
  * - `beside`: an earlier server, whose PostgreSQL database, clock and stand-ins this one shares.
  * - `prepare`: called with the app before it is ready.
  */
 export async function startServer(t, options = {}) {
   const { beside, now = '2027-01-05T20:00Z', rateLimits, gemini, weather, prepare } = options;
-  const database = beside?.databaseUrl ?? options.database ?? 'pglite';
-  const databaseUrl =
-    database === 'postgres' ? await createDatabase() : database === 'pglite' ? undefined : database;
+  const database = beside?.databaseUrl ?? options.database ?? (initdb ? 'postgres' : 'pglite');
+  const copy = database === 'postgres' ? await copyTestDatabase() : null;
+  const databaseUrl = copy?.url ?? (database === 'pglite' ? undefined : database);
   const clock = beside?.clock ?? options.clock ?? testClock(now);
   const [store, apple, standIn, fcm, play] = await Promise.all([
     databaseUrl ? openPostgres(databaseUrl, options.databaseTimeout) : clonePglite(),
@@ -125,7 +127,9 @@ export async function startServer(t, options = {}) {
       : null,
     push: fcm ? { ...fcm.settings, ...options.push } : null,
     radar: options.radar ? { ...standIn.radar, timeout: 30_000, ...options.radar } : null,
-    warnings: options.warnings ? standIn.warnings(() => options.warnings, options.warningsTimeout) : null,
+    warnings: options.warnings
+      ? { ...standIn.warnings(() => options.warnings, options.warningsTimeout), areaFiles: options.areaFiles }
+      : null,
     rateLimits: { ...RATE_LIMITS, ...rateLimits },
     // The stand-in refuses to blend a constructed forecast, which is no fault of the server's.
     log: pino(
@@ -143,11 +147,12 @@ export async function startServer(t, options = {}) {
     await Promise.all(own.map(([, started]) => started?.close()));
     await app.close();
     await services.close();
+    await copy?.drop();
   });
 
   /** Requests with a bearer token, or with none. */
-  const callWith = (token) => async (method, url, payload) => {
-    const headers = token ? { authorization: `Bearer ${token}` } : {};
+  const callWith = (token) => async (method, url, payload, more) => {
+    const headers = { ...(token && { authorization: `Bearer ${token}` }), ...more };
     const response = await app.inject({ method, url, payload, headers });
     return { status: response.statusCode, headers: response.headers, body: response.body && response.json() };
   };

@@ -49,6 +49,7 @@ const ROWS = [
   ['Lisbon', 'Lisbon', 'PT', 38.72, -9.13, 'sunny'],
   ['Miami', 'Florida', 'US', 25.77, -80.19, 'stormy'],
   ['London', 'Ontario', 'CA', 42.98, -81.23, 'fair'],
+  ['Manchester', 'England', 'GB', 53.48, -2.24, 'showery'],
   ['Wellington', 'Wellington', 'NZ', -41.29, 174.78, 'windy'],
   ['Honolulu', 'Hawaii', 'US', 21.31, -157.86, 'fair'],
   ['Zürich', 'Zurich', 'CH', 47.37, 8.55, 'misty'],

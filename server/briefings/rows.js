@@ -7,6 +7,7 @@ import { hasAccess } from '../billing/subscriptions.js';
 import { hasPhone } from '../notices/phones.js';
 import { users } from '../schema/account.js';
 import { briefings } from '../schema/briefings.js';
+import { locationIn } from '../warnings/matcher.js';
 import { places } from '../schema/places.js';
 import { lockUsers } from '../userLock.js';
 
@@ -36,13 +37,13 @@ export function readBriefings(db, where, now) {
     .orderBy(places.position)
     .limit(1)
     .as('first');
-  const { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, areaCodes } = first;
+  const { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell } = first;
   const { timezone, morningTime, eveningTime, note } = users;
   return db
     .select({
       row: getTableColumns(briefings),
       user: { ...unitsOf(users), timezone, morningTime, eveningTime, note },
-      place: { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, lat, lon, areaCodes },
+      place: { id, userId, name, revision, isDeviceLocation, alertsEnabled, cell, ...locationIn(first) },
     })
     .from(briefings)
     .innerJoin(users, eq(users.id, briefings.userId))

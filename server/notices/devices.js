@@ -42,7 +42,7 @@ export function createDevices(context, { fcm, onSaved }) {
   return {
     /**
      * @param {Caller} caller
-     * @param {Device} device
+     * @param {Device & { language: string }} device
      */
     save: ({ userId, sessionId }, device) =>
       withUser(userId, async (tx, user) => {

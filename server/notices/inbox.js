@@ -6,6 +6,7 @@ import { and, desc, eq, inArray, lt, lte, or } from 'drizzle-orm';
 import { INBOX_DAYS } from '../../src/services/contract/limits.js';
 import { DAY, HOUR } from '../../src/services/weather/time.js';
 import { isAmong } from '../batches.js';
+import { quotedIn } from '../languages.js';
 import { notices } from '../schema/notices.js';
 import { places } from '../schema/places.js';
 import { isOpenFrom } from './record.js';
@@ -19,10 +20,14 @@ const OTHERS_KEPT_FOR = 3 * HOUR;
 
 /**
  * @param {{ notice: typeof notices.$inferSelect, place: typeof places.$inferSelect }} row
+ * @param {string} language
  * @returns {Alert}
  */
-function toEntry({ notice, place }) {
-  const { id, placeId, createdAt, source, facts, start, end, outcome } = /** @type {Notice} */ (notice);
+function toEntry({ notice, place }, language) {
+  const { id, placeId, createdAt, source, facts, start, end, outcome } = quotedIn(
+    /** @type {Notice} */ (notice),
+    language,
+  );
   return {
     ...{ id, placeId, createdAt },
     // The map's name for the device's place changes as it moves, and an entry is about where it was.
@@ -36,11 +41,11 @@ function toEntry({ notice, place }) {
 
 /**
  * @param {Context} context
- * @param {string} userId
+ * @param {{ userId: string, language: string }} reader
  * @param {number} [before] An entry's id.
  * @returns {Promise<Pick<Inbox, 'alerts' | 'next'>>}
  */
-export async function readInbox({ db, clock }, userId, before) {
+export async function readInbox({ db, clock }, { userId, language }, before) {
   /** @param {import('drizzle-orm').SQL | undefined} where */
   const entries = (where) =>
     db
@@ -53,7 +58,7 @@ export async function readInbox({ db, clock }, userId, before) {
   const next = page.length > PAGE ? page[PAGE - 1].notice.id : null;
   const isInForce = or(isOpenFrom('hazard', clock()), isOpenFrom('warning', clock()));
   const older = next && !before ? await entries(and(lt(notices.id, next), isInForce)) : [];
-  return { next, alerts: [...page.slice(0, PAGE), ...older].map(toEntry) };
+  return { next, alerts: [...page.slice(0, PAGE), ...older].map((row) => toEntry(row, language)) };
 }
 
 /**

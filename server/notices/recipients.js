@@ -7,6 +7,7 @@ import { offsetAt } from '../../src/services/weather/time.js';
 import { unitsOf } from '../../src/services/weather/units.js';
 import { isAmong } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
+import { quotedIn } from '../languages.js';
 import { users } from '../schema/account.js';
 import { notices } from '../schema/notices.js';
 import { places } from '../schema/places.js';
@@ -52,7 +53,9 @@ export async function readRecipients(db, devices, now) {
       return {
         device,
         isPaying,
-        notices: noticesOf(user.id).filter((notice) => !isRefused(notice)),
+        notices: noticesOf(user.id).flatMap((notice) =>
+          isRefused(notice) ? [] : quotedIn(notice, device.language),
+        ),
         refused: noticesOf(user.id).filter(isRefused),
         /** @satisfies {Recipient} */
         recipient: {

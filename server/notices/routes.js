@@ -2,6 +2,7 @@
 /** @import { Devices } from './devices.js' */
 import { z } from 'zod';
 import { deviceSchema } from '../../src/services/contract/push.js';
+import { languageOfCaller } from '../languages.js';
 
 const NO_CONTENT = { 204: z.undefined() };
 
@@ -15,7 +16,7 @@ export function addPushRoutes(api, { devices }) {
     '/device',
     { config: { access: 'session' }, schema: { body: deviceSchema, response: NO_CONTENT } },
     async (request, reply) => {
-      await devices.save(request, request.body);
+      await devices.save(request, { ...request.body, language: languageOfCaller(request) });
       return reply.code(204).send();
     },
   );

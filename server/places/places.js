@@ -23,6 +23,8 @@ const {
   cell: _cell,
   agencies: _agencies,
   areaCodes: _zones,
+  shapesVersion: _shapesVersion,
+  height: _height,
   surveyAt: _surveyAt,
   ...shown
 } = getTableColumns(places);
@@ -125,7 +127,7 @@ export function createPlaces({ db, withUser, clock }, { checkSoon, beforeMove })
     // A name that the user has given stays.
     const names = device.mapName ? { name: device.name, mapName: position.name } : {};
     // The old area codes hold until the new ones are known, so that a short move cannot make a warning vanish.
-    const areaCodes = isSameRegion(device, position) ? {} : { agencies: null, areaCodes: null };
+    const areaCodes = isSameRegion(device, position) ? {} : { agencies: null, areaCodes: null, height: null };
     const columns = columnsOf(position);
     await beforeMove(tx, device, columns.timezone);
     const [place] = await tx

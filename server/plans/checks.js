@@ -28,7 +28,7 @@ export function createPlanChecks(context, { forecasts, warnings }) {
   const { db, clock } = context;
 
   /**
-   * @param {Due[]} batch
+   * @param {(Due & { place: typeof places.$inferSelect })[]} batch
    * @param {number} now
    * @returns {Promise<Result[]>} One whose forecast cannot be had is left out.
    */

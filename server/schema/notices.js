@@ -57,6 +57,8 @@ export const devices = pgTable(
     token: text('token').unique(),
     permission: text('permission', { enum: ['granted', 'denied', 'undetermined'] }).notNull(),
     hour12: boolean('hour12').notNull(),
+    /** The one that an agency is quoted in, if it has sent that. */
+    language: text('language').notNull().default('en'),
     since: milliseconds('since').default(0),
     /** The one record of what this phone has been told. */
     told: jsonb('told').notNull().default([]),

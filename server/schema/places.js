@@ -39,6 +39,10 @@ export const places = pgTable(
     /** The agencies that may warn it, and the codes of their areas that it lies in. Each is null until it is known. */
     agencies: text('agencies').array(),
     areaCodes: text('zones').array(),
+    /** Of the stored shapes that gave those codes, where they do. */
+    shapesVersion: text('shapes_version'),
+    /** The ground's, in metres, where a warning can be for some heights only. */
+    height: doublePrecision('height'),
     /** When to ask for those codes again. It starts in 1970, and goes back to that when the place moves. */
     surveyAt: instant('survey_at').notNull().default(UNSURVEYED),
     position: integer('position').notNull(),

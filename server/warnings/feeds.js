@@ -1,124 +1,194 @@
 /** @import { Cover } from '../../src/services/contract/warnings.js' */
+/** @import { Kept } from '../../src/services/weather/warningFeed.js' */
 /** @import { Context } from '../context.js' */
 /** @import { Agency } from '../providers/warnings/agency.js' */
-/** @import { Kept } from '../../src/services/weather/warningFeed.js' */
+/** @import { Areas } from './areas.js' */
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
-import { and, arrayContains, eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { floorTo, MINUTE } from '../../src/services/weather/time.js';
+import { mergeFeed } from '../../src/services/weather/warningFeed.js';
+import { isAmong } from '../batches.js';
 import { hasAccess } from '../billing/subscriptions.js';
 import { describeError, ProviderError } from '../errors.js';
 import { places } from '../schema/places.js';
 import { warningFeeds } from '../schema/warnings.js';
 import { createMatcher } from './matcher.js';
-import { mergeFeed } from '../../src/services/weather/warningFeed.js';
 
 /** After this long with no read, what is kept may lack new warnings. */
 const LATE_AFTER = 5 * MINUTE;
 
 const HEALTHY = { failingSince: null, failure: null };
 
-/** @typedef {ReturnType<typeof createFeed>} Feed */
-
 /**
- * One agency's warnings, which one process reads for all.
- * @param {Context} context
+ * With the source in the key, a data folder that held sample warnings never serves them in place of live ones.
  * @param {Agency} agency
  */
-export function createFeed({ db, clock, log }, agency) {
-  // With the source in the key, a data folder that held sample warnings never serves them in place of live ones.
-  const id = `${agency.id} ${agency.source}`;
-  const isOwn = eq(warningFeeds.id, id);
+const keyOf = ({ id, source }) => `${id} ${source}`;
 
-  /** @returns {Promise<Kept[]>} */
-  async function readKept() {
-    const [row] = await db.select({ gzip: warningFeeds.gzip }).from(warningFeeds).where(isOwn);
+/** @typedef {{ added: Kept[], removed: Kept[] }} Changes A message that has changed is among both. */
+
+/**
+ * @param {Kept[]} before
+ * @param {Kept[]} after
+ * @returns {Changes}
+ */
+function changesBetween(before, after) {
+  const markOf = (/** @type {Kept} */ { id, sentAt, cancelledIn, content }) =>
+    String([id, sentAt, cancelledIn.length, content.name, content.end]);
+  /** @type {(some: Kept[], others: Kept[]) => Kept[]} */
+  function onlyIn(some, others) {
+    const marks = new Set(others.map(markOf));
+    return some.filter((message) => !marks.has(markOf(message)));
+  }
+  return { added: onlyIn(after, before), removed: onlyIn(before, after) };
+}
+
+/**
+ * The agencies' warnings, each of which one process reads for all.
+ * @param {Context} context
+ * @param {Agency[]} agencies
+ * @param {Areas} areas
+ */
+export function createFeeds({ db, clock, log }, agencies, areas) {
+  /** @param {Agency} agency */
+  const isOf = (agency) => eq(warningFeeds.id, keyOf(agency));
+
+  /**
+   * @param {Agency} agency
+   * @returns {Promise<Kept[]>}
+   */
+  async function readKept(agency) {
+    const [row] = await db.select({ gzip: warningFeeds.gzip }).from(warningFeeds).where(isOf(agency));
     return row?.gzip ? JSON.parse(String(await promisify(gunzip)(row.gzip))) : [];
   }
 
-  /** By the version of what is kept. */
-  const matchers = new LRUCache({
-    max: 1,
-    ignoreFetchAbort: true,
-    fetchMethod: async () => createMatcher(agency, await readKept()),
-  });
+  /** For each agency, by the version of what is kept. */
+  const matchers = agencies.map(
+    (agency) =>
+      new LRUCache({
+        max: 1,
+        ignoreFetchAbort: true,
+        fetchMethod: async (version) => createMatcher(agency, version ? await readKept(agency) : []),
+      }),
+  );
 
-  async function readState() {
+  async function readStates() {
     const { gzip: _messages, ...columns } = getTableColumns(warningFeeds);
-    return (await db.select(columns).from(warningFeeds).where(isOwn)).at(0);
-  }
-
-  /** Takes this minute's read, if a subscriber has a place that needs it and no other process has taken it. */
-  async function claim() {
-    const now = clock();
-    const state = await readState();
-    if (state && state.dueAt.getTime() > now) return false;
-    const isWanted = and(arrayContains(places.agencies, [agency.id]), hasAccess(places.userId, now));
-    if ((await db.select({ id: places.id }).from(places).where(isWanted).limit(1)).length === 0) {
-      // A feed that nobody needs is not late.
-      if (state?.readAt || state?.failure)
-        await db
-          .update(warningFeeds)
-          .set({ readAt: null, ...HEALTHY })
-          .where(isOwn);
-      return false;
-    }
-    const dueAt = new Date(floorTo(now, MINUTE) + MINUTE);
-    const claimed = await db
-      .insert(warningFeeds)
-      .values({ id, dueAt })
-      .onConflictDoUpdate({
-        target: warningFeeds.id,
-        set: { dueAt },
-        setWhere: lte(warningFeeds.dueAt, new Date(now)),
-      })
-      .returning({ id: warningFeeds.id });
-    return claimed.length > 0;
-  }
-
-  async function read() {
-    const { messages, malformed } = await agency.readFeed();
-    if (malformed) log.warn({ agency: agency.id, malformed }, 'warnings not understood');
-    // Then it is the feed's form that has changed, and reading it as empty would be an all-clear.
-    if (malformed > 1 && messages.length === 0) throw new ProviderError(agency.id, 'no entry could be read');
-    const text = JSON.stringify(mergeFeed(await readKept(), messages, clock()));
-    const version = createHash('sha256').update(text).digest('base64url');
-    const kept = !matchers.has(version) && { version, gzip: await promisify(gzip)(text) };
-    await db
-      .update(warningFeeds)
-      .set({ readAt: new Date(clock()), ...HEALTHY, ...kept })
-      .where(isOwn);
+    const rows = agencies.length ? await db.select(columns).from(warningFeeds) : [];
+    return (/** @type {Agency} */ agency) => rows.find(({ id }) => id === keyOf(agency));
   }
 
   return {
-    agency,
+    /**
+     * Takes this minute's read of each feed that a subscriber's place needs, unless another process has taken it.
+     * @param {Agency[]} some
+     */
+    async claim(some) {
+      const now = clock();
+      const stateOf = await readStates();
+      const due = some.filter((agency) => Number(stateOf(agency)?.dueAt ?? 0) <= now);
+      if (due.length === 0) return [];
+      const isCovered = arrayOverlaps(
+        places.agencies,
+        due.map(({ id }) => id),
+      );
+      const rows = await db
+        .selectDistinct({ ids: places.agencies })
+        .from(places)
+        .where(and(isCovered, hasAccess(places.userId, now)));
+      const wanted = due.filter(({ id }) => rows.some(({ ids }) => ids?.includes(id)));
 
-    /** @returns {Promise<boolean>} Whether it was this process's turn, whatever came of it. */
-    async readIfDue() {
-      if (!(await claim())) return false;
-      await read().catch(async (error) => {
+      // A feed that nobody needs is not late.
+      const idle = due.filter(
+        (agency) => !wanted.includes(agency) && (stateOf(agency)?.readAt ?? stateOf(agency)?.failure),
+      );
+      if (idle.length > 0)
+        await db
+          .update(warningFeeds)
+          .set({ readAt: null, shapeless: 0, ...HEALTHY })
+          .where(isAmong(warningFeeds.id, idle.map(keyOf)));
+      if (wanted.length === 0) return [];
+
+      const dueAt = new Date(floorTo(now, MINUTE) + MINUTE);
+      const claimed = await db
+        .insert(warningFeeds)
+        .values(wanted.map((agency) => ({ id: keyOf(agency), dueAt })))
+        .onConflictDoUpdate({
+          target: warningFeeds.id,
+          set: { dueAt },
+          setWhere: lte(warningFeeds.dueAt, new Date(now)),
+        })
+        .returning({ id: warningFeeds.id });
+      return wanted.filter((agency) => claimed.some(({ id }) => id === keyOf(agency)));
+    },
+
+    /**
+     * A read that fails leaves the last good warnings.
+     * @param {Agency} agency
+     * @returns {Promise<Changes>}
+     */
+    async read(agency) {
+      try {
+        const before = await readKept(agency);
+        const { messages, malformed } = await agency.readFeed(before);
+        if (malformed) log.warn({ agency: agency.id, malformed }, 'warnings not understood');
+        // Then it is the feed's form that has changed, and reading it as empty would be an all-clear.
+        if (malformed > 1 && messages.length === 0)
+          throw new ProviderError(agency.id, 'no entry could be read');
+
+        const kept = mergeFeed(before, messages, clock());
+        const standingIn = (/** @type {Kept[]} */ all) =>
+          all.filter(({ isOver, content }) => !isOver && content.end > clock());
+        const standing = standingIn(kept);
+        const coded = agency.shapesOf
+          ? standing.filter(({ shape, isForWater }) => !shape && !isForWater)
+          : [];
+        const shapeless = (
+          await areas.shapeless(coded.flatMap(({ zones }) => (zones.length ? zones : 'none')))
+        ).length;
+        const text = JSON.stringify(kept);
+        const version = createHash('sha256').update(text).digest('base64url');
+        const stored = !matchers[agencies.indexOf(agency)].has(version) && {
+          version,
+          gzip: await promisify(gzip)(text),
+        };
+        await db
+          .update(warningFeeds)
+          .set({ readAt: new Date(clock()), shapeless, ...HEALTHY, ...stored })
+          .where(isOf(agency));
+        return changesBetween(standingIn(before), standing);
+      } catch (error) {
         log.warn(describeError(error), 'warnings not read');
         const failingSince = sql`coalesce(${warningFeeds.failingSince}, ${new Date(clock())})`;
         await db
           .update(warningFeeds)
           .set({ failingSince, failure: describeError(error).cause })
-          .where(isOwn);
-      });
-      return true;
+          .where(isOf(agency));
+        return { added: [], removed: [] };
+      }
     },
 
-    /** What is known now, from the last good feed. */
+    /** What is known of each agency now, from its last good feed. */
     async current() {
-      const { version, readAt, failingSince, failure } = (await readState()) ?? {};
-      const isLate = clock() - Number(readAt ?? failingSince ?? clock()) >= LATE_AFTER;
-      /** @type {Cover['status']} */
-      const status = failure || isLate ? 'failing' : readAt ? 'ok' : 'starting';
-      const trouble = isLate
-        ? `${agency.name} has not been read for 5 minutes (${failure ?? 'not tried'}).`
-        : null;
-      return { agency, status, trouble, matcher: await matchers.forceFetch(version ?? 'none') };
+      const stateOf = await readStates();
+      return Promise.all(
+        agencies.map(async (agency, index) => {
+          const { version, readAt, failingSince, failure, shapeless = 0 } = stateOf(agency) ?? {};
+          const isLate = clock() - Number(readAt ?? failingSince ?? clock()) >= LATE_AFTER;
+          // A warning that cannot be placed may hold for any place in its country.
+          /** @type {Cover['status']} */
+          const status = failure || isLate || shapeless ? 'failing' : readAt ? 'ok' : 'starting';
+          const troubles = [
+            isLate && `${agency.name} has not been read for 5 minutes (${failure ?? 'not tried'}).`,
+            shapeless &&
+              `${agency.name} names ${shapeless} area ${shapeless > 1 ? 'codes' : 'code'} with no shape.`,
+          ].flatMap((sentence) => sentence || []);
+          return { agency, status, troubles, matcher: await matchers[index].forceFetch(version ?? '') };
+        }),
+      );
     },
   };
 }

@@ -1,21 +1,49 @@
-/** @import { Point } from '../../src/services/contract/fields.js' */
 /** @import { Warning } from '../../src/services/contract/warnings.js' */
 /** @import { Agency } from '../providers/warnings/agency.js' */
 /** @import { Kept } from '../../src/services/weather/warningFeed.js' */
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
-import { highest, indexBy } from '../../src/services/weather/outlook/runs.js';
+import { indexBy } from '../../src/services/weather/outlook/runs.js';
 
-/** @typedef {Point & { areaCodes: string[] | null }} Located */
+/** @typedef {Pick<typeof import('../schema/places.js').places.$inferSelect, LocatedBy>} Located */
+/** @typedef {'lat' | 'lon' | 'agencies' | 'areaCodes' | 'elevation' | 'height'} LocatedBy */
 /** @typedef {ReturnType<typeof createMatcher>['all'][number]} Match */
+
+/**
+ * The columns of a place that decide which warnings hold for it.
+ * @template {Record<LocatedBy, unknown>} Table
+ * @param {Table} table
+ * @returns {Pick<Table, LocatedBy>}
+ */
+export const locationIn = ({ lat, lon, agencies, areaCodes, elevation, height }) => ({
+  lat,
+  lon,
+  agencies,
+  areaCodes,
+  elevation,
+  height,
+});
 
 /**
  * @param {number[][]} corners
  * @returns {[west: number, south: number, east: number, north: number]}
  */
-function boxOf(corners) {
+export function boxOf(corners) {
   const [lons, lats] = [0, 1].map((axis) => corners.map((corner) => corner[axis]).sort((a, b) => a - b));
   return [lons[0], lats[0], lons[lons.length - 1], lats[lats.length - 1]];
+}
+
+/**
+ * Where a place's height cannot be found out, it gets the warning, whose text names the heights.
+ * @param {Kept['heights']} heights
+ * @param {Located} place
+ */
+function isAtHeight(heights, { agencies, elevation, height }) {
+  if (!heights) return true;
+  const metres = elevation ?? height;
+  // Its survey is seconds away.
+  if (metres === null) return agencies !== null;
+  return metres >= (heights.from ?? -Infinity) && metres <= (heights.to ?? Infinity);
 }
 
 /**
@@ -26,11 +54,10 @@ function boxOf(corners) {
 export function createMatcher({ name, source }, messages) {
   const all = messages
     .filter(({ isOver }) => !isOver)
-    .map(({ event, series, content, shape, zones, sentAt, cancelledIn }) => ({
+    .map(({ event, series, content, translations, shape, zones, heights, sentAt, cancelledIn }) => ({
       /** @type {Warning} */
-      warning: { ...content, id: event, agency: name, source, hasOutline: shape !== null },
-      box: shape && boxOf(shape.flatMap(([outer]) => outer)),
-      ...{ series, shape, zones, sentAt, cancelledIn },
+      warning: { agency: name, ...content, id: event, issuedAt: sentAt, source, hasOutline: shape !== null },
+      ...{ series, translations, shape, zones, heights, sentAt, cancelledIn },
     }));
   const inZone = indexBy(
     all.flatMap((match) => (match.shape ? [] : match.zones.map((zone) => ({ zone, match })))),
@@ -42,23 +69,33 @@ export function createMatcher({ name, source }, messages) {
   for (const { coordinates } of polygons) boxes?.add(...boxOf(coordinates[0]));
   boxes?.finish();
 
-  /** @param {Located} place */
-  function at({ lat, lon, areaCodes }) {
+  /**
+   * @param {Located} place
+   * @param {number} now
+   */
+  function at(place, now) {
+    const { lat, lon, areaCodes } = place;
     const drawn = (boxes?.search(lon, lat, lon, lat) ?? [])
       .map((index) => polygons[index])
       .filter(({ coordinates }) => booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates }));
-    // Of several messages of one warning, the newest speaks for it. A mere repeat cannot shorten it.
     const found = [...drawn, ...(areaCodes ?? []).flatMap(inZone)]
       .map(({ match }) => match)
-      .filter(({ cancelledIn }) => !areaCodes?.some((zone) => cancelledIn.includes(zone)))
-      .sort((a, b) => b.sentAt - a.sentAt);
+      .filter(
+        ({ cancelledIn, heights }) =>
+          isAtHeight(heights, place) && !areaCodes?.some((zone) => cancelledIn.includes(zone)),
+      );
+    if (found.length < 2) return found;
+
+    // Of several messages of one warning, the newest speaks for it. A mere repeat can neither shorten it nor put it off.
+    const inForce = (/** @type {Warning} */ { start, end }) => Number(start <= now && now < end);
+    found.sort(
+      (a, b) =>
+        Number(!a.series) - Number(!b.series) ||
+        (a.series ? 0 : inForce(b.warning) - inForce(a.warning) || b.warning.end - a.warning.end) ||
+        b.sentAt - a.sentAt,
+    );
     return found.filter(
-      (match) =>
-        match ===
-        highest(
-          found.filter(({ warning }) => warning.id === match.warning.id),
-          ({ series, warning }) => (series ? 0 : warning.end),
-        ),
+      (match, index) => index === found.findIndex(({ warning }) => warning.id === match.warning.id),
     );
   }
   return { all, at };

@@ -159,6 +159,13 @@ describe("Canada's recording", needsRecordings, () => {
       ],
     );
 
+    const [inFrench] = (await ada.call('GET', '/v1/warnings', undefined, { 'accept-language': 'fr-CA' })).body
+      .warnings;
+    assert.deepEqual(
+      [inFrench.text, inFrench.quote],
+      [feature.properties.alert_text_fr, 'Pluie verglaçante en perspective.'],
+    );
+
     standIn.set('eccc', {
       body: { features: [changed({ id: '2_fea1-1271', publication_datetime: '2026-03-05T22:31:00Z' })] },
     });

@@ -4,6 +4,7 @@
 import { revisionQuery } from '../../src/services/contract/forecast.js';
 import { placeParams } from '../../src/services/contract/places.js';
 import { warningsSchema } from '../../src/services/contract/warnings.js';
+import { languageOfCaller } from '../languages.js';
 
 /**
  * @param {Api} api
@@ -11,7 +12,7 @@ import { warningsSchema } from '../../src/services/contract/warnings.js';
  */
 export function addWarningRoutes(api, { places, warnings }) {
   api.get('/warnings', { schema: { response: { 200: warningsSchema } } }, (request) =>
-    warnings.ofUser(request),
+    warnings.ofUser(request.userId, languageOfCaller(request)),
   );
 
   // An outline can have thousands of points, so it is sent only to the map.

@@ -19,11 +19,16 @@ const PLACES = { table: places, due: /** @type {const} */ ('surveyAt'), batch: 5
 /** @typedef {typeof places.$inferSelect} Place */
 
 /**
- * Finds out which agencies cover each place, and which of their areas it lies in.
+ * Finds out which agencies cover each place, which of their areas it lies in, and where it matters, how high.
  * @param {Context} context
- * @param {Agency[]} agencies
+ * @param {object} parts
+ * @param {Agency[]} parts.agencies
+ * @param {import('./areas.js').Areas} parts.areas
+ * @param {(place: Place) => Promise<number>} parts.heightAt
+ * @param {import('../paidCalls.js').CallForJob} parts.callForJob
+ * @param {(placeIds: string[]) => Promise<unknown>} parts.onSurveyed
  */
-export function createSurveys(context, agencies) {
+export function createSurveys(context, { agencies, areas, heightAt, callForJob, onSurveyed }) {
   const { db, clock, log } = context;
   const lookups = new PQueue({ concurrency: LOOKUPS_AT_ONCE });
   const callFor = createJobCalls(context, 'area lookups', context.rateLimits.areaLookups);
@@ -33,6 +38,8 @@ export function createSurveys(context, agencies) {
    * @param {Agency[]} covering
    */
   async function areaCodesOf(place, covering) {
+    const country = covering.find(({ shapesOf }) => shapesOf)?.shapesOf;
+    if (country) return { ...(await areas.codesAt(place, country)), surveyAt: new Date(clock() + HOLDS_FOR) };
     // Everyone who saves a town from Search has the very same point.
     const isTwin = and(eq(places.cell, place.cell), eq(places.lat, place.lat), eq(places.lon, place.lon));
     const [twin] = await db
@@ -50,22 +57,43 @@ export function createSurveys(context, agencies) {
     return { areaCodes, surveyAt: new Date(clock() + HOLDS_FOR) };
   }
 
-  /** @param {Place} place */
-  async function survey(place) {
-    const covering = agencies.filter(({ mayCover }) => mayCover(place));
+  /**
+   * @param {Place} place
+   * @param {Agency[]} covering
+   * @param {number | Error | undefined} height
+   */
+  async function survey(place, covering, height) {
     const found = await areaCodesOf(place, covering).catch((error) => {
       log.warn(describeError(error), 'area codes not found');
       return null;
     });
+    // Without its height it gets every warning of its area, and is soon tried again.
+    const known = height instanceof Error ? { height: null, surveyAt: place.surveyAt } : { height };
     await db
       .update(places)
-      .set({ agencies: covering.map(({ id }) => id), ...found })
+      .set({ agencies: covering.map(({ id }) => id), ...found, ...known })
       .where(and(eq(places.id, place.id), eq(places.revision, place.revision)));
   }
 
-  /** @type {(batch: Place[], priority: number) => Promise<unknown[]>} */
-  const surveyAll = (batch, priority) =>
-    Promise.all(batch.map((place) => lookups.add(() => survey(place), { priority })));
+  /**
+   * @param {Place[]} batch
+   * @param {number} priority
+   */
+  async function surveyAll(batch, priority) {
+    const covering = batch.map((place) => agencies.filter(({ mayCover }) => mayCover(place)));
+    const items = batch.filter(
+      ({ elevation }, index) => elevation === null && covering[index].some(({ shapesOf }) => shapesOf),
+    );
+    const heights = callForJob(({ userId }) => [userId], { items, price: 1, call: heightAt });
+    await Promise.all([
+      heights,
+      ...batch.map(async (place, index) => {
+        const height = items.includes(place) ? (await heights)[items.indexOf(place)] : undefined;
+        await lookups.add(() => survey(place, covering[index], height), { priority });
+      }),
+    ]);
+    await onSurveyed(batch.map(({ id }) => id));
+  }
 
   return {
     /** @param {string} userId */

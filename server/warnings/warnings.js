@@ -1,15 +1,17 @@
 /** @import { Point, Source } from '../../src/services/contract/fields.js' */
 /** @import { Cover, Outline, Warnings as Reply } from '../../src/services/contract/warnings.js' */
 /** @import { Context } from '../context.js' */
-/** @import { Agency } from '../providers/warnings/agency.js' */
+/** @import { AreaFiles } from '../providers/warnings/areaFiles.js' */
 /** @import { Located } from './matcher.js' */
 import { setTimeout as sleep } from 'node:timers/promises';
 import { eq } from 'drizzle-orm';
+import { indexBy } from '../../src/services/weather/outlook/runs.js';
 import { standing } from '../../src/services/weather/warnings.js';
 import { describeError } from '../errors.js';
 import { places } from '../schema/places.js';
 import { zoneAround } from '../zones.js';
-import { createFeed } from './feeds.js';
+import { createAreas } from './areas.js';
+import { createFeeds } from './feeds.js';
 import { createSurveys } from './surveys.js';
 
 /** How long a request waits for a new place's area codes. The phone asks again soon after. */
@@ -21,28 +23,33 @@ const PATIENCE = 1500;
 /**
  * Official warnings. With no agencies, there are none anywhere.
  * @param {Context} context
- * @param {Agency[]} agencies
- * @param {(point: Point) => Source} sourceAt What the forecast at a point is labelled as.
+ * @param {Omit<Parameters<typeof createSurveys>[1], 'areas'> & { areaFiles?: AreaFiles, sourceAt: (point: Point) => Source }} parts
+ *   `sourceAt` says what the forecast at a point is labelled as.
  */
-export function createWarnings(context, agencies, sourceAt) {
+export function createWarnings(context, { agencies, areaFiles, sourceAt, ...forSurveys }) {
   const { db, clock, log } = context;
-  const feeds = agencies.map((agency) => createFeed(context, agency));
-  const surveys = createSurveys(context, agencies);
+  const areas = createAreas(context, areaFiles);
+  const feeds = createFeeds(context, agencies, areas);
+  const surveys = createSurveys(context, { agencies, areas, ...forSurveys });
 
   /** What is in force now, to be asked about any number of places. */
   async function current() {
-    const states = await Promise.all(feeds.map((feed) => feed.current()));
+    const states = await feeds.current();
+    const byId = indexBy(states, ({ agency }) => agency.id);
 
-    /** @param {Located} place */
+    /**
+     * Until a place has been surveyed, any agency's polygon may hold it.
+     * @param {Located} place
+     */
     const matchesAt = (place) =>
-      states.flatMap(({ agency, matcher }) =>
-        agency.source === 'sample' && sourceAt(place) !== 'sample' ? [] : matcher.at(place),
+      (place.agencies?.flatMap(byId) ?? states).flatMap(({ agency, matcher }) =>
+        agency.source === 'sample' && sourceAt(place) !== 'sample' ? [] : matcher.at(place, clock()),
       );
 
     return {
       matchesAt,
-      /** A sentence for each agency that has gone unread. */
-      troubles: states.flatMap(({ trouble }) => trouble ?? []),
+      /** A sentence for each thing that keeps an agency's warnings from their places. */
+      troubles: states.flatMap(({ troubles }) => troubles),
       all: () => states.flatMap(({ matcher }) => matcher.all.filter(({ warning }) => warning.end > clock())),
 
       /** @param {Located} place */
@@ -53,16 +60,19 @@ export function createWarnings(context, agencies, sourceAt) {
         ),
 
       /**
-       * @param {Located & { agencies: string[] | null }} place
+       * @param {Located} place
        * @returns {Cover | null}
        */
       coverOf(place) {
         const state = states.find(
-          ({ agency }) => agency.mayCover(place) && (!agency.areaCodesAt || place.areaCodes?.length !== 0),
+          ({ agency: { mayCover, needsCode } }) =>
+            mayCover(place) &&
+            (needsCode === undefined ||
+              (place.areaCodes?.some((code) => code.startsWith(needsCode)) ?? true)),
         );
         if (!state) return null;
         // Most of such an agency's warnings cannot be matched until the place's area codes are known.
-        const lacksCodes = state.agency.areaCodesAt && place.areaCodes === null;
+        const lacksCodes = state.agency.needsCode !== undefined && place.areaCodes === null;
         return {
           agency: state.agency.name,
           status: lacksCodes ? (place.agencies ? 'failing' : 'starting') : state.status,
@@ -79,37 +89,53 @@ export function createWarnings(context, agencies, sourceAt) {
   async function located(placeId) {
     const [state, rows] = await Promise.all([
       current(),
-      feeds.length ? db.select().from(places).where(eq(places.id, placeId)) : [],
+      agencies.length ? db.select().from(places).where(eq(places.id, placeId)) : [],
     ]);
     return { state, place: rows.at(0) };
   }
 
   return {
+    agencies,
     feeds,
     current,
 
     /** @param {AbortSignal} signal */
-    surveyDue: async (signal) => feeds.length > 0 && surveys.allDue(signal),
+    async surveyDue(signal) {
+      if (agencies.length === 0) return;
+      await areas
+        .load()
+        .catch((error) => log.error(describeError(error), 'METEOALARM_AREAS_FILE or its aliases not loaded'));
+      await areas.recallPlaces();
+      await surveys.allDue(signal);
+    },
 
     /**
-     * @param {{ userId: string }} caller
+     * @param {string} userId
+     * @param {string} language The phone's.
      * @returns {Promise<Reply>}
      */
-    async ofUser(caller) {
-      let own = await placesOf(caller.userId);
-      if (own.some(({ surveyAt }) => surveyAt.getTime() === 0) && feeds.length > 0) {
+    async ofUser(userId, language) {
+      let own = await placesOf(userId);
+      if (own.some(({ surveyAt }) => surveyAt.getTime() === 0) && agencies.length > 0) {
         // What is not done here is left to the worker.
         const surveyed = surveys
-          .ofUser(caller.userId)
+          .ofUser(userId)
           .catch((error) => log.warn(describeError(error), 'places not surveyed'));
         await Promise.race([surveyed, sleep(PATIENCE, undefined, { ref: false })]);
-        own = await placesOf(caller.userId);
+        own = await placesOf(userId);
       }
-      const { at, coverOf } = await current();
+      const { at, matchesAt, coverOf } = await current();
       const found = own.map(at);
       const warnings = [...new Set(found.flat())];
+      const translations = new Map(
+        own.flatMap(matchesAt).map((match) => [match.warning, match.translations]),
+      );
       return {
-        warnings,
+        warnings: warnings.map((warning) => ({
+          ...warning,
+          ...translations.get(warning)?.[language],
+          quote: warning.quotes?.[language] ?? warning.quote,
+        })),
         places: own.map((place, index) => ({
           id: place.id,
           revision: place.revision,

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { constructedReply, during } from '../../e2e/support/forecasts.js';
 import { GALE, THUNDER } from '../../e2e/support/pushes.js';
-import { DENVER, LISBON, needsPostgres } from '../../e2e/support/server.js';
+import { DENVER, LISBON, needsPostgres, TOKYO } from '../../e2e/support/server.js';
 import { boxAround, nwsFeature, startWarningServer } from '../../e2e/support/warnings.js';
 import { fcmError } from '../../sandbox/fcm/errors.js';
 import { HOUR, MINUTE } from '../../src/services/weather/time.js';
@@ -166,10 +166,14 @@ test('a push that is still waiting when its warning is cancelled never leaves', 
 });
 
 test('an agency is asked only while a subscriber has a place in its country, and NWS gets each point once, to 100 m', async (t) => {
-  const { ada, subscriber, pass, standIn, shownTo, feedReads, logs } = await start(t, { places: [LISBON] });
+  const { ada, subscriber, pass, standIn, shownTo, feedReads, logs } = await start(t, { places: [TOKYO] });
   await pass(5 * MINUTE);
   assert.deepEqual(
-    [standIn.calls('nws'), standIn.calls('eccc'), (await shownTo(ada))[0].cover],
+    [
+      standIn.calls('nws'),
+      [...standIn.calls('eccc'), ...standIn.calls('meteoalarm')],
+      (await shownTo(ada))[0].cover,
+    ],
     [[], [], null],
   );
   const exact = { ...DENVER, lat: 39.740123, lon: -104.984987 };

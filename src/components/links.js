@@ -8,6 +8,7 @@ const LINKS = {
   airNow: 'https://www.airnow.gov/',
   nws: 'https://www.weather.gov/',
   eccc: 'https://weather.gc.ca/',
+  meteoAlarm: 'https://www.meteoalarm.org/',
 };
 
 /** @typedef {keyof typeof LINKS} LinkName */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, SourceBanner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { openLink } from '../components/links';
 import { Message } from '../components/Message';
 import { Header, Screen, ScreenScroll } from '../components/Screen';
 import { Item, Section } from '../components/Section';
@@ -15,8 +16,13 @@ import { useWarnings } from '../services/forecast/useWarnings';
 import { selectPlace, usePlaces } from '../services/places/usePlaces';
 import { warningTime } from '../services/weather/alerts/words.js';
 import { capitalised } from '../services/weather/findingWords.js';
+import { formatMoment } from '../services/weather/time.js';
 import { creditOf, rewrapped, standing } from '../services/weather/warnings.js';
 import { useGoBack, useNavigator } from './routes';
+
+/** MeteoAlarm's terms ask for these very words. */
+const DISCLAIMER =
+  'Time delays between this website and the www.meteoalarm.org website are possible. For the most up-to-date awareness information as published by the participating National Meteorological and Hydrological Services, please refer to www.meteoalarm.org.';
 
 /** @param {{ title: string, text: string }} props */
 const Part = ({ title, text }) =>
@@ -82,6 +88,8 @@ export function Warning({ placeId, id }) {
               <Text tone={tone}>{capitalised(warningTime(warning, reader))}</Text>
               <Text variant="caption" tone={tone}>
                 {creditOf(warning)}
+                {warning.issuedAt &&
+                  ` · issued ${formatMoment(warning.issuedAt, reader.now, warning.zone, reader.hour12)}`}
               </Text>
             </View>
             <Part title="What to do" text={warning.instructions} />
@@ -90,6 +98,16 @@ export function Warning({ placeId, id }) {
             <Part title="Area" text={warning.area} />
             {hasRadar && warning.hasOutline && (
               <Button label="Show the area on Radar" onPress={showOnMap} quiet />
+            )}
+            {warning.relay === 'meteoalarm' && (
+              <Section title="Source">
+                <Item
+                  role="link"
+                  label="EUMETNET – MeteoAlarm"
+                  text={DISCLAIMER}
+                  onPress={() => openLink('meteoAlarm')}
+                />
+              </Section>
             )}
           </>
         ) : (

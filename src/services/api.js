@@ -1,6 +1,7 @@
 /** @import { ErrorCode } from './contract/errors.js' */
 import Constants from 'expo-constants';
 import { VERSION_HEADER } from './contract/limits.js';
+import { phoneLanguage } from './device/locale';
 import { queryClient } from './queryClient';
 import { closeSession, useSession, markSession } from './session';
 import { keys } from './storedQueries';
@@ -56,6 +57,8 @@ async function send(method, path, body, token) {
       method,
       headers: {
         accept: 'application/json',
+        // For the agencies' own texts. Left to itself, a phone names the app's language.
+        'accept-language': phoneLanguage(),
         [VERSION_HEADER]: String(Constants.expoConfig?.version),
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),

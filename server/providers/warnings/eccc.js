@@ -11,6 +11,7 @@ import {
   instantSchema,
   nameSchema,
   readFeatures,
+  SEVERITIES,
   shapeSchema,
   textSchema,
 } from './agency.js';
@@ -22,8 +23,6 @@ const MAX_PAGES = 20;
 /** Canada shares time zones with Arizona and the Caribbean, which lie south of this latitude. */
 const SOUTHERNMOST = 41.6;
 
-const SEVERITIES = { yellow: 2, orange: 3, red: 4 };
-
 const featureSchema = z.object({
   geometry: shapeSchema,
   properties: z.object({
@@ -32,6 +31,9 @@ const featureSchema = z.object({
     alert_type: z.enum(['warning', 'watch', 'advisory', 'statement']).catch('statement'),
     alert_name_en: nameSchema,
     alert_text_en: textSchema,
+    alert_name_fr: textSchema.catch(''),
+    alert_text_fr: textSchema.catch(''),
+    feature_name_fr: textSchema.catch(''),
     feature_id: z.string(),
     feature_name_en: textSchema,
     status_en: z.string().nullish(),
@@ -67,6 +69,16 @@ function toMessage({ geometry, properties: alert }) {
     expiresAt: alert.expiration_datetime,
     zones: [alert.feature_id],
     shape: geometry,
+    translations: alert.alert_text_fr
+      ? {
+          fr: {
+            headline: alert.alert_name_fr,
+            text: alert.alert_text_fr,
+            instructions: '',
+            area: alert.feature_name_fr,
+          },
+        }
+      : {},
     content: {
       name:
         colour && !alert.alert_name_en.toLowerCase().includes(colour)

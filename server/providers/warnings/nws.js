@@ -170,6 +170,7 @@ export function createNws({ url, source, userAgent, timeout }, clock) {
     id: PROVIDER,
     name: 'National Weather Service',
     source,
+    needsCode: '',
     mayCover: (point) => countriesNear(point).some((country) => COUNTRIES.includes(country)),
 
     async readFeed() {

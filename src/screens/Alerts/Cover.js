@@ -46,7 +46,7 @@ export function OfficialCover({ places }) {
   /** @param {Place} place */
   function labelOf(place) {
     const cover = knownOf(place)?.cover;
-    if (cover === null) return 'not covered. This app has official warnings only for the US and Canada';
+    if (cover === null) return 'not covered, so this app cannot show its official warnings';
     return cover && cover.status !== 'starting' ? cover.agency : 'not checked yet';
   }
   return (

@@ -79,7 +79,7 @@ const Benefits = ({ standing }) => (
       icon={CloudLightning}
       color={colors.sun}
       title="Storm risk, explained"
-      text={`Alerts for ${MAX_PLACES} places, and official warnings in the US and Canada`}
+      text={`Alerts for ${MAX_PLACES} places, and official warnings in the US, Canada and Europe`}
     />
   </Pitch>
 );

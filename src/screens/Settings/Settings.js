@@ -50,6 +50,7 @@ const CREDITS = [
   ['airNow', 'AirNow', 'Preliminary US air quality, from its reporting agencies'],
   ['nws', 'National Weather Service', 'Official warnings for the US'],
   ['eccc', 'Environment and Climate Change Canada', 'Official warnings for Canada'],
+  ['meteoAlarm', 'EUMETNET – MeteoAlarm', 'Official warnings of Europe’s national weather services'],
   ['licence', 'CC BY 4.0', 'The licence of the forecasts and place names'],
 ];
 

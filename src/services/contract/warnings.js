@@ -16,6 +16,8 @@ export const warningSummarySchema = z.object({
   colour: z.enum(['yellow', 'orange', 'red']).optional(),
   /** The first sentence of its instruction, or else of its text. */
   quote: z.string().optional(),
+  /** The same in the agency's other languages. The server keeps these, and sends a phone only its own. */
+  quotes: z.record(z.string(), z.string()).optional(),
   start: z.number(),
   end: z.number(),
   /** The agency names no end, so `end` is only how long its message holds. */
@@ -23,7 +25,10 @@ export const warningSummarySchema = z.object({
   source: sourceSchema,
 });
 
-const warningSchema = warningSummarySchema.extend({
+const warningSchema = warningSummarySchema.omit({ quotes: true }).extend({
+  issuedAt: z.number().optional(),
+  /** Who has passed it on from the agency, and must be credited too. */
+  relay: z.literal('meteoalarm').optional(),
   headline: z.string(),
   text: z.string(),
   instructions: z.string(),
@@ -51,7 +56,7 @@ export const warningsSchema = z.object({
 });
 
 /** @typedef {z.output<typeof warningSummarySchema>} WarningSummary */
-/** @typedef {z.output<typeof warningSchema>} Warning */
+/** @typedef {z.output<typeof warningSchema> & Pick<WarningSummary, 'quotes'>} Warning */
 /** @typedef {z.output<typeof coverSchema>} Cover */
 /** @typedef {z.output<typeof warningsSchema>} Warnings */
 

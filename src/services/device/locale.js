@@ -5,6 +5,8 @@ import { floorTo, MINUTE } from '../weather/time.js';
 /** Where road speeds are in miles, for a browser, which does not say. */
 const MILE_REGIONS = ['US', 'GB'];
 
+export const phoneLanguage = () => getLocales()[0].languageCode ?? 'en';
+
 export const phoneTimezone = () => getCalendars()[0].timeZone ?? 'UTC';
 
 /**

@@ -16,8 +16,13 @@ import { HOUR, MINUTE } from './time.js';
  * @property {number} expiresAt When the feed drops it, which can be before the hazard ends.
  * @property {string[]} zones The codes of its areas, under the name that feeds are stored with.
  * @property {Shape | null} shape Where there is one, it alone decides.
- * @property {Omit<Warning, 'id' | 'agency' | 'source' | 'hasOutline'>} content
+ * @property {{ from?: number, to?: number }} [heights] In metres, where it holds only above or below one.
+ * @property {boolean} [isForWater] Its areas may lie at sea, where no shape is needed.
+ * @property {Omit<Warning, 'id' | 'agency' | 'source' | 'hasOutline'> & Words} content In English, if it was sent in that.
+ * @property {Record<string, Words>} [translations] By the language.
  */
+
+/** @typedef {Pick<Warning, 'headline' | 'text' | 'instructions' | 'area'> & { agency?: string }} Words */
 
 /** One empty or partial feed must not end a warning, so one that has gone without a word stands this long. */
 export const MISSED_FOR = 10 * MINUTE;
@@ -41,7 +46,8 @@ const repeats = ({ content, zones }, earlier) =>
   earlier.content.name === content.name &&
   earlier.content.start < content.end &&
   content.start < earlier.content.end &&
-  (content.level !== 'warning' || earlier.content.text === content.text) &&
+  // A colour's name, such as "yellow snow and ice warning", stands for several kinds of warning.
+  ((content.level !== 'warning' && !content.colour) || earlier.content.text === content.text) &&
   earlier.zones.some((zone) => zones.includes(zone));
 
 /**
@@ -113,7 +119,11 @@ export function mergeFeed(before, feed, now) {
       const isReplaced = updatesOf(message.event).some(({ replaces }) => replaces.includes(message.id));
       const isOver = message.isOver || isCancelled || isReplaced;
       // Nothing but its name and times is read once it is over.
-      const unread = isOver && { shape: null, content: { ...message.content, text: '', instructions: '' } };
+      const unread = isOver && {
+        shape: null,
+        translations: {},
+        content: { ...message.content, text: '', instructions: '' },
+      };
       return { ...message, cancelledIn, isOver, ...unread };
     });
 }

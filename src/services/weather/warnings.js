@@ -38,7 +38,7 @@ const SAME_HAZARDS = [
   [/tornado|thunderstorm/i, ['thunderstorm', 'hail', 'damaging_wind']],
   [/freezing (rain|drizzle)|ice storm/i, ['freezing_rain']],
   [/\bwind\b(?! chill)|hurricane|typhoon|tropical storm|blizzard/i, ['damaging_wind']],
-  [/flash flood|rainfall/i, ['heavy_rain']],
+  [/flash flood|rainfall|(?<!freezing )\brain\b/i, ['heavy_rain']],
   [/winter storm|blizzard|snow/i, ['heavy_snow']],
   [/\bheat\b/i, ['dangerous_heat']],
   [/\bcold\b|wind chill/i, ['dangerous_cold']],

@@ -21,7 +21,7 @@ const FORECAST_REACH = 16 * DAY;
 /**
  * @typedef {object} Due
  * @property {PlanFields & { id: string, userId: string, version: number, history: History }} plan
- * @property {NoticePlace & { cell: number, areaCodes: string[] | null }} place
+ * @property {NoticePlace & { cell: number }} place
  * @property {Zone} ownZone Its user's.
  * @property {boolean} isPaying
  * @property {PlanWindow[]} coming
