@@ -72,7 +72,7 @@ test('a store build refuses a Firebase config that is missing or a stub', async 
 /** The config plugins write to the project that they run in. */
 function copyOfProject() {
   const copy = scratchFolder();
-  for (const name of ['package.json', 'app.config.js', 'assets'])
+  for (const name of ['package.json', 'app.config.js', 'assets', 'scripts'])
     cpSync(join(root, name), join(copy, name), { recursive: true });
   symlinkSync(join(root, 'node_modules'), join(copy, 'node_modules'));
   return copy;
@@ -197,6 +197,13 @@ test('the Android project has its icons and App Link, and asks only for location
       /updatePeriodMillis="1800000"/,
     );
   }
+  // Only a launcher may read the widgets' pictures, at the address where the library offers them to all.
+  const library = join(root, 'node_modules/react-native-android-widget/android/src/main/AndroidManifest.xml');
+  const [authority] = /android:authorities="[^"]+"/.exec(readFileSync(library, 'utf8'));
+  assert.match(manifest, /RNWidgetImageProvider" tools:node="remove"/);
+  assert.ok(manifest.includes(`<provider android:name=".WidgetImages" ${authority}`));
+  assert.match(manifest, /<queries>[^]*category.HOME[^]*<\/queries>/);
+  assert.match(read('app/src/main/java/com/aiweatherforecast/app/WidgetImages.java'), /if \(!isLauncher/);
   assert.match(manifest, /allowBackup="false"/);
   assert.match(read('app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml'), /<foreground[^]*<monochrome/);
   assert.match(read('gradle.properties'), /^edgeToEdgeEnabled=true/m);

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { querySchema } from '../src/services/contract/questions.js';
 import { outlookOf } from '../src/services/weather/outlook/outlook.js';
 import { presentText } from '../src/services/weather/statements/present.js';
 import { HOUR } from '../src/services/weather/time.js';
 import { SETTINGS } from './support/accounts.js';
-import { constructedReply } from './support/forecasts.js';
+import { areaFilesOf, capAlert, capPolygon, coded } from './support/europe.js';
+import { constructedModels, constructedReply, modelsBeside } from './support/forecasts.js';
 import { homeOf, METRIC } from './support/home.js';
 import { modelReply } from './support/model.js';
 import { RIDE } from './support/plans.js';
@@ -123,6 +125,7 @@ test('no request to any route gives a 500', async (t) => {
       },
       '/v1/reports': { kind: 'briefing', reason: 'wrong', text: 'Dry all day.' },
       '/v1/places/order': { ids: [id] },
+      '/v1/questions': { text: 'Regnet es morgen in Köln?' },
       '/v1/search': { query: 'Portland, ME' },
     }[url] ?? {
       ...DENVER,
@@ -152,9 +155,13 @@ test('no request to any route gives a 500', async (t) => {
         { arbitrary: fc.constant('application/json'), weight: 8 },
         fc.constantFrom('text/plain', 'image/png', ';'),
       ),
+      query: fc.oneof(
+        { arbitrary: fc.constant({}), weight: 3 },
+        fc.record({ forWidget: fc.oneof(fc.constant('true'), fc.string()) }),
+      ),
       token: fc.oneof({ arbitrary: fc.constant(user.token), weight: 12 }, fc.string()),
     });
-    for (const { payload, type, token, ...params } of fc.sample(requests, {
+    for (const { payload, type, token, query, ...params } of fc.sample(requests, {
       seed: 71 + index,
       numRuns: 150,
     })) {
@@ -165,6 +172,7 @@ test('no request to any route gives a 500', async (t) => {
       const response = await app.inject({
         method,
         url: url.replace(/:(\w+)/g, (_, name) => params[name] ?? params.kind),
+        query,
         payload,
         headers,
       });
@@ -219,6 +227,10 @@ test('no reply of any weather provider or the model gives a 500, or a forecast t
     for (const [provider, body] of Object.entries({
       ...valid,
       forecast: constructedReply({ now, days: 3 }),
+      models: constructedModels(
+        modelsBeside(() => ({}), 1),
+        { now, days: 3 },
+      ),
     })) {
       standIn.set(provider, { body: fc.sample(mutationsOf(body), { seed, numRuns: 1 })[0] });
     }
@@ -278,4 +290,54 @@ test('no feed of an agency fails a job or a request, or costs the warning beside
     logs.filter((line) => line.includes('frames')),
     [],
   );
+});
+
+test("no alert of MeteoAlarm, and no reply about a place's height, fails a job or costs the alert beside it", async (t) => {
+  const berlin = { name: 'Berlin', lat: 52.52, lon: 13.41 };
+  const { subscriber, clock, standIn, runJobs, namesFor, logs } = await startWarningServer(t, {
+    rateLimits,
+    areaFiles: areaFilesOf({ DE001: boxAround(berlin) }),
+  });
+  const ada = await subscriber({ places: [berlin] });
+  let added;
+  for (let seed = 0; seed < 150; seed++) {
+    const now = clock.advance(5 * 60_000);
+    const mutated = (valid) => JSON.parse(fc.sample(mutationsOf(valid), { seed, numRuns: 1 })[0]);
+    const area = coded('DE001', { polygon: [capPolygon(boxAround(berlin))], altitude: 0, ceiling: 9000 });
+    const fog = { now, type: '4; Fog', areas: [area], hours: 0.05 };
+    const warnings = [
+      capAlert({ now, areas: [coded('DE001')], hours: 0.05 }),
+      mutated(capAlert({ ...fog, updates: capAlert(fog) })),
+    ];
+    standIn.set('meteoalarm', { body: { warnings } });
+    standIn.set('heights', { body: JSON.stringify(mutated({ elevation: 35 })) });
+    if (added) await ada.call('DELETE', `/v1/places/${added.id}`);
+    added = await ada.addPlace({ ...berlin, lat: berlin.lat + 0.02 + seed / 1000 });
+    await runJobs();
+    for (const names of await namesFor(ada)) assert.match(names, /orange wind warning/, `seed ${seed}`);
+  }
+  assert.ok(standIn.calls('heights').length > 10);
+  assert.deepEqual(
+    logs.filter((line) => /frames|52\.5|Berlin/.test(line)),
+    [],
+  );
+});
+
+test('no reading of a question by the model gives a 500, or a query that the phone cannot read', async (t) => {
+  const { standIn, signIn, clock, logs } = await startServer(t, {
+    rateLimits,
+    gemini: true,
+  });
+  const user = await signIn();
+  const valid = { topic: 'rain', form: 'whether', places: ['Köln'], whens: [{ days: 1 }] };
+  let accepted = 0;
+  for (const reading of fc.sample(mutationsOf(valid), { seed: 5, numRuns: 180 })) {
+    clock.advance(60_000);
+    standIn.set('gemini', { body: modelReply(reading) });
+    const { status, body } = await user.call('POST', '/v1/questions', { text: 'Regnet es morgen in Köln?' });
+    assert.equal(status, 200, reading);
+    if (body.query && querySchema.parse(body.query)) accepted++;
+  }
+  assert.ok(accepted > 0);
+  assert.doesNotMatch(logs.join(), /frames|Regnet|Köln/);
 });

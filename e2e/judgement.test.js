@@ -1,6 +1,6 @@
 // What must hold of any judgement, whatever the limits are. Each property is tried on seeded weather in several zones.
 import assert from 'node:assert/strict';
-import { test } from 'node:test';
+import { describe, test } from 'node:test';
 import { findingsAhead } from '../src/services/weather/outlook/findings.js';
 import { outlookOf } from '../src/services/weather/outlook/outlook.js';
 import { judge } from '../src/services/weather/plans/judge.js';
@@ -61,35 +61,37 @@ const WORSE = {
 };
 const RANKS = { good: 0, mixed: 1, unknown: 1, poor: 2 };
 
-test('no verdict gets better when one input gets worse', () => {
-  let worsened = 0;
-  eachForecast(FORECASTS, ({ reply, snapshot, outlook, now, aqi, random }) => {
-    const plan = randomPlan(random, outlook, 48);
-    const name = random.pick([...Object.keys(WORSE), 'aqi']);
-    const column = reply.hourly[name]?.map((value) => (random() < 0.6 ? WORSE[name](value) : value));
-    const worse = column
-      ? { ...snapshotOf({ ...reply, hourly: { ...reply.hourly, [name]: column } }, now), air: snapshot.air }
-      : { ...snapshot, air: { aqi: aqi + 60 } };
-    const [before, after] = [outlook, outlookOf(worse, now)].map((each) => judge(each, plan).verdict.level);
-    assert.ok(RANKS[after] >= RANKS[before], `more ${name} makes a ${before} ${plan.activity} ${after}`);
-    worsened += Number(RANKS[after] > RANKS[before]);
+describe('judgement, over seeded forecasts', { concurrency: true }, () => {
+  test('no verdict gets better when one input gets worse', async () => {
+    let worsened = 0;
+    await eachForecast(FORECASTS, ({ reply, snapshot, outlook, now, aqi, random }) => {
+      const plan = randomPlan(random, outlook, 48);
+      const name = random.pick([...Object.keys(WORSE), 'aqi']);
+      const column = reply.hourly[name]?.map((value) => (random() < 0.6 ? WORSE[name](value) : value));
+      const worse = column
+        ? { ...snapshotOf({ ...reply, hourly: { ...reply.hourly, [name]: column } }, now), air: snapshot.air }
+        : { ...snapshot, air: { aqi: aqi + 60 } };
+      const [before, after] = [outlook, outlookOf(worse, now)].map((each) => judge(each, plan).verdict.level);
+      assert.ok(RANKS[after] >= RANKS[before], `more ${name} makes a ${before} ${plan.activity} ${after}`);
+      worsened += Number(RANKS[after] > RANKS[before]);
+    });
+    assert.ok(worsened > FORECASTS / 50);
   });
-  assert.ok(worsened > FORECASTS / 50);
-});
 
-test('as the clock moves on with the same forecast, no start moves further away', () => {
-  eachForecast(FORECASTS / 2, ({ snapshot, outlook, now, random }) => {
-    const later = outlookOf(snapshot, now + Math.ceil(random.between(0, 180)) * MINUTE);
-    for (const kind of ['wet', 'thunder', 'gale', 'heat', 'cold']) {
-      const coming = findingsAhead(outlook)(kind).spells.find(
-        ({ start, isPossible }) => !isPossible && start > later.now,
-      );
-      if (!coming || coming.start > now + 24 * HOUR) continue;
-      const { spells } = findingsAhead(later)(kind);
-      assert.ok(
-        spells.some(({ start, end }) => start <= coming.start && end > coming.start),
-        `${kind} at ${new Date(coming.start).toISOString()} is gone at ${new Date(later.now).toISOString()}: ${rainLine(later, false).headline}`,
-      );
-    }
+  test('as the clock moves on with the same forecast, no start moves further away', async () => {
+    await eachForecast(FORECASTS / 2, ({ snapshot, outlook, now, random }) => {
+      const later = outlookOf(snapshot, now + Math.ceil(random.between(0, 180)) * MINUTE);
+      for (const kind of ['wet', 'thunder', 'gale', 'heat', 'cold']) {
+        const coming = findingsAhead(outlook)(kind).spells.find(
+          ({ start, isPossible }) => !isPossible && start > later.now,
+        );
+        if (!coming || coming.start > now + 24 * HOUR) continue;
+        const { spells } = findingsAhead(later)(kind);
+        assert.ok(
+          spells.some(({ start, end }) => start <= coming.start && end > coming.start),
+          `${kind} at ${new Date(coming.start).toISOString()} is gone at ${new Date(later.now).toISOString()}: ${rainLine(later, false).headline}`,
+        );
+      }
+    });
   });
 });

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import axe from 'axe-core';
@@ -12,6 +11,9 @@ import { constructedReply } from './support/forecasts.js';
 import { needsChromium } from './support/programs.js';
 import { DENVER, TOKYO } from './support/server.js';
 import { boxAround, nwsFeature } from './support/warnings.js';
+
+const SMALL = { width: 320, height: 568 };
+const USUAL = { width: 390, height: 844 };
 
 const LONG_NAME = {
   name: 'Llanfairpwllgwyngyll-gogerychwyrndrobwll',
@@ -52,17 +54,18 @@ function findLayoutFaults() {
   return faults;
 }
 
+async function findAccessFaults(page) {
+  if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => globalThis.axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
 describe('every screen and state fits and is accessible', needsChromium, () => {
-  for (const [width, height, percent] of [
-    [390, 844, 100],
-    [320, 568, 100],
-    [390, 844, 200],
-    [320, 568, 200],
-    // The largest of iOS's accessibility sizes.
-    [390, 844, 357],
-    [320, 568, 357],
-  ]) {
-    test(`at ${width}×${height} with ${percent}% text`, async (t) => {
+  // 357% is the largest of iOS's accessibility sizes.
+  for (const percent of [100, 200, 357]) {
+    test(`on a small and a usual phone, with ${percent}% text`, async (t) => {
       const site = await startSite(t, {
         now: '2027-01-05T14:00Z',
         gemini: true,
@@ -84,7 +87,7 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
           });
         });
       const phone = await openPhone(t, site, {
-        viewport: { width, height },
+        viewport: SMALL,
         permissions: [],
         locale: 'en-US',
         before,
@@ -93,22 +96,19 @@ describe('every screen and state fits and is accessible', needsChromium, () => {
 
       async function inspect(state, text) {
         await phone.see(text);
-        await phone.page.waitForTimeout(400);
-        await phone.page.evaluate(axe.source);
-        const { violations } = await phone.page.evaluate(() =>
-          globalThis.axe.run({ resultTypes: ['violations'] }),
-        );
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        const found = [
-          ...serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          ...(await phone.page.evaluate(findLayoutFaults)),
-        ];
-        faults.push(...found.map((fault) => `${state}: ${fault}`));
-        if (!process.env.SCREENSHOTS) return;
-        mkdirSync(process.env.SCREENSHOTS, { recursive: true });
-        await phone.page.screenshot({
-          path: join(process.env.SCREENSHOTS, `${width}-${percent}-${state}.png`),
-        });
+        // The small phone comes last, so that the taps are made on it.
+        for (const size of [USUAL, SMALL]) {
+          await phone.page.setViewportSize(size);
+          await phone.settled();
+          const found = await phone.page.evaluate(findLayoutFaults);
+          // Roles, names and contrast are the same at every size.
+          if (size === USUAL && percent === 100) found.push(...(await findAccessFaults(phone.page)));
+          faults.push(...found.map((fault) => `${state} at ${size.width}: ${fault}`));
+          if (!process.env.SCREENSHOTS) continue;
+          await phone.page.screenshot({
+            path: join(process.env.SCREENSHOTS, `${size.width}-${percent}-${state}.png`),
+          });
+        }
       }
       const scrollTo = (locator) => locator.evaluate((element) => element.scrollIntoView());
 

@@ -60,9 +60,9 @@ function compare({ weather: { story, figures }, plan: shown }, outlook, plan) {
   };
 }
 
-test('each entry agrees with Home when it begins, and until the next takes over', () => {
+test('each entry agrees with Home when it begins, and until the next takes over', async () => {
   const seen = new Set();
-  eachForecast(FORECASTS / 15, ({ snapshot, now: fetched, plan, warning, random, oracle }) => {
+  await eachForecast(FORECASTS / 15, ({ snapshot, now: fetched, plan, warning, random, oracle }) => {
     const now = floorTo(fetched, MINUTE);
     const from = Math.round(random.between(0, 50));
     const series = random() < 0.3 ? seriesOf(from, from + 25, { time: now - 5 * MINUTE }) : null;

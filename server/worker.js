@@ -1,5 +1,6 @@
 /** @import { Job } from './jobs.js' */
 /** @import { Services } from './services.js' */
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { PgBoss } from 'pg-boss';
 import { MINUTE } from '../src/services/weather/time.js';
@@ -68,6 +69,8 @@ export async function startWorker(services, jobs = JOBS) {
   await boss.start();
 
   const stopping = new AbortController();
+  // Each lane of each job listens while it rests.
+  setMaxListeners(0, stopping.signal);
   /** @type {Set<AbortController>} */
   const runs = new Set();
   const recorded = new Map();

@@ -10,6 +10,18 @@ export { eventually } from './eventually.js';
 const anySpace = (text) =>
   text instanceof RegExp ? new RegExp(text.source.replaceAll(' ', '\\s'), text.flags) : text;
 
+/** Runs in the page: ends once it has not changed for three frames. */
+async function stopsChanging() {
+  let stillFor = 0;
+  const observer = new MutationObserver(() => (stillFor = 0));
+  observer.observe(document, { subtree: true, childList: true, attributes: true, characterData: true });
+  while (stillFor++ < 3) await new Promise(requestAnimationFrame);
+  observer.disconnect();
+}
+
+/** A test's page is gone before optimized code would pay off. */
+const NO_OPTIMIZER = '--js-flags=--max-optimized-bytecode-size=0';
+
 let browser;
 after(async () => (await browser)?.close());
 
@@ -19,7 +31,7 @@ after(async () => (await browser)?.close());
  */
 export async function openPhone(t, site, { user, before, phone, ...device } = {}) {
   const context = await (
-    await (browser ??= launchChromium())
+    await (browser ??= launchChromium(NO_OPTIMIZER))
   ).newContext({ ...PHONE, storageState: user && signedInState(site, user), ...device });
   context.setDefaultTimeout(15_000);
   const page = await context.newPage();
@@ -75,6 +87,7 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
     see: (text) => withText(text).first().waitFor(),
     gone: (text) => withText(text).first().waitFor({ state: 'detached' }),
     shows: async (text) => (await withText(text).count()) > 0,
+    settled: () => page.evaluate(stopsChanging),
     tap,
     type: (text) => page.getByRole('textbox').and(page.locator(':not([type=time])')).fill(text),
     textOf: async (testId) => (await page.getByTestId(testId).innerText()).replaceAll('\u00a0', ' '),

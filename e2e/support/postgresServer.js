@@ -1,8 +1,10 @@
 // A process on PostgreSQL with the stand-ins, to be killed or measured from outside.
 // Arguments: the database's URL, and a folder for the Apple stand-in.
 // WEATHER, PUSH, RADAR, GEMINI and WARNINGS hold providers' settings as JSON. ONLY is `http` or `jobs`.
+// APPLE holds the settings of a stand-in that runs elsewhere, from `v8.serialize` in base64.
 // CLOCK_FILE holds the clock's offset, and is read again on SIGUSR2.
 import { readFileSync } from 'node:fs';
+import { deserialize } from 'node:v8';
 import { pino } from 'pino';
 import { startApple } from '../../sandbox/apple/index.js';
 import { startProviders } from '../../sandbox/providers.js';
@@ -20,6 +22,7 @@ const {
   GEMINI = 'null',
   RADAR = 'null',
   WARNINGS = 'null',
+  APPLE,
   ONLY,
   CLOCK_FILE,
 } = env;
@@ -38,7 +41,7 @@ const { pushedBriefings, ...ofUsers } = RATE_LIMITS;
 const services = createServices({
   database,
   clock,
-  apple: apple.settings,
+  apple: APPLE ? deserialize(Buffer.from(APPLE, 'base64')) : apple.settings,
   weather: { ...providers.weather, ...JSON.parse(WEATHER) },
   gemini: JSON.parse(GEMINI),
   radar: JSON.parse(RADAR),

@@ -5,10 +5,10 @@ import { serveWebApp } from '../../sandbox/web.js';
 import { chromium } from './programs.js';
 import { startServer } from './server.js';
 
-export const launchChromium = () =>
+export const launchChromium = (...more) =>
   playwright.launch({
     executablePath: chromium,
-    args: ['--disable-background-networking', '--disable-component-update', '--disable-quic'],
+    args: ['--disable-background-networking', '--disable-component-update', '--disable-quic', ...more],
   });
 
 export const PHONE = {

@@ -73,6 +73,7 @@ test('deletion leaves nothing of the user in any table, and all of everyone else
     'job_runs',
     'watches',
     'radar_files',
+    'warning_areas',
     'warning_feeds',
   ];
   const personal = (tables) => Object.entries(tables).filter(([table]) => !NAMELESS.includes(table));

@@ -105,8 +105,8 @@ test('snow on radar is snow, unless the forecast says otherwise or it is too war
   assert.match(read(snow).rain, /^Rain starts/);
 });
 
-test('with any radar on any forecast, the timeline is whole and the parts of Home agree', () => {
-  eachForecast(600, ({ snapshot, now, random }) => {
+test('with any radar on any forecast, the timeline is whole and the parts of Home agree', async () => {
+  await eachForecast(600, ({ snapshot, now, random }) => {
     const [age, from, length] = [20, 70, 50].map((most) => Math.floor(random() * most));
     const series = seriesOf(from - 15, from - 15 + (random() < 0.3 ? 0 : length), {
       time: now - age * MINUTE,
