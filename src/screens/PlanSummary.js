@@ -9,9 +9,14 @@ import { lookOfWindow } from '../services/weather/looks.js';
 import { titleOf } from '../services/weather/plans/activities.js';
 import { describeNearLimit } from '../services/weather/plans/nearLimit.js';
 import { isSameTurn } from '../services/weather/plans/windows.js';
-import { formatPlanWindow, formatWeekdays, reasonOf } from '../services/weather/plans/words.js';
+import {
+  formatPlanWindow,
+  formatWeekdays,
+  reasonOf,
+  VERDICT_NAMES,
+} from '../services/weather/plans/words.js';
 import { localTimeMark } from '../services/weather/spanWords.js';
-import { formatMoment } from '../services/weather/time.js';
+import { formatClock, formatMoment } from '../services/weather/time.js';
 
 /**
  * A plan with its verdict and the reason, as Home, Plans and the form all show it.
@@ -20,11 +25,13 @@ import { formatMoment } from '../services/weather/time.js';
 export function PlanSummary({
   plan,
   place,
-  window,
+  window: planned,
   verdict: { judged, view, reader, oldSince, hasFailed },
   isDraft = false,
 }) {
   const { now, zone, hour12 } = reader;
+  // The forecast can know the place's zone better than the plan yet does.
+  const window = judged?.window ?? planned;
   const mark = localTimeMark(zone, { now, ownOffset: usePhoneOffset() });
   const isMoved = plan.moves.some((move) => isSameTurn(move, window));
   const caption = [
@@ -59,6 +66,12 @@ export function PlanSummary({
         level={level}
       />
       {!plan.isPaused && <Text variant="small">{judged ? reasonOf(judged.verdict, reader) : waiting}</Text>}
+      {judged?.wayBack && !plan.isPaused && (
+        <Text variant="small" tone="sun" testID="way back">
+          The way back at {formatClock(judged.wayBack.window.start, zone, hour12)} is{' '}
+          {VERDICT_NAMES[judged.wayBack.verdict.level]}. {reasonOf(judged.wayBack.verdict, reader)}
+        </Text>
+      )}
       {remarks.length > 0 && (
         <Text variant="caption" tone="muted" testID="remarks">
           {remarks.join(' ')}

@@ -63,7 +63,7 @@ export function lookOf(alert, reader) {
     };
     const detail = isOver
       ? (outcome && ending[outcome]) || `It held ${time}.`
-      : `${capitalised(time)}. Read the full text ›`;
+      : `${capitalised(time)}. Read the full text\u00a0›`;
     return {
       Icon: TriangleAlert,
       color: warningTint(warning).mark,

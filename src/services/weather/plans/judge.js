@@ -9,9 +9,10 @@ import { findingsOf } from '../outlook/findings.js';
 import { lowest } from '../outlook/runs.js';
 import { nightsBetween } from '../outlook/sun.js';
 import { addDays, floorTo, HOUR, localDate, SLOT } from '../time.js';
+import { isAbout } from '../warnings.js';
 import { limitsOf } from './ownLimits.js';
 import { isEarlyOutlook, verdictOf } from './verdict.js';
-import { comingWindows, instantsOf, nextWindow, slotOf } from './windows.js';
+import { comingWindows, instantsOf, slotOf } from './windows.js';
 
 /** How far a better time may lie from the planned one on the same day. */
 const MOVE_AT_MOST = 3 * HOUR;
@@ -60,7 +61,9 @@ export const isByDaylight = (outlook, { start, end }) =>
  */
 export function isClearOfThunder(outlook, { start, end }) {
   const around = { start: Math.max(outlook.now, start - CLEAR_OF_THUNDER), end: end + CLEAR_OF_THUNDER };
-  return !findingsOf(outlook, around)('thunder').worst;
+  const found = findingsOf(outlook, around);
+  const isWarned = found('warning').spells.some(({ warning }) => warning && isAbout(warning, 'thunderstorm'));
+  return !found('thunder').worst && !isWarned;
 }
 
 /**
@@ -108,15 +111,14 @@ function betterTime(outlook, plan, window, planned) {
   return lowest(better, ({ weight }) => weight)?.time ?? null;
 }
 
-/** @typedef {NonNullable<ReturnType<typeof judge>>} Judged */
+/** @typedef {ReturnType<typeof judgeWindow>} Judged */
 
 /**
  * @param {Outlook} outlook
  * @param {Schedule & Terms} plan
+ * @param {PlanWindow} window
  */
-export function judge(outlook, plan) {
-  const window = nextWindow(plan, outlook.zone, outlook.now);
-  if (!window) return null;
+function judgeWindow(outlook, plan, window) {
   const verdict = verdictOf(outlook, plan, window);
   // That far ahead, the forecast cannot tell one afternoon from the next.
   const isEarly = isEarlyOutlook(window, outlook.now);
@@ -132,6 +134,20 @@ export function judge(outlook, plan) {
     isEarly,
     keepsItsDay: Boolean(plan.back),
   };
+}
+
+/**
+ * The next window. Whoever sets out needs to know of trouble on the way back too, which is `wayBack`.
+ * @param {Outlook} outlook
+ * @param {Schedule & Terms} plan
+ * @returns {(Judged & { wayBack?: Judged }) | null}
+ */
+export function judge(outlook, plan) {
+  const [window, ...later] = comingWindows(plan, outlook.zone, outlook.now);
+  if (!window) return null;
+  const returning = later.find(({ instead, isBack }) => isBack && instead === window.instead);
+  const wayBack = returning && judgeWindow(outlook, plan, returning);
+  return { ...judgeWindow(outlook, plan, window), ...(wayBack?.needsBetter && { wayBack }) };
 }
 
 /**

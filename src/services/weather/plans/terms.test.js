@@ -9,10 +9,11 @@ import {
   temperatures,
   wet,
 } from '../../../../e2e/support/forecasts.js';
-import { IMPERIAL, METRIC } from '../../../../e2e/support/home.js';
-import { RIDE } from '../../../../e2e/support/plans.js';
+import { IMPERIAL, METRIC, ownText } from '../../../../e2e/support/home.js';
+import { RIDE, warningOf } from '../../../../e2e/support/plans.js';
 import { ACTIVITY_LIMITS, LIMIT_RANGES } from '../limits.js';
 import { readerOf } from '../reader.js';
+import { offerOf } from '../statements/offer.js';
 import { zoneOfOffset } from '../time.js';
 import { judge, weekOfPlan } from './judge.js';
 import { LIMIT_KINDS, limitsProblem, stepped } from './ownLimits.js';
@@ -161,4 +162,21 @@ test('in any units, every step of a limit shows another figure and can be saved'
   }
   assert.match(limitsProblem({ gust: [50, 120] }), /^Gusts: a limit lies between 10 and 90/);
   assert.match(limitsProblem({ cold: [0, 5] }), /Poor cannot come before Mixed/);
+});
+
+test('a briefing does not call a round trip good when its way back is not', () => {
+  const briefing = (hourly) =>
+    ownText(offerOf('briefing', constructedOutlook({ now, hourly }), { plans: [COMMUTE] }));
+  assert.match(briefing(), /Your 08:00 ride looks good/);
+  assert.match(briefing(during(13, 21, wet(2))), /Rain will catch your 17:00 ride/);
+});
+
+test('no better time lies under an official warning of thunderstorms, however mild', () => {
+  const outlook = constructedOutlook({ now, hourly: during(16, 19, wet(3)) });
+  const betterUnder = (name) => {
+    const warnings = [warningOf(now, '2027-01-09', { name, level: 'advisory', severity: 2 })];
+    return judge({ ...outlook, warnings }, { ...RIDE, from: '17:00', to: '18:00' }).better;
+  };
+  assert.equal(betterUnder('yellow wind warning').level, 'mixed');
+  assert.equal(betterUnder('yellow thunderstorm warning'), null);
 });

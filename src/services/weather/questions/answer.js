@@ -16,7 +16,7 @@ import { formatPlanWindow, reasonOf, VERDICT_NAMES } from '../plans/words.js';
 import { readerOf } from '../reader.js';
 import { DAY, formatDate } from '../time.js';
 import { formatPercent, rainUnitOf, pressureUnitOf } from '../units.js';
-import { describeWarning, warningsDuring } from '../warnings.js';
+import { describeWarning, isDangerToLife, warningsDuring } from '../warnings.js';
 import { answerPast, answerWhen } from './changes.js';
 import { answerGoingOut, verdictsIn } from './goingOut.js';
 import { answerTopic, answerWhich, spanLeft } from './overParts.js';
@@ -190,6 +190,9 @@ function answerAhead(query, subjects, asker) {
   /** @returns {Answer} */
   function ofItsKind() {
     if (query.topic === 'warning' || query.topic === 'cyclone') {
+      const danger = warningsDuring(outlook.warnings, span.start, span.end).find(isDangerToLife);
+      if (danger && query.topic === 'cyclone')
+        return { text: `There is an official ${danger.name}. Follow its instructions.` };
       const own =
         query.topic === 'cyclone' ? 'The app does not forecast tornadoes, hurricanes or floods itself. ' : '';
       const covers = [...new Set(subjects.map(({ cover }) => cover))];

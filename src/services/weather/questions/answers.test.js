@@ -157,7 +157,11 @@ test('an official warning is shown whatever was asked, and is never denied', () 
   ]);
   assert.equal(
     said('any thunder today', { hourly: () => ({}), warnings }),
-    'maybe: No thunder is forecast, by our own forecast.',
+    'maybe: No thunder is forecast, but there is an official warning.',
+  );
+  assert.equal(
+    said('is a tornado coming', { warnings }),
+    'There is an official Tornado Warning. Follow its instructions.',
   );
   assert.deepEqual(
     ['any warnings', 'any flood warnings'].map((text) => answer(text, { warnings }).so),
@@ -177,4 +181,13 @@ test('the suggestions fit the weather, and each is read for sure', () => {
     ['When does the snow stop?', 'When are the thunderstorms?', 'Best time for a walk today?'],
   );
   for (const text of all.flat()) assert.doesNotMatch(said(text), /could not read/);
+});
+
+test('a bitter cold that is still to come ends when it does, though no day is milder than today', () => {
+  const until = (hour) => ({ hourly: temperatures({ 15: -4, 30: -28, [hour]: -28, [hour + 10]: -8 }) });
+  assert.equal(
+    said('when does this cold end', until(80)),
+    'There is bitter cold until about 13:00 on Friday.',
+  );
+  assert.equal(said('when does this cold end', until(300)), 'There is bitter cold through the next 7 days.');
 });

@@ -17,7 +17,7 @@ import { hoursBetween } from '../outlook/hours.js';
 import { spanOf } from '../outlook/span.js';
 import { joined } from '../outlook/spells.js';
 import { formatSpan } from '../spanWords.js';
-import { formatMoment, HOUR, spokenTime } from '../time.js';
+import { DAY, formatMoment, HOUR, spokenTime } from '../time.js';
 import {
   compassPoint,
   formatPercent,
@@ -154,6 +154,17 @@ export function answerWhen(asked, parts) {
     topic
   ];
   const isEnd = form === 'stops' && !topic.endsWith('er');
+  const extreme = sign && isEnd && findingsOf(outlook, span)(sign > 0 ? 'heat' : 'cold').spells;
+  // A spell that is still to come ends on a day that may be no milder than today.
+  if (extreme && extreme.length > 0) {
+    const { end } = extreme[extreme.length - 1];
+    const name = sign > 0 ? 'great heat' : 'bitter cold';
+    const until =
+      end > span.end - DAY
+        ? `through the next ${WEEK} days`
+        : `until about ${spokenTime(end, now, zone, reader.hour12)}`;
+    return { text: `There is ${name} ${until}.` };
+  }
   return sign && { text: nextChange(asked, isEnd ? /** @type {1 | -1} */ (-sign) : sign) };
 }
 

@@ -468,6 +468,6 @@ export function tell(asked) {
   );
   // An agency knows what our forecast does not.
   return isWarned && told.so === 'no'
-    ? { ...told, so: 'maybe', text: `${told.text}, by our own forecast` }
+    ? { ...told, so: 'maybe', text: `${told.text}, but there is an official warning` }
     : told;
 }

@@ -33,7 +33,7 @@ const ABOUT_A_PLAN = { topic: 'plan', rank: 84, isRequired: always };
 /** @param {Pick<Scene, 'plan'>} scene */
 function factsOf({ plan }) {
   if (!plan) return null;
-  const { activity, window, verdict, better, needsBetter } = plan;
+  const { activity, window, verdict, better, needsBetter } = (!plan.needsBetter && plan.wayBack) || plan;
   const worst = needsBetter ? verdict.concerns[0] : undefined;
   const hasChance = worst?.isPossible && Boolean(worst.fall) && Boolean(worst.value) && worst.type !== 'ice';
   const move = better && { from: window.start, to: better.start };
@@ -75,7 +75,7 @@ export const PLANS = {
   planIsGood: statement({
     ...ABOUT_A_PLAN,
     tone: 'good',
-    find: (scene) => scene.plan?.verdict.level === 'good' && factsOf(scene),
+    find: (scene) => scene.plan?.verdict.level === 'good' && !scene.plan.wayBack && factsOf(scene),
     says: ['{plan:plan} looks good.'],
   }),
   rainChanceOnPlan: trouble(
