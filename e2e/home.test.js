@@ -150,6 +150,7 @@ describe('Home', needsChromium, () => {
     const home = await openHome(t, withForecast({ hourly, hasYesterday: true }));
     await home.see('Tonight −9°');
     await home.see('4° cooler than this time yesterday');
+    await home.see('Updated');
     assert.match(
       await home.textOf('days'),
       /Today[^]*Thu\s+21.cm[^]*Deep snow, 21.cm\s+Fri[^]*Damaging wind\s+Sat/,

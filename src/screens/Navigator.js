@@ -3,7 +3,8 @@
 /** @import { Routes } from './routes' */
 import { createStaticNavigation, DarkTheme } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { createContext, lazy, Suspense, use, useDeferredValue } from 'react';
+import { createContext, lazy, Suspense, use } from 'react';
+import { Later } from '../components/Later';
 import { Screen } from '../components/Screen';
 import { colors } from '../components/theme';
 import { Alerts } from './Alerts/Alerts';
@@ -34,10 +35,11 @@ const Pin = lazy(async () => ({ default: (await import('./Radar/screens')).Pin }
  * 300 ms.
  * @param {{ children: import('react').ReactNode }} props
  */
-function OnceLoaded({ children }) {
-  const isLoaded = useDeferredValue(true, false);
-  return <Suspense fallback={<Screen />}>{isLoaded ? children : <Screen />}</Suspense>;
-}
+const OnceLoaded = ({ children }) => (
+  <Suspense fallback={<Screen />}>
+    <Later meanwhile={<Screen />}>{children}</Later>
+  </Suspense>
+);
 
 const StageContext = createContext(/** @type {Stage} */ ('signedOut'));
 

@@ -1,7 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useDeferredValue } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Button } from '../components/Button';
+import { Later } from '../components/Later';
 import { Screen, ScreenScroll } from '../components/Screen';
 import { signOut } from '../services/account/signIn';
 import { useForgetPushToken } from '../services/alerts/registration';
@@ -26,15 +26,14 @@ function SignedOutBackground() {
 
 function Screens() {
   const stage = useStage();
-  // The first screen is drawn before the work behind it begins.
-  const isDrawn = useDeferredValue(true, false);
   return (
     <>
       <PushBanners>
         <Navigator stage={stage} onReady={hideSplash} />
       </PushBanners>
-      {isDrawn &&
-        (stage === 'signedOut' ? <SignedOutBackground /> : <Background hasAccess={stage !== 'paywall'} />)}
+      <Later>
+        {stage === 'signedOut' ? <SignedOutBackground /> : <Background hasAccess={stage !== 'paywall'} />}
+      </Later>
       <Notices />
     </>
   );

@@ -21,20 +21,43 @@ import { PushOffer } from './PushOffer';
 import { RainLine } from './RainLine';
 import { StormLine } from './StormLine';
 
-const BelowTheFold = memo(
+const Tiles = memo(
   /** @param {{ view: PlaceView }} props */
-  function BelowTheFold({ view }) {
+  function Tiles({ view }) {
     return <Details {...view} />;
   },
 );
+
+/**
+ * At launch and on a change of place, the top of the screen does not wait for this.
+ * @param {{ view: PlaceView, onRefresh: () => void }} props
+ */
+function BelowTheFold({ view, onRefresh }) {
+  const deferred = useDeferredValue(/** @type {PlaceView | null} */ (view), null);
+  const { outlook, preferences } = view;
+  if (!deferred) return null;
+  return (
+    <>
+      <Tiles view={deferred} />
+      <View style={styles.footer}>
+        <Text variant="caption" tone="muted" testID="updated">
+          Updated {formatMoment(outlook.fetchedAt, outlook.now, outlook.zone, preferences.hour12)}
+        </Text>
+        <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
+        <TextButton
+          role="link"
+          label="Weather data by Open-Meteo.com"
+          onPress={() => openLink('openMeteo')}
+        />
+      </View>
+    </>
+  );
+}
 
 /** @param {{ view: PlaceView, notes: string[], onRefresh: () => void }} props */
 export function Forecast({ view, notes, onRefresh }) {
   const { outlook, preferences, place } = view;
   const weather = useMemo(() => ({ outlook, preferences }), [outlook, preferences]);
-  // At launch and on a change of place, the top of the screen does not wait for the rest.
-  const deferred = useDeferredValue(/** @type {PlaceView | null} */ (view), null);
-
   const risk = useMemo(() => stormRisk(outlook), [outlook]);
   const line = useMemo(() => rainLine(outlook, preferences.hour12), [outlook, preferences]);
   const isUrgent = risk.warning !== undefined || risk.peak?.level === 'high' || risk.peak?.level === 'severe';
@@ -57,20 +80,7 @@ export function Forecast({ view, notes, onRefresh }) {
       <NextPlan />
       <Hours {...weather} />
       <Days {...view} />
-      {deferred && <BelowTheFold view={deferred} />}
-      {deferred && (
-        <View style={styles.footer}>
-          <Text variant="caption" tone="muted" testID="updated">
-            Updated {formatMoment(outlook.fetchedAt, outlook.now, outlook.zone, preferences.hour12)}
-          </Text>
-          <IconButton icon={RefreshCw} label="Refresh" onPress={onRefresh} size={16} />
-          <TextButton
-            role="link"
-            label="Weather data by Open-Meteo.com"
-            onPress={() => openLink('openMeteo')}
-          />
-        </View>
-      )}
+      <BelowTheFold view={view} onRefresh={onRefresh} />
     </>
   );
 }

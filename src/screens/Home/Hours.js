@@ -2,10 +2,11 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card, CardTitle } from '../../components/Card';
 import { Drawing } from '../../components/Chart/Drawing';
 import { layOut, STRIP_ROWS } from '../../components/Chart/geometry';
+import { Later } from '../../components/Later';
 import { Tap } from '../../components/Tap';
 import { BODY_LINE, Text } from '../../components/Text';
 import { colors, space } from '../../components/theme';
@@ -43,6 +44,41 @@ function Strip({ hours, view }) {
     () => layOut(view.outlook, hours, { width: width * hours.length, isStrip: true }),
     [view.outlook, hours, width],
   );
+  const inView = Math.ceil(useWindowDimensions().width / width);
+  const columns = layout.points.map(({ hour, y }, index) => (
+    // By position, so that another place reuses these columns.
+    <View key={index} role="listitem">
+      <Tap onPress={() => navigation.navigate('Hourly', { time: hour.start })}>
+        <View role="img" aria-label={spokenHour(hour, reader)} style={[styles.hour, { width }]}>
+          <View style={[styles.hour, { height: headHeight, gap: 2 }]}>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {hourName(hour, reader)}
+            </Text>
+            <WeatherIcon condition={hour.condition} isDay={hour.isDay} />
+          </View>
+          <Text
+            variant="strong"
+            style={{
+              height: labelHeight + STRIP_ROWS.height + 2,
+              paddingTop: Math.max(0, (y ?? 0) - 4),
+            }}
+          >
+            {formatTemp(hour.temp, reader)}
+          </Text>
+          {hasChances && (
+            <Text variant="label" tone="water">
+              {chanceText(hour.chance) || '\u00a0'}
+            </Text>
+          )}
+          {hasAmounts && (
+            <Text variant="caption" tone="water" style={styles.centred}>
+              {amountText(hour, reader) || '\u00a0'}
+            </Text>
+          )}
+        </View>
+      </Tap>
+    </View>
+  ));
 
   return (
     <View style={styles.strip}>
@@ -50,40 +86,8 @@ function Strip({ hours, view }) {
         <Drawing layout={layout} reader={reader} />
       </View>
       <View role="list" aria-label="Hourly forecast" style={styles.columns}>
-        {layout.points.map(({ hour, y }, index) => (
-          // By position, so that another place reuses these columns.
-          <View key={index} role="listitem">
-            <Tap onPress={() => navigation.navigate('Hourly', { time: hour.start })}>
-              <View role="img" aria-label={spokenHour(hour, reader)} style={[styles.hour, { width }]}>
-                <View style={[styles.hour, { height: headHeight, gap: 2 }]}>
-                  <Text variant="caption" tone="muted" numberOfLines={1}>
-                    {hourName(hour, reader)}
-                  </Text>
-                  <WeatherIcon condition={hour.condition} isDay={hour.isDay} />
-                </View>
-                <Text
-                  variant="strong"
-                  style={{
-                    height: labelHeight + STRIP_ROWS.height + 2,
-                    paddingTop: Math.max(0, (y ?? 0) - 4),
-                  }}
-                >
-                  {formatTemp(hour.temp, reader)}
-                </Text>
-                {hasChances && (
-                  <Text variant="label" tone="water">
-                    {chanceText(hour.chance) || '\u00a0'}
-                  </Text>
-                )}
-                {hasAmounts && (
-                  <Text variant="caption" tone="water" style={styles.centred}>
-                    {amountText(hour, reader) || '\u00a0'}
-                  </Text>
-                )}
-              </View>
-            </Tap>
-          </View>
-        ))}
+        {columns.slice(0, inView)}
+        <Later>{columns.slice(inView)}</Later>
       </View>
     </View>
   );
