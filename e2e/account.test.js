@@ -256,3 +256,13 @@ describe('a subscriber', needsChromium, () => {
     await home.see('Use my location');
   });
 });
+
+test('the Paywall promises only what the server has', needsChromium, async (t) => {
+  for (const has of [true, false]) {
+    const site = await startSite(t, { radar: has, push: has, warnings: has && 'sample' });
+    const phone = await openPhone(t, site, { user: await site.signIn({ subscribed: false }) });
+    await phone.see('Ask, and get a straight answer');
+    for (const promise of ['radar map', 'a push before', 'official warnings'])
+      assert.equal(await phone.shows(promise), has, promise);
+  }
+});

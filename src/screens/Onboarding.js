@@ -59,7 +59,7 @@ export function Onboarding() {
             icon={CloudRain}
             color={colors.water}
             title="Rain is local"
-            text="The forecast follows you, only while the app is open"
+            text="Your forecast, answers and widgets follow you when you open the app"
           />
           <Feature
             icon={ShieldCheck}

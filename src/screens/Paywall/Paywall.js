@@ -1,3 +1,4 @@
+/** @import { Account } from '../../services/contract/account.js' */
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -55,34 +56,40 @@ const TITLES = {
   paused: 'Your forecast is on\u00a0hold',
 };
 
-/** @param {{ standing: string }} props */
-const Benefits = ({ standing }) => (
-  <Pitch title={TITLES[standing] ?? 'Know what the weather means for\u00a0you'}>
-    <Feature
-      icon={CloudRain}
-      color={colors.water}
-      title="When rain starts and stops"
-      text="With a radar map, and a push before it starts"
-    />
-    <Feature
-      icon={CalendarCheck}
-      color={colors.good}
-      title="Whether your plans will work"
-      text="With a better time, and word of any change"
-    />
-    <Feature
-      icon={Sparkles}
-      title="Briefings in plain words"
-      text="Morning and evening, true to the forecast"
-    />
-    <Feature
-      icon={CloudLightning}
-      color={colors.sun}
-      title="Storm risk, explained"
-      text={`Alerts for ${MAX_PLACES} places, and official warnings in the US, Canada and Europe`}
-    />
-  </Pitch>
-);
+/**
+ * It promises only what this server can do.
+ * @param {{ account: Account }} props
+ */
+function Benefits({ account: { entitlement, hasPush, hasRadar, hasWarnings } }) {
+  const radar = hasPush ? 'With a radar map, and a push before it starts' : 'With a radar map';
+  return (
+    <Pitch title={TITLES[standingOf(entitlement)] ?? 'Know what the weather means for\u00a0you'}>
+      <Feature
+        icon={CloudRain}
+        color={colors.water}
+        title="When rain starts and stops"
+        text={hasRadar ? `${radar}. On widgets too` : 'In plain words, and on widgets too'}
+      />
+      <Feature
+        icon={CalendarCheck}
+        color={colors.good}
+        title="Whether your plans will work"
+        text="With a better time, and how sure that is"
+      />
+      <Feature
+        icon={Sparkles}
+        title="Ask, and get a straight answer"
+        text="From our own forecast, with temperatures blended from up to four models"
+      />
+      <Feature
+        icon={CloudLightning}
+        color={colors.sun}
+        title="Storm risk, explained"
+        text={`Alerts for ${MAX_PLACES} places${hasWarnings ? ', and official warnings in the US, Canada and Europe' : ''}`}
+      />
+    </Pitch>
+  );
+}
 
 export function Paywall() {
   const navigation = useNavigator();
@@ -100,11 +107,7 @@ export function Paywall() {
         <IconButton icon={SettingsIcon} label="Settings" onPress={() => navigation.navigate('Settings')} />
       </Header>
       <ScreenScroll>
-        {isOnOffer ? (
-          <Benefits standing={standingOf(account.entitlement)} />
-        ) : (
-          <Unconfirmed isChecking={isChecking} />
-        )}
+        {isOnOffer ? <Benefits account={account} /> : <Unconfirmed isChecking={isChecking} />}
         {holdUp && (
           <Banner
             message={holdUp.message}
