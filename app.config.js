@@ -164,6 +164,7 @@ export default function configure({ projectRoot }) {
       ],
       'expo-background-task',
       ['react-native-android-widget', { widgets: ANDROID_WIDGETS }],
+      './scripts/guardWidgetImages.cjs',
       ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 160, backgroundColor: NIGHT }],
     ],
     extra: { serverUrl },
