@@ -32,15 +32,22 @@ export const filesIn = (paths) =>
     .filter((path) => statSync(join(root, path)).isFile())
     .sort();
 
-/** Runs a program in the project's folder and throws if it fails. @param {string} program @param {string[]} args @param {NodeJS.ProcessEnv} [env] */
-export function run(program, args, env) {
-  // Progress goes to standard error, since `npm pack` answers on standard output.
-  const { status } = spawnSync(program, args, {
+/**
+ * Runs a program in the project's folder. Its output is shown only if it fails.
+ * @param {string} program
+ * @param {string[]} args
+ * @param {NodeJS.ProcessEnv} [env]
+ */
+function run(program, args, env) {
+  const { status, stdout, stderr } = spawnSync(program, args, {
     cwd: root,
-    stdio: ['ignore', 2, 2],
+    encoding: 'utf8',
+    maxBuffer: Infinity,
     env: { ...process.env, ...env },
   });
-  if (status !== 0) throw new Error(`${[program, ...args].join(' ')} failed; its output is above`);
+  if (status === 0) return;
+  console.error(stdout, stderr);
+  throw new Error(`${[program, ...args].join(' ')} failed; its output is above`);
 }
 
 /** @param {string[]} args @param {NodeJS.ProcessEnv} [env] */
@@ -82,7 +89,8 @@ export const ensureInstalled = (
 
 export const ensureWebBuild = () =>
   whenChanged('dist/web/.built', WEB_SOURCES, () => {
-    console.error('Building the app for the browser…');
+    // Progress goes to standard error, since `npm pack` answers on standard output.
+    console.error('Building the app for the browser; the first time takes about a minute…');
     expo(['export', '--platform', 'web', '--output-dir', 'dist/web'], {
       AI_WEATHER_SANDBOX: '1',
       AI_WEATHER_PROFILE: 'local',

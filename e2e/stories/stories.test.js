@@ -5,7 +5,7 @@ import { launch } from '../support/processes.js';
 import { FAULTS } from './faults.js';
 
 const STORY = join(import.meta.dirname, 'story.js');
-const { TEST_POSTGRES } = process.env;
+const TEST_POSTGRES = process.env.TEST_POSTGRES;
 const SEED = '1';
 const HOOK = `import { register } from 'node:module'; register('${import.meta.resolve('./faults.js')}');`;
 

@@ -75,12 +75,17 @@ let durable;
 /** The URL of a new, empty database on a server that is set up as a real one is. */
 export const createDatabase = async () => (await (durable ??= startCluster())).createDatabase();
 
-/** Starts the server that `copyTestDatabase` uses, and gives its URL. `npm test` starts one for all files. */
-export async function startTestCluster() {
+/** Starts the server that `copyTestDatabase` uses, and gives its URL. */
+async function startTestCluster() {
   const { url } = await startCluster(QUICK);
   const { openPostgres } = await import('../../server/database.js');
   await (await openPostgres(await createDatabaseAt(url, 'migrated'))).close();
   return url;
+}
+
+/** Starts one for every process that this one starts. */
+export async function shareTestCluster() {
+  if (initdb) process.env.TEST_POSTGRES = await startTestCluster();
 }
 
 let shared = process.env.TEST_POSTGRES;

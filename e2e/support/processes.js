@@ -20,7 +20,12 @@ export const scratchFolder = () => folders[folders.push(mkdtempSync(join(tmpdir(
 
 /** Runs a Node program until it prints "Ready: URL" (giving `url`) or ends (giving `code`). */
 export async function launch(args, { env, cwd } = {}) {
-  const child = spawn(process.execPath, args, { cwd, env: { PATH: process.env.PATH, ...env } });
+  // Optimizing PGlite's WebAssembly costs more than it gains in a test's few seconds.
+  const flags = args.includes('local') ? ['--liftoff-only'] : [];
+  const child = spawn(process.execPath, [...flags, ...args], {
+    cwd,
+    env: { PATH: process.env.PATH, ...env },
+  });
   children.add(child);
   let output = '';
   const closed = once(child, 'close').then(([code]) => ({ code }));

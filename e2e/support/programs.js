@@ -16,7 +16,8 @@ const debianInitdb = existsSync(DEBIAN)
 export const initdb = [...debianInitdb, ...onPath('initdb')].find(existsSync);
 // The shell has no windows to draw, which saves a third of a browser test's work.
 export const chromium =
-  process.env.CHROMIUM ?? onPath('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome').find(existsSync);
+  process.env.CHROMIUM ??
+  onPath('chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome').find(existsSync);
 
 const recordings = join(root, '../shared/recordings');
 export const recordingPath = (name) => join(recordings, name);
