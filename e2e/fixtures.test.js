@@ -95,7 +95,8 @@ for (const version of readdirSync(FIXTURES)) {
       await phone.see('Updated 10:00');
       assert.equal(await phone.textOf('temperature'), '59°');
       // What a model chose from an earlier catalogue gives way to code's own text.
-      assert.match(await phone.textOf('briefing'), isFirst ? /^Briefing/ : /^Briefing\sDamaging gusts/);
+      const briefing = { '0.1.0': /^Briefing/, '0.2.0': /^Briefing\sDamaging gusts/ }[version];
+      assert.match(await phone.textOf('briefing'), briefing ?? /^AI briefing\sDamaging gusts/);
       await phone.see('16 days');
       assert.deepEqual(await phone.page.getByRole('tab').allInnerTexts(), ['Denver', 'Tokyo']);
       assert.equal(await phone.page.getByRole('tab', { selected: true }).innerText(), 'Tokyo');
