@@ -67,6 +67,10 @@ test(
       users.push({ ...user, added: [] });
     }
     await fleet.work();
+    // A feed is first read once a place in its country has been surveyed.
+    clock.advance(MINUTE);
+    fleet.setClocks();
+    await fleet.work();
     const atStart = await rowCounts(database);
 
     function fail(name) {
