@@ -69,7 +69,7 @@ describe('more weather', needsChromium, () => {
       (await days.allInnerTexts())
         .filter((text) => /[a-z]$/.test(text))
         .map((text) => text.replace(/\n.*\n/s, ': '));
-    await home.see('Show 16 days');
+    await home.see('Updated');
     assert.deepEqual([await days.count(), await marked()], [7, ['Thu: Thunderstorms']]);
     await home.tap('Show 16 days');
     assert.deepEqual(

@@ -91,13 +91,15 @@ export async function openPhone(t, site, { user, before, phone, ...device } = {}
     tap,
     type: (text) => page.getByRole('textbox').and(page.locator(':not([type=time])')).fill(text),
     textOf: async (testId) => (await page.getByTestId(testId).innerText()).replaceAll('\u00a0', ' '),
-    labelsIn: (testId) =>
-      page
+    async labelsIn(testId) {
+      await page.getByTestId(testId).waitFor();
+      return page
         .getByTestId(testId)
         .getByRole('listitem')
         .evaluateAll((items) =>
           items.map((item) => item.ariaLabel ?? item.querySelector('[role=img]').ariaLabel),
-        ),
+        );
+    },
     stored: () => page.evaluate(() => ({ ...localStorage })),
     cutOff: () => context.route('**/v1/**', (route) => route.abort()),
     reconnect: () => context.unroute('**/v1/**'),

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { CHART_PADDING, MeasureChart } from '../../components/Chart/Chart';
 import { HourRow } from '../../components/HourRow';
+import { Later } from '../../components/Later';
 import { Sky } from '../../components/Sky';
 import { Text } from '../../components/Text';
 import { TextCard } from '../../components/TextCard';
@@ -135,8 +136,15 @@ export function DayForecast({ day, view, scrollTo }) {
       )}
       <Models day={day} view={view} />
       <WhatChanged day={day} view={view} />
-      <DayTiles day={day} hours={hours} reader={readerOf(view)} onChart={hasHours ? showChart : undefined} />
-      {hasHours && <Hours hours={hours} view={view} measure={measure} />}
+      <Later>
+        <DayTiles
+          day={day}
+          hours={hours}
+          reader={readerOf(view)}
+          onChart={hasHours ? showChart : undefined}
+        />
+        {hasHours && <Hours hours={hours} view={view} measure={measure} />}
+      </Later>
       {!hasHours && (
         <Card>
           <Text tone="muted">There is no forecast by the hour for this day yet.</Text>
